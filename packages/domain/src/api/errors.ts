@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export const errorResponseSchema = z.object({ errorCode: z.string(), message: z.string() });
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+/** The error codes that any route can return. A feature declares its own beside its endpoints. */
+export type CommonErrorCode =
+  | 'invalid_request'
+  | 'payload_too_large'
+  | 'unauthorized'
+  | 'forbidden'
+  | 'not_found'
+  | 'rate_limited'
+  | 'service_unavailable'
+  | 'internal_error';
+
+/** An error response. Server code throws it, and the API client throws it again on the phone. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly statusCode: number,
+    readonly errorCode: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,6 @@
+export * from './backoff';
+export * from './geometry';
+export * from './numbers';
+export * from './schemas';
+export * from './search-text';
+export * from './units';

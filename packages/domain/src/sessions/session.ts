@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { createTextSchema, idSchema, sportSchema, timestampSchema } from '../common/schemas';
+import {
+  exerciseReferenceSchema,
+  levelScaleSchema,
+  nameSchema,
+  weightKgSchema,
+  workoutFormatSchema,
+} from '../workouts/workout';
+
+const MAX_STEP_RESULT_COUNT = 5000;
+const MAX_WEIGHT_ENTRY_COUNT = 1000;
+const MAX_DURATION_SEC = 30 * 24 * 3600;
+
+export const HEART_RATE_BPM_RANGE = { min: 30, max: 230 };
+export const HEART_RATE_ZONE_COUNT = 5;
+
+const countSchema = z.int().min(0).max(1_000_000);
+const durationSecSchema = z.int().min(0).max(MAX_DURATION_SEC);
+
+export const heartRateBpmSchema = z
+  .int()
+  .min(HEART_RATE_BPM_RANGE.min)
+  .max(HEART_RATE_BPM_RANGE.max);
+
+export const gameModeSchema = z.enum(['hands', 'full-body']);
+export type GameMode = z.infer<typeof gameModeSchema>;
+
+export const weightEntrySchema = z.object({
+  weightKg: weightKgSchema,
+  repCount: countSchema,
+  /** Null when the weight was planned or entered by hand. */
+  scannedCode: createTextSchema(1, 100).nullable(),
+});
+export type WeightEntry = z.infer<typeof weightEntrySchema>;
+
+export const stepResultSchema = exerciseReferenceSchema.extend({
+  targetReps: countSchema.nullable(),
+  targetSec: durationSecSchema.nullable(),
+  /** The sum of `cameraRepCount` and `manualRepCount`. */
+  repCount: countSchema,
+  cameraRepCount: countSchema,
+  manualRepCount: countSchema,
+  durationSec: durationSecSchema,
+  isSkipped: z.boolean(),
+  weightEntries: z.array(weightEntrySchema).max(MAX_WEIGHT_ENTRY_COUNT),
+  /** Mean range of motion of the camera reps; 1 is the exercise's full range. */
+  meanDepth: z.number().min(0).max(1).nullable(),
+  meanRepDurationMs: countSchema.nullable(),
+});
+export type StepResult = z.infer<typeof stepResultSchema>;
+
+/** A session that has ended. A session in progress is engine state and stays on the phone. */
+export const sessionSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['workout', 'bubble', 'outdoor']),
+  sport: sportSchema,
+  state: z.enum(['finished', 'discarded']),
+  /** A copy of the workout's identity, so that editing or deleting it leaves the session intact. */
+  workoutId: idSchema.nullable(),
+  workoutName: nameSchema.nullable(),
+  workoutFormat: workoutFormatSchema.nullable(),
+  levelScale: levelScaleSchema.nullable(),
+  gameMode: gameModeSchema.nullable(),
+  /** Set when the session was started as an attempt at that competition. */
+  competitionId: idSchema.nullable(),
+  startedAt: timestampSchema,
+  endedAt: timestampSchema,
+  activeSec: durationSecSchema,
+  stepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT),
+  /** Completed rounds of a Tabata or AMRAP. */
+  roundCount: countSchema.nullable(),
+  tonnageKg: z.number().min(0).max(1_000_000_000),
+  distanceM: z.number().min(0).max(10_000_000).nullable(),
+  score: countSchema.nullable(),
+  hrAvg: heartRateBpmSchema.nullable(),
+  hrMax: heartRateBpmSchema.nullable(),
+  /** Seconds in heart-rate zones 1 to 5. */
+  hrZoneSec: z.array(durationSecSchema).length(HEART_RATE_ZONE_COUNT),
+});
+export type Session = z.infer<typeof sessionSchema>;
