@@ -1,0 +1,9 @@
+/** Text to speech that never queues. It mixes with music and works behind a locked screen. */
+export interface Speech {
+  /**
+   * Replaces the current utterance with `text`. Resolves when `text` has been spoken, has been
+   * replaced or has failed, and never rejects.
+   */
+  speak(text: string): Promise<void>;
+  stop(): void;
+}
