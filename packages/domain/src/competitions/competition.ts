@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import {
+  coordinatesSchema,
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  sportSchema,
+  timestampSchema,
+} from '../common/schemas';
+import { publicUserSchema } from '../friends/endpoints';
+import { exerciseReferenceSchema, workoutDefinitionSchema } from '../workouts/workout';
+
+export const COMPETITION_TITLE_LENGTH_RANGE = { min: 2, max: 60 };
+export const TARGET_DISTANCE_M_RANGE = { min: 400, max: 300_000 };
+
+export const metricSchema = z.enum(['reps', 'distance', 'time', 'score']);
+export type Metric = z.infer<typeof metricSchema>;
+
+export const competitionStateSchema = z.enum(['draft', 'upcoming', 'live', 'closed', 'cancelled']);
+export type CompetitionState = z.infer<typeof competitionStateSchema>;
+
+export const visibilitySchema = z.enum(['public', 'invite']);
+export type Visibility = z.infer<typeof visibilitySchema>;
+
+export const participantStatusSchema = z.enum(['invited', 'joined']);
+export type ParticipantStatus = z.infer<typeof participantStatusSchema>;
+
+/** A copy of a workout: editing or deleting the original leaves the competition unchanged. */
+export const linkedWorkoutSchema = z.intersection(
+  workoutDefinitionSchema,
+  z.object({ id: idSchema }),
+);
+export type LinkedWorkout = z.infer<typeof linkedWorkoutSchema>;
+
+/** The fields that cannot change once a competition is live. */
+export const competitionRulesSchema = z.object({
+  sport: sportSchema,
+  metric: metricSchema,
+  startsAt: timestampSchema,
+  endsAt: timestampSchema,
+  /** Restricts the `reps` metric to one exercise. */
+  exerciseId: exerciseReferenceSchema.shape.exerciseId.nullable(),
+  /** The distance over which a run or ride is timed. */
+  targetDistanceM: createIntegerSchema(TARGET_DISTANCE_M_RANGE).nullable(),
+  isCameraOnly: z.boolean(),
+  workout: linkedWorkoutSchema.nullable(),
+});
+export type CompetitionRules = z.infer<typeof competitionRulesSchema>;
+
+/** Everything that the owner chooses. `findSettingsViolations` checks the combination. */
+export const competitionSettingsSchema = competitionRulesSchema.extend({
+  title: createTextSchema(COMPETITION_TITLE_LENGTH_RANGE.min, COMPETITION_TITLE_LENGTH_RANGE.max),
+  visibility: visibilitySchema,
+  location: coordinatesSchema.nullable(),
+});
+export type CompetitionSettings = z.infer<typeof competitionSettingsSchema>;
+
+/** A competition as one user sees it. */
+export const competitionSchema = competitionSettingsSchema.extend({
+  id: idSchema,
+  /** Null after the owner deleted their account. */
+  owner: publicUserSchema.nullable(),
+  state: competitionStateSchema,
+  participantCount: z.int(),
+  ownStatus: participantStatusSchema.nullable(),
+  /** Null until the user has an entry. */
+  ownRank: z.int().nullable(),
+});
+export type Competition = z.infer<typeof competitionSchema>;

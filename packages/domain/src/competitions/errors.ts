@@ -1,0 +1,30 @@
+import { ApiError } from '../api/errors';
+
+/** The reasons for which a session does not count in a competition. */
+export type SessionRejectionCode =
+  | 'session_not_finished'
+  | 'session_outside_period'
+  | 'sport_mismatch'
+  | 'workout_mismatch'
+  | 'workout_incomplete'
+  | 'game_mismatch'
+  | 'camera_reps_required'
+  | 'distance_too_short'
+  | 'no_result'
+  | 'implausible_session';
+
+export type CompetitionErrorCode =
+  | SessionRejectionCode
+  | 'competition_not_started'
+  | 'competition_closed'
+  | 'competition_cancelled'
+  | 'competition_published'
+  | 'competition_limit_reached'
+  | 'rules_locked'
+  | 'not_joined'
+  | 'not_a_friend'
+  | 'session_not_found';
+
+export function createCompetitionError(errorCode: CompetitionErrorCode, message: string): ApiError {
+  return new ApiError(409, errorCode, message);
+}
