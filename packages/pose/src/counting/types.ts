@@ -1,0 +1,40 @@
+import type { BodySide, PoseFrame } from '../landmarks/pose-frame';
+
+export type CameraView = 'front' | 'side';
+
+/** Counting runs while the status is `ok` and pauses otherwise. */
+export type FramingStatus =
+  'ok' | 'step-into-view' | 'too-close' | 'feet-out-of-view' | 'hands-out-of-view' | 'get-on-floor';
+
+export type FormCue = 'go-lower' | 'go-higher' | 'lift-hips';
+
+export interface Rep {
+  /** The timestamp of the frame that completed the rep. */
+  timestampMs: number;
+  durationMs: number;
+  /** From 0 to 1, where 1 is the exercise's full range of motion. */
+  depth: number;
+  side: BodySide | 'both';
+}
+
+export interface RepCounterUpdate {
+  /** The rep that this frame completed. */
+  rep: Rep | null;
+  /** From 0 at the start pose to 1 at the exercise's full range. */
+  rangeOfMotion: number;
+  /** The `rangeOfMotion` that a rep must reach to count. */
+  threshold: number;
+  framing: FramingStatus;
+  /** Set on a single frame, and rate-limited. */
+  cue: FormCue | null;
+}
+
+export interface RepCounterOptions {
+  /** Replaces the adaptive threshold with the competition's fixed one. */
+  isStrict?: boolean;
+}
+
+/** Holds the state of one set. Create a new counter for each step and after a pause. */
+export interface RepCounter {
+  update(frame: PoseFrame): RepCounterUpdate;
+}

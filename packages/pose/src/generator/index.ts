@@ -1,0 +1,2 @@
+export { generateExerciseTrace, generateIdleTrace, generateWalkingTrace } from './generate-trace';
+export { createRandomSource } from './random';
