@@ -1,0 +1,111 @@
+import { MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
+import {
+  Camera,
+  type CameraRef,
+  LogManager,
+  Map as MapLibreMap,
+  Marker,
+} from '@maplibre/maplibre-react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapViewMarker, MapViewProps } from '../services/map';
+
+// The binding has no event for a failed tile: MapLibre Native reports it in its log alone.
+const TILE_ERROR_LOG_TEXT = 'Failed to load tile';
+const tileErrorListeners = new Set<() => void>();
+
+LogManager.onLog(({ message }) => {
+  if (!message.includes(TILE_ERROR_LOG_TEXT)) return false;
+  tileErrorListeners.forEach((listener) => listener());
+  return true;
+});
+
+function NativeMarker({ marker }: { marker: MapViewMarker }) {
+  // A Pressable inside a Marker misses taps on Android, so the Marker takes the press.
+  return (
+    <Marker
+      id={marker.id}
+      lngLat={toLngLat(marker.coordinates)}
+      anchor={marker.anchor}
+      onPress={() => marker.onPress?.()}
+    >
+      <View
+        accessible
+        collapsable={false}
+        accessibilityRole={marker.onPress ? 'button' : 'image'}
+        accessibilityLabel={marker.accessibilityLabel}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => marker.onPress?.()}
+      >
+        {marker.element}
+      </View>
+    </Marker>
+  );
+}
+
+export function NativeMapView({
+  mapStyle,
+  camera,
+  transitionMs,
+  isInteractive,
+  markers = [],
+  onCameraChange,
+  onLongPress,
+  onLoadError,
+}: MapViewProps) {
+  const cameraRef = useRef<CameraRef>(null);
+  const [initialCamera] = useState(camera);
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+
+  useEffect(() => {
+    tileErrorListeners.add(onLoadError);
+    return () => {
+      tileErrorListeners.delete(onLoadError);
+    };
+  }, [onLoadError]);
+
+  useEffect(() => {
+    // The camera's methods throw until the native map exists.
+    if (!isStyleLoaded || camera === initialCamera) return;
+    const center = toLngLat(camera.center);
+    cameraRef.current?.easeTo({ center, zoom: camera.zoom, duration: transitionMs });
+  }, [camera, initialCamera, isStyleLoaded, transitionMs]);
+
+  return (
+    <MapLibreMap
+      style={StyleSheet.absoluteFill}
+      mapStyle={styleJson}
+      // A SurfaceView ignores the rounded corners of its parent.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      dragPan={isInteractive}
+      touchZoom={isInteractive}
+      doubleTapZoom={isInteractive}
+      doubleTapHoldZoom={isInteractive}
+      onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
+      onDidFailLoadingMap={onLoadError}
+      onLongPress={({ nativeEvent }) => onLongPress?.(toCoordinates(nativeEvent.lngLat))}
+      onRegionDidChange={({ nativeEvent }) => {
+        // Before the style has loaded, the map also reports its default camera.
+        if (!isStyleLoaded) return;
+        onCameraChange?.({ center: toCoordinates(nativeEvent.center), zoom: nativeEvent.zoom });
+      }}
+    >
+      <Camera
+        ref={cameraRef}
+        initialViewState={{ center: toLngLat(initialCamera.center), zoom: initialCamera.zoom }}
+        minZoom={MAP_ZOOM_RANGE.min}
+        maxZoom={MAP_ZOOM_RANGE.max}
+      />
+      {markers.map((marker) => (
+        <NativeMarker key={marker.id} marker={marker} />
+      ))}
+    </MapLibreMap>
+  );
+}

@@ -1,0 +1,105 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
+import { Map as MapLibreMap, Marker, type StyleSpecification } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { Pressable } from 'react-native';
+
+import type { MapViewMarker, MapViewProps } from '../../apps/mobile/src/services/map';
+
+const LONG_PRESS_MS = 500;
+
+function PreviewMarker({ map, marker }: { map: MapLibreMap; marker: MapViewMarker }) {
+  const [element] = useState(() => document.createElement('div'));
+  const { anchor, coordinates } = marker;
+  const { lat, lng } = coordinates;
+
+  useEffect(() => {
+    const mapMarker = new Marker({ element, anchor }).setLngLat([lng, lat]).addTo(map);
+    // The content carries the role and the label.
+    element.removeAttribute('role');
+    element.removeAttribute('aria-label');
+    return () => {
+      mapMarker.remove();
+    };
+  }, [map, element, anchor, lat, lng]);
+
+  return createPortal(
+    <Pressable
+      role={marker.onPress ? 'button' : 'img'}
+      aria-label={marker.accessibilityLabel}
+      onPress={marker.onPress}
+    >
+      {marker.element}
+    </Pressable>,
+    element,
+  );
+}
+
+/** maplibre-gl has no long-press event. */
+function addLongPressListener(map: MapLibreMap, listener: (lngLat: [number, number]) => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  for (const eventName of ['mousedown', 'touchstart'] as const) {
+    map.on(eventName, ({ lngLat, originalEvent }) => {
+      clearTimeout(timer);
+      if (originalEvent.target !== map.getCanvas()) return;
+      timer = setTimeout(() => listener(lngLat.toArray()), LONG_PRESS_MS);
+    });
+  }
+  for (const eventName of ['mouseup', 'touchend', 'touchcancel', 'movestart', 'remove']) {
+    map.on(eventName, () => clearTimeout(timer));
+  }
+}
+
+export function PreviewMapView(props: MapViewProps) {
+  const { mapStyle, camera, transitionMs, markers = [] } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [isIdle, setIsIdle] = useState(false);
+  const getProps = useEffectEvent(() => props);
+
+  useEffect(() => {
+    if (!containerRef.current) return;
+    const { camera: initialCamera, isInteractive } = getProps();
+    const newMap = new MapLibreMap({
+      container: containerRef.current,
+      style: structuredClone(mapStyle) as StyleSpecification,
+      center: toLngLat(initialCamera.center),
+      zoom: initialCamera.zoom,
+      minZoom: MAP_ZOOM_RANGE.min,
+      maxZoom: MAP_ZOOM_RANGE.max,
+      interactive: isInteractive,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+    });
+    newMap.touchZoomRotate.disableRotation();
+    newMap.keyboard.disableRotation();
+    newMap.on('error', () => getProps().onLoadError());
+    newMap.on('movestart', () => setIsIdle(false));
+    newMap.on('idle', () => setIsIdle(true));
+    newMap.on('moveend', () => {
+      const center = toCoordinates(newMap.getCenter().toArray());
+      getProps().onCameraChange?.({ center, zoom: newMap.getZoom() });
+    });
+    addLongPressListener(newMap, (lngLat) => getProps().onLongPress?.(toCoordinates(lngLat)));
+    setMap(newMap);
+    return () => newMap.remove();
+  }, [mapStyle]);
+
+  useEffect(() => {
+    map?.easeTo({ center: toLngLat(camera.center), zoom: camera.zoom, duration: transitionMs });
+  }, [map, camera, transitionMs]);
+
+  return (
+    <div
+      ref={containerRef}
+      data-testid="map-view"
+      data-idle={isIdle}
+      style={{ position: 'absolute', inset: 0 }}
+    >
+      {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} marker={marker} />)}
+    </div>
+  );
+}

@@ -1,0 +1,17 @@
+import { lazy, Suspense } from 'react';
+
+import type { MapService, MapViewProps } from '../../apps/mobile/src/services/map';
+
+const LazyMapView = lazy(async () => ({ default: (await import('./map-view')).PreviewMapView }));
+
+function MapView(props: MapViewProps) {
+  return (
+    <Suspense>
+      <LazyMapView {...props} />
+    </Suspense>
+  );
+}
+
+export function createPreviewMap(): MapService {
+  return { MapView };
+}
