@@ -1,0 +1,4 @@
+export * from './catalogue/exercises';
+export * from './exercise';
+export * from './exercise-reference';
+export * from './search-exercises';

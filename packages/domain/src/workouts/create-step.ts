@@ -1,0 +1,59 @@
+import { clampToRange } from '../common/numbers';
+import { getExercise, type ExerciseReference } from '../exercises/exercise-reference';
+import { TARGET_SEC_RANGE, type Step } from './workout';
+
+const MIN_UNCOUNTED_SET_SEC = 30;
+const SEC_PER_UNCOUNTED_REP = 3;
+const DEFAULT_TARGET_REPS = 10;
+const DEFAULT_TARGET_SEC = 30;
+const DEFAULT_REST_SEC = 20;
+
+type StepOptions = Partial<Pick<Step, 'bpm' | 'restSec' | 'plannedRepCount' | 'plannedWeightKg'>>;
+
+/** Returns the time allowed for `repCount` reps that the camera does not count. */
+export function computeUncountedSetSec(repCount: number): number {
+  return clampToRange(SEC_PER_UNCOUNTED_REP * repCount, {
+    min: MIN_UNCOUNTED_SET_SEC,
+    max: TARGET_SEC_RANGE.max,
+  });
+}
+
+export function createTimedStep(
+  reference: ExerciseReference,
+  targetSec: number,
+  options: StepOptions = {},
+): Step {
+  return {
+    exerciseId: reference.exerciseId,
+    customName: reference.customName,
+    targetReps: null,
+    targetSec,
+    bpm: options.bpm ?? getExercise(reference).defaultBpm,
+    restSec: options.restSec ?? 0,
+    plannedRepCount: options.plannedRepCount ?? null,
+    plannedWeightKg: options.plannedWeightKg ?? null,
+  };
+}
+
+/**
+ * Creates a step of `repCount` reps. If the camera cannot count the exercise, the step is timed
+ * and keeps the reps as `plannedRepCount`.
+ */
+export function createRepStep(
+  reference: ExerciseReference,
+  repCount: number,
+  options: StepOptions = {},
+): Step {
+  const timedStep = createTimedStep(reference, computeUncountedSetSec(repCount), options);
+  return getExercise(reference).poseModelKey === null
+    ? { ...timedStep, plannedRepCount: repCount }
+    : { ...timedStep, targetReps: repCount, targetSec: null };
+}
+
+/** Creates the step that the editor adds for an exercise. */
+export function createDefaultStep(reference: ExerciseReference): Step {
+  const options = { restSec: DEFAULT_REST_SEC };
+  return getExercise(reference).hasReps
+    ? createRepStep(reference, DEFAULT_TARGET_REPS, options)
+    : createTimedStep(reference, DEFAULT_TARGET_SEC, options);
+}
