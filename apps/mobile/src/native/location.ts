@@ -1,0 +1,100 @@
+import type { LocationFix } from '@fitness/domain/routes';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import type { LocationPermission, LocationService } from '../services/location';
+
+const RECORDING_TASK_NAME = 'record-route';
+const CACHED_POSITION_MAX_AGE_MS = 5 * 60_000;
+const POSITION_TIMEOUT_MS = 10_000;
+
+const FIX_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  distanceInterval: 0,
+};
+
+let recordingListener: ((fixes: LocationFix[]) => void) | null = null;
+
+// The system can launch the bundle for this task alone, so it must be defined at module scope.
+// An error event carries no locations; the recorder treats it as a loss of signal.
+TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
+  RECORDING_TASK_NAME,
+  ({ data }) => {
+    if (data?.locations) recordingListener?.(data.locations.map(convertToFix));
+    return Promise.resolve();
+  },
+);
+
+function convertToFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    timestampMs: Math.round(timestamp),
+  };
+}
+
+function convertPermission(response: Location.LocationPermissionResponse): LocationPermission {
+  if (!response.granted) {
+    return response.status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
+  }
+  const isApproximate =
+    response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';
+  return isApproximate ? 'approximate' : 'granted';
+}
+
+async function findPosition(): Promise<Location.LocationObject | null> {
+  const cachedPosition = await Location.getLastKnownPositionAsync({
+    maxAge: CACHED_POSITION_MAX_AGE_MS,
+  });
+  if (cachedPosition) return cachedPosition;
+  return Promise.race([
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: false,
+    }),
+    new Promise<null>((resolve) => setTimeout(() => resolve(null), POSITION_TIMEOUT_MS)),
+  ]);
+}
+
+export function createNativeLocation(): LocationService {
+  return {
+    getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermission),
+    requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertPermission),
+    isEnabled: () => Location.hasServicesEnabledAsync(),
+
+    async getCurrentPosition() {
+      const position = await findPosition().catch(() => null);
+      return position && { lat: position.coords.latitude, lng: position.coords.longitude };
+    },
+
+    watchFixes(listener) {
+      // A watch that cannot start reports no fixes, which callers already show as no signal.
+      const pendingSubscription = Location.watchPositionAsync(FIX_OPTIONS, (position) =>
+        listener(convertToFix(position)),
+      ).catch(() => null);
+      return () => void pendingSubscription.then((subscription) => subscription?.remove());
+    },
+
+    setRecordingListener(listener) {
+      recordingListener = listener;
+    },
+
+    startRecording: ({ title, body }) =>
+      Location.startLocationUpdatesAsync(RECORDING_TASK_NAME, {
+        ...FIX_OPTIONS,
+        activityType: Location.ActivityType.Fitness,
+        // iOS defaults to true, and does not restart paused updates in the background.
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: { notificationTitle: title, notificationBody: body },
+      }),
+
+    async stopRecording() {
+      if (await Location.hasStartedLocationUpdatesAsync(RECORDING_TASK_NAME)) {
+        await Location.stopLocationUpdatesAsync(RECORDING_TASK_NAME);
+      }
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './packet';
+export * from './samples';
+export * from './zones';
