@@ -61,8 +61,7 @@ export function createNativeAudio(): Audio {
       source.buffer = getBuffer(context, soundName);
       source.connect(context.destination);
       source.start(startTimeSec);
-      // `stop()` before the start time is not safe: the library then computes an empty frame range.
-      return () => source.disconnect();
+      return () => source.stop();
     },
     subscribeToInterruptions(listener) {
       interruptionListeners.add(listener);

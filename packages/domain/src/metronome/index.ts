@@ -1,0 +1,2 @@
+export * from './beat-scheduler';
+export * from './pace';

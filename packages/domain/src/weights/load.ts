@@ -1,0 +1,16 @@
+import type { WeightEntry } from '../sessions/session';
+import { convertToValidWeightKg } from './weight-code';
+
+/** The weight that the user lifts in each rep. */
+export type Load = Pick<WeightEntry, 'weightKg' | 'scannedCode'>;
+
+/** Returns `load` with `addedWeightKg` added, or null if the sum exceeds the weight limit. */
+export function addToLoad(load: Load, addedWeightKg: number): Load | null {
+  const weightKg = convertToValidWeightKg(load.weightKg + addedWeightKg, 'kg');
+  return weightKg === null ? null : { ...load, weightKg };
+}
+
+/** Returns the load of a pair of `load`, or null if it exceeds the weight limit. */
+export function doubleLoad(load: Load): Load | null {
+  return addToLoad(load, load.weightKg);
+}
