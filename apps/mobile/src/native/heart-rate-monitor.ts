@@ -112,7 +112,7 @@ export function createNativeHeartRateMonitor(): HeartRateMonitorService {
       }
 
       async function openConnection() {
-        // No `timeout`: on Android it also ends an established connection. The caller has its own.
+        // The caller times the attempt out; `cancelDeviceConnection` also aborts a pending one.
         const device = await manager.connectToDevice(deviceId);
         await device.discoverAllServicesAndCharacteristics();
         if (isClosed) return;

@@ -8,6 +8,10 @@ const RECORDING_TASK_NAME = 'record-route';
 const CACHED_POSITION_MAX_AGE_MS = 5 * 60_000;
 const POSITION_TIMEOUT_MS = 10_000;
 
+// In the background, Android runs JavaScript timers only while a task is pending. A task that
+// lasts a few frames lets the due ones fire, among them the heart-rate monitor's reconnection.
+const TASK_DURATION_MS = 50;
+
 const FIX_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
@@ -22,7 +26,7 @@ TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
   RECORDING_TASK_NAME,
   ({ data }) => {
     if (data?.locations) recordingListener?.(data.locations.map(convertToFix));
-    return Promise.resolve();
+    return new Promise((resolve) => setTimeout(resolve, TASK_DURATION_MS));
   },
 );
 
