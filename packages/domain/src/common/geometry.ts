@@ -1,6 +1,6 @@
 import type { Coordinates } from './schemas';
 
-const EARTH_RADIUS_M = 6_371_008.8;
+export const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle distance by the haversine formula. */

@@ -1,3 +1,7 @@
+export * from './bounds';
 export * from './camera';
+export * from './cities';
+export * from './clusters';
+export * from './markers';
 export * from './projection';
 export * from './style';

@@ -1,0 +1,4 @@
+export * from './endpoints';
+export * from './presence-cell';
+export * from './presence-source';
+export * from './presence-summary';
