@@ -1,0 +1,2 @@
+export { PoseCamera } from './pose-camera';
+export { type CameraState, useCamera } from './use-camera';

@@ -1,0 +1,65 @@
+import {
+  assertModelShapes,
+  DETECTOR_SHAPES,
+  LANDMARK_MODEL_SHAPES,
+  type ModelShapes,
+} from '@fitness/pose/pipeline';
+import landmarkModelAsset from '@mediapipe/pose/pose_landmark_full.tflite';
+import detectorAsset from '@mediapipe/pose/pose_solution_packed_assets.data';
+import { Asset } from 'expo-asset';
+import { Platform } from 'react-native';
+import {
+  loadTensorflowModel,
+  type TensorflowModelDelegate,
+  type TfliteModel,
+} from 'react-native-fast-tflite';
+
+export interface PoseModels {
+  detector: TfliteModel;
+  landmarks: TfliteModel;
+}
+
+export type Accelerator = 'hardware' | 'cpu';
+
+const HARDWARE_DELEGATE = Platform.OS === 'ios' ? 'core-ml' : 'android-gpu';
+
+// Models are kept until the app exits: fast-tflite never frees a delegate, and destroying a model
+// that has the GPU delegate aborts the process on PowerVR devices.
+const modelCache = new Map<string, TfliteModel>();
+
+async function loadModel(
+  assetId: number,
+  shapes: ModelShapes,
+  delegates: TensorflowModelDelegate[],
+): Promise<TfliteModel> {
+  const cacheKey = [assetId, ...delegates].join();
+  const cachedModel = modelCache.get(cacheKey);
+  if (cachedModel !== undefined) return cachedModel;
+
+  // In an Android release build an asset is a resource, which fast-tflite cannot open.
+  const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+  if (localUri === null) throw new Error(`model asset ${assetId} has no localUri`);
+  const model = await loadTensorflowModel({ url: localUri }, delegates);
+  assertModelShapes(
+    {
+      inputs: model.inputs.map((tensor) => tensor.shape),
+      outputs: model.outputs.map((tensor) => tensor.shape),
+    },
+    shapes,
+  );
+  modelCache.set(cacheKey, model);
+  return model;
+}
+
+export async function loadPoseModels(accelerator: Accelerator): Promise<PoseModels> {
+  const [detector, landmarks] = await Promise.all([
+    // The detector has sparse weights, which the hardware delegates do not support.
+    loadModel(detectorAsset, DETECTOR_SHAPES, []),
+    loadModel(
+      landmarkModelAsset,
+      LANDMARK_MODEL_SHAPES,
+      accelerator === 'hardware' ? [HARDWARE_DELEGATE] : [],
+    ),
+  ]);
+  return { detector, landmarks };
+}
