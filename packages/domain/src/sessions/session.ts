@@ -9,7 +9,7 @@ import {
   workoutFormatSchema,
 } from '../workouts/workout';
 
-const MAX_STEP_RESULT_COUNT = 5000;
+export const MAX_STEP_RESULT_COUNT = 5000;
 const MAX_WEIGHT_ENTRY_COUNT = 1000;
 const MAX_DURATION_SEC = 30 * 24 * 3600;
 
@@ -35,6 +35,10 @@ export const weightEntrySchema = z.object({
 });
 export type WeightEntry = z.infer<typeof weightEntrySchema>;
 
+/** The reps and weight of a set that the camera could not log, for the user to confirm. */
+const plannedSetSchema = z.object({ repCount: countSchema, weightKg: weightKgSchema.nullable() });
+export type PlannedSet = z.infer<typeof plannedSetSchema>;
+
 export const stepResultSchema = exerciseReferenceSchema.extend({
   targetReps: countSchema.nullable(),
   targetSec: durationSecSchema.nullable(),
@@ -48,6 +52,8 @@ export const stepResultSchema = exerciseReferenceSchema.extend({
   /** Mean range of motion of the camera reps; 1 is the exercise's full range. */
   meanDepth: z.number().min(0).max(1).nullable(),
   meanRepDurationMs: countSchema.nullable(),
+  /** Present until the user confirms it. It counts toward nothing. */
+  unconfirmedSet: plannedSetSchema.optional(),
 });
 export type StepResult = z.infer<typeof stepResultSchema>;
 
@@ -71,6 +77,8 @@ export const sessionSchema = z.object({
   stepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT),
   /** Completed rounds of a Tabata or AMRAP. */
   roundCount: countSchema.nullable(),
+  /** The number of steps in one round of a Tabata or AMRAP. */
+  roundStepCount: z.int().min(1).max(MAX_STEP_RESULT_COUNT).optional(),
   tonnageKg: z.number().min(0).max(1_000_000_000),
   distanceM: z.number().min(0).max(10_000_000).nullable(),
   score: countSchema.nullable(),

@@ -1,0 +1,230 @@
+import { describe, expect, it } from 'vitest';
+
+import { createRepStep, createTimedStep } from '../workouts/create-step';
+import { createSessionPlan } from './plan';
+import { reduceSession } from './reducer';
+import { getEndedSession } from './result';
+import { createSessionState } from './state';
+import {
+  COMPETITION_ID,
+  createRequest,
+  LUNGE,
+  SESSION_ID,
+  SQUAT,
+  START_TIME_MS,
+  startSession,
+} from './test-support';
+
+const LEGS = createRequest([createRepStep(SQUAT, 5, { restSec: 30 }), createRepStep(LUNGE, 4)]);
+const LEGS_ATTEMPT = {
+  ...LEGS,
+  attempt: { competitionId: COMPETITION_ID, sport: 'hiit' },
+} as const;
+
+describe('steps and rests', () => {
+  it('starts the rest when the target is reached', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+
+    expect(driver.getView()).toMatchObject({ phase: 'rest', repCount: 5, remainingSec: 30 });
+  });
+
+  it('starts the next step when the rest is over', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+    driver.advanceTime(30);
+
+    expect(driver.getView()).toMatchObject({ phase: 'work', step: LUNGE, repCount: 0 });
+  });
+
+  it('ignores camera reps during a rest', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(8);
+
+    expect(driver.endSession().stepResults).toMatchObject([{ repCount: 5 }]);
+  });
+
+  it('finishes after the last step', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+    driver.advanceTime(30);
+    driver.performReps(4);
+
+    expect(driver.getView()).toMatchObject({ status: 'finished', activeSec: 48 });
+  });
+
+  it('inserts a 3 s transition between different exercises without a rest', () => {
+    const driver = startSession(createRequest([createRepStep(SQUAT, 1), createRepStep(LUNGE, 1)]));
+    driver.performReps(1);
+
+    expect(driver.getView()).toMatchObject({ phase: 'transition', remainingSec: 3 });
+  });
+
+  it('inserts no transition between two steps of one exercise', () => {
+    const driver = startSession(createRequest([createRepStep(SQUAT, 1), createRepStep(SQUAT, 2)]));
+    driver.performReps(1);
+
+    expect(driver.getView()).toMatchObject({ phase: 'work', stepIndex: 1 });
+  });
+
+  it('adds 15 s for more rest', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+    driver.dispatch({ type: 'extendRest' });
+
+    expect(driver.getView().remainingSec).toBe(45);
+  });
+
+  it('marks a skipped step and keeps its reps', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(2);
+    driver.dispatch({ type: 'skip' });
+
+    expect(driver.endSession().stepResults).toMatchObject([{ repCount: 2, isSkipped: true }]);
+  });
+
+  it('continues an incomplete step from its count after going back', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(2);
+    driver.dispatch({ type: 'skip' });
+    driver.dispatch({ type: 'previous' });
+
+    expect(driver.getView()).toMatchObject({ phase: 'work', stepIndex: 0, repCount: 2 });
+  });
+
+  it('adds the reps of a repeated step to its result', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+    driver.dispatch({ type: 'previous' });
+    driver.performReps(5);
+
+    expect(driver.endSession().stepResults).toMatchObject([{ repCount: 10 }]);
+  });
+
+  it('records the mean depth and tempo of a step', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(2, 1);
+    driver.performReps(2, 0.8);
+
+    expect(driver.endSession().stepResults).toMatchObject([
+      { meanDepth: 0.9, meanRepDurationMs: 2000 },
+    ]);
+  });
+});
+
+describe('auto-advance', () => {
+  it('counts down from 10 s, 20 s after the last rep', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(3);
+    driver.advanceTime(20);
+
+    expect(driver.getView().autoAdvanceSec).toBe(10);
+  });
+
+  it('moves on with the actual count', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(3);
+    driver.advanceTime(30);
+
+    expect(driver.getView()).toMatchObject({ phase: 'rest', repCount: 3 });
+  });
+
+  it.each([
+    { type: 'cancelAutoAdvance' },
+    { type: 'cameraRep', depth: 1, durationMs: 900 },
+  ] as const)('is cancelled by $type', (action) => {
+    const driver = startSession(LEGS);
+    driver.advanceTime(29);
+    driver.dispatch(action);
+    driver.advanceTime(19);
+
+    expect(driver.getView()).toMatchObject({ phase: 'work', autoAdvanceSec: null });
+  });
+
+  it('does not apply in timer mode', () => {
+    const driver = startSession(LEGS);
+    driver.dispatch({ type: 'setTimerMode', isTimerMode: true });
+    driver.advanceTime(600);
+
+    expect(driver.getView()).toMatchObject({ phase: 'work', stepIndex: 0 });
+  });
+
+  it.each([
+    ['a competition attempt', LEGS_ATTEMPT],
+    ['a quick session', { exerciseId: 'squat' }],
+  ])('does not apply in %s', (_, request) => {
+    const driver = startSession(request);
+    driver.advanceTime(600);
+
+    expect(driver.getView()).toMatchObject({ status: 'running', phase: 'work', stepIndex: 0 });
+  });
+});
+
+describe('time', () => {
+  it('counts a pause as elapsed time and not as active time', () => {
+    const driver = startSession(LEGS);
+    driver.advanceTime(12);
+    driver.dispatch({ type: 'pause' });
+    driver.advanceTime(100);
+
+    expect(driver.endSession()).toMatchObject({
+      activeSec: 12,
+      startedAt: new Date(START_TIME_MS).toISOString(),
+      endedAt: new Date(START_TIME_MS + 112_000).toISOString(),
+    });
+  });
+
+  it('holds the timer of a step during the countdown after a pause', () => {
+    const driver = startSession(createRequest([createTimedStep(SQUAT, 30)]));
+    driver.dispatch({ type: 'pause' });
+    driver.dispatch({ type: 'resume' });
+    driver.advanceTime(2);
+
+    expect(driver.getView()).toMatchObject({ countdownSec: 1, remainingSec: 30 });
+  });
+
+  it('keeps running when the clock is set back', () => {
+    const driver = startSession({ exerciseId: 'squat' });
+    driver.advanceTime(10);
+    driver.advanceTime(-3600);
+    driver.advanceTime(5);
+
+    expect(driver.endSession().activeSec).toBe(15);
+  });
+
+  it.each([
+    [9.9, 'discarded'],
+    [10, 'finished'],
+  ])('ends after %d s as %s', (durationSec, expectedState) => {
+    const driver = startSession(LEGS);
+    driver.advanceTime(durationSec);
+
+    expect(driver.endSession().state).toBe(expectedState);
+  });
+
+  it('leaves no record when it ends before the start', () => {
+    const state = createSessionState(createSessionPlan(SESSION_ID, LEGS));
+
+    expect(getEndedSession(reduceSession(state, { type: 'end', timestampMs: 1 }))).toBeNull();
+  });
+});
+
+describe('a competition attempt', () => {
+  it('takes the sport of the competition and ignores the level scale', () => {
+    const session = startSession({ ...LEGS_ATTEMPT, levelScale: 0.5 }).endSession();
+
+    expect(session).toMatchObject({
+      sport: 'hiit',
+      levelScale: 1,
+      stepResults: [{ targetReps: 5 }],
+    });
+  });
+
+  it('cannot go back', () => {
+    const driver = startSession(LEGS_ATTEMPT);
+    driver.performReps(5);
+    driver.dispatch({ type: 'previous' });
+
+    expect(driver.getView().phase).toBe('rest');
+  });
+});

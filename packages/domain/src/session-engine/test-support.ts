@@ -1,0 +1,63 @@
+import { createExerciseReference } from '../exercises/exercise-reference';
+import { createWorkoutDefinition } from '../workouts/create-workout';
+import type { Step, WorkoutDefinition } from '../workouts/workout';
+import { createSessionPlan, type SessionRequest } from './plan';
+import { reduceSession } from './reducer';
+import { getEndedSession } from './result';
+import { createSessionState } from './state';
+import type { SessionAction } from './types';
+import { getSessionView } from './view';
+
+export const SESSION_ID = '0b0e3d0c-6f0b-4c5e-9a55-0d6c1f1f0001';
+export const WORKOUT_ID = '0b0e3d0c-6f0b-4c5e-9a55-0d6c1f1f0002';
+export const COMPETITION_ID = '0b0e3d0c-6f0b-4c5e-9a55-0d6c1f1f0003';
+export const START_TIME_MS = Date.UTC(2026, 0, 10, 18);
+export const SQUAT = createExerciseReference('squat');
+export const LUNGE = createExerciseReference('lunge');
+export const BENCH_PRESS = createExerciseReference('bench-press');
+
+export function createRequest(steps: Step[], fields: Partial<WorkoutDefinition> = {}) {
+  const workout = {
+    id: WORKOUT_ID,
+    ...createWorkoutDefinition({ name: 'Legs', steps, ...fields }),
+  };
+  return { workout, levelScale: workout.levelScale };
+}
+
+/** Returns a driver for a session whose countdown has ended at `START_TIME_MS`. */
+export function startSession(request: SessionRequest) {
+  let state = createSessionState(createSessionPlan(SESSION_ID, request));
+  let timestampMs = START_TIME_MS - 3000;
+
+  function dispatch(action: SessionAction) {
+    state = reduceSession(state, { ...action, timestampMs });
+  }
+
+  function advanceTime(durationSec: number) {
+    timestampMs += durationSec * 1000;
+    dispatch({ type: 'tick' });
+  }
+
+  dispatch({ type: 'start' });
+  advanceTime(3);
+
+  return {
+    dispatch,
+    advanceTime,
+    getView: () => getSessionView(state),
+    /** Each rep takes 2 s. */
+    performReps(repCount: number, depth = 1) {
+      for (let repIndex = 0; repIndex < repCount; repIndex += 1) {
+        advanceTime(2);
+        dispatch({ type: 'cameraRep', depth, durationMs: 2000 });
+      }
+    },
+    /** Ends the session unless it has ended by itself. */
+    endSession() {
+      dispatch({ type: 'end' });
+      const session = getEndedSession(state);
+      if (!session) throw new Error(`No session record in status ${state.status}`);
+      return session;
+    },
+  };
+}
