@@ -1,0 +1,237 @@
+import type { FigureAnimation } from '../animation';
+
+export const PUSH_ANIMATIONS = {
+  'push-up': {
+    anchor: 'toe',
+    durationMs: 1000,
+    stillIndex: 0,
+    keyframes: [
+      { spine: [70, 70, 64], arm: [-13, 8], leg: [-66, -74, 5] },
+      { spine: [76, 76, 70], arm: [-47, 31], leg: [-67, -85, 5] },
+      { spine: [81, 81, 75], arm: [-71, 40], leg: [-73, -90, 5] },
+      { spine: [87, 87, 81], arm: [-98, 38], leg: [-83, -91, 5] },
+    ],
+  },
+  'shoulder-press': {
+    view: 'front',
+    anchor: 'ankle',
+    durationMs: 1000,
+    stillIndex: 0,
+    equipment: 'dumbbells',
+    keyframes: [
+      { spine: [0, 0, 0], arm: [75, 178], leg: [5, 3, 65] },
+      { spine: [0, 0, 0], arm: [162, 180], leg: [5, 3, 65] },
+    ],
+  },
+  'lateral-raise': {
+    view: 'front',
+    anchor: 'ankle',
+    durationMs: 1100,
+    equipment: 'dumbbells',
+    keyframes: [
+      { spine: [0, 0, 0], arm: [14, 14], leg: [5, 3, 65] },
+      { spine: [0, 0, 0], arm: [90, 86], leg: [5, 3, 65] },
+    ],
+  },
+  'front-raise': {
+    anchor: 'ankle',
+    durationMs: 1100,
+    equipment: 'dumbbell',
+    keyframes: [
+      { spine: [0, 0, 0], arm: [12, 16], leg: [5, 3, 90], farLeg: [-7, -9, 90] },
+      { spine: [0, 0, 0], arm: [90, 94], leg: [5, 3, 90], farLeg: [-7, -9, 90] },
+    ],
+  },
+  'triceps-extension': {
+    anchor: 'ankle',
+    durationMs: 1100,
+    equipment: 'dumbbell',
+    keyframes: [
+      { spine: [0, 4, 34], arm: [200, 186], leg: [5, 3, 90], farLeg: [-7, -9, 90] },
+      { spine: [0, 4, 34], arm: [204, 290], leg: [5, 3, 90], farLeg: [-7, -9, 90] },
+    ],
+  },
+  'bench-press': {
+    anchor: 'hip',
+    durationMs: 1200,
+    equipment: 'barbell',
+    keyframes: [
+      { spine: [-90, -90, -90], arm: [79, 214], leg: [83, 6, 90] },
+      { spine: [-90, -90, -90], arm: [121, 217], leg: [83, 6, 90] },
+      { spine: [-90, -90, -90], arm: [168, 188], leg: [83, 6, 90] },
+    ],
+    scenery: [
+      {
+        radius: 2.4,
+        points: [
+          [-44, -8],
+          [6, -8],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [-40, -8],
+          [-40, -24],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [2, -8],
+          [2, -24],
+        ],
+      },
+    ],
+  },
+  'incline-press': {
+    anchor: 'hip',
+    durationMs: 1200,
+    equipment: 'dumbbell',
+    keyframes: [
+      { spine: [-55, -55, -33], arm: [30, 172], leg: [88, 6, 90] },
+      { spine: [-55, -55, -33], arm: [99, 174], leg: [88, 6, 90] },
+      { spine: [-55, -55, -33], arm: [168, 176], leg: [88, 6, 90] },
+    ],
+    scenery: [
+      {
+        radius: 2.4,
+        points: [
+          [-36, 15],
+          [-3, -8],
+          [10, -8],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [-22, 5],
+          [-28, -22],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [5, -8],
+          [5, -22],
+        ],
+      },
+    ],
+  },
+  'chest-fly': {
+    anchor: 'hip',
+    durationMs: 1300,
+    equipment: 'dumbbells',
+    keyframes: [
+      { spine: [-90, -90, -90], arm: [165, 185], leg: [83, 6, 90], farArm: [205, 185] },
+      { spine: [-90, -90, -90], arm: [112, 140], leg: [83, 6, 90], farArm: [245, 218] },
+    ],
+    scenery: [
+      {
+        radius: 2.4,
+        points: [
+          [-44, -8],
+          [6, -8],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [-40, -8],
+          [-40, -24],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [2, -8],
+          [2, -24],
+        ],
+      },
+    ],
+  },
+  'overhead-press': {
+    view: 'front',
+    anchor: 'ankle',
+    durationMs: 1200,
+    equipment: 'barbell',
+    keyframes: [
+      { spine: [0, 0, 0], arm: [38, 172], leg: [5, 3, 65] },
+      { spine: [0, 0, 0], arm: [78, 194], leg: [5, 3, 65] },
+      { spine: [0, 0, 0], arm: [111, 194], leg: [5, 3, 65] },
+      { spine: [0, 0, 0], arm: [153, 170], leg: [5, 3, 65] },
+    ],
+  },
+  'pike-push-up': {
+    anchor: 'toe',
+    durationMs: 1100,
+    stillIndex: 0,
+    keyframes: [
+      { spine: [136, 136, 100], arm: [21, 57], leg: [-20, -35, 38] },
+      { spine: [137, 137, 106], arm: [-1, 72], leg: [-26, -43, 38] },
+      { spine: [138, 138, 112], arm: [-17, 80], leg: [-39, -42, 38] },
+    ],
+    scenery: [
+      {
+        radius: 1,
+        points: [
+          [-9, -4],
+          [62, -4],
+        ],
+      },
+    ],
+  },
+  dip: {
+    anchor: 'wrist',
+    durationMs: 1000,
+    stillIndex: 1,
+    keyframes: [
+      { spine: [-14, -14, -8], arm: [-32, 2], leg: [63, 53, 140] },
+      { spine: [-7, -7, -4], arm: [-60, 10], leg: [86, 45, 140] },
+      { spine: [0, 0, 0], arm: [-84, 7], leg: [100, 48, 140] },
+    ],
+    scenery: [
+      {
+        radius: 2.4,
+        points: [
+          [-22, -5],
+          [1, -5],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [-18, -5],
+          [-18, -21],
+        ],
+      },
+      {
+        radius: 1.5,
+        points: [
+          [-3, -5],
+          [-3, -21],
+        ],
+      },
+    ],
+  },
+  'triceps-pushdown': {
+    anchor: 'ankle',
+    durationMs: 1000,
+    stillIndex: 0,
+    cableOrigin: [25, 88],
+    keyframes: [
+      { spine: [12, 12, 7], arm: [8, 120], leg: [12, -4, 90] },
+      { spine: [12, 12, 7], arm: [8, 25], leg: [12, -4, 90] },
+    ],
+    scenery: [
+      {
+        radius: 1.8,
+        points: [
+          [23, 88],
+          [36, 88],
+          [36, -1],
+        ],
+      },
+    ],
+  },
+} satisfies Record<string, FigureAnimation>;

@@ -1,0 +1,145 @@
+import type { FigureAnimation, Point } from './animation';
+import {
+  addPoints,
+  computeAngle,
+  createCapsule,
+  createCircle,
+  createPolyline,
+  getMidpoint,
+  movePoint,
+  type Capsule,
+} from './geometry';
+import type { Pose } from './pose';
+import type { ArmJoints, Skeleton } from './skeleton';
+
+const CURVE_SEGMENT_COUNT = 16;
+
+function createCrossbar(centre: Point, angle: number, halfLength: number, radius: number): Capsule {
+  'worklet';
+  return createCapsule(
+    movePoint(centre, angle, -halfLength),
+    movePoint(centre, angle, halfLength),
+    radius,
+  );
+}
+
+/** Samples `getPoint` over fractions from 0 to 1. */
+function createCurve(getPoint: (fraction: number) => Point, radius: number): Capsule[] {
+  'worklet';
+  const points = Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) =>
+    getPoint(index / CURVE_SEGMENT_COUNT),
+  );
+  return createPolyline(points, radius);
+}
+
+function createDumbbell({ elbow, wrist }: ArmJoints): Capsule[] {
+  'worklet';
+  const forearmAngle = computeAngle(elbow, wrist);
+  const createPlate = (distance: number) =>
+    createCrossbar(movePoint(wrist, forearmAngle + 90, distance), forearmAngle, 2.3, 2.1);
+  return [createCrossbar(wrist, forearmAngle + 90, 5, 1.2), createPlate(-5.3), createPlate(5.3)];
+}
+
+function createKettlebell(wrist: Point, angle: number): Capsule[] {
+  'worklet';
+  const bell = movePoint(wrist, angle, 8.6);
+  const handlePoints = [
+    movePoint(bell, angle + 90, 3),
+    movePoint(wrist, angle + 90, 3.4),
+    movePoint(wrist, angle - 90, 3.4),
+    movePoint(bell, angle - 90, 3),
+  ];
+  return [createCircle(bell, 5.4), ...createPolyline(handlePoints, 0.9)];
+}
+
+/** A barbell from the side is its nearest plate. */
+function createBarbellPlate(centre: Point): Capsule[] {
+  'worklet';
+  return createCurve((fraction) => movePoint(centre, fraction * 360, 5.4), 3.6);
+}
+
+function createBarbellFromFront(centre: Point): Capsule[] {
+  'worklet';
+  const createPlate = (x: number, halfHeight: number) =>
+    createCrossbar(addPoints(centre, [x, 0]), 0, halfHeight, 1.7);
+  return [
+    createCrossbar(centre, 90, 36, 1),
+    createPlate(-27, 7),
+    createPlate(27, 7),
+    createPlate(-31, 4.5),
+    createPlate(31, 4.5),
+  ];
+}
+
+function createRope({ near, far }: Skeleton, ropeHeight: number): Capsule[] {
+  'worklet';
+  const centre = getMidpoint(near.wrist, far.wrist);
+  const halfWidth = near.wrist[0] - centre[0];
+  return createCurve(
+    (fraction) =>
+      addPoints(centre, [
+        halfWidth * Math.cos(fraction * Math.PI),
+        ropeHeight * Math.sin(fraction * Math.PI),
+      ]),
+    0.8,
+  );
+}
+
+function createHeldEquipment(
+  animation: FigureAnimation,
+  pose: Pose,
+  skeleton: Skeleton,
+): Capsule[] {
+  'worklet';
+  const { near, far } = skeleton;
+  const handCentre = getMidpoint(near.wrist, far.wrist);
+  const isFrontView = animation.view === 'front';
+  switch (animation.equipment) {
+    case 'dumbbell':
+      return createDumbbell(near);
+    case 'dumbbells':
+      return [...createDumbbell(near), ...createDumbbell(far)];
+    case 'kettlebell':
+      return createKettlebell(near.wrist, pose.arm[1]);
+    case 'kettlebell-at-chest':
+      return createKettlebell(near.wrist, 35);
+    case 'kettlebells':
+      return [...createKettlebell(near.wrist, 0), ...createKettlebell(far.wrist, 0)];
+    case 'barbell':
+      return isFrontView ? createBarbellFromFront(handCentre) : createBarbellPlate(near.wrist);
+    case 'barbell-on-back':
+      return createBarbellPlate(movePoint(skeleton.chest, 265 - pose.spine[1], 5));
+    case 'bar':
+      return [createCrossbar(handCentre, 90, 29, 1.3)];
+    case 'band':
+      return [createCapsule(near.wrist, far.wrist, 1.1)];
+    case 'rope':
+      return createRope(skeleton, pose.ropeHeight);
+    case 'foot-plate':
+      return [
+        createCrossbar(
+          movePoint(getMidpoint(near.ankle, near.toe), pose.leg[2] - 90, 4.4),
+          pose.leg[2],
+          11,
+          2,
+        ),
+      ];
+    case 'ankle-pad':
+      return [createCircle(movePoint(near.ankle, pose.leg[1] - 115, 6.4), 3.8)];
+    case undefined:
+      return [];
+  }
+}
+
+/** Returns the equipment that moves with the figure. */
+export function createEquipment(
+  animation: FigureAnimation,
+  pose: Pose,
+  skeleton: Skeleton,
+): Capsule[] {
+  'worklet';
+  const capsules = createHeldEquipment(animation, pose, skeleton);
+  if (animation.cableOrigin === undefined) return capsules;
+  const handCentre = getMidpoint(skeleton.near.wrist, skeleton.far.wrist);
+  return [...capsules, createCapsule(animation.cableOrigin, handCentre, 0.7)];
+}

@@ -1,0 +1,1 @@
+export { ExerciseIllustration } from './exercise-illustration';
