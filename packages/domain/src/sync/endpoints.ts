@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import { defineEndpoint } from '../api/endpoint';
 import { errorResponseSchema } from '../api/errors';
+import { idParamsSchema } from '../api/schemas';
 import { idSchema } from '../common/schemas';
+import { profileSchema } from '../profile/profile';
+import { sessionSchema } from '../sessions/session';
 import { SYNC_TABLES } from './tables';
 
 export const MAX_PUSH_WRITE_COUNT = 100;
@@ -25,6 +28,9 @@ export type SyncWrite = z.infer<typeof writeSchema>;
 const changeSchema = recordChangeSchema.extend({ revision: z.int() });
 export type SyncChange = z.infer<typeof changeSchema>;
 
+const rejectionSchema = errorResponseSchema.extend({ sequenceNumber: z.int() });
+export type SyncRejection = z.infer<typeof rejectionSchema>;
+
 export const pushWritesEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/sync/push',
@@ -35,7 +41,7 @@ export const pushWritesEndpoint = defineEndpoint({
   }),
   response: z.object({
     /** Every write that is not listed here is stored. */
-    rejections: z.array(errorResponseSchema.extend({ sequenceNumber: z.int() })),
+    rejections: z.array(rejectionSchema),
   }),
 });
 
@@ -48,4 +54,19 @@ export const pullChangesEndpoint = defineEndpoint({
     limit: z.coerce.number<number>().int().min(1).max(MAX_PULL_CHANGE_COUNT).default(200),
   }),
   response: z.object({ changes: z.array(changeSchema), hasMore: z.boolean() }),
+});
+
+export const getProfileEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/profile',
+  summary: "Get the caller's profile",
+  response: profileSchema,
+});
+
+export const getSessionEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/sessions/:id',
+  summary: "Get one of the caller's sessions",
+  params: idParamsSchema,
+  response: sessionSchema,
 });

@@ -1,2 +1,3 @@
 export * from './endpoints';
 export * from './tables';
+export * from './validate-write';

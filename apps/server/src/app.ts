@@ -1,0 +1,56 @@
+import fastifyRateLimit from '@fastify/rate-limit';
+import fastifySwagger from '@fastify/swagger';
+import fastifyWebsocket from '@fastify/websocket';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+
+import type { ServerContext } from './context';
+import { FEATURES } from './features';
+import { handleError, handleUnknownRoute } from './http/errors';
+import { createLogController, logResponse } from './http/request-log';
+import { createRouter } from './http/router';
+import { compileValidator } from './http/validation';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 4 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Builds the HTTP application. Its plugins and routes load on `ready`, `listen` or `inject`. */
+export function buildApp(context: ServerContext): FastifyInstance {
+  const { config } = context;
+  const app = Fastify({
+    loggerInstance: context.logger as FastifyBaseLogger,
+    logController: createLogController(),
+    trustProxy: config.TRUST_PROXY ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onResponse', logResponse);
+
+  app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  app.register(fastifyRateLimit, {
+    max: config.MAX_REQUESTS_PER_IP_PER_MINUTE,
+    timeWindow: 60_000,
+  });
+  app.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Fitness API', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  app.register(async (routeScope) => {
+    routeScope.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+    const router = createRouter(routeScope, context);
+    for (const feature of FEATURES) await feature.registerRoutes(router, context);
+  });
+  return app;
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+
+const secretSchema = z.string().min(MIN_SECRET_LENGTH);
+const countSchema = z.coerce.number().int().min(1);
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: countSchema.default(10),
+  DATABASE_STATEMENT_TIMEOUT_MS: z.coerce.number().int().min(0).default(15_000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+  TOKEN_SECRET: secretSchema,
+  SIGN_IN_CODE_SECRET: secretSchema,
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  TRUST_PROXY: z.string().optional(),
+  TILE_DIRECTORY: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  MAX_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(3000),
+  MAX_SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(100),
+  MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR: countSchema.default(5),
+  MAX_SIGN_IN_CODES_PER_EMAIL_PER_DAY: countSchema.default(15),
+});
+
+/** The server's settings. docs/operations.md describes each. */
+export type Config = z.infer<typeof configSchema>;
+
+export class ConfigError extends Error {
+  override readonly name = 'ConfigError';
+}
+
+/** Validates `environment`, in which an empty variable counts as unset. Errors omit the values. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const variables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(variables), {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new ConfigError(`invalid configuration: ${problems.join('; ')}`);
+}

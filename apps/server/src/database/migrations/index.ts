@@ -1,0 +1,24 @@
+import { accountsMigration } from './0001-accounts';
+import { syncMigration } from './0002-sync';
+import { reportsMigration } from './0003-reports';
+import { workoutsMigration } from './0004-workouts';
+import { friendsMigration } from './0005-friends';
+import { competitionsMigration } from './0006-competitions';
+import { eventsMigration } from './0007-events';
+import { presenceMigration } from './0008-presence';
+import { mapMigration } from './0009-map';
+import { analysisMigration } from './0010-analysis';
+
+/** Migrations run in the order of their names. A released migration never changes. */
+export const MIGRATIONS = {
+  '0001-accounts': accountsMigration,
+  '0002-sync': syncMigration,
+  '0003-reports': reportsMigration,
+  '0004-workouts': workoutsMigration,
+  '0005-friends': friendsMigration,
+  '0006-competitions': competitionsMigration,
+  '0007-events': eventsMigration,
+  '0008-presence': presenceMigration,
+  '0009-map': mapMigration,
+  '0010-analysis': analysisMigration,
+};

@@ -1,0 +1,20 @@
+import type { ServerContext } from './context';
+import type { Router } from './http/router';
+
+export interface Job {
+  /** Unique among all features. */
+  name: string;
+  /** A crontab pattern in UTC. One process runs each occurrence. */
+  schedule?: string;
+  run(context: ServerContext, payload: unknown): Promise<void>;
+}
+
+/** What a feature contributes to the server. */
+export interface ServerFeature {
+  registerRoutes(router: Router, context: ServerContext): void | Promise<void>;
+  jobs?: readonly Job[];
+  /** Returns the feature's rows about `userId` for the account export, by section name. */
+  exportUserData?(context: ServerContext, userId: string): Promise<Record<string, unknown[]>>;
+  /** Runs in the transaction that deletes `userId`, for changes that no foreign key can make. */
+  prepareUserDeletion?(context: ServerContext, userId: string): Promise<void>;
+}

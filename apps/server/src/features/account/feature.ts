@@ -1,0 +1,19 @@
+import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
+
+import type { ServerFeature } from '../../feature';
+import { deleteAccount, exportAccount } from './service';
+
+/** Creates the feature that exports and deletes what `features` store about a user. */
+export function createAccountFeature(features: readonly ServerFeature[]): ServerFeature {
+  return {
+    registerRoutes(router, context) {
+      router.registerEndpoint(exportAccountEndpoint, ({ userId }) =>
+        exportAccount(context, features, userId),
+      );
+      router.registerEndpoint(deleteAccountEndpoint, async ({ userId }) => {
+        await deleteAccount(context, features, userId);
+        return {};
+      });
+    },
+  };
+}

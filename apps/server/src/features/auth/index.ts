@@ -1,0 +1,2 @@
+export { createTokenPair } from './refresh-tokens';
+export { findOrCreateUser } from './users';

@@ -1,0 +1,17 @@
+import { reportContentEndpoint } from '@fitness/domain/reports';
+
+import type { ServerFeature } from '../../feature';
+import { listReportsByReporter } from './repository';
+import { reportContent } from './service';
+
+export const reportsFeature: ServerFeature = {
+  registerRoutes(router, context) {
+    router.registerEndpoint(reportContentEndpoint, async ({ userId, body }) => {
+      await reportContent(context, userId, body);
+      return {};
+    });
+  },
+  exportUserData: async ({ database }, userId) => ({
+    reports: await listReportsByReporter(database, userId),
+  }),
+};

@@ -1,0 +1,1 @@
+export { isNotHidden } from './visibility';

@@ -1,0 +1,19 @@
+import type { Report } from '@fitness/domain/reports';
+
+import type { ServerContext } from '../../context';
+import { enforceRateLimit, type RateLimit } from '../../security/rate-limits';
+import { upsertReport, userExists } from './repository';
+
+const REPORT_LIMIT: RateLimit = { name: 'reports per user', maxRequestCount: 30, windowSec: 3600 };
+
+/** Stores `report`. The caller does not learn whether the content exists. */
+export async function reportContent(
+  context: ServerContext,
+  reporterId: string,
+  report: Report,
+): Promise<void> {
+  await enforceRateLimit(context, REPORT_LIMIT, reporterId);
+  if (await userExists(context.database, report.authorId)) {
+    await upsertReport(context.database, reporterId, report, context.clock.now());
+  }
+}

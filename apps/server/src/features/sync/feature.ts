@@ -1,0 +1,8 @@
+import type { ServerFeature } from '../../feature';
+import { registerSyncRoutes } from './routes';
+import { exportRecords } from './service';
+
+export const syncFeature: ServerFeature = {
+  registerRoutes: registerSyncRoutes,
+  exportUserData: exportRecords,
+};

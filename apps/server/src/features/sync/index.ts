@@ -1,0 +1,2 @@
+export { findRecord, listRecords, lockUser } from './repository';
+export { saveRecord } from './service';

@@ -1,0 +1,15 @@
+import type { SyncRecord, SyncTable } from '@fitness/domain/sync';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+interface SyncedRow<Document> {
+  userId: string;
+  id: string;
+  revision: number;
+  /** Null is a tombstone. */
+  document: Document | null;
+  documentBytes: GeneratedAlways<number>;
+  /** By device id, the sequence number of that device's latest write to the record. */
+  sequenceNumbers: Generated<Record<string, number>>;
+}
+
+export type SyncTables = { [Table in SyncTable]: SyncedRow<SyncRecord<Table>> };

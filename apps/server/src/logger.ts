@@ -1,0 +1,43 @@
+import type { FastifyRequest } from 'fastify';
+import pg from 'pg';
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+import type { Config } from './config';
+
+const EMAIL_PATTERN = /[^\s<>"]+@[^\s<>"]+/g;
+const DATA_EXCEPTION_CLASS = '22';
+
+/** Returns `error.message` without user data: SMTP replies and data exceptions quote values. */
+function redactMessage(error: Error): string {
+  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS)) {
+    return `data exception in ${error.routine}`;
+  }
+  return error.message.replace(EMAIL_PATTERN, '[email]');
+}
+
+/** Keeps a fixed set of properties, because others (such as pg's `detail`) hold row values. */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  return {
+    type: error.constructor.name,
+    code: 'code' in error ? error.code : undefined,
+    message: redactMessage(error),
+    stack: error.stack
+      ?.split('\n')
+      .filter((line) => line.startsWith('    at '))
+      .join('\n'),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+/** Logs the route pattern in place of the URL, whose path and query can hold coordinates. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url ?? null };
+}
+
+export function createLogger(config: Config, destination?: DestinationStream): Logger {
+  return pino(
+    { level: config.LOG_LEVEL, serializers: { err: serializeError, req: serializeRequest } },
+    destination,
+  );
+}

@@ -1,0 +1,3 @@
+export interface RateLimitTables {
+  rateLimitWindows: { keyHash: string; requestCount: number; expiresAt: Date };
+}

@@ -1,0 +1,20 @@
+const UNREACHABLE_LIMIT = String(1_000_000_000);
+
+/** The settings of a local server, apart from DATABASE_URL. The secrets are not secret. */
+export const DEVELOPMENT_ENVIRONMENT = {
+  SMTP_URL: 'smtp://127.0.0.1:1025',
+  MAIL_FROM: 'Fitness <sign-in@fitness.test>',
+  TOKEN_SECRET: 'token-secret-for-local-development-only',
+  SIGN_IN_CODE_SECRET: 'code-secret-for-local-development-only',
+  PORT: '0',
+  LOG_LEVEL: 'error',
+};
+
+/** Lifts the limits that tests and benchmarks exceed, since all their users share one address. */
+export const UNLIMITED_ENVIRONMENT = {
+  MAX_REQUESTS_PER_IP_PER_MINUTE: UNREACHABLE_LIMIT,
+  MAX_SIGN_IN_REQUESTS_PER_IP_PER_HOUR: UNREACHABLE_LIMIT,
+  MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR: UNREACHABLE_LIMIT,
+  MAX_SIGN_IN_CODES_PER_EMAIL_PER_DAY: UNREACHABLE_LIMIT,
+  DATABASE_STATEMENT_TIMEOUT_MS: '0',
+};

@@ -1,0 +1,3 @@
+import type { AccessCase } from '../access-case';
+
+export const mapAccessCases: AccessCase[] = [];
