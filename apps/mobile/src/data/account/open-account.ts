@@ -1,0 +1,77 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { User } from '@fitness/domain/auth';
+
+import type { Services } from '../../services/services';
+import { type ApiClient, createApiClient, type TokenStore } from '../api/api-client';
+import { migrateDatabase } from '../database/migrate-database';
+import { ACCOUNT_MIGRATIONS } from '../database/migrations';
+import { createLocalStore, type LocalStore } from '../store/local-store';
+import { readSetting, type Setting, writeSetting } from '../store/settings';
+import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
+import { openQueryClient } from './query-client';
+
+const DEVICE_ID_SETTING: Setting<string | null> = { key: 'sync.deviceId', defaultValue: null };
+
+/** Everything that belongs to the signed-in user. Nothing in it is shared with another account. */
+export interface Account {
+  user: User;
+  store: LocalStore;
+  api: ApiClient;
+  sync: SyncEngine;
+  queryClient: QueryClient;
+  /** Makes `close` delete the local database. */
+  markDeleted(): void;
+  close(): Promise<void>;
+}
+
+export function getDatabaseName(userId: string): string {
+  return `account-${userId}`;
+}
+
+export async function openAccount(
+  services: Pick<Services, 'databases' | 'device' | 'lifecycle' | 'network' | 'transport'>,
+  user: User,
+  tokenStore: TokenStore,
+): Promise<Account> {
+  const { databases, device, lifecycle, network, transport } = services;
+  const database = await databases.open(getDatabaseName(user.id));
+  migrateDatabase(database, ACCOUNT_MIGRATIONS);
+  const store = createLocalStore(database);
+  const { queryClient, closeQueryClient } = await openQueryClient(store);
+
+  const deviceId = readSetting(store, DEVICE_ID_SETTING) ?? device.generateId();
+  writeSetting(store, DEVICE_ID_SETTING, deviceId);
+  const api = createApiClient(transport, tokenStore);
+  const sync = createSyncEngine({ store, api, deviceId });
+  sync.requestSync();
+
+  function refreshIfAvailable(isAvailable: boolean): void {
+    if (!isAvailable) return;
+    sync.requestSync();
+    void queryClient.invalidateQueries();
+  }
+  const unsubscribers = [
+    network.subscribe(refreshIfAvailable),
+    lifecycle.subscribe(refreshIfAvailable),
+  ];
+
+  let isDeleted = false;
+  return {
+    user,
+    store,
+    api,
+    sync,
+    queryClient,
+    markDeleted() {
+      isDeleted = true;
+    },
+    async close() {
+      for (const unsubscribe of unsubscribers) unsubscribe();
+      closeQueryClient();
+      await sync.stop();
+      database.close();
+      if (isDeleted) await databases.delete(getDatabaseName(user.id));
+    },
+  };
+}

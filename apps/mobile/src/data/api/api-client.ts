@@ -1,0 +1,71 @@
+import {
+  ApiError,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@fitness/domain/api';
+import { refreshTokensEndpoint, type TokenPair } from '@fitness/domain/auth';
+
+import type { Transport } from '../../services/transport';
+import { callEndpoint } from './call-endpoint';
+
+/** The tokens of one sign-in. */
+export interface TokenStore {
+  getTokens(): TokenPair;
+  saveTokens(tokens: TokenPair): Promise<void>;
+  /** Called when the server refuses the refresh token. */
+  markExpired(): void;
+}
+
+export interface ApiClient {
+  /** Calls `endpoint` as the signed-in user, and renews an expired access token once. */
+  call<Definition extends Endpoint>(
+    endpoint: Definition,
+    input: EndpointInput<Definition>,
+  ): Promise<EndpointResponse<Definition>>;
+  getAccessToken(): string;
+  /** Concurrent calls share one request. */
+  refreshTokens(): Promise<void>;
+}
+
+function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.statusCode === 401;
+}
+
+export function createApiClient(transport: Transport, tokenStore: TokenStore): ApiClient {
+  let pendingRefresh: Promise<void> | null = null;
+
+  const getAccessToken = () => tokenStore.getTokens().accessToken;
+
+  async function exchangeRefreshToken(): Promise<void> {
+    try {
+      const body = { refreshToken: tokenStore.getTokens().refreshToken };
+      await tokenStore.saveTokens(await callEndpoint(transport, refreshTokensEndpoint, { body }));
+    } catch (error) {
+      if (isUnauthorized(error)) tokenStore.markExpired();
+      throw error;
+    }
+  }
+
+  function refreshTokens(): Promise<void> {
+    pendingRefresh ??= exchangeRefreshToken().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  }
+
+  return {
+    async call(endpoint, input) {
+      const accessToken = getAccessToken();
+      try {
+        return await callEndpoint(transport, endpoint, input, accessToken);
+      } catch (error) {
+        if (!isUnauthorized(error)) throw error;
+        if (getAccessToken() === accessToken) await refreshTokens();
+        return callEndpoint(transport, endpoint, input, getAccessToken());
+      }
+    },
+    getAccessToken,
+    refreshTokens,
+  };
+}

@@ -1,0 +1,4 @@
+/** No response arrived: the phone is offline, the server is unreachable or the request timed out. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}

@@ -1,0 +1,12 @@
+import { OUTDOOR_MIGRATION } from './outdoor';
+import { RECORDS_MIGRATION } from './records';
+import { SESSION_PROGRESS_MIGRATION } from './session-progress';
+import { STATISTICS_MIGRATION } from './statistics';
+
+/** The schema of an account's database. Append only: a released script must not change. */
+export const ACCOUNT_MIGRATIONS = [
+  RECORDS_MIGRATION,
+  SESSION_PROGRESS_MIGRATION,
+  OUTDOOR_MIGRATION,
+  STATISTICS_MIGRATION,
+];

@@ -1,0 +1,1 @@
+export const OUTDOOR_MIGRATION = `SELECT 1;`;

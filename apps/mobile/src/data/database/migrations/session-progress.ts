@@ -1,0 +1,1 @@
+export const SESSION_PROGRESS_MIGRATION = `SELECT 1;`;

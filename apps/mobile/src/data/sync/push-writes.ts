@@ -1,0 +1,46 @@
+import { ApiError } from '@fitness/domain/api';
+import { pushWritesEndpoint, type SyncWrite } from '@fitness/domain/sync';
+
+import type { ApiClient } from '../api/api-client';
+import type { LocalStore } from '../store/local-store';
+import { readPendingBatch, settleWrites } from './outbox';
+
+export interface SyncContext {
+  store: LocalStore;
+  api: ApiClient;
+  deviceId: string;
+}
+
+/** Returns whether repeating the same request would fail again because of its content. */
+function isContentRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && (error.statusCode === 400 || error.statusCode === 413);
+}
+
+async function pushBatch(context: SyncContext, writes: SyncWrite[]): Promise<void> {
+  const { store, api, deviceId } = context;
+  try {
+    const { rejections } = await api.call(pushWritesEndpoint, { body: { deviceId, writes } });
+    settleWrites(store, writes, rejections);
+  } catch (error) {
+    if (!isContentRefusal(error)) throw error;
+    if (writes.length > 1) {
+      for (const write of writes) await pushBatch(context, [write]);
+      return;
+    }
+    const { errorCode, message } = error;
+    settleWrites(
+      store,
+      writes,
+      writes.map(({ sequenceNumber }) => ({ sequenceNumber, errorCode, message })),
+    );
+  }
+}
+
+/** Sends batches until no write is pending. */
+export async function pushWrites(context: SyncContext): Promise<void> {
+  let writes = readPendingBatch(context.store);
+  while (writes.length > 0) {
+    await pushBatch(context, writes);
+    writes = readPendingBatch(context.store);
+  }
+}

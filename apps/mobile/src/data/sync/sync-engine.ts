@@ -1,0 +1,94 @@
+import { computeBackoffDelayMs } from '@fitness/domain/common';
+
+import { createObservable } from '../../utilities/emitter';
+import { type Setting, writeSetting } from '../store/settings';
+import { countPendingWrites } from './outbox';
+import { pullChanges } from './pull-changes';
+import { pushWrites, type SyncContext } from './push-writes';
+
+const RETRY_POLICY = { initialDelayMs: 1000, maxDelayMs: 60_000 };
+
+export const LAST_SYNCED_AT_SETTING: Setting<string | null> = {
+  key: 'sync.lastSyncedAt',
+  defaultValue: null,
+};
+
+export type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'failed'; error: unknown };
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
+
+/** Pushes after each local write, pulls after each push, and retries a failure with backoff. */
+export function createSyncEngine(context: SyncContext, getRandomFraction = Math.random) {
+  const { store } = context;
+  const activity = createObservable<SyncActivity>({ status: 'idle' });
+  let activeCycle: Promise<void> | null = null;
+  let queuedCycle: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isStopped = false;
+
+  async function runCycle(): Promise<void> {
+    if (isStopped) throw new Error('sync engine is stopped');
+    clearTimeout(retryTimer);
+    activity.set({ status: 'syncing' });
+    try {
+      // The pull skips records with a pending write, so it runs only once every sent write is
+      // acknowledged. Otherwise a lost response would hide a later write of another device.
+      await pushWrites(context);
+      await pullChanges(context);
+      writeSetting(store, LAST_SYNCED_AT_SETTING, new Date().toISOString());
+      failureCount = 0;
+      activity.set({ status: 'idle' });
+    } catch (error) {
+      failureCount += 1;
+      const delayMs = computeBackoffDelayMs(RETRY_POLICY, failureCount, getRandomFraction());
+      if (!isStopped) retryTimer = setTimeout(requestSync, delayMs);
+      activity.set({ status: 'failed', error });
+      throw error;
+    }
+  }
+
+  /** Resolves when a cycle that started after this call has succeeded; rejects if it fails. */
+  function syncNow(): Promise<void> {
+    if (activeCycle === null) {
+      activeCycle = Promise.resolve()
+        .then(runCycle)
+        .finally(() => {
+          activeCycle = null;
+        });
+      return activeCycle;
+    }
+    queuedCycle ??= activeCycle
+      .catch(() => undefined)
+      .then(() => {
+        queuedCycle = null;
+        return syncNow();
+      });
+    return queuedCycle;
+  }
+
+  /** Starts a cycle without waiting for it. A failure is reported through `getActivity`. */
+  function requestSync(): void {
+    syncNow().catch(() => undefined);
+  }
+
+  const unsubscribe = store.subscribe((topics) => {
+    const isBackingOff = failureCount > 0 && activeCycle === null;
+    if (topics.includes('outbox') && !isBackingOff && countPendingWrites(store) > 0) requestSync();
+  });
+
+  return {
+    syncNow,
+    requestSync,
+    getActivity: activity.get,
+    subscribe: activity.subscribe,
+
+    /** Resolves once no cycle uses the database. */
+    async stop(): Promise<void> {
+      isStopped = true;
+      unsubscribe();
+      clearTimeout(retryTimer);
+      await activeCycle?.catch(() => undefined);
+    },
+  };
+}

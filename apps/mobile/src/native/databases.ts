@@ -1,0 +1,19 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { Databases } from '../services/databases';
+
+export function createNativeDatabases(): Databases {
+  return {
+    async open(name) {
+      const database = await openDatabaseAsync(`${name}.db`, { useNewConnection: true });
+      database.execSync('PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 2000');
+      return {
+        execute: (script) => database.execSync(script),
+        run: (statement, parameters = []) => void database.runSync(statement, [...parameters]),
+        select: (statement, parameters = []) => database.getAllSync(statement, [...parameters]),
+        close: () => database.closeSync(),
+      };
+    },
+    delete: (name) => deleteDatabaseAsync(`${name}.db`),
+  };
+}

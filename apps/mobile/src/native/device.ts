@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
+import { Linking } from 'react-native';
+
+import type { Device } from '../services/device';
+
+export function createNativeDevice(): Device {
+  return {
+    generateId: randomUUID,
+    getRegionalDefaults() {
+      const { measurementSystem } = getLocales()[0];
+      return {
+        weightUnit: measurementSystem === 'us' ? 'lb' : 'kg',
+        distanceUnit: measurementSystem === 'us' || measurementSystem === 'uk' ? 'mi' : 'km',
+        firstWeekday: getCalendars()[0].firstWeekday === Weekday.SUNDAY ? 'sunday' : 'monday',
+      };
+    },
+    openSettings: () => void Linking.openSettings().catch(console.warn),
+    keepScreenAwake() {
+      const tag = randomUUID();
+      activateKeepAwakeAsync(tag).catch(console.warn);
+      return () => void deactivateKeepAwake(tag).catch(console.warn);
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type { Profile } from '@fitness/domain/profile';
+
+export type RegionalDefaults = Pick<Profile, 'weightUnit' | 'distanceUnit' | 'firstWeekday'>;
+
+export interface Device {
+  /** Returns a random UUID. */
+  generateId(): string;
+  getRegionalDefaults(): RegionalDefaults;
+  /** Opens this app's page in the system settings. */
+  openSettings(): void;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): () => void;
+}

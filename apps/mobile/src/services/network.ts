@@ -1,0 +1,4 @@
+export interface Network {
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

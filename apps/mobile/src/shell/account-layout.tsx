@@ -1,0 +1,54 @@
+import { type NativeStackNavigationOptions, Stack, useSegments } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useAccount } from '../data/account/account-context';
+import { useAuthenticator, useAuthState } from '../data/auth/auth-context';
+import { useRecord } from '../data/hooks';
+import { OnboardingScreen } from '../features/onboarding';
+import { AccountProvider } from './account-provider';
+
+const CAMERA_ROUTE_NAMES = ['session', 'bubble'];
+const RECORDER_ROUTE_NAMES = [...CAMERA_ROUTE_NAMES, 'outdoor'];
+
+function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  const isRecorder = RECORDER_ROUTE_NAMES.includes(route.name);
+  return {
+    headerShown: false,
+    orientation: CAMERA_ROUTE_NAMES.includes(route.name) ? 'default' : 'portrait_up',
+    gestureEnabled: !isRecorder,
+    animation: isRecorder ? 'fade' : 'default',
+  };
+}
+
+/** Returns to Sign-in when the refresh token is refused, but not during a session or its summary. */
+function ExpiryRedirect() {
+  const authenticator = useAuthenticator();
+  const segments: string[] = useSegments();
+  const isTraining = [...RECORDER_ROUTE_NAMES, 'summary'].includes(segments[1] ?? '');
+  useEffect(() => {
+    if (!isTraining) void authenticator.signOut();
+  }, [authenticator, isTraining]);
+  return null;
+}
+
+function AccountStack() {
+  const { user } = useAccount();
+  const profile = useRecord('profiles', user.id);
+  if (profile === null) return <OnboardingScreen />;
+  return <Stack screenOptions={getScreenOptions} />;
+}
+
+export function AccountLayout() {
+  const authState = useAuthState();
+  if (authState.status !== 'signedIn') return null;
+  return (
+    <AccountProvider
+      key={authState.user.id}
+      user={authState.user}
+      tokenStore={authState.tokenStore}
+    >
+      {authState.isExpired && <ExpiryRedirect />}
+      <AccountStack />
+    </AccountProvider>
+  );
+}

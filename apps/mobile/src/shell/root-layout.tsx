@@ -1,0 +1,73 @@
+import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { useFonts } from 'expo-font';
+import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AuthContext, useAuthState } from '../data/auth/auth-context';
+import { createAuthenticator } from '../data/auth/authenticator';
+import { useServices } from '../services/services-context';
+import { ToastProvider } from '../ui/toast';
+import { colors } from '../ui/tokens';
+
+const FONT_ASSETS = {
+  BarlowCondensed_700Bold,
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+};
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    card: colors.background,
+    primary: colors.accent,
+  },
+};
+
+function RootStack() {
+  const { status } = useAuthState();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={status === 'signedIn'}>
+        <Stack.Screen name="(account)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signedOut'}>
+        <Stack.Screen name="sign-in" options={{ orientation: 'portrait_up' }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function RootLayout() {
+  const { transport, secureStorage } = useServices();
+  const [authenticator] = useState(() => createAuthenticator(transport, secureStorage));
+  useEffect(() => void authenticator.restore(), [authenticator]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
+      <StatusBar style="light" />
+      <ThemeProvider value={NAVIGATION_THEME}>
+        <AuthContext value={authenticator}>
+          <ToastProvider>
+            <RootStack />
+          </ToastProvider>
+        </AuthContext>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,28 @@
+import { ApiError, type CommonErrorCode } from '@fitness/domain/api';
+
+import { NetworkError } from '../data/api/network-error';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
+
+const COMMON_MESSAGES: Record<CommonErrorCode, string> = {
+  invalid_request: 'Some of the details were not accepted. Check them and try again.',
+  payload_too_large: 'This is too large to send.',
+  unauthorized: 'Sign in again to continue.',
+  forbidden: 'You are not allowed to do this.',
+  not_found: 'This is no longer available.',
+  rate_limited: 'Too many tries. Wait a little, then try again.',
+  service_unavailable: 'The server is unavailable right now. Try again soon.',
+  internal_error: 'The server had a problem. Try again soon.',
+};
+
+/** Returns the text that users see for `error`. `messagesByCode` adds or replaces error codes. */
+export function getErrorMessage(
+  error: unknown,
+  messagesByCode: Partial<Record<string, string>> = {},
+): string {
+  if (error instanceof NetworkError)
+    return 'The server could not be reached. Check your connection.';
+  if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
+  const messages: Partial<Record<string, string>> = { ...COMMON_MESSAGES, ...messagesByCode };
+  return messages[error.errorCode] ?? FALLBACK_MESSAGE;
+}

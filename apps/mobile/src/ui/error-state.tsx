@@ -1,0 +1,47 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { useIsOnline } from '../services/device-hooks';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { getErrorMessage } from './error-message';
+import { Notice } from './notice';
+import { colors } from './tokens';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  /** What "Offline" means for this screen. */
+  offlineMessage?: string;
+}
+
+/** Shows why loading failed, or "Offline" without a connection, and offers Retry. */
+export function ErrorState({
+  error,
+  onRetry,
+  offlineMessage = 'This loads as soon as you are back online.',
+}: ErrorStateProps) {
+  const isOnline = useIsOnline();
+  const content = isOnline
+    ? {
+        icon: TriangleAlert,
+        color: colors.error,
+        title: 'Could not load',
+        message: getErrorMessage(error),
+      }
+    : { icon: WifiOff, color: colors.rest, title: 'Offline', message: offlineMessage };
+  return (
+    <EmptyState {...content}>
+      <Button label="Retry" icon={RotateCw} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+/** Marks content that may be out of date. It renders nothing while online. */
+export function OfflineNotice({ message }: { message: string }) {
+  const isOnline = useIsOnline();
+  return isOnline ? null : (
+    <Notice title="Offline" message={message} icon={WifiOff} color={colors.rest} />
+  );
+}

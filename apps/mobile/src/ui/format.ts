@@ -1,0 +1,105 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+
+import {
+  convertFromKilograms,
+  convertFromMetres,
+  type DistanceUnit,
+  roundToDecimals,
+  type WeightUnit,
+} from '@fitness/domain/common';
+
+const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** 1240.56 with `maxDecimalCount` 1 gives "1,240.6". */
+export function formatNumber(value: number, maxDecimalCount = 0): string {
+  const [integerPart = '', fractionPart] = String(roundToDecimals(value, maxDecimalCount)).split(
+    '.',
+  );
+  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
+  return fractionPart === undefined ? groupedPart : `${groupedPart}.${fractionPart}`;
+}
+
+/** "1 rep", "12 reps". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "0:31", "14:08", "1:02:45". */
+export function formatClock(durationSec: number): string {
+  const wholeSec = Math.max(0, Math.floor(durationSec));
+  const hours = Math.floor(wholeSec / 3600);
+  const minutes = Math.floor(wholeSec / 60) % 60;
+  const seconds = padToTwoDigits(wholeSec % 60);
+  return hours > 0 ? `${hours}:${padToTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** "45 s", "14 min", "1 h 5 min". Rounded to minutes from one minute on. */
+export function formatDuration(durationSec: number): string {
+  if (durationSec < 59.5) return `${Math.round(durationSec)} s`;
+  const totalMinutes = Math.round(durationSec / 60);
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** A number and its unit apart, as `Metric` takes them. */
+export interface Quantity {
+  value: string;
+  unit: string;
+}
+
+export function formatQuantity({ value, unit }: Quantity): string {
+  return `${value} ${unit}`;
+}
+
+export function getWeightQuantity(weightKg: number, unit: WeightUnit): Quantity {
+  const weight = convertFromKilograms(weightKg, unit);
+  return { value: formatNumber(weight, weight >= 1000 ? 0 : unit === 'kg' ? 2 : 1), unit };
+}
+
+export function getDistanceQuantity(
+  distanceM: number,
+  unit: DistanceUnit,
+  maxDecimalCount = 2,
+): Quantity {
+  return { value: formatNumber(convertFromMetres(distanceM, unit), maxDecimalCount), unit };
+}
+
+/** "20 kg", "44.1 lb". */
+export function formatWeight(weightKg: number, unit: WeightUnit): string {
+  return formatQuantity(getWeightQuantity(weightKg, unit));
+}
+
+/** "5.13 km", "3.18 mi". */
+export function formatDistance(distanceM: number, unit: DistanceUnit, maxDecimalCount = 2): string {
+  return formatQuantity(getDistanceQuantity(distanceM, unit, maxDecimalCount));
+}
+
+/** "10 Jan". */
+export function formatDayAndMonth(date: Date): string {
+  return format(date, 'd MMM');
+}
+
+/** "Sun 10 Jan", with the year if it is not the current one. */
+export function formatDate(date: Date): string {
+  return format(date, isThisYear(date) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+/** "Today", "Yesterday", or the result of `formatDate`. */
+export function formatPastDate(date: Date): string {
+  if (isToday(date)) return 'Today';
+  return isYesterday(date) ? 'Yesterday' : formatDate(date);
+}
+
+/** "Sunday 10 January". */
+export function formatLongDate(date: Date): string {
+  return format(date, 'EEEE d MMMM');
+}
+
+/** "18:42". */
+export function formatTime(date: Date): string {
+  return format(date, 'HH:mm');
+}

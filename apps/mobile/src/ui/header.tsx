@@ -1,0 +1,72 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './button';
+import { navigateBack } from './navigate-back';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { sizes, spacing } from './tokens';
+
+interface TitleHeaderProps {
+  title: string;
+  /** A small label above the title. */
+  overline?: string;
+  /** The buttons at the right. */
+  children?: ReactNode;
+}
+
+/** The large title of a tab or a summary. */
+export function TitleHeader({ title, overline, children }: TitleHeaderProps) {
+  return (
+    <Row gap={spacing.sm} style={styles.titleHeader}>
+      <Column gap={0} isFlexible>
+        {overline !== undefined && <Text variant="label">{overline}</Text>}
+        <Text role="heading" variant={title.length > 22 ? 'titleSmall' : 'title'} numberOfLines={3}>
+          {title}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+interface NavigationHeaderProps {
+  title?: string;
+  /** Replaces the title. */
+  center?: ReactNode;
+  onBack?: () => void;
+  /** The buttons at the right. */
+  children?: ReactNode;
+}
+
+/** The header of a pushed screen: Back, a centred title and optional buttons. */
+export function NavigationHeader({
+  title,
+  center,
+  onBack = navigateBack,
+  children,
+}: NavigationHeaderProps) {
+  return (
+    <Row gap={spacing.sm}>
+      <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />
+      <View style={styles.center}>
+        {center ??
+          (title !== undefined && (
+            <Text role="heading" variant="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ))}
+      </View>
+      <Row gap={spacing.sm} justify="flex-end" style={styles.actions}>
+        {children}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleHeader: { minHeight: sizes.touchTarget },
+  center: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  actions: { minWidth: sizes.touchTarget },
+});

@@ -1,0 +1,93 @@
+import { createContext, type ReactNode, use } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from './tokens';
+import { useRefreshControl } from './use-refresh-control';
+
+/** True above the tab bar, which covers the bottom safe area itself. */
+export const HasTabBarContext = createContext(false);
+
+interface ScreenFrameProps {
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Safe areas, keyboard avoidance, header and footer. `children` scroll themselves. */
+export function ScreenFrame({ header, footer, children }: ScreenFrameProps) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top + spacing.md,
+          paddingBottom: bottomInset,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        {header ? <View style={styles.header}>{header}</View> : null}
+        <View style={styles.body}>{children}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+interface ScreenProps extends ScreenFrameProps {
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A screen whose content scrolls, with the standard margins and gaps. */
+export function Screen({ children, onRefresh, ...frameProps }: ScreenProps) {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView {...SCROLL_DEFAULTS} refreshControl={refreshControl}>
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh'> &
+  Pick<ScreenProps, 'onRefresh'>;
+
+/** A virtualised list with the standard margins and gaps, for a `ScreenFrame` or a `Sheet`. */
+export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>) {
+  const refreshControl = useRefreshControl(onRefresh);
+  return <FlatList {...SCROLL_DEFAULTS} refreshControl={refreshControl} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  header: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.xl,
+  },
+  footer: { gap: 10, paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
+});
+
+export const SCROLL_DEFAULTS = {
+  contentContainerStyle: styles.content,
+  keyboardShouldPersistTaps: 'handled',
+  indicatorStyle: 'white',
+} as const;

@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../services/services-context';
+import { Text } from './text';
+import { colors, radii, sizes, spacing } from './tokens';
+import { Touchable } from './touchable';
+
+export interface Option<Value extends string> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value extends string> {
+  /** Accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Use it inside a card or a sheet. */
+  isOnSurface?: boolean;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  isOnSurface,
+}: SegmentedControlProps<Value>) {
+  const { haptics } = useServices();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isOnSurface && styles.raisedTrack]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            label={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            style={styles.target}
+            onPress={() => {
+              haptics.play('selection');
+              onChange(option.value);
+            }}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? colors.textOnColor : colors.textMuted}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  raisedTrack: { backgroundColor: colors.surfaceRaised },
+  target: { flex: 1, minHeight: sizes.touchTarget + spacing.xs, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selected: { backgroundColor: colors.text },
+});
