@@ -1,3 +1,4 @@
 export * from './packet';
+export * from './reconnect-policy';
 export * from './samples';
 export * from './zones';
