@@ -28,17 +28,19 @@ function createNameKey(name: string): string {
   return splitIntoStems(name).join('');
 }
 
-const INDEXED_EXERCISES = EXERCISES.map((exercise) => ({
-  exercise,
-  nameKey: createNameKey(exercise.name),
-  aliasKeys: [exercise.id, ...exercise.aliases].map(createNameKey),
-}));
-
 const EXERCISES_BY_NAME_KEY = new Map(
-  INDEXED_EXERCISES.flatMap(({ exercise, nameKey, aliasKeys }) =>
-    [nameKey, ...aliasKeys].map((key) => [key, exercise] as const),
+  EXERCISES.flatMap((exercise) =>
+    [exercise.id, exercise.name, ...exercise.aliases].map(
+      (name) => [createNameKey(name), exercise] as const,
+    ),
   ),
 );
+
+/** Each stem must match from the start of a word, and may run on into the next: "pushup". */
+function containsStems(name: string, queryStems: readonly string[]): boolean {
+  const suffixes = splitIntoStems(name).map((_, index, stems) => stems.slice(index).join(''));
+  return queryStems.every((stem) => suffixes.some((suffix) => suffix.startsWith(stem)));
+}
 
 /** Matches a whole id, name or alias, ignoring case, accents, punctuation and plurals. */
 export function findExerciseByName(name: string): Exercise<ExerciseId> | null {
@@ -53,16 +55,14 @@ export interface ExerciseFilter {
 
 /** Returns the exercises that pass `filter`. Name matches precede alias matches. */
 export function searchExercises(filter: ExerciseFilter): Exercise[] {
-  const stems = splitIntoStems(filter.query);
-  const containsQuery = (key: string) => stems.every((stem) => key.includes(stem));
-  const candidates = INDEXED_EXERCISES.filter(
-    ({ exercise }) =>
+  const queryStems = splitIntoStems(filter.query);
+  const containsQuery = (name: string) => containsStems(name, queryStems);
+  const candidates = EXERCISES.filter(
+    (exercise) =>
       (filter.muscleGroup === null || exercise.muscleGroups.includes(filter.muscleGroup)) &&
       (!filter.isCameraCountedOnly || exercise.poseModelKey !== null),
   );
-  const nameMatches = candidates.filter(({ nameKey }) => containsQuery(nameKey));
-  const aliasMatches = candidates.filter(
-    ({ nameKey, aliasKeys }) => !containsQuery(nameKey) && aliasKeys.some(containsQuery),
-  );
-  return [...nameMatches, ...aliasMatches].map(({ exercise }) => exercise);
+  const nameMatches = candidates.filter(({ name }) => containsQuery(name));
+  const aliasMatches = candidates.filter(({ aliases }) => aliases.some(containsQuery));
+  return [...new Set([...nameMatches, ...aliasMatches])];
 }

@@ -6,7 +6,7 @@ export const CARDIO_ANIMATIONS = {
     anchor: 'ankle',
     durationMs: 550,
     keyframes: [
-      { spine: [0, 0, 0], arm: [10, 8], leg: [2, 0, 65] },
+      { spine: [0, 0, 0], arm: [15, 12], leg: [2, 0, 65] },
       { spine: [0, 0, 0], arm: [80, 95], leg: [12, 10, 45], offset: [0, 4] },
       { spine: [0, 0, 0], arm: [132, 158], leg: [24, 19, 70] },
     ],
@@ -16,7 +16,7 @@ export const CARDIO_ANIMATIONS = {
     durationMs: 1700,
     stillIndex: 3,
     keyframes: [
-      { spine: [0, 0, 0], arm: [160, 172], leg: [4, -8, 35] },
+      { spine: [0, 0, -12], arm: [135, 162], leg: [10, -16, 35] },
       { spine: [25, 25, 15], arm: [50, 70], leg: [42, -38, 90], offset: [-8, -20] },
       { spine: [66, 72, 66], arm: [-15, 38], leg: [87, -39, 90], offset: [-8, -35] },
       { spine: [104, 104, 92], arm: [-22, 20], leg: [-28, -111, -20], offset: [-3, -17] },

@@ -68,17 +68,17 @@ export const CORE_ANIMATIONS = {
     stillIndex: 0,
     keyframes: [
       {
-        spine: [-80, -52, -36],
-        arm: [-105, -215],
+        spine: [-72, -44, -26],
+        arm: [-75, -190],
         leg: [172, 75, 140],
-        farArm: [135, 275],
+        farArm: [-75, -190],
         farLeg: [104, 100, 160],
       },
       {
-        spine: [-80, -52, -36],
-        arm: [135, 275],
+        spine: [-72, -44, -26],
+        arm: [-75, -190],
         leg: [104, 100, 160],
-        farArm: [-105, -215],
+        farArm: [-75, -190],
         farLeg: [172, 75, 140],
       },
     ],

@@ -6,7 +6,7 @@ export const LEG_ANIMATIONS = {
     durationMs: 1000,
     keyframes: [
       { spine: [0, 0, 0], arm: [4, 10], leg: [4, -4, 90] },
-      { spine: [19, 19, 11], arm: [46, 51], leg: [53, -31, 90] },
+      { spine: [11, 11, 7], arm: [29, 35], leg: [38, -27, 90] },
       { spine: [38, 38, 23], arm: [88, 92], leg: [88, -26, 90] },
     ],
   },
@@ -16,17 +16,17 @@ export const LEG_ANIMATIONS = {
     keyframes: [
       {
         spine: [2, 2, 1],
-        arm: [-10, 50],
-        leg: [41, 9, 90],
-        farArm: [10, 70],
-        farLeg: [-5, -62, 42],
+        arm: [-20, 30],
+        leg: [45, 12, 90],
+        farArm: [15, 80],
+        farLeg: [-8, -68, 25],
       },
       {
         spine: [2, 2, 1],
-        arm: [-35, 31],
-        leg: [66, -3, 90],
-        farArm: [25, 99],
-        farLeg: [-2, -84, 31],
+        arm: [-40, 21],
+        leg: [68, -1, 90],
+        farArm: [28, 104],
+        farLeg: [-4, -87, 22],
       },
       {
         spine: [2, 2, 1],
@@ -43,7 +43,7 @@ export const LEG_ANIMATIONS = {
     equipment: 'kettlebell-at-chest',
     keyframes: [
       { spine: [0, 0, 0], arm: [25, 140], leg: [4, -4, 90] },
-      { spine: [12, 12, 7], arm: [30, 140], leg: [52, -35, 90] },
+      { spine: [7, 7, 4], arm: [28, 140], leg: [38, -29, 90] },
       { spine: [24, 24, 14], arm: [35, 140], leg: [88, -32, 90] },
     ],
   },
@@ -52,9 +52,9 @@ export const LEG_ANIMATIONS = {
     durationMs: 1300,
     equipment: 'barbell-on-back',
     keyframes: [
-      { spine: [5, 5, 3], arm: [-50, 160], leg: [4, -4, 90] },
-      { spine: [22, 22, 14], arm: [-45, 175], leg: [53, -30, 90] },
-      { spine: [40, 40, 24], arm: [-40, 190], leg: [90, -23, 90] },
+      { spine: [5, 5, 3], arm: [-45, -200], leg: [4, -4, 90] },
+      { spine: [16, 16, 9], arm: [-54, -204], leg: [39, -27, 90] },
+      { spine: [40, 40, 24], arm: [-75, -215], leg: [90, -23, 90] },
     ],
   },
   'front-squat': {
@@ -63,7 +63,7 @@ export const LEG_ANIMATIONS = {
     equipment: 'barbell',
     keyframes: [
       { spine: [0, 0, 0], arm: [70, 235], leg: [4, -4, 90] },
-      { spine: [10, 10, 6], arm: [72, 236], leg: [52, -35, 90] },
+      { spine: [6, 6, 4], arm: [72, 236], leg: [38, -29, 90] },
       { spine: [20, 20, 12], arm: [75, 238], leg: [88, -32, 90] },
     ],
   },

@@ -40,6 +40,7 @@ export const PULL_ANIMATIONS = {
   'dumbbell-row': {
     anchor: 'ankle',
     durationMs: 1000,
+    stillIndex: 0,
     equipment: 'dumbbell',
     keyframes: [
       { spine: [64, 64, 52], arm: [0, 0], leg: [38, 3, 90], farLeg: [9, -37, 90] },
@@ -55,6 +56,7 @@ export const PULL_ANIMATIONS = {
   'barbell-row': {
     anchor: 'ankle',
     durationMs: 1000,
+    stillIndex: 0,
     equipment: 'barbell',
     keyframes: [
       { spine: [62, 62, 50], arm: [4, 4], leg: [42, -3, 90] },

@@ -6,10 +6,10 @@ export const PUSH_ANIMATIONS = {
     durationMs: 1000,
     stillIndex: 0,
     keyframes: [
-      { spine: [70, 70, 64], arm: [-13, 8], leg: [-66, -74, 5] },
-      { spine: [76, 76, 70], arm: [-47, 31], leg: [-67, -85, 5] },
-      { spine: [81, 81, 75], arm: [-71, 40], leg: [-73, -90, 5] },
-      { spine: [87, 87, 81], arm: [-98, 38], leg: [-83, -91, 5] },
+      { spine: [70, 70, 64], arm: [-14, 5], leg: [-66, -74, 5] },
+      { spine: [74, 74, 68], arm: [-43, 25], leg: [-67, -82, 5] },
+      { spine: [79, 79, 73], arm: [-62, 33], leg: [-71, -86, 5] },
+      { spine: [83, 83, 77], arm: [-81, 35], leg: [-79, -87, 5] },
     ],
   },
   'shoulder-press': {
@@ -167,9 +167,9 @@ export const PUSH_ANIMATIONS = {
     durationMs: 1100,
     stillIndex: 0,
     keyframes: [
-      { spine: [136, 136, 100], arm: [21, 57], leg: [-20, -35, 38] },
-      { spine: [137, 137, 106], arm: [-1, 72], leg: [-26, -43, 38] },
-      { spine: [138, 138, 112], arm: [-17, 80], leg: [-39, -42, 38] },
+      { spine: [132, 132, 98], arm: [38, 39], leg: [-24, -25, 38] },
+      { spine: [134, 134, 105], arm: [12, 60], leg: [-28, -33, 38] },
+      { spine: [136, 136, 112], arm: [-6, 73], leg: [-36, -37, 38] },
     ],
     scenery: [
       {
