@@ -8,8 +8,9 @@ import {
   sportSchema,
   timestampSchema,
 } from '../common/schemas';
+import { exerciseReferenceSchema } from '../exercises/exercise-reference';
 import { publicUserSchema } from '../friends/endpoints';
-import { exerciseReferenceSchema, workoutDefinitionSchema } from '../workouts/workout';
+import { workoutDefinitionSchema } from '../workouts/workout';
 
 export const COMPETITION_TITLE_LENGTH_RANGE = { min: 2, max: 60 };
 export const TARGET_DISTANCE_M_RANGE = { min: 400, max: 300_000 };
@@ -27,10 +28,7 @@ export const participantStatusSchema = z.enum(['invited', 'joined']);
 export type ParticipantStatus = z.infer<typeof participantStatusSchema>;
 
 /** A copy of a workout: editing or deleting the original leaves the competition unchanged. */
-export const linkedWorkoutSchema = z.intersection(
-  workoutDefinitionSchema,
-  z.object({ id: idSchema }),
-);
+export const linkedWorkoutSchema = workoutDefinitionSchema.safeExtend({ id: idSchema });
 export type LinkedWorkout = z.infer<typeof linkedWorkoutSchema>;
 
 /** The fields that cannot change once a competition is live. */
@@ -39,6 +37,7 @@ export const competitionRulesSchema = z.object({
   metric: metricSchema,
   startsAt: timestampSchema,
   endsAt: timestampSchema,
+  visibility: visibilitySchema,
   /** Restricts the `reps` metric to one exercise. */
   exerciseId: exerciseReferenceSchema.shape.exerciseId.nullable(),
   /** The distance over which a run or ride is timed. */
@@ -51,7 +50,6 @@ export type CompetitionRules = z.infer<typeof competitionRulesSchema>;
 /** Everything that the owner chooses. `findSettingsViolations` checks the combination. */
 export const competitionSettingsSchema = competitionRulesSchema.extend({
   title: createTextSchema(COMPETITION_TITLE_LENGTH_RANGE.min, COMPETITION_TITLE_LENGTH_RANGE.max),
-  visibility: visibilitySchema,
   location: coordinatesSchema.nullable(),
 });
 export type CompetitionSettings = z.infer<typeof competitionSettingsSchema>;
@@ -68,3 +66,9 @@ export const competitionSchema = competitionSettingsSchema.extend({
   ownRank: z.int().nullable(),
 });
 export type Competition = z.infer<typeof competitionSchema>;
+
+/** The owner can always invite friends, and a participant can if the competition is public. */
+export function canInviteFriends(competition: Competition, userId: string): boolean {
+  const { owner, visibility, ownStatus } = competition;
+  return owner?.id === userId || (visibility === 'public' && ownStatus === 'joined');
+}

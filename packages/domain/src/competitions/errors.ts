@@ -28,3 +28,7 @@ export type CompetitionErrorCode =
 export function createCompetitionError(errorCode: CompetitionErrorCode, message: string): ApiError {
   return new ApiError(409, errorCode, message);
 }
+
+export function createCompetitionNotFoundError(competitionId: string): ApiError {
+  return new ApiError(404, 'not_found', `competition ${competitionId} does not exist`);
+}

@@ -1,3 +1,3 @@
 export * from './endpoints';
 export * from './friend-code';
-export * from './friend-request';
+export * from './friendship';

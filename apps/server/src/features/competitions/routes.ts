@@ -1,4 +1,74 @@
+import {
+  cancelCompetitionEndpoint,
+  deleteCompetitionEndpoint,
+  getCompetitionEndpoint,
+  getLeaderboardEndpoint,
+  inviteFriendsEndpoint,
+  joinCompetitionEndpoint,
+  leaveCompetitionEndpoint,
+  listCompetitionsEndpoint,
+  listParticipantsEndpoint,
+  saveCompetitionEndpoint,
+  submitEntryEndpoint,
+} from '@fitness/domain/competitions';
+
 import type { ServerContext } from '../../context';
 import type { Router } from '../../http/router';
+import { getVisibleCompetition } from './access';
+import { getLeaderboard, submitEntry } from './entry-service';
+import { listCompetitions } from './list-repository';
+import { registerLeaderboardSocket } from './live/socket-route';
+import type { ParticipantKey } from './participant-repository';
+import {
+  inviteFriends,
+  joinCompetition,
+  leaveCompetition,
+  listParticipants,
+} from './participant-service';
+import { cancelCompetition, deleteDraft, saveCompetition } from './service';
 
-export function registerCompetitionsRoutes(_router: Router, _context: ServerContext): void {}
+function getKey(request: { userId: string; params: { id: string } }): ParticipantKey {
+  return { competitionId: request.params.id, userId: request.userId };
+}
+
+export function registerCompetitionsRoutes(router: Router, context: ServerContext): void {
+  router.registerEndpoint(listCompetitionsEndpoint, ({ userId, query }) =>
+    listCompetitions(context.database, userId, query, context.clock.now()),
+  );
+  router.registerEndpoint(getCompetitionEndpoint, (request) =>
+    getVisibleCompetition(context, getKey(request)),
+  );
+  router.registerEndpoint(saveCompetitionEndpoint, (request) =>
+    saveCompetition(context, getKey(request), request.body),
+  );
+  router.registerEndpoint(deleteCompetitionEndpoint, async (request) => {
+    await deleteDraft(context, getKey(request));
+    return {};
+  });
+  router.registerEndpoint(cancelCompetitionEndpoint, (request) =>
+    cancelCompetition(context, getKey(request)),
+  );
+
+  router.registerEndpoint(joinCompetitionEndpoint, (request) =>
+    joinCompetition(context, getKey(request)),
+  );
+  router.registerEndpoint(leaveCompetitionEndpoint, async (request) => {
+    await leaveCompetition(context, getKey(request));
+    return {};
+  });
+  router.registerEndpoint(inviteFriendsEndpoint, async (request) => {
+    await inviteFriends(context, getKey(request), request.body.inviteeIds);
+    return {};
+  });
+  router.registerEndpoint(listParticipantsEndpoint, (request) =>
+    listParticipants(context, getKey(request), request.query),
+  );
+
+  router.registerEndpoint(submitEntryEndpoint, (request) =>
+    submitEntry(context, getKey(request), request.body.sessionId),
+  );
+  router.registerEndpoint(getLeaderboardEndpoint, (request) =>
+    getLeaderboard(context, getKey(request)),
+  );
+  registerLeaderboardSocket(router.app, context);
+}

@@ -1,5 +1,11 @@
 import { ApiError } from '../api/errors';
-import { type FriendErrorCode, type FriendshipStatus, MAX_FRIENDSHIP_COUNT } from './endpoints';
+import {
+  type FriendErrorCode,
+  type FriendList,
+  type FriendshipStatus,
+  MAX_FRIENDSHIP_COUNT,
+  type PublicUser,
+} from './endpoints';
 
 export interface Friendship {
   requesterId: string;
@@ -54,4 +60,17 @@ export function resolveFriendRequest(context: FriendRequestContext): Friendship 
     );
   }
   return { requesterId, recipientId, status: 'pending' };
+}
+
+/** Groups the friendships of `userId`, each given with the other user's id and name. */
+export function groupFriendships(
+  userId: string,
+  friendships: readonly (PublicUser & Omit<Friendship, 'recipientId'>)[],
+): Omit<FriendList, 'blockedUsers'> {
+  const pendingFriendships = friendships.filter(({ status }) => status === 'pending');
+  return {
+    friends: friendships.filter(({ status }) => status === 'accepted'),
+    incomingRequests: pendingFriendships.filter(({ requesterId }) => requesterId !== userId),
+    outgoingRequests: pendingFriendships.filter(({ requesterId }) => requesterId === userId),
+  };
 }

@@ -1,0 +1,1 @@
+export { isCompetitionOpenAt, isCompetitionVisibleTo } from './visibility';

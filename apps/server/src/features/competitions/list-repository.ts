@@ -1,0 +1,89 @@
+import { ApiError, type EndpointRequest } from '@fitness/domain/api';
+import { idSchema, normalizeSearchText } from '@fitness/domain/common';
+import type {
+  Competition,
+  CompetitionScope,
+  listCompetitionsEndpoint,
+} from '@fitness/domain/competitions';
+import { type RawBuilder, sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Database } from '../../database/connection';
+import { selectFriendIds } from '../friends';
+import { convertRowToCompetition, selectVisibleCompetitions } from './repository';
+import { isCompetitionOpenAt } from './visibility';
+
+type ListQuery = EndpointRequest<typeof listCompetitionsEndpoint>['query'];
+
+/** Later than any `endsAt`. */
+const MIRROR_DATE = new Date('2200-01-01T00:00:00Z');
+const CURSOR_SEPARATOR = '_';
+const cursorSchema = z.tuple([z.iso.datetime().refine((text) => text >= '1970'), idSchema]);
+
+function isInScope(scope: CompetitionScope, userId: string, now: Date): RawBuilder<boolean> {
+  const isOpen = isCompetitionOpenAt(now);
+  switch (scope) {
+    case 'mine':
+      return sql`competitions.id in (
+        select id from competitions where owner_id = ${userId}
+        union select competition_id from competition_participants
+        where user_id = ${userId} and status = 'joined'
+      )`;
+    case 'invited':
+      return sql`${isOpen} and own.status = 'invited'`;
+    case 'friends':
+      return sql`${isOpen} and competitions.id in (
+        select id from competitions where owner_id in ${selectFriendIds(userId)}
+        union select competition_id from competition_participants
+        where user_id in ${selectFriendIds(userId)} and status = 'joined'
+      )`;
+    case 'public':
+      return sql`${isOpen} and competitions.visibility = 'public'`;
+  }
+}
+
+/** Orders by `endsAt`. Mirroring it puts ended competitions last, the most recent of them first. */
+function getSortKey(scope: CompetitionScope, now: Date): RawBuilder<Date> {
+  if (scope !== 'mine') return sql`competitions.ends_at`;
+  const mirror = sql`${MIRROR_DATE}::timestamptz`;
+  return sql`case when competitions.state = 'draft' or ${isCompetitionOpenAt(now)}
+    then competitions.ends_at else ${mirror} + (${mirror} - competitions.ends_at) end`;
+}
+
+function parseCursor(cursor: string): [sortKey: string, competitionId: string] {
+  const result = cursorSchema.safeParse(cursor.split(CURSOR_SEPARATOR));
+  if (!result.success) throw new ApiError(400, 'invalid_request', 'query.cursor is malformed');
+  return result.data;
+}
+
+export async function listCompetitions(
+  database: Database,
+  userId: string,
+  { scope, search, sport, cursor, limit }: ListQuery,
+  now: Date,
+): Promise<{ items: Competition[]; nextCursor: string | null }> {
+  const sortKey = getSortKey(scope, now);
+  let query = selectVisibleCompetitions(database, userId)
+    .select(sortKey.as('sortKey'))
+    .where(isInScope(scope, userId, now));
+  if (sport) query = query.where('sport', '=', sport);
+  if (search) {
+    const escapedText = normalizeSearchText(search).replace(/[\\%_]/g, '\\$&');
+    query = query.where('searchText', 'like', `%${escapedText}%`);
+  }
+  if (cursor) {
+    const [lastSortKey, lastId] = parseCursor(cursor);
+    query = query.where(sql<boolean>`(${sortKey}, competitions.id) > (${lastSortKey}, ${lastId})`);
+  }
+
+  const rows = await query
+    .orderBy('sortKey')
+    .orderBy('competitions.id')
+    .limit(limit + 1)
+    .execute();
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => convertRowToCompetition(row, now)),
+    nextCursor: lastRow ? lastRow.sortKey.toISOString() + CURSOR_SEPARATOR + lastRow.id : null,
+  };
+}

@@ -1,0 +1,147 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { type Metric, Ranking, type ServerMessage } from '@fitness/domain/competitions';
+
+import type { ServerContext } from '../../../context';
+import { listViewerIds, readBestEntries, readLeaderboard } from '../leaderboard-repository';
+
+/** The changes that arrive during a refresh or this delay share the next refresh. */
+const REFRESH_DELAY_MS = 100;
+const RETRY_DELAY_MS = 1000;
+
+export interface Subscriber {
+  userId: string;
+  /** Sends serialised messages in one write. */
+  sendMessages(messages: readonly (Buffer | string)[]): void;
+  /** Called after the channel has removed the subscriber. */
+  handleAccessLoss(competitionId: string): void;
+}
+
+/** What a subscriber has received, so that an unchanged message is not sent again. */
+interface Delivery {
+  leaderboardMessage?: Buffer;
+  standingMessage?: string;
+}
+
+export function serializeMessage(message: ServerMessage): string {
+  return JSON.stringify(message);
+}
+
+/**
+ * The subscribers of one competition in this process. It mirrors all best entries in a `Ranking`,
+ * so a refresh reads only the changed rows, whatever the number of subscribers and entries.
+ */
+export class LeaderboardChannel {
+  private readonly deliveries = new Map<Subscriber, Delivery>();
+  private changedUserIds = new Set<string>();
+  private needsReload = true;
+  private isRefreshing = false;
+  private ranking: Ranking | undefined;
+  private leaderboardMessage = Buffer.alloc(0);
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly competitionId: string,
+  ) {}
+
+  get subscriberCount(): number {
+    return this.deliveries.size;
+  }
+
+  /** The subscriber receives nothing before the next refresh has checked its access. */
+  addSubscriber(subscriber: Subscriber): void {
+    this.deliveries.set(subscriber, {});
+    this.markChanged(subscriber.userId);
+  }
+
+  removeSubscriber(subscriber: Subscriber): void {
+    this.deliveries.delete(subscriber);
+  }
+
+  /** Schedules a refresh of the user's entry and access, or of everything if `userId` is null. */
+  markChanged(userId: string | null): void {
+    if (userId === null) this.needsReload = true;
+    else this.changedUserIds.add(userId);
+    if (!this.isRefreshing) void this.refreshWhileChanged();
+  }
+
+  private async refreshWhileChanged(): Promise<void> {
+    this.isRefreshing = true;
+    while (this.subscriberCount > 0 && (this.needsReload || this.changedUserIds.size > 0)) {
+      try {
+        await this.refresh();
+        await sleep(REFRESH_DELAY_MS);
+      } catch (error) {
+        this.context.logger.warn({ err: error }, 'leaderboard refresh failed');
+        this.needsReload = true;
+        await sleep(RETRY_DELAY_MS);
+      }
+    }
+    this.isRefreshing = false;
+  }
+
+  private async refresh(): Promise<void> {
+    const { database, clock } = this.context;
+    const { competitionId, changedUserIds, needsReload } = this;
+    const deliveries = [...this.deliveries];
+    this.changedUserIds = new Set();
+    this.needsReload = false;
+
+    await this.removeUnauthorizedSubscribers(
+      [...this.deliveries.keys()].filter(({ userId }) => needsReload || changedUserIds.has(userId)),
+    );
+    const board =
+      this.subscriberCount > 0
+        ? await readLeaderboard(database, competitionId, clock.now())
+        : undefined;
+    if (!board) {
+      this.needsReload = true;
+      return;
+    }
+    if (needsReload) this.ranking = undefined;
+    const ranking = await this.updateRanking(board.metric, [...changedUserIds]);
+
+    const { leaderboard } = board;
+    const message = Buffer.from(
+      serializeMessage({ type: 'leaderboard', competitionId, leaderboard }),
+    );
+    if (!message.equals(this.leaderboardMessage)) this.leaderboardMessage = message;
+    for (const [subscriber, delivery] of deliveries) {
+      if (this.deliveries.get(subscriber) === delivery) this.deliver(subscriber, delivery, ranking);
+    }
+  }
+
+  private async removeUnauthorizedSubscribers(subscribers: readonly Subscriber[]): Promise<void> {
+    const userIds = subscribers.map((subscriber) => subscriber.userId);
+    const viewerIds = await listViewerIds(this.context.database, this.competitionId, userIds);
+    for (const subscriber of subscribers) {
+      if (!viewerIds.has(subscriber.userId) && this.deliveries.delete(subscriber)) {
+        subscriber.handleAccessLoss(this.competitionId);
+      }
+    }
+  }
+
+  private async updateRanking(metric: Metric, changedUserIds: readonly string[]): Promise<Ranking> {
+    const { database } = this.context;
+    if (!this.ranking) {
+      this.ranking = new Ranking(metric, await readBestEntries(database, this.competitionId));
+      return this.ranking;
+    }
+    const entries = await readBestEntries(database, this.competitionId, changedUserIds);
+    for (const userId of changedUserIds) this.ranking.setEntry(userId, entries.get(userId));
+    return this.ranking;
+  }
+
+  private deliver(subscriber: Subscriber, delivery: Delivery, ranking: Ranking): void {
+    const { competitionId, leaderboardMessage } = this;
+    const standing = ranking.getStanding(subscriber.userId);
+    const standingMessage = serializeMessage({ type: 'standing', competitionId, standing });
+    const messages = [
+      ...(delivery.leaderboardMessage === leaderboardMessage ? [] : [leaderboardMessage]),
+      ...(delivery.standingMessage === standingMessage ? [] : [standingMessage]),
+    ];
+    delivery.leaderboardMessage = leaderboardMessage;
+    delivery.standingMessage = standingMessage;
+    if (messages.length > 0) subscriber.sendMessages(messages);
+  }
+}

@@ -1,0 +1,67 @@
+import { ApiError } from '@fitness/domain/api';
+import {
+  assertNotEnded,
+  canInviteFriends,
+  type Competition,
+  createCompetitionError,
+} from '@fitness/domain/competitions';
+
+import type { ServerContext } from '../../context';
+import { listFriendIds } from '../friends';
+import { getVisibleCompetition } from './access';
+import {
+  deleteParticipant,
+  insertInvitations,
+  listParticipantPage,
+  type ParticipantKey,
+  upsertJoinedParticipant,
+} from './participant-repository';
+
+export async function joinCompetition(
+  context: ServerContext,
+  key: ParticipantKey,
+): Promise<Competition> {
+  assertNotEnded(await getVisibleCompetition(context, key), context.clock.now().getTime());
+  await upsertJoinedParticipant(context.database, key);
+  return getVisibleCompetition(context, key);
+}
+
+/** A participant cannot leave after the end, because the results are then final. */
+export async function leaveCompetition(context: ServerContext, key: ParticipantKey): Promise<void> {
+  const competition = await getVisibleCompetition(context, key);
+  if (competition.ownStatus === 'joined')
+    assertNotEnded(competition, context.clock.now().getTime());
+  await deleteParticipant(context.database, key);
+}
+
+export async function inviteFriends(
+  context: ServerContext,
+  key: ParticipantKey,
+  inviteeIds: readonly string[],
+): Promise<void> {
+  const competition = await getVisibleCompetition(context, key);
+  if (!canInviteFriends(competition, key.userId)) {
+    throw new ApiError(403, 'forbidden', `user cannot invite to competition ${competition.id}`);
+  }
+  assertNotEnded(competition, context.clock.now().getTime());
+
+  const friendIds = await listFriendIds(context.database, key.userId);
+  const otherId = inviteeIds.find((inviteeId) => !friendIds.includes(inviteeId));
+  if (otherId !== undefined) {
+    throw createCompetitionError(
+      'not_a_friend',
+      `inviteeIds contains ${otherId}, who is not a friend`,
+    );
+  }
+  await insertInvitations(context.database, competition.id, inviteeIds);
+}
+
+export async function listParticipants(
+  context: ServerContext,
+  key: ParticipantKey,
+  page: { cursor?: string; limit: number },
+) {
+  const competition = await getVisibleCompetition(context, key);
+  const includesInvitees = competition.owner?.id === key.userId;
+  return listParticipantPage(context.database, competition.id, { ...page, includesInvitees });
+}

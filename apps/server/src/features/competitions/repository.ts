@@ -1,0 +1,140 @@
+import { normalizeSearchText } from '@fitness/domain/common';
+import {
+  type Competition,
+  type CompetitionSettings,
+  type CompetitionState,
+  getCompetitionState,
+} from '@fitness/domain/competitions';
+import { type InferResult, sql } from 'kysely';
+
+import type { Database } from '../../database/connection';
+import { selectDisplayName } from '../friends';
+import { isCompetitionOpenAt, isCompetitionVisibleTo } from './visibility';
+
+const OWN_RANK = sql<number | null>`case when own.sort_value is not null then (
+  select count(*) + 1 from competition_participants as other
+  where other.competition_id = competitions.id and other.sort_value < own.sort_value
+) end`;
+
+/** Selects the competitions that are visible to the user, joined with the user's row as `own`. */
+export function selectVisibleCompetitions(database: Database, userId: string) {
+  return database
+    .selectFrom('competitions')
+    .leftJoin('competitionParticipants as own', (join) =>
+      join.onRef('own.competitionId', '=', 'competitions.id').on('own.userId', '=', userId),
+    )
+    .selectAll('competitions')
+    .select(['own.status as ownStatus', OWN_RANK.as('ownRank')])
+    .select(selectDisplayName('competitions.ownerId').as('ownerName'))
+    .where(isCompetitionVisibleTo(userId));
+}
+
+type CompetitionRow = InferResult<ReturnType<typeof selectVisibleCompetitions>>[number];
+
+export function convertRowToCompetition(row: CompetitionRow, now: Date): Competition {
+  const { ownerId, ownerName, lat, lng, state } = row;
+  const period = { startsAt: row.startsAt.toISOString(), endsAt: row.endsAt.toISOString() };
+  return {
+    ...row,
+    ...period,
+    state: getCompetitionState({ ...period, state }, now.getTime()),
+    owner: ownerId === null ? null : { id: ownerId, displayName: ownerName },
+    location: lat === null || lng === null ? null : { lat, lng },
+  };
+}
+
+export async function findVisibleCompetition(
+  database: Database,
+  userId: string,
+  competitionId: string,
+  now: Date,
+): Promise<Competition | undefined> {
+  const row = await selectVisibleCompetitions(database, userId)
+    .where('competitions.id', '=', competitionId)
+    .executeTakeFirst();
+  return row && convertRowToCompetition(row, now);
+}
+
+/** Returns false if `competitionId` exists and has another owner. */
+export async function upsertCompetition(
+  database: Database,
+  { competitionId, ownerId }: { competitionId: string; ownerId: string },
+  { location, ...settings }: CompetitionSettings & { state: CompetitionState },
+): Promise<boolean> {
+  const columns = {
+    ...settings,
+    searchText: normalizeSearchText(settings.title),
+    startsAt: new Date(settings.startsAt),
+    endsAt: new Date(settings.endsAt),
+    lat: location?.lat ?? null,
+    lng: location?.lng ?? null,
+  };
+  const row = await database
+    .insertInto('competitions')
+    .values({ ...columns, id: competitionId, ownerId })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(columns).where('competitions.ownerId', '=', ownerId),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function countOpenCompetitions(
+  database: Database,
+  ownerId: string,
+  now: Date,
+): Promise<number> {
+  const { competitionCount } = await database
+    .selectFrom('competitions')
+    .select(({ fn }) => fn.countAll<number>().as('competitionCount'))
+    .where('ownerId', '=', ownerId)
+    .where((where) => where.or([where('state', '=', 'draft'), isCompetitionOpenAt(now)]))
+    .executeTakeFirstOrThrow();
+  return competitionCount;
+}
+
+export async function markCompetitionCancelled(
+  database: Database,
+  competitionId: string,
+): Promise<void> {
+  await database
+    .updateTable('competitions')
+    .set({ state: 'cancelled' })
+    .where('id', '=', competitionId)
+    .execute();
+}
+
+/** Deletes the owner's draft `competitionId`, or all of the owner's drafts without it. */
+export async function deleteDrafts(
+  database: Database,
+  ownerId: string,
+  competitionId?: string,
+): Promise<void> {
+  const query = database
+    .deleteFrom('competitions')
+    .where('ownerId', '=', ownerId)
+    .where('state', '=', 'draft');
+  await (competitionId === undefined ? query : query.where('id', '=', competitionId)).execute();
+}
+
+/** Stores the state that each competition has at `now`. */
+export async function updateDueStates(database: Database, now: Date): Promise<void> {
+  await database
+    .updateTable('competitions')
+    .set({ state: sql`case when ends_at <= ${now} then 'closed' else 'live' end` })
+    .where(
+      sql<boolean>`state = 'upcoming' and starts_at <= ${now}
+        or state in ('upcoming', 'live') and ends_at <= ${now}`,
+    )
+    .execute();
+}
+
+export function listOwnedCompetitions(database: Database, ownerId: string) {
+  return database
+    .selectFrom('competitions')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .orderBy('startsAt')
+    .execute();
+}

@@ -1,0 +1,26 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import { isBlockedBetween, type UserIdOperand } from '../friends';
+import { isNotHidden } from '../reports';
+
+/** The SQL condition that the user may know of the current row of `competitions`. */
+export function isCompetitionVisibleTo(userId: UserIdOperand): RawBuilder<boolean> {
+  const isOpenToUser = sql`competitions.visibility = 'public'
+    and not ${isBlockedBetween(userId, sql.ref('competitions.ownerId'))}`;
+  // A scalar subquery is always a look-up by primary key; `exists` can become a full hashed scan.
+  const isInvitedOrJoined = sql`(
+    select status from competition_participants as membership
+    where membership.competition_id = competitions.id and membership.user_id = ${userId}
+  ) is not null`;
+  return sql<boolean>`(
+    competitions.owner_id is not distinct from ${userId}
+    or competitions.state <> 'draft'
+      and (${isOpenToUser} or ${isInvitedOrJoined})
+      and ${isNotHidden('competition', 'competitions.id')}
+  )`;
+}
+
+/** The SQL condition that the current row of `competitions` is upcoming or live at `now`. */
+export function isCompetitionOpenAt(now: Date): RawBuilder<boolean> {
+  return sql<boolean>`(competitions.state in ('upcoming', 'live') and competitions.ends_at > ${now})`;
+}

@@ -1,0 +1,7 @@
+export {
+  isBlockedBetween,
+  selectDisplayName,
+  selectFriendIds,
+  type UserIdOperand,
+} from './expressions';
+export { listFriendIds } from './repository';

@@ -1,0 +1,71 @@
+import { ApiError } from '../api/errors';
+import {
+  type CompetitionRules,
+  competitionRulesSchema,
+  type CompetitionSettings,
+  type CompetitionState,
+} from './competition';
+import { createCompetitionError } from './errors';
+import { findSettingsViolations } from './settings';
+import { type CompetitionSchedule, getCompetitionState } from './state';
+
+type StoredCompetition = CompetitionSettings & { state: CompetitionState };
+
+/** Throws unless the competition is a draft, upcoming or live at `nowMs`. */
+export function assertNotEnded(schedule: CompetitionSchedule, nowMs: number): void {
+  const state = getCompetitionState(schedule, nowMs);
+  if (state === 'closed') {
+    throw createCompetitionError('competition_closed', `competition ended at ${schedule.endsAt}`);
+  }
+  if (state === 'cancelled') {
+    throw createCompetitionError('competition_cancelled', 'competition was cancelled by its owner');
+  }
+}
+
+/** Throws unless the competition accepts entries at `nowMs`. */
+export function assertLive(schedule: CompetitionSchedule, nowMs: number): void {
+  assertNotEnded(schedule, nowMs);
+  const state = getCompetitionState(schedule, nowMs);
+  if (state !== 'live') {
+    throw createCompetitionError('competition_not_started', `competition state is ${state}`);
+  }
+}
+
+/** Serialises the rules with a fixed key order and timestamp format, for comparison. */
+function serializeRules(rules: CompetitionRules): string {
+  return JSON.stringify({
+    ...competitionRulesSchema.parse(rules),
+    startsAt: Date.parse(rules.startsAt),
+    endsAt: Date.parse(rules.endsAt),
+  });
+}
+
+/** Returns the competition to store for a save request, or throws the `ApiError` that refuses it. */
+export function resolveCompetitionSave(
+  existing: StoredCompetition | undefined,
+  { settings, isDraft }: { settings: CompetitionSettings; isDraft: boolean },
+  nowMs: number,
+): StoredCompetition {
+  const previousState = existing ? getCompetitionState(existing, nowMs) : 'draft';
+  if (existing) assertNotEnded(existing, nowMs);
+  if (isDraft && previousState !== 'draft') {
+    throw createCompetitionError('competition_published', 'isDraft must be false once published');
+  }
+  if (existing && previousState === 'live') {
+    if (serializeRules(existing) !== serializeRules(settings)) {
+      throw createCompetitionError('rules_locked', 'only title and location can change once live');
+    }
+    return { ...settings, state: 'live' };
+  }
+
+  // A start in the past would admit sessions from before anybody knew of the competition.
+  const isStartingNow = !isDraft && Date.parse(settings.startsAt) <= nowMs;
+  const startsAt = isStartingNow ? new Date(nowMs).toISOString() : settings.startsAt;
+  const [violation] = findSettingsViolations({ ...settings, startsAt }, nowMs);
+  if (violation) {
+    const message = `settings.${violation.field} violates the rule ${violation.rule}`;
+    throw new ApiError(400, 'invalid_request', message);
+  }
+  if (isDraft) return { ...settings, state: 'draft' };
+  return { ...settings, startsAt, state: isStartingNow ? 'live' : 'upcoming' };
+}

@@ -1,0 +1,106 @@
+import type { Sport } from '../common/schemas';
+import { createExerciseReference, isCameraCounted } from '../exercises/exercise-reference';
+import { expandWorkout } from '../workouts/expand-workout';
+import type { WorkoutDefinition } from '../workouts/workout';
+import type { CompetitionRules, Metric } from './competition';
+
+export const COMPETITION_DURATION_MS_RANGE = { min: 5 * 60_000, max: 366 * 24 * 3_600_000 };
+
+/** The valid metrics of each sport. The first one is the default. */
+export const METRICS_BY_SPORT: Record<Sport, readonly [Metric, ...Metric[]]> = {
+  bodyweight: ['reps', 'time'],
+  hiit: ['score', 'reps', 'time'],
+  running: ['distance', 'time'],
+  cycling: ['distance', 'time'],
+};
+
+export type SettingsRule =
+  | 'metric_fits_sport'
+  | 'end_in_future'
+  | 'duration_in_range'
+  | 'field_applies'
+  | 'target_distance_required'
+  | 'workout_required'
+  | 'workout_fits_metric'
+  | 'exercise_is_counted'
+  | 'exercise_in_workout';
+
+export interface SettingsViolation {
+  field: keyof CompetitionRules;
+  rule: SettingsRule;
+}
+
+type Discipline = Pick<CompetitionRules, 'sport' | 'metric'>;
+type OptionalRules = Pick<
+  CompetitionRules,
+  'exerciseId' | 'targetDistanceM' | 'workout' | 'isCameraOnly'
+>;
+
+export function isOutdoorSport(sport: Sport): sport is 'running' | 'cycling' {
+  return sport === 'running' || sport === 'cycling';
+}
+
+/** Returns which of the optional rules have a meaning for the sport, metric and linked workout. */
+export function getApplicableRules(
+  rules: Discipline & Pick<CompetitionRules, 'workout'>,
+): Record<keyof OptionalRules, boolean> {
+  const isOutdoor = isOutdoorSport(rules.sport);
+  const isBubbleGame = rules.metric === 'score' && rules.workout === null;
+  return {
+    exerciseId: rules.metric === 'reps',
+    targetDistanceM: isOutdoor && rules.metric === 'time',
+    workout: !isOutdoor,
+    isCameraOnly: !isOutdoor && !isBubbleGame,
+  };
+}
+
+/** Returns whether an attempt at `workout` produces a value for `metric`. */
+export function canLinkWorkout(metric: Metric, workout: WorkoutDefinition): boolean {
+  const steps = expandWorkout(workout, 1);
+  const hasFixedDuration = workout.format === 'tabata' || workout.format === 'amrap';
+  if (metric === 'time') {
+    return !hasFixedDuration && steps.every((step) => step.targetReps !== null);
+  }
+  return steps.some(isCameraCounted) && (metric === 'reps' || hasFixedDuration);
+}
+
+/** Returns every rule that the combination of `rules` violates when it is saved at `nowMs`. */
+export function findSettingsViolations(
+  rules: CompetitionRules,
+  nowMs: number,
+): SettingsViolation[] {
+  const { sport, metric, workout, exerciseId } = rules;
+  const applicable = getApplicableRules(rules);
+  const endMs = Date.parse(rules.endsAt);
+  const durationMs = endMs - Date.parse(rules.startsAt);
+  const { min: minDurationMs, max: maxDurationMs } = COMPETITION_DURATION_MS_RANGE;
+  const violations: SettingsViolation[] = [];
+  const check = (field: SettingsViolation['field'], rule: SettingsRule, isMet: boolean) => {
+    if (!isMet) violations.push({ field, rule });
+  };
+
+  check('metric', 'metric_fits_sport', METRICS_BY_SPORT[sport].includes(metric));
+  check('endsAt', 'end_in_future', endMs > nowMs);
+  check('endsAt', 'duration_in_range', durationMs >= minDurationMs && durationMs <= maxDurationMs);
+  check('isCameraOnly', 'field_applies', applicable.isCameraOnly || !rules.isCameraOnly);
+  for (const field of ['exerciseId', 'targetDistanceM', 'workout'] as const) {
+    check(field, 'field_applies', applicable[field] || rules[field] === null);
+  }
+  if (applicable.targetDistanceM) {
+    check('targetDistanceM', 'target_distance_required', rules.targetDistanceM !== null);
+  }
+  if (applicable.workout) {
+    check('workout', 'workout_required', workout !== null || metric !== 'time');
+    check('workout', 'workout_fits_metric', workout === null || canLinkWorkout(metric, workout));
+  }
+  if (exerciseId !== null) {
+    const isInWorkout = workout?.steps.some((step) => step.exerciseId === exerciseId) ?? true;
+    check(
+      'exerciseId',
+      'exercise_is_counted',
+      isCameraCounted(createExerciseReference(exerciseId)),
+    );
+    check('exerciseId', 'exercise_in_workout', isInWorkout);
+  }
+  return violations;
+}
