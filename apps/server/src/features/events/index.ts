@@ -1,0 +1,1 @@
+export { selectVisibleEvents } from './queries';

@@ -1,0 +1,135 @@
+import { ApiError, type EndpointRequest } from '@fitness/domain/api';
+import { calendarDateSchema, idSchema } from '@fitness/domain/common';
+import {
+  type EventErrorCode,
+  type EventInput,
+  getEarliestCurrentDate,
+  getEventState,
+  MAX_UPCOMING_EVENT_COUNT_PER_ORGANISER,
+  type RunningEvent,
+  type searchEventsEndpoint,
+} from '@fitness/domain/events';
+import { z } from 'zod';
+
+import type { ServerContext } from '../../context';
+import { lockUser } from '../sync';
+import { type EventCursor, findEvent, listEvents } from './queries';
+import {
+  cancelUpcomingEvents,
+  countUpcomingEvents,
+  deleteParticipant,
+  insertEvent,
+  insertParticipant,
+  updateEvent,
+} from './repository';
+
+const CURSOR_SEPARATOR = '_';
+const cursorPartsSchema = z.tuple([calendarDateSchema, z.string(), idSchema]);
+
+function parseCursor(cursor: string): EventCursor {
+  const { data } = cursorPartsSchema.safeParse(cursor.split(CURSOR_SEPARATOR));
+  if (!data) throw new ApiError(400, 'invalid_request', 'body.cursor is not a nextCursor value');
+  return { date: data[0], startTime: data[1], id: data[2] };
+}
+
+function createConflictError(errorCode: EventErrorCode, message: string): ApiError {
+  return new ApiError(409, errorCode, message);
+}
+
+function createNotFoundError(eventId: string): ApiError {
+  return new ApiError(404, 'not_found', `event ${eventId} does not exist`);
+}
+
+function getToday({ clock }: ServerContext): string {
+  return getEarliestCurrentDate(clock.now().getTime());
+}
+
+function assertUpcoming(context: ServerContext, event: RunningEvent): void {
+  const state = getEventState(event, getToday(context));
+  if (state === 'upcoming') return;
+  throw createConflictError(`event_${state}`, `event ${event.id} is ${state}`);
+}
+
+function assertOrganiser(event: RunningEvent, userId: string): void {
+  if (event.organiser?.id === userId) return;
+  throw new ApiError(403, 'forbidden', `the caller is not the organiser of event ${event.id}`);
+}
+
+export async function getEvent({ database }: ServerContext, userId: string, eventId: string) {
+  const event = await findEvent(database, userId, eventId);
+  if (!event) throw createNotFoundError(eventId);
+  return event;
+}
+
+export async function searchEvents(
+  { database }: ServerContext,
+  userId: string,
+  { cursor, limit, ...filter }: EndpointRequest<typeof searchEventsEndpoint>['body'],
+) {
+  const after = cursor === undefined ? null : parseCursor(cursor);
+  const events = await listEvents(database, userId, filter, { after, limit: limit + 1 });
+  const last = events.length > limit ? events[limit - 1] : undefined;
+  return {
+    items: events.slice(0, limit),
+    nextCursor: last ? [last.date, last.startTime ?? '', last.id].join(CURSOR_SEPARATOR) : null,
+  };
+}
+
+async function createEvent(context: ServerContext, userId: string, id: string, input: EventInput) {
+  const eventCount = await countUpcomingEvents(context.database, userId, getToday(context));
+  if (eventCount >= MAX_UPCOMING_EVENT_COUNT_PER_ORGANISER) {
+    throw createConflictError(
+      'event_limit_reached',
+      `the caller has ${eventCount} upcoming events`,
+    );
+  }
+  // The id can belong to an event that is invisible to the caller.
+  if (!(await insertEvent(context.database, id, userId, input))) throw createNotFoundError(id);
+}
+
+export async function saveEvent(
+  context: ServerContext,
+  userId: string,
+  eventId: string,
+  input: EventInput,
+): Promise<RunningEvent> {
+  await context.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    const event = await findEvent(transaction, userId, eventId);
+    if (event) {
+      assertOrganiser(event, userId);
+      assertUpcoming(context, event);
+    }
+    if (input.date < getToday(context)) {
+      throw createConflictError('event_date_in_past', `body.date ${input.date} has passed`);
+    }
+    if (event) await updateEvent(transaction, eventId, input);
+    else await createEvent({ ...context, database: transaction }, userId, eventId, input);
+  });
+  return getEvent(context, userId, eventId);
+}
+
+export async function cancelEvent(context: ServerContext, userId: string, eventId: string) {
+  const event = await getEvent(context, userId, eventId);
+  assertOrganiser(event, userId);
+  if (event.isCancelled) return event;
+  assertUpcoming(context, event);
+  await updateEvent(context.database, eventId, { isCancelled: true });
+  return { ...event, isCancelled: true };
+}
+
+export async function joinEvent(context: ServerContext, userId: string, eventId: string) {
+  assertUpcoming(context, await getEvent(context, userId, eventId));
+  await insertParticipant(context.database, eventId, userId);
+  return getEvent(context, userId, eventId);
+}
+
+export async function leaveEvent(context: ServerContext, userId: string, eventId: string) {
+  await deleteParticipant(context.database, eventId, userId);
+  return getEvent(context, userId, eventId);
+}
+
+/** Nobody could change or cancel the events of a deleted organiser later. */
+export function cancelEventsOfOrganiser(context: ServerContext, userId: string): Promise<void> {
+  return cancelUpcomingEvents(context.database, userId, getToday(context));
+}

@@ -1,0 +1,1 @@
+export { selectVisibleTallies } from './repository';

@@ -1,0 +1,73 @@
+import { ApiError } from '@fitness/domain/api';
+import {
+  getFirstPresenceDay,
+  getPresenceDay,
+  type PresenceErrorCode,
+  type PresencePoint,
+  snapToPresenceCell,
+} from '@fitness/domain/presence';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { computeHmac } from '../../security/hash';
+import { findRecord } from '../sync';
+import {
+  deleteContributorsBefore,
+  deleteUnusableTallies,
+  insertContributor,
+  insertTallies,
+  lockTallies,
+  takeTallies,
+} from './repository';
+
+const REWRITTEN_TALLY_COUNT = 32;
+
+/**
+ * PostgreSQL stores the writing transaction's id with each row and appends rows in order. Either
+ * would match a single changed tally to the contributor's other writes. So the tally is deleted
+ * and inserted again together with random others, from which it cannot be told apart.
+ */
+async function incrementTally(transaction: Database, day: string, point: PresencePoint) {
+  const { cell, sport } = point;
+  const tallies = await takeTallies(transaction, day, cell, REWRITTEN_TALLY_COUNT);
+  const previous = tallies.find(({ lat, lng }) => lat === cell.lat && lng === cell.lng);
+  const incremented = {
+    day,
+    ...cell,
+    pointCount: (previous?.pointCount ?? 0) + 1,
+    pointCountBySport: {
+      ...previous?.pointCountBySport,
+      [sport]: (previous?.pointCountBySport[sport] ?? 0) + 1,
+    },
+  };
+  await insertTallies(transaction, [...tallies.filter((tally) => tally !== previous), incremented]);
+}
+
+/** Counts the user's first point of the day. The result does not tell whether this was it. */
+export async function reportPresence(
+  { database, clock, config }: ServerContext,
+  userId: string,
+  { cell, sport }: PresencePoint,
+): Promise<void> {
+  const profile = await findRecord(database, 'profiles', userId, userId);
+  if (!profile?.shareLocation) {
+    const errorCode: PresenceErrorCode = 'sharing_disabled';
+    throw new ApiError(403, errorCode, "the caller's profile does not have shareLocation true");
+  }
+
+  const day = getPresenceDay(clock.now().getTime());
+  const contributorHash = computeHmac(config.TOKEN_SECRET, 'presence-contributor', userId, day);
+  await database.transaction().execute(async (transaction) => {
+    await lockTallies(transaction);
+    if (await insertContributor(transaction, day, contributorHash)) {
+      await incrementTally(transaction, day, { cell: snapToPresenceCell(cell), sport });
+    }
+  });
+}
+
+export async function deleteExpiredPresence({ database, clock }: ServerContext): Promise<void> {
+  const nowMs = clock.now().getTime();
+  const today = getPresenceDay(nowMs);
+  await deleteContributorsBefore(database, today);
+  await deleteUnusableTallies(database, getFirstPresenceDay(nowMs), today);
+}

@@ -1,0 +1,59 @@
+import { promisify } from 'node:util';
+import { gunzip, gzip } from 'node:zlib';
+
+import { VectorTile } from '@mapbox/vector-tile';
+import { type Feature, fromGeojsonVt } from '@maplibre/vt-pbf';
+import type { BoundingBox, Point } from 'lineclip';
+import Pbf from 'pbf';
+
+export const TILE_EXTENT = 4096;
+
+export const compress = promisify(gzip);
+export const decompress = promisify(gunzip);
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
+
+export interface TileSource {
+  maxZoom: number;
+  /** Returns a gzipped Mapbox Vector Tile, or null if the source has none at `address`. */
+  readTile(address: TileAddress): Promise<Buffer | null>;
+}
+
+/** `geometry` spans 0 to `TILE_EXTENT` on both axes. */
+export interface DecodedFeature {
+  id: number | undefined;
+  type: number;
+  tags: Record<string, unknown>;
+  geometry: Point[][];
+  boundingBox: BoundingBox;
+}
+
+export type DecodedTile = { name: string; features: DecodedFeature[] }[];
+
+export async function decodeTile(tile: Buffer): Promise<DecodedTile> {
+  const { layers } = new VectorTile(new Pbf(await decompress(tile)));
+  return Object.values(layers).map((layer) => {
+    const scale = TILE_EXTENT / layer.extent;
+    const features = Array.from({ length: layer.length }, (_, featureIndex) => {
+      const feature = layer.feature(featureIndex);
+      return {
+        id: feature.id,
+        type: feature.type,
+        tags: feature.properties,
+        geometry: feature
+          .loadGeometry()
+          .map((part) => part.map(({ x, y }): Point => [x * scale, y * scale])),
+        boundingBox: feature.bbox().map((value) => value * scale) as BoundingBox,
+      };
+    });
+    return { name: layer.name, features };
+  });
+}
+
+export function encodeTile(layers: Record<string, { features: Feature[] }>): Promise<Buffer> {
+  return compress(fromGeojsonVt(layers, { version: 2, extent: TILE_EXTENT }));
+}
