@@ -1,6 +1,9 @@
-const path = require('node:path');
+import path from 'node:path';
 
-const rootDir = path.join(__dirname, '../..');
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const rootDir = path.join(import.meta.dirname, '../..');
 
 // These packages publish JSX, Flow or ES modules only.
 const TRANSFORMED_PACKAGES = [
@@ -15,10 +18,10 @@ const TRANSFORMED_PACKAGES = [
   'yaml',
 ];
 
-function createProject(platform, testMatch) {
-  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+function createProject(platform, platformPreset, testMatch) {
+  const { watchPlugins: _watchPlugins, ...preset } = platformPreset;
   const babelOptions = {
-    configFile: path.join(__dirname, 'babel.config.js'),
+    presets: ['babel-preset-expo'],
     caller: { name: 'metro', bundler: 'jest', platform },
   };
   return {
@@ -37,18 +40,18 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       // expo-router's test library installs this mock, which lacks what the reorderable list uses.
-      '^react-native-reanimated/mock$': '<rootDir>/test/mobile/actual-reanimated.js',
+      '^react-native-reanimated/mock$': '<rootDir>/test/mobile/actual-reanimated.cjs',
     },
     setupFilesAfterEnv: ['<rootDir>/test/mobile/setup.ts'],
   };
 }
 
-module.exports = {
+export default {
   rootDir,
   // Routes are compiled during the first test of a file.
   testTimeout: 240_000,
   projects: [
-    createProject('ios', ['**/*.test.ts?(x)']),
-    createProject('android', ['<rootDir>/test/mobile/acceptance/*.test.tsx']),
+    createProject('ios', iosPreset, ['**/*.test.ts?(x)']),
+    createProject('android', androidPreset, ['<rootDir>/test/mobile/acceptance/*.test.tsx']),
   ],
 };

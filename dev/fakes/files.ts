@@ -1,0 +1,26 @@
+import type { Files, PickedFile, TextFile } from '../../apps/mobile/src/services/files';
+
+/** Records what is shared or printed. The picker returns the file given to `setPickedFile`. */
+export function createFakeFiles() {
+  const sharedFiles: TextFile[] = [];
+  const sharedTexts: string[] = [];
+  const printedPages: string[] = [];
+  let pickedFile: PickedFile | null = null;
+
+  const files: Files = {
+    pickFile: async () => pickedFile,
+    shareFile: async (file) => void sharedFiles.push(file),
+    shareText: async (text) => void sharedTexts.push(text),
+    printHtml: async (html) => void printedPages.push(html),
+  };
+  return {
+    ...files,
+    setPickedFile(name: string, content: string | Uint8Array) {
+      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      pickedFile = { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+    },
+    getSharedFiles: () => [...sharedFiles],
+    getSharedTexts: () => [...sharedTexts],
+    getPrintedPages: () => [...printedPages],
+  };
+}

@@ -1,0 +1,9 @@
+import type { HapticEffect } from '../../apps/mobile/src/services/haptics';
+
+export function createFakeHaptics() {
+  const playedEffects: HapticEffect[] = [];
+  return {
+    play: (effect: HapticEffect) => void playedEffects.push(effect),
+    getPlayedEffects: () => [...playedEffects],
+  };
+}

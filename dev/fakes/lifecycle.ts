@@ -1,0 +1,10 @@
+import { createObservable } from '../../apps/mobile/src/utilities/emitter';
+
+export function createFakeLifecycle() {
+  const isForeground = createObservable(true);
+  return {
+    isForeground: isForeground.get,
+    subscribe: isForeground.subscribe,
+    setForeground: isForeground.set,
+  };
+}

@@ -1,0 +1,54 @@
+import { Asset } from 'expo-asset';
+import { del, get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import type { Databases, SqlDatabase, SqlValue } from '../../apps/mobile/src/services/databases';
+
+/** SQLite in WebAssembly, saved to IndexedDB after each task that wrote to it. */
+export function createPreviewDatabases(): Databases {
+  const sqlite = initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
+
+  async function openDatabase(name: string): Promise<SqlDatabase> {
+    const database = new (await sqlite).Database(await get<Uint8Array>(name));
+    let isSavePending = false;
+
+    function saveIfPending(): void {
+      if (isSavePending) void set(name, database.export());
+      isSavePending = false;
+    }
+
+    // Transactions are synchronous, so none is open when a microtask runs.
+    function scheduleSave(): void {
+      isSavePending = true;
+      queueMicrotask(saveIfPending);
+    }
+
+    return {
+      execute(script) {
+        database.exec(script);
+        scheduleSave();
+      },
+      run(statement, parameters = []) {
+        database.run(statement, [...parameters]);
+        scheduleSave();
+      },
+      select<Row>(statement: string, parameters: readonly SqlValue[] = []) {
+        const rows: Row[] = [];
+        database.each(
+          statement,
+          [...parameters],
+          (row) => rows.push(row as Row),
+          () => undefined,
+        );
+        return rows;
+      },
+      close() {
+        saveIfPending();
+        database.close();
+      },
+    };
+  }
+
+  return { open: openDatabase, delete: del };
+}

@@ -1,0 +1,41 @@
+import type { PickedFile, TextFile } from '../../apps/mobile/src/services/files';
+import { createFakeFiles } from '../fakes/files';
+
+function pickFile(): Promise<PickedFile | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      if (file === undefined) return resolve(null);
+      resolve({
+        name: file.name,
+        sizeBytes: file.size,
+        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      });
+    };
+    input.click();
+  });
+}
+
+function downloadFile({ name, mimeType, text }: TextFile): void {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+/** Picks files with the browser's picker, and downloads what the phone would share or print. */
+export function createPreviewFiles() {
+  const fakeFiles = createFakeFiles();
+  return {
+    ...fakeFiles,
+    pickFile,
+    async shareFile(file: TextFile) {
+      await fakeFiles.shareFile(file);
+      downloadFile(file);
+    },
+    async printHtml(html: string) {
+      await fakeFiles.printHtml(html);
+      downloadFile({ name: 'print.html', mimeType: 'text/html', text: html });
+    },
+  };
+}

@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #2a2d34;
+        color-scheme: dark;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+        background: #0a0c0f;
+      }
+      /* A desktop window shows a phone-sized frame. The transform confines fixed-position modals to it. */
+      @media (min-width: 500px) and (min-height: 500px) {
+        html {
+          display: grid;
+          place-items: center;
+        }
+        body {
+          width: 390px;
+          height: min(844px, 100vh);
+          border-radius: 36px;
+          transform: translateZ(0);
+          clip-path: inset(0 round 36px);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+import type { BackendCore } from './core';
+
+export function addWorkoutHandlers(_core: BackendCore) {
+  return {};
+}

@@ -1,0 +1,21 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { advanceTime } from './create-phone';
+
+/** Waits for the control with the accessible `name`, presses it and renders the result. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Presses a button of the open confirmation dialog. */
+export async function answerConfirmation(buttonName: string): Promise<void> {
+  const dialog = await screen.findByTestId('confirmation');
+  fireEvent.press(within(dialog).getByRole('button', { name: buttonName }));
+  await advanceTime();
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Services } from '../../apps/mobile/src/services/services';
+import type { Transport } from '../../apps/mobile/src/services/transport';
+import { createFakeAudio } from '../../dev/fakes/audio';
+import { createFakeCamera } from '../../dev/fakes/camera';
+import { FakeDatePicker } from '../../dev/fakes/date-picker';
+import { createFakeDevice } from '../../dev/fakes/device';
+import { createFakeDialogs } from '../../dev/fakes/dialogs';
+import { createFakeFiles } from '../../dev/fakes/files';
+import { createFakeHaptics } from '../../dev/fakes/haptics';
+import { createFakeHeartRateMonitor } from '../../dev/fakes/heart-rate-monitor';
+import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
+import { createFakeLocation } from '../../dev/fakes/location';
+import { createFakeMap } from '../../dev/fakes/map';
+import { createFakeNetwork, routeThroughNetwork } from '../../dev/fakes/network';
+import { createFakeSpeech } from '../../dev/fakes/speech';
+import { createMemorySecureStorage } from '../support/memory-secure-storage';
+import { createMemoryDatabases } from '../support/sqlite-databases';
+
+export function createTestServices(transport: Transport) {
+  const network = createFakeNetwork();
+  return {
+    audio: createFakeAudio(),
+    camera: createFakeCamera(),
+    databases: createMemoryDatabases(),
+    DatePicker: FakeDatePicker,
+    device: createFakeDevice(randomUUID),
+    dialogs: createFakeDialogs(),
+    files: createFakeFiles(),
+    haptics: createFakeHaptics(),
+    heartRateMonitor: createFakeHeartRateMonitor(),
+    lifecycle: createFakeLifecycle(),
+    location: createFakeLocation(),
+    map: createFakeMap(),
+    network,
+    secureStorage: createMemorySecureStorage(),
+    speech: createFakeSpeech(),
+    transport: routeThroughNetwork(transport, network),
+  } satisfies Services;
+}

@@ -1,0 +1,10 @@
+import type { SecureStorage } from '../../apps/mobile/src/services/secure-storage';
+
+export function createMemorySecureStorage(): SecureStorage {
+  const valuesByKey = new Map<string, string>();
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => void valuesByKey.set(key, value),
+    deleteItem: async (key) => void valuesByKey.delete(key),
+  };
+}
