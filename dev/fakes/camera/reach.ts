@@ -1,4 +1,4 @@
-import { LANDMARK_INDEX, type LandmarkName, type PoseFrame } from '@fitness/pose/landmarks';
+import { LANDMARK_INDEX, type PoseFrame } from '@fitness/pose/landmarks';
 import { createPreviewTransform, invertTransform, type Point } from '@fitness/pose/overlay';
 
 export interface Reach {
@@ -16,7 +16,7 @@ const LIMB_PARTS = {
 export function applyReach(frame: PoseFrame, { limb, point }: Reach): PoseFrame {
   if (frame.landmarks === null) return frame;
   const landmarks = [...frame.landmarks];
-  const moveLandmark = (name: LandmarkName, x: number, y: number) => {
+  const moveLandmark = (name: keyof typeof LANDMARK_INDEX, x: number, y: number) => {
     landmarks[LANDMARK_INDEX[name]] = [x, y, 0, 1];
   };
 

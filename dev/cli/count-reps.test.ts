@@ -1,0 +1,60 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { generateExerciseTrace } from '@fitness/pose/generator';
+import { afterAll, describe, expect, it } from 'vitest';
+
+const directory = mkdtempSync(path.join(tmpdir(), 'count-reps-'));
+afterAll(() => rmSync(directory, { recursive: true }));
+
+function writeSquatTrace(fileName: string, exercise: string, repCount: number): void {
+  const frames = generateExerciseTrace('squat', { repCount, fps: 15 });
+  const { width, height } = frames[0]!;
+  const content = gzipSync(JSON.stringify({ exercise, width, height, frames }));
+  writeFileSync(path.join(directory, fileName), content);
+}
+
+function runCommand(commandArguments: string[]) {
+  const script = path.join(import.meta.dirname, 'count-reps.ts');
+  return spawnSync(process.execPath, ['--import', 'tsx', script, ...commandArguments], {
+    encoding: 'utf8',
+    env: { ...process.env, INIT_CWD: directory },
+  });
+}
+
+writeSquatTrace('three.json.gz', 'squat', 3);
+writeSquatTrace('two.json.gz', 'squat', 2);
+writeSquatTrace('mislabelled.json.gz', 'pull-up', 2);
+writeFileSync(path.join(directory, 'broken.json'), '{');
+
+describe('with a bad file between two traces', () => {
+  const { stdout, stderr, status } = runCommand(['three.json.gz', 'broken.json', 'two.json.gz']);
+
+  it('prints one line for each trace, in order', () => {
+    expect(stdout).toBe(
+      '{"file":"three.json.gz","exercise":"squat","repCount":3}\n' +
+        '{"file":"two.json.gz","exercise":"squat","repCount":2}\n',
+    );
+  });
+
+  it('prints a one-line error for the bad file', () => {
+    expect(stderr).toMatch(/^broken\.json: invalid trace: .*\n$/);
+  });
+
+  it('exits with a failure', () => {
+    expect(status).toBe(1);
+  });
+});
+
+it("prefers --exercise to the file's exercise", () => {
+  const { stdout } = runCommand(['--exercise', 'squat', 'mislabelled.json.gz']);
+  expect(JSON.parse(stdout)).toMatchObject({ exercise: 'squat', repCount: 2 });
+});
+
+it('lists the exercise ids when --exercise is unknown', () => {
+  const { stderr } = runCommand(['--exercise', 'plank', 'two.json.gz']);
+  expect(stderr).toMatch(/^count-reps: unknown exercise "plank"; expected one of squat, /);
+});
