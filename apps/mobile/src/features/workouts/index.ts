@@ -1,0 +1,4 @@
+export { describeWorkout, getCoverExercise } from './describe-workout';
+export { FORMAT_COLORS, FORMAT_LABELS } from './formats';
+export { WorkoutCard } from './workout-card';
+export { WorkoutPicker } from './workout-picker';

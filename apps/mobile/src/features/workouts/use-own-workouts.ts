@@ -1,0 +1,13 @@
+import type { Workout } from '@fitness/domain/workouts';
+
+import { useLocalQuery } from '../../data/hooks';
+import type { LocalStore } from '../../data/store/local-store';
+
+function listOwnWorkouts(store: LocalStore): Workout[] {
+  return store.list('workouts', "ORDER BY json_extract(document, '$.updatedAt') DESC, rowid");
+}
+
+/** Returns the user's workouts, the most recently changed first. */
+export function useOwnWorkouts(): Workout[] {
+  return useLocalQuery(['workouts'], listOwnWorkouts);
+}
