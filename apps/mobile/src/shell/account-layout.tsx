@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useAccount } from '../data/account/account-context';
 import { useAuthenticator, useAuthState } from '../data/auth/auth-context';
 import { useRecord } from '../data/hooks';
+import { HeartRateProvider } from '../features/heart-rate';
 import { OnboardingScreen } from '../features/onboarding';
 import { AccountProvider } from './account-provider';
 
@@ -48,7 +49,9 @@ export function AccountLayout() {
       tokenStore={authState.tokenStore}
     >
       {authState.isExpired && <ExpiryRedirect />}
-      <AccountStack />
+      <HeartRateProvider>
+        <AccountStack />
+      </HeartRateProvider>
     </AccountProvider>
   );
 }

@@ -1,0 +1,33 @@
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+
+import { useServices } from '../../services/services-context';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { colors } from '../../ui/tokens';
+import type { BluetoothProblem } from './maintain-connection';
+
+const PROBLEM_TEXTS: Record<BluetoothProblem, { title: string; message: string }> = {
+  off: {
+    title: 'Bluetooth is off',
+    message: 'Turn Bluetooth on in your phone’s settings. This screen continues by itself.',
+  },
+  denied: {
+    title: 'Allow Bluetooth',
+    message: 'The app needs Bluetooth access to read your monitor. Workouts also work without one.',
+  },
+  unsupported: {
+    title: 'No Bluetooth',
+    message: 'This phone cannot connect to a heart-rate monitor. Workouts also work without one.',
+  },
+};
+
+export function BluetoothProblemState({ problem }: { problem: BluetoothProblem }) {
+  const { device } = useServices();
+  return (
+    <EmptyState icon={BluetoothOff} color={colors.warning} {...PROBLEM_TEXTS[problem]}>
+      {problem === 'denied' && (
+        <Button label="Open Settings" variant="accent" onPress={device.openSettings} />
+      )}
+    </EmptyState>
+  );
+}
