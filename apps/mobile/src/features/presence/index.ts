@@ -1,0 +1,2 @@
+export { PresenceReporter } from './presence-reporter';
+export { ShareLocationSetting } from './share-location-setting';
