@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { createHttpTransport } from './src/data/api/http-transport';
+import { registerHeadlessRecording } from './src/features/outdoor';
 import { createNativeAudio } from './src/native/audio';
 import { createNativeCamera } from './src/native/camera';
 import { createNativeDatabases } from './src/native/databases';
@@ -42,5 +43,6 @@ const services: Services = {
   transport: createHttpTransport(serverUrl),
 };
 
+registerHeadlessRecording(services);
 void preventAutoHideAsync();
 registerRootComponent(() => <App services={services} />);

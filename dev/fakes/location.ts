@@ -59,7 +59,11 @@ export function createFakeLocation() {
       return () => watchers.delete(listener);
     },
     setRecordingListener(listener) {
+      const previousListener = recordingListener;
       recordingListener = listener;
+      return () => {
+        recordingListener = previousListener;
+      };
     },
     startRecording() {
       if (!isAvailable()) {

@@ -12,7 +12,6 @@ import { parseGpx } from './parse-gpx';
 export function measureGpxDistanceM(bytes: Uint8Array, sport: OutdoorSport): number {
   const segments = parseGpx(bytes);
   const startedAtMs = segments.at(0)?.at(0)?.timestampMs ?? 0;
-  const endedAtMs = segments.at(-1)?.at(-1)?.timestampMs ?? 0;
 
   const recorder = createRouteRecorder(sport, startedAtMs);
   for (const fixes of segments) {
@@ -20,9 +19,11 @@ export function measureGpxDistanceM(bytes: Uint8Array, sport: OutdoorSport): num
     recorder.endSegment();
   }
 
+  const points = recorder.getPoints();
+  const endedAtMs = startedAtMs + (points.at(-1)?.offsetMs ?? 0);
   const activity = startActivity(
     { sessionId: randomUUID(), sport, competitionId: null },
     startedAtMs,
   );
-  return finishActivity(activity, recorder.getPoints(), endedAtMs).session.distanceM ?? 0;
+  return finishActivity(activity, points, endedAtMs).session.distanceM ?? 0;
 }

@@ -82,7 +82,11 @@ export function createNativeLocation(): LocationService {
     },
 
     setRecordingListener(listener) {
+      const previousListener = recordingListener;
       recordingListener = listener;
+      return () => {
+        recordingListener = previousListener;
+      };
     },
 
     startRecording: ({ title, body }) =>

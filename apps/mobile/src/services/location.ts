@@ -14,8 +14,11 @@ export interface LocationService {
   getCurrentPosition(): Promise<Coordinates | null>;
   /** Reports fixes while the app is in the foreground. Returns the function that stops it. */
   watchFixes(listener: (fix: LocationFix) => void): () => void;
-  /** Sets the receiver of recorded fixes. It is also called while no React tree is mounted. */
-  setRecordingListener(listener: (fixes: LocationFix[]) => void): void;
+  /**
+   * Makes `listener` the only receiver of recorded fixes, which also arrive while no React tree is
+   * mounted. Returns the function that restores the previous receiver.
+   */
+  setRecordingListener(listener: (fixes: LocationFix[]) => void): () => void;
   /** Starts fixes that continue in the background. Android shows `notification` meanwhile. */
   startRecording(notification: { title: string; body: string }): Promise<void>;
   stopRecording(): Promise<void>;

@@ -6,6 +6,7 @@ import { useAuthenticator, useAuthState } from '../data/auth/auth-context';
 import { useRecord } from '../data/hooks';
 import { HeartRateProvider } from '../features/heart-rate';
 import { OnboardingScreen } from '../features/onboarding';
+import { OutdoorProvider } from '../features/outdoor';
 import { AccountProvider } from './account-provider';
 
 const CAMERA_ROUTE_NAMES = ['session', 'bubble'];
@@ -50,7 +51,9 @@ export function AccountLayout() {
     >
       {authState.isExpired && <ExpiryRedirect />}
       <HeartRateProvider>
-        <AccountStack />
+        <OutdoorProvider>
+          <AccountStack />
+        </OutdoorProvider>
       </HeartRateProvider>
     </AccountProvider>
   );

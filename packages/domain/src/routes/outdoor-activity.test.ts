@@ -31,7 +31,7 @@ describe('recoverActivity', () => {
     expect(recoverActivity(ACTIVITY, 200_000, 220_000).isPaused).toBe(false);
   });
 
-  it('pauses at the last fix after a long gap', () => {
+  it('pauses at the last heartbeat after a long gap', () => {
     expect(computeActiveMs(recoverActivity(ACTIVITY, 200_000, 900_000), 950_000)).toBe(200_000);
   });
 });
@@ -56,6 +56,11 @@ describe('finishActivity', () => {
   it('ends a paused activity at its pause', () => {
     const { session } = finishActivity(pauseActivity(ACTIVITY, 60_000), [], 86_400_000);
     expect(session.endedAt).toBe('1970-01-01T00:01:00.000Z');
+  });
+
+  it('leaves out the points that were recorded after the end', () => {
+    const points = createRoute([0, 0], [400, 50], [800, 100]);
+    expect(finishActivity(ACTIVITY, points, 60_000).session.distanceM).toBe(400);
   });
 
   describe('after a 14-hour ride', () => {

@@ -1,31 +1,27 @@
-import { z } from 'zod';
-
-import { idSchema } from '../common/schemas';
 import { createSession } from '../sessions/create-session';
 import { MAX_ROUTE_POINT_COUNT, type RoutePoint } from '../sessions/recording';
 import type { Session } from '../sessions/session';
 import { getFinalState } from '../sessions/totals';
 import { limitRoutePoints } from './limit-route-points';
-import { outdoorSportSchema } from './location-fix';
+import type { OutdoorSport } from './location-fix';
 import { computeRouteDistanceM } from './route-distance';
 
 /** Android restarts a killed location service within seconds; a longer gap is a real stop. */
 const MAX_RESTART_GAP_MS = 60_000;
 
 /** A run or ride in progress. It stays on the phone until it ends as a `Session`. */
-export const outdoorActivitySchema = z.object({
-  sessionId: idSchema,
-  sport: outdoorSportSchema,
-  competitionId: idSchema.nullable(),
-  startedAtMs: z.number(),
-  isPaused: z.boolean(),
+export interface OutdoorActivity {
+  sessionId: string;
+  sport: OutdoorSport;
+  competitionId: string | null;
+  startedAtMs: number;
+  isPaused: boolean;
   /** The time of the start or of the latest pause or resume. */
-  changedAtMs: z.number(),
+  changedAtMs: number;
   /** The active time until `changedAtMs`. */
-  completedActiveMs: z.number(),
-  pauseCount: z.int(),
-});
-export type OutdoorActivity = z.infer<typeof outdoorActivitySchema>;
+  completedActiveMs: number;
+  pauseCount: number;
+}
 
 export function startActivity(
   fields: Pick<OutdoorActivity, 'sessionId' | 'sport' | 'competitionId'>,
@@ -62,15 +58,14 @@ export function resumeActivity(activity: OutdoorActivity, nowMs: number): Outdoo
   return { ...activity, isPaused: false, changedAtMs: Math.max(nowMs, activity.changedAtMs) };
 }
 
-/** Returns the activity after a process restart: paused at its last fix, unless the gap is short. */
+/** Returns the activity after a process restart: paused at `heartbeatMs`, unless the gap is short. */
 export function recoverActivity(
   activity: OutdoorActivity,
-  lastFixAtMs: number | null,
+  heartbeatMs: number,
   nowMs: number,
 ): OutdoorActivity {
-  const lastRecordedAtMs = Math.max(activity.changedAtMs, lastFixAtMs ?? 0);
-  const isInterrupted = nowMs - lastRecordedAtMs > MAX_RESTART_GAP_MS;
-  return isInterrupted ? pauseActivity(activity, lastRecordedAtMs) : activity;
+  const lastAliveMs = Math.max(activity.changedAtMs, heartbeatMs);
+  return nowMs - lastAliveMs > MAX_RESTART_GAP_MS ? pauseActivity(activity, lastAliveMs) : activity;
 }
 
 /** Ends the activity, at its pause if it is paused. `routePoints` reproduce `distanceM` exactly. */
@@ -80,12 +75,16 @@ export function finishActivity(
   nowMs: number,
 ): { session: Session; routePoints: RoutePoint[] } {
   const { changedAtMs: endedAtMs, completedActiveMs } = pauseActivity(activity, nowMs);
-  const routePoints = limitRoutePoints(recordedPoints, MAX_ROUTE_POINT_COUNT);
+  const elapsedMs = endedAtMs - activity.startedAtMs;
+  const routePoints = limitRoutePoints(
+    recordedPoints.filter((point) => point.offsetMs <= elapsedMs),
+    MAX_ROUTE_POINT_COUNT,
+  );
   const session = createSession({
     id: activity.sessionId,
     kind: 'outdoor',
     sport: activity.sport,
-    state: getFinalState(endedAtMs - activity.startedAtMs),
+    state: getFinalState(elapsedMs),
     competitionId: activity.competitionId,
     startedAt: new Date(activity.startedAtMs).toISOString(),
     endedAt: new Date(endedAtMs).toISOString(),

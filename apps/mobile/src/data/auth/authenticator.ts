@@ -25,6 +25,11 @@ export type AuthState =
   | { status: 'signedOut'; expiredEmail: string | null }
   | { status: 'signedIn'; user: User; tokenStore: TokenStore; isExpired: boolean };
 
+export async function readCredentials(secureStorage: SecureStorage): Promise<Credentials | null> {
+  const storedText = await secureStorage.getItem(CREDENTIALS_KEY);
+  return storedText === null ? null : credentialsSchema.parse(JSON.parse(storedText));
+}
+
 export type Authenticator = ReturnType<typeof createAuthenticator>;
 
 export function createAuthenticator(transport: Transport, secureStorage: SecureStorage) {
@@ -62,9 +67,8 @@ export function createAuthenticator(transport: Transport, secureStorage: SecureS
     /** Reads the stored credentials. It needs no connection. */
     async restore(): Promise<void> {
       try {
-        const storedText = await secureStorage.getItem(CREDENTIALS_KEY);
-        if (storedText !== null)
-          return enterSignedInState(credentialsSchema.parse(JSON.parse(storedText)));
+        const credentials = await readCredentials(secureStorage);
+        if (credentials !== null) return enterSignedInState(credentials);
       } catch (error) {
         console.warn('stored credentials are unreadable', error);
       }

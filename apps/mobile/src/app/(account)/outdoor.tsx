@@ -1,0 +1,1 @@
+export { OutdoorScreen as default } from '../../features/outdoor/outdoor-screen';
