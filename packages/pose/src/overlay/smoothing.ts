@@ -7,16 +7,16 @@ const MAX_GAP_MS = 500;
 
 /** A One Euro filter (Casiez et al., 2012): it removes jitter at rest and lags little in motion. */
 export interface SmoothingFilter {
-  values: Float64Array;
-  speeds: Float64Array;
+  values: number[];
+  speeds: number[];
   /** Null before the first sample and after a reset. */
   timestampMs: number | null;
 }
 
 export function createSmoothingFilter(valueCount: number): SmoothingFilter {
   return {
-    values: new Float64Array(valueCount),
-    speeds: new Float64Array(valueCount),
+    values: new Array<number>(valueCount).fill(0),
+    speeds: new Array<number>(valueCount).fill(0),
     timestampMs: null,
   };
 }
@@ -27,17 +27,17 @@ export function createSmoothingFilter(valueCount: number): SmoothingFilter {
  */
 export function smoothSamples(
   filter: SmoothingFilter,
-  samples: Float64Array,
+  samples: readonly number[],
   timestampMs: number,
   bodySize: number,
-): Float64Array {
+): readonly number[] {
   const { values, speeds } = filter;
   const elapsedMs = filter.timestampMs === null ? Infinity : timestampMs - filter.timestampMs;
   filter.timestampMs = timestampMs;
   if (elapsedMs <= 0 || elapsedMs > MAX_GAP_MS) {
-    values.set(samples);
+    filter.values = [...samples];
     speeds.fill(0);
-    return values;
+    return filter.values;
   }
 
   // A low-pass filter moves by r / (r + 1) of the difference, where r = 2π × cutoff × interval.

@@ -12,7 +12,7 @@ export type PoseProjector = (frame: PoseFrame, viewSize: Size) => ViewPose;
 
 /** Creates a function that smooths consecutive frames and lines them up with the preview. */
 export function createPoseProjector(): PoseProjector {
-  const samples = new Float64Array(LANDMARK_COUNT * 2);
+  const samples = new Array<number>(LANDMARK_COUNT * 2).fill(0);
   const filter = createSmoothingFilter(samples.length);
 
   return (frame, viewSize) => {

@@ -7,7 +7,7 @@ import { CHANNEL_COUNT, IMAGE_SIDE } from './tensors';
  * 90°, so the offset of a pixel is the sum of its row's and its column's entry.
  */
 interface IndexTable {
-  offsets: Int32Array;
+  offsets: number[];
   /** Entries from `startIndex` up to `endIndex` are inside the camera frame; the rest is black. */
   startIndex: number;
   endIndex: number;
@@ -34,8 +34,8 @@ export function createCrop(side: number): Crop {
   return {
     side,
     pixels: new Float32Array(side * side * CHANNEL_COUNT),
-    rows: { offsets: new Int32Array(side), startIndex: 0, endIndex: 0 },
-    columns: { offsets: new Int32Array(side), startIndex: 0, endIndex: 0 },
+    rows: { offsets: new Array<number>(side).fill(0), startIndex: 0, endIndex: 0 },
+    columns: { offsets: new Array<number>(side).fill(0), startIndex: 0, endIndex: 0 },
   };
 }
 
