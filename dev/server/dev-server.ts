@@ -1,16 +1,19 @@
 import fastifyCors from '@fastify/cors';
 
 import { parseConfig } from '../../apps/server/src/config';
-import type { ContextOptions, ServerContext } from '../../apps/server/src/context';
-import { createServer } from '../../apps/server/src/server';
+import type { ContextOptions } from '../../apps/server/src/context';
+import { createServer, type Server } from '../../apps/server/src/server';
 import { createDatabaseIfMissing } from './databases';
 import { DEVELOPMENT_ENVIRONMENT } from './environment';
 
-export interface DevServer {
+export interface DevServer extends Omit<Server, 'start'> {
   /** The API's address on the loopback interface. */
   url: string;
-  context: ServerContext;
-  close(): Promise<void>;
+}
+
+interface DevServerOptions extends ContextOptions {
+  /** The trace that the preview's fake camera plays in place of a generated one. */
+  poseTrace?: unknown;
 }
 
 /**
@@ -19,20 +22,23 @@ export interface DevServer {
  */
 export async function startDevServer(
   environment: Record<string, string | undefined>,
-  options?: ContextOptions,
+  { poseTrace, ...contextOptions }: DevServerOptions = {},
 ): Promise<DevServer> {
   const config = parseConfig({ ...DEVELOPMENT_ENVIRONMENT, ...environment });
   await createDatabaseIfMissing(config.DATABASE_URL);
 
-  const server = createServer(config, options);
+  const server = createServer(config, contextOptions);
   server.app.register(fastifyCors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: ['retry-after'],
     maxAge: 3600,
   });
+  server.app.get('/dev/pose-trace', (_request, reply) =>
+    reply.status(poseTrace ? 200 : 204).send(poseTrace),
+  );
   try {
     const port = await server.start();
-    return { url: `http://127.0.0.1:${port}`, context: server.context, close: server.close };
+    return { ...server, url: `http://127.0.0.1:${port}` };
   } catch (error) {
     await server.close();
     throw error;

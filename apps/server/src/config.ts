@@ -4,6 +4,14 @@ const MIN_SECRET_LENGTH = 32;
 
 const secretSchema = z.string().min(MIN_SECRET_LENGTH);
 const countSchema = z.coerce.number().int().min(1);
+const addressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address or a CIDR range',
+);
+const addressListSchema = z
+  .string()
+  .transform((text) => text.trim().split(/\s*,\s*/))
+  .pipe(z.array(addressSchema));
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -16,7 +24,7 @@ const configSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: addressListSchema.optional(),
   TILE_DIRECTORY: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   MAX_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(3000),

@@ -26,7 +26,7 @@ export function createServer(config: Config, options?: ContextOptions): Server {
     context,
     async start() {
       await migrateDatabase(config.DATABASE_URL);
-      worker = await startWorker(context, JOBS);
+      worker = startWorker(context, JOBS);
       const address = await app.listen({ host: config.HOST, port: config.PORT });
       return Number(new URL(address).port);
     },

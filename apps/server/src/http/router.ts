@@ -30,7 +30,7 @@ export interface Router {
   ): void;
   /** For routes that do not exchange JSON, such as tiles and WebSockets. */
   app: FastifyInstance;
-  /** An `onRequest` hook for such routes. It requires a bearer token. */
+  /** A `preParsing` hook for such routes. It requires a bearer token. */
   authenticate(request: FastifyRequest): Promise<void>;
 }
 
@@ -65,8 +65,8 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
         url: endpoint.path,
         schema: createRouteSchema(endpoint),
         bodyLimit: options.maxBodyBytes,
-        // `onRequest` precedes parsing, so the body of an unauthenticated request is never read.
-        onRequest: endpoint.isPublic ? [] : [authenticate],
+        // This runs after the rate limit and before the body is read.
+        preParsing: endpoint.isPublic ? [] : [authenticate],
         handler(request) {
           const { params, query, body } = request;
           const caller = endpoint.isPublic

@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+
+import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
+
+/** The text of the reported content, or null if it no longer exists. */
+const contentText = sql<string | null>`
+  case reports.content_type
+    when 'workout' then (
+      select concat_ws(' / ', document ->> 'name',
+        nullif(jsonb_path_query_array(document, '$.steps[*].customName ? (@ != null)'), '[]'))
+      from workouts where user_id = reports.author_id and id = reports.content_id and document is not null
+    )
+    when 'competition' then (select title from competitions where id = reports.content_id)
+    when 'event' then (
+      select concat_ws(' / ', title, nullif(description, '')) from events where id = reports.content_id
+    )
+  end
+`;
+
+function getReportedContent(database: Database, reportId: string) {
+  return database
+    .selectFrom('reports')
+    .select(['contentType', 'contentId', 'authorId'])
+    .where('id', '=', reportId)
+    .executeTakeFirstOrThrow(() => new Error(`report ${reportId} does not exist`));
+}
+
+export function listOpenReports({ database }: ServerContext) {
+  return database
+    .selectFrom('reports')
+    .select([
+      'id',
+      'createdAt',
+      'contentType',
+      'contentId',
+      contentText.as('contentText'),
+      'reason',
+      'note',
+    ])
+    .where('resolvedAt', 'is', null)
+    .orderBy('createdAt')
+    .execute();
+}
+
+/** Resolves every open report about the same content as `reportId`. */
+export async function dismissReport(
+  { database, clock }: ServerContext,
+  reportId: string,
+): Promise<void> {
+  const content = await getReportedContent(database, reportId);
+  await database
+    .updateTable('reports')
+    .set({ resolvedAt: clock.now() })
+    .where((expression) => expression.and(content))
+    .where('resolvedAt', 'is', null)
+    .execute();
+}
+
+/** Hides the content from everyone but its author, also after an edit, and resolves its reports. */
+export async function hideReportedContent(context: ServerContext, reportId: string): Promise<void> {
+  const content = await getReportedContent(context.database, reportId);
+  await context.database
+    .insertInto('hiddenContent')
+    .values({ ...content, hiddenAt: context.clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await dismissReport(context, reportId);
+}
+
+export async function restoreReportedContent(
+  { database }: ServerContext,
+  reportId: string,
+): Promise<void> {
+  const content = await getReportedContent(database, reportId);
+  await database
+    .deleteFrom('hiddenContent')
+    .where((expression) => expression.and(content))
+    .execute();
+}

@@ -1,0 +1,115 @@
+import { pullChangesEndpoint } from '@fitness/domain/sync';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
+
+import {
+  buildAnalysis,
+  buildBookmark,
+  buildRecording,
+  buildSession,
+} from '../../../../../test/factories';
+import { setUpTestServer } from '../../../../../test/server/test-server';
+import type { TestUser } from '../../../../../test/server/test-user';
+import { saveRecord } from '.';
+
+/** A test user's first write is the profile. */
+const PROFILE_REVISION = 1;
+
+const server = await setUpTestServer();
+
+function pullPage(user: TestUser, afterRevision = PROFILE_REVISION, limit?: number) {
+  return user.call(pullChangesEndpoint, { query: { afterRevision, limit } });
+}
+
+/** Returns the record ids of each page. */
+async function pullAllPages(
+  user: TestUser,
+  limit?: number,
+  afterRevision = PROFILE_REVISION,
+): Promise<string[][]> {
+  const { changes, hasMore } = await pullPage(user, afterRevision, limit);
+  const laterPages = hasMore ? await pullAllPages(user, limit, changes.at(-1)?.revision) : [];
+  return [changes.map(({ recordId }) => recordId), ...laterPages];
+}
+
+async function countLockWaiters(): Promise<number> {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(server.database);
+  return rows.length;
+}
+
+test('pages through the changes of all tables in write order', async () => {
+  const user = await server.createUser();
+  const first = await user.saveRecord('sessions', buildSession());
+  const second = await user.saveRecord('bookmarks', buildBookmark());
+  const third = await user.saveRecord('sessions', buildSession());
+
+  expect(await pullAllPages(user, 2)).toEqual([[first.id, second.id], [third.id]]);
+});
+
+test('reports no more changes when the last page is exactly full', async () => {
+  const user = await server.createUser();
+  await user.saveRecord('bookmarks', buildBookmark());
+
+  expect((await pullPage(user, PROFILE_REVISION, 1)).hasMore).toBe(false);
+});
+
+test('lists a rewritten record once, at its latest revision', async () => {
+  const user = await server.createUser();
+  const bookmark = await user.saveRecord('bookmarks', buildBookmark());
+  await user.saveRecord('bookmarks', { ...bookmark, name: 'Renamed' });
+
+  expect((await pullPage(user)).changes).toMatchObject([
+    { revision: 3, document: { name: 'Renamed' } },
+  ]);
+});
+
+test('lists a deleted record as a tombstone', async () => {
+  const user = await server.createUser();
+  const { id } = await user.saveRecord('bookmarks', buildBookmark());
+  await user.deleteRecord('bookmarks', id);
+
+  expect((await pullPage(user)).changes).toEqual([
+    { table: 'bookmarks', recordId: id, document: null, revision: 3 },
+  ]);
+});
+
+test('lists a record that the server wrote', async () => {
+  const user = await server.createUser();
+  const analysis = buildAnalysis();
+
+  await saveRecord(server.database, 'analyses', user.id, analysis);
+
+  expect((await pullPage(user)).changes).toMatchObject([{ table: 'analyses', document: analysis }]);
+});
+
+test('gives a record larger than the byte limit a page of its own', async () => {
+  const user = await server.createUser();
+  const heartRateSamples = Array.from({ length: 10_000 }, (_, index) => ({
+    offsetMs: index * 1000,
+    bpm: 150,
+  }));
+  const before = await user.saveRecord('bookmarks', buildBookmark());
+  const large = await user.saveRecord('recordings', buildRecording({ heartRateSamples }));
+  const after = await user.saveRecord('bookmarks', buildBookmark());
+
+  expect(await pullAllPages(user)).toEqual([[before.id], [large.id], [after.id]]);
+});
+
+test('misses no record when a write starts while an earlier transaction is open', async () => {
+  const user = await server.createUser();
+  const [slowRecord, fastRecord] = [buildBookmark(), buildBookmark()];
+  const slowTransaction = await server.database.startTransaction().execute();
+  await saveRecord(slowTransaction, 'bookmarks', user.id, slowRecord);
+  const fastWrite = user.saveRecord('bookmarks', fastRecord);
+  await vi.waitUntil(countLockWaiters, { timeout: 10_000 });
+
+  const firstPage = await pullPage(user);
+  await slowTransaction.commit().execute();
+  await fastWrite;
+  const secondPage = await pullPage(user, firstPage.changes.at(-1)?.revision);
+
+  const pulledIds = [...firstPage.changes, ...secondPage.changes].map(({ recordId }) => recordId);
+  expect(pulledIds).toEqual([slowRecord.id, fastRecord.id]);
+});

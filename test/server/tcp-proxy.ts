@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+
+export interface TcpProxy {
+  /** `targetUrl` with the proxy's address. */
+  url: string;
+  /** Closes every connection and refuses new ones, as a stopped server does. */
+  stop(): Promise<void>;
+  resume(): Promise<void>;
+}
+
+/** Forwards a loopback port to the server at `targetUrl`, so that a test can simulate its outage. */
+export async function startTcpProxy(targetUrl: string, defaultPort = 5432): Promise<TcpProxy> {
+  const { hostname, port: targetPort } = new URL(targetUrl);
+  const sockets = new Set<Socket>();
+
+  function pipeSocket(source: Socket, destination: Socket): void {
+    sockets.add(source);
+    source.on('error', () => destination.destroy());
+    source.on('close', () => sockets.delete(source));
+    source.pipe(destination);
+  }
+
+  const server = createServer((clientSocket) => {
+    const targetSocket = connect(Number(targetPort) || defaultPort, hostname);
+    pipeSocket(clientSocket, targetSocket);
+    pipeSocket(targetSocket, clientSocket);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  const url = new URL(targetUrl);
+  url.host = `127.0.0.1:${port}`;
+
+  return {
+    url: url.href,
+    async stop() {
+      if (!server.listening) return;
+      server.close();
+      for (const socket of sockets) socket.destroy();
+      await once(server, 'close');
+    },
+    async resume() {
+      if (!server.listening) await once(server.listen(port, '127.0.0.1'), 'listening');
+    },
+  };
+}
