@@ -8,7 +8,7 @@ export function getFinalState(elapsedMs: number): Session['state'] {
   return elapsedMs < DISCARD_THRESHOLD_MS ? 'discarded' : 'finished';
 }
 
-export function computeRepCount(stepResults: readonly StepResult[]): number {
+export function computeRepCount(stepResults: readonly { repCount: number }[]): number {
   return sumBy(stepResults, (stepResult) => stepResult.repCount);
 }
 
