@@ -1,31 +1,81 @@
-import type { CountedExerciseId } from './exercises';
-import { checkFraming } from './framing';
-import type { Rep, RepCounter, RepCounterOptions } from './types';
+import type { Thresholds } from './cycle-detector';
+import type { ExerciseDefinition } from './exercise-definition';
+import { EXERCISE_DEFINITIONS, type CountedExerciseId } from './exercises';
+import { checkFraming, createFramingDebouncer } from './framing';
+import { meetsConditions, observeBody } from './observation';
+import { NO_DETECTION, RepDetector, type Detection } from './rep-detector';
+import { computeMedian } from './signal-filter';
+import type { PoseFrame } from '../landmarks/pose-frame';
+import type { RepCounter, RepCounterOptions } from './types';
 
-/** Counts cycles of the thigh's elevation. */
+const STRICT_THRESHOLDS: Thresholds = { far: 0.7, returnFraction: 0.75 };
+/** The far threshold is `depthFraction` of the median depth of the last `repCount` reps. */
+const ADAPTATION = { depthFraction: 0.5, repCount: 5, returnFraction: 0.55 };
+/** A rep in progress survives a shorter loss of tracking or posture, as the model often errs. */
+const MAX_INTERRUPTION_MS = 1500;
+/** `startAtPeak` applies only if the body is found this soon after the first frame. */
+const MAX_START_DELAY_MS = 300;
+const MIN_CUE_INTERVAL_MS = 8000;
+
+function adaptThresholds(minRange: number, depths: readonly number[]): Thresholds {
+  const typicalDepth = depths.length === 0 ? 0 : computeMedian(depths);
+  return {
+    far: Math.max(minRange, ADAPTATION.depthFraction * typicalDepth),
+    returnFraction: ADAPTATION.returnFraction,
+  };
+}
+
 export function createRepCounter(
   exerciseId: CountedExerciseId,
   { isStrict = false }: RepCounterOptions = {},
 ): RepCounter {
-  const threshold = isStrict ? 0.75 : 0.5;
-  let startMs = 0;
-  let depth = 0;
+  const definition: ExerciseDefinition = EXERCISE_DEFINITIONS[exerciseId];
+  const { requiredJoints, posture, minRange, startAtPeak = 'if-moving' } = definition;
+  const debounceFraming = createFramingDebouncer();
+  let thresholds = isStrict ? STRICT_THRESHOLDS : adaptThresholds(minRange, []);
+  let recentDepths: number[] = [];
+  let detector: RepDetector | null = null;
+  let firstFrameMs: number | null = null;
+  let lastUsableMs = -Infinity;
+  let lastCueMs = -Infinity;
+
+  function detectRep(frame: PoseFrame): Detection {
+    const { timestampMs } = frame;
+    firstFrameMs ??= timestampMs;
+    const interruptionMs = timestampMs - lastUsableMs;
+    if (interruptionMs < 0 || interruptionMs > MAX_INTERRUPTION_MS) detector = null;
+
+    const observation = observeBody(frame, requiredJoints);
+    if (observation === null || !meetsConditions(posture.always, observation, 'both')) {
+      return NO_DETECTION;
+    }
+    const isSetStart =
+      lastUsableMs === -Infinity && timestampMs - firstFrameMs <= MAX_START_DELAY_MS;
+    lastUsableMs = timestampMs;
+    detector ??= new RepDetector(definition, {
+      isStrict,
+      startAtPeak: isSetStart && !isStrict ? startAtPeak : 'never',
+    });
+    return detector.addObservation(observation, thresholds);
+  }
+
   return {
     update(frame) {
-      const framing = checkFraming(exerciseId, frame);
-      const kneeDropM = framing === 'ok' ? (frame.worldLandmarks?.[25]?.[1] ?? 0.4) : 0.4;
-      const rangeOfMotion = Math.min(1, Math.max(0, 1 - kneeDropM / 0.4));
-      depth = Math.max(depth, rangeOfMotion);
-      let rep: Rep | null = null;
-      if (rangeOfMotion < 0.2) {
-        const { timestampMs } = frame;
-        if (framing === 'ok' && depth >= threshold) {
-          rep = { timestampMs, durationMs: timestampMs - startMs, depth, side: 'both' };
-        }
-        startMs = timestampMs;
-        depth = 0;
+      const { rep, cue } = detectRep(frame);
+      if (rep !== null && !isStrict) {
+        recentDepths = [...recentDepths, rep.depth].slice(-ADAPTATION.repCount);
+        thresholds = adaptThresholds(minRange, recentDepths);
       }
-      return { rep, rangeOfMotion, threshold, framing, cue: null };
+      const isCueDue = cue !== null && frame.timestampMs - lastCueMs >= MIN_CUE_INTERVAL_MS;
+      if (isCueDue) lastCueMs = frame.timestampMs;
+
+      return {
+        rep,
+        rangeOfMotion: detector?.getRangeOfMotion() ?? 0,
+        threshold: thresholds.far,
+        framing: debounceFraming(checkFraming(exerciseId, frame), frame.timestampMs),
+        cue: isCueDue ? cue : null,
+      };
     },
   };
 }

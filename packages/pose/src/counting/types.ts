@@ -2,7 +2,7 @@ import type { BodySide, PoseFrame } from '../landmarks/pose-frame';
 
 export type CameraView = 'front' | 'side';
 
-/** Counting runs while the status is `ok` and pauses otherwise. */
+/** Guidance for the user. Counting continues while the exercise's required joints are visible. */
 export type FramingStatus =
   'ok' | 'step-into-view' | 'too-close' | 'feet-out-of-view' | 'hands-out-of-view' | 'get-on-floor';
 

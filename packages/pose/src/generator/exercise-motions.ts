@@ -158,8 +158,8 @@ export const EXERCISE_MOTIONS: Record<CountedExerciseId, ExerciseMotion> = {
     anchor: 'ankles',
   },
   'triceps-extension': {
-    startPose: deriveStandingPose({ both: { upperArm: [160, 10], forearm: [290, -30] } }),
-    path: [deriveStandingPose({ both: { upperArm: [170, 5], forearm: [180, -25] } })],
+    startPose: deriveStandingPose({ both: { upperArm: [170, 5], forearm: [180, -25] } }),
+    path: [deriveStandingPose({ both: { upperArm: [160, 10], forearm: [290, -30] } })],
     repDurationMs: 2200,
     anchor: 'ankles',
   },

@@ -1,0 +1,97 @@
+import {
+  LANDMARK_INDEX,
+  type BodySide,
+  type Landmark,
+  type WorldLandmark,
+} from '../landmarks/pose-frame';
+
+export type Joint = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle';
+
+/** A property of one side of the body that does not depend on which way the body faces. */
+export type Measure = (points: readonly WorldLandmark[], side: BodySide) => number;
+
+const JOINT_INDEX: Record<Joint, Record<BodySide, number>> = {
+  shoulder: { left: LANDMARK_INDEX.leftShoulder, right: LANDMARK_INDEX.rightShoulder },
+  elbow: { left: LANDMARK_INDEX.leftElbow, right: LANDMARK_INDEX.rightElbow },
+  wrist: { left: LANDMARK_INDEX.leftWrist, right: LANDMARK_INDEX.rightWrist },
+  hip: { left: LANDMARK_INDEX.leftHip, right: LANDMARK_INDEX.rightHip },
+  knee: { left: LANDMARK_INDEX.leftKnee, right: LANDMARK_INDEX.rightKnee },
+  ankle: { left: LANDMARK_INDEX.leftAnkle, right: LANDMARK_INDEX.rightAnkle },
+};
+const MISSING_LANDMARK: Landmark = [NaN, NaN, NaN, 0];
+const MISSING_POINT: WorldLandmark = [NaN, NaN, NaN];
+
+export function getLandmark(
+  landmarks: readonly Landmark[],
+  joint: Joint,
+  side: BodySide,
+): Landmark {
+  return landmarks[JOINT_INDEX[joint][side]] ?? MISSING_LANDMARK;
+}
+
+function getPoint(points: readonly WorldLandmark[], joint: Joint, side: BodySide): WorldLandmark {
+  return points[JOINT_INDEX[joint][side]] ?? MISSING_POINT;
+}
+
+function computeDistance(first: WorldLandmark, second: WorldLandmark): number {
+  return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
+}
+
+/** Metres of `joint` above `base`. The model scales every body to an average size. */
+export function measureHeight(joint: Joint, base: Joint): Measure {
+  return (points, side) => getPoint(points, base, side)[1] - getPoint(points, joint, side)[1];
+}
+
+/** The sine of the elevation angle from `base` to `joint`: 1 is straight up and -1 straight down. */
+export function measureElevation(joint: Joint, base: Joint): Measure {
+  return (points, side) => {
+    const jointPoint = getPoint(points, joint, side);
+    const basePoint = getPoint(points, base, side);
+    return (basePoint[1] - jointPoint[1]) / computeDistance(jointPoint, basePoint);
+  };
+}
+
+/** The angle at `vertex` in degrees: 180 is straight. */
+export function measureAngle(first: Joint, vertex: Joint, last: Joint): Measure {
+  return (points, side) => {
+    const firstPoint = getPoint(points, first, side);
+    const vertexPoint = getPoint(points, vertex, side);
+    const lastPoint = getPoint(points, last, side);
+    const firstLength = computeDistance(firstPoint, vertexPoint);
+    const lastLength = computeDistance(lastPoint, vertexPoint);
+    const oppositeLength = computeDistance(firstPoint, lastPoint);
+    const cosine =
+      (firstLength ** 2 + lastLength ** 2 - oppositeLength ** 2) / (2 * firstLength * lastLength);
+    return (Math.acos(Math.max(-1, Math.min(1, cosine))) * 180) / Math.PI;
+  };
+}
+
+/** Metres between the left and the right `joint`. */
+export function measureSeparation(joint: Joint): Measure {
+  return (points) =>
+    computeDistance(getPoint(points, joint, 'left'), getPoint(points, joint, 'right'));
+}
+
+/** The larger of `measure`'s values on the two sides. */
+export function measureLargerSide(measure: Measure): Measure {
+  return (points) => Math.max(measure(points, 'left'), measure(points, 'right'));
+}
+
+export function measureSmaller(first: Measure, second: Measure): Measure {
+  return (points, side) => Math.min(first(points, side), second(points, side));
+}
+
+/** The absolute difference between `measure`'s values on the two sides. */
+export function measureAsymmetry(measure: Measure): Measure {
+  return (points) => Math.abs(measure(points, 'left') - measure(points, 'right'));
+}
+
+/** Metres of the hip below the straight line from the shoulder to the knee. */
+export const measureHipSag: Measure = (points, side) => {
+  const shoulder = getPoint(points, 'shoulder', side);
+  const hip = getPoint(points, 'hip', side);
+  const knee = getPoint(points, 'knee', side);
+  const torsoLength = computeDistance(shoulder, hip);
+  const hipFraction = torsoLength / (torsoLength + computeDistance(hip, knee));
+  return hip[1] - (shoulder[1] + (knee[1] - shoulder[1]) * hipFraction);
+};
