@@ -56,7 +56,10 @@ export const saveEventEndpoint = defineEndpoint({
   path: '/v1/events/:id',
   summary: 'Create an event, or edit one that the caller organises',
   params: idParamsSchema,
-  body: eventInputSchema,
+  body: eventInputSchema.extend({
+    description: eventInputSchema.shape.description.default(''),
+    startTime: eventInputSchema.shape.startTime.default(null),
+  }),
   response: runningEventSchema,
 });
 

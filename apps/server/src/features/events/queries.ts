@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { isWithinRadius } from '../../database/geography';
-import { isBlockedBetween } from '../friends';
+import { isBlockedBetween, selectDisplayName } from '../friends';
 import { isNotHidden } from '../reports';
 
 /** The sort key of a list of events, which an index covers. */
@@ -60,11 +60,7 @@ function selectEventFields(query: EventQuery, userId: string) {
     ),
     sql<RunningEvent['organiser']>`case when organiser_id is not null then json_build_object(
       'id', organiser_id,
-      'displayName', coalesce(
-        (select document ->> 'displayName' from profiles
-          where profiles.user_id = organiser_id and profiles.id = organiser_id),
-        'Organiser'
-      )
+      'displayName', ${selectDisplayName('events.organiserId')}
     ) end`.as('organiser'),
   ]);
 }

@@ -1,0 +1,1 @@
+export { EventCalendarScreen as default } from '../../../features/events/event-calendar-screen';

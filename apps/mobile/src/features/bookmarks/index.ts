@@ -1,0 +1,2 @@
+export { BookmarkSheet } from './bookmark-sheet';
+export { useBookmarks } from './use-bookmarks';
