@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
+import { createBackendAnalyser } from './src/data/api/backend-analyser';
 import { createHttpTransport } from './src/data/api/http-transport';
 import { registerHeadlessRecording } from './src/features/outdoor';
 import { createNativeAudio } from './src/native/audio';
@@ -27,6 +28,7 @@ if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the address 
 const services: Services = {
   audio: createNativeAudio(),
   camera: createNativeCamera(),
+  createAnalyser: createBackendAnalyser,
   databases: createNativeDatabases(),
   DatePicker: createNativeDatePicker(),
   device: createNativeDevice(),

@@ -1,3 +1,4 @@
+import { createBackendAnalyser } from '../../apps/mobile/src/data/api/backend-analyser';
 import { createHttpTransport } from '../../apps/mobile/src/data/api/http-transport';
 import type { Services } from '../../apps/mobile/src/services/services';
 import { createFakeAudio } from '../fakes/audio';
@@ -29,6 +30,7 @@ export async function createPreviewServices(apiUrl: string) {
   const services = {
     audio: createFakeAudio(),
     camera: createFakeCamera({ isAutoplayEnabled: true, trace: await fetchPoseTrace(apiUrl) }),
+    createAnalyser: createBackendAnalyser,
     databases: createPreviewDatabases(),
     DatePicker: FakeDatePicker,
     device: createFakeDevice(() => crypto.randomUUID()),

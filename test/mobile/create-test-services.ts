@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Services } from '../../apps/mobile/src/services/services';
 import type { Transport } from '../../apps/mobile/src/services/transport';
+import { createFakeAnalyser } from '../../dev/fakes/analyser';
 import { createFakeAudio } from '../../dev/fakes/audio';
 import { createFakeCamera } from '../../dev/fakes/camera';
 import { FakeDatePicker } from '../../dev/fakes/date-picker';
@@ -20,9 +21,11 @@ import { createMemoryDatabases } from '../support/sqlite-databases';
 
 export function createTestServices(transport: Transport) {
   const network = createFakeNetwork();
-  return {
+  const analyser = createFakeAnalyser(randomUUID);
+  const services = {
     audio: createFakeAudio(),
     camera: createFakeCamera(),
+    createAnalyser: () => analyser,
     databases: createMemoryDatabases(),
     DatePicker: FakeDatePicker,
     device: createFakeDevice(randomUUID),
@@ -38,4 +41,5 @@ export function createTestServices(transport: Transport) {
     speech: createFakeSpeech(),
     transport: routeThroughNetwork(transport, network),
   } satisfies Services;
+  return { ...services, analyser };
 }

@@ -1,3 +1,5 @@
+import type { ApiClient } from '../data/api/api-client';
+import type { Analyser } from './analyser';
 import type { Audio } from './audio';
 import type { CameraService } from './camera';
 import type { Databases } from './databases';
@@ -19,6 +21,7 @@ import type { Transport } from './transport';
 export interface Services {
   audio: Audio;
   camera: CameraService;
+  createAnalyser: (api: ApiClient) => Analyser;
   databases: Databases;
   DatePicker: DatePicker;
   device: Device;

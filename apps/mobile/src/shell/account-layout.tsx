@@ -7,6 +7,7 @@ import { useRecord } from '../data/hooks';
 import { HeartRateProvider } from '../features/heart-rate';
 import { OnboardingScreen } from '../features/onboarding';
 import { OutdoorProvider } from '../features/outdoor';
+import { PresenceReporter } from '../features/presence';
 import { AccountProvider } from './account-provider';
 
 const CAMERA_ROUTE_NAMES = ['session', 'bubble'];
@@ -37,7 +38,12 @@ function AccountStack() {
   const { user } = useAccount();
   const profile = useRecord('profiles', user.id);
   if (profile === null) return <OnboardingScreen />;
-  return <Stack screenOptions={getScreenOptions} />;
+  return (
+    <>
+      <PresenceReporter />
+      <Stack screenOptions={getScreenOptions} />
+    </>
+  );
 }
 
 export function AccountLayout() {

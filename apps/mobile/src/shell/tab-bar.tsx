@@ -6,6 +6,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 
+import { useInvitations } from '../features/competitions';
 import { formatCount } from '../ui/format';
 import { Text } from '../ui/text';
 import { colors, radii, spacing } from '../ui/tokens';
@@ -20,7 +21,7 @@ const TABS = [
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const invitationCount: number = 0;
+  const invitationCount = useInvitations().length;
   return (
     <View
       role="tablist"

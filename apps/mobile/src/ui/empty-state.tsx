@@ -13,6 +13,7 @@ interface EmptyStateProps {
   icon?: Icon;
   /** Replaces the icon. It should be about 130 wide. */
   illustration?: ReactNode;
+  glowSize?: number;
   color?: string;
   /** The buttons. */
   children?: ReactNode;
@@ -24,12 +25,13 @@ export function EmptyState({
   message,
   icon: IconComponent,
   illustration,
+  glowSize = illustration ? 176 : 132,
   color = colors.accent,
   children,
 }: EmptyStateProps) {
   return (
     <Column gap={spacing.xl} justify="center" style={styles.container}>
-      <Glow size={illustration ? 176 : 132} color={color}>
+      <Glow size={glowSize} color={color}>
         {illustration ??
           (IconComponent && <IconComponent size={54} color={color} strokeWidth={1.5} />)}
       </Glow>

@@ -103,3 +103,9 @@ export function formatLongDate(date: Date): string {
 export function formatTime(date: Date): string {
   return format(date, 'HH:mm');
 }
+
+/** "642", "3.4k", "12k". */
+export function formatCompactNumber(value: number, maxDecimalCount = 0): string {
+  if (value < 1000) return formatNumber(value, maxDecimalCount);
+  return `${formatNumber(value / 1000, value < 10_000 ? 1 : 0)}k`;
+}

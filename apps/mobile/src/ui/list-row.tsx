@@ -22,6 +22,8 @@ interface RowContentProps {
 interface ListRowProps extends RowContentProps {
   /** Replaces the chevron. It must not be interactive in a row with `onPress`. */
   trailing?: ReactNode;
+  /** Defaults to the title and the subtitle. */
+  accessibilityLabel?: string;
   onPress?: () => void;
 }
 
@@ -33,6 +35,7 @@ export function ListRow({
   leading,
   trailing,
   isDestructive,
+  accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   onPress,
 }: ListRowProps) {
   const content = (
@@ -53,11 +56,7 @@ export function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      label={subtitle ? `${title}, ${subtitle}` : title}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable label={accessibilityLabel} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -13,8 +13,29 @@ export interface MetricProps {
   isOnColor?: boolean;
 }
 
+/** A large number followed by its small unit. */
+export function QuantityText({
+  value,
+  unit,
+  size = 'number',
+  isOnColor,
+}: Omit<MetricProps, 'label'>) {
+  return (
+    <View style={styles.valueRow}>
+      <Text variant={size} color={isOnColor ? colors.textOnColor : colors.text}>
+        {value}
+      </Text>
+      {unit !== undefined && (
+        <Text variant="captionStrong" color={isOnColor ? colors.textOnColor : colors.textMuted}>
+          {unit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** A label above a large number with a small unit. Its accessible name is "<label>: <value> <unit>". */
-export function Metric({ label, value, unit, size = 'number', isOnColor }: MetricProps) {
+export function Metric({ label, value, unit, size, isOnColor }: MetricProps) {
   const mutedColor = isOnColor ? colors.textOnColor : colors.textMuted;
   return (
     <View
@@ -26,16 +47,7 @@ export function Metric({ label, value, unit, size = 'number', isOnColor }: Metri
       <Text variant="label" color={mutedColor} numberOfLines={1}>
         {label}
       </Text>
-      <View style={styles.valueRow}>
-        <Text variant={size} color={isOnColor ? colors.textOnColor : colors.text}>
-          {value}
-        </Text>
-        {unit !== undefined && (
-          <Text variant="captionStrong" color={mutedColor}>
-            {unit}
-          </Text>
-        )}
-      </View>
+      <QuantityText value={value} unit={unit} size={size} isOnColor={isOnColor} />
     </View>
   );
 }

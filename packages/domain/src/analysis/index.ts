@@ -1,1 +1,3 @@
 export * from './analysis';
+export * from './endpoints';
+export * from './write-analysis';

@@ -1,7 +1,9 @@
+import type { Session } from '@fitness/domain/sessions';
 import { RECORD_SCHEMAS, type SyncRecord, type SyncTable } from '@fitness/domain/sync';
 
 import type { SqlDatabase, SqlValue } from '../../services/databases';
 import { runTransaction } from '../database/run-transaction';
+import { indexSession } from '../statistics/index-session';
 import { createChangeTracker } from './change-tracker';
 
 export type LocalStore = ReturnType<typeof createLocalStore>;
@@ -38,6 +40,7 @@ export function createLocalStore(database: SqlDatabase) {
         JSON.stringify(document),
       ]);
     }
+    if (table === 'sessions') indexSession(database, recordId, document as Session | null);
     notifyChange(table);
   }
 

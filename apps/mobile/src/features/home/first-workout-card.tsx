@@ -1,17 +1,30 @@
 import { router } from 'expo-router';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
+import { useWindowDimensions } from 'react-native';
+
+import { createExerciseReference } from '@fitness/domain/exercises';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { colors } from '../../ui/tokens';
+import { ExerciseIllustration } from '../exercises';
 
 export function FirstWorkoutCard() {
+  const isShortScreen = useWindowDimensions().height < 700;
+  const figureSize = isShortScreen ? 76 : 136;
   return (
     <Card style={{ flexGrow: 1, padding: 2 }}>
       <EmptyState
-        icon={Dumbbell}
+        illustration={
+          <ExerciseIllustration
+            exercise={createExerciseReference('jumping-jack')}
+            size={figureSize}
+            color={colors.accent}
+          />
+        }
+        glowSize={figureSize * 1.25}
         title="Create or import your first workout"
         message="Prop up your phone and start moving. The camera counts your reps."
       >

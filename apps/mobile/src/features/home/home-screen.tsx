@@ -1,25 +1,75 @@
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
+import { useCallback, useMemo } from 'react';
 
+import { suggestWorkout } from '@fitness/domain/suggestions';
+
+import { useAccount } from '../../data/account/account-context';
+import { useLocalQuery, useProfile } from '../../data/hooks';
 import { IconButton } from '../../ui/button';
 import { formatLongDate } from '../../ui/format';
 import { TitleHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
+import { SectionHeader } from '../../ui/section-header';
 import { useNow } from '../../utilities/use-now';
+import { useJoinedCompetitions } from '../competitions';
+import { ResumeOutdoorCard } from '../outdoor';
+import { ResumeSessionCard } from '../session';
+import { WorkoutCard } from '../workouts';
 import { FirstWorkoutCard } from './first-workout-card';
 import { QuickActions } from './quick-actions';
+import { readHomeData } from './read-home-data';
+import { StreakChip } from './streak-chip';
+import { SuggestionCard } from './suggestion-card';
+import { UpcomingSections } from './upcoming-sections';
+import { WeekSummaryCard } from './week-summary-card';
 
 export function HomeScreen() {
+  const { sync, queryClient } = useAccount();
+  const { firstWeekday, fitnessLevel } = useProfile();
   const now = useNow();
+  const joinedCompetitions = useJoinedCompetitions();
+  const data = useLocalQuery(
+    ['sessions', 'workouts'],
+    useCallback((store) => readHomeData(store, firstWeekday, now), [firstWeekday, now]),
+  );
+  const suggestion = useMemo(
+    () => suggestWorkout({ ...data, fitnessLevel, joinedCompetitions, nowMs: now.getTime() }),
+    [data, fitnessLevel, joinedCompetitions, now],
+  );
+  const isNewAccount = data.ownWorkouts.length === 0 && data.recentSessions.length === 0;
+
   const header = (
     <TitleHeader overline={formatLongDate(now)} title="Today">
+      {data.streakWeekCount > 0 && <StreakChip weekCount={data.streakWeekCount} />}
       <IconButton label="Profile" icon={User} onPress={() => router.push('/profile')} />
     </TitleHeader>
   );
   return (
-    <Screen header={header}>
-      <FirstWorkoutCard />
+    <Screen
+      header={header}
+      onRefresh={() => Promise.all([sync.syncNow(), queryClient.invalidateQueries()])}
+    >
+      <ResumeSessionCard />
+      <ResumeOutdoorCard />
+      {isNewAccount ? (
+        <FirstWorkoutCard />
+      ) : (
+        suggestion && <SuggestionCard suggestion={suggestion} />
+      )}
       <QuickActions />
+      {!isNewAccount && <WeekSummaryCard data={data} now={now} />}
+      <UpcomingSections competitions={joinedCompetitions} />
+      {isNewAccount && suggestion && (
+        <>
+          <SectionHeader title="Or try a ready-made one" />
+          <WorkoutCard
+            workout={suggestion.workout}
+            levelScale={suggestion.levelScale}
+            onPress={() => router.push(`/workouts/${suggestion.workout.id}`)}
+          />
+        </>
+      )}
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ export function DisplayNameField({ control }: { control: Control<Profile> }) {
   return (
     <TextField
       label="Display name"
-      placeholder="Shown to friends and on boards"
+      placeholder="What others see"
       autoComplete="nickname"
       autoCapitalize="words"
       autoCorrect={false}

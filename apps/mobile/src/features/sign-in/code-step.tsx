@@ -58,16 +58,17 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
   const footer = (
     <>
-      <Button
-        label={
-          resendDelaySec > 0
-            ? `Send a new code in ${formatClock(resendDelaySec)}`
-            : 'Send a new code'
-        }
-        variant={resendDelaySec > 0 ? 'plain' : 'secondary'}
-        isDisabled={resendDelaySec > 0 || isPending}
-        onPress={() => runRequest(resendCode())}
-      />
+      {resendDelaySec > 0 ? (
+        <Text variant="caption" isCentered>
+          You can ask for a new code in {formatClock(resendDelaySec)}
+        </Text>
+      ) : (
+        <Button
+          label="Send a new code"
+          isDisabled={isPending}
+          onPress={() => runRequest(resendCode())}
+        />
+      )}
       <Button
         label="Sign in"
         variant="accent"

@@ -1,4 +1,16 @@
-import type { ServerFeature } from '../../feature';
-import { registerAnalysisRoutes } from './routes';
+import { createAnalysisEndpoint } from '@fitness/domain/analysis';
 
-export const analysisFeature: ServerFeature = { registerRoutes: registerAnalysisRoutes };
+import type { ServerFeature } from '../../feature';
+import { listUsage } from './repository';
+import { createAnalysis } from './service';
+
+export const analysisFeature: ServerFeature = {
+  registerRoutes(router, context) {
+    router.registerEndpoint(createAnalysisEndpoint, ({ userId, body }) =>
+      createAnalysis(context, userId, body),
+    );
+  },
+  exportUserData: async ({ database }, userId) => ({
+    analysisUsage: await listUsage(database, userId),
+  }),
+};

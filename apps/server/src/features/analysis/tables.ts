@@ -1,1 +1,8 @@
-export interface AnalysisTables {}
+export interface AnalysisTables {
+  analysisUsage: {
+    userId: string;
+    /** The date in the user's time zone. */
+    day: string;
+    runCount: number;
+  };
+}

@@ -1,0 +1,1 @@
+export { AnalysesScreen as default } from '../../features/analysis/analyses-screen';

@@ -1,0 +1,78 @@
+import { listWeeks, type Period, shiftPeriod, type Totals } from '@fitness/domain/statistics';
+
+import type { LocalStore } from '../store/local-store';
+
+const STREAK_PAGE_WEEK_COUNT = 52;
+
+/** Joins `session_totals` to a `json_each` row named `period`, made by `serializePeriods`. */
+const IS_IN_PERIOD =
+  'session_totals.started_at_ms >= period.value ->> 0 AND session_totals.started_at_ms < period.value ->> 1';
+
+function serializePeriods(periods: readonly Period[]): string {
+  return JSON.stringify(periods.map(({ start, end }) => [start.getTime(), end.getTime()]));
+}
+
+export type PeriodTotals = Totals & { period: Period };
+
+/** Returns the totals of each of `periods`, in the same order. */
+export function listTotals(store: LocalStore, periods: readonly Period[]): PeriodTotals[] {
+  const rows = store.database.select<Omit<Totals, 'hrZoneSec'> & { hrZoneJson: string }>(
+    `SELECT count(session_id) AS sessionCount, total(rep_count) AS repCount, total(tonnage_kg) AS tonnageKg,
+       total(active_sec) AS activeSec, total(distance_m) AS distanceM,
+       round(total(hr_avg * active_sec) / sum(active_sec) FILTER (WHERE hr_avg IS NOT NULL)) AS hrAvg,
+       json_array(total(zone_1_sec), total(zone_2_sec), total(zone_3_sec), total(zone_4_sec), total(zone_5_sec)) AS hrZoneJson
+     FROM json_each(?) AS period LEFT JOIN session_totals ON ${IS_IN_PERIOD}
+     GROUP BY period.key ORDER BY period.key`,
+    [serializePeriods(periods)],
+  );
+  return rows.map(({ hrZoneJson, ...totals }, index) => ({
+    ...totals,
+    hrZoneSec: JSON.parse(hrZoneJson) as number[],
+    period: periods[index] as Period,
+  }));
+}
+
+export function readTotals(store: LocalStore, period: Period): PeriodTotals {
+  return listTotals(store, [period])[0] as PeriodTotals;
+}
+
+export function countSessionsByExercise(store: LocalStore, period: Period) {
+  return store.database.select<{ exerciseId: string; sessionCount: number }>(
+    `SELECT exercise_id AS exerciseId, count(DISTINCT session_id) AS sessionCount
+     FROM json_each(?) AS period CROSS JOIN session_totals ON ${IS_IN_PERIOD} JOIN performances USING (session_id)
+     WHERE exercise_id IS NOT NULL GROUP BY exercise_id`,
+    [serializePeriods([period])],
+  );
+}
+
+/** Returns when the earliest finished session started, or null without one. */
+export function findFirstSessionStart(store: LocalStore): Date | null {
+  const statement = 'SELECT min(started_at_ms) AS startedAtMs FROM session_totals';
+  const startedAtMs =
+    store.database.select<{ startedAtMs: number | null }>(statement)[0]?.startedAtMs ?? null;
+  return startedAtMs === null ? null : new Date(startedAtMs);
+}
+
+/** Counts the finished sessions, and stops at `maxCount`. */
+export function countFinishedSessions(store: LocalStore, maxCount: number): number {
+  return store.database.select('SELECT 1 FROM session_totals LIMIT ?', [maxCount]).length;
+}
+
+/** Counts the consecutive weeks with a session, going back from `lastWeek`. */
+function countActiveWeeks(store: LocalStore, lastWeek: Period): number {
+  const [firstEmptyWeek] = store.database.select<{ weekOffset: number }>(
+    `SELECT period.key AS weekOffset FROM json_each(?) AS period
+     WHERE NOT EXISTS (SELECT 1 FROM session_totals WHERE ${IS_IN_PERIOD}) ORDER BY period.key LIMIT 1`,
+    [serializePeriods(listWeeks(lastWeek, STREAK_PAGE_WEEK_COUNT).reverse())],
+  );
+  return (
+    firstEmptyWeek?.weekOffset ??
+    STREAK_PAGE_WEEK_COUNT + countActiveWeeks(store, shiftPeriod(lastWeek, -STREAK_PAGE_WEEK_COUNT))
+  );
+}
+
+/** Counts consecutive weeks with a session. The current week does not break the streak while it is empty. */
+export function countStreakWeeks(store: LocalStore, currentWeek: Period): number {
+  const hasTrainedThisWeek = readTotals(store, currentWeek).sessionCount > 0;
+  return countActiveWeeks(store, hasTrainedThisWeek ? currentWeek : shiftPeriod(currentWeek, -1));
+}

@@ -1,0 +1,2 @@
+export { AnalyseButton } from './analyse-button';
+export { LatestAnalysis } from './latest-analysis';

@@ -1,0 +1,96 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router, useIsFocused } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { Suggestion, SuggestionReason } from '@fitness/domain/suggestions';
+
+import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { colors, radii, spacing, withOpacity } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { ExerciseIllustration } from '../exercises';
+import { useStartSession } from '../session';
+import { describeWorkout, getCoverExercise } from '../workouts';
+
+const GRADIENT_COLORS = ['#D6FB5E', '#AEE52E'] as const;
+const SECONDARY_TEXT_COLOR = withOpacity(colors.textOnColor, 0.78);
+
+function describeReason(reason: SuggestionReason): string {
+  switch (reason.kind) {
+    case 'competition':
+      return `Practice: ${reason.competitionTitle} ends soon`;
+    case 'recovery':
+      return `Gives your ${reason.restingMuscleGroup} time to recover`;
+    case 'level':
+      return `Made for your ${reason.fitnessLevel} level`;
+    case 'rotation':
+      return reason.isNew ? 'Not in your recent sessions' : 'Next in your rotation';
+  }
+}
+
+export function SuggestionCard({
+  suggestion: { workout, levelScale, reason },
+}: {
+  suggestion: Suggestion;
+}) {
+  const startSession = useStartSession();
+  const isFocused = useIsFocused();
+  const { width } = useWindowDimensions();
+  const summary = describeWorkout(workout, levelScale);
+  const reasonText = describeReason(reason);
+
+  return (
+    <LinearGradient
+      colors={GRADIENT_COLORS}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <Touchable
+        label={`Suggested for you: ${workout.name}, ${summary}. ${reasonText}`}
+        onPress={() => router.push(`/workouts/${workout.id}`)}
+        style={styles.details}
+      >
+        <Row gap={spacing.xs}>
+          <Column gap={spacing.xs} isFlexible>
+            <Text variant="label" color={SECONDARY_TEXT_COLOR}>
+              Suggested for you
+            </Text>
+            <Text
+              variant={workout.name.length > 20 || width < 360 ? 'titleSmall' : 'title'}
+              color={colors.textOnColor}
+              numberOfLines={3}
+            >
+              {workout.name}
+            </Text>
+            <Text variant="bodyStrong" color={colors.textOnColor}>
+              {summary}
+            </Text>
+          </Column>
+          <ExerciseIllustration
+            exercise={getCoverExercise(workout)}
+            size={Math.min(132, width * 0.32)}
+            color={colors.textOnColor}
+            isAnimated={isFocused}
+          />
+        </Row>
+        <Text variant="caption" color={SECONDARY_TEXT_COLOR} numberOfLines={2}>
+          {reasonText}
+        </Text>
+      </Touchable>
+      <Button
+        label="Start workout"
+        icon={Play}
+        variant="dark"
+        onPress={() => startSession({ workout, levelScale })}
+      />
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  details: { paddingLeft: spacing.xs },
+});

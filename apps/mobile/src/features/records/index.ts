@@ -1,0 +1,2 @@
+export { RecordRow } from './record-row';
+export { usePersonalRecords } from './use-personal-records';

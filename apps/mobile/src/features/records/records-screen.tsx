@@ -1,0 +1,35 @@
+import Medal from 'lucide-react-native/icons/medal';
+
+import { useLocalQuery } from '../../data/hooks';
+import { listPersonalRecords } from '../../data/statistics/read-records';
+import { EmptyState } from '../../ui/empty-state';
+import { NavigationHeader } from '../../ui/header';
+import { ListGroup } from '../../ui/list-row';
+import { ScreenFrame, ScreenList } from '../../ui/screen';
+import { colors } from '../../ui/tokens';
+import { RecordRow } from './record-row';
+
+export function RecordsScreen() {
+  const records = useLocalQuery(['sessions'], listPersonalRecords);
+  return (
+    <ScreenFrame header={<NavigationHeader title="Personal records" />}>
+      <ScreenList
+        data={records}
+        keyExtractor={({ metric, subject }) => `${metric}/${subject}`}
+        renderItem={({ item }) => (
+          <ListGroup>
+            <RecordRow record={item} />
+          </ListGroup>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Medal}
+            color={colors.record}
+            title="No records yet"
+            message="Your best sets, lifts and distances appear here."
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,4 +1,0 @@
-import type { ServerContext } from '../../context';
-import type { Router } from '../../http/router';
-
-export function registerAnalysisRoutes(_router: Router, _context: ServerContext): void {}

@@ -1,0 +1,3 @@
+export * from './performances';
+export * from './totals';
+export * from './weeks';
