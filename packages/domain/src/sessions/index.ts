@@ -1,5 +1,6 @@
 export * from './create-session';
 export * from './form';
+export * from './heart-rate-series';
 export * from './progression';
 export * from './recording';
 export * from './rounds';

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, sportSchema, timestampSchema } from '../common/schemas';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  sportSchema,
+  timestampSchema,
+} from '../common/schemas';
 import {
   exerciseReferenceSchema,
   levelScaleSchema,
@@ -38,6 +44,13 @@ export type WeightEntry = z.infer<typeof weightEntrySchema>;
 /** The reps and weight of a set that the camera could not log, for the user to confirm. */
 const plannedSetSchema = z.object({ repCount: countSchema, weightKg: weightKgSchema.nullable() });
 export type PlannedSet = z.infer<typeof plannedSetSchema>;
+
+export const ENTERED_REP_COUNT_RANGE = { min: 0, max: 5000 };
+
+/** A set as the user can type it. */
+export const enteredSetSchema = plannedSetSchema.extend({
+  repCount: createIntegerSchema(ENTERED_REP_COUNT_RANGE),
+});
 
 export const stepResultSchema = exerciseReferenceSchema.extend({
   targetReps: countSchema.nullable(),

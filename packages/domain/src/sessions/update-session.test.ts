@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { BENCH_PRESS, createRequest, SQUAT, startSession } from '../session-engine/test-support';
 import { createRepStep } from '../workouts/create-step';
 import { computeMeanForm } from './form';
-import { confirmSet, correctRepCount } from './update-session';
+import { correctSet } from './update-session';
 
 function recordWeightedSquats() {
   const driver = startSession({ exerciseId: 'squat' });
@@ -12,16 +12,18 @@ function recordWeightedSquats() {
   return driver.endSession();
 }
 
-describe('correctRepCount', () => {
+describe('correctSet', () => {
   it('adds manual reps at the last weight', () => {
-    expect(correctRepCount(recordWeightedSquats(), 0, 12)).toMatchObject({
+    expect(correctSet(recordWeightedSquats(), 0, { repCount: 12, weightKg: 20 })).toMatchObject({
       tonnageKg: 240,
       stepResults: [{ repCount: 12, cameraRepCount: 10, manualRepCount: 2 }],
     });
   });
 
   it('removes reps from the tonnage', () => {
-    expect(correctRepCount(recordWeightedSquats(), 0, 7).tonnageKg).toBe(140);
+    expect(correctSet(recordWeightedSquats(), 0, { repCount: 7, weightKg: 20 }).tonnageKg).toBe(
+      140,
+    );
   });
 
   it('updates the score and rounds of an AMRAP', () => {
@@ -29,18 +31,25 @@ describe('correctRepCount', () => {
     const driver = startSession(request);
     driver.performReps(9);
 
-    expect(correctRepCount(driver.endSession(), 1, 5)).toMatchObject({ score: 10, roundCount: 2 });
+    expect(correctSet(driver.endSession(), 1, { repCount: 5, weightKg: null })).toMatchObject({
+      score: 10,
+      roundCount: 2,
+    });
   });
-});
 
-describe('confirmSet', () => {
-  it('logs the set and withdraws the offer', () => {
+  it('applies a new weight to every rep', () => {
+    expect(correctSet(recordWeightedSquats(), 0, { repCount: 10, weightKg: 25 }).tonnageKg).toBe(
+      250,
+    );
+  });
+
+  it('logs a planned set and withdraws the offer', () => {
     const driver = startSession(
       createRequest([createRepStep(BENCH_PRESS, 5, { plannedWeightKg: 100 })]),
     );
     driver.advanceTime(30);
 
-    const session = confirmSet(driver.endSession(), 0, { repCount: 5, weightKg: 100 });
+    const session = correctSet(driver.endSession(), 0, { repCount: 5, weightKg: 100 });
 
     expect(session.tonnageKg).toBe(500);
     expect(session.stepResults[0]).not.toHaveProperty('unconfirmedSet');

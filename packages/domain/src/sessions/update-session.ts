@@ -11,36 +11,30 @@ export function setStepResults(session: Session, stepResults: StepResult[]): Ses
   return { ...updatedSession, roundCount, score: computeRepCount(stepResults) };
 }
 
-function updateStepResult(
-  session: Session,
-  stepIndex: number,
-  update: (stepResult: StepResult) => StepResult,
-): Session {
+/** Returns the reps and the last weight of a step, or the planned set if it awaits confirmation. */
+export function getEditableSet(stepResult: StepResult): PlannedSet {
+  const weightKg = stepResult.weightEntries.at(-1)?.weightKg ?? null;
+  return stepResult.unconfirmedSet ?? { repCount: stepResult.repCount, weightKg };
+}
+
+function correctStepResult(stepResult: StepResult, set: PlannedSet): StepResult {
+  const { unconfirmedSet, ...confirmedResult } = stepResult;
+  const load = stepResult.weightEntries.at(-1) ?? null;
+  if (set.weightKg !== (load?.weightKg ?? null)) return applySet(confirmedResult, set);
+
+  let corrected = confirmedResult;
+  while (corrected.repCount < set.repCount) corrected = addRep(corrected, 'manual', load);
+  while (corrected.repCount > set.repCount) corrected = removeRep(corrected, load);
+  return corrected;
+}
+
+/**
+ * Logs `set` as what the user did in a step. A new weight applies to all reps of the step. With the
+ * weight unchanged, reps are added or removed at that weight and earlier weights stay.
+ */
+export function correctSet(session: Session, stepIndex: number, set: PlannedSet): Session {
   const stepResults = session.stepResults.map((stepResult, index) =>
-    index === stepIndex ? update(stepResult) : stepResult,
+    index === stepIndex ? correctStepResult(stepResult, set) : stepResult,
   );
   return setStepResults(session, stepResults);
-}
-
-/** Sets a step's count. Reps are added or removed at the step's last weight. */
-export function correctRepCount(session: Session, stepIndex: number, repCount: number): Session {
-  return updateStepResult(session, stepIndex, (stepResult) => {
-    const load = stepResult.weightEntries.at(-1) ?? null;
-    let corrected = stepResult;
-    while (corrected.repCount < repCount) corrected = addRep(corrected, 'manual', load);
-    while (corrected.repCount > Math.max(0, repCount)) corrected = removeRep(corrected, load);
-    const { unconfirmedSet } = corrected;
-    return unconfirmedSet
-      ? { ...corrected, unconfirmedSet: { ...unconfirmedSet, repCount: corrected.repCount } }
-      : corrected;
-  });
-}
-
-/** Logs `set` as what the user did in a step. */
-export function confirmSet(session: Session, stepIndex: number, set: PlannedSet): Session {
-  return updateStepResult(session, stepIndex, (stepResult) => {
-    const confirmed = applySet(stepResult, set);
-    delete confirmed.unconfirmedSet;
-    return confirmed;
-  });
 }

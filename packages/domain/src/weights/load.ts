@@ -9,8 +9,3 @@ export function addToLoad(load: Load, addedWeightKg: number): Load | null {
   const weightKg = convertToValidWeightKg(load.weightKg + addedWeightKg, 'kg');
   return weightKg === null ? null : { ...load, weightKg };
 }
-
-/** Returns the load of a pair of `load`, or null if it exceeds the weight limit. */
-export function doubleLoad(load: Load): Load | null {
-  return addToLoad(load, load.weightKg);
-}

@@ -5,18 +5,18 @@ import { useSetting } from '../../data/hooks';
 import type { Setting } from '../../data/store/settings';
 import { SwitchRow } from '../../ui/list-row';
 
-export const VOICE_ENABLED_SETTING: Setting<boolean> = {
+export const VOICE_SETTING: Setting<boolean> = {
   key: 'isVoiceEnabled',
   defaultValue: true,
 };
-const METRONOME_ENABLED_SETTING: Setting<boolean> = {
+const METRONOME_SETTING: Setting<boolean> = {
   key: 'isMetronomeEnabled',
   defaultValue: true,
 };
 
 export function useSoundSettings() {
-  const [isVoiceEnabled, setIsVoiceEnabled] = useSetting(VOICE_ENABLED_SETTING);
-  const [isMetronomeEnabled, setIsMetronomeEnabled] = useSetting(METRONOME_ENABLED_SETTING);
+  const [isVoiceEnabled, setIsVoiceEnabled] = useSetting(VOICE_SETTING);
+  const [isMetronomeEnabled, setIsMetronomeEnabled] = useSetting(METRONOME_SETTING);
   return {
     isVoiceEnabled,
     isMetronomeEnabled,

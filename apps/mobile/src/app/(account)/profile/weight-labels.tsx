@@ -1,0 +1,1 @@
+export { WeightLabelsScreen as default } from '../../../features/weights/weight-labels-screen';

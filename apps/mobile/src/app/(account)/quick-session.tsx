@@ -1,0 +1,1 @@
+export { QuickSessionScreen as default } from '../../features/session/quick-session-screen';

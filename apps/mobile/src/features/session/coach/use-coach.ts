@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { FramingStatus } from '@fitness/pose/counting';
+
+import { useServices } from '../../../services/services-context';
+import { useSoundSettings } from '../../hud';
+import type { SessionRunner, ViewChange } from '../session-runner';
+import { FRAMING_TEXTS, HINT_TEXTS } from '../session-text';
+import { getCue } from './cues';
+import { createPaceMonitor } from './pace-monitor';
+import { createSpeaker, type SpokenCue } from './speaker';
+
+const HINT_DURATION_MS = 2500;
+/** A framing problem is spoken once it has lasted this long. */
+const FRAMING_SPEECH_DELAY_MS = 2500;
+
+/** Speaks, beeps and vibrates as the session changes, and holds the hint that is on screen. */
+export function useCoach(runner: SessionRunner) {
+  const { audio, haptics, speech } = useServices();
+  const { isVoiceEnabled, isMetronomeEnabled } = useSoundSettings();
+  const [speakCue] = useState(() => createSpeaker(speech));
+  const [checkPace] = useState(createPaceMonitor);
+  const [hint, setHint] = useState<{ text: string } | null>(null);
+
+  function speak(cue: SpokenCue): void {
+    if (isVoiceEnabled) speakCue(cue);
+  }
+
+  function showHint(hintName: keyof typeof HINT_TEXTS): void {
+    setHint({ text: HINT_TEXTS[hintName] });
+    speak({ text: HINT_TEXTS[hintName], kind: 'hint' });
+  }
+
+  const handleViewChange = useEffectEvent((change: ViewChange) => {
+    const cue = getCue(change);
+    if (cue?.speech) speak(cue.speech);
+    if (cue?.sound) audio.playSound(cue.sound);
+    if (cue?.haptic) haptics.play(cue.haptic);
+
+    const deviation = checkPace(change, Date.now());
+    // A competitor sets their own pace.
+    if (deviation && isMetronomeEnabled && runner.plan.competitionId === null) showHint(deviation);
+  });
+  useEffect(() => runner.subscribe((change) => handleViewChange(change)), [runner]);
+
+  useEffect(() => {
+    if (hint === null) return;
+    const timer = setTimeout(() => setHint(null), HINT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [hint]);
+
+  useEffect(() => {
+    if (!isVoiceEnabled) speech.stop();
+  }, [isVoiceEnabled, speech]);
+
+  return { hintText: hint?.text ?? null, showHint, speak };
+}
+
+/** Speaks a framing problem that persists, for a user who cannot see the screen. */
+export function useFramingSpeech(
+  framing: FramingStatus | null,
+  speak: (cue: SpokenCue) => void,
+): void {
+  const speakProblem = useEffectEvent((text: string) => speak({ text, kind: 'hint' }));
+  useEffect(() => {
+    if (framing === null || framing === 'ok') return;
+    const timer = setTimeout(() => speakProblem(FRAMING_TEXTS[framing]), FRAMING_SPEECH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [framing]);
+}

@@ -1,0 +1,2 @@
+export { ResumeSessionCard } from './resume-session-card';
+export { useStartSession } from './use-start-session';

@@ -1,0 +1,55 @@
+import type { WeightUnit } from '@fitness/domain/common';
+import { getExerciseName } from '@fitness/domain/exercises';
+import type { PaceDeviation } from '@fitness/domain/metronome';
+import type { SessionPlan } from '@fitness/domain/session-engine';
+import type { Step } from '@fitness/domain/workouts';
+import type { FormCue, FramingStatus } from '@fitness/pose/counting';
+
+import { formatClock, formatCount, formatWeight } from '../../ui/format';
+
+export const SAVE_FAILURE_MESSAGE = 'Could not save. Free up storage on your phone.';
+
+export const FRAMING_TEXTS: Record<Exclude<FramingStatus, 'ok'>, string> = {
+  'step-into-view': 'Step into view',
+  'too-close': 'Too close, step back',
+  'feet-out-of-view': 'Feet out of view',
+  'hands-out-of-view': 'Hands out of view',
+  'get-on-floor': 'Get on the floor',
+};
+
+export const HINT_TEXTS: Record<FormCue | PaceDeviation, string> = {
+  'go-lower': 'Go lower',
+  'go-higher': 'Go higher',
+  'lift-hips': 'Lift your hips',
+  ahead: 'Slow down',
+  behind: 'Speed up',
+};
+
+export function getPlanTitle({ workout, steps: [firstStep] }: SessionPlan): string {
+  return workout?.name ?? (firstStep ? getExerciseName(firstStep) : 'Quick session');
+}
+
+/** "45", or "1:30" from one minute on. */
+export function formatTimer(durationSec: number): string {
+  return durationSec < 60 ? String(durationSec) : formatClock(durationSec);
+}
+
+/** "12 reps", "30 s", "5 reps · 100 kg" or "No target". */
+export function describeTarget(step: Step, weightUnit: WeightUnit): string {
+  const repCount = step.targetReps ?? step.plannedRepCount;
+  let target = 'No target';
+  if (step.targetSec !== null) {
+    target = step.targetSec < 60 ? `${step.targetSec} s` : formatClock(step.targetSec);
+  }
+  if (repCount !== null) target = formatCount(repCount, 'rep');
+  return step.plannedWeightKg === null
+    ? target
+    : `${target} · ${formatWeight(step.plannedWeightKg, weightUnit)}`;
+}
+
+/** "Step 3 of 5", "Round 2 of 8" in a Tabata, or "Round 2" in an AMRAP. */
+export function describePosition({ workout, steps }: SessionPlan, stepIndex: number): string {
+  if (workout === null) return 'Quick session';
+  if (workout.format === 'amrap') return `Round ${Math.floor(stepIndex / steps.length) + 1}`;
+  return `${workout.format === 'tabata' ? 'Round' : 'Step'} ${stepIndex + 1} of ${steps.length}`;
+}

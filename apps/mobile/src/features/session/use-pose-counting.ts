@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import { getExercise } from '@fitness/domain/exercises';
+import {
+  createRepCounter,
+  type FormCue,
+  type FramingStatus,
+  type RepCounter,
+} from '@fitness/pose/counting';
+import type { PoseFrame } from '@fitness/pose/landmarks';
+
+import type { SessionRunner } from './session-runner';
+
+/** Both values run from 0 at the start pose to 1 at the full range of motion. */
+export interface MotionValues {
+  rangeOfMotion: SharedValue<number>;
+  threshold: SharedValue<number>;
+}
+
+/** Counts the reps in camera frames. A frame causes a render only if it changes the framing. */
+export function usePoseCounting(runner: SessionRunner, onFormCue: (cue: FormCue) => void) {
+  const counterRef = useRef<RepCounter | null>(null);
+  const framingRef = useRef<FramingStatus | null>(null);
+  const [framing, setFraming] = useState<FramingStatus | null>(null);
+  const motion: MotionValues = { rangeOfMotion: useSharedValue(0), threshold: useSharedValue(1) };
+
+  useEffect(
+    () =>
+      runner.subscribe(({ previousView, view }) => {
+        if (
+          view.stepIndex === previousView.stepIndex &&
+          view.isCountingReps === previousView.isCountingReps
+        )
+          return;
+        counterRef.current = null;
+        framingRef.current = null;
+        setFraming(null);
+      }),
+    [runner],
+  );
+
+  function handlePoseFrame(frame: PoseFrame): void {
+    const { upcomingStep, isCountingReps } = runner.getView();
+    const { poseModelKey } = getExercise(upcomingStep);
+    if (poseModelKey === null) return;
+
+    counterRef.current ??= createRepCounter(poseModelKey, {
+      isStrict: runner.plan.competitionId !== null,
+    });
+    const update = counterRef.current.update(frame);
+    motion.rangeOfMotion.set(update.rangeOfMotion);
+    motion.threshold.set(update.threshold);
+    if (update.framing !== framingRef.current) {
+      framingRef.current = update.framing;
+      setFraming(update.framing);
+    }
+
+    if (!isCountingReps) return;
+    if (update.rep)
+      runner.dispatch({
+        type: 'cameraRep',
+        depth: update.rep.depth,
+        durationMs: update.rep.durationMs,
+      });
+    if (update.cue) onFormCue(update.cue);
+  }
+
+  /** `framing` is null until the current counter has seen a frame. */
+  return { framing, motion, handlePoseFrame };
+}

@@ -1,0 +1,128 @@
+import Play from 'lucide-react-native/icons/play';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getExercise } from '@fitness/domain/exercises';
+import type { FramingStatus } from '@fitness/pose/counting';
+
+import { useIsForeground } from '../../../services/device-hooks';
+import { Button, IconButton } from '../../../ui/button';
+import { Column, Row } from '../../../ui/stack';
+import { createDisplayStyle, Text } from '../../../ui/text';
+import { colors, spacing } from '../../../ui/tokens';
+import type { CameraState } from '../../camera';
+import { HeartRateChip } from '../../heart-rate';
+import { HudFrame, useHudLayout } from '../../hud';
+import { FRAMING_TEXTS, getPlanTitle } from '../session-text';
+import { Instruction } from './instruction';
+import { TimerModeNotice } from './timer-mode-notice';
+import { UpNextCard } from './up-next-card';
+import type { WeightedViewProps } from './view-props';
+
+/** How long the user must stay in position before the countdown starts by itself. */
+const AUTO_START_DELAY_MS = 3000;
+
+interface GetReadyViewProps extends WeightedViewProps {
+  camera: CameraState;
+  framing: FramingStatus | null;
+}
+
+export function GetReadyView({ runner, view, camera, framing, onWeightPress }: GetReadyViewProps) {
+  const { isLandscape, isCompact } = useHudLayout();
+  const exercise = getExercise(view.step);
+  const isInPosition = useIsForeground() && framing === 'ok';
+  const isCounted = exercise.poseModelKey !== null;
+
+  useEffect(() => {
+    if (!isInPosition) return;
+    const timer = setTimeout(() => runner.dispatch({ type: 'start' }), AUTO_START_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [runner, isInPosition]);
+
+  function renderStatus() {
+    if (view.isTimerMode)
+      return (
+        <Instruction text="Count by hand" detail="Tap +1 after each rep" color={colors.text} />
+      );
+    if (!isCounted)
+      return (
+        <Instruction text="Timed step" detail="Start when you are ready" color={colors.text} />
+      );
+    if (framing === null)
+      return (
+        <Text variant="heading" isCentered>
+          Starting the camera…
+        </Text>
+      );
+    return framing === 'ok' ? (
+      <Instruction text="In position" detail="Hold it there to start" color={colors.accent} />
+    ) : (
+      <Instruction
+        text={FRAMING_TEXTS[framing]}
+        detail="Starts when you are in position"
+        color={colors.warning}
+      />
+    );
+  }
+
+  return (
+    <HudFrame style={[isLandscape && styles.landscape, !isCounted && styles.opaque]}>
+      <Column isFlexible>
+        <Row align="flex-start" gap={spacing.sm}>
+          <Column gap={0} isFlexible>
+            <Text role="heading" variant="title" style={createDisplayStyle(isCompact ? 44 : 56)}>
+              Get ready
+            </Text>
+            <Text variant="heading" numberOfLines={1}>
+              {runner.plan.competitionId === null
+                ? getPlanTitle(runner.plan)
+                : 'Competition attempt'}
+            </Text>
+          </Column>
+          <Column gap={spacing.sm} align="flex-end">
+            <IconButton label="Close" icon={X} onPress={() => runner.dispatch({ type: 'end' })} />
+            <HeartRateChip />
+          </Column>
+        </Row>
+        <Column isFlexible justify="center">
+          {renderStatus()}
+        </Column>
+      </Column>
+      <Column isFlexible={isLandscape} justify="flex-end">
+        {view.isTimerMode && <TimerModeNotice camera={camera} />}
+        <UpNextCard
+          overline="First up"
+          view={view}
+          color={colors.accent}
+          note={
+            view.isTimerMode
+              ? undefined
+              : (exercise.phonePlacement?.instruction ?? exercise.instructions[0])
+          }
+        />
+        <Row gap={10}>
+          <Button
+            label="Weight"
+            accessibilityLabel="Set weight"
+            icon={ScanQrCode}
+            onPress={onWeightPress}
+          />
+          <Button
+            label="Start"
+            icon={Play}
+            variant="accent"
+            isFlexible
+            onPress={() => runner.dispatch({ type: 'start' })}
+          />
+        </Row>
+      </Column>
+    </HudFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  landscape: { flexDirection: 'row', gap: spacing.xxl },
+  opaque: { backgroundColor: colors.background },
+});

@@ -1,0 +1,97 @@
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { SessionView } from '@fitness/domain/session-engine';
+
+import { formatCount } from '../../../ui/format';
+import { createDisplayStyle, Text } from '../../../ui/text';
+import { colors, spacing } from '../../../ui/tokens';
+import { useHudLayout } from '../../hud';
+import { formatTimer } from '../session-text';
+
+const MAX_FONT_SIZE = 200;
+const SUFFIX_SCALE = 0.34;
+/** The mean width of a character of the display font, in ems. */
+const CHARACTER_WIDTH = 0.49;
+/** The width of the margins and of what shares the row with the readout. */
+const RESERVED_WIDTHS = { portrait: 124, landscape: 540 };
+
+function getReadout({ step, repCount, remainingSec }: SessionView, isShowingReps: boolean) {
+  const reps = formatCount(repCount, 'rep');
+  if (remainingSec !== null) {
+    const timeLabel = `${formatCount(remainingSec, 'second')} left`;
+    return isShowingReps
+      ? { value: formatTimer(remainingSec), suffix: reps, label: `${timeLabel}, ${reps}` }
+      : { value: formatTimer(remainingSec), suffix: '', label: timeLabel };
+  }
+  return step.targetReps === null
+    ? { value: String(repCount), suffix: repCount === 1 ? 'rep' : 'reps', label: reps }
+    : {
+        value: String(repCount),
+        suffix: `/ ${step.targetReps}`,
+        label: `${repCount} of ${formatCount(step.targetReps, 'rep')}`,
+      };
+}
+
+/** The count, or the time left in a timed step, as large as the screen allows. */
+export function StepReadout({
+  view,
+  isShowingReps,
+}: {
+  view: SessionView;
+  isShowingReps: boolean;
+}) {
+  const { width, height } = useWindowDimensions();
+  const { isLandscape } = useHudLayout();
+  const { value, suffix, label } = getReadout(view, isShowingReps);
+  const availableWidth = width - RESERVED_WIDTHS[isLandscape ? 'landscape' : 'portrait'];
+  const widthInEms = (value.length + suffix.length * SUFFIX_SCALE * 0.85) * CHARACTER_WIDTH;
+  const fontSize = Math.floor(
+    Math.min(MAX_FONT_SIZE, height * (isLandscape ? 0.46 : 0.25), availableWidth / widthInEms),
+  );
+
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    if (view.repCount > 0)
+      scale.set(withSequence(withTiming(1.14, { duration: 70 }), withSpring(1)));
+  }, [scale, view.repCount]);
+
+  const isTimed = view.remainingSec !== null;
+  return (
+    <View accessible role="group" aria-label={label} style={styles.readout}>
+      <Animated.View style={[styles.origin, !isTimed && scaleStyle]}>
+        <Text
+          allowFontScaling={false}
+          style={[createDisplayStyle(fontSize), { marginVertical: -fontSize * 0.14 }]}
+        >
+          {value}
+        </Text>
+      </Animated.View>
+      <Animated.View style={[styles.origin, isTimed && scaleStyle]}>
+        <Text
+          allowFontScaling={false}
+          color={isTimed ? colors.accent : colors.textMuted}
+          style={[
+            createDisplayStyle(Math.round(fontSize * SUFFIX_SCALE)),
+            { marginBottom: -fontSize * 0.04 },
+          ]}
+        >
+          {suffix}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  origin: { transformOrigin: 'left bottom' },
+});
