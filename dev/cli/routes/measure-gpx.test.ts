@@ -32,6 +32,7 @@ describe('measureGpxDistanceM', () => {
     ['times with an offset', GPX.replaceAll('.000Z', '-02:00')],
     ['times without a zone', GPX.replaceAll('.000Z', '')],
     ['extensions', GPX.replaceAll('</trkpt>', '<extensions><x:hr>90</x:hr></extensions></trkpt>')],
+    ['one time in the future', GPX.replace('1970-01-01T00:04', '2038-01-01T00:04')],
     ['a waypoint', GPX.replace('<trk>', '<wpt lat="46" lon="16"/><trk>')],
     ['an empty track and segment', GPX.replace('<trk>', '<trk/><trk><trkseg/>')],
     ['a point without a time', GPX.replace('<trkseg>', '<trkseg><trkpt lat="45" lon="15"/>')],

@@ -52,6 +52,13 @@ function isComplete({ lat, lng, timestampMs }: LocationFix): boolean {
   return [lat, lng, timestampMs].every(Number.isFinite);
 }
 
+/** A single time in the future would make the recorder reject every later fix as outdated. */
+function isInSequence(fix: LocationFix, index: number, fixes: LocationFix[]): boolean {
+  const previousMs = fixes[index - 1]?.timestampMs ?? -Infinity;
+  const nextMs = fixes[index + 1]?.timestampMs ?? Infinity;
+  return fix.timestampMs <= nextMs || previousMs > nextMs;
+}
+
 /** Returns the fixes of each `trkseg` in chronological order. Throws if the file has none. */
 export function parseGpx(bytes: Uint8Array): LocationFix[][] {
   const text = decodeText(bytes).trim();
@@ -64,7 +71,7 @@ export function parseGpx(bytes: Uint8Array): LocationFix[][] {
 
   const segments = document.data.gpx.trk
     .flatMap((track) => track.trkseg)
-    .map((segment) => segment.trkpt.map(convertToFix).filter(isComplete))
+    .map((segment) => segment.trkpt.map(convertToFix).filter(isComplete).filter(isInSequence))
     .filter((fixes) => fixes.length > 0)
     .sort(([first], [second]) => (first?.timestampMs ?? 0) - (second?.timestampMs ?? 0));
   if (segments.length === 0) throw new Error('expected a <trkpt> with lat, lon and <time>');

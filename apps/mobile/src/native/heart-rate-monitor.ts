@@ -80,7 +80,7 @@ export function createNativeHeartRateMonitor(): HeartRateMonitorService {
       const reportDevice = ({ id, name, localName }: Device) =>
         onDevice({ id, name: localName ?? name });
 
-      // A strap that another app on this phone is connected to no longer advertises.
+      // A strap that another app is connected to stops advertising; iOS lists it here instead.
       manager
         .connectedDevices([SERVICE_UUID])
         .then((devices) => devices.forEach(reportDevice), onError);

@@ -11,8 +11,9 @@ const STATIONARY_AFTER_MS = 15_000;
 
 const CLUSTER_RADIUS_PER_NOISE = 4;
 const NOISE_SMOOTHING_FACTOR = 0.1;
-/** Over a longer interval, a detour measures the bends of the road and not noise. */
-const MAX_NOISE_INTERVAL_SEC = 4;
+/** A detour whose interval and chord exceed these is a bend of the road and not noise. */
+const MIN_BEND_INTERVAL_SEC = 4;
+const MIN_BEND_CHORD_M = 8;
 
 const SPIKE_TOLERANCE_M = 15;
 const MAX_ACCELERATION_MPS2 = 4;
@@ -95,9 +96,10 @@ export function createJitterFilter(firstFix: LocationFix): JitterFilter {
       const detourM = computeDetourM(previousFix, fix, nextFix);
       const intervalSec = (nextFix.timestampMs - previousFix.timestampMs) / 1000;
       if (isSpike(detourM, intervalSec)) return null;
-      if (intervalSec <= MAX_NOISE_INTERVAL_SEC) {
-        noiseM += (detourM - noiseM) * NOISE_SMOOTHING_FACTOR;
-      }
+      const isBend =
+        intervalSec > MIN_BEND_INTERVAL_SEC &&
+        computeDistanceM(previousFix, nextFix) > MIN_BEND_CHORD_M;
+      noiseM += ((isBend ? 0 : detourM) - noiseM) * NOISE_SMOOTHING_FACTOR;
       previousFix = fix;
       return addToCluster(fix);
     },

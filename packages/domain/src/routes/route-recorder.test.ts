@@ -55,6 +55,7 @@ describe('generated tracks', () => {
   it.each([
     ['independent noise', { noiseM: 3 }],
     ['drift', { noiseM: 4, correlationSec: 30 }],
+    ['a noisy fix every 5 s', { noiseM: 3, intervalSec: 5 }],
   ])('adds under 30 m in ten minutes of standing with %s', (_, noise) => {
     const fixes = generateTrack({ speedMps: 0, durationSec: 600, ...noise });
     expect(measureDistanceM('running', fixes)).toBeLessThan(30);
