@@ -1,5 +1,6 @@
 import { addCompetitionHandlers } from './competitions';
 import { createBackendCore } from './core';
+import { addFriendHandlers } from './friends';
 import { addMapHandlers } from './map';
 import { addWorkoutHandlers } from './workouts';
 
@@ -8,6 +9,7 @@ export function createMemoryBackend() {
   const core = createBackendCore();
   return {
     ...core,
+    friends: addFriendHandlers(core),
     workouts: addWorkoutHandlers(core),
     competitions: addCompetitionHandlers(core),
     map: addMapHandlers(core),

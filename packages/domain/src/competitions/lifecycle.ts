@@ -58,14 +58,13 @@ export function resolveCompetitionSave(
     return { ...settings, state: 'live' };
   }
 
-  // A start in the past would admit sessions from before anybody knew of the competition.
-  const isStartingNow = !isDraft && Date.parse(settings.startsAt) <= nowMs;
-  const startsAt = isStartingNow ? new Date(nowMs).toISOString() : settings.startsAt;
-  const [violation] = findSettingsViolations({ ...settings, startsAt }, nowMs);
+  const [violation] = findSettingsViolations(settings, nowMs);
   if (violation) {
     const message = `settings.${violation.field} violates the rule ${violation.rule}`;
     throw new ApiError(400, 'invalid_request', message);
   }
   if (isDraft) return { ...settings, state: 'draft' };
-  return { ...settings, startsAt, state: isStartingNow ? 'live' : 'upcoming' };
+  if (Date.parse(settings.startsAt) > nowMs) return { ...settings, state: 'upcoming' };
+  // A start in the past would admit sessions from before anybody knew of the competition.
+  return { ...settings, startsAt: new Date(nowMs).toISOString(), state: 'live' };
 }

@@ -64,6 +64,24 @@ export function canLinkWorkout(metric: Metric, workout: WorkoutDefinition): bool
   return steps.some(isCameraCounted) && (metric === 'reps' || hasFixedDuration);
 }
 
+/** Resets each of `rules` that no longer fits after a change of the sport, metric or workout. */
+export function normalizeRules(rules: CompetitionRules): CompetitionRules {
+  const metrics = METRICS_BY_SPORT[rules.sport];
+  const metric = metrics.includes(rules.metric) ? rules.metric : metrics[0];
+  const isWorkoutValid =
+    rules.workout !== null && !isOutdoorSport(rules.sport) && canLinkWorkout(metric, rules.workout);
+  const workout = isWorkoutValid ? rules.workout : null;
+  const applicable = getApplicableRules({ sport: rules.sport, metric, workout });
+  return {
+    ...rules,
+    metric,
+    workout,
+    exerciseId: applicable.exerciseId ? rules.exerciseId : null,
+    targetDistanceM: applicable.targetDistanceM ? rules.targetDistanceM : null,
+    isCameraOnly: applicable.isCameraOnly && rules.isCameraOnly,
+  };
+}
+
 /** Returns every rule that the combination of `rules` violates when it is saved at `nowMs`. */
 export function findSettingsViolations(
   rules: CompetitionRules,
@@ -72,7 +90,7 @@ export function findSettingsViolations(
   const { sport, metric, workout, exerciseId } = rules;
   const applicable = getApplicableRules(rules);
   const endMs = Date.parse(rules.endsAt);
-  const durationMs = endMs - Date.parse(rules.startsAt);
+  const durationMs = endMs - Math.max(Date.parse(rules.startsAt), nowMs);
   const { min: minDurationMs, max: maxDurationMs } = COMPETITION_DURATION_MS_RANGE;
   const violations: SettingsViolation[] = [];
   const check = (field: SettingsViolation['field'], rule: SettingsRule, isMet: boolean) => {

@@ -1,0 +1,1 @@
+export { CompeteScreen as default } from '../../../features/competitions/compete-screen';

@@ -1,0 +1,1 @@
+export { CompetitionEditorScreen as default } from '../../../features/competition-editor/competition-editor-screen';

@@ -1,0 +1,134 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+
+import type { Sport } from '@fitness/domain/common';
+import { type CompetitionScope, listCompetitionsEndpoint } from '@fitness/domain/competitions';
+
+import { useAccount } from '../../data/account/account-context';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { ErrorState, OfflineNotice } from '../../ui/error-state';
+import { ScreenList } from '../../ui/screen';
+import { Skeleton } from '../../ui/skeleton';
+import { Column } from '../../ui/stack';
+import { CompetitionRow } from './competition-row';
+import { InvitationCard } from './invitation-card';
+import { competitionKeys, useInvitations } from './queries';
+
+export type ListScope = Exclude<CompetitionScope, 'invited'>;
+
+interface ListFilter {
+  scope: ListScope;
+  search: string;
+  sport: Sport | undefined;
+}
+
+const EMPTY_STATES = {
+  mine: {
+    icon: Trophy,
+    title: 'Put it to the test',
+    message: 'Challenge your friends, or join a public competition.',
+  },
+  friends: {
+    icon: Users,
+    title: 'Better with friends',
+    message: 'Competitions that your friends organise or join appear here.',
+  },
+  public: {
+    icon: Globe,
+    title: 'Nothing open yet',
+    message: 'Organise the first public competition. Anyone can join it.',
+  },
+};
+
+export function openCompetitionEditor(): void {
+  router.navigate('/competitions/edit');
+}
+
+function EmptyList({ scope }: { scope: ListScope }) {
+  return (
+    <EmptyState {...EMPTY_STATES[scope]}>
+      {scope === 'friends' ? (
+        <Button label="Add friends" icon={UserPlus} onPress={() => router.navigate('/friends')} />
+      ) : (
+        <Button label="Create a competition" icon={Plus} onPress={openCompetitionEditor} />
+      )}
+    </EmptyState>
+  );
+}
+
+function useCompetitionPages(filter: ListFilter, isFiltered: boolean) {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    queryKey: [...competitionKeys.lists, filter],
+    queryFn: ({ pageParam }) =>
+      api.call(listCompetitionsEndpoint, { query: { ...filter, cursor: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: { isPersisted: filter.scope === 'mine' && !isFiltered },
+  });
+}
+
+interface CompetitionListProps {
+  filter: ListFilter;
+  /** Scrolls with the list. */
+  filterControls: ReactElement;
+  onClearFilter: () => void;
+}
+
+export function CompetitionList({ filter, filterControls, onClearFilter }: CompetitionListProps) {
+  const { queryClient } = useAccount();
+  const isFiltered = filter.search !== '' || filter.sport !== undefined;
+  const query = useCompetitionPages(filter, isFiltered);
+  const allInvitations = useInvitations();
+  const invitations = filter.scope === 'mine' && !isFiltered ? allInvitations : [];
+
+  function renderPlaceholder(): ReactElement | null {
+    if (query.isPending) return <Skeleton />;
+    if (!query.data) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    if (invitations.length > 0) return null;
+    if (!isFiltered) return <EmptyList scope={filter.scope} />;
+    return (
+      <EmptyState icon={SearchX} title="No matches" message="Try another name or sport.">
+        <Button label="Clear filters" onPress={onClearFilter} />
+      </EmptyState>
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (query.isFetchingNextPage) return <Skeleton rowCount={1} />;
+    if (!query.isFetchNextPageError) return null;
+    return <Button label="Could not load more. Retry" onPress={() => void query.fetchNextPage()} />;
+  }
+
+  return (
+    <ScreenList
+      data={query.data?.pages.flatMap((page) => page.items)}
+      keyExtractor={(competition) => competition.id}
+      renderItem={({ item }) => <CompetitionRow competition={item} />}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        <Column>
+          {filterControls}
+          {query.data && <OfflineNotice message="Ranks may have changed since they were loaded." />}
+          {invitations.map((competition) => (
+            <InvitationCard key={competition.id} competition={competition} />
+          ))}
+        </Column>
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={renderFooter()}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+      }}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: competitionKeys.lists })}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { CompetitionErrorCode } from '@fitness/domain/competitions';
+
+import { getErrorMessage } from '../../ui/error-message';
+
+export const COMPETITION_ERROR_TEXTS: Record<CompetitionErrorCode, string> = {
+  competition_closed: 'Competition closed',
+  competition_cancelled: 'The organiser cancelled this competition.',
+  competition_not_started: 'This competition has not started yet.',
+  competition_published: 'This competition is already published.',
+  competition_limit_reached: 'You organise too many competitions. End or delete one first.',
+  rules_locked: 'The competition is live now, so its rules cannot change.',
+  not_joined: 'Join the competition first.',
+  not_a_friend: 'Only your friends can be invited.',
+  session_not_found: 'This session has not synced yet. Check Sync in your profile.',
+  session_not_finished: 'The session was too short to count.',
+  session_outside_period: 'The session did not start while the competition was live.',
+  sport_mismatch: 'The session is of a different sport.',
+  workout_mismatch: 'The session must follow the competition’s workout exactly.',
+  workout_incomplete: 'Every step must be completed, with none skipped.',
+  game_mismatch: 'Only the full-body bubble game counts.',
+  camera_reps_required: 'Only reps that the camera counted are accepted.',
+  distance_too_short: 'The session is shorter than the competition’s distance.',
+  no_result: 'Nothing in this session counts toward the competition.',
+  implausible_session: 'This result is faster than is possible, or the phone’s clock is wrong.',
+};
+
+export function getCompetitionErrorText(error: unknown): string {
+  return getErrorMessage(error, COMPETITION_ERROR_TEXTS);
+}

@@ -1,0 +1,101 @@
+import { type QueryClient, queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+
+import {
+  type Competition,
+  type CompetitionScope,
+  getCompetitionEndpoint,
+  getCompetitionState,
+  isOpenState,
+  joinCompetitionEndpoint,
+  leaveCompetitionEndpoint,
+  listCompetitionsEndpoint,
+} from '@fitness/domain/competitions';
+
+import { useAccount } from '../../data/account/account-context';
+import type { ApiClient } from '../../data/api/api-client';
+import { useNow } from '../../utilities/use-now';
+
+const OVERVIEW_PAGE_SIZE = 50;
+const INVITATION_POLL_INTERVAL_MS = 60_000;
+const NO_COMPETITIONS: Competition[] = [];
+
+export const competitionKeys = {
+  all: ['competitions'],
+  lists: ['competitions', 'list'],
+  getDetailKey: (competitionId: string) => ['competitions', 'detail', competitionId],
+  getLeaderboardKey: (competitionId: string) => ['competitions', 'leaderboard', competitionId],
+  getParticipantsKey: (competitionId: string) => ['competitions', 'participants', competitionId],
+};
+
+/** Marks every competition query as stale, after storing the `competition` that a write returned. */
+export function refreshCompetitions(queryClient: QueryClient, competition?: Competition): void {
+  if (competition)
+    queryClient.setQueryData(competitionKeys.getDetailKey(competition.id), competition);
+  void queryClient.invalidateQueries({ queryKey: competitionKeys.all });
+}
+
+function createOverviewQuery(api: ApiClient, scope: CompetitionScope) {
+  return queryOptions({
+    queryKey: [...competitionKeys.lists, 'overview', scope],
+    async queryFn() {
+      const query = { scope, limit: OVERVIEW_PAGE_SIZE };
+      return (await api.call(listCompetitionsEndpoint, { query })).items;
+    },
+    meta: { isPersisted: true },
+  });
+}
+
+function isOpenAt(competition: Competition, now: Date): boolean {
+  return isOpenState(getCompetitionState(competition, now.getTime()));
+}
+
+/** Returns the user's open competitions and those that ended most recently. */
+export function useOwnCompetitions(): Competition[] {
+  const { api } = useAccount();
+  return useQuery(createOverviewQuery(api, 'mine')).data ?? NO_COMPETITIONS;
+}
+
+/** Returns the upcoming and live competitions that the user has joined, soonest end first. */
+export function useJoinedCompetitions(): Competition[] {
+  const now = useNow();
+  return useOwnCompetitions().filter(
+    (competition) => competition.ownStatus === 'joined' && isOpenAt(competition, now),
+  );
+}
+
+/** Returns the open competitions with an invitation that the user has not answered. */
+export function useInvitations(): Competition[] {
+  const { api } = useAccount();
+  const now = useNow();
+  const { data = NO_COMPETITIONS } = useQuery({
+    ...createOverviewQuery(api, 'invited'),
+    refetchInterval: INVITATION_POLL_INTERVAL_MS,
+  });
+  return data.filter((competition) => isOpenAt(competition, now));
+}
+
+export function useCompetition(competitionId: string) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: competitionKeys.getDetailKey(competitionId),
+    queryFn: () => api.call(getCompetitionEndpoint, { params: { id: competitionId } }),
+  });
+}
+
+/** Joins a competition, or accepts the invitation to it. */
+export function useJoinCompetition() {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (id: string) => api.call(joinCompetitionEndpoint, { params: { id } }),
+    onSettled: (competition) => refreshCompetitions(queryClient, competition),
+  });
+}
+
+/** Leaves a competition, or declines the invitation to it. */
+export function useLeaveCompetition() {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (id: string) => api.call(leaveCompetitionEndpoint, { params: { id } }),
+    onSettled: () => refreshCompetitions(queryClient),
+  });
+}

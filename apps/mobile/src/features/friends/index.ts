@@ -1,0 +1,2 @@
+export { FriendPickerSheet } from './friend-picker-sheet';
+export { useFriendList } from './queries';
