@@ -153,6 +153,12 @@ describe('spawning', () => {
     expect([countBubbles(599), countBubbles(600)]).toEqual([0, 1]);
   });
 
+  it('removes the bubbles when the phone is rotated', () => {
+    const { field } = advance(FIELD_WITH_BUBBLE, 0, STANDING_PLAYER);
+    const frame = { timestampMs: 66, player: STANDING_PLAYER, area: { ...AREA, right: 700 } };
+    expect(listBubbles(advanceField(field, frame, createRandom(1)).field)).toEqual([]);
+  });
+
   it('replaces an expired bubble without a pop', () => {
     const { field, poppedBubbles } = advance(FIELD_WITH_BUBBLE, 4000, STANDING_PLAYER);
     expect(poppedBubbles).toEqual([]);

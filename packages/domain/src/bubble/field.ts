@@ -40,9 +40,12 @@ export interface Field {
   previousFrame: GameFrame | null;
 }
 
+function createEmptySlot(kind: LimbKind): Slot {
+  return { kind, bubble: null, deadlineMs: -Infinity };
+}
+
 export function createField(gameMode: GameMode): Field {
-  const slots = SLOT_KINDS[gameMode].map((kind) => ({ kind, bubble: null, deadlineMs: -Infinity }));
-  return { slots, nextBubbleId: 0, previousFrame: null };
+  return { slots: SLOT_KINDS[gameMode].map(createEmptySlot), nextBubbleId: 0, previousFrame: null };
 }
 
 export function listBubbles({ slots }: Pick<Field, 'slots'>): Bubble[] {
@@ -76,6 +79,12 @@ export function advanceField(
   const { timestampMs, player, area } = frame;
   const torso = findTorso(player);
   if (torso === null) return { field: { ...field, previousFrame: null }, poppedBubbles: [] };
+
+  // Positions from before the phone was rotated mean nothing in the new view.
+  if (field.previousFrame !== null && field.previousFrame.area.right !== area.right) {
+    const emptySlots = field.slots.map(({ kind }) => createEmptySlot(kind));
+    return { field: { ...field, slots: emptySlots, previousFrame: null }, poppedBubbles: [] };
+  }
 
   const slots = [...field.slots];
   const poppedBubbles: Bubble[] = [];

@@ -4,10 +4,10 @@ export { checkGameFraming, type GameFraming, type Limb, type Player } from './pl
 export {
   createRound,
   createRoundSession,
-  findBestScore,
   getRemainingSec,
   reduceRound,
   restoreRound,
+  ROUND_DURATION_MS,
   type Round,
   type RoundAction,
 } from './round';

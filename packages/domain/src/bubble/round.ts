@@ -95,11 +95,3 @@ export function createRoundSession(round: Round): Session | null {
     score: round.score,
   });
 }
-
-/** Returns null until a round of `gameMode` has been finished. */
-export function findBestScore(sessions: readonly Session[], gameMode: GameMode): number | null {
-  const scores = sessions
-    .filter((session) => session.state === 'finished' && session.gameMode === gameMode)
-    .map((session) => session.score ?? 0);
-  return scores.length === 0 ? null : Math.max(...scores);
-}

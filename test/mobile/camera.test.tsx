@@ -1,0 +1,131 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { Text } from 'react-native';
+
+import { PoseCamera, useCamera } from '../../apps/mobile/src/features/camera';
+import type { CameraService } from '../../apps/mobile/src/services/camera';
+import type { Services } from '../../apps/mobile/src/services/services';
+import { ServicesContext } from '../../apps/mobile/src/services/services-context';
+import { createFakeCamera } from '../../dev/fakes/camera';
+import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
+
+function CameraScreen({ onPoseFrame }: { onPoseFrame: () => void }) {
+  const camera = useCamera();
+  return (
+    <>
+      <PoseCamera camera={camera} movementId="squat" onPoseFrame={onPoseFrame} />
+      <Text testID="status" onPress={camera.retry}>
+        {camera.status}
+      </Text>
+    </>
+  );
+}
+
+async function advanceTime(durationMs = 0): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function renderCamera(camera: CameraService) {
+  const lifecycle = createFakeLifecycle();
+  const onPoseFrame = jest.fn();
+  const onRender = jest.fn();
+  render(
+    <ServicesContext value={{ camera, lifecycle } as Partial<Services> as Services}>
+      <Profiler id="camera" onRender={onRender}>
+        <CameraScreen onPoseFrame={onPoseFrame} />
+      </Profiler>
+    </ServicesContext>,
+  );
+  await advanceTime();
+  await advanceTime();
+
+  async function setForeground(isForeground: boolean) {
+    act(() => lifecycle.setForeground(isForeground));
+    await advanceTime();
+  }
+  return { onPoseFrame, onRender, setForeground };
+}
+
+const getStatus = () => screen.getByTestId('status').props.children;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+describe('permission', () => {
+  it.each(['granted', 'denied'] as const)(
+    'is %s when the prompt is answered so',
+    async (answer) => {
+      const camera = createFakeCamera();
+      camera.setPermission('undetermined', answer);
+      await renderCamera(camera);
+      expect(getStatus()).toBe(answer);
+    },
+  );
+
+  it('is noticed when the user returns from Settings', async () => {
+    const camera = createFakeCamera();
+    camera.setPermission('denied');
+    const { setForeground } = await renderCamera(camera);
+    await setForeground(false);
+    camera.setPermission('granted');
+    await setForeground(true);
+    expect(getStatus()).toBe('granted');
+  });
+
+  it('is not requested again when Android reports a refusal as undetermined', async () => {
+    const camera = createFakeCamera();
+    camera.setPermission('undetermined', 'denied');
+    const { setForeground } = await renderCamera(camera);
+    await setForeground(false);
+    camera.setPermission('undetermined', 'granted');
+    await setForeground(true);
+    expect(getStatus()).toBe('denied');
+  });
+});
+
+describe('capture', () => {
+  it('delivers 300 frames without a render', async () => {
+    const { onPoseFrame, onRender } = await renderCamera(
+      createFakeCamera({ isAutoplayEnabled: true }),
+    );
+    onRender.mockClear();
+    await advanceTime(20_100);
+    expect(onPoseFrame.mock.calls.length).toBeGreaterThanOrEqual(300);
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('stops in the background', async () => {
+    const camera = createFakeCamera();
+    const { setForeground } = await renderCamera(camera);
+    await setForeground(false);
+    expect(camera.isCapturing()).toBe(false);
+  });
+});
+
+describe('failure', () => {
+  it('is reported when no frame arrives for 15 seconds', async () => {
+    await renderCamera({ ...createFakeCamera(), View: () => null });
+    await advanceTime(15_000);
+    expect(getStatus()).toBe('failed');
+  });
+
+  it('is reported when the native view throws', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const View = () => {
+      throw new Error('native module is missing');
+    };
+    await renderCamera({ ...createFakeCamera(), View });
+    expect(getStatus()).toBe('failed');
+  });
+
+  it('ends with a retry', async () => {
+    const camera = createFakeCamera();
+    await renderCamera(camera);
+    act(() => camera.fail());
+    fireEvent.press(screen.getByText('failed'));
+    await advanceTime();
+    expect(camera.isCapturing()).toBe(true);
+  });
+});
