@@ -1,8 +1,13 @@
 export { CountdownOverlay, TimedCountdown } from './countdown-overlay';
+export { FRAMING_TEXTS } from './framing-texts';
 export { HudButton, HudControls } from './hud-controls';
 export { HudFrame, useHudLayout } from './hud-frame';
+export { Instruction } from './instruction';
+export { InterruptedCard } from './interrupted-card';
 export { PauseOverlay } from './pause-overlay';
+export { SAVE_FAILURE_MESSAGE, SaveFailureScreen } from './save-failure';
 export { MetronomeToggle, useSoundSettings, VOICE_SETTING, VoiceToggle } from './sound-settings';
 export { useActiveAudio } from './use-active-audio';
+export { useAutoStart } from './use-auto-start';
 export { useLeaveGuard } from './use-leave-guard';
 export { usePauseOnInterruption } from './use-pause-on-interruption';

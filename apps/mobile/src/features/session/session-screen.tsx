@@ -1,15 +1,11 @@
 import { Redirect, router } from 'expo-router';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { hasEnded } from '@fitness/domain/session-engine';
 
 import { useAccount } from '../../data/account/account-context';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { navigateBack } from '../../ui/navigate-back';
-import { Screen } from '../../ui/screen';
-import { colors } from '../../ui/tokens';
+import { SaveFailureScreen } from '../hud';
 import { ActiveSession } from './active-session';
 import { openSessionRunner, type SessionRunner } from './session-runner';
 import { useFinishSession } from './use-finish-session';
@@ -39,18 +35,10 @@ function SessionFlow({ runner }: { runner: SessionRunner }) {
     return runner.subscribe(() => saveEndedSession());
   }, [runner]);
 
-  if (!hasSaveFailed) return <ActiveSession runner={runner} />;
-  return (
-    <Screen>
-      <EmptyState
-        icon={HardDrive}
-        color={colors.error}
-        title="Session not saved"
-        message="Your phone may be out of storage. Free up some space, then try again."
-      >
-        <Button label="Retry" variant="accent" onPress={saveSession} />
-      </EmptyState>
-    </Screen>
+  return hasSaveFailed ? (
+    <SaveFailureScreen onRetry={saveSession} />
+  ) : (
+    <ActiveSession runner={runner} />
   );
 }
 

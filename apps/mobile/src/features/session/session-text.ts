@@ -3,19 +3,9 @@ import { getExerciseName } from '@fitness/domain/exercises';
 import type { PaceDeviation } from '@fitness/domain/metronome';
 import type { SessionPlan } from '@fitness/domain/session-engine';
 import type { Step } from '@fitness/domain/workouts';
-import type { FormCue, FramingStatus } from '@fitness/pose/counting';
+import type { FormCue } from '@fitness/pose/counting';
 
 import { formatClock, formatCount, formatWeight } from '../../ui/format';
-
-export const SAVE_FAILURE_MESSAGE = 'Could not save. Free up storage on your phone.';
-
-export const FRAMING_TEXTS: Record<Exclude<FramingStatus, 'ok'>, string> = {
-  'step-into-view': 'Step into view',
-  'too-close': 'Too close, step back',
-  'feet-out-of-view': 'Feet out of view',
-  'hands-out-of-view': 'Hands out of view',
-  'get-on-floor': 'Get on the floor',
-};
 
 export const HINT_TEXTS: Record<FormCue | PaceDeviation, string> = {
   'go-lower': 'Go lower',

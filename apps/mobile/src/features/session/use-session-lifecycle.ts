@@ -6,10 +6,14 @@ import { useAccount } from '../../data/account/account-context';
 import { useKeepScreenAwake } from '../../services/device-hooks';
 import { useShowToast } from '../../ui/toast';
 import { useRecordHeartRate } from '../heart-rate';
-import { useActiveAudio, useLeaveGuard, usePauseOnInterruption } from '../hud';
+import {
+  SAVE_FAILURE_MESSAGE,
+  useActiveAudio,
+  useLeaveGuard,
+  usePauseOnInterruption,
+} from '../hud';
 import { SESSION_LOG_TOPIC } from './session-log';
 import { type SessionRunner, TICK_INTERVAL_MS } from './session-runner';
-import { SAVE_FAILURE_MESSAGE } from './session-text';
 
 /** Ties a session to the clock and the device while its screen is open, and returns its view. */
 export function useSessionLifecycle(runner: SessionRunner): SessionView {

@@ -5,8 +5,9 @@ import { createSessionPlan, hasEnded, type SessionRequest } from '@fitness/domai
 import { useAccount } from '../../data/account/account-context';
 import { useServices } from '../../services/services-context';
 import { useShowToast } from '../../ui/toast';
+import { SAVE_FAILURE_MESSAGE } from '../hud';
 import { createSessionLog, replaySessionLog } from './session-log';
-import { getPlanTitle, SAVE_FAILURE_MESSAGE } from './session-text';
+import { getPlanTitle } from './session-text';
 import { useFinishSession } from './use-finish-session';
 
 /**

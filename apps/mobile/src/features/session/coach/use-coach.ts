@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import { useServices } from '../../../services/services-context';
-import { useSoundSettings } from '../../hud';
+import { FRAMING_TEXTS, useSoundSettings } from '../../hud';
 import type { SessionRunner, ViewChange } from '../session-runner';
-import { FRAMING_TEXTS, HINT_TEXTS } from '../session-text';
+import { HINT_TEXTS } from '../session-text';
 import { getCue } from './cues';
 import { createPaceMonitor } from './pace-monitor';
 import { createSpeaker, type SpokenCue } from './speaker';

@@ -1,28 +1,22 @@
 import Play from 'lucide-react-native/icons/play';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getExercise } from '@fitness/domain/exercises';
 import type { FramingStatus } from '@fitness/pose/counting';
 
-import { useIsForeground } from '../../../services/device-hooks';
 import { Button, IconButton } from '../../../ui/button';
 import { Column, Row } from '../../../ui/stack';
 import { createDisplayStyle, Text } from '../../../ui/text';
 import { colors, spacing } from '../../../ui/tokens';
 import type { CameraState } from '../../camera';
 import { HeartRateChip } from '../../heart-rate';
-import { HudFrame, useHudLayout } from '../../hud';
-import { FRAMING_TEXTS, getPlanTitle } from '../session-text';
-import { Instruction } from './instruction';
+import { FRAMING_TEXTS, HudFrame, Instruction, useAutoStart, useHudLayout } from '../../hud';
+import { getPlanTitle } from '../session-text';
 import { TimerModeNotice } from './timer-mode-notice';
 import { UpNextCard } from './up-next-card';
 import type { WeightedViewProps } from './view-props';
-
-/** How long the user must stay in position before the countdown starts by itself. */
-const AUTO_START_DELAY_MS = 3000;
 
 interface GetReadyViewProps extends WeightedViewProps {
   camera: CameraState;
@@ -32,14 +26,9 @@ interface GetReadyViewProps extends WeightedViewProps {
 export function GetReadyView({ runner, view, camera, framing, onWeightPress }: GetReadyViewProps) {
   const { isLandscape, isCompact } = useHudLayout();
   const exercise = getExercise(view.step);
-  const isInPosition = useIsForeground() && framing === 'ok';
   const isCounted = exercise.poseModelKey !== null;
-
-  useEffect(() => {
-    if (!isInPosition) return;
-    const timer = setTimeout(() => runner.dispatch({ type: 'start' }), AUTO_START_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [runner, isInPosition]);
+  const startCountdown = () => runner.dispatch({ type: 'start' });
+  useAutoStart(framing === 'ok', startCountdown);
 
   function renderStatus() {
     if (view.isTimerMode)
@@ -109,13 +98,7 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
             icon={ScanQrCode}
             onPress={onWeightPress}
           />
-          <Button
-            label="Start"
-            icon={Play}
-            variant="accent"
-            isFlexible
-            onPress={() => runner.dispatch({ type: 'start' })}
-          />
+          <Button label="Start" icon={Play} variant="accent" isFlexible onPress={startCountdown} />
         </Row>
       </Column>
     </HudFrame>

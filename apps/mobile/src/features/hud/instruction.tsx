@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { createDisplayStyle, Text } from '../../../ui/text';
-import { colors, radii, spacing } from '../../../ui/tokens';
-import { useHudLayout } from '../../hud';
+import { createDisplayStyle, Text } from '../../ui/text';
+import { colors, radii, spacing } from '../../ui/tokens';
+import { useHudLayout } from './hud-frame';
 
 interface InstructionProps {
   text: string;
