@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { EXERCISES } from '../exercises/catalogue/exercises';
 import { createExerciseReference } from '../exercises/exercise-reference';
-import { createDefaultStep, createRepStep } from './create-step';
+import {
+  changeExercise,
+  changeTargetType,
+  createDefaultStep,
+  createRepStep,
+  createTimedStep,
+} from './create-step';
 import { stepSchema } from './workout';
 
 describe('createRepStep', () => {
@@ -37,5 +43,46 @@ describe('createDefaultStep', () => {
   it('creates a valid step for every exercise', () => {
     const steps = EXERCISES.map(({ id }) => createDefaultStep(createExerciseReference(id)));
     expect(steps.filter((step) => !stepSchema.safeParse(step).success)).toEqual([]);
+  });
+});
+
+describe('changeTargetType', () => {
+  it('replaces a rep target with a time', () => {
+    expect(
+      changeTargetType(createRepStep(createExerciseReference('squat'), 12), 'seconds'),
+    ).toMatchObject({ targetReps: null, targetSec: 30 });
+  });
+
+  it('makes the planned reps of a timed step its target', () => {
+    const step = createTimedStep(createExerciseReference('squat'), 45, { plannedRepCount: 15 });
+    expect(changeTargetType(step, 'reps')).toMatchObject({
+      targetReps: 15,
+      targetSec: null,
+      plannedRepCount: null,
+    });
+  });
+});
+
+describe('changeExercise', () => {
+  const squatStep = createRepStep(createExerciseReference('squat'), 8, {
+    restSec: 90,
+    plannedWeightKg: 40,
+  });
+
+  it('keeps the reps, rest and weight for an uncounted lift', () => {
+    expect(changeExercise(squatStep, createExerciseReference('deadlift'))).toMatchObject({
+      targetReps: null,
+      plannedRepCount: 8,
+      restSec: 90,
+      plannedWeightKg: 40,
+    });
+  });
+
+  it('drops the reps for a hold', () => {
+    expect(changeExercise(squatStep, createExerciseReference('plank'))).toMatchObject({
+      targetReps: null,
+      targetSec: 30,
+      plannedRepCount: null,
+    });
   });
 });

@@ -57,3 +57,20 @@ export function createDefaultStep(reference: ExerciseReference): Step {
     ? createRepStep(reference, DEFAULT_TARGET_REPS, options)
     : createTimedStep(reference, DEFAULT_TARGET_SEC, options);
 }
+
+/** Returns `step` with the default target of `targetType`, unless it has such a target already. */
+export function changeTargetType(step: Step, targetType: 'reps' | 'seconds'): Step {
+  if (targetType === 'seconds')
+    return { ...step, targetReps: null, targetSec: step.targetSec ?? DEFAULT_TARGET_SEC };
+  const targetReps = step.targetReps ?? step.plannedRepCount ?? DEFAULT_TARGET_REPS;
+  return { ...step, targetReps, targetSec: null, plannedRepCount: null };
+}
+
+/** Returns `step` for another exercise, at that exercise's tempo. It keeps the reps where it can. */
+export function changeExercise(step: Step, reference: ExerciseReference): Step {
+  const options = { restSec: step.restSec, plannedWeightKg: step.plannedWeightKg };
+  const repCount = step.targetReps ?? step.plannedRepCount;
+  return repCount !== null && getExercise(reference).hasReps
+    ? createRepStep(reference, repCount, options)
+    : createTimedStep(reference, step.targetSec ?? DEFAULT_TARGET_SEC, options);
+}

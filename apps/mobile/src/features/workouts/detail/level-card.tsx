@@ -1,0 +1,69 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
+
+import { clampToRange, roundToDecimals } from '@fitness/domain/common';
+import { fitnessLevelSchema } from '@fitness/domain/profile';
+import {
+  getDefaultLevelScale,
+  LEVEL_SCALE_INCREMENT,
+  LEVEL_SCALE_RANGE,
+} from '@fitness/domain/workouts';
+
+import { useServices } from '../../../services/services-context';
+import { IconButton } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Column, Row } from '../../../ui/stack';
+import { createDisplayStyle, Text } from '../../../ui/text';
+import { spacing } from '../../../ui/tokens';
+import { FITNESS_LEVEL_LABELS } from '../../profile-form';
+
+interface LevelCardProps {
+  levelScale: number;
+  onChange: (levelScale: number) => void;
+}
+
+export function LevelCard({ levelScale, onChange }: LevelCardProps) {
+  const { haptics } = useServices();
+  const matchingLevel = fitnessLevelSchema.options.find(
+    (level) => getDefaultLevelScale(level) === levelScale,
+  );
+
+  function addToScale(difference: number): void {
+    haptics.play('selection');
+    onChange(clampToRange(roundToDecimals(levelScale + difference, 2), LEVEL_SCALE_RANGE));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={spacing.xs}>
+        <Column gap={0} isFlexible>
+          <Text variant="bodyStrong">Rep targets</Text>
+          <Text variant="caption">
+            {matchingLevel === undefined ? 'Custom level' : FITNESS_LEVEL_LABELS[matchingLevel]}
+          </Text>
+        </Column>
+        <IconButton
+          label="Make it easier"
+          icon={Minus}
+          isDisabled={levelScale <= LEVEL_SCALE_RANGE.min}
+          onPress={() => addToScale(-LEVEL_SCALE_INCREMENT)}
+        />
+        <Text aria-live="polite" variant="numberSmall" isCentered style={styles.percentage}>
+          {`${Math.round(levelScale * 100)}%`}
+        </Text>
+        <IconButton
+          label="Make it harder"
+          icon={Plus}
+          isDisabled={levelScale >= LEVEL_SCALE_RANGE.max}
+          onPress={() => addToScale(LEVEL_SCALE_INCREMENT)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  percentage: { ...createDisplayStyle(28), minWidth: 64 },
+});

@@ -1,0 +1,66 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Link from 'lucide-react-native/icons/link';
+import User from 'lucide-react-native/icons/user';
+
+import type { Workout } from '@fitness/domain/workouts';
+
+import { useAccount } from '../../../data/account/account-context';
+import { useProfile } from '../../../data/hooks';
+import { Button } from '../../../ui/button';
+import { OfflineNotice } from '../../../ui/error-state';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+import { colors } from '../../../ui/tokens';
+import { useSaveWorkout } from '../use-save-workout';
+import { WorkoutCard } from '../workout-card';
+import { useSendWorkoutLink } from './use-workout-actions';
+
+/** Shares the user's own workout with the community, or stops sharing it. */
+export function ShareSheet({ workout, onClose }: { workout: Workout; onClose: () => void }) {
+  const { user } = useAccount();
+  const { displayName } = useProfile();
+  const saveWorkout = useSaveWorkout();
+  const sendWorkoutLink = useSendWorkoutLink();
+  return (
+    <Sheet
+      title={workout.isPublic ? 'Shared' : 'Share workout'}
+      onClose={onClose}
+      footer={
+        workout.isPublic ? (
+          <>
+            <Button
+              label="Send a link"
+              icon={Link}
+              variant="accent"
+              onPress={() => sendWorkoutLink(workout, user.id)}
+            />
+            <Button
+              label="Stop sharing"
+              onPress={() => saveWorkout({ ...workout, isPublic: false })}
+            />
+          </>
+        ) : (
+          <Button
+            label="Share with the community"
+            icon={Globe}
+            variant="accent"
+            onPress={() => saveWorkout({ ...workout, isPublic: true })}
+          />
+        )
+      }
+    >
+      <WorkoutCard
+        workout={workout}
+        note={{ text: displayName, icon: User }}
+        isOnSurface
+        onPress={onClose}
+      />
+      <Text color={colors.textMuted}>
+        {workout.isPublic
+          ? 'Everyone can find this workout under Community. If you stop sharing, people keep the copies they made.'
+          : 'Everyone will be able to find it under Community, with your display name, and make a copy. Your sessions stay private.'}
+      </Text>
+      <OfflineNotice message="A change takes effect when you are back online." />
+    </Sheet>
+  );
+}

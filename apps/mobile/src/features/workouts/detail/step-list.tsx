@@ -1,0 +1,126 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ExerciseReference, getExerciseName } from '@fitness/domain/exercises';
+import {
+  expandWorkout,
+  isScalableStep,
+  scaleStep,
+  type Step,
+  type WorkoutDefinition,
+} from '@fitness/domain/workouts';
+
+import { useProfile } from '../../../data/hooks';
+import { ListGroup } from '../../../ui/list-row';
+import { SectionHeader } from '../../../ui/section-header';
+import { Sheet } from '../../../ui/sheet';
+import { Column, Row } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { colors, spacing } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { ExerciseDetail, ExerciseTile } from '../../exercises';
+import {
+  describePlannedLoad,
+  describeRest,
+  describeTarget,
+  joinDetails,
+} from '../describe-workout';
+import { FORMAT_COLORS } from '../formats';
+
+interface StepListProps {
+  definition: WorkoutDefinition;
+  levelScale: number;
+}
+
+/** The expanded steps with their authored targets, and the adapted targets beside them. */
+export function StepList({ definition, levelScale }: StepListProps) {
+  const [openReference, setOpenReference] = useState<ExerciseReference | null>(null);
+  return (
+    <>
+      <SectionHeader
+        title="Steps"
+        detail={definition.format === 'amrap' ? 'Repeat until time is up' : undefined}
+      />
+      <ListGroup>
+        {expandWorkout(definition, 1).map((step, index) => (
+          <StepRow
+            key={index}
+            step={step}
+            stepNumber={index + 1}
+            levelScale={levelScale}
+            color={FORMAT_COLORS[definition.format]}
+            onPress={() => setOpenReference(step)}
+          />
+        ))}
+      </ListGroup>
+      {openReference !== null && (
+        <Sheet title={getExerciseName(openReference)} onClose={() => setOpenReference(null)}>
+          <ExerciseDetail reference={openReference} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface StepRowProps {
+  step: Step;
+  stepNumber: number;
+  levelScale: number;
+  color: string;
+  onPress: () => void;
+}
+
+function StepRow({ step, stepNumber, levelScale, color, onPress }: StepRowProps) {
+  const { weightUnit } = useProfile();
+  const name = getExerciseName(step);
+  const isAdapted = levelScale !== 1 && isScalableStep(step);
+  const target = describeTarget(scaleStep(step, levelScale));
+  const [targetValue, ...targetUnits] = target.split(' ');
+  const details = joinDetails([
+    describePlannedLoad(step, weightUnit),
+    `${step.bpm} BPM`,
+    describeRest(step),
+  ]);
+  const spokenTarget = isAdapted ? `${describeTarget(step)}, adapted to ${target}` : target;
+  return (
+    <Touchable
+      label={`Step ${stepNumber}: ${name}, ${spokenTarget}`}
+      accessibilityHint={details}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <ExerciseTile exercise={step} size={48} color={color} />
+      <Column gap={0} isFlexible>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption">{details}</Text>
+      </Column>
+      {isAdapted && (
+        <Row gap={spacing.xs} style={styles.authoredTarget}>
+          <Text variant="numberSmall" color={colors.textMuted}>
+            {step.targetReps}
+          </Text>
+          <ArrowRight size={14} color={colors.textMuted} />
+        </Row>
+      )}
+      <Row gap={3} align="baseline">
+        <Text variant="numberSmall" color={isAdapted ? colors.accent : colors.text}>
+          {targetValue}
+        </Text>
+        <Text variant="caption">{targetUnits.join(' ')}</Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  authoredTarget: { marginRight: -spacing.sm },
+});

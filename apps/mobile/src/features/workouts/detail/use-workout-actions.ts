@@ -1,0 +1,41 @@
+import { createURL } from 'expo-linking';
+import { router } from 'expo-router';
+
+import {
+  getWorkoutDefinition,
+  type Workout,
+  type WorkoutDefinition,
+} from '@fitness/domain/workouts';
+
+import { useServices } from '../../../services/services-context';
+import { useShowToast } from '../../../ui/toast';
+import { useSaveWorkout } from '../use-save-workout';
+
+/** Returns a function that saves a private copy of a definition and opens it. */
+export function useDuplicateWorkout() {
+  const { device, haptics } = useServices();
+  const saveWorkout = useSaveWorkout();
+  const showToast = useShowToast();
+  return (definition: WorkoutDefinition) => {
+    const id = device.generateId();
+    if (
+      !saveWorkout({ ...getWorkoutDefinition(definition), id, isPublic: false, source: 'copied' })
+    )
+      return;
+    haptics.play('success');
+    showToast('Copy added to your workouts');
+    router.replace(`/workouts/${id}`);
+  };
+}
+
+/** Returns a function that opens the share sheet with a link. A starter workout has no `authorId`. */
+export function useSendWorkoutLink() {
+  const { files } = useServices();
+  const showToast = useShowToast();
+  return (workout: Workout, authorId?: string) => {
+    const url = createURL(`workouts/${workout.id}`, { queryParams: { authorId } });
+    files
+      .shareText(`Try the workout “${workout.name}”: ${url}`)
+      .catch(() => showToast('The link could not be shared.', 'error'));
+  };
+}

@@ -1,0 +1,66 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+
+import { expandWorkout, isScalableStep, type Workout } from '@fitness/domain/workouts';
+
+import { Button } from '../../../ui/button';
+import { NavigationHeader } from '../../../ui/header';
+import { Screen } from '../../../ui/screen';
+import { Row } from '../../../ui/stack';
+import { spacing } from '../../../ui/tokens';
+import { useStartSession } from '../../session';
+import { LevelCard } from './level-card';
+import { StepList } from './step-list';
+import { WorkoutHero } from './workout-hero';
+
+interface WorkoutDetailProps {
+  workout: Workout;
+  levelScale: number;
+  onLevelScaleChange: (levelScale: number) => void;
+  description?: string;
+  badges: ReactNode;
+  /** The buttons at the right of the header. */
+  headerActions?: ReactNode;
+  /** A row of `ActionTile`s. */
+  actions: ReactNode;
+}
+
+/** The layout that own, starter and shared workouts have in common. */
+export function WorkoutDetail({
+  workout,
+  levelScale,
+  onLevelScaleChange,
+  description,
+  badges,
+  headerActions,
+  actions,
+}: WorkoutDetailProps) {
+  const startSession = useStartSession();
+  return (
+    <Screen
+      header={<NavigationHeader title="Workout">{headerActions}</NavigationHeader>}
+      footer={
+        <Button
+          label="Start workout"
+          icon={Play}
+          variant="accent"
+          onPress={() => startSession({ workout, levelScale })}
+        />
+      }
+    >
+      <WorkoutHero
+        workout={workout}
+        levelScale={levelScale}
+        description={description}
+        badges={badges}
+      />
+      <Row gap={spacing.sm} align="stretch">
+        {actions}
+      </Row>
+      {expandWorkout(workout).some(isScalableStep) && (
+        <LevelCard levelScale={levelScale} onChange={onLevelScaleChange} />
+      )}
+      <StepList definition={workout} levelScale={levelScale} />
+    </Screen>
+  );
+}

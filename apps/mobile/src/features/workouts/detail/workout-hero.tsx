@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import {
+  listMuscleGroups,
+  summarizeWorkout,
+  type WorkoutDefinition,
+} from '@fitness/domain/workouts';
+
+import { Card } from '../../../ui/card';
+import { formatNumber } from '../../../ui/format';
+import { Glow } from '../../../ui/glow';
+import { Metric, type MetricProps } from '../../../ui/metric';
+import { Column, Row } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { colors, spacing } from '../../../ui/tokens';
+import { ExerciseIllustration, MUSCLE_GROUP_LABELS } from '../../exercises';
+import { getCoverExercise } from '../describe-workout';
+import { FORMAT_COLORS, FORMAT_LABELS } from '../formats';
+import { WorkoutChart } from '../workout-chart';
+
+const MAX_FIGURE_SIZE = 124;
+const LONG_NAME_LENGTH = 16;
+
+interface WorkoutHeroProps {
+  workout: WorkoutDefinition;
+  levelScale: number;
+  description?: string;
+  badges: ReactNode;
+}
+
+function getDurationMetric(label: string, durationSec: number): MetricProps {
+  return durationSec < 60
+    ? { label, value: formatNumber(durationSec), unit: 's' }
+    : { label, value: formatNumber(durationSec / 60), unit: 'min' };
+}
+
+function listMetrics(workout: WorkoutDefinition, levelScale: number): MetricProps[] {
+  const { durationSec, stepCount, repCount } = summarizeWorkout(workout, levelScale);
+  const isAmrap = workout.format === 'amrap';
+  const duration = getDurationMetric(isAmrap ? 'Time cap' : 'Duration', durationSec);
+  if (workout.tabata !== null) {
+    const { workSec, restSec } = workout.tabata;
+    return [
+      duration,
+      { label: 'Rounds', value: formatNumber(stepCount) },
+      { label: 'On / off', value: `${workSec}/${restSec}`, unit: 's' },
+    ];
+  }
+  const metrics = [duration, { label: 'Steps', value: formatNumber(stepCount) }];
+  return repCount === 0
+    ? metrics
+    : [
+        ...metrics,
+        { label: 'Reps', value: formatNumber(repCount), unit: isAmrap ? 'a round' : undefined },
+      ];
+}
+
+export function WorkoutHero({ workout, levelScale, description, badges }: WorkoutHeroProps) {
+  const figureSize = Math.min(MAX_FIGURE_SIZE, useWindowDimensions().width * 0.3);
+  const color = FORMAT_COLORS[workout.format];
+  const muscleGroupText = listMuscleGroups(workout)
+    .map((group) => MUSCLE_GROUP_LABELS[group])
+    .join(', ');
+  return (
+    <Card style={styles.card}>
+      <Row gap={spacing.sm}>
+        <Column gap={spacing.xs} isFlexible>
+          <Text variant="label" color={color}>
+            {FORMAT_LABELS[workout.format]}
+          </Text>
+          <Text
+            role="heading"
+            variant={
+              workout.name.length > LONG_NAME_LENGTH || figureSize < 100 ? 'titleSmall' : 'title'
+            }
+          >
+            {workout.name}
+          </Text>
+          {muscleGroupText !== '' && <Text variant="caption">{muscleGroupText}</Text>}
+          <Row gap={6} style={styles.badges}>
+            {badges}
+          </Row>
+        </Column>
+        <Glow size={figureSize} color={color}>
+          <ExerciseIllustration
+            exercise={getCoverExercise(workout)}
+            size={figureSize * 0.8}
+            color={color}
+            isAnimated
+          />
+        </Glow>
+      </Row>
+      {description !== undefined && <Text color={colors.textMuted}>{description}</Text>}
+      <WorkoutChart definition={workout} height={36} />
+      <Row align="flex-start">
+        {listMetrics(workout, levelScale).map((metric) => (
+          <Column key={metric.label} style={styles.metric}>
+            <Metric {...metric} />
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  badges: { flexWrap: 'wrap', marginTop: spacing.xs },
+  metric: { flexGrow: 1, flexShrink: 1 },
+});

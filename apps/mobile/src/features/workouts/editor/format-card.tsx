@@ -1,0 +1,155 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AMRAP_CAP_SEC_RANGE,
+  PYRAMID_INCREMENT_RANGE,
+  PYRAMID_REPS_RANGE,
+  pyramidSettingsSchema,
+  TABATA_REST_SEC_RANGE,
+  TABATA_ROUND_COUNT_RANGE,
+  TABATA_WORK_SEC_RANGE,
+  type WorkoutDefinition,
+  type WorkoutFormat,
+} from '@fitness/domain/workouts';
+
+import { Card } from '../../../ui/card';
+import { formatClock } from '../../../ui/format';
+import { Column } from '../../../ui/stack';
+import { Text } from '../../../ui/text';
+import { colors, radii, spacing } from '../../../ui/tokens';
+import { WorkoutChart } from '../workout-chart';
+import type { EditorControl, EditorValues } from './editor-form';
+import { PREVIEW_HEIGHT, PyramidChart } from './pyramid-chart';
+import { RangeStepper } from './range-stepper';
+
+const FORMAT_DESCRIPTIONS: Record<WorkoutFormat, string> = {
+  standard: 'Your steps in order, each with its own target and rest.',
+  tabata: 'Short bursts against the clock. Rounds cycle through your exercises.',
+  amrap: 'As many rounds of your exercises as you can before time is up.',
+  pyramid: 'Reps climb to a peak and come back down.',
+};
+
+interface FormatFieldsProps {
+  control: EditorControl;
+  values: EditorValues;
+}
+
+interface FormatCardProps extends FormatFieldsProps {
+  previewDefinition: WorkoutDefinition | null;
+}
+
+/** The live picture of the expanded workout, and the settings of its format. */
+export function FormatCard({ control, values, previewDefinition }: FormatCardProps) {
+  return (
+    <Card>
+      <Preview values={values} previewDefinition={previewDefinition} />
+      {values.format === 'tabata' && <TabataFields control={control} values={values} />}
+      {values.format === 'amrap' && <AmrapFields control={control} values={values} />}
+      {values.format === 'pyramid' && <PyramidFields control={control} values={values} />}
+    </Card>
+  );
+}
+
+/** Every variant has the same height, so that the fields below stay in place while they change. */
+function Preview({ values, previewDefinition }: Omit<FormatCardProps, 'control'>) {
+  if (values.format === 'pyramid' && pyramidSettingsSchema.safeParse(values.pyramid).success) {
+    return <PyramidChart pyramid={values.pyramid} />;
+  }
+  const description = FORMAT_DESCRIPTIONS[values.format];
+  if (previewDefinition === null) {
+    return (
+      <View style={styles.placeholder}>
+        <Text variant="caption" isCentered>
+          {description}
+        </Text>
+      </View>
+    );
+  }
+  return <WorkoutChart definition={previewDefinition} height={PREVIEW_HEIGHT} />;
+}
+
+function TabataFields({ control, values }: FormatFieldsProps) {
+  return (
+    <Column gap={spacing.sm}>
+      <RangeStepper
+        control={control}
+        name="tabata.workSec"
+        label="Work"
+        caption="seconds"
+        unit="seconds"
+        range={TABATA_WORK_SEC_RANGE}
+        increment={5}
+      />
+      <RangeStepper
+        control={control}
+        name="tabata.restSec"
+        label="Rest"
+        caption="seconds"
+        unit="seconds"
+        range={TABATA_REST_SEC_RANGE}
+        increment={5}
+      />
+      <RangeStepper
+        control={control}
+        name="tabata.roundCount"
+        label="Rounds"
+        unit="rounds"
+        range={TABATA_ROUND_COUNT_RANGE}
+        ruleMessage={`Use at least ${values.steps.length} rounds, one for each exercise.`}
+      />
+    </Column>
+  );
+}
+
+function AmrapFields({ control, values: { amrapCapSec } }: FormatFieldsProps) {
+  return (
+    <RangeStepper
+      control={control}
+      name="amrapCapSec"
+      label="Time cap"
+      unit="seconds"
+      range={AMRAP_CAP_SEC_RANGE}
+      increment={60}
+      caption={amrapCapSec > 0 ? `seconds (${formatClock(amrapCapSec)})` : 'seconds'}
+    />
+  );
+}
+
+function PyramidFields({ control, values }: FormatFieldsProps) {
+  return (
+    <Column gap={spacing.sm}>
+      <RangeStepper
+        control={control}
+        name="pyramid.startReps"
+        label="Start reps"
+        unit="reps"
+        range={PYRAMID_REPS_RANGE}
+      />
+      <RangeStepper
+        control={control}
+        name="pyramid.peakReps"
+        label="Peak reps"
+        unit="reps"
+        range={PYRAMID_REPS_RANGE}
+        ruleMessage={`The peak must be above the start of ${values.pyramid.startReps}.`}
+      />
+      <RangeStepper
+        control={control}
+        name="pyramid.repIncrement"
+        label="Step size"
+        unit="reps"
+        range={PYRAMID_INCREMENT_RANGE}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    minHeight: PREVIEW_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.medium,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,132 @@
+import { router } from 'expo-router';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+
+import {
+  filterWorkouts,
+  getDefaultLevelScale,
+  type SharedWorkout,
+  STARTER_WORKOUTS,
+} from '@fitness/domain/workouts';
+
+import { useAccount } from '../../../data/account/account-context';
+import { useProfile } from '../../../data/hooks';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { ErrorState, OfflineNotice } from '../../../ui/error-state';
+import { ScreenList } from '../../../ui/screen';
+import { SectionHeader } from '../../../ui/section-header';
+import { Skeleton } from '../../../ui/skeleton';
+import { Column } from '../../../ui/stack';
+import { useDebouncedValue } from '../../../utilities/use-debounced-value';
+import { useCacheSharedWorkout, useSharedWorkoutSearch } from '../shared-workout-queries';
+import { WorkoutCard } from '../workout-card';
+import { type FilterProps, LibraryFilters, NoMatchState } from './library-filters';
+import { StarterCarousel } from './starter-carousel';
+
+const CARD_HEIGHT = 116;
+
+type Search = ReturnType<typeof useSharedWorkoutSearch>;
+
+export function CommunityWorkoutList({ filter, onFilterChange }: FilterProps) {
+  const query = useDebouncedValue(filter.query.trim());
+  const search = useSharedWorkoutSearch({ query, format: filter.format });
+  const starters = filterWorkouts(STARTER_WORKOUTS, filter);
+  const sharedWorkouts = search.data ?? [];
+
+  return (
+    <ScreenList
+      data={sharedWorkouts}
+      keyExtractor={({ authorId, workout }) => `${authorId}/${workout.id}`}
+      keyboardDismissMode="on-drag"
+      onRefresh={() => search.refetch()}
+      onEndReached={() => {
+        if (search.hasNextPage && !search.isFetching && !search.isError)
+          void search.fetchNextPage();
+      }}
+      renderItem={({ item }) => <SharedWorkoutCard sharedWorkout={item} />}
+      ListHeaderComponent={
+        <Column>
+          <LibraryFilters filter={filter} onFilterChange={onFilterChange} />
+          {starters.length > 0 && (
+            <>
+              <SectionHeader title="Starter workouts" detail="Work offline" />
+              <StarterCarousel starters={starters} />
+              <SectionHeader title="Shared by the community" />
+            </>
+          )}
+          {sharedWorkouts.length > 0 && (
+            <OfflineNotice message="These are the workouts from your last visit." />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyResults
+          search={search}
+          isFiltered={query !== '' || filter.format !== null}
+          onFilterChange={onFilterChange}
+        />
+      }
+      ListFooterComponent={<PageFooter search={search} />}
+    />
+  );
+}
+
+function SharedWorkoutCard({ sharedWorkout }: { sharedWorkout: SharedWorkout }) {
+  const { workout, authorId, authorName } = sharedWorkout;
+  const isOwn = authorId === useAccount().user.id;
+  const { fitnessLevel } = useProfile();
+  const cacheSharedWorkout = useCacheSharedWorkout();
+  return (
+    <WorkoutCard
+      workout={workout}
+      levelScale={isOwn ? workout.levelScale : getDefaultLevelScale(fitnessLevel)}
+      note={{ text: isOwn ? 'You' : authorName, icon: User }}
+      onPress={() => {
+        cacheSharedWorkout(sharedWorkout);
+        router.push({ pathname: '/workouts/[id]', params: { id: workout.id, authorId } });
+      }}
+    />
+  );
+}
+
+interface EmptyResultsProps extends Pick<FilterProps, 'onFilterChange'> {
+  search: Search;
+  isFiltered: boolean;
+}
+
+function EmptyResults({ search, isFiltered, onFilterChange }: EmptyResultsProps) {
+  if (search.isError) {
+    return (
+      <ErrorState
+        error={search.error}
+        offlineMessage="Shared workouts load as soon as you are back online."
+        onRetry={() => void search.refetch()}
+      />
+    );
+  }
+  if (search.isPending || search.isPlaceholderData)
+    return <Skeleton rowCount={3} rowHeight={CARD_HEIGHT} />;
+  if (isFiltered) return <NoMatchState onFilterChange={onFilterChange} />;
+  return (
+    <EmptyState
+      icon={Users}
+      title="Nothing shared yet"
+      message="Be the first: build a workout and tap Save & Share."
+    >
+      <Button label="Create workout" onPress={() => router.push('/workouts/edit')} />
+    </EmptyState>
+  );
+}
+
+/** Shows the next page loading. Its button covers an end of the list that was reached mid-fetch or offline. */
+function PageFooter({ search }: { search: Search }) {
+  if (search.isFetchingNextPage) return <Skeleton rowCount={1} rowHeight={CARD_HEIGHT} />;
+  if (!search.hasNextPage) return null;
+  return (
+    <Button
+      label={search.isFetchNextPageError ? 'Could not load more. Retry' : 'Load more'}
+      onPress={() => void search.fetchNextPage()}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { createExerciseReference } from '@fitness/domain/exercises';
+import { filterWorkouts, type Workout } from '@fitness/domain/workouts';
+
+import { useAccount } from '../../../data/account/account-context';
+import { useIsSynced } from '../../../data/hooks';
+import { Button } from '../../../ui/button';
+import { EmptyState } from '../../../ui/empty-state';
+import { ScreenList } from '../../../ui/screen';
+import { colors } from '../../../ui/tokens';
+import { ExerciseIllustration } from '../../exercises';
+import { useOwnWorkouts } from '../use-own-workouts';
+import { WorkoutCard } from '../workout-card';
+import { type FilterProps, LibraryFilters, NoMatchState } from './library-filters';
+
+const UNSYNCED_NOTE = { text: 'Not synced', icon: CloudOff };
+const SHARED_NOTE = { text: 'Shared', icon: Globe };
+
+interface OwnWorkoutListProps extends FilterProps {
+  onBrowseCommunity: () => void;
+}
+
+export function OwnWorkoutList({ filter, onFilterChange, onBrowseCommunity }: OwnWorkoutListProps) {
+  const { sync } = useAccount();
+  const workouts = useOwnWorkouts();
+  const hasWorkouts = workouts.length > 0;
+  return (
+    <ScreenList
+      data={filterWorkouts(workouts, filter)}
+      keyExtractor={(workout) => workout.id}
+      keyboardDismissMode="on-drag"
+      onRefresh={() => sync.syncNow()}
+      renderItem={({ item }) => <OwnWorkoutCard workout={item} />}
+      ListHeaderComponent={
+        hasWorkouts ? <LibraryFilters filter={filter} onFilterChange={onFilterChange} /> : null
+      }
+      ListEmptyComponent={
+        hasWorkouts ? (
+          <NoMatchState onFilterChange={onFilterChange} />
+        ) : (
+          <EmptyLibrary onBrowseCommunity={onBrowseCommunity} />
+        )
+      }
+    />
+  );
+}
+
+function OwnWorkoutCard({ workout }: { workout: Workout }) {
+  const isSynced = useIsSynced('workouts', workout.id);
+  const syncedNote = workout.isPublic ? SHARED_NOTE : undefined;
+  return (
+    <WorkoutCard
+      workout={workout}
+      note={isSynced ? syncedNote : UNSYNCED_NOTE}
+      onPress={() => router.push(`/workouts/${workout.id}`)}
+    />
+  );
+}
+
+function EmptyLibrary({ onBrowseCommunity }: Pick<OwnWorkoutListProps, 'onBrowseCommunity'>) {
+  return (
+    <EmptyState
+      illustration={
+        <ExerciseIllustration
+          exercise={createExerciseReference('lunge')}
+          size={130}
+          color={colors.accent}
+        />
+      }
+      title="No workouts yet"
+      message="Build your own, import a plan, or begin with a ready-made one."
+    >
+      <Button
+        label="Create workout"
+        icon={Plus}
+        variant="light"
+        onPress={() => router.push('/workouts/edit')}
+      />
+      <Button label="Browse starter workouts" onPress={onBrowseCommunity} />
+    </EmptyState>
+  );
+}
