@@ -11,7 +11,6 @@ import {
 
 import { useAccount } from '../../data/account/account-context';
 import { useNow } from '../../utilities/use-now';
-import { MARKERS_QUERY_KEY } from '../geography';
 
 const LISTS_QUERY_KEY = ['events', 'lists'];
 const getEventQueryKey = (eventId: string) => ['events', 'detail', eventId];
@@ -68,7 +67,7 @@ export function useJoinedEvents() {
   });
 }
 
-/** A write that returns the changed event, after which the lists and the map are reloaded. */
+/** A write that returns the changed event, after which the lists are reloaded. */
 export function useEventMutation<Input = void>(write: (input: Input) => Promise<RunningEvent>) {
   const { queryClient } = useAccount();
   return useMutation({
@@ -76,7 +75,6 @@ export function useEventMutation<Input = void>(write: (input: Input) => Promise<
     onSuccess(event) {
       queryClient.setQueryData(getEventQueryKey(event.id), event);
       void queryClient.invalidateQueries({ queryKey: LISTS_QUERY_KEY });
-      void queryClient.invalidateQueries({ queryKey: MARKERS_QUERY_KEY });
     },
   });
 }

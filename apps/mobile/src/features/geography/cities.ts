@@ -21,8 +21,7 @@ export function searchCities(query: string): City[] {
   return citySearch(query);
 }
 
-/** "Split, Croatia", or null far from every listed city. */
-export function describeArea(coordinates: Coordinates): string | null {
-  const city = findNearestCity(getCities(), coordinates);
-  return city && `${city.name}, ${city.region}`;
+/** Returns the city around `coordinates`, or null far from every listed city. */
+export function findCity(coordinates: Coordinates): City | null {
+  return findNearestCity(getCities(), coordinates);
 }

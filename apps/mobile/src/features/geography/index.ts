@@ -1,13 +1,12 @@
 export { Attribution } from './attribution';
 export { createCityCamera } from './cameras';
-export { describeArea } from './cities';
+export { findCity } from './cities';
 export { CitySheet } from './city-sheet';
 export { LocationPicker } from './location-picker';
 export { LocationPreview } from './location-preview';
 export { MARKER_APPEARANCES } from './marker-appearance';
 export { MarkerPin, PositionDot } from './marker-pin';
 export { MarkerSummary } from './marker-summary';
-export { MARKERS_QUERY_KEY } from './markers-query-key';
 export { RouteMap } from './route-map';
 export { type Basemap, useBasemap } from './use-basemap';
 export { formatProximity, useProximityText, useUserLocation } from './use-user-location';

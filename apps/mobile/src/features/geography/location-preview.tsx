@@ -7,7 +7,7 @@ import type { MarkerKind } from '@fitness/domain/map';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { colors, radii, spacing } from '../../ui/tokens';
-import { describeArea } from './cities';
+import { findCity } from './cities';
 import { CenteredPin } from './marker-pin';
 import { StillMap } from './still-map';
 import { useProximityText } from './use-user-location';
@@ -26,7 +26,8 @@ function formatCoordinates({ lat, lng }: Coordinates): string {
 
 /** "Split, Croatia", or the coordinates far from every listed city. */
 export function useLocationName({ lat, lng }: Coordinates): string {
-  return useMemo(() => describeArea({ lat, lng }) ?? formatCoordinates({ lat, lng }), [lat, lng]);
+  const city = useMemo(() => findCity({ lat, lng }), [lat, lng]);
+  return city ? `${city.name}, ${city.region}` : formatCoordinates({ lat, lng });
 }
 
 /** A card with a pin on a still map, the nearest city and the distance from the user. */

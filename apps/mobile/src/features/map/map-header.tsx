@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo } from 'react';
+
+import type { MapCamera } from '@fitness/domain/map';
+
+import { IconButton } from '../../ui/button';
+import { TitleHeader } from '../../ui/header';
+import { findCity } from '../geography';
+
+const MIN_NAMED_AREA_ZOOM = 8;
+
+interface MapHeaderProps {
+  camera: MapCamera;
+  isListShown: boolean;
+  onToggleList: () => void;
+  onChooseCity: () => void;
+}
+
+export function MapHeader({ camera, isListShown, onToggleList, onChooseCity }: MapHeaderProps) {
+  const cityName = useMemo(
+    () => (camera.zoom >= MIN_NAMED_AREA_ZOOM ? findCity(camera.center)?.name : undefined),
+    [camera],
+  );
+  return (
+    <TitleHeader overline={cityName ?? 'Explore'} title="Map">
+      <IconButton label="Search cities" icon={Search} onPress={onChooseCity} />
+      <IconButton
+        label="Event calendar"
+        icon={CalendarDays}
+        onPress={() => router.push('/events')}
+      />
+      <IconButton
+        label={isListShown ? 'Show map' : 'Show list'}
+        icon={isListShown ? MapIcon : List}
+        onPress={onToggleList}
+      />
+    </TitleHeader>
+  );
+}

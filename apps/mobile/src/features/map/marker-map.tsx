@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+
+import type { Coordinates } from '@fitness/domain/common';
+import {
+  type Bounds,
+  createMarkerIndex,
+  getClusteredMarkers,
+  type Marker,
+  type MarkerCluster,
+} from '@fitness/domain/map';
+
+import type { MapViewMarker, MapViewProps } from '../../services/map';
+import { useServices } from '../../services/services-context';
+import { MarkerPin, PositionDot } from '../geography';
+import { ClusterRing, PresenceGlow } from './marker-shapes';
+import { getMarkerKey, getMarkerLabel } from './marker-text';
+import type { ViewportMarkers } from './use-markers';
+
+const NO_CONTENT = { markers: [], aggregates: [] };
+
+function getShape(item: Marker | MarkerCluster): Pick<MapViewMarker, 'anchor' | 'element'> {
+  if (item.kind === 'cluster') return { anchor: 'center', element: <ClusterRing cluster={item} /> };
+  if (item.kind === 'presenceCell') return { anchor: 'center', element: <PresenceGlow /> };
+  return { anchor: 'bottom', element: <MarkerPin kind={item.kind} /> };
+}
+
+interface MarkerMapProps extends Omit<MapViewProps, 'markers' | 'isInteractive'> {
+  /** Null while the map is covered. */
+  content: ViewportMarkers | null;
+  bounds: Bounds;
+  zoom: number;
+  position: Coordinates | null;
+  onSelect: (item: Marker | MarkerCluster) => void;
+}
+
+/** The interactive map with clustered markers and the user's position. */
+export function MarkerMap({ content, bounds, zoom, position, onSelect, ...props }: MarkerMapProps) {
+  const { MapView } = useServices().map;
+  const { markers, aggregates } = content ?? NO_CONTENT;
+  const index = useMemo(() => createMarkerIndex(markers, aggregates), [markers, aggregates]);
+
+  const viewMarkers = getClusteredMarkers(index, bounds, zoom).map((item): MapViewMarker => ({
+    id: getMarkerKey(item),
+    coordinates: item,
+    accessibilityLabel: getMarkerLabel(item),
+    onPress: () => onSelect(item),
+    ...getShape(item),
+  }));
+  if (position) {
+    viewMarkers.unshift({
+      id: 'position',
+      coordinates: position,
+      anchor: 'center',
+      accessibilityLabel: 'Your location',
+      element: <PositionDot />,
+    });
+  }
+
+  return <MapView {...props} isInteractive markers={viewMarkers} />;
+}
