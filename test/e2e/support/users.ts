@@ -47,7 +47,7 @@ export async function createTestUser(stack: ThrowawayStack, profileFields: Parti
     ...user,
     credentials: { user, tokens },
     call: <Definition extends Endpoint>(endpoint: Definition, input: EndpointInput<Definition>) =>
-      callEndpoint(transport, endpoint, input, tokens.accessToken),
+      callEndpoint(transport, endpoint, input, { accessToken: tokens.accessToken }),
     /** Stores the record on the server. The app pulls it when it starts. */
     saveRecord: <Table extends SyncTable>(table: Table, record: SyncRecord<Table>) =>
       saveRecord(context.database, table, user.id, record),

@@ -7,11 +7,9 @@ import { type ApiClient, createApiClient, type TokenStore } from '../api/api-cli
 import { migrateDatabase } from '../database/migrate-database';
 import { ACCOUNT_MIGRATIONS } from '../database/migrations';
 import { createLocalStore, type LocalStore } from '../store/local-store';
-import { readSetting, type Setting, writeSetting } from '../store/settings';
+import { resolveDeviceId } from '../sync/device-id';
 import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
 import { openQueryClient } from './query-client';
-
-const DEVICE_ID_SETTING: Setting<string | null> = { key: 'sync.deviceId', defaultValue: null };
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared with another account. */
 export interface Account {
@@ -40,8 +38,7 @@ export async function openAccount(
   const store = createLocalStore(database);
   const { queryClient, closeQueryClient } = await openQueryClient(store);
 
-  const deviceId = readSetting(store, DEVICE_ID_SETTING) ?? device.generateId();
-  writeSetting(store, DEVICE_ID_SETTING, deviceId);
+  const deviceId = resolveDeviceId(store, () => device.generateId());
   const api = createApiClient(transport, tokenStore);
   const sync = createSyncEngine({ store, api, deviceId });
   sync.requestSync();

@@ -7,7 +7,7 @@ import {
 import { refreshTokensEndpoint, type TokenPair } from '@fitness/domain/auth';
 
 import type { Transport } from '../../services/transport';
-import { callEndpoint } from './call-endpoint';
+import { callEndpoint, type RequestOptions } from './call-endpoint';
 
 /** The tokens of one sign-in. */
 export interface TokenStore {
@@ -22,6 +22,7 @@ export interface ApiClient {
   call<Definition extends Endpoint>(
     endpoint: Definition,
     input: EndpointInput<Definition>,
+    options?: RequestOptions,
   ): Promise<EndpointResponse<Definition>>;
   getAccessToken(): string;
   /** Concurrent calls share one request. */
@@ -55,14 +56,17 @@ export function createApiClient(transport: Transport, tokenStore: TokenStore): A
   }
 
   return {
-    async call(endpoint, input) {
+    async call(endpoint, input, options) {
       const accessToken = getAccessToken();
       try {
-        return await callEndpoint(transport, endpoint, input, accessToken);
+        return await callEndpoint(transport, endpoint, input, { ...options, accessToken });
       } catch (error) {
         if (!isUnauthorized(error)) throw error;
         if (getAccessToken() === accessToken) await refreshTokens();
-        return callEndpoint(transport, endpoint, input, getAccessToken());
+        return callEndpoint(transport, endpoint, input, {
+          ...options,
+          accessToken: getAccessToken(),
+        });
       }
     },
     getAccessToken,

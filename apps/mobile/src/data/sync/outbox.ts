@@ -1,5 +1,9 @@
-import type { ErrorResponse } from '@fitness/domain/api';
-import { MAX_PUSH_WRITE_COUNT, type SyncTable, type SyncWrite } from '@fitness/domain/sync';
+import {
+  MAX_PUSH_WRITE_COUNT,
+  type SyncRejection,
+  type SyncTable,
+  type SyncWrite,
+} from '@fitness/domain/sync';
 
 import type { LocalStore } from '../store/local-store';
 
@@ -7,8 +11,7 @@ import type { LocalStore } from '../store/local-store';
 const BATCH_CHARACTER_COUNT = 256 * 1024;
 
 type OutboxRow = Omit<SyncWrite, 'document'>;
-export type Rejection = ErrorResponse & { sequenceNumber: number };
-export type RejectedWrite = OutboxRow & Rejection;
+export type RejectedWrite = OutboxRow & SyncRejection;
 
 const OUTBOX_COLUMNS = `sequence_number AS sequenceNumber, table_name AS "table", record_id AS recordId`;
 
@@ -36,7 +39,7 @@ export function readPendingBatch(store: LocalStore): SyncWrite[] {
 export function settleWrites(
   store: LocalStore,
   writes: readonly SyncWrite[],
-  rejections: readonly Rejection[],
+  rejections: readonly SyncRejection[],
 ): void {
   store.runTransaction(() => {
     for (const { sequenceNumber, errorCode, message } of rejections) {

@@ -16,15 +16,23 @@ function isContentRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && (error.statusCode === 400 || error.statusCode === 413);
 }
 
-async function pushBatch(context: SyncContext, writes: SyncWrite[]): Promise<void> {
+async function pushBatch(
+  context: SyncContext,
+  writes: SyncWrite[],
+  signal: AbortSignal,
+): Promise<void> {
   const { store, api, deviceId } = context;
   try {
-    const { rejections } = await api.call(pushWritesEndpoint, { body: { deviceId, writes } });
+    const { rejections } = await api.call(
+      pushWritesEndpoint,
+      { body: { deviceId, writes } },
+      { signal },
+    );
     settleWrites(store, writes, rejections);
   } catch (error) {
     if (!isContentRefusal(error)) throw error;
     if (writes.length > 1) {
-      for (const write of writes) await pushBatch(context, [write]);
+      for (const write of writes) await pushBatch(context, [write], signal);
       return;
     }
     const { errorCode, message } = error;
@@ -37,10 +45,10 @@ async function pushBatch(context: SyncContext, writes: SyncWrite[]): Promise<voi
 }
 
 /** Sends batches until no write is pending. */
-export async function pushWrites(context: SyncContext): Promise<void> {
+export async function pushWrites(context: SyncContext, signal: AbortSignal): Promise<void> {
   let writes = readPendingBatch(context.store);
   while (writes.length > 0) {
-    await pushBatch(context, writes);
+    await pushBatch(context, writes, signal);
     writes = readPendingBatch(context.store);
   }
 }

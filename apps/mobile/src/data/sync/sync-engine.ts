@@ -3,7 +3,7 @@ import { computeBackoffDelayMs } from '@fitness/domain/common';
 import { createObservable } from '../../utilities/emitter';
 import { type Setting, writeSetting } from '../store/settings';
 import { countPendingWrites } from './outbox';
-import { pullChanges } from './pull-changes';
+import { createPuller } from './pull-changes';
 import { pushWrites, type SyncContext } from './push-writes';
 
 const RETRY_POLICY = { initialDelayMs: 1000, maxDelayMs: 60_000 };
@@ -21,6 +21,8 @@ export type SyncEngine = ReturnType<typeof createSyncEngine>;
 export function createSyncEngine(context: SyncContext, getRandomFraction = Math.random) {
   const { store } = context;
   const activity = createObservable<SyncActivity>({ status: 'idle' });
+  const puller = createPuller(context);
+  let cycleController = new AbortController();
   let activeCycle: Promise<void> | null = null;
   let queuedCycle: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -30,12 +32,13 @@ export function createSyncEngine(context: SyncContext, getRandomFraction = Math.
   async function runCycle(): Promise<void> {
     if (isStopped) throw new Error('sync engine is stopped');
     clearTimeout(retryTimer);
+    cycleController = new AbortController();
     activity.set({ status: 'syncing' });
     try {
       // The pull skips records with a pending write, so it runs only once every sent write is
       // acknowledged. Otherwise a lost response would hide a later write of another device.
-      await pushWrites(context);
-      await pullChanges(context);
+      await pushWrites(context, cycleController.signal);
+      await puller.pullChanges(cycleController.signal);
       writeSetting(store, LAST_SYNCED_AT_SETTING, new Date().toISOString());
       failureCount = 0;
       activity.set({ status: 'idle' });
@@ -58,6 +61,8 @@ export function createSyncEngine(context: SyncContext, getRandomFraction = Math.
         });
       return activeCycle;
     }
+    // Such a request can last minutes, and a write or a reconnect must not wait for it.
+    if (puller.isInExtendedRequest()) cycleController.abort();
     queuedCycle ??= activeCycle
       .catch(() => undefined)
       .then(() => {
@@ -83,10 +88,11 @@ export function createSyncEngine(context: SyncContext, getRandomFraction = Math.
     getActivity: activity.get,
     subscribe: activity.subscribe,
 
-    /** Resolves once no cycle uses the database. */
+    /** Aborts the request in progress, and resolves once no cycle uses the database. */
     async stop(): Promise<void> {
       isStopped = true;
       unsubscribe();
+      cycleController.abort();
       clearTimeout(retryTimer);
       await activeCycle?.catch(() => undefined);
     },

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Account, openAccount } from '../../apps/mobile/src/data/account/open-account';
+import { createAuthenticator } from '../../apps/mobile/src/data/auth/authenticator';
+import type { Databases } from '../../apps/mobile/src/services/databases';
+import type { SecureStorage } from '../../apps/mobile/src/services/secure-storage';
+import type { Transport } from '../../apps/mobile/src/services/transport';
+import { createFakeDevice } from '../../dev/fakes/device';
+import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
+import { createFakeNetwork, routeThroughNetwork } from '../../dev/fakes/network';
+
+export interface PhoneStorage {
+  databases: Databases;
+  secureStorage: SecureStorage;
+}
+
+export type HeadlessApp = Awaited<ReturnType<typeof launchHeadlessApp>>;
+
+/** Launches the app's data layer without its screens, as the shell composes it. */
+export async function launchHeadlessApp(
+  serverTransport: Transport,
+  { databases, secureStorage }: PhoneStorage,
+) {
+  const network = createFakeNetwork();
+  const lifecycle = createFakeLifecycle();
+  const transport = routeThroughNetwork(serverTransport, network);
+  const services = {
+    databases,
+    device: createFakeDevice(randomUUID),
+    lifecycle,
+    network,
+    transport,
+  };
+  const authenticator = createAuthenticator(transport, secureStorage);
+  await authenticator.restore();
+
+  return {
+    authenticator,
+    network,
+    lifecycle,
+    openAccount(): Promise<Account> {
+      const state = authenticator.getState();
+      if (state.status !== 'signedIn')
+        throw new Error(`auth status is ${state.status}, expected signedIn`);
+      return openAccount(services, state.user, state.tokenStore);
+    },
+  };
+}
