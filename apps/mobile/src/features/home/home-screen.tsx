@@ -12,6 +12,7 @@ import { TitleHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { useNow } from '../../utilities/use-now';
+import { ResumeBubbleCard } from '../bubble';
 import { useJoinedCompetitions } from '../competitions';
 import { ResumeOutdoorCard } from '../outdoor';
 import { ResumeSessionCard } from '../session';
@@ -52,6 +53,7 @@ export function HomeScreen() {
     >
       <ResumeSessionCard />
       <ResumeOutdoorCard />
+      <ResumeBubbleCard />
       {isNewAccount ? (
         <FirstWorkoutCard />
       ) : (

@@ -16,6 +16,7 @@ import { useShowToast } from '../../ui/toast';
 import { colors } from '../../ui/tokens';
 import { useSyncStatus } from './use-sync-status';
 
+const EXPORT_TIMEOUT_MS = 120_000;
 const BUSY_INDICATOR = <ActivityIndicator aria-hidden color={colors.textMuted} />;
 
 function ExportRow() {
@@ -25,7 +26,11 @@ function ExportRow() {
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       await sync.syncNow();
-      const accountExport = await api.call(exportAccountEndpoint, {});
+      const accountExport = await api.call(
+        exportAccountEndpoint,
+        {},
+        { timeoutMs: EXPORT_TIMEOUT_MS },
+      );
       await files.shareFile({
         name: 'fitness-data.json',
         mimeType: 'application/json',

@@ -1,0 +1,121 @@
+import { TZDate } from '@date-fns/tz';
+
+import { getWeek, listDays, shiftPeriod } from '@fitness/domain/statistics';
+
+import { buildSession, buildStepResult } from '../../../../../test/factories';
+import { openSqliteDatabase } from '../../../../../test/support/sqlite-databases';
+import { migrateDatabase } from '../database/migrate-database';
+import { ACCOUNT_MIGRATIONS } from '../database/migrations';
+import { createLocalStore } from '../store/local-store';
+import { listNewRecords, listPersonalRecords } from './read-records';
+import { countSessionsByExercise, countStreakWeeks, listTotals, readTotals } from './read-totals';
+
+const WEEK = getWeek(new TZDate('2026-03-04T12:00:00Z', 'Europe/Berlin'), 'monday');
+
+function createStoreWith(sessions) {
+  const database = openSqliteDatabase();
+  migrateDatabase(database, ACCOUNT_MIGRATIONS);
+  const store = createLocalStore(database);
+  for (const session of sessions) store.save('sessions', session);
+  return store;
+}
+
+function buildSquatSession(startedAt, repCount = 10) {
+  return buildSession({ startedAt, stepResults: [buildStepResult({ repCount })] });
+}
+
+function buildWeeklySessions(weekOffsets) {
+  return weekOffsets.map((weekOffset) =>
+    buildSquatSession(new Date(shiftPeriod(WEEK, weekOffset).start.getTime()).toISOString()),
+  );
+}
+
+const listDailyRepCounts = (store, week) =>
+  listTotals(store, listDays(week)).map(({ repCount }) => repCount);
+
+test('counts a session just after local midnight on the new day', () => {
+  const store = createStoreWith([buildSquatSession('2026-03-02T23:01:00.000Z')]);
+
+  expect(listDailyRepCounts(store, WEEK)).toEqual([0, 10, 0, 0, 0, 0, 0]);
+});
+
+test('ends a week in which daylight saving starts at local midnight', () => {
+  const week = getWeek(new TZDate('2026-03-25T12:00:00Z', 'Europe/Berlin'), 'monday');
+  const store = createStoreWith([
+    buildSquatSession('2026-03-29T21:59:00.000Z', 7),
+    buildSquatSession('2026-03-29T22:01:00.000Z', 100),
+  ]);
+
+  expect(listDailyRepCounts(store, week)).toEqual([0, 0, 0, 0, 0, 0, 7]);
+});
+
+test.each([
+  ['monday', 0],
+  ['sunday', 10],
+])(
+  'with %s as the first weekday, the preceding Sunday adds %i reps to the week',
+  (firstWeekday, repCount) => {
+    const store = createStoreWith([buildSquatSession('2026-03-01T12:00:00.000Z')]);
+
+    expect(
+      readTotals(store, getWeek(new TZDate('2026-03-04T12:00:00Z', 'Europe/Berlin'), firstWeekday))
+        .repCount,
+    ).toBe(repCount);
+  },
+);
+
+test('counts a discarded session nowhere', () => {
+  const store = createStoreWith([buildSession({ state: 'discarded' })]);
+
+  expect([
+    readTotals(store, WEEK).sessionCount,
+    listPersonalRecords(store).length,
+    countStreakWeeks(store, WEEK),
+  ]).toEqual([0, 0, 0]);
+});
+
+test('weights the average heart rate by the active time of sessions that have one', () => {
+  const store = createStoreWith([
+    buildSession({ hrAvg: 100, activeSec: 300 }),
+    buildSession({ hrAvg: 160, activeSec: 600 }),
+    buildSession({ hrAvg: null, activeSec: 9000 }),
+  ]);
+
+  expect(readTotals(store, WEEK).hrAvg).toBe(140);
+});
+
+test('counts an exercise once a session', () => {
+  const store = createStoreWith([
+    buildSession({ stepResults: [buildStepResult(), buildStepResult()] }),
+    buildSession(),
+  ]);
+
+  expect(countSessionsByExercise(store, WEEK)).toEqual([{ exerciseId: 'squat', sessionCount: 2 }]);
+});
+
+test('keeps the streak while the current week is still empty', () => {
+  expect(countStreakWeeks(createStoreWith(buildWeeklySessions([-1, -2, -4])), WEEK)).toBe(2);
+});
+
+test('counts a streak of more than a year', () => {
+  const weekOffsets = Array.from({ length: 60 }, (_, index) => -index);
+
+  expect(countStreakWeeks(createStoreWith(buildWeeklySessions(weekOffsets)), WEEK)).toBe(60);
+});
+
+test('restores the previous record when the record session is deleted', () => {
+  const recordSession = buildSquatSession('2026-03-03T10:00:00.000Z', 30);
+  const store = createStoreWith([buildSquatSession('2026-03-02T10:00:00.000Z', 20), recordSession]);
+  store.remove('sessions', recordSession.id);
+
+  expect(listPersonalRecords(store)).toMatchObject([{ subject: 'squat', value: 20 }]);
+});
+
+test('marks only a result above every earlier one as a new record', () => {
+  const sessions = [20, 25, 25, 22, 30].map((repCount, index) =>
+    buildSquatSession(`2026-03-0${index + 1}T10:00:00.000Z`, repCount),
+  );
+  const store = createStoreWith(sessions);
+
+  expect(sessions.map((session) => listNewRecords(store, session).length)).toEqual([0, 1, 0, 0, 1]);
+});

@@ -1,0 +1,70 @@
+import { acceptFriendshipEndpoint, requestFriendshipEndpoint } from '@fitness/domain/friends';
+
+import { findOrCreateUser } from '../../apps/server/src/features/auth';
+import { findRecord } from '../../apps/server/src/features/sync';
+import { type DevServer, startDevServer } from '../server/dev-server';
+import { UNLIMITED_ENVIRONMENT } from '../server/environment';
+import { createDemoUser, type DemoUser } from './demo-user';
+import { generateHistory } from './sample-history';
+import { createSampleWorkouts } from './sample-workouts';
+import { seedCompetitions } from './seed-competitions';
+import type { SeedContext } from './seed-context';
+import { seedMap } from './seed-map';
+
+export const DEMO_EMAIL = 'demo@example.com';
+const FRIEND_COUNT = 4;
+
+function createAthlete(server: DevServer, letter: string): Promise<DemoUser> {
+  return createDemoUser(server, `athlete-${letter.toLowerCase()}@example.com`, `Athlete ${letter}`);
+}
+
+async function seedTraining({ now, demoUser, organiser }: SeedContext): Promise<void> {
+  const workouts = createSampleWorkouts();
+  for (const workout of workouts) await demoUser.saveRecord('workouts', workout);
+  for (const recordedSession of generateHistory(workouts, now))
+    await demoUser.saveSession(recordedSession);
+  for (const workout of createSampleWorkouts())
+    await organiser.saveRecord('workouts', { ...workout, isPublic: true });
+}
+
+/** Makes `FRIEND_COUNT` friends, and leaves one more request for the demo user to answer. */
+async function seedFriends({ demoUser, athletes }: SeedContext): Promise<void> {
+  for (const [index, athlete] of athletes.slice(0, FRIEND_COUNT + 1).entries()) {
+    await athlete.call(requestFriendshipEndpoint, { body: { friendCode: demoUser.friendCode } });
+    if (index < FRIEND_COUNT)
+      await demoUser.call(acceptFriendshipEndpoint, { params: { id: athlete.id } });
+  }
+}
+
+/** Fills the database through the real API. Returns false, and changes nothing, if it is filled already. */
+export async function seedDemoData(databaseUrl: string): Promise<boolean> {
+  const now = new Date();
+  let serverTime = now;
+  const server = await startDevServer(
+    { ...UNLIMITED_ENVIRONMENT, DATABASE_URL: databaseUrl },
+    { clock: { now: () => serverTime } },
+  );
+  try {
+    const { id } = await findOrCreateUser(server.context, DEMO_EMAIL);
+    if (await findRecord(server.context.database, 'profiles', id, id)) return false;
+
+    const organiser = await createAthlete(server, 'A');
+    const context: SeedContext = {
+      now,
+      setClock: (time) => void (serverTime = time),
+      demoUser: await createDemoUser(server, DEMO_EMAIL, 'Demo athlete'),
+      organiser,
+      athletes: [
+        organiser,
+        ...(await Promise.all([...'BCDEFGHI'].map((letter) => createAthlete(server, letter)))),
+      ],
+    };
+    await seedTraining(context);
+    await seedFriends(context);
+    await seedCompetitions(context);
+    await seedMap(context);
+    return true;
+  } finally {
+    await server.close();
+  }
+}

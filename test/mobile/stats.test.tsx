@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { ApiError } from '@fitness/domain/api';
+
+import { buildSession, buildStepResult } from '../factories';
+import { answerConfirmation, pressControl } from './actions';
+import { createSignedInPhone } from './create-phone';
+
+const WEEK_MS = 7 * 24 * 3600 * 1000;
+
+function buildSessionWeeksAgo(weekCount, repCount = 10) {
+  return buildSession({
+    startedAt: new Date(Date.now() - weekCount * WEEK_MS).toISOString(),
+    stepResults: [buildStepResult({ repCount })],
+  });
+}
+
+async function createPhoneWithSessions(sessions) {
+  const phone = await createSignedInPhone();
+  for (const session of sessions) phone.store.save('sessions', session);
+  return phone;
+}
+
+const createPhoneReadyForAnalysis = () =>
+  createPhoneWithSessions([0, 1, 2].map((weekCount) => buildSessionWeeksAgo(weekCount)));
+
+describe('Stats', () => {
+  test('says that there are no sessions yet', async () => {
+    await (await createSignedInPhone()).launchApp('/stats');
+
+    expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+  });
+
+  test('shows the previous week while offline', async () => {
+    const phone = await createPhoneWithSessions([
+      buildSessionWeeksAgo(0, 12),
+      buildSessionWeeksAgo(1, 34),
+    ]);
+    phone.fakes.network.setOnline(false);
+    await phone.launchApp('/stats');
+    await pressControl('Previous week');
+
+    expect(await screen.findByLabelText('Last week: 34 reps')).toBeOnTheScreen();
+  });
+
+  test('deletes a session from the history after a confirmation', async () => {
+    const phone = await createPhoneWithSessions([buildSessionWeeksAgo(0)]);
+    await phone.launchApp('/history');
+    await pressControl('Edit history');
+    await pressControl('Delete Squat');
+    await answerConfirmation('Delete');
+
+    expect(phone.backend.listRecords(phone.user.id, 'sessions')).toEqual([]);
+  });
+});
+
+describe('the analysis', () => {
+  test('says how many sessions are missing', async () => {
+    await (await createPhoneWithSessions([buildSessionWeeksAgo(0)])).launchApp('/analyses');
+    await pressControl('Analyse with AI');
+
+    expect(await screen.findByText('2 more sessions to go')).toBeOnTheScreen();
+  });
+
+  test('is saved on the phone', async () => {
+    await (await createPhoneReadyForAnalysis()).launchApp('/analyses');
+    await pressControl('Analyse with AI');
+    await pressControl('Close');
+
+    expect(await screen.findByText('You trained steadily this week.')).toBeOnTheScreen();
+  });
+
+  test('is unavailable after a server error', async () => {
+    const phone = await createPhoneReadyForAnalysis();
+    phone.fakes.analyser.failWith(new ApiError(500, 'internal_error', 'internal error'));
+    await phone.launchApp('/analyses');
+    await pressControl('Analyse with AI');
+
+    expect(await screen.findByText('Analysis unavailable, try later')).toBeOnTheScreen();
+  });
+
+  test('shows Offline without a connection', async () => {
+    const phone = await createPhoneReadyForAnalysis();
+    phone.fakes.network.setOnline(false);
+    await phone.launchApp('/analyses');
+    await pressControl('Analyse with AI');
+
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
+});
