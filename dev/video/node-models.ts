@@ -28,12 +28,11 @@ function printRuntimeError(line: string): void {
 /** LiteRT loads its Emscripten script as a web worker does, and expects a global `ModuleFactory`. */
 function importScripts(scriptPath: string): void {
   const source = `${readFileSync(scriptPath, 'utf8')}\nreturn ModuleFactory;`;
-  const runScript = compileFunction(source, ['require', '__dirname', '__filename']);
-  const createModule = runScript(
-    requireModule,
-    path.dirname(scriptPath),
-    scriptPath,
-  ) as ModuleFactory;
+  const parameterNames = ['require', '__dirname', '__filename'];
+  const runScript = compileFunction(source, parameterNames) as (
+    ...values: unknown[]
+  ) => ModuleFactory;
+  const createModule = runScript(requireModule, path.dirname(scriptPath), scriptPath);
   Object.assign(globalThis, { ModuleFactory: () => createModule({ printErr: printRuntimeError }) });
 }
 

@@ -1,0 +1,1 @@
+export { BubbleScreen as default } from '../../features/bubble/bubble-screen';

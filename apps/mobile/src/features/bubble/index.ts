@@ -1,0 +1,2 @@
+export { ResumeBubbleCard } from './resume-bubble-card';
+export { GAME_MODE_TEXTS } from './game-appearance';
