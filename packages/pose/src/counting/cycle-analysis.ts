@@ -1,6 +1,6 @@
 import { MIN_VISIBILITY } from '../landmarks/pose-frame';
 import type { Cycle, Sample } from './cycle-detector';
-import type { Condition, ExerciseDefinition } from './exercise-definition';
+import type { Condition, ExerciseDefinition } from './definitions/exercise-definition';
 import { computeHipRiseM } from './image-geometry';
 import { evaluateSignal, meetsConditions, type SideSelection } from './observation';
 import { computeMedian } from './signal-filter';
@@ -16,8 +16,8 @@ const LEVEL = { start: 0.25, half: 0.5, peak: 0.75 };
 const MIN_CONFORMING_FRACTION = 0.4;
 /** The model guesses a hidden limb, so only a large movement of one is believed. */
 const MIN_HIDDEN_SIDE_RANGE = 0.7;
-/** A moving camera can hide the hips' travel, so normally only the wrong direction is refused. */
-const MIN_HIP_TRAVEL_M = { normal: -0.05, strict: 0.12 };
+/** Of a smooth rep's time below half its range, about a third is the observed rise. */
+const RISE_EXTRAPOLATION_FACTOR = 3;
 
 function getSamplesAbove({ samples, startValue, range }: Cycle, level: number): Sample[] {
   return samples.filter(({ value }) => value >= startValue + level * range);
@@ -67,7 +67,7 @@ export function isSideCredible(cycle: Cycle, side: SideSelection): boolean {
 export function hasHipTravel(
   cycle: Cycle,
   direction: ExerciseDefinition['hipTravel'],
-  isStrict: boolean,
+  minTravelM: number,
 ): boolean {
   const [firstSample] = cycle.samples;
   if (direction === undefined || firstSample === undefined) return true;
@@ -77,7 +77,7 @@ export function hasHipTravel(
     ),
   );
   const travelM = direction === 'up' ? riseM : -riseM;
-  return travelM >= (isStrict ? MIN_HIP_TRAVEL_M.strict : MIN_HIP_TRAVEL_M.normal);
+  return travelM >= minTravelM;
 }
 
 /** Returns `both` if the opposite side was also beyond half the range at the peak. */
@@ -99,6 +99,17 @@ export function findMovingSide(
 export function findActiveInterval(cycle: Cycle): Interval {
   const samples = getSamplesAbove(cycle, LEVEL.half);
   return { startMs: samples[0]?.timestampMs ?? NaN, endMs: samples.at(-1)?.timestampMs ?? NaN };
+}
+
+/**
+ * A cycle completes before the body is back, and its slow beginning hides in the noise. Both ends
+ * are extrapolated from the time that it took to reach half its range.
+ */
+export function estimateDurationMs(cycle: Cycle): number {
+  const { startMs, endMs } = findActiveInterval(cycle);
+  const activeMs = endMs - startMs;
+  const riseMs = startMs - (cycle.samples[0]?.timestampMs ?? startMs);
+  return activeMs + RISE_EXTRAPOLATION_FACTOR * Math.min(riseMs, activeMs / 2);
 }
 
 /** True if the intervals share at least half of the shorter one. */

@@ -1,4 +1,4 @@
-import type { StartAtPeak } from './exercise-definition';
+import type { StartAtPeak } from './definitions/exercise-definition';
 import type { Observation } from './observation';
 
 export interface Sample {

@@ -1,6 +1,7 @@
 import type { PoseFrame } from '../landmarks/pose-frame';
-import type { ExerciseDefinition } from './exercise-definition';
-import { EXERCISE_DEFINITIONS, STANDING, type CountedExerciseId } from './exercises';
+import type { ExerciseDefinition } from './definitions/exercise-definition';
+import { STANDING } from './definitions/common';
+import { getExerciseDefinition, type CountedExerciseId } from './exercises';
 import { estimatePixelsPerMetre } from './image-geometry';
 import { getLandmark, type Joint } from './measures';
 import { meetsConditions, observeBody } from './observation';
@@ -41,7 +42,7 @@ function findCroppingProblem(
 /** Names what the user should change in `frame` for `exerciseId`. It holds no state. */
 export function checkFraming(exerciseId: CountedExerciseId, frame: PoseFrame): FramingStatus {
   if (frame.landmarks === null) return 'step-into-view';
-  const definition: ExerciseDefinition = EXERCISE_DEFINITIONS[exerciseId];
+  const definition = getExerciseDefinition(exerciseId);
   const observation = observeBody(frame, definition.requiredJoints);
   if (
     definition.isOnFloor &&

@@ -66,6 +66,11 @@ export function measureAngle(first: Joint, vertex: Joint, last: Joint): Measure 
   };
 }
 
+export function measureDistance(first: Joint, second: Joint): Measure {
+  return (points, side) =>
+    computeDistance(getPoint(points, first, side), getPoint(points, second, side));
+}
+
 /** Metres between the left and the right `joint`. */
 export function measureSeparation(joint: Joint): Measure {
   return (points) =>

@@ -5,7 +5,7 @@ import {
   type PoseFrame,
   type WorldLandmark,
 } from '../landmarks/pose-frame';
-import type { Condition, SignalTerm } from './exercise-definition';
+import type { Condition, SignalTerm } from './definitions/exercise-definition';
 import { getLandmark, type Joint, type Measure } from './measures';
 
 /** A frame in which an exercise's required joints are visible on at least one side. */

@@ -1,27 +1,28 @@
+import type { PoseFrame } from '../landmarks/pose-frame';
 import type { Thresholds } from './cycle-detector';
-import type { ExerciseDefinition } from './exercise-definition';
-import { EXERCISE_DEFINITIONS, type CountedExerciseId } from './exercises';
+import type { ExerciseDefinition } from './definitions/exercise-definition';
+import { getExerciseDefinition, type CountedExerciseId } from './exercises';
 import { checkFraming, createFramingDebouncer } from './framing';
 import { meetsConditions, observeBody } from './observation';
 import { NO_DETECTION, RepDetector, type Detection } from './rep-detector';
 import { computeMedian } from './signal-filter';
-import type { PoseFrame } from '../landmarks/pose-frame';
 import type { RepCounter, RepCounterOptions } from './types';
 
-const STRICT_THRESHOLDS: Thresholds = { far: 0.7, returnFraction: 0.75 };
+const STRICT_THRESHOLDS: Thresholds = { far: 0.7, returnFraction: 0.8 };
 /** The far threshold is `depthFraction` of the median depth of the last `repCount` reps. */
-const ADAPTATION = { depthFraction: 0.5, repCount: 5, returnFraction: 0.55 };
+const ADAPTATION = { depthFraction: 0.5, repCount: 5 };
+const DEFAULT_RETURN_FRACTION = 0.55;
 /** A rep in progress survives a shorter loss of tracking or posture, as the model often errs. */
 const MAX_INTERRUPTION_MS = 1500;
 /** `startAtPeak` applies only if the body is found this soon after the first frame. */
 const MAX_START_DELAY_MS = 300;
 const MIN_CUE_INTERVAL_MS = 8000;
 
-function adaptThresholds(minRange: number, depths: readonly number[]): Thresholds {
+function adaptThresholds(definition: ExerciseDefinition, depths: readonly number[]): Thresholds {
   const typicalDepth = depths.length === 0 ? 0 : computeMedian(depths);
   return {
-    far: Math.max(minRange, ADAPTATION.depthFraction * typicalDepth),
-    returnFraction: ADAPTATION.returnFraction,
+    far: Math.max(definition.minRange, ADAPTATION.depthFraction * typicalDepth),
+    returnFraction: definition.returnFraction ?? DEFAULT_RETURN_FRACTION,
   };
 }
 
@@ -29,10 +30,10 @@ export function createRepCounter(
   exerciseId: CountedExerciseId,
   { isStrict = false }: RepCounterOptions = {},
 ): RepCounter {
-  const definition: ExerciseDefinition = EXERCISE_DEFINITIONS[exerciseId];
-  const { requiredJoints, posture, minRange, startAtPeak = 'if-moving' } = definition;
+  const definition = getExerciseDefinition(exerciseId);
+  const { requiredJoints, posture, startAtPeak = 'if-moving' } = definition;
   const debounceFraming = createFramingDebouncer();
-  let thresholds = isStrict ? STRICT_THRESHOLDS : adaptThresholds(minRange, []);
+  let thresholds = isStrict ? STRICT_THRESHOLDS : adaptThresholds(definition, []);
   let recentDepths: number[] = [];
   let detector: RepDetector | null = null;
   let firstFrameMs: number | null = null;
@@ -64,7 +65,7 @@ export function createRepCounter(
       const { rep, cue } = detectRep(frame);
       if (rep !== null && !isStrict) {
         recentDepths = [...recentDepths, rep.depth].slice(-ADAPTATION.repCount);
-        thresholds = adaptThresholds(minRange, recentDepths);
+        thresholds = adaptThresholds(definition, recentDepths);
       }
       const isCueDue = cue !== null && frame.timestampMs - lastCueMs >= MIN_CUE_INTERVAL_MS;
       if (isCueDue) lastCueMs = frame.timestampMs;

@@ -1,5 +1,5 @@
 import { CycleDetector, type Cycle, type Thresholds } from './cycle-detector';
-import type { ExerciseDefinition, StartAtPeak } from './exercise-definition';
+import type { ExerciseDefinition, StartAtPeak } from './definitions/exercise-definition';
 import { evaluateSignal, type Observation, type SideSelection } from './observation';
 import { createSignalFilter } from './signal-filter';
 

@@ -1,5 +1,5 @@
-import type { Joint, Measure } from './measures';
-import type { CameraView, FormCue } from './types';
+import type { Joint, Measure } from '../measures';
+import type { CameraView, FormCue } from '../types';
 
 /** Maps `measure` linearly to a range of motion: 0 at `start` and 1 at `full`. */
 export interface SignalTerm {
@@ -28,10 +28,13 @@ export interface ExerciseDefinition {
   requiredJoints: readonly Joint[];
   /** The range of motion of the smallest rep. The adaptive threshold never goes below it. */
   minRange: number;
+  /** The fraction of its range by which a rep must come back to count. Defaults to 0.55. */
+  returnFraction?: number;
   /** `together` merges both sides into one signal; `separate` counts each side by itself. */
   sides: 'together' | 'separate';
   /** What tells this exercise from other movements that drive the same signal. */
   posture: {
+    /** A frame that violates these is ignored. */
     always: readonly Condition[];
     atStart?: readonly Condition[];
     atPeak?: readonly Condition[];
@@ -40,6 +43,7 @@ export interface ExerciseDefinition {
   hipTravel?: 'up' | 'down';
   /** Shortens the filters, for an exercise with more than one cycle a second. */
   isFast?: boolean;
+  /** A user who stands is asked to get on the floor. */
   isOnFloor?: boolean;
   /** Defaults to `if-moving`. */
   startAtPeak?: StartAtPeak;

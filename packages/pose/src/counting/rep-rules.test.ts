@@ -1,0 +1,219 @@
+import { describe, expect, test } from 'vitest';
+
+import {
+  derivePose,
+  interpolatePose,
+  STANDING_POSE,
+  swapSides,
+  type BodyPose,
+  type Keyframe,
+} from '../generator/body-pose';
+import { EXERCISE_MOTIONS } from '../generator/exercise-motions';
+import { createRepKeyframes, generateExerciseTrace } from '../generator/generate-trace';
+import { renderTrace, type Occlusion } from '../generator/render-trace';
+import { LANDMARK_INDEX } from '../landmarks/pose-frame';
+import type { CountedExerciseId } from './exercises';
+import { findReps } from './find-reps';
+
+const getPeakPose = (exerciseId: CountedExerciseId) =>
+  EXERCISE_MOTIONS[exerciseId].path.at(-1) ?? STANDING_POSE;
+const moveTo = (pose: BodyPose, durationMs = 1000): Keyframe => ({ pose, durationMs });
+const renderKeyframes = (keyframes: Keyframe[]) =>
+  renderTrace(keyframes, 'ankles', { fps: 15, viewAngleDeg: 60 });
+
+const STAND = moveTo(STANDING_POSE);
+const SQUAT_POSE = getPeakPose('squat');
+const PLANK_POSE = EXERCISE_MOTIONS['push-up'].startPose;
+const [CROUCH_POSE = STANDING_POSE] = EXERCISE_MOTIONS.burpee.path;
+
+describe('movements around a set', () => {
+  test.each(['push-up', 'mountain-climber', 'sit-up', 'squat', 'lunge'] as const)(
+    'getting down to the floor and standing up is no %s',
+    (exerciseId) => {
+      const onFloor = [moveTo(CROUCH_POSE), moveTo(PLANK_POSE), moveTo(PLANK_POSE, 2000)];
+      const frames = renderKeyframes([STAND, ...onFloor, moveTo(CROUCH_POSE), STAND, STAND]);
+      expect(findReps(exerciseId, frames)).toEqual([]);
+    },
+  );
+
+  test.each(['squat', 'burpee', 'bicep-curl', 'front-raise', 'dumbbell-row'] as const)(
+    'picking up a weight is no %s',
+    (exerciseId) => {
+      const frames = renderKeyframes([STAND, moveTo(CROUCH_POSE), moveTo(CROUCH_POSE, 400), STAND]);
+      expect(findReps(exerciseId, frames)).toEqual([]);
+    },
+  );
+
+  test('standing up from a held crouch is no squat', () => {
+    expect(findReps('squat', renderKeyframes([moveTo(SQUAT_POSE), STAND, STAND]))).toEqual([]);
+  });
+
+  test('lying down from sitting is no sit-up', () => {
+    const lieDown = moveTo(EXERCISE_MOTIONS['sit-up'].startPose);
+    const frames = renderKeyframes([moveTo(getPeakPose('sit-up'), 0), lieDown, lieDown]);
+    expect(findReps('sit-up', frames)).toEqual([]);
+  });
+
+  test('raising weights to the shoulders is no shoulder press', () => {
+    const rack = moveTo(EXERCISE_MOTIONS['shoulder-press'].startPose);
+    const presses = createRepKeyframes('shoulder-press', { repCount: 2 });
+    expect(
+      findReps('shoulder-press', renderKeyframes([STAND, rack, ...presses, STAND])),
+    ).toHaveLength(2);
+  });
+});
+
+describe('the cycle', () => {
+  const lateStartFrames = generateExerciseTrace('squat', { repCount: 2, holdMs: 0 }).filter(
+    ({ timestampMs }) => timestampMs >= 800,
+  );
+
+  test('a rep that is under way on the first frame counts', () => {
+    expect(findReps('squat', lateStartFrames)).toHaveLength(2);
+  });
+
+  test('strict mode counts only reps whose start it saw', () => {
+    expect(findReps('squat', lateStartFrames, { isStrict: true })).toHaveLength(1);
+  });
+
+  test('a triceps extension may begin with the weight held behind the head', () => {
+    const extend = moveTo(EXERCISE_MOTIONS['triceps-extension'].startPose);
+    const frames = renderKeyframes([moveTo(getPeakPose('triceps-extension'), 3000), extend]);
+    expect(findReps('triceps-extension', frames)).toHaveLength(1);
+  });
+
+  test('a squat without a return does not count', () => {
+    expect(
+      findReps('squat', renderKeyframes([STAND, moveTo(SQUAT_POSE), moveTo(SQUAT_POSE)])),
+    ).toEqual([]);
+  });
+
+  test('a bounce at the bottom adds no rep', () => {
+    const bounce = [moveTo(interpolatePose(STANDING_POSE, SQUAT_POSE, 0.65)), moveTo(SQUAT_POSE)];
+    const frames = renderKeyframes([STAND, moveTo(SQUAT_POSE), ...bounce, STAND]);
+    expect(findReps('squat', frames)).toHaveLength(1);
+  });
+
+  test('a burpee with a push-up is one rep', () => {
+    const plank = moveTo(PLANK_POSE, 600);
+    const crouch = moveTo(CROUCH_POSE, 600);
+    const frames = renderKeyframes([
+      STAND,
+      crouch,
+      plank,
+      moveTo(getPeakPose('push-up')),
+      plank,
+      crouch,
+      STAND,
+    ]);
+    expect(findReps('burpee', frames)).toHaveLength(1);
+  });
+
+  test('cycles faster than 0.4 s count at least 0.4 s apart', () => {
+    const frames = generateExerciseTrace('jumping-jack', { repCount: 8, repDurationMs: 330 });
+    const timestamps = findReps('jumping-jack', frames).map(({ timestampMs }) => timestampMs);
+    const intervalsMs = timestamps
+      .slice(1)
+      .map((timestampMs, index) => timestampMs - (timestamps[index] ?? 0));
+    expect(intervalsMs).not.toEqual([]);
+    expect(Math.min(...intervalsMs)).toBeGreaterThanOrEqual(400);
+  });
+});
+
+describe('thresholds', () => {
+  const halfSquats = createRepKeyframes('squat', { repCount: 3, amplitude: 0.52 });
+
+  test('a user with a short range is counted', () => {
+    expect(findReps('squat', renderKeyframes([STAND, ...halfSquats, STAND]))).toHaveLength(3);
+  });
+
+  test('the same range does not count after deep reps', () => {
+    const deepSquats = createRepKeyframes('squat', { repCount: 2 });
+    expect(
+      findReps('squat', renderKeyframes([STAND, ...deepSquats, ...halfSquats, STAND])),
+    ).toHaveLength(2);
+  });
+
+  test('strict mode refuses a short range', () => {
+    expect(
+      findReps('squat', renderKeyframes([STAND, ...halfSquats, STAND]), { isStrict: true }),
+    ).toEqual([]);
+  });
+
+  test('strict mode refuses pull-ups with the feet on the floor', () => {
+    const start = moveTo(EXERCISE_MOTIONS['pull-up'].startPose);
+    const frames = renderKeyframes([
+      start,
+      ...createRepKeyframes('pull-up', { repCount: 2 }),
+      start,
+    ]);
+    expect(findReps('pull-up', frames, { isStrict: true })).toEqual([]);
+  });
+});
+
+describe('sides', () => {
+  const leftCurlPose = derivePose(STANDING_POSE, { left: getPeakPose('bicep-curl').left });
+
+  test('each arm of an alternating curl is a rep', () => {
+    const frames = renderKeyframes([
+      STAND,
+      moveTo(leftCurlPose),
+      moveTo(swapSides(leftCurlPose)),
+      STAND,
+    ]);
+    expect(findReps('bicep-curl', frames).map(({ side }) => side)).toEqual(['left', 'right']);
+  });
+
+  test('both arms together are one rep', () => {
+    const frames = generateExerciseTrace('bicep-curl', { repCount: 1 });
+    expect(findReps('bicep-curl', frames).map(({ side }) => side)).toEqual(['both']);
+  });
+
+  test.each(['high-knees', 'mountain-climber'] as const)(
+    'the 0.4 s minimum applies per side in %s',
+    (exerciseId) => {
+      const peakPose = getPeakPose(exerciseId);
+      const start = moveTo(EXERCISE_MOTIONS[exerciseId].startPose, 300);
+      const strides = Array.from({ length: 10 }, (_, index) =>
+        moveTo(index % 2 === 0 ? peakPose : swapSides(peakPose), 300),
+      );
+      expect(findReps(exerciseId, renderKeyframes([start, ...strides, start, start]))).toHaveLength(
+        10,
+      );
+    },
+  );
+});
+
+describe('occlusion', () => {
+  const { leftKnee, rightKnee, leftWrist, rightWrist } = LANDMARK_INDEX;
+  /** The three squats last from 500 to 2500, 4500 and 6500 ms. */
+  const countSquats = (occlusion: Occlusion) =>
+    findReps(
+      'squat',
+      generateExerciseTrace('squat', { repCount: 3, fps: 15, occlusions: [occlusion] }),
+    ).length;
+
+  test('a brief loss of tracking does not lose the rep', () => {
+    expect(countSquats({ startMs: 3600, endMs: 4000 })).toBe(3);
+  });
+
+  test('counting pauses while a required joint is hidden on both sides', () => {
+    expect(
+      countSquats({ startMs: 2500, endMs: 4500, landmarkIndices: [leftKnee, rightKnee] }),
+    ).toBe(2);
+  });
+
+  test('one visible side is enough', () => {
+    expect(countSquats({ startMs: 0, endMs: 7000, landmarkIndices: [leftKnee] })).toBe(3);
+  });
+
+  test('joints that the exercise does not need may be hidden', () => {
+    expect(countSquats({ startMs: 0, endMs: 7000, landmarkIndices: [leftWrist, rightWrist] })).toBe(
+      3,
+    );
+  });
+
+  test('tracking that returns in mid-rep invents no rep', () => {
+    expect(countSquats({ startMs: 1500, endMs: 5500 })).toBe(0);
+  });
+});
