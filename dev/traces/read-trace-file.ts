@@ -24,7 +24,7 @@ const traceFileSchema = z.object({
   ),
 });
 
-export interface Trace {
+interface Trace {
   exercise: string | null;
   /** Any count from `min` to `max` is exact. Null for a file without labels. */
   repCountRange: { min: number; max: number } | null;

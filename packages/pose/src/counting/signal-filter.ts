@@ -6,7 +6,7 @@ export function computeMedian(values: readonly number[]): number {
   return (lower + upper) / 2;
 }
 
-export interface FilterSettings {
+interface FilterSettings {
   medianWindowMs: number;
   timeConstantMs: number;
 }

@@ -4,7 +4,7 @@
  */
 export type Direction = readonly [pitch: number, spread: number];
 
-export interface LimbPose {
+interface LimbPose {
   upperArm: Direction;
   forearm: Direction;
   thigh: Direction;

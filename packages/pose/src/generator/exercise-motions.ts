@@ -2,7 +2,7 @@ import type { CountedExerciseId } from '../counting/exercises';
 import { derivePose, STANDING_POSE, type BodyPose } from './body-pose';
 import type { Anchor } from './skeleton';
 
-export interface ExerciseMotion {
+interface ExerciseMotion {
   startPose: BodyPose;
   /** The poses from `startPose` to the full range. A rep passes them and returns in reverse. */
   path: readonly BodyPose[];

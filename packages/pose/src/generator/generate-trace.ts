@@ -4,7 +4,7 @@ import { derivePose, interpolatePose, STANDING_POSE, swapSides, type Keyframe } 
 import { EXERCISE_MOTIONS } from './exercise-motions';
 import { renderTrace, type RenderOptions } from './render-trace';
 
-export interface RepOptions {
+interface RepOptions {
   repCount: number;
   /** Defaults to the exercise's usual tempo. */
   repDurationMs?: number;
