@@ -1,0 +1,196 @@
+// This import installs the mocks of expo-router, so it precedes the app's modules.
+import { act, screen } from 'expo-router/testing-library';
+
+import type { Profile } from '@fitness/domain/profile';
+import { computeRouteDistanceM } from '@fitness/domain/routes';
+
+import { CREDENTIALS_KEY } from '../../apps/mobile/src/data/auth/authenticator';
+import { registerHeadlessRecording } from '../../apps/mobile/src/features/outdoor';
+import { answerConfirmation, pressControl } from './actions';
+import { advanceTime, createSignedInPhone } from './create-phone';
+
+type Phone = Awaited<ReturnType<typeof createSignedInPhone>>;
+
+async function startRun(profileFields: Partial<Profile> = {}): Promise<Phone> {
+  const phone = await createSignedInPhone(profileFields);
+  await phone.launchApp('/outdoor?sport=running');
+  await pressControl('Start run');
+  return phone;
+}
+
+function skipTime(durationSec: number) {
+  jest.setSystemTime(Date.now() + durationSec * 1000);
+}
+
+/** Moves along the sample course, by default at 5:00 per km. */
+async function travel({ fakes }: Phone, distanceM: number, durationSec = distanceM * 0.3) {
+  skipTime(durationSec);
+  act(() => fakes.location.emitTravel(distanceM, durationSec));
+  await advanceTime();
+}
+
+async function endActivity({ store }: Phone) {
+  await pressControl('End');
+  await answerConfirmation('End and save');
+  const [session] = store.list('sessions');
+  if (!session) throw new Error('expected a saved session');
+  return session;
+}
+
+/** Matches within 5 m, which the corners of the course can cost. */
+const expectDistance = (distanceM: number) => expect.closeTo(distanceM, -1);
+
+describe('recording', () => {
+  it('shows the time, distance and pace', async () => {
+    await travel(await startRun(), 200);
+    await advanceTime(500);
+    const labels = ['Time: 1:00', /^Distance: 0\.19 km$/, /^Pace: 5:0\d \/km$/];
+    expect(labels.filter((label) => screen.queryByLabelText(label) === null)).toEqual([]);
+  });
+
+  it('shows the speed of a ride in the unit of the profile', async () => {
+    const phone = await createSignedInPhone({ distanceUnit: 'mi' });
+    await phone.launchApp('/outdoor?sport=cycling');
+    await pressControl('Start ride');
+    await travel(phone, 200, 25);
+    await advanceTime(500);
+    expect(screen.getByLabelText('Speed: 17.9 mph')).toBeOnTheScreen();
+  });
+
+  it('speaks each split once, also behind a locked screen', async () => {
+    const phone = await startRun();
+    act(() => phone.fakes.lifecycle.setForeground(false));
+    await travel(phone, 1100);
+    await travel(phone, 100);
+    expect(phone.fakes.speech.getSpokenTexts()).toEqual([
+      expect.stringMatching(/^1 kilometre in 5 minutes.*\. Pace 5 minutes.* per kilometre\.$/),
+    ]);
+  });
+
+  it('speaks no split when the voice is muted', async () => {
+    const phone = await startRun();
+    await pressControl('Mute voice');
+    await travel(phone, 1100);
+    expect(phone.fakes.speech.getSpokenTexts()).toEqual([]);
+  });
+
+  it('counts neither the time nor the distance of a pause', async () => {
+    const phone = await startRun();
+    await travel(phone, 200);
+    await pressControl('Pause');
+    await travel(phone, 500);
+    await pressControl('Resume');
+    await travel(phone, 100);
+    expect(await endActivity(phone)).toMatchObject({
+      activeSec: 90,
+      distanceM: expectDistance(300),
+    });
+  });
+
+  it('stores a route that reproduces the distance of the session', async () => {
+    const phone = await startRun();
+    await travel(phone, 1500);
+    const session = await endActivity(phone);
+    const routePoints = phone.store.get('recordings', session.id)?.routePoints ?? [];
+    expect(computeRouteDistanceM(routePoints)).toBe(session.distanceM);
+  });
+
+  it('stops location updates at the end', async () => {
+    const phone = await startRun();
+    await travel(phone, 100);
+    await endActivity(phone);
+    expect(phone.fakes.location.isRecording()).toBe(false);
+  });
+
+  it('discards a run that ends within 10 seconds', async () => {
+    const phone = await startRun();
+    skipTime(9);
+    await pressControl('End');
+    await answerConfirmation('Discard');
+    expect(phone.store.list('sessions')).toMatchObject([{ state: 'discarded' }]);
+  });
+
+  it('exports the route as GPX from the summary', async () => {
+    const phone = await startRun();
+    await travel(phone, 300);
+    await endActivity(phone);
+    await pressControl(/^Export GPX/);
+    expect(phone.fakes.files.getSharedFiles()).toMatchObject([
+      {
+        name: expect.stringMatching(/^run-.*\.gpx$/),
+        text: expect.stringContaining('<trkpt lat="43.507450"'),
+      },
+    ]);
+  });
+});
+
+describe('without a position', () => {
+  it('says that it is waiting for GPS', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.location.setPosition(null);
+    await phone.launchApp('/outdoor?sport=running');
+    expect(await screen.findByText('Waiting for GPS')).toBeOnTheScreen();
+  });
+
+  it('gets ready once a denied permission is granted in Settings', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.location.setPermission('denied');
+    await phone.launchApp('/outdoor?sport=running');
+    await pressControl('Open Settings');
+    phone.fakes.location.setPermission('granted');
+    expect(await screen.findByRole('button', { name: 'Start run' })).toBeOnTheScreen();
+  });
+
+  it('records the time alone when the permission is denied', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.location.setPermission('denied');
+    await phone.launchApp('/outdoor?sport=running');
+    await pressControl('Record time only');
+    skipTime(600);
+    expect(await endActivity(phone)).toMatchObject({ activeSec: 600, distanceM: 0 });
+  });
+});
+
+describe('after the app is killed', () => {
+  it('resumes from Home without counting the gap', async () => {
+    const phone = await startRun();
+    await travel(phone, 200);
+    screen.unmount();
+    await travel(phone, 1000);
+    await phone.launchApp('/');
+    await pressControl('Resume run');
+    await travel(phone, 100);
+    expect(await endActivity(phone)).toMatchObject({
+      activeSec: 90,
+      distanceM: expectDistance(300),
+    });
+  });
+
+  async function startRunAndUnmount(): Promise<Phone> {
+    const phone = await createSignedInPhone();
+    registerHeadlessRecording(phone.fakes);
+    await phone.launchApp('/outdoor?sport=running');
+    await pressControl('Start run');
+    await travel(phone, 200);
+    screen.unmount();
+    return phone;
+  }
+
+  it('stores the fixes that arrive with no React tree mounted', async () => {
+    const phone = await startRunAndUnmount();
+    await travel(phone, 100);
+    await travel(phone, 300);
+    await phone.launchApp('/outdoor');
+    expect(await endActivity(phone)).toMatchObject({
+      activeSec: 180,
+      distanceM: expectDistance(600),
+    });
+  });
+
+  it('stops location updates when nobody is signed in', async () => {
+    const phone = await startRunAndUnmount();
+    await phone.fakes.secureStorage.deleteItem(CREDENTIALS_KEY);
+    await travel(phone, 10);
+    expect(phone.fakes.location.isRecording()).toBe(false);
+  });
+});
