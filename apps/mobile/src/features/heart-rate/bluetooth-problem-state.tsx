@@ -13,11 +13,11 @@ const PROBLEM_TEXTS: Record<BluetoothProblem, { title: string; message: string }
   },
   denied: {
     title: 'Allow Bluetooth',
-    message: 'The app needs Bluetooth access to read your monitor. Workouts also work without one.',
+    message: 'The app needs Bluetooth to read your monitor. You can still train without one.',
   },
   unsupported: {
     title: 'No Bluetooth',
-    message: 'This phone cannot connect to a heart-rate monitor. Workouts also work without one.',
+    message: 'This phone cannot connect to a heart-rate monitor. You can still train without one.',
   },
 };
 

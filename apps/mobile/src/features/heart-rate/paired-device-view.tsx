@@ -78,8 +78,8 @@ export function PairedDeviceView({ device }: { device: HeartRateDevice }) {
               {zoneStyle?.name ?? 'No reading'}
             </Text>
           </Column>
-          <Glow size={88} color={heartColor}>
-            <Heart size={40} color={heartColor} fill={bpm === null ? 'none' : heartColor} />
+          <Glow size={72} color={heartColor}>
+            <Heart size={32} color={heartColor} fill={bpm === null ? 'none' : heartColor} />
           </Glow>
         </Row>
         <Text variant="caption">{STATUS_HINTS[status]}</Text>
@@ -91,5 +91,5 @@ export function PairedDeviceView({ device }: { device: HeartRateDevice }) {
 
 const styles = StyleSheet.create({
   name: { flex: 1 },
-  bpm: createDisplayStyle(84),
+  bpm: createDisplayStyle(76),
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import {
   computeActiveMs,
@@ -17,70 +17,84 @@ import { formatDistanceValue, getRateQuantity, SPORT_TEXTS } from './route-forma
 import type { LiveRoute } from './route-reader';
 
 const MIN_HEIGHT_FOR_LARGE_TYPE = 700;
+/** "99.99" and "59:59" are the longest values that fit in large type. */
+const MAX_LARGE_VALUE_LENGTH = 5;
+
+function useHasRoomForLargeType(value: string): boolean {
+  const { height } = useWindowDimensions();
+  return height >= MIN_HEIGHT_FOR_LARGE_TYPE && value.length <= MAX_LARGE_VALUE_LENGTH;
+}
+
+interface MainMetricProps {
+  label: string;
+  value: string;
+  unit?: string;
+  isPaused: boolean;
+}
+
+function MainMetric({ label, value, unit = '', isPaused }: MainMetricProps) {
+  const valueStyle = createDisplayStyle(useHasRoomForLargeType(value) ? 112 : 80);
+  return (
+    <Row
+      gap={spacing.sm}
+      align="baseline"
+      accessible
+      role="group"
+      aria-label={`${label}: ${value} ${unit}`.trim()}
+    >
+      <Text
+        variant="numberLarge"
+        color={isPaused ? colors.textMuted : colors.text}
+        style={valueStyle}
+      >
+        {value}
+      </Text>
+      <Text variant="number" color={colors.textMuted}>
+        {unit}
+      </Text>
+    </Row>
+  );
+}
 
 interface LiveMetricsProps {
   activity: OutdoorActivity;
   route: LiveRoute;
   nowMs: number;
+  isTimeOnly: boolean;
 }
 
-export function LiveMetrics({ activity, route, nowMs }: LiveMetricsProps) {
+export function LiveMetrics({ activity, route, nowMs, isTimeOnly }: LiveMetricsProps) {
   const { distanceUnit } = useProfile();
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_TYPE;
   const { sport, isPaused, startedAtMs } = activity;
-  const { rateLabel, averageRateLabel } = SPORT_TEXTS[sport];
   const activeMs = computeActiveMs(activity, nowMs);
-  const currentSpeedMps = isPaused
-    ? null
-    : computeCurrentSpeedMps(route.points, nowMs - startedAtMs);
-  const distanceValue = formatDistanceValue(route.distanceM, distanceUnit);
-  const size = isCompact ? 'number' : 'numberLarge';
+  const time = formatClock(activeMs / 1000);
+  const size = useHasRoomForLargeType(time) ? 'numberLarge' : 'number';
+  if (isTimeOnly) return <MainMetric label="Time" value={time} isPaused={isPaused} />;
 
+  const { rateLabel, averageRateLabel } = SPORT_TEXTS[sport];
+  const speedMps = isPaused
+    ? computeSpeedMps(route.distanceM, activeMs)
+    : computeCurrentSpeedMps(route.points, nowMs - startedAtMs);
   return (
-    <Column gap={isCompact ? spacing.xs : spacing.md}>
-      <Row
-        gap={spacing.sm}
-        align="baseline"
-        accessible
-        role="group"
-        aria-label={`Distance: ${distanceValue} ${distanceUnit}`}
-      >
-        <Text
-          variant="numberLarge"
-          color={isPaused ? colors.textMuted : colors.text}
-          style={isCompact ? styles.compactDistance : styles.distance}
-        >
-          {distanceValue}
-        </Text>
-        <Text variant="number" color={colors.textMuted}>
-          {distanceUnit}
-        </Text>
-      </Row>
+    <Column gap={spacing.xs}>
+      <MainMetric
+        label="Distance"
+        value={formatDistanceValue(route.distanceM, distanceUnit)}
+        unit={distanceUnit}
+        isPaused={isPaused}
+      />
       <Row align="flex-start">
         <Column isFlexible>
-          <Metric label="Time" value={formatClock(activeMs / 1000)} size={size} />
+          <Metric label="Time" value={time} size={size} />
         </Column>
         <Column isFlexible>
-          {isPaused ? (
-            <Metric
-              label={averageRateLabel}
-              size={size}
-              {...getRateQuantity(sport, computeSpeedMps(route.distanceM, activeMs), distanceUnit)}
-            />
-          ) : (
-            <Metric
-              label={rateLabel}
-              size={size}
-              {...getRateQuantity(sport, currentSpeedMps, distanceUnit)}
-            />
-          )}
+          <Metric
+            label={isPaused ? averageRateLabel : rateLabel}
+            size={size}
+            {...getRateQuantity(sport, speedMps, distanceUnit)}
+          />
         </Column>
       </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  distance: createDisplayStyle(112),
-  compactDistance: createDisplayStyle(80),
-});

@@ -14,7 +14,7 @@ import {
 import { useServices } from '../../services/services-context';
 import { Badge } from '../../ui/badge';
 import { Button, IconButton } from '../../ui/button';
-import { ListGroup, ListRow } from '../../ui/list-row';
+import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { SPORT_APPEARANCES } from '../../ui/sport-appearance';
 import { Row } from '../../ui/stack';
@@ -75,26 +75,34 @@ export function RecordingView({
       header={<RecorderHeader title={SPORT_TEXTS[activity.sport].title} backLabel="Minimise" />}
       footer={controls}
     >
-      <MapPanel
-        routePoints={points}
-        currentPosition={latestFix && isUsableFix(latestFix) ? latestFix : null}
-        color={SPORT_APPEARANCES[activity.sport].color}
-        status={
-          <StatusBadge isPaused={activity.isPaused} quality={getSignalQuality(latestFix, nowMs)} />
-        }
-      />
-      {isLocationRefused && (
-        <ListGroup>
-          <ListRow
-            title="Recording time only"
-            subtitle="Allow location in Settings for distance"
-            icon={MapPinOff}
-            iconColor={colors.warning}
-            onPress={device.openSettings}
-          />
-        </ListGroup>
+      {isLocationRefused ? (
+        <EmptyState
+          icon={MapPinOff}
+          color={colors.warning}
+          title="Time only"
+          message="Distance and pace need your location."
+        >
+          <Button label="Open Settings" isCompact onPress={device.openSettings} />
+        </EmptyState>
+      ) : (
+        <MapPanel
+          routePoints={points}
+          currentPosition={latestFix && isUsableFix(latestFix) ? latestFix : null}
+          color={SPORT_APPEARANCES[activity.sport].color}
+          status={
+            <StatusBadge
+              isPaused={activity.isPaused}
+              quality={getSignalQuality(latestFix, nowMs)}
+            />
+          }
+        />
       )}
-      <LiveMetrics activity={activity} route={route} nowMs={nowMs} />
+      <LiveMetrics
+        activity={activity}
+        route={route}
+        nowMs={nowMs}
+        isTimeOnly={isLocationRefused && points.length === 0}
+      />
     </Screen>
   );
 }

@@ -42,12 +42,14 @@ function listSplitRows({ routePoints, sport, unit }: SplitListProps) {
     },
   );
   const maxSpeedMps = Math.max(...rows.map((row) => row.speedMps ?? 0));
+  const fastestRate = getRateQuantity(sport, maxSpeedMps, unit);
   return rows.map(({ label, speedMps }) => {
+    const rate = getRateQuantity(sport, speedMps, unit);
     const speedFraction = speedMps === null ? 0 : speedMps / maxSpeedMps;
     return {
       label,
-      rate: getRateQuantity(sport, speedMps, unit),
-      isFastest: speedFraction === 1,
+      rate,
+      isFastest: rate.value === fastestRate.value,
       barFraction: Math.max(MIN_BAR_FRACTION, (speedFraction - BAR_BASELINE) / (1 - BAR_BASELINE)),
     };
   });
