@@ -59,15 +59,17 @@ export async function setUpTestServer(options: TestServerOptions = {}): Promise<
   const context = createContext(config, {
     clock,
     mailer: options.mailer ?? { sendMail: async (mail) => void sentMails.push(mail) },
-    logDestination: { write: (line) => logLines.push(line) },
+    logDestination: {
+      write(line) {
+        logLines.push(line);
+        // A failing test would otherwise show only "internal server error".
+        if (line.includes('"msg":"request failed"')) console.error(JSON.parse(line));
+      },
+    },
   });
   const app = buildApp(context);
   app.addHook('onRoute', ({ method, url }) => {
     if (method !== 'HEAD') routes.push(`${method} ${url}`);
-  });
-  app.addHook('onError', async (_request, _reply, error) => {
-    // A test would otherwise see only "internal server error".
-    if ((error.statusCode ?? 500) === 500 && config.LOG_LEVEL !== 'silent') console.error(error);
   });
   await app.ready();
 

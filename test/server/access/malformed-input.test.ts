@@ -13,7 +13,7 @@ import {
 } from '../../factories';
 import { setUpTestServer } from '../test-server';
 import { SIGNED_IN_ROLES } from './access-case';
-import { ACCESS_CASES, createActors, getCaseName } from './access-table';
+import { ACCESS_CASES, createActors, getRoute } from './access-table';
 import { listMutations, type Mutation } from './mutations';
 
 const server = await setUpTestServer();
@@ -37,10 +37,14 @@ function findFault(
 }
 
 describe('each malformed field gets a 4xx that names it', () => {
-  for (const accessCase of ACCESS_CASES) {
+  const casesByRoute = new Map(
+    ACCESS_CASES.map((accessCase) => [getRoute(accessCase), accessCase]),
+  );
+
+  for (const [route, accessCase] of casesByRoute) {
     if (!('arrange' in accessCase)) continue;
 
-    test(getCaseName(accessCase), async () => {
+    test(route, async () => {
       const actors = await createActors(server);
       const { input } = await accessCase.arrange(actors, server);
       // A permitted caller's request reaches the deepest code.

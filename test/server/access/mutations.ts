@@ -12,6 +12,10 @@ export interface Mutation {
 const ALWAYS_INVALID_VALUES: Record<string, unknown> = {
   'NUL character': 'a\0b',
   'long text': 'x'.repeat(10_000),
+};
+
+/** In a URL, a number is also valid text. */
+const EXTREME_NUMBERS = {
   'largest number': Number.MAX_VALUE,
   'smallest number': -Number.MAX_VALUE,
 };
@@ -35,10 +39,10 @@ const SUSPECT_VALUES: Record<string, unknown> = {
   'empty object': {},
 };
 
-function listFieldPaths(value: unknown, path: string[]): string[][] {
-  if (typeof value !== 'object' || value === null) return [path];
+function listFields(value: unknown, path: string[]): { path: string[]; value: unknown }[] {
+  if (typeof value !== 'object' || value === null) return [{ path, value }];
   const entries = Object.entries(Array.isArray(value) ? value.slice(0, 1) : value);
-  return [path, ...entries.flatMap(([key, child]) => listFieldPaths(child, [...path, key]))];
+  return [{ path, value }, ...entries.flatMap(([key, child]) => listFields(child, [...path, key]))];
 }
 
 function replaceField(
@@ -54,15 +58,17 @@ function replaceField(
 
 /** Returns one copy of `input` for each pair of a field and a replacement value. */
 export function listMutations(input: RequestInput): Mutation[] {
-  const fieldPaths = [
-    ...listFieldPaths(input.params, ['params']).slice(1),
-    ...listFieldPaths(input.query, ['query']).slice(1),
-    ...(input.body === undefined ? [] : listFieldPaths(input.body, ['body'])),
+  const fields = [
+    ...listFields(input.params, ['params']).slice(1),
+    ...listFields(input.query, ['query']).slice(1),
+    ...(input.body === undefined ? [] : listFields(input.body, ['body'])),
   ];
-  return fieldPaths.flatMap((path) => {
+  return fields.flatMap(({ path, value }) => {
+    const isJson = path[0] === 'body';
     const invalidValues = {
       ...ALWAYS_INVALID_VALUES,
-      ...(path[0] === 'body' && ALWAYS_INVALID_JSON_VALUES),
+      ...(isJson && ALWAYS_INVALID_JSON_VALUES),
+      ...((isJson || typeof value === 'number') && EXTREME_NUMBERS),
     };
     return Object.entries({ ...invalidValues, ...SUSPECT_VALUES }).map(([label, replacement]) => ({
       fieldPath: path.join('.'),

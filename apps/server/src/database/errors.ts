@@ -1,7 +1,8 @@
 import pg from 'pg';
 
-// Connection exception, insufficient resources, and operator intervention (shutdown, timeout).
-const UNAVAILABLE_STATE_PATTERN = /^(08|53|57)/;
+// Connection exception, deadlock, insufficient resources, and shutdown or timeout.
+const UNAVAILABLE_STATE_PATTERN = /^(08|40|53|57)/;
+const FOREIGN_KEY_VIOLATION_STATE = '23503';
 // Data exception, integrity constraint violation, and program limit exceeded.
 const INVALID_DATA_STATE_PATTERN = /^(22|23|54)/;
 const NETWORK_CODE_PATTERN =
@@ -21,4 +22,9 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
 /** Returns whether PostgreSQL refused a statement's values, so that a retry would fail too. */
 export function isInvalidDataError(error: unknown): error is pg.DatabaseError {
   return error instanceof pg.DatabaseError && INVALID_DATA_STATE_PATTERN.test(error.code ?? '');
+}
+
+/** Returns whether a write referred to a row that a concurrent request has deleted. */
+export function isMissingReferenceError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION_STATE;
 }

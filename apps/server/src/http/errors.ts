@@ -1,7 +1,7 @@
 import { ApiError, type ErrorResponse } from '@fitness/domain/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { isDatabaseUnavailableError } from '../database/errors';
+import { isDatabaseUnavailableError, isMissingReferenceError } from '../database/errors';
 import { RateLimitError } from '../security/rate-limits';
 
 const ERROR_CODES_BY_STATUS: Record<number, string> = {
@@ -16,6 +16,8 @@ function convertToApiError(error: FastifyError): ApiError {
     const errorCode = ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalid_request';
     return new ApiError(error.statusCode, errorCode, error.message);
   }
+  if (isMissingReferenceError(error))
+    return new ApiError(404, 'not_found', 'a referenced record was deleted');
   if (isDatabaseUnavailableError(error)) {
     return new ApiError(503, 'service_unavailable', 'database is unavailable');
   }

@@ -1,0 +1,173 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
+import { refreshTokensEndpoint } from '@fitness/domain/auth';
+import { joinCompetitionEndpoint } from '@fitness/domain/competitions';
+import { joinEventEndpoint, saveEventEndpoint } from '@fitness/domain/events';
+import { blockUserEndpoint } from '@fitness/domain/friends';
+import { reportContentEndpoint } from '@fitness/domain/reports';
+import { getProfileEndpoint } from '@fitness/domain/sync';
+import { describe, expect, test } from 'vitest';
+
+import {
+  buildAnalysis,
+  buildBookmark,
+  buildRecording,
+  buildWorkout,
+} from '../../../../../test/factories';
+import { buildEventInput } from '../../../../../test/event-factories';
+import {
+  createParticipant,
+  readRanks,
+  saveTestCompetition,
+  submitReps,
+} from '../../../../../test/server/competitions';
+import { findTablesContaining } from '../../../../../test/server/find-stored-text';
+import { makeFriends } from '../../../../../test/server/make-friends';
+import { signIn } from '../../../../../test/server/sign-in';
+import { setUpTestServer } from '../../../../../test/server/test-server';
+import { createTokenPair } from '../auth';
+import { findRecord, saveRecord } from '../sync';
+
+const server = await setUpTestServer();
+
+/** Creates a user who has used every feature, and a friend who shares a competition with them. */
+async function createActiveUser() {
+  const user = await server.createUser({ displayName: randomUUID().slice(0, 30) });
+  const competition = await saveTestCompetition(server, user);
+  const friend = await createParticipant(server, competition);
+  const stranger = await server.createUser();
+  await makeFriends(user, friend);
+  await submitReps(user, competition, 40);
+  await submitReps(friend, competition, 30);
+
+  const workout = await user.saveRecord('workouts', buildWorkout({ isPublic: true }));
+  await user.saveRecord('recordings', buildRecording());
+  await user.saveRecord('bookmarks', buildBookmark());
+  await saveRecord(server.database, 'analyses', user.id, buildAnalysis());
+  await server.database
+    .insertInto('analysisUsage')
+    .values({ userId: user.id, day: '2026-03-04', runCount: 1 })
+    .execute();
+
+  const params = { id: randomUUID() };
+  await user.call(saveEventEndpoint, { params, body: buildEventInput(server.clock.now()) });
+  await user.call(joinEventEndpoint, { params });
+  await user.call(blockUserEndpoint, { params: { id: stranger.id } });
+  const report = {
+    contentType: 'workout',
+    contentId: workout.id,
+    reason: 'spam',
+    note: '',
+  } as const;
+  await user.call(reportContentEndpoint, { body: { ...report, authorId: stranger.id } });
+  await stranger.call(reportContentEndpoint, { body: { ...report, authorId: user.id } });
+  return {
+    user,
+    friend,
+    competition,
+    workout,
+    tokens: await createTokenPair(server.context, user.id),
+  };
+}
+
+describe('export', () => {
+  test('has rows in every section for a user of every feature', async () => {
+    const { user } = await createActiveUser();
+
+    const { sections } = await user.call(exportAccountEndpoint);
+
+    expect(Object.keys(sections).filter((name) => sections[name]?.length === 0)).toEqual([]);
+  });
+
+  test('holds the account and its records unchanged', async () => {
+    const user = await server.createUser();
+    const bookmark = await user.saveRecord('bookmarks', buildBookmark({ name: '=1+1 "</script>' }));
+
+    expect(await user.call(exportAccountEndpoint)).toMatchObject({
+      user: { id: user.id, email: user.email, friendCode: user.friendCode },
+      sections: { profiles: [user.profile], bookmarks: [bookmark] },
+    });
+  });
+
+  test("does not hold a friend's email address", async () => {
+    const { user, friend } = await createActiveUser();
+
+    expect((await user.send(exportAccountEndpoint)).body).not.toContain(friend.email);
+  });
+});
+
+describe('deletion', () => {
+  test("leaves the user's id, address and name in no table", async () => {
+    const { user } = await createActiveUser();
+
+    await user.call(deleteAccountEndpoint);
+
+    const texts = [user.id, user.email, user.profile.displayName];
+    const tableNames = await Promise.all(
+      texts.map((text) => findTablesContaining(server.database, text)),
+    );
+    expect(tableNames.flat()).toEqual([]);
+  });
+
+  test('revokes the access token at once', async () => {
+    const user = await server.createUser();
+
+    await user.call(deleteAccountEndpoint);
+
+    await expect(user.call(getProfileEndpoint)).rejects.toMatchObject({ statusCode: 401 });
+  });
+
+  test('revokes the refresh token', async () => {
+    const { user, tokens } = await createActiveUser();
+
+    await user.call(deleteAccountEndpoint);
+
+    await expect(
+      server.anonymous.call(refreshTokensEndpoint, { body: tokens }),
+    ).rejects.toMatchObject({ statusCode: 401 });
+  });
+
+  test('lets the address sign in to a new account', async () => {
+    const user = await server.createUser();
+    await user.call(deleteAccountEndpoint);
+
+    expect((await signIn(server, user.email)).user.id).not.toBe(user.id);
+  });
+
+  test("leaves the user's competition working for the other participants", async () => {
+    const { user, friend, competition } = await createActiveUser();
+
+    await user.call(deleteAccountEndpoint);
+    await submitReps(friend, competition, 35);
+
+    expect(await readRanks(friend, competition)).toEqual([[1, 35]]);
+  });
+
+  test("leaves another user's copy of a shared workout", async () => {
+    const { user, friend, workout } = await createActiveUser();
+    const copy = await friend.saveRecord('workouts', {
+      ...workout,
+      id: randomUUID(),
+      source: 'copied',
+    });
+
+    await user.call(deleteAccountEndpoint);
+
+    expect(await findRecord(server.database, 'workouts', friend.id, copy.id)).toEqual(copy);
+  });
+
+  test('a write that overlaps it in another process gets a 4xx', async () => {
+    const competition = await saveTestCompetition(server, await server.createUser());
+    const user = await server.createUser();
+    await user.call(getProfileEndpoint);
+
+    await server.database.deleteFrom('users').where('id', '=', user.id).execute();
+
+    const { statusCode } = await user.send(joinCompetitionEndpoint, {
+      params: { id: competition.id },
+    });
+    // It is 401 if the token has left this process's cache in the meantime.
+    expect(statusCode).toBeOneOf([401, 404]);
+  });
+});

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+
+import { getCompetitionEndpoint } from '@fitness/domain/competitions';
+import { getEventEndpoint, saveEventEndpoint } from '@fitness/domain/events';
+import { type ContentType, type Report, reportContentEndpoint } from '@fitness/domain/reports';
+import { getSharedWorkoutEndpoint } from '@fitness/domain/workouts';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { buildWorkout } from '../../../../../test/factories';
+import { buildEventInput } from '../../../../../test/event-factories';
+import { saveTestCompetition } from '../../../../../test/server/competitions';
+import { setUpTestServer } from '../../../../../test/server/test-server';
+import type { TestUser } from '../../../../../test/server/test-user';
+import {
+  dismissReport,
+  hideReportedContent,
+  listOpenReports,
+  restoreReportedContent,
+} from './moderation';
+
+const TITLE = 'Buy pills';
+
+const server = await setUpTestServer();
+const { context } = server;
+let author: TestUser;
+let reporter: TestUser;
+
+beforeEach(async () => {
+  await server.database.deleteFrom('reports').execute();
+  [author, reporter] = await Promise.all([server.createUser(), server.createUser()]);
+});
+
+const READ_ENDPOINTS = {
+  workout: getSharedWorkoutEndpoint,
+  competition: getCompetitionEndpoint,
+  event: getEventEndpoint,
+};
+
+const PUBLISHERS: Record<ContentType, (id: string) => Promise<unknown>> = {
+  workout: (id) => author.saveRecord('workouts', buildWorkout({ id, name: TITLE, isPublic: true })),
+  competition: (id) => saveTestCompetition(server, author, { id, title: TITLE }),
+  event: (id) =>
+    author.call(saveEventEndpoint, {
+      params: { id },
+      body: buildEventInput(server.clock.now(), { title: TITLE, description: '' }),
+    }),
+};
+
+function buildReport(fields: Partial<Report> = {}): Report {
+  return {
+    contentType: 'workout',
+    contentId: randomUUID(),
+    authorId: author.id,
+    reason: 'spam',
+    note: '',
+    ...fields,
+  };
+}
+
+async function publishAndReport(contentType: ContentType) {
+  const body = buildReport({ contentType });
+  await PUBLISHERS[contentType](body.contentId);
+  await reporter.call(reportContentEndpoint, { body });
+  const [report] = await listOpenReports(context);
+  return { ...body, reportId: String(report?.id) };
+}
+
+async function getReadStatus({ contentType, contentId, authorId }: Report): Promise<number> {
+  return (await reporter.send(READ_ENDPOINTS[contentType], { params: { id: contentId, authorId } }))
+    .statusCode;
+}
+
+describe.each(['workout', 'competition', 'event'] as const)('a reported %s', (contentType) => {
+  test('is listed for the operator with its text', async () => {
+    await publishAndReport(contentType);
+
+    expect(await listOpenReports(context)).toMatchObject([
+      { contentType, contentText: TITLE, reason: 'spam' },
+    ]);
+  });
+
+  test('is invisible once hidden, also after its author saves it again', async () => {
+    const report = await publishAndReport(contentType);
+
+    await hideReportedContent(context, report.reportId);
+    await PUBLISHERS[contentType](report.contentId);
+
+    expect(await getReadStatus(report)).toBe(404);
+  });
+
+  test('is visible again once restored', async () => {
+    const report = await publishAndReport(contentType);
+    await hideReportedContent(context, report.reportId);
+
+    await restoreReportedContent(context, report.reportId);
+
+    expect(await getReadStatus(report)).toBe(200);
+  });
+});
+
+test("hiding a workout leaves another author's workout with the same id visible", async () => {
+  const report = await publishAndReport('workout');
+  const otherAuthor = await server.createUser();
+  await otherAuthor.saveRecord('workouts', buildWorkout({ id: report.contentId, isPublic: true }));
+
+  await hideReportedContent(context, report.reportId);
+
+  expect(await getReadStatus({ ...report, authorId: otherAuthor.id })).toBe(200);
+});
+
+test('dismissing a report resolves every report about its content', async () => {
+  const { reportId, ...body } = await publishAndReport('workout');
+  await (await server.createUser()).call(reportContentEndpoint, { body });
+
+  await dismissReport(context, reportId);
+
+  expect(await listOpenReports(context)).toEqual([]);
+});
+
+test('a repeated report replaces the earlier one', async () => {
+  const body = buildReport();
+  await reporter.call(reportContentEndpoint, { body });
+
+  await reporter.call(reportContentEndpoint, { body: { ...body, reason: 'unsafe' } });
+
+  expect(await listOpenReports(context)).toMatchObject([{ reason: 'unsafe' }]);
+});
+
+test('the 31st report in an hour gets 429', async () => {
+  await Promise.all(
+    Array.from({ length: 30 }, () => reporter.call(reportContentEndpoint, { body: buildReport() })),
+  );
+
+  expect((await reporter.send(reportContentEndpoint, { body: buildReport() })).statusCode).toBe(
+    429,
+  );
+});

@@ -1,0 +1,64 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
+
+import { beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
+
+import { DEVELOPMENT_ENVIRONMENT } from '../../dev/server/environment';
+import { buildServer, getBuiltEntryPath, startServerProcess } from './server-process';
+import { createThrowawayDatabase } from './throwaway-database';
+
+const database = await createThrowawayDatabase(inject('templateDatabaseName'));
+const environment = { ...DEVELOPMENT_ENVIRONMENT, DATABASE_URL: database.url };
+
+beforeAll(buildServer);
+
+function runEntry(
+  name: 'main' | 'moderate',
+  env: Record<string, string>,
+  ...entryArguments: string[]
+) {
+  return spawnSync(process.execPath, [getBuiltEntryPath(name), ...entryArguments], {
+    env,
+    encoding: 'utf8',
+    timeout: 30_000,
+  });
+}
+
+test('the built server refuses to start without its secrets', () => {
+  expect(
+    runEntry('main', { ...environment, TOKEN_SECRET: '', SIGN_IN_CODE_SECRET: '' }),
+  ).toMatchObject({
+    status: 1,
+    stderr: 'invalid configuration: TOKEN_SECRET is required; SIGN_IN_CODE_SECRET is required\n',
+  });
+});
+
+test('on SIGTERM the built server finishes the request in progress and exits with 0', async () => {
+  const server = await startServerProcess(environment);
+  onTestFinished(async () => void (await server.stop()));
+  const request = createRequest(`${server.url}/v1/auth/revoke`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  await once(request, 'continue');
+
+  const exit = server.stop();
+  await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), {
+    timeout: 5000,
+  });
+  request.end(JSON.stringify({ refreshToken: 'unknown' }));
+
+  const [response] = await once(request, 'response');
+  response.resume();
+  expect([response.statusCode, await exit]).toEqual([200, 0]);
+});
+
+test('the built moderation command reports an unknown report id', () => {
+  const reportId = crypto.randomUUID();
+
+  expect(runEntry('moderate', environment, 'hide', reportId)).toMatchObject({
+    status: 1,
+    stderr: `report ${reportId} does not exist\n`,
+  });
+});
