@@ -1,2 +1,3 @@
-export { ResumeBubbleCard } from './resume-bubble-card';
 export { GAME_MODE_TEXTS } from './game-appearance';
+export { ResumeBubbleCard } from './resume-bubble-card';
+export { useBestScore } from './round-storage';

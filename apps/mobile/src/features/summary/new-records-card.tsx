@@ -2,6 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/card';
+import { QuantityText } from '../../ui/metric';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
@@ -31,14 +32,7 @@ export function NewRecordsCard({ records }: { records: ReturnType<typeof usePers
               {metricLabel}
             </Text>
           </Column>
-          <Row gap={3} align="baseline">
-            <Text variant="number" color={colors.textOnColor}>
-              {value}
-            </Text>
-            <Text variant="captionStrong" color={colors.textOnColor}>
-              {unit}
-            </Text>
-          </Row>
+          <QuantityText value={value} unit={unit} isOnColor />
         </Row>
       ))}
     </Card>

@@ -11,29 +11,16 @@ import {
 import { useProfile } from '../../data/hooks';
 import { formatClock, formatCount, formatNumber, getWeightQuantity } from '../../ui/format';
 import { MetricCard, type MetricProps } from '../../ui/metric';
-import { colors, spacing } from '../../ui/tokens';
-
-type Tile = MetricProps & { color?: string };
+import { spacing } from '../../ui/tokens';
 
 function getScoreTiles({
-  kind,
   score,
   workoutFormat,
   roundStepCount,
   roundCount,
   stepResults,
-}: Session): Tile[] {
+}: Session): MetricProps[] {
   if (score === null) return [];
-  if (kind === 'bubble') {
-    return [
-      {
-        label: 'Score',
-        value: formatNumber(score),
-        unit: score === 1 ? 'bubble' : 'bubbles',
-        color: colors.game,
-      },
-    ];
-  }
   const extraRepCount =
     workoutFormat === 'amrap' && roundStepCount !== undefined
       ? computeRounds(stepResults, roundStepCount).extraRepCount
@@ -48,26 +35,29 @@ function getScoreTiles({
   return [scoreTile, { label: 'Rounds', value: formatNumber(roundCount), unit }];
 }
 
-function getTiles(session: Session, weightUnit: WeightUnit): Tile[] {
-  const tiles: Tile[] = [
-    { label: 'Duration', value: formatClock(session.activeSec) },
-    ...getScoreTiles(session),
-  ];
-  if (session.kind !== 'workout') return tiles;
+function getTiles(session: Session, weightUnit: WeightUnit): MetricProps[] {
+  const durationTile = { label: 'Duration', value: formatClock(session.activeSec) };
+  if (session.kind !== 'workout') return [durationTile];
 
+  const tiles: MetricProps[] = [durationTile, ...getScoreTiles(session)];
   // The score of a Tabata or an AMRAP is its rep count.
   if (session.score === null)
     tiles.push({ label: 'Reps', value: formatNumber(computeRepCount(session.stepResults)) });
   if (session.tonnageKg > 0)
     tiles.push({ label: 'Tonnage', ...getWeightQuantity(session.tonnageKg, weightUnit) });
   const form = computeMeanForm(session.stepResults);
-  if (form !== null) {
-    tiles.push(
-      { label: 'Depth', value: formatNumber(form.depth * 100), unit: '%' },
-      { label: 'Tempo', value: formatNumber(form.repDurationMs / 1000, 1), unit: 's a rep' },
-    );
-  }
-  return tiles;
+  if (form === null) return tiles;
+
+  const depth = formatNumber(form.depth * 100);
+  const tempo = formatNumber(form.repDurationMs / 1000, 1);
+  // Depth and tempo share a tile when that completes the last row.
+  return tiles.length % 2 === 1
+    ? [...tiles, { label: 'Form', value: `${depth}%`, unit: `depth · ${tempo} s a rep` }]
+    : [
+        ...tiles,
+        { label: 'Depth', value: depth, unit: '%' },
+        { label: 'Tempo', value: tempo, unit: 's a rep' },
+      ];
 }
 
 /** The session's totals, two to a row. */

@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { getSessionTitle, type Session } from '@fitness/domain/sessions';
 
 import { useRecord } from '../../data/hooks';
-import { useServices } from '../../services/services-context';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatPastDate, formatTime } from '../../ui/format';
@@ -19,9 +18,12 @@ import { Row } from '../../ui/stack';
 import { colors } from '../../ui/tokens';
 import { UnsyncedBadge } from '../../ui/unsynced-badge';
 import { AnalyseButton } from '../analysis';
+import { GAME_MODE_TEXTS } from '../bubble';
 import { SubmitToCompetitionButton } from '../competitions';
+import { useDeleteSession } from '../history';
 import { RouteSummaryCard } from '../outdoor';
 import { usePersonalRecords } from '../records';
+import { BubbleResult } from './bubble-result';
 import { Confetti } from './confetti';
 import { HeartRateCard } from './heart-rate-card';
 import { LastRunCard } from './last-run-card';
@@ -29,19 +31,16 @@ import { NewRecordsCard } from './new-records-card';
 import { ProgressionCard } from './progression-card';
 import { SessionMetrics } from './session-metrics';
 import { StepResultsCard } from './step-results-card';
-import { useStoreWrite } from './use-store-write';
 
 /** A record is celebrated right after its session, and not on each visit from the history. */
 const CELEBRATION_TIMEOUT_MS = 60_000;
-
-const GAME_MODE_LABELS = { hands: 'Hands only', 'full-body': 'Full body' };
 
 function FinishedSummary({ session, onDelete }: { session: Session; onDelete: () => void }) {
   const records = usePersonalRecords(session);
   const endDate = new Date(session.endedAt);
   const [hasJustEnded] = useState(() => Date.now() - endDate.getTime() < CELEBRATION_TIMEOUT_MS);
   const overline = [
-    session.gameMode === null ? 'Finished' : GAME_MODE_LABELS[session.gameMode],
+    session.gameMode === null ? 'Finished' : GAME_MODE_TEXTS[session.gameMode].title,
     `${formatPastDate(endDate)} ${formatTime(endDate)}`,
   ].join(' · ');
 
@@ -55,28 +54,26 @@ function FinishedSummary({ session, onDelete }: { session: Session; onDelete: ()
         }
         footer={
           <>
+            <Row justify="center">
+              <UnsyncedBadge table="sessions" recordId={session.id} />
+            </Row>
             <SubmitToCompetitionButton session={session} />
             <AnalyseButton />
           </>
         }
       >
-        <SessionMetrics session={session} />
+        {session.gameMode === null ? (
+          <SessionMetrics session={session} />
+        ) : (
+          <BubbleResult session={session} gameMode={session.gameMode} />
+        )}
         {records.length > 0 && <NewRecordsCard records={records} />}
         <ProgressionCard session={session} />
         <RouteSummaryCard session={session} />
         <HeartRateCard session={session} />
         {session.stepResults.length > 0 && <StepResultsCard session={session} />}
         <LastRunCard session={session} />
-        <Row justify="space-between">
-          <Button
-            label="Delete session"
-            icon={Trash}
-            variant="plain"
-            isCompact
-            onPress={onDelete}
-          />
-          <UnsyncedBadge table="sessions" recordId={session.id} />
-        </Row>
+        <Button label="Delete session" icon={Trash} variant="plain" isCompact onPress={onDelete} />
       </Screen>
       {hasJustEnded && records.length > 0 && <Confetti />}
     </>
@@ -85,29 +82,18 @@ function FinishedSummary({ session, onDelete }: { session: Session; onDelete: ()
 
 export function SummaryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { dialogs } = useServices();
   const session = useRecord('sessions', id);
-  const writeToStore = useStoreWrite();
+  const deleteSession = useDeleteSession();
   const [isDeleted, setIsDeleted] = useState(false);
 
-  async function deleteSession(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Delete session?',
-      message: 'It is removed from your history, stats and records.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const isRemoved = writeToStore((store) => {
-      store.remove('sessions', id);
-      if (store.get('recordings', id) !== null) store.remove('recordings', id);
-    });
-    setIsDeleted(isRemoved);
-    if (isRemoved) navigateBack();
+  async function deleteAndLeave(deletedSession: Session): Promise<void> {
+    if (!(await deleteSession(deletedSession))) return;
+    setIsDeleted(true);
+    navigateBack();
   }
 
   if (session?.state === 'finished')
-    return <FinishedSummary session={session} onDelete={() => void deleteSession()} />;
+    return <FinishedSummary session={session} onDelete={() => void deleteAndLeave(session)} />;
   // The screen stays mounted while it slides away.
   if (isDeleted) return <Screen>{null}</Screen>;
 

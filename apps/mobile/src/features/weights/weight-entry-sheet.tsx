@@ -37,7 +37,7 @@ export function WeightEntrySheet({ load, exerciseName, onSubmit, onClose }: Weig
       footer={
         <Row gap={10}>
           {load && <Button label="No weight" isFlexible onPress={() => onSubmit(null)} />}
-          <Button label="Set weight" variant="accent" isFlexible onPress={submitForm} />
+          <Button label="Save" variant="accent" isFlexible onPress={submitForm} />
         </Row>
       }
     >

@@ -1,5 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +8,7 @@ import { getExercise } from '@fitness/domain/exercises';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import { Button, IconButton } from '../../../ui/button';
+import { Glow } from '../../../ui/glow';
 import { Column, Row } from '../../../ui/stack';
 import { createDisplayStyle, Text } from '../../../ui/text';
 import { colors, spacing } from '../../../ui/tokens';
@@ -23,6 +25,23 @@ interface GetReadyViewProps extends WeightedViewProps {
   framing: FramingStatus | null;
 }
 
+function NoCameraStatus({ title, message }: { title: string; message: string }) {
+  const { isCompact } = useHudLayout();
+  return (
+    <Column gap={spacing.lg}>
+      {!isCompact && (
+        <Glow size={120} color={colors.accent}>
+          <Timer size={52} color={colors.accent} strokeWidth={1.5} />
+        </Glow>
+      )}
+      <Column gap={2} align="center">
+        <Text variant="titleSmall">{title}</Text>
+        <Text color={colors.textMuted}>{message}</Text>
+      </Column>
+    </Column>
+  );
+}
+
 export function GetReadyView({ runner, view, camera, framing, onWeightPress }: GetReadyViewProps) {
   const { isLandscape, isCompact } = useHudLayout();
   const exercise = getExercise(view.step);
@@ -31,14 +50,10 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
   useAutoStart(framing === 'ok', startCountdown);
 
   function renderStatus() {
-    if (view.isTimerMode)
-      return (
-        <Instruction text="Count by hand" detail="Tap +1 after each rep" color={colors.text} />
-      );
     if (!isCounted)
-      return (
-        <Instruction text="Timed step" detail="Start when you are ready" color={colors.text} />
-      );
+      return <NoCameraStatus title="Timed step" message="Start when you are ready." />;
+    if (view.isTimerMode)
+      return <NoCameraStatus title="Count by hand" message="Tap +1 after each rep." />;
     if (framing === null)
       return (
         <Text variant="heading" isCentered>
@@ -57,49 +72,51 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
   }
 
   return (
-    <HudFrame style={[isLandscape && styles.landscape, !isCounted && styles.opaque]}>
-      <Column isFlexible>
-        <Row align="flex-start" gap={spacing.sm}>
-          <Column gap={0} isFlexible>
-            <Text role="heading" variant="title" style={createDisplayStyle(isCompact ? 44 : 56)}>
-              Get ready
-            </Text>
-            <Text variant="heading" numberOfLines={1}>
-              {runner.plan.competitionId === null
-                ? getPlanTitle(runner.plan)
-                : 'Competition attempt'}
-            </Text>
-          </Column>
-          <Column gap={spacing.sm} align="flex-end">
-            <IconButton label="Close" icon={X} onPress={() => runner.dispatch({ type: 'end' })} />
-            <HeartRateChip />
-          </Column>
-        </Row>
+    <HudFrame style={!isCounted && styles.opaque}>
+      <Row align="flex-start" gap={spacing.sm}>
+        <Column gap={0} isFlexible>
+          <Text role="heading" variant="title" style={createDisplayStyle(isCompact ? 40 : 48)}>
+            Get ready
+          </Text>
+          <Text variant="heading" numberOfLines={1}>
+            {runner.plan.competitionId === null ? getPlanTitle(runner.plan) : 'Competition attempt'}
+          </Text>
+        </Column>
+        <HeartRateChip />
+        <IconButton label="Close" icon={X} onPress={() => runner.dispatch({ type: 'end' })} />
+      </Row>
+      <Column isFlexible style={isLandscape && styles.landscape}>
         <Column isFlexible justify="center">
           {renderStatus()}
         </Column>
-      </Column>
-      <Column isFlexible={isLandscape} justify="flex-end">
-        {view.isTimerMode && <TimerModeNotice camera={camera} />}
-        <UpNextCard
-          overline="First up"
-          view={view}
-          color={colors.accent}
-          note={
-            view.isTimerMode
-              ? undefined
-              : (exercise.phonePlacement?.instruction ?? exercise.instructions[0])
-          }
-        />
-        <Row gap={10}>
-          <Button
-            label="Weight"
-            accessibilityLabel="Set weight"
-            icon={ScanQrCode}
-            onPress={onWeightPress}
+        <Column isFlexible={isLandscape} justify="flex-end">
+          {view.isTimerMode && <TimerModeNotice camera={camera} />}
+          <UpNextCard
+            overline="First up"
+            view={view}
+            color={colors.accent}
+            note={
+              view.isTimerMode
+                ? undefined
+                : (exercise.phonePlacement?.instruction ?? exercise.instructions[0])
+            }
           />
-          <Button label="Start" icon={Play} variant="accent" isFlexible onPress={startCountdown} />
-        </Row>
+          <Row gap={10}>
+            <Button
+              label="Weight"
+              accessibilityLabel="Set weight"
+              icon={ScanQrCode}
+              onPress={onWeightPress}
+            />
+            <Button
+              label="Start"
+              icon={Play}
+              variant="accent"
+              isFlexible
+              onPress={startCountdown}
+            />
+          </Row>
+        </Column>
       </Column>
     </HudFrame>
   );

@@ -38,7 +38,7 @@ export function ManualRepButtons({ runner, view }: SessionViewProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, minHeight: 80, maxHeight: 260 },
+  row: { flex: 1, minHeight: 80 },
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.sheet },
   remove: { flex: 1, backgroundColor: colors.surfaceRaised },
   add: { flex: 2.4, backgroundColor: colors.accent },

@@ -20,8 +20,9 @@ const MAX_FONT_SIZE = 200;
 const SUFFIX_SCALE = 0.34;
 /** The mean width of a character of the display font, in ems. */
 const CHARACTER_WIDTH = 0.49;
-/** The width of the margins and of what shares the row with the readout. */
-const RESERVED_WIDTHS = { portrait: 124, landscape: 540 };
+/** In portrait, the margins and the metronome share the row. */
+const RESERVED_PORTRAIT_WIDTH = 124;
+const LANDSCAPE_WIDTH_FRACTION = 0.41;
 
 function getReadout({ step, repCount, remainingSec }: SessionView, isShowingReps: boolean) {
   const reps = formatCount(repCount, 'rep');
@@ -51,7 +52,9 @@ export function StepReadout({
   const { width, height } = useWindowDimensions();
   const { isLandscape } = useHudLayout();
   const { value, suffix, label } = getReadout(view, isShowingReps);
-  const availableWidth = width - RESERVED_WIDTHS[isLandscape ? 'landscape' : 'portrait'];
+  const availableWidth = isLandscape
+    ? width * LANDSCAPE_WIDTH_FRACTION
+    : width - RESERVED_PORTRAIT_WIDTH;
   const widthInEms = (value.length + suffix.length * SUFFIX_SCALE * 0.85) * CHARACTER_WIDTH;
   const fontSize = Math.floor(
     Math.min(MAX_FONT_SIZE, height * (isLandscape ? 0.46 : 0.25), availableWidth / widthInEms),
@@ -92,6 +95,12 @@ export function StepReadout({
 }
 
 const styles = StyleSheet.create({
-  readout: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  readout: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    pointerEvents: 'none',
+  },
   origin: { transformOrigin: 'left bottom' },
 });

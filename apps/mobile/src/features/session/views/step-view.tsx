@@ -1,6 +1,6 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { getExercise } from '@fitness/domain/exercises';
 import type { FramingStatus } from '@fitness/pose/counting';
@@ -25,8 +25,6 @@ import { StepReadout } from './step-readout';
 import { TimerModeNotice } from './timer-mode-notice';
 import type { WeightedViewProps } from './view-props';
 
-const LANDSCAPE_CONTROLS_WIDTH = 340;
-
 interface StepViewProps extends WeightedViewProps {
   camera: CameraState;
   framing: FramingStatus | null;
@@ -40,7 +38,7 @@ function CameraStage({ view, framing, motion, hintText }: StepViewProps) {
     if (view.autoAdvanceSec !== null) {
       return (
         <Instruction
-          text={`Moving on in ${view.autoAdvanceSec}`}
+          text={`Moving on in\u00a0${view.autoAdvanceSec}`}
           detail="Do a rep or tap to stay"
           color={colors.rest}
         />
@@ -62,6 +60,7 @@ function CameraStage({ view, framing, motion, hintText }: StepViewProps) {
 /** Demonstrates an exercise that the camera cannot count. */
 function UncountedStage({ view: { step } }: StepViewProps) {
   const { weightUnit } = useProfile();
+  const { isCompact } = useHudLayout();
   return (
     <Column isFlexible align="center">
       <FittedSquare maxSize={280}>
@@ -70,7 +69,9 @@ function UncountedStage({ view: { step } }: StepViewProps) {
         )}
       </FittedSquare>
       {step.plannedRepCount !== null && (
-        <Text variant="numberLarge">{describeTarget(step, weightUnit)}</Text>
+        <Text variant={isCompact ? 'number' : 'numberLarge'} isCentered>
+          {describeTarget(step, weightUnit)}
+        </Text>
       )}
     </Column>
   );
@@ -82,21 +83,11 @@ export function StepView(props: StepViewProps) {
   const isCounted = getExercise(view.step).poseModelKey !== null;
   const hasManualButtons = isCounted && view.isTimerMode;
 
-  function renderStage() {
-    if (!isCounted) return <UncountedStage {...props} />;
-    if (!hasManualButtons) return <CameraStage {...props} />;
-    return (
-      <View style={[styles.timerModeStage, isLandscape && styles.landscapeTimerModeStage]}>
-        <Column isFlexible={isLandscape}>
-          <TimerModeNotice camera={camera} />
-        </Column>
-        <Row isFlexible align="flex-end" style={styles.buttonArea}>
-          <ManualRepButtons runner={runner} view={view} />
-        </Row>
-      </View>
-    );
-  }
-
+  const notice = hasManualButtons && <TimerModeNotice camera={camera} />;
+  const readout = <StepReadout view={view} isShowingReps={isCounted} />;
+  const pulse = <MetronomePulse key={view.stepIndex} {...getTempo(view.step)} />;
+  let stage = isCounted ? <CameraStage {...props} /> : <UncountedStage {...props} />;
+  if (hasManualButtons) stage = <ManualRepButtons runner={runner} view={view} />;
   const controls = (
     <SessionControls runner={runner}>
       {view.isTimerMode ? (
@@ -118,13 +109,32 @@ export function StepView(props: StepViewProps) {
         />
       )}
       <StepHeader runner={runner} view={view} />
-      {renderStage()}
-      <Row align="flex-end" style={styles.readoutRow}>
-        <StepReadout view={view} isShowingReps={isCounted} />
-        <MetronomePulse key={view.stepIndex} {...getTempo(view.step)} />
-        {isLandscape && <View style={styles.landscapeControls}>{controls}</View>}
-      </Row>
-      {!isLandscape && controls}
+      {isLandscape ? (
+        <Row isFlexible align="stretch" gap={spacing.xl} style={styles.transparentToTouch}>
+          <Column isFlexible style={styles.transparentToTouch}>
+            {notice}
+            {readout}
+          </Column>
+          <Column style={[styles.landscapeColumn, styles.transparentToTouch]}>
+            <Row isFlexible align="stretch" style={styles.transparentToTouch}>
+              {stage}
+              <Column justify="flex-end">{pulse}</Column>
+            </Row>
+            {controls}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {notice}
+          {!hasManualButtons && stage}
+          <Row align="flex-end" style={[styles.readoutRow, styles.transparentToTouch]}>
+            {readout}
+            {pulse}
+          </Row>
+          {hasManualButtons && stage}
+          {controls}
+        </>
+      )}
     </HudFrame>
   );
 }
@@ -132,9 +142,7 @@ export function StepView(props: StepViewProps) {
 const styles = StyleSheet.create({
   opaque: { backgroundColor: colors.background },
   passive: { pointerEvents: 'none' },
-  readoutRow: { pointerEvents: 'box-none', paddingVertical: spacing.xs },
-  timerModeStage: { flex: 1, gap: spacing.md },
-  landscapeTimerModeStage: { flexDirection: 'row' },
-  buttonArea: { alignItems: 'stretch' },
-  landscapeControls: { width: LANDSCAPE_CONTROLS_WIDTH },
+  transparentToTouch: { pointerEvents: 'box-none' },
+  readoutRow: { paddingVertical: spacing.xs },
+  landscapeColumn: { width: '50%' },
 });

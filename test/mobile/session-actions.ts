@@ -1,0 +1,49 @@
+import { act } from '@testing-library/react-native';
+
+import type { Workout } from '@fitness/domain/workouts';
+import type { CountedExerciseId } from '@fitness/pose/counting';
+
+import { pressControl } from './actions';
+import { advanceTime, type createSignedInPhone } from './create-phone';
+
+export type SignedInPhone = Awaited<ReturnType<typeof createSignedInPhone>>;
+
+const COUNTDOWN_MS = 3000;
+
+/** Jumps the clock without the frames and ticks in between, which a session does not depend on. */
+export async function skipTime(durationMs: number): Promise<void> {
+  jest.setSystemTime(Date.now() + durationMs - 100);
+  await advanceTime(100);
+}
+
+/** Goes from Get ready, through the countdown, to the first step. */
+export async function beginFirstStep(): Promise<void> {
+  await pressControl('Start');
+  await skipTime(COUNTDOWN_MS);
+}
+
+export async function startWorkout(phone: SignedInPhone, workout: Workout): Promise<void> {
+  phone.store.save('workouts', workout);
+  await phone.launchApp(`/workouts/${workout.id}`);
+  await pressControl(/^Start/);
+  await beginFirstStep();
+}
+
+export async function startQuickSquats(phone: SignedInPhone): Promise<void> {
+  await phone.launchApp('/quick-session');
+  await pressControl('Squat');
+  await beginFirstStep();
+}
+
+/** Shows the reps to the camera. No time passes. */
+export async function performReps(
+  { fakes }: SignedInPhone,
+  exerciseId: CountedExerciseId,
+  repCount: number,
+): Promise<void> {
+  await act(async () => fakes.camera.performReps(exerciseId, repCount));
+}
+
+export async function scanCode({ fakes }: SignedInPhone, code: string): Promise<void> {
+  await act(async () => fakes.camera.showCode(code));
+}

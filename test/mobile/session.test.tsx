@@ -1,0 +1,238 @@
+import path from 'node:path';
+
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { Profiler, type ReactNode } from 'react';
+
+import { ServicesContext } from '../../apps/mobile/src/services/services-context';
+import { buildStep, buildWorkout } from '../factories';
+import { answerConfirmation, fillField, pressControl } from './actions';
+import { advanceTime, createSignedInPhone } from './create-phone';
+import {
+  beginFirstStep,
+  performReps,
+  scanCode,
+  type SignedInPhone,
+  skipTime,
+  startQuickSquats,
+  startWorkout,
+} from './session-actions';
+
+const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/src/app');
+const STEPS = [buildStep({ targetReps: 3, restSec: 20 }), buildStep({ exerciseId: 'lunge' })];
+
+let phone: SignedInPhone;
+const startLegs = () => startWorkout(phone, buildWorkout({ steps: STEPS }));
+const countBeats = () =>
+  phone.fakes.audio.getSoundNames().filter((name) => name === 'beat' || name === 'accent').length;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+});
+
+describe('hands-free flow', () => {
+  test('starts by itself once the user is in position', async () => {
+    await phone.launchApp('/quick-session');
+    await pressControl('Squat');
+
+    for (const durationMs of [1000, 3000, 3000]) await advanceTime(durationMs);
+
+    expect(screen.getByLabelText('0 reps')).toBeOnTheScreen();
+  });
+
+  test('speaks each count, then the rest and the next exercise', async () => {
+    await startLegs();
+    for (let repIndex = 0; repIndex < 3; repIndex += 1) await performReps(phone, 'squat', 1);
+
+    expect(phone.fakes.speech.getSpokenTexts()).toEqual([
+      'Squat, 3 reps',
+      'Go',
+      '1',
+      '2',
+      '3. Rest 20 seconds. Next: Lunge, 10 reps',
+    ]);
+  });
+
+  test('asks the user to step into view', async () => {
+    await startQuickSquats(phone);
+    await act(async () => phone.fakes.camera.leaveView());
+
+    expect(screen.getByText('Step into view')).toBeOnTheScreen();
+  });
+
+  test('stays on an idle step after a tap', async () => {
+    await startLegs();
+    await skipTime(25_000);
+    await pressControl('Stay on this step');
+    await skipTime(15_000);
+
+    expect(screen.getByLabelText('0 of 3 reps')).toBeOnTheScreen();
+  });
+
+  test('falls back to timer mode with its count when the camera fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    await startLegs();
+    await performReps(phone, 'squat', 1);
+    await act(async () => phone.fakes.camera.fail());
+    await pressControl('+1 rep');
+
+    expect(screen.getByLabelText('2 of 3 reps')).toBeOnTheScreen();
+  });
+
+  test('renders nothing for 300 frames without a rep', async () => {
+    const onRender = jest.fn();
+    const ProfiledServices = ({ children }: { children: ReactNode }) => (
+      <Profiler id="app" onRender={onRender}>
+        <ServicesContext value={phone.fakes}>{children}</ServicesContext>
+      </Profiler>
+    );
+    renderRouter(ROUTE_DIRECTORY, { initialUrl: '/quick-session', wrapper: ProfiledServices });
+    await pressControl('Squat');
+    await beginFirstStep();
+    await act(async () => phone.fakes.camera.standStill());
+    onRender.mockClear();
+
+    // Each call delivers 15 frames.
+    for (let callIndex = 0; callIndex < 20; callIndex += 1) {
+      await act(async () => phone.fakes.camera.holdPose('squat', (callIndex % 2) * 0.05));
+    }
+    const idleRenderCount = onRender.mock.calls.length;
+    await performReps(phone, 'squat', 1);
+
+    expect(idleRenderCount).toBe(0);
+    expect(onRender).toHaveBeenCalled();
+  });
+});
+
+describe('sound', () => {
+  test('plays no beat after the metronome is muted', async () => {
+    await startQuickSquats(phone);
+    await advanceTime(1500);
+    await pressControl(/^Mute metronome/);
+    const beatCount = countBeats();
+    await advanceTime(2000);
+
+    expect(beatCount).toBeGreaterThan(0);
+    expect(countBeats()).toBe(beatCount);
+  });
+
+  test('tells a user who is well ahead of the beat to slow down', async () => {
+    await startQuickSquats(phone);
+    for (let repIndex = 0; repIndex < 4; repIndex += 1) {
+      await skipTime(800);
+      await performReps(phone, 'squat', 1);
+    }
+
+    expect(screen.getByText('Slow down')).toBeOnTheScreen();
+  });
+});
+
+describe('interruptions', () => {
+  test.each([
+    ['the app leaves the foreground', () => phone.fakes.lifecycle.setForeground(false)],
+    ['a call arrives', () => phone.fakes.audio.emitInterruption()],
+  ])('pauses when %s', async (_, interrupt) => {
+    await startQuickSquats(phone);
+    await act(async () => interrupt());
+
+    expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
+  });
+
+  test('asks before the back action ends the session', async () => {
+    await startLegs();
+    await act(async () => router.back());
+    await answerConfirmation('Keep going');
+
+    expect(screen.getByLabelText('0 of 3 reps')).toBeOnTheScreen();
+  });
+
+  test('finishes from Home after a kill, without the gap', async () => {
+    await startQuickSquats(phone);
+    await performReps(phone, 'squat', 2);
+    await skipTime(15_000);
+    jest.setSystemTime(Date.now() + 3_600_000);
+
+    await phone.launchApp('/');
+    await pressControl('Finish');
+
+    expect(phone.store.list('sessions')).toMatchObject([
+      { activeSec: 15, stepResults: [{ repCount: 2 }] },
+    ]);
+  });
+
+  test('saves an interrupted session before it starts another', async () => {
+    await startQuickSquats(phone);
+    await skipTime(15_000);
+    await phone.launchApp('/quick-session');
+    await pressControl('Push-up');
+    await answerConfirmation('Finish and start new');
+
+    expect(phone.store.list('sessions')).toMatchObject([{ state: 'finished' }]);
+  });
+
+  test('discards a session that ends within 10 seconds', async () => {
+    await startQuickSquats(phone);
+    await pressControl('End');
+
+    expect(await screen.findByText('Session discarded')).toBeOnTheScreen();
+  });
+});
+
+describe('weights', () => {
+  test('offers manual entry for a code that is not a weight', async () => {
+    await startQuickSquats(phone);
+    await pressControl('Scan weight');
+    await scanCode(phone, 'https://example.com');
+    expect(screen.getByText('Not a weight code')).toBeOnTheScreen();
+
+    await pressControl('Enter weight');
+    await fillField('Weight', '12,5');
+    await pressControl('Save');
+
+    expect(screen.getByLabelText('Load: 12.5 kg')).toBeOnTheScreen();
+  });
+
+  test('adds a pair of plates to a bar while the code stays in view', async () => {
+    await startQuickSquats(phone);
+    await pressControl('Scan weight');
+    await scanCode(phone, '20');
+    await scanCode(phone, '5');
+    await pressControl('Add to 20 kg');
+    await pressControl('It’s a pair');
+    await advanceTime(2000);
+
+    expect(screen.getByLabelText('Load: 30 kg')).toBeOnTheScreen();
+  });
+
+  test('logs a planned lift with one tap during the rest', async () => {
+    const lift = buildStep({
+      exerciseId: 'bench-press',
+      targetReps: null,
+      targetSec: 30,
+      plannedRepCount: 5,
+      plannedWeightKg: 100,
+    });
+    await startWorkout(phone, buildWorkout({ steps: [lift, lift] }));
+    await skipTime(30_000);
+    await pressControl('Log 5 × 100 kg');
+    await pressControl('End');
+
+    expect(await screen.findByLabelText('Tonnage: 500 kg')).toBeOnTheScreen();
+  });
+
+  test('prints labels for the chosen weights', async () => {
+    await phone.launchApp('/profile/weight-labels');
+    await pressControl('8 kg', 'checkbox');
+    await fillField('Another weight', '22,5');
+    await pressControl('Add');
+    await pressControl('Print 4 labels');
+
+    expect(phone.fakes.files.getPrintedPages()[0]?.match(/[\d.]+ kg/g)).toEqual([
+      '8 kg',
+      '8 kg',
+      '22.5 kg',
+      '22.5 kg',
+    ]);
+  });
+});
