@@ -40,6 +40,10 @@ function serializeRules(rules: CompetitionRules): string {
   });
 }
 
+function getLaterTimestamp(first: string, second: string): string {
+  return Date.parse(first) > Date.parse(second) ? first : second;
+}
+
 /** Returns the competition to store for a save request, or throws the `ApiError` that refuses it. */
 export function resolveCompetitionSave(
   existing: StoredCompetition | undefined,
@@ -52,10 +56,15 @@ export function resolveCompetitionSave(
     throw createCompetitionError('competition_published', 'isDraft must be false once published');
   }
   if (existing && previousState === 'live') {
-    if (serializeRules(existing) !== serializeRules(settings)) {
+    // A repeated publication still holds the start from before it was moved to the present.
+    const liveSettings = {
+      ...settings,
+      startsAt: getLaterTimestamp(settings.startsAt, existing.startsAt),
+    };
+    if (serializeRules(existing) !== serializeRules(liveSettings)) {
       throw createCompetitionError('rules_locked', 'only title and location can change once live');
     }
-    return { ...settings, state: 'live' };
+    return { ...liveSettings, state: 'live' };
   }
 
   const [violation] = findSettingsViolations(settings, nowMs);

@@ -1,3 +1,4 @@
+import { ROUND_DURATION_MS } from '../bubble/round';
 import { computeRepCount } from '../sessions/totals';
 import type { RoutePoint } from '../sessions/recording';
 import type { Session, StepResult } from '../sessions/session';
@@ -28,6 +29,10 @@ function isPlausibleStep({ repCount, cameraRepCount, manualRepCount, durationSec
   );
 }
 
+function isPlausibleBubbleRound({ activeSec, score }: Session): boolean {
+  return activeSec * 1000 <= ROUND_DURATION_MS && (score ?? 0) <= activeSec * MAX_POPS_PER_SEC;
+}
+
 /** Returns whether a person can have produced the times and counts of `session` by `nowMs`. */
 export function isPlausibleSession(session: Session, nowMs: number): boolean {
   const { activeSec, stepResults } = session;
@@ -37,7 +42,7 @@ export function isPlausibleSession(session: Session, nowMs: number): boolean {
     activeSec <= getElapsedMs(session) / 1000 + DURATION_TOLERANCE_SEC &&
     stepResults.every(isPlausibleStep) &&
     computeRepCount(stepResults) <= activeSec * MAX_REPS_PER_SEC &&
-    (session.kind !== 'bubble' || (session.score ?? 0) <= activeSec * MAX_POPS_PER_SEC)
+    (session.kind !== 'bubble' || isPlausibleBubbleRound(session))
   );
 }
 

@@ -1,4 +1,5 @@
 import { computeSortValue, type EntryResult, type Metric } from '@fitness/domain/competitions';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import type { ParticipantKey } from './participant-repository';
@@ -17,34 +18,39 @@ export async function lockJoinedParticipant(
   return participant?.status === 'joined';
 }
 
-export function findEntry(
+/** Stores the session's entry. An entry whose value is unchanged keeps its `submittedAt`. */
+export async function upsertEntry(
   database: Database,
-  key: ParticipantKey & { sessionId: string },
-): Promise<EntryResult | undefined> {
-  return database
-    .selectFrom('competitionEntries')
-    .select(['metricValue', 'hasManualReps'])
-    .where(({ and }) => and(key))
-    .executeTakeFirst();
-}
-
-/** Stores the entry, and makes it the participant's best entry if it beats the previous one. */
-export async function insertEntry(
-  transaction: Database,
-  metric: Metric,
   entry: ParticipantKey & EntryResult & { sessionId: string; submittedAt: Date },
 ): Promise<void> {
-  const { competitionId, userId, hasManualReps, submittedAt } = entry;
-  const sortValue = computeSortValue(metric, entry.metricValue);
-  await transaction.insertInto('competitionEntries').values(entry).execute();
-  await transaction
-    .updateTable('competitionParticipants')
-    .set({ sortValue, hasManualReps, achievedAt: submittedAt })
-    .where(({ and }) => and({ competitionId, userId }))
-    .where((where) =>
-      where.or([where('sortValue', 'is', null), where('sortValue', '>', sortValue)]),
+  const { metricValue, hasManualReps, submittedAt } = entry;
+  await database
+    .insertInto('competitionEntries')
+    .values(entry)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'competitionId', 'sessionId'])
+        .doUpdateSet({ metricValue, hasManualReps, submittedAt })
+        .where('competitionEntries.metricValue', '<>', metricValue),
     )
     .execute();
+}
+
+/** Copies the participant's best entry, the earliest among equals, to the participant's row. */
+export async function updateBestEntry(
+  database: Database,
+  key: ParticipantKey,
+  metric: Metric,
+): Promise<void> {
+  const { competitionId, userId } = key;
+  await sql`
+    update competition_participants set (sort_value, has_manual_reps, achieved_at) = (
+      select metric_value * ${computeSortValue(metric, 1)} as sort_value, has_manual_reps, submitted_at
+      from competition_entries where user_id = ${userId} and competition_id = ${competitionId}
+      order by sort_value, submitted_at limit 1
+    )
+    where competition_id = ${competitionId} and user_id = ${userId}
+  `.execute(database);
 }
 
 export function listEntries(database: Database, userId: string) {

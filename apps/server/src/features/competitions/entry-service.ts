@@ -1,5 +1,6 @@
 import {
   assertLive,
+  type Attempt,
   computeEntry,
   createCompetitionError,
   createCompetitionNotFoundError,
@@ -9,9 +10,10 @@ import {
 } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../context';
+import type { Database } from '../../database/connection';
 import { findRecord } from '../sync';
 import { getVisibleCompetition } from './access';
-import { findEntry, insertEntry, lockJoinedParticipant } from './entry-repository';
+import { lockJoinedParticipant, updateBestEntry, upsertEntry } from './entry-repository';
 import { findStanding, listViewerIds, readLeaderboard } from './leaderboard-repository';
 import type { ParticipantKey } from './participant-repository';
 
@@ -19,7 +21,22 @@ function createNotJoinedError(competitionId: string) {
   return createCompetitionError('not_joined', `user has not joined competition ${competitionId}`);
 }
 
-/** A session that was submitted before keeps its first entry. */
+async function loadAttempt(
+  database: Database,
+  userId: string,
+  sessionId: string,
+): Promise<Attempt> {
+  const session = await findRecord(database, 'sessions', userId, sessionId);
+  if (!session) {
+    throw createCompetitionError('session_not_found', `user has no synced session ${sessionId}`);
+  }
+  const recording = isOutdoorSport(session.sport)
+    ? await findRecord(database, 'recordings', userId, sessionId)
+    : null;
+  return { session, routePoints: recording?.routePoints ?? [] };
+}
+
+/** A session has one entry. Submitting it again after a correction replaces the value. */
 export async function submitEntry(
   context: ServerContext,
   key: ParticipantKey,
@@ -33,25 +50,11 @@ export async function submitEntry(
   const entry = await database.transaction().execute(async (transaction) => {
     if (!(await lockJoinedParticipant(transaction, key)))
       throw createNotJoinedError(competition.id);
-    const existingEntry = await findEntry(transaction, { ...key, sessionId });
-    if (existingEntry) return existingEntry;
-
-    const session = await findRecord(transaction, 'sessions', key.userId, sessionId);
-    if (!session) {
-      throw createCompetitionError('session_not_found', `user has no synced session ${sessionId}`);
-    }
-    const recording = isOutdoorSport(competition.sport)
-      ? await findRecord(transaction, 'recordings', key.userId, sessionId)
-      : null;
-    const attempt = { session, routePoints: recording?.routePoints ?? [] };
-    const newEntry = computeEntry(competition, attempt, now.getTime());
-    await insertEntry(transaction, competition.metric, {
-      ...key,
-      ...newEntry,
-      sessionId,
-      submittedAt: now,
-    });
-    return newEntry;
+    const attempt = await loadAttempt(transaction, key.userId, sessionId);
+    const result = computeEntry(competition, attempt, now.getTime());
+    await upsertEntry(transaction, { ...key, ...result, sessionId, submittedAt: now });
+    await updateBestEntry(transaction, key, competition.metric);
+    return result;
   });
 
   const standing = await findStanding(database, key);

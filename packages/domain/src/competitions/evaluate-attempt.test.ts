@@ -1,0 +1,210 @@
+import { describe, expect, test } from 'vitest';
+
+import {
+  addMs,
+  buildCompetitionSettings,
+  buildRepSession,
+  buildRoutePoints,
+  HOUR_MS,
+} from '../../../../test/competition-factories';
+import { buildStep, buildStepResult, buildWorkout } from '../../../../test/factories';
+import type { RoutePoint } from '../sessions/recording';
+import type { Session, StepResult } from '../sessions/session';
+import type { CompetitionSettings } from './competition';
+import { evaluateAttempt } from './evaluate-attempt';
+
+const START = new Date('2026-03-04T12:00:00.000Z');
+const NOW_MS = START.getTime() + HOUR_MS;
+
+/** Returns the entry, or the rejection code. The default session is 40 squats in two minutes. */
+function evaluate(
+  rules: Partial<CompetitionSettings>,
+  fields: Partial<Session> = {},
+  routePoints: RoutePoint[] = [],
+) {
+  const attempt = { session: buildRepSession(START, 40, fields), routePoints };
+  const evaluation = evaluateAttempt(buildCompetitionSettings(START, rules), attempt, NOW_MS);
+  return 'entry' in evaluation ? evaluation.entry : evaluation.rejectionCode;
+}
+
+describe('any metric', () => {
+  test.each<[string, Partial<Session>, string]>([
+    ['was discarded', { state: 'discarded' }, 'session_not_finished'],
+    ['is of another sport', { sport: 'hiit' }, 'sport_mismatch'],
+    ['started before the competition', { startedAt: addMs(START, -1) }, 'session_outside_period'],
+    ['started at the end', { startedAt: addMs(START, 48 * HOUR_MS) }, 'session_outside_period'],
+    ['ends in the future', { startedAt: addMs(START, 2 * HOUR_MS) }, 'implausible_session'],
+    [
+      'was active for longer than it lasted',
+      { endedAt: addMs(START, 60_000) },
+      'implausible_session',
+    ],
+    [
+      'has over 5 reps a second',
+      { stepResults: [buildStepResult({ repCount: 601, manualRepCount: 601 })] },
+      'implausible_session',
+    ],
+    [
+      'has more camera reps than fit its step',
+      { stepResults: [buildStepResult({ repCount: 40, durationSec: 3 })] },
+      'implausible_session',
+    ],
+    [
+      'has a total that differs from its parts',
+      { stepResults: [buildStepResult({ repCount: 40, cameraRepCount: 10 })] },
+      'implausible_session',
+    ],
+  ])('rejects a session that %s', (_description, fields, expectedCode) => {
+    expect(evaluate({}, fields)).toBe(expectedCode);
+  });
+});
+
+describe('reps', () => {
+  const stepResults = [
+    buildStepResult({ exerciseId: 'squat', repCount: 30 }),
+    buildStepResult({ exerciseId: 'push-up', repCount: 12, manualRepCount: 2 }),
+  ];
+
+  test('adds up all exercises and marks manual reps', () => {
+    expect(evaluate({}, { stepResults })).toEqual({ metricValue: 42, hasManualReps: true });
+  });
+
+  test('counts only the named exercise', () => {
+    expect(evaluate({ exerciseId: 'squat' }, { stepResults })).toEqual({
+      metricValue: 30,
+      hasManualReps: false,
+    });
+  });
+
+  test('leaves out manual reps under the camera-only rule', () => {
+    expect(evaluate({ isCameraOnly: true }, { stepResults })).toEqual({
+      metricValue: 40,
+      hasManualReps: false,
+    });
+  });
+
+  test('rejects a session of manual reps under the camera-only rule', () => {
+    const manualResults = [buildStepResult({ repCount: 40, manualRepCount: 40 })];
+
+    expect(evaluate({ isCameraOnly: true }, { stepResults: manualResults })).toBe(
+      'camera_reps_required',
+    );
+  });
+
+  test('rejects a session without the named exercise', () => {
+    expect(evaluate({ exerciseId: 'burpee' })).toBe('no_result');
+  });
+});
+
+describe('the time of a workout', () => {
+  const workout = buildWorkout({ steps: [buildStep(), buildStep()] });
+  const rules = { metric: 'time', workout } as const;
+
+  function buildFields(lastStepFields: Partial<StepResult> = {}): Partial<Session> {
+    const stepResults = [{}, lastStepFields].map((fields) =>
+      buildStepResult({ targetReps: 10, ...fields }),
+    );
+    return { workoutId: workout.id, workoutFormat: 'standard', stepResults };
+  }
+
+  test('includes pauses', () => {
+    expect(evaluate(rules, { ...buildFields(), endedAt: addMs(START, 300_000) })).toMatchObject({
+      metricValue: 300,
+    });
+  });
+
+  test.each<[string, Partial<StepResult>, string]>([
+    ['a skipped step', { isSkipped: true }, 'workout_incomplete'],
+    ['a step below its target', { repCount: 9 }, 'workout_incomplete'],
+    ['a scaled target', { targetReps: 7 }, 'workout_mismatch'],
+    ['another exercise', { exerciseId: 'lunge' }, 'workout_mismatch'],
+  ])('rejects %s', (_description, stepFields, expectedCode) => {
+    expect(evaluate(rules, buildFields(stepFields))).toBe(expectedCode);
+  });
+
+  test('rejects a session that ended before the last step', () => {
+    expect(
+      evaluate(rules, { ...buildFields(), stepResults: [buildStepResult({ targetReps: 10 })] }),
+    ).toBe('workout_incomplete');
+  });
+
+  test('rejects a target that was reached by hand under the camera-only rule', () => {
+    expect(evaluate({ ...rules, isCameraOnly: true }, buildFields({ manualRepCount: 1 }))).toBe(
+      'camera_reps_required',
+    );
+  });
+});
+
+describe('score', () => {
+  const rules = { sport: 'hiit', metric: 'score' } as const;
+  const game: Partial<Session> = {
+    kind: 'bubble',
+    sport: 'hiit',
+    gameMode: 'full-body',
+    activeSec: 60,
+    stepResults: [],
+  };
+
+  test('rejects the hands-only bubble game', () => {
+    expect(evaluate(rules, { ...game, gameMode: 'hands', score: 30 })).toBe('game_mismatch');
+  });
+
+  test('rejects more pops than a round has bubbles', () => {
+    expect(evaluate(rules, { ...game, score: 1000 })).toBe('implausible_session');
+  });
+
+  test('rejects an AMRAP that ran past the linked cap', () => {
+    const workout = buildWorkout({ format: 'amrap', amrapCapSec: 60 });
+    const stepResults = [buildStepResult({ targetReps: 10 })];
+
+    expect(
+      evaluate(
+        { ...rules, workout },
+        { sport: 'hiit', workoutId: workout.id, workoutFormat: 'amrap', stepResults },
+      ),
+    ).toBe('workout_mismatch');
+  });
+});
+
+describe('a run', () => {
+  const run: Partial<Session> = {
+    kind: 'outdoor',
+    sport: 'running',
+    activeSec: 900,
+    stepResults: [],
+  };
+  const distanceRules = { sport: 'running', metric: 'distance' } as const;
+  const timeRules = { sport: 'running', metric: 'time', targetDistanceM: 2000 } as const;
+  const route = buildRoutePoints({ distanceM: 3000, durationSec: 900 });
+
+  test("is measured on its route, whatever the session's distanceM says", () => {
+    expect(evaluate(distanceRules, { ...run, distanceM: 42_195 }, route)).toMatchObject({
+      metricValue: 3000,
+    });
+  });
+
+  test('is rejected when it is shorter than the target distance', () => {
+    expect(evaluate({ ...timeRules, targetDistanceM: 5000 }, run, route)).toBe(
+      'distance_too_short',
+    );
+  });
+
+  test('is rejected at the speed of a bicycle', () => {
+    expect(
+      evaluate(distanceRules, run, buildRoutePoints({ distanceM: 8000, durationSec: 900 })),
+    ).toBe('implausible_session');
+  });
+
+  test('is rejected when only its fastest effort is impossible', () => {
+    const points = buildRoutePoints(
+      { distanceM: 2000, durationSec: 200 },
+      { distanceM: 700, durationSec: 700 },
+    );
+
+    expect(evaluate(timeRules, run, points)).toBe('implausible_session');
+  });
+
+  test('is rejected when its points are out of order', () => {
+    expect(evaluate(timeRules, run, [...route].reverse())).toBe('implausible_session');
+  });
+});
