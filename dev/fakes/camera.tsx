@@ -88,6 +88,11 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
     emitFrames(clip);
   }
 
+  function setScript(clip: ClipFrame[]) {
+    performer.setScript(clip);
+    reach = null;
+  }
+
   /** Delivers a second of frames at once, so that smoothing and debouncing have settled. */
   function holdFrame(clipFrame: ClipFrame | null, nextReach: Reach | null = null) {
     performer.setScript([], clipFrame);
@@ -144,12 +149,12 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
     },
     /** Delivers every frame of the set before it returns. */
     performReps(exerciseId: CountedExerciseId, repCount: number) {
-      performer.setScript([]);
+      setScript([]);
       emitFrames(createExerciseClip(exerciseId, repCount, SET_HOLD_MS));
     },
     /** Plays the set in real time. */
     playReps: (exerciseId: CountedExerciseId, repCount: number) =>
-      performer.setScript(createExerciseClip(exerciseId, repCount, SET_HOLD_MS)),
+      setScript(createExerciseClip(exerciseId, repCount, SET_HOLD_MS)),
     showCode(nextCode: string) {
       code = nextCode;
       emitCode();

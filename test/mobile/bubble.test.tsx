@@ -20,14 +20,26 @@ async function finishCountdown(): Promise<void> {
   await advanceTime(300);
 }
 
-async function startRound(query = 'gameMode=hands', existingPhone?: Phone): Promise<Phone> {
-  const phone = existingPhone ?? (await createSignedInPhone());
-  await phone.launchApp('/');
-  act(() => router.push(`/bubble?${query}`));
-  await advanceTime();
+async function pressStart(): Promise<void> {
   await advanceTime(700);
   await pressControl('Start');
   await finishCountdown();
+}
+
+async function startRound(query = 'gameMode=hands', existingPhone?: Phone): Promise<Phone> {
+  const phone = existingPhone ?? (await createSignedInPhone());
+  await phone.launchApp(`/bubble?${query}`);
+  await pressStart();
+  return phone;
+}
+
+/** The back button needs a screen to go back to. */
+async function startRoundFromHome(): Promise<Phone> {
+  const phone = await createSignedInPhone();
+  await phone.launchApp('/');
+  await pressControl('Bubbles');
+  await pressControl('Play');
+  await pressStart();
   return phone;
 }
 
@@ -117,7 +129,7 @@ describe('during a round', () => {
   });
 
   it('continues when the player cancels the back button', async () => {
-    await startRound();
+    await startRoundFromHome();
     act(() => router.back());
     await answerConfirmation('Keep going');
     expect(screen.getByLabelText('Score: 0')).toBeOnTheScreen();
@@ -135,7 +147,7 @@ describe('after a round', () => {
   });
 
   it('saves the session when the player confirms the back button', async () => {
-    const { store } = await startRound();
+    const { store } = await startRoundFromHome();
     await skipTime(15);
     act(() => router.back());
     await answerConfirmation('End session');

@@ -16,7 +16,7 @@ interface Bounds {
 /** The fractions of the view that a clip's motion is fitted into. The figure stands on `bottom`. */
 const STAGES = {
   exercise: { left: 0.12, top: 0.26, right: 0.88, bottom: 0.67 },
-  game: { left: -0.04, top: 0.14, right: 1.04, bottom: 0.83 },
+  game: { left: 0, top: 0.2, right: 1, bottom: 0.81 },
   landscape: { left: 0.28, top: 0.14, right: 0.72, bottom: 0.88 },
 };
 export type StageName = keyof typeof STAGES;

@@ -135,6 +135,13 @@ describe('spawning', () => {
     }
   });
 
+  it('finds room for bubbles in a view that is narrower than the arm span', () => {
+    const area = { left: 80, top: 230, right: 320, bottom: 700 };
+    const frame = { timestampMs: 0, player: STANDING_PLAYER, area };
+    const { field } = advanceField(createField('hands'), frame, createRandom(1));
+    expect(listBubbles(field).length).toBeGreaterThanOrEqual(2);
+  });
+
   it('offers only hand bubbles in the hands game', () => {
     expect(spawnBubbles('hands', 1).map(({ kind }) => kind)).toEqual(['hand', 'hand', 'hand']);
   });

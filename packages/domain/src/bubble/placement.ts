@@ -1,10 +1,11 @@
+import { clampToRange } from '../common/numbers';
 import type { NumberRange } from '../common/schemas';
 import { computeDistance, computeDistanceToSegment, type Point } from './plane-geometry';
 import { type LimbKind, listBodySegments, type Player, type Torso } from './player';
 
 /** Lengths are in torso lengths. */
-const RADIUS = 0.33;
-const BODY_CLEARANCE = 0.25;
+const RADIUS = 0.3;
+const BODY_CLEARANCE = 0.2;
 /** The angle is measured outward from straight down, at the shoulder or the hip. */
 const REACH: Record<LimbKind, { distance: NumberRange; angleDeg: NumberRange }> = {
   hand: { distance: { min: 0.8, max: 1.25 }, angleDeg: { min: 35, max: 175 } },
@@ -39,8 +40,8 @@ function sampleRange({ min, max }: NumberRange, getRandom: RandomSource): number
   return min + getRandom() * (max - min);
 }
 
-function sampleCenter(kind: LimbKind, scene: Scene, getRandom: RandomSource): Point | null {
-  const { player, torso } = scene;
+function sampleCircle(kind: LimbKind, scene: Scene, getRandom: RandomSource): Circle | null {
+  const { player, torso, area } = scene;
   const { root, end } = player.limbs[kind][getRandom() < 0.5 ? 0 : 1];
   // A hand often leaves the view for a moment; a foot that is out of view stays there.
   if (root === null || (kind === 'foot' && end === null)) return null;
@@ -49,19 +50,21 @@ function sampleCenter(kind: LimbKind, scene: Scene, getRandom: RandomSource): Po
   const outwardSign = root.x < torsoCenter.x ? -1 : 1;
   const distance = sampleRange(REACH[kind].distance, getRandom) * torso.length;
   const angle = (sampleRange(REACH[kind].angleDeg, getRandom) * Math.PI) / 180;
-  return {
-    x: root.x + outwardSign * distance * Math.sin(angle),
-    y: root.y + distance * Math.cos(angle),
+  // A portrait view is narrower than an arm span, so a bubble beyond its edge is moved inside.
+  const radius = RADIUS * torso.length;
+  const x = root.x + outwardSign * distance * Math.sin(angle);
+  const y = root.y + distance * Math.cos(angle);
+  const center = {
+    x: clampToRange(x, { min: area.left + radius, max: area.right - radius }),
+    y: clampToRange(y, { min: area.top + radius, max: area.bottom - radius }),
   };
+  const isInReach = computeDistance(root, center) <= REACH[kind].distance.max * torso.length;
+  return isInReach ? { center, radius } : null;
 }
 
-function isFree({ center, radius }: Circle, { player, torso, area, bubbles }: Scene): boolean {
+function isFree({ center, radius }: Circle, { player, torso, bubbles }: Scene): boolean {
   const minBodyDistance = radius + BODY_CLEARANCE * torso.length;
   return (
-    center.x - radius >= area.left &&
-    center.x + radius <= area.right &&
-    center.y - radius >= area.top &&
-    center.y + radius <= area.bottom &&
     bubbles.every((bubble) => computeDistance(center, bubble.center) > radius + bubble.radius) &&
     listBodySegments(player, torso).every(
       (segment) => computeDistanceToSegment(center, segment) > minBodyDistance,
@@ -75,10 +78,9 @@ export function findPlacement(
   scene: Scene,
   getRandom: RandomSource,
 ): Circle | null {
-  const radius = RADIUS * scene.torso.length;
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
-    const center = sampleCenter(kind, scene, getRandom);
-    if (center !== null && isFree({ center, radius }, scene)) return { center, radius };
+    const circle = sampleCircle(kind, scene, getRandom);
+    if (circle !== null && isFree(circle, scene)) return circle;
   }
   return null;
 }

@@ -9,8 +9,7 @@ import type { CameraState } from '../camera';
 
 const DENIED_TEXT = {
   title: 'Bubbles need the camera',
-  message:
-    'The game follows your hands and feet to see what you pop. Video never leaves your phone.',
+  message: 'The game follows your hands and feet. Video never leaves your phone.',
 };
 const FAILED_TEXT = {
   title: 'The camera stopped',

@@ -21,7 +21,7 @@ export const GAME_MODE_TEXTS: Record<GameMode, GameModeText> = {
   'full-body': {
     title: 'Full body',
     description: 'Hands pop purple, feet pop blue.',
-    placement: 'Prop the phone up about 3 m away, so that it sees you from head to toe.',
+    placement: 'Prop the phone up about 3\u00A0m away, so that it sees you from head to toe.',
   },
 };
 
