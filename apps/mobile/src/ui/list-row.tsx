@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Column } from './stack';
+import { SwitchIndicator } from './switch-indicator';
 import { Text } from './text';
 import { colors, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
@@ -67,21 +68,18 @@ interface SwitchRowProps extends RowContentProps {
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the switch, so that it is easy to hit during a workout. */
 export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
   return (
-    <ListRow
-      {...props}
-      trailing={
-        <Switch
-          aria-label={props.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ false: colors.border, true: colors.accent }}
-          thumbColor={colors.text}
-          ios_backgroundColor={colors.border}
-        />
-      }
-    />
+    <Touchable
+      label={props.title}
+      accessibilityHint={props.subtitle}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow {...props} trailing={<SwitchIndicator isOn={value} />} />
+    </Touchable>
   );
 }
 

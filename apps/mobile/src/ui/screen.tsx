@@ -15,6 +15,9 @@ import { useRefreshControl } from './use-refresh-control';
 /** True above the tab bar, which covers the bottom safe area itself. */
 export const HasTabBarContext = createContext(false);
 
+/** The bottom safe area that content may scroll under. It is zero above a footer or in a sheet. */
+export const ScrollInsetContext = createContext(0);
+
 interface ScreenFrameProps {
   /** Fixed above the content. */
   header?: ReactNode;
@@ -41,7 +44,9 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {header ? <View style={styles.header}>{header}</View> : null}
-        <View style={styles.body}>{children}</View>
+        <ScrollInsetContext value={footer ? 0 : bottomInset}>
+          <View style={styles.body}>{children}</View>
+        </ScrollInsetContext>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
@@ -52,14 +57,32 @@ interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
 }
 
+function useScrollProps(onRefresh: ScreenProps['onRefresh']) {
+  const scrollInset = use(ScrollInsetContext);
+  return {
+    ...SCROLL_DEFAULTS,
+    refreshControl: useRefreshControl(onRefresh),
+    contentContainerStyle: [styles.content, { paddingBottom: spacing.xl + scrollInset }],
+  };
+}
+
+function ScreenScrollView({ children, onRefresh }: Pick<ScreenProps, 'children' | 'onRefresh'>) {
+  return (
+    <UnderHomeBar>
+      <ScrollView {...useScrollProps(onRefresh)}>{children}</ScrollView>
+    </UnderHomeBar>
+  );
+}
+
+function UnderHomeBar({ children }: { children: ReactNode }) {
+  return <View style={[styles.body, { marginBottom: -use(ScrollInsetContext) }]}>{children}</View>;
+}
+
 /** A screen whose content scrolls, with the standard margins and gaps. */
 export function Screen({ children, onRefresh, ...frameProps }: ScreenProps) {
-  const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView {...SCROLL_DEFAULTS} refreshControl={refreshControl}>
-        {children}
-      </ScrollView>
+      <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
     </ScreenFrame>
   );
 }
@@ -69,8 +92,11 @@ type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh'> &
 
 /** A virtualised list with the standard margins and gaps, for a `ScreenFrame` or a `Sheet`. */
 export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>) {
-  const refreshControl = useRefreshControl(onRefresh);
-  return <FlatList {...SCROLL_DEFAULTS} refreshControl={refreshControl} {...props} />;
+  return (
+    <UnderHomeBar>
+      <FlatList {...useScrollProps(onRefresh)} {...props} />
+    </UnderHomeBar>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './button';
-import { SCROLL_DEFAULTS } from './screen';
+import { SCROLL_DEFAULTS, ScrollInsetContext } from './screen';
 import { Row } from './stack';
 import { Text } from './text';
 import { colors, radii, sizes, spacing } from './tokens';
@@ -90,7 +90,9 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
               </View>
             </GestureDetector>
             {isFullHeight ? (
-              <View style={styles.fullHeight}>{children}</View>
+              <ScrollInsetContext value={0}>
+                <View style={styles.fullHeight}>{children}</View>
+              </ScrollInsetContext>
             ) : (
               <ScrollView {...SCROLL_DEFAULTS}>{children}</ScrollView>
             )}

@@ -7,10 +7,11 @@ import { suggestWorkout } from '@fitness/domain/suggestions';
 import { useAccount } from '../../data/account/account-context';
 import { useLocalQuery, useProfile } from '../../data/hooks';
 import { IconButton } from '../../ui/button';
-import { formatLongDate } from '../../ui/format';
+import { formatDate, formatLongDate } from '../../ui/format';
 import { TitleHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { useNow } from '../../utilities/use-now';
 import { ResumeBubbleCard } from '../bubble';
 import { useJoinedCompetitions } from '../competitions';
@@ -29,6 +30,7 @@ export function HomeScreen() {
   const { sync, queryClient } = useAccount();
   const { firstWeekday, fitnessLevel } = useProfile();
   const now = useNow();
+  const isNarrow = useIsNarrowWindow();
   const joinedCompetitions = useJoinedCompetitions();
   const data = useLocalQuery(
     ['sessions', 'workouts'],
@@ -41,7 +43,7 @@ export function HomeScreen() {
   const isNewAccount = data.ownWorkouts.length === 0 && data.recentSessions.length === 0;
 
   const header = (
-    <TitleHeader overline={formatLongDate(now)} title="Today">
+    <TitleHeader overline={isNarrow ? formatDate(now) : formatLongDate(now)} title="Today">
       {data.streakWeekCount > 0 && <StreakChip weekCount={data.streakWeekCount} />}
       <IconButton label="Profile" icon={User} onPress={() => router.push('/profile')} />
     </TitleHeader>

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -36,7 +36,6 @@ export function SuggestionCard({
   suggestion: Suggestion;
 }) {
   const startSession = useStartSession();
-  const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
   const summary = describeWorkout(workout, levelScale);
   const reasonText = describeReason(reason);
@@ -71,9 +70,8 @@ export function SuggestionCard({
           </Column>
           <ExerciseIllustration
             exercise={getCoverExercise(workout)}
-            size={Math.min(132, width * 0.32)}
+            size={Math.min(124, width * 0.28)}
             color={colors.textOnColor}
-            isAnimated={isFocused}
           />
         </Row>
         <Text variant="caption" color={SECONDARY_TEXT_COLOR} numberOfLines={2}>

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { convertFromKilograms } from '@fitness/domain/common';
+import { convertFromKilograms, type WeightUnit } from '@fitness/domain/common';
 import type { Profile } from '@fitness/domain/profile';
 import { isInPeriod, type Totals } from '@fitness/domain/statistics';
 
@@ -13,12 +13,19 @@ import {
   formatCount,
   formatNumber,
   getDistanceQuantity,
+  type Quantity,
 } from '../../ui/format';
 import { Metric, type MetricProps } from '../../ui/metric';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { colors, radii, spacing } from '../../ui/tokens';
 import type { HomeData } from './read-home-data';
+
+function getTonnageQuantity(tonnageKg: number, unit: WeightUnit): Quantity {
+  if (unit === 'kg' && tonnageKg >= 1000)
+    return { value: formatNumber(tonnageKg / 1000, 1), unit: 't' };
+  return { value: formatCompactNumber(convertFromKilograms(tonnageKg, unit)), unit };
+}
 
 /** The third total is the weight moved, or the distance in a week without weights. */
 function listMetrics(totals: Totals, { weightUnit, distanceUnit }: Profile): MetricProps[] {
@@ -28,11 +35,7 @@ function listMetrics(totals: Totals, { weightUnit, distanceUnit }: Profile): Met
     { label: 'Active', value: formatNumber(totals.activeSec / 60), unit: 'min' },
     hasDistanceOnly
       ? { label: 'Distance', ...getDistanceQuantity(totals.distanceM, distanceUnit, 1) }
-      : {
-          label: 'Moved',
-          value: formatCompactNumber(convertFromKilograms(totals.tonnageKg, weightUnit)),
-          unit: weightUnit,
-        },
+      : { label: 'Moved', ...getTonnageQuantity(totals.tonnageKg, weightUnit) },
   ];
 }
 

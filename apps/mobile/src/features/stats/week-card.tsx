@@ -43,7 +43,7 @@ export function WeekCard({ statistics, measure, weekOffset }: WeekCardProps) {
   });
 
   return (
-    <Card style={{ gap: 0 }}>
+    <Card style={{ gap: spacing.sm }}>
       <Row align="flex-start" justify="space-between">
         <Metric
           label={describeWeekOffset(weekOffset)}
