@@ -1,5 +1,6 @@
 export { CountdownOverlay, TimedCountdown } from './countdown-overlay';
 export { FRAMING_TEXTS } from './framing-texts';
+export { FramingPrompt, GetReadyFrame } from './get-ready-frame';
 export { HudButton, HudControls } from './hud-controls';
 export { HudFrame, useHudLayout } from './hud-frame';
 export { Instruction } from './instruction';
