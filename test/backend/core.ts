@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { ApiError } from '@fitness/domain/api';
 import {
@@ -8,6 +8,7 @@ import {
   type User,
   verifySignInCodeEndpoint,
 } from '@fitness/domain/auth';
+import { generateFriendCode } from '@fitness/domain/friends';
 import {
   pullChangesEndpoint,
   pushWritesEndpoint,
@@ -32,7 +33,11 @@ export function createBackendCore() {
   const createTokens = (userId: string) => ({ accessToken: userId, refreshToken: userId });
 
   function findOrCreateUser(email: string): User {
-    const user = usersByEmail.get(email) ?? { id: randomUUID(), email, friendCode: 'K7M2QX9P' };
+    const user = usersByEmail.get(email) ?? {
+      id: randomUUID(),
+      email,
+      friendCode: generateFriendCode(randomInt),
+    };
     usersByEmail.set(email, user);
     return user;
   }

@@ -44,7 +44,7 @@ export function CompetitionFacts({ competition }: { competition: Competition }) 
           icon={sport.icon}
           iconColor={sport.color}
           title={describeRules(competition, distanceUnit)}
-          subtitle="Try as often as you like. Your best entry counts."
+          subtitle="Your best attempt counts"
         />
         {workout && (
           <ListRow

@@ -16,6 +16,8 @@ export interface DisplayRow extends LeaderboardRow {
   isOwn: boolean;
   /** The value without its unit. */
   valueText: string;
+  /** Set for a distance. */
+  unit: DistanceUnit | undefined;
   /** Accessible name. */
   label: string;
   /** Ranks gained since the board was opened; negative for ranks lost. */
@@ -48,6 +50,6 @@ export function describeGap(
   unit: DistanceUnit,
 ): [string, string] {
   const gap = computeGapToNextRank(standing);
-  if (gap === null || standing.next === null) return ['You lead.', 'Raise the bar'];
+  if (gap === null || standing.next === null) return ['You lead', 'the board'];
   return [formatGap(metric, gap, unit), `takes ${formatOrdinal(standing.next.rank)} place`];
 }

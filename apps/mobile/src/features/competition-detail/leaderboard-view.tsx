@@ -25,6 +25,7 @@ function useDisplayRows(rows: readonly LeaderboardRow[], metric: Metric): Displa
     ...row,
     isOwn: row.userId === userId,
     valueText: formatMetricNumber(metric, row.metricValue, distanceUnit),
+    unit: metric === 'distance' ? distanceUnit : undefined,
     label: describeRow(
       row.userId === userId ? { ...row, displayName: 'You' } : row,
       metric,

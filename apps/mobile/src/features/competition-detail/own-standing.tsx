@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Metric, Standing } from '@fitness/domain/competitions';
 
 import { useProfile } from '../../data/hooks';
-import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { colors, radii, spacing, withOpacity } from '../../ui/tokens';
 import { formatMetricNumber, formatMetricValue, formatOrdinal } from '../competitions';
@@ -36,14 +35,12 @@ export function OwnStanding({ metric, standing, isFinal }: OwnStandingProps) {
       <Text variant="numberSmall" color={colors.accent}>
         {rankText}
       </Text>
-      <Column gap={0} isFlexible>
-        <Text variant="captionStrong" color={colors.text} isCentered>
-          <Text variant="captionStrong" color={colors.accent}>
-            {highlight}
-          </Text>{' '}
-          {remainder}
-        </Text>
-      </Column>
+      <Text variant="captionStrong" color={colors.text} isCentered style={styles.sentence}>
+        <Text variant="captionStrong" color={colors.accent}>
+          {highlight}
+        </Text>{' '}
+        {remainder}
+      </Text>
       <Text variant="numberSmall">
         {formatMetricNumber(metric, standing.metricValue, distanceUnit)}
       </Text>
@@ -52,12 +49,13 @@ export function OwnStanding({ metric, standing, isFinal }: OwnStandingProps) {
 }
 
 const styles = StyleSheet.create({
+  sentence: { flex: 1 },
   row: {
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.medium,
     backgroundColor: withOpacity(colors.accent, 0.1),

@@ -23,18 +23,28 @@ function getPedestal(rank: number): { height: number; color: string } {
   return rank === 2 ? { height: 102, color: colors.rest } : { height: 82, color: colors.game };
 }
 
-function Pedestal({ rank, color, valueText }: { rank: number; color: string; valueText: string }) {
+interface PedestalProps {
+  rank: number;
+  color: string;
+  valueText: string;
+  unit?: string;
+}
+
+function Pedestal({ rank, color, valueText, unit }: PedestalProps) {
   return (
     <LinearGradient
       colors={[withOpacity(color, 0.24), withOpacity(color, 0.05)]}
       style={[styles.pedestal, { minHeight: getPedestal(rank).height }]}
     >
       <Text
-        variant={valueText.length > MAX_LARGE_VALUE_LENGTH ? 'numberSmall' : 'number'}
+        variant={
+          (valueText + (unit ?? '')).length > MAX_LARGE_VALUE_LENGTH ? 'numberSmall' : 'number'
+        }
         numberOfLines={1}
         adjustsFontSizeToFit
       >
         {valueText}
+        {unit && <Text variant="captionStrong"> {unit}</Text>}
       </Text>
       <Text variant="label" color={color}>
         {formatOrdinal(rank)}
@@ -61,7 +71,7 @@ function OccupiedPosition({ row }: { row: DisplayRow }) {
         </Text>
         {row.hasManualReps && <Hand size={13} color={colors.textMuted} />}
       </Row>
-      <Pedestal rank={row.rank} color={color} valueText={row.valueText} />
+      <Pedestal rank={row.rank} color={color} valueText={row.valueText} unit={row.unit} />
     </Animated.View>
   );
 }

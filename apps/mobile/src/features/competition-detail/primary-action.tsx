@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -8,8 +9,9 @@ import { type Competition, isOpenState } from '@fitness/domain/competitions';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { formatDate, formatTime } from '../../ui/format';
-import { Text } from '../../ui/text';
+import { Notice } from '../../ui/notice';
 import { useShowToast } from '../../ui/toast';
+import { colors } from '../../ui/tokens';
 import { getCompetitionErrorText, useJoinCompetition } from '../competitions';
 import { useStartAttempt } from './use-start-attempt';
 
@@ -58,9 +60,12 @@ export function PrimaryAction({ competition }: { competition: Competition }) {
   if (state === 'upcoming') {
     const start = new Date(competition.startsAt);
     return (
-      <Text variant="bodyStrong" isCentered>
-        You are in. Attempts count from {formatDate(start)}, {formatTime(start)}.
-      </Text>
+      <Notice
+        title="You are in"
+        message={`Attempts count from ${formatDate(start)}, ${formatTime(start)}`}
+        icon={CircleCheck}
+        color={colors.accent}
+      />
     );
   }
   return (

@@ -48,7 +48,10 @@ export function RankedRow({ row }: { row: DisplayRow }) {
         {row.hasManualReps && <Hand size={14} color={colors.textMuted} />}
       </Row>
       {row.rankChange !== 0 && <RankChange rankChange={row.rankChange} />}
-      <Text variant="numberSmall">{row.valueText}</Text>
+      <Text variant="numberSmall">
+        {row.valueText}
+        {row.unit && <Text variant="captionStrong"> {row.unit}</Text>}
+      </Text>
     </Animated.View>
   );
 }

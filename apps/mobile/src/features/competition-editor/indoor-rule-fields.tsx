@@ -16,7 +16,7 @@ import type { SettingsFieldsProps } from './use-competition-form';
 const TILE_SIZE = 36;
 
 const WORKOUT_HINTS: Partial<Record<Metric, string>> = {
-  reps: 'Optional. Everyone follows it.',
+  reps: 'Optional',
   time: 'Required, with rep targets only',
   score: 'A Tabata or AMRAP instead of the bubble game',
 };
@@ -37,7 +37,7 @@ export function IndoorRuleFields({ settings, errors, onChange }: SettingsFieldsP
             icon={PersonStanding}
             leading={exercise && <ExerciseTile exercise={exercise} size={TILE_SIZE} />}
             title={exercise ? getExerciseName(exercise) : 'Any exercise'}
-            subtitle={exercise ? 'Only this exercise counts' : 'Or count just one'}
+            subtitle={exercise ? 'Only this one counts' : 'Or count just one'}
             error={errors.exerciseId?.message}
             onPress={() => setOpenPicker('exercise')}
             onClear={exercise && (() => onChange({ exerciseId: null }))}
@@ -58,7 +58,7 @@ export function IndoorRuleFields({ settings, errors, onChange }: SettingsFieldsP
           <SwitchRow
             icon={Camera}
             title="Camera reps only"
-            subtitle="Reps added by hand do not count"
+            subtitle="No reps added by hand"
             value={settings.isCameraOnly}
             onChange={(isCameraOnly) => onChange({ isCameraOnly })}
           />

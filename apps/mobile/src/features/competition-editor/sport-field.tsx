@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 56,
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.md,

@@ -1,7 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState } from 'react';
 
 import { type Sport, sportSchema } from '@fitness/domain/common';
@@ -18,6 +17,7 @@ import { SPORT_APPEARANCES } from '../../ui/sport-appearance';
 import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
 import { useDebouncedValue } from '../../utilities/use-debounced-value';
+import { FriendsLink } from '../friends';
 import { CompetitionList, type ListScope, openCompetitionEditor } from './competition-list';
 import { competitionKeys } from './queries';
 
@@ -49,7 +49,6 @@ export function CompeteScreen() {
       header={
         <>
           <TitleHeader title="Compete">
-            <IconButton label="Friends" icon={Users} onPress={() => router.navigate('/friends')} />
             <IconButton
               label="Event calendar"
               icon={CalendarDays}
@@ -76,6 +75,7 @@ export function CompeteScreen() {
         filter={{ scope, search, sport }}
         filterControls={
           <Column gap={spacing.sm}>
+            {scope === 'friends' && <FriendsLink />}
             <SearchField
               label="Search competitions"
               value={searchText}

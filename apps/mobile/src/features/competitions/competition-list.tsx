@@ -72,6 +72,7 @@ function useCompetitionPages(filter: ListFilter, isFiltered: boolean) {
       api.call(listCompetitionsEndpoint, { query: { ...filter, cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    staleTime: 0,
     meta: { isPersisted: filter.scope === 'mine' && !isFiltered },
   });
 }

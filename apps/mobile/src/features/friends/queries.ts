@@ -43,6 +43,7 @@ export function useFriendList(options: { refetchInterval?: number } = {}) {
   return useQuery({
     queryKey: FRIENDS_QUERY_KEY,
     queryFn: () => api.call(listFriendsEndpoint, {}),
+    staleTime: 0,
     meta: { isPersisted: true },
     ...options,
   });
