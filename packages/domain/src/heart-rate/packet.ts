@@ -7,7 +7,7 @@ const CONTACT_SUPPORTED_FLAG = 0b100;
 const HAS_ENERGY_FLAG = 0b1000;
 const HAS_RR_INTERVALS_FLAG = 0b1_0000;
 
-export type HeartRateMeasurement = { hasContact: true; bpm: number } | { hasContact: false };
+type HeartRateMeasurement = { hasContact: true; bpm: number } | { hasContact: false };
 
 function isTruncated(packet: Uint8Array, flags: number): boolean {
   const fixedLength = 1 + (flags & IS_16_BIT_FLAG ? 2 : 1) + (flags & HAS_ENERGY_FLAG ? 2 : 0);

@@ -9,7 +9,7 @@ export const MAX_READING_AGE_MS = 5000;
 /** Straps notify about once a second. */
 const NOMINAL_SAMPLE_DURATION_MS = 1000;
 
-export type HeartRateSummary = Pick<Session, 'hrAvg' | 'hrMax' | 'hrZoneSec'>;
+type HeartRateSummary = Pick<Session, 'hrAvg' | 'hrMax' | 'hrZoneSec'>;
 
 function getSampleDurationMs(sample: HeartRateSample, nextSample?: HeartRateSample): number {
   const intervalMs = (nextSample?.offsetMs ?? Infinity) - sample.offsetMs;

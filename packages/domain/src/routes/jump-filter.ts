@@ -10,7 +10,7 @@ const POSITION_TOLERANCE_M = 30;
 /** This many fixes that agree with each other outweigh the position before them. */
 const CONFIRMATION_FIX_COUNT = 5;
 
-export interface JumpFilterResult {
+interface JumpFilterResult {
   fixes: LocationFix[];
   /** True when `fixes` must not be joined to the fixes before them. */
   isRelocation: boolean;

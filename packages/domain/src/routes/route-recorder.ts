@@ -11,7 +11,7 @@ const COORDINATE_DECIMAL_COUNT = 6;
 /** Two fixes of a stationary receiver can be this far apart. */
 const MIN_DISPLACEMENT_M = 20;
 
-export interface RouteRecorder {
+interface RouteRecorder {
   /** Ignores a fix that is inaccurate or not later than the previous one. */
   addFix(fix: LocationFix): void;
   /** Marks a pause: later fixes are not joined to earlier ones. */

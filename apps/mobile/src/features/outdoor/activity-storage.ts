@@ -13,7 +13,7 @@ export const ACTIVITY_SETTING: Setting<OutdoorActivity | null> = {
 /** The latest time at which the process was known to be recording. */
 const HEARTBEAT_SETTING: Setting<number> = { key: 'outdoor.heartbeatMs', defaultValue: 0 };
 
-export interface StoredFix extends LocationFix {
+interface StoredFix extends LocationFix {
   id: number;
   /** The activity's `pauseCount` when the fix arrived. */
   pauseCount: number;

@@ -75,16 +75,7 @@ export function RecordingView({
       header={<RecorderHeader title={SPORT_TEXTS[activity.sport].title} backLabel="Minimise" />}
       footer={controls}
     >
-      {isLocationRefused ? (
-        <EmptyState
-          icon={MapPinOff}
-          color={colors.warning}
-          title="Time only"
-          message="Distance and pace need your location."
-        >
-          <Button label="Open Settings" isCompact onPress={device.openSettings} />
-        </EmptyState>
-      ) : (
+      {!isLocationRefused && (
         <MapPanel
           routePoints={points}
           currentPosition={latestFix && isUsableFix(latestFix) ? latestFix : null}
@@ -103,6 +94,16 @@ export function RecordingView({
         nowMs={nowMs}
         isTimeOnly={isLocationRefused && points.length === 0}
       />
+      {isLocationRefused && (
+        <EmptyState
+          icon={MapPinOff}
+          color={colors.warning}
+          title="Time only"
+          message="Distance and pace need your location."
+        >
+          <Button label="Open Settings" isCompact onPress={device.openSettings} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }
