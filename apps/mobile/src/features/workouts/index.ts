@@ -1,4 +1,11 @@
-export { describeWorkout, getCoverExercise } from './describe-workout';
+export {
+  describePlannedLoad,
+  describeRest,
+  describeTarget,
+  describeWorkout,
+  getCoverExercise,
+  joinDetails,
+} from './describe-workout';
 export { FORMAT_COLORS, FORMAT_LABELS } from './formats';
 export { WorkoutCard } from './workout-card';
 export { WorkoutPicker } from './workout-picker';

@@ -1,0 +1,1 @@
+export { useExportWorkout } from './use-export-workout';

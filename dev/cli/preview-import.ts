@@ -1,0 +1,44 @@
+import { readFileSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { getExerciseName } from '@fitness/domain/exercises';
+import {
+  FILE_TOO_LARGE_MESSAGE,
+  importFile,
+  type ImportResult,
+  MAX_FILE_BYTES,
+} from '@fitness/domain/workout-files';
+
+function importPath(file: string): ImportResult {
+  // npm runs a script in the package's directory and keeps the caller's in INIT_CWD.
+  const filePath = resolve(process.env.INIT_CWD ?? '.', file);
+  let bytes;
+  try {
+    if (statSync(filePath).size > MAX_FILE_BYTES) return { error: FILE_TOO_LARGE_MESSAGE };
+    bytes = readFileSync(filePath);
+  } catch (error) {
+    return { error: `The file cannot be read (${(error as NodeJS.ErrnoException).code}).` };
+  }
+  return importFile(file, bytes);
+}
+
+const files = process.argv.slice(2);
+if (files.length === 0) {
+  console.error('usage: npm run -s preview-import -- FILE...');
+  process.exitCode = 2;
+}
+
+for (const file of files) {
+  const result = importPath(file);
+  if ('error' in result) {
+    console.log(JSON.stringify({ file, error: result.error }));
+    process.exitCode = 1;
+    continue;
+  }
+  const workouts = result.workouts.map(({ definition, conversions }) => ({
+    ...definition,
+    steps: definition.steps.map((step) => ({ name: getExerciseName(step), ...step })),
+    conversions,
+  }));
+  console.log(JSON.stringify({ file, workouts, skippedEntries: result.skippedEntries }));
+}

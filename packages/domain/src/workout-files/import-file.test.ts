@@ -1,0 +1,253 @@
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import { stringify } from 'yaml';
+
+import { CUSTOM_EXERCISE_ID, EXERCISES, isCameraCounted } from '../exercises';
+import { workoutDefinitionSchema } from '../workouts/workout';
+import { exportWorkouts } from './export-workouts';
+import { importFile } from './import-file';
+
+const MB = 1024 * 1024;
+const WORKOUT_BYTES = strToU8('name: Legs\nexercises: [10 squats]');
+
+/** Zips one stored workout, and lets `corrupt` edit it. `centralOffset` locates its directory entry. */
+function createEditedZip(corrupt) {
+  const zip = zipSync({ 'legs.yml': WORKOUT_BYTES }, { level: 0 });
+  const view = new DataView(zip.buffer);
+  corrupt(view, view.getUint32(zip.length - 6, true));
+  return zip;
+}
+
+describe('a zip', () => {
+  test('ignores directories and macOS metadata', () => {
+    const zip = zipSync({
+      plans: { 'legs.YAML': WORKOUT_BYTES, '._legs.yaml': WORKOUT_BYTES },
+      __MACOSX: { 'a.yml': WORKOUT_BYTES },
+    });
+
+    expect(importFile('plans.zip', zip)).toMatchObject({
+      workouts: [{ definition: { name: 'Legs' } }],
+      skippedEntries: [],
+    });
+  });
+
+  test('lists other and broken files as skipped, and imports the rest', () => {
+    const zip = zipSync({
+      'photo.png': new Uint8Array(4),
+      'broken.yml': strToU8('a: 1\nb: [2'),
+      'legs.yml': WORKOUT_BYTES,
+    });
+
+    expect(importFile('plans.zip', zip)).toMatchObject({
+      workouts: [{ definition: { name: 'Legs' } }],
+      skippedEntries: [{ file: 'photo.png' }, { file: 'broken.yml', lineNumber: 2 }],
+    });
+  });
+});
+
+describe('bad input', () => {
+  const aliasLevels = Array.from(
+    { length: 12 },
+    (_, level) => `l${level + 1}: &l${level + 1} [${Array(9).fill(`*l${level}`)}]`,
+  );
+  const manyFiles = Object.fromEntries(
+    Array.from({ length: 1001 }, (_, index) => [`${index}.yml`, new Uint8Array()]),
+  );
+
+  test.each([
+    ['larger than 10 MB', 'a.yml', () => new Uint8Array(10 * MB + 1)],
+    ['empty', 'a.yml', () => new Uint8Array()],
+    ['binary', 'a.yml', () => Uint8Array.of(0x89, 0x50, 0, 1)],
+    ['not UTF-8', 'a.yml', () => Uint8Array.of(0x46, 0x72, 0xfc, 0x68)],
+    ['aliases', 'a.yml', () => strToU8(['l0: &l0 [a]', ...aliasLevels].join('\n'))],
+    ['nested more than', 'a.yml', () => strToU8('['.repeat(10_000))],
+    ['Line 2: This is not valid YAML', 'a.yml', () => strToU8('exercises:\n\t- 10 squats')],
+    ['No workout was found', 'a.yml', () => strToU8('colour: blue')],
+    ['corrupt or incomplete', 'a.zip', () => zipSync({ 'legs.yml': WORKOUT_BYTES }).slice(0, 40)],
+    ['more than 1,000 entries', 'a.zip', () => zipSync(manyFiles)],
+    [
+      'encrypted',
+      'a.zip',
+      () => createEditedZip((view, centralOffset) => view.setUint16(centralOffset + 8, 1, true)),
+    ],
+    [
+      'more than 50 MB',
+      'a.zip',
+      () =>
+        createEditedZip((view, centralOffset) => view.setUint32(centralOffset + 24, 51 * MB, true)),
+    ],
+    [
+      'larger size than it declares',
+      'a.zip',
+      () => createEditedZip((view, centralOffset) => view.setUint32(centralOffset + 24, 5, true)),
+    ],
+    ['The file is corrupt', 'a.zip', () => createEditedZip((view) => view.setUint8(45, 0x58))],
+  ])('is refused with a message that says "%s"', (cause, name, createBytes) => {
+    expect(importFile(name, createBytes())).toEqual({ error: expect.stringContaining(cause) });
+  });
+});
+
+describe('properties', () => {
+  const OPTIONS = { seed: 7, numRuns: 400 };
+
+  function expectValidResult(result) {
+    if ('error' in result) expect(result.error).not.toBe('');
+    else
+      for (const { definition } of result.workouts)
+        expect(workoutDefinitionSchema.safeParse(definition).error).toBeUndefined();
+  }
+
+  test('any YAML of workout-like keys gives valid workouts or an error', () => {
+    const key = fc.constantFrom(
+      ...'name exercises sets reps rest duration rounds superset type weight workouts group warmup tabata pyramid start peak Squat template_ref exercise <<'.split(
+        ' ',
+      ),
+    );
+    const scalar = fc.oneof(
+      fc.integer({ min: -2, max: 70 }),
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('squat', '3x10', '1:30', 'tabata', 'amrap', 'rest', '20 kg', null),
+    );
+    const { node } = fc.letrec((tie) => ({
+      node: fc.oneof(
+        { maxDepth: 4 },
+        scalar,
+        fc.array(tie('node'), { maxLength: 4 }),
+        fc.dictionary(key, tie('node'), { maxKeys: 5 }),
+      ),
+    }));
+
+    fc.assert(
+      fc.property(fc.dictionary(key, node), fc.array(node), (fields, exercises) =>
+        expectValidResult(importFile('a.yml', strToU8(stringify({ exercises, ...fields })))),
+      ),
+      OPTIONS,
+    );
+  });
+
+  test('any YAML syntax gives valid workouts or an error', () => {
+    const token = fc.constantFrom(
+      'exercises:',
+      '\n',
+      '  ',
+      '- ',
+      '[',
+      ']',
+      '{',
+      '}',
+      ': ',
+      '? ',
+      '&a ',
+      '*a ',
+      '!x ',
+      '!!omap ',
+      '!!pairs ',
+      '!!set ',
+      '!!binary ',
+      '!!timestamp ',
+      '<<',
+      '---\n',
+      '|',
+      '"',
+      ', ',
+      '10 squats',
+      '%YAML 1.1\n',
+    );
+
+    fc.assert(
+      fc.property(fc.array(token, { maxLength: 14, size: 'max' }), (tokens) =>
+        expectValidResult(importFile('a.yml', strToU8(tokens.join('')))),
+      ),
+      { ...OPTIONS, numRuns: 3000 },
+    );
+  });
+
+  test('a zip with any damaged bytes gives valid workouts or an error', () => {
+    const zip = zipSync({ 'a.yml': WORKOUT_BYTES, 'b.yml': [WORKOUT_BYTES, { level: 0 }] });
+    const edit = fc.tuple(fc.nat(zip.length - 1), fc.nat(255));
+
+    fc.assert(
+      fc.property(fc.array(edit, { maxLength: 4 }), (edits) => {
+        const damagedZip = zip.slice();
+        for (const [offset, byte] of edits) damagedZip[offset] = byte;
+        expectValidResult(importFile('a.zip', damagedZip));
+      }),
+      { ...OPTIONS, numRuns: 1500 },
+    );
+  });
+
+  test('importing an export gives the same workouts', () => {
+    const name = fc.oneof(
+      fc.string({ unit: 'binary', minLength: 1, maxLength: 30 }),
+      fc.constantFrom('null', 'Rest', '1:30', 'wall_ball', 'a\n b', '10 squats'),
+    );
+    const createInteger = (min, max) => fc.integer({ min, max });
+    const step = fc
+      .record({
+        exerciseId: fc.constantFrom(CUSTOM_EXERCISE_ID, 'squat', ...EXERCISES.map(({ id }) => id)),
+        customName: fc.option(name, { freq: 2 }),
+        target: createInteger(1, 1000),
+        hasRepTarget: fc.boolean(),
+        bpm: createInteger(30, 200),
+        restSec: createInteger(0, 3600),
+        plannedRepCount: fc.option(createInteger(1, 1000), { freq: 2 }),
+        plannedWeightKg: fc.option(fc.double({ min: 0.5, max: 500, noNaN: true }), { freq: 2 }),
+      })
+      .map(({ target, hasRepTarget, ...fields }) =>
+        hasRepTarget && isCameraCounted(fields)
+          ? { ...fields, targetReps: target, targetSec: null }
+          : { ...fields, targetReps: null, targetSec: target },
+      );
+    const settings = fc.oneof(
+      fc.record({ format: fc.constant('standard') }),
+      fc.record({ format: fc.constant('amrap'), amrapCapSec: createInteger(60, 3600) }),
+      fc.record({
+        format: fc.constant('tabata'),
+        tabata: fc.record({
+          workSec: createInteger(5, 600),
+          restSec: createInteger(0, 600),
+          roundCount: createInteger(5, 50),
+        }),
+      }),
+      fc.record({
+        format: fc.constant('pyramid'),
+        pyramid: fc.record({
+          startReps: createInteger(1, 4),
+          peakReps: createInteger(5, 9),
+          repIncrement: createInteger(2, 50),
+        }),
+      }),
+    );
+    const definition = fc
+      .tuple(
+        name,
+        fc.array(step, { minLength: 1, maxLength: 5 }),
+        settings,
+        fc.double({ min: 0.5, max: 1.5, noNaN: true }),
+      )
+      .map(
+        ([name, steps, fields, levelScale]) =>
+          workoutDefinitionSchema.safeParse({
+            name,
+            steps,
+            levelScale,
+            tabata: null,
+            amrapCapSec: null,
+            pyramid: null,
+            ...fields,
+          }).data,
+      )
+      .filter((value) => value !== undefined);
+
+    fc.assert(
+      fc.property(fc.array(definition, { minLength: 1, maxLength: 3 }), (definitions) => {
+        expect(importFile('a.yml', strToU8(exportWorkouts(definitions)))).toEqual({
+          workouts: definitions.map((expected) => ({ definition: expected, conversions: [] })),
+          skippedEntries: [],
+        });
+      }),
+      OPTIONS,
+    );
+  });
+});

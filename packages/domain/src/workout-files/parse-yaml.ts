@@ -1,0 +1,142 @@
+import {
+  Composer,
+  type Document,
+  isAlias,
+  isMap,
+  isScalar,
+  Lexer,
+  LineCounter,
+  type ParsedNode,
+  Parser,
+  type YAMLMap,
+} from 'yaml';
+
+import { catchImportError, ImportError } from './import-result';
+import {
+  MAX_NESTING_DEPTH,
+  MAX_REFERENCED_NODE_COUNT,
+  NESTING_MESSAGE,
+  TOO_MANY_REFERENCES_MESSAGE,
+} from './limits';
+import { createPair, formatValue, getPairs, type Pair, type TreeNode } from './tree';
+
+const STANDARD_TAG_PATTERN = /^(!|tag:yaml\.org,2002:(str|int|float|bool|null|map|seq|timestamp))$/;
+const NULL_PATTERN = /^(~|null|Null|NULL)$/;
+const PROGRESS_INTERVAL_CHARACTERS = 16_384;
+
+/** Lists the pairs that a `<<` key merges from one mapping or from a list of mappings. */
+function listMergedPairs(value: TreeNode): Pair[] {
+  return value.kind === 'list' ? value.items.flatMap(getPairs) : getPairs(value);
+}
+
+function convertDocument(document: Document.Parsed, lineCounter: LineCounter): TreeNode {
+  const anchorsByName = new Map<string, { node: TreeNode; height: number }>();
+  let referencedNodeCount = 0;
+  let deepestLevel = 0;
+
+  function resolveAlias(name: string, lineNumber: number, level: number): TreeNode {
+    const anchor = anchorsByName.get(name);
+    if (anchor === undefined)
+      throw new ImportError(`The alias *${name} has no anchor before it.`, lineNumber);
+    referencedNodeCount += anchor.node.nodeCount;
+    if (referencedNodeCount > MAX_REFERENCED_NODE_COUNT)
+      throw new ImportError(TOO_MANY_REFERENCES_MESSAGE, lineNumber);
+    deepestLevel = Math.max(deepestLevel, level + anchor.height);
+    if (deepestLevel > MAX_NESTING_DEPTH) throw new ImportError(NESTING_MESSAGE, lineNumber);
+    return anchor.node;
+  }
+
+  function convertPairs(map: YAMLMap.Parsed, lineNumber: number, level: number): Pair[] {
+    const pairsByKey = new Map<string, Pair>();
+    const mergedPairs: Pair[] = [];
+    for (const item of map.items) {
+      const keyNode = convertNode(item.key, lineNumber, level);
+      const key = formatValue(keyNode);
+      const value = convertNode(item.value, keyNode.lineNumber, level);
+      if (pairsByKey.has(key))
+        throw new ImportError(`The key “${key}” appears twice in one entry.`, keyNode.lineNumber);
+      if (key === '<<') listMergedPairs(value).forEach((pair) => mergedPairs.push(pair));
+      else pairsByKey.set(key, createPair(key, value, keyNode.lineNumber));
+    }
+    for (const pair of mergedPairs) if (!pairsByKey.has(pair.key)) pairsByKey.set(pair.key, pair);
+    return [...pairsByKey.values()];
+  }
+
+  function convertContent(node: ParsedNode, lineNumber: number, level: number): TreeNode {
+    if (isAlias(node)) return resolveAlias(node.source, lineNumber, level);
+    if (node.tag !== undefined && !STANDARD_TAG_PATTERN.test(node.tag)) {
+      return { kind: 'unknown-tag', tag: node.tag, lineNumber, nodeCount: 1 };
+    }
+    if (isScalar(node)) {
+      const isNull = node.type === 'PLAIN' && NULL_PATTERN.test(node.source);
+      return { kind: 'text', text: isNull ? '' : node.source.trim(), lineNumber, nodeCount: 1 };
+    }
+    if (isMap(node)) {
+      const pairs = convertPairs(node, lineNumber, level + 1);
+      return {
+        kind: 'map',
+        pairs,
+        lineNumber,
+        nodeCount: pairs.reduce((total, pair) => total + pair.value.nodeCount, 1),
+      };
+    }
+    const items = node.items.map((item) => convertNode(item, lineNumber, level + 1));
+    return {
+      kind: 'list',
+      items,
+      lineNumber,
+      nodeCount: items.reduce((total, item) => total + item.nodeCount, 1),
+    };
+  }
+
+  function convertNode(node: ParsedNode | null, parentLineNumber: number, level: number): TreeNode {
+    if (node === null)
+      return { kind: 'text', text: '', lineNumber: parentLineNumber, nodeCount: 1 };
+    const outerDeepestLevel = deepestLevel;
+    deepestLevel = level;
+    const treeNode = convertContent(node, lineCounter.linePos(node.range[0]).line, level);
+    if (!isAlias(node) && node.anchor !== undefined)
+      anchorsByName.set(node.anchor, { node: treeNode, height: deepestLevel - level });
+    deepestLevel = Math.max(deepestLevel, outerDeepestLevel);
+    return treeNode;
+  }
+
+  const [syntaxError] = document.errors;
+  if (syntaxError)
+    throw new ImportError(
+      `This is not valid YAML: ${syntaxError.message}.`,
+      lineCounter.linePos(syntaxError.pos[0]).line,
+    );
+  return convertNode(document.contents, 1, 0);
+}
+
+/**
+ * Parses every document of `text` into a tree, or into the error that makes it unreadable.
+ * It yields the parsed fraction at intervals, so that a caller can show progress.
+ */
+export function* parseYaml(text: string): Generator<number, (TreeNode | ImportError)[]> {
+  const lineCounter = new LineCounter();
+  lineCounter.addNewLine(0);
+  const parser = new Parser(lineCounter.addNewLine);
+  // The failsafe schema keeps `1:30` and `010` as text. The library's own key check is quadratic.
+  const composer = new Composer({ schema: 'failsafe', uniqueKeys: false });
+  const trees: (TreeNode | ImportError)[] = [];
+  const addDocuments = (documents: Iterable<Document.Parsed>) => {
+    for (const document of documents)
+      trees.push(catchImportError(() => convertDocument(document, lineCounter)));
+  };
+
+  let nextProgressOffset = PROGRESS_INTERVAL_CHARACTERS;
+  for (const lexeme of new Lexer().lex(text)) {
+    for (const token of parser.next(lexeme)) addDocuments(composer.next(token));
+    if (parser.stack.length > MAX_NESTING_DEPTH)
+      return [new ImportError(NESTING_MESSAGE, lineCounter.lineStarts.length)];
+    if (parser.offset >= nextProgressOffset) {
+      nextProgressOffset = parser.offset + PROGRESS_INTERVAL_CHARACTERS;
+      yield parser.offset / text.length;
+    }
+  }
+  for (const token of parser.end()) addDocuments(composer.next(token));
+  addDocuments(composer.end());
+  return trees;
+}

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { SAMPLE_WORKOUT_FILE } from '../../support/sample-workout-file';
+import { pressControl } from '../actions';
+import { createSignedInPhone } from '../create-phone';
+
+async function chooseFile(content) {
+  const phone = await createSignedInPhone();
+  phone.fakes.files.setPickedFile('plan.yml', content);
+  await phone.launchApp('/workouts/import');
+  await pressControl('Choose a file');
+  return phone;
+}
+
+test('acceptance check 10: confirming the preview of a yml export creates its workouts in the Library', async () => {
+  await chooseFile(SAMPLE_WORKOUT_FILE);
+  expect(
+    await screen.findAllByRole('checkbox', { name: /^(Upper body A|Lunch Tabata)$/ }),
+  ).toHaveLength(2);
+  await pressControl('Import 2 workouts');
+
+  expect(
+    await screen.findAllByRole('button', { name: /^(Upper body A|Lunch Tabata),/ }),
+  ).toHaveLength(2);
+});
+
+test('an unticked workout is not created', async () => {
+  const { store } = await chooseFile(SAMPLE_WORKOUT_FILE);
+  await pressControl('Upper body A', 'checkbox');
+  await pressControl('Import 1 workout');
+
+  expect(store.list('workouts').map(({ name }) => name)).toEqual(['Lunch Tabata']);
+});
+
+test('a failure while saving creates none of the workouts', async () => {
+  const { store } = await chooseFile(SAMPLE_WORKOUT_FILE);
+  store.database
+    .execute(`CREATE TRIGGER full_disk BEFORE INSERT ON workouts WHEN (SELECT count(*) FROM workouts) > 0
+    BEGIN SELECT raise(ABORT, 'disk is full'); END`);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  await pressControl('Import 2 workouts');
+
+  expect(store.list('workouts')).toEqual([]);
+});

@@ -1,0 +1,22 @@
+import { expect, openApp, pressButton, test } from '../e2e/fixtures';
+import { chooseImportFile } from '../e2e/support/import';
+import { SAMPLE_WORKOUT_FILE } from '../support/sample-workout-file';
+import { captureState } from './capture';
+
+test('import', async ({ page, createUser }) => {
+  await openApp(page, await createUser(), '/workouts/import');
+  await expect(page.getByText('Bring your workouts')).toBeVisible();
+  await captureState(page, 'import--empty', ['small']);
+
+  await chooseImportFile(page, 'plans.zip', 'not a zip');
+  await captureState(page, 'import--error');
+
+  await chooseImportFile(page, 'training-log.yml', `${SAMPLE_WORKOUT_FILE}---\n`.repeat(25_000));
+  await captureState(page, 'import--loading');
+  await pressButton(page, 'Cancel');
+
+  await chooseImportFile(page, 'plan.yml', SAMPLE_WORKOUT_FILE);
+  await captureState(page, 'import--preview', ['small']);
+  await pressButton(page, /^1 entry skipped/);
+  await captureState(page, 'import--skipped-entries');
+});
