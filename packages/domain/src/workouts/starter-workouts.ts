@@ -62,7 +62,7 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     description: 'Four minutes of short bursts with easy moves.',
     format: 'tabata',
     tabata: DEFAULT_TABATA,
-    steps: createTabataSteps(['jumping-jack', 'squat']),
+    steps: createTabataSteps(['high-knees', 'squat']),
   }),
   defineStarter({
     id: 'e2e21838-efeb-4699-a1ee-af12a59b6af3',
@@ -129,7 +129,7 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     description: 'The classic eight rounds, at full effort.',
     format: 'tabata',
     tabata: DEFAULT_TABATA,
-    steps: createTabataSteps(['high-knees', 'mountain-climber', 'jumping-jack', 'burpee']),
+    steps: createTabataSteps(['jumping-jack', 'mountain-climber', 'high-knees', 'burpee']),
   }),
   defineStarter({
     id: 'c4684fd6-fdf6-4e68-a440-06204a823553',

@@ -30,12 +30,12 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** In drawing order. */
 const MOVING_LAYERS = ['farLimbs', 'body', 'equipment'] as const;
 
-// A mid grey stands out from the figure and the background in every colour scheme of the app.
-const EQUIPMENT_COLOR = '#8B96A5';
+// Equipment overlaps the figure, so it needs a colour of its own.
+const EQUIPMENT_COLOR = '#DDE3EA';
 
 function getLayerFill(layer: keyof FigureLayers | 'scenery', figureColor: string) {
   return {
-    scenery: { fill: EQUIPMENT_COLOR, fillOpacity: 0.5 },
+    scenery: { fill: EQUIPMENT_COLOR, fillOpacity: 0.3 },
     farLimbs: { fill: figureColor, fillOpacity: 0.45 },
     body: { fill: figureColor },
     equipment: { fill: EQUIPMENT_COLOR },

@@ -45,6 +45,15 @@ export function ExerciseList({
   const customName = filter.query.trim();
   const isCustomOffered =
     isCustomAllowed && customName !== '' && findExerciseByName(customName) === null;
+  const exercises = searchExercises(filter);
+  const customButton = isCustomOffered ? (
+    <Button
+      label={`Add “${customName}” as your own`}
+      icon={Plus}
+      variant="light"
+      onPress={() => onSelect({ exerciseId: CUSTOM_EXERCISE_ID, customName })}
+    />
+  ) : null;
 
   return (
     <>
@@ -64,7 +73,7 @@ export function ExerciseList({
           isOnSurface={isOnSurface}
         />
         <ScreenList
-          data={searchExercises(filter)}
+          data={exercises}
           keyExtractor={(exercise) => exercise.id}
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => (
@@ -76,18 +85,11 @@ export function ExerciseList({
               title="No exercise found"
               message="Try another name or muscle group."
             >
+              {customButton}
               <Button label="Clear filters" onPress={() => setFilter(emptyFilter)} />
             </EmptyState>
           }
-          ListFooterComponent={
-            isCustomOffered ? (
-              <Button
-                label={`Add “${customName}” as your own`}
-                icon={Plus}
-                onPress={() => onSelect({ exerciseId: CUSTOM_EXERCISE_ID, customName })}
-              />
-            ) : null
-          }
+          ListFooterComponent={exercises.length > 0 ? customButton : null}
         />
       </View>
     </>

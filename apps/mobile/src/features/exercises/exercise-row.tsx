@@ -36,11 +36,7 @@ export function ExerciseRow({ exercise, onSelect, onShowDetail }: ExerciseRowPro
         onPress={() => onSelect(reference)}
         style={styles.target}
       >
-        <ExerciseTile
-          exercise={reference}
-          size={64}
-          color={isCounted ? colors.accent : colors.rest}
-        />
+        <ExerciseTile exercise={reference} size={64} />
         <Column gap={2} isFlexible>
           <Text variant="heading">{exercise.name}</Text>
           <Row gap={6}>

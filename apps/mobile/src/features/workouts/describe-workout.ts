@@ -8,9 +8,12 @@ import { type Step, summarizeWorkout, type WorkoutDefinition } from '@fitness/do
 
 import { formatClock, formatCount, formatDuration, formatWeight } from '../../ui/format';
 
-/** Joins the parts that are strings: "60 BPM · 20 s rest". */
+/** Joins the parts that are strings: "60 BPM · 20 s rest". A line breaks only between parts. */
 export function joinDetails(parts: readonly (string | false | null)[]): string {
-  return parts.filter((part) => typeof part === 'string').join(' · ');
+  return parts
+    .filter((part) => typeof part === 'string')
+    .map((part) => part.replace(/ /g, '\u00a0'))
+    .join(' · ');
 }
 
 /** "90 s", "5 min", "2:30 min". Unlike `formatDuration`, it does not round. */
@@ -26,16 +29,13 @@ export function describeWorkout(definition: WorkoutDefinition, levelScale?: numb
   const duration = formatDuration(durationSec);
   switch (definition.format) {
     case 'standard':
-      return joinDetails([duration, formatCount(stepCount, 'step')]);
+      return `${duration} · ${formatCount(stepCount, 'step')}`;
     case 'tabata':
-      return joinDetails([duration, formatCount(stepCount, 'round')]);
+      return `${duration} · ${formatCount(stepCount, 'round')}`;
     case 'amrap':
-      return joinDetails([
-        `${formatExactDuration(durationSec)} cap`,
-        formatCount(stepCount, 'step'),
-      ]);
+      return `${formatExactDuration(durationSec)} cap · ${formatCount(stepCount, 'step')}`;
     case 'pyramid':
-      return joinDetails([duration, repCount > 0 && formatCount(repCount, 'rep')]);
+      return repCount === 0 ? duration : `${duration} · ${formatCount(repCount, 'rep')}`;
   }
 }
 

@@ -24,14 +24,11 @@ export function ActionTile({ label, icon: IconComponent, onPress }: ActionTilePr
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 56,
+    flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    padding: 0,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
+    paddingHorizontal: 0,
+    paddingVertical: 10,
     borderRadius: radii.medium,
   },
 });

@@ -14,7 +14,7 @@ import { useServices } from '../../../services/services-context';
 import { IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/stack';
-import { createDisplayStyle, Text } from '../../../ui/text';
+import { Text } from '../../../ui/text';
 import { spacing } from '../../../ui/tokens';
 import { FITNESS_LEVEL_LABELS } from '../../profile-form';
 
@@ -65,5 +65,5 @@ export function LevelCard({ levelScale, onChange }: LevelCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  percentage: { ...createDisplayStyle(28), minWidth: 64 },
+  percentage: { minWidth: 60 },
 });

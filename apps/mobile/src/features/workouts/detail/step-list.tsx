@@ -12,6 +12,7 @@ import {
 } from '@fitness/domain/workouts';
 
 import { useProfile } from '../../../data/hooks';
+import { formatNumber } from '../../../ui/format';
 import { ListGroup } from '../../../ui/list-row';
 import { SectionHeader } from '../../../ui/section-header';
 import { Sheet } from '../../../ui/sheet';
@@ -98,7 +99,7 @@ function StepRow({ step, stepNumber, levelScale, color, onPress }: StepRowProps)
       {isAdapted && (
         <Row gap={spacing.xs} style={styles.authoredTarget}>
           <Text variant="numberSmall" color={colors.textMuted}>
-            {step.targetReps}
+            {formatNumber(step.targetReps)}
           </Text>
           <ArrowRight size={14} color={colors.textMuted} />
         </Row>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -12,15 +13,16 @@ import { formatNumber } from '../../../ui/format';
 import { Glow } from '../../../ui/glow';
 import { Metric, type MetricProps } from '../../../ui/metric';
 import { Column, Row } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
+import { createDisplayStyle, Text } from '../../../ui/text';
 import { colors, spacing } from '../../../ui/tokens';
 import { ExerciseIllustration, MUSCLE_GROUP_LABELS } from '../../exercises';
 import { getCoverExercise } from '../describe-workout';
 import { FORMAT_COLORS, FORMAT_LABELS } from '../formats';
 import { WorkoutChart } from '../workout-chart';
 
-const MAX_FIGURE_SIZE = 124;
-const LONG_NAME_LENGTH = 16;
+const MAX_FIGURE_SIZE = 104;
+const MAX_MUSCLE_GROUP_COUNT = 2;
+const LONG_NAME_LENGTH = 32;
 
 interface WorkoutHeroProps {
   workout: WorkoutDefinition;
@@ -58,26 +60,30 @@ function listMetrics(workout: WorkoutDefinition, levelScale: number): MetricProp
 
 export function WorkoutHero({ workout, levelScale, description, badges }: WorkoutHeroProps) {
   const figureSize = Math.min(MAX_FIGURE_SIZE, useWindowDimensions().width * 0.3);
+  // This screen stays mounted under a session, whose camera needs the CPU.
+  const isFocused = useIsFocused();
   const color = FORMAT_COLORS[workout.format];
   const muscleGroupText = listMuscleGroups(workout)
+    .slice(0, MAX_MUSCLE_GROUP_COUNT)
     .map((group) => MUSCLE_GROUP_LABELS[group])
     .join(', ');
   return (
-    <Card style={styles.card}>
-      <Row gap={spacing.sm}>
+    <Card>
+      <Row gap={spacing.sm} align="flex-start">
         <Column gap={spacing.xs} isFlexible>
-          <Text variant="label" color={color}>
-            {FORMAT_LABELS[workout.format]}
+          <Text variant="label" numberOfLines={1}>
+            <Text variant="label" color={color}>
+              {FORMAT_LABELS[workout.format]}
+            </Text>
+            {muscleGroupText !== '' && ` · ${muscleGroupText}`}
           </Text>
           <Text
             role="heading"
-            variant={
-              workout.name.length > LONG_NAME_LENGTH || figureSize < 100 ? 'titleSmall' : 'title'
-            }
+            variant="titleSmall"
+            style={workout.name.length > LONG_NAME_LENGTH && createDisplayStyle(22)}
           >
             {workout.name}
           </Text>
-          {muscleGroupText !== '' && <Text variant="caption">{muscleGroupText}</Text>}
           <Row gap={6} style={styles.badges}>
             {badges}
           </Row>
@@ -85,14 +91,14 @@ export function WorkoutHero({ workout, levelScale, description, badges }: Workou
         <Glow size={figureSize} color={color}>
           <ExerciseIllustration
             exercise={getCoverExercise(workout)}
-            size={figureSize * 0.8}
+            size={figureSize * 0.82}
             color={color}
-            isAnimated
+            isAnimated={isFocused}
           />
         </Glow>
       </Row>
       {description !== undefined && <Text color={colors.textMuted}>{description}</Text>}
-      <WorkoutChart definition={workout} height={36} />
+      <WorkoutChart definition={workout} height={30} />
       <Row align="flex-start">
         {listMetrics(workout, levelScale).map((metric) => (
           <Column key={metric.label} style={styles.metric}>
@@ -105,7 +111,6 @@ export function WorkoutHero({ workout, levelScale, description, badges }: Workou
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg },
   badges: { flexWrap: 'wrap', marginTop: spacing.xs },
   metric: { flexGrow: 1, flexShrink: 1 },
 });

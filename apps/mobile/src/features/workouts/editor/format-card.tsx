@@ -5,6 +5,7 @@ import {
   PYRAMID_INCREMENT_RANGE,
   PYRAMID_REPS_RANGE,
   pyramidSettingsSchema,
+  STARTER_WORKOUTS,
   TABATA_REST_SEC_RANGE,
   TABATA_ROUND_COUNT_RANGE,
   TABATA_WORK_SEC_RANGE,
@@ -16,7 +17,7 @@ import { Card } from '../../../ui/card';
 import { formatClock } from '../../../ui/format';
 import { Column } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
-import { colors, radii, spacing } from '../../../ui/tokens';
+import { spacing } from '../../../ui/tokens';
 import { WorkoutChart } from '../workout-chart';
 import type { EditorControl, EditorValues } from './editor-form';
 import { PREVIEW_HEIGHT, PyramidChart } from './pyramid-chart';
@@ -55,17 +56,19 @@ function Preview({ values, previewDefinition }: Omit<FormatCardProps, 'control'>
   if (values.format === 'pyramid' && pyramidSettingsSchema.safeParse(values.pyramid).success) {
     return <PyramidChart pyramid={values.pyramid} />;
   }
-  const description = FORMAT_DESCRIPTIONS[values.format];
-  if (previewDefinition === null) {
-    return (
-      <View style={styles.placeholder}>
-        <Text variant="caption" isCentered>
-          {description}
-        </Text>
+  if (previewDefinition !== null)
+    return <WorkoutChart definition={previewDefinition} height={PREVIEW_HEIGHT} />;
+  const example = STARTER_WORKOUTS.find(({ format }) => format === values.format);
+  return (
+    <Column gap={spacing.sm} justify="center" style={styles.placeholder}>
+      <View style={styles.example}>
+        {example && <WorkoutChart definition={example} height={40} />}
       </View>
-    );
-  }
-  return <WorkoutChart definition={previewDefinition} height={PREVIEW_HEIGHT} />;
+      <Text variant="caption" isCentered>
+        {FORMAT_DESCRIPTIONS[values.format]}
+      </Text>
+    </Column>
+  );
 }
 
 function TabataFields({ control, values }: FormatFieldsProps) {
@@ -145,11 +148,6 @@ function PyramidFields({ control, values }: FormatFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  placeholder: {
-    minHeight: PREVIEW_HEIGHT,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.medium,
-    backgroundColor: colors.background,
-  },
+  placeholder: { minHeight: PREVIEW_HEIGHT },
+  example: { opacity: 0.3 },
 });

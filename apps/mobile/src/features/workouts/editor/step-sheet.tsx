@@ -92,9 +92,7 @@ export function StepSheet({ step, stepNumber, format, onReplace, onClose }: Step
       <ListGroup isOnSurface>
         <ListRow
           title={getExerciseName(editedStep)}
-          subtitle={
-            isCameraCounted(editedStep) ? 'Camera counts' : 'Timed, not counted by the camera'
-          }
+          subtitle={isCameraCounted(editedStep) ? 'Camera counts' : 'Runs on a timer'}
           leading={
             <ExerciseIllustration
               exercise={editedStep}

@@ -50,7 +50,7 @@ export function CommunityWorkoutList({ filter, onFilterChange }: FilterProps) {
           <LibraryFilters filter={filter} onFilterChange={onFilterChange} />
           {starters.length > 0 && (
             <>
-              <SectionHeader title="Starter workouts" detail="Work offline" />
+              <SectionHeader title="Starter workouts" detail="Available offline" />
               <StarterCarousel starters={starters} />
               <SectionHeader title="Shared by the community" />
             </>
@@ -119,7 +119,7 @@ function EmptyResults({ search, isFiltered, onFilterChange }: EmptyResultsProps)
   );
 }
 
-/** Shows the next page loading. Its button covers an end of the list that was reached mid-fetch or offline. */
+/** The button loads a page that scrolling did not, such as after a failed request. */
 function PageFooter({ search }: { search: Search }) {
   if (search.isFetchingNextPage) return <Skeleton rowCount={1} rowHeight={CARD_HEIGHT} />;
   if (!search.hasNextPage) return null;

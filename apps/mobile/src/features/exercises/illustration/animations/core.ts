@@ -15,8 +15,8 @@ export const CORE_ANIMATIONS = {
     anchor: 'toe',
     durationMs: 1800,
     keyframes: [
-      { spine: [82, 82, 76], arm: [0, 90], leg: [-78, -86, 5] },
-      { spine: [82, 82, 76], arm: [0, 90], leg: [-78, -86, 5] },
+      { spine: [81, 85, 79], arm: [0, 90], leg: [-78, -86, 5] },
+      { spine: [85, 85, 75], arm: [0, 90], leg: [-77, -85, 5] },
     ],
     scenery: [
       {

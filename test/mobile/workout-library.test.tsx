@@ -1,0 +1,154 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { blockUserEndpoint } from '@fitness/domain/friends';
+import type { Workout } from '@fitness/domain/workouts';
+
+import { buildProfile, buildSession, buildWorkout } from '../factories';
+import { answerConfirmation, fillField, pressControl } from './actions';
+import { advanceTime, createSignedInPhone } from './create-phone';
+
+const SYNC_DELAY_MS = 5000;
+
+async function openOwnWorkout(fields: Partial<Workout> = {}) {
+  const phone = await createSignedInPhone();
+  const workout = buildWorkout(fields);
+  phone.store.save('workouts', workout);
+  await phone.launchApp('/workouts');
+  await pressControl(/^Leg day/);
+  return { ...phone, workout };
+}
+
+/** Opens Community as a beginner, after another user has shared `workouts`. */
+async function openCommunity(workouts: Workout[]) {
+  const phone = await createSignedInPhone({ fitnessLevel: 'beginner' });
+  const author = phone.backend.findOrCreateUser('author@example.com');
+  phone.backend.saveRecord(
+    author.id,
+    'profiles',
+    buildProfile({ id: author.id, displayName: 'Author' }),
+  );
+  for (const workout of workouts)
+    phone.backend.saveRecord(author.id, 'workouts', { ...workout, isPublic: true });
+  await phone.launchApp('/workouts');
+  await pressControl('Community', 'radio');
+  return { ...phone, author };
+}
+
+async function openSharedWorkout() {
+  const workout = buildWorkout({ name: 'Garage plan', levelScale: 1.3 });
+  const phone = await openCommunity([workout]);
+  await pressControl(/^Garage plan/);
+  return { ...phone, workout };
+}
+
+describe('the library', () => {
+  it.each([
+    ['search text', () => fillField('Search workouts', 'capp')],
+    ['format', () => pressControl('AMRAP', 'checkbox')],
+  ])('filters own workouts by %s', async (_filterName, applyFilter) => {
+    const phone = await createSignedInPhone();
+    phone.store.save('workouts', buildWorkout({ name: 'Plain' }));
+    phone.store.save(
+      'workouts',
+      buildWorkout({ name: 'Capped', format: 'amrap', amrapCapSec: 600 }),
+    );
+    await phone.launchApp('/workouts');
+    await applyFilter();
+
+    expect(screen.getByText('Capped')).toBeOnTheScreen();
+    expect(screen.queryByText('Plain')).toBeNull();
+  });
+
+  it('marks a workout as not synced until the phone is back online', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.network.setOnline(false);
+    phone.store.save('workouts', buildWorkout());
+    await phone.launchApp('/workouts');
+    expect(await screen.findByText('Not synced')).toBeOnTheScreen();
+
+    await act(async () => phone.fakes.network.setOnline(true));
+    await advanceTime(SYNC_DELAY_MS);
+    expect(screen.queryByText('Not synced')).toBeNull();
+  });
+
+  it('offers the starter workouts offline', async () => {
+    const phone = await createSignedInPhone({ fitnessLevel: 'beginner' });
+    phone.fakes.network.setOnline(false);
+    await phone.launchApp('/workouts');
+    await pressControl('Community', 'radio');
+    await pressControl(/^Morning basics/);
+
+    expect(screen.getByRole('button', { name: 'Start workout' })).toBeOnTheScreen();
+  });
+});
+
+describe("the detail of the user's own workout", () => {
+  it('shows the adapted target beside the authored one', async () => {
+    await openOwnWorkout();
+    await pressControl('Make it harder');
+
+    expect(screen.getByLabelText('Step 1: Squat, 10 reps, adapted to 11 reps')).toBeOnTheScreen();
+  });
+
+  it('stops sharing', async () => {
+    const { store, workout } = await openOwnWorkout({ isPublic: true });
+    await pressControl('Share');
+    await pressControl('Stop sharing');
+
+    expect(store.get('workouts', workout.id)?.isPublic).toBe(false);
+  });
+
+  it('deletes the workout and keeps its sessions', async () => {
+    const { store, workout } = await openOwnWorkout();
+    const session = buildSession({ workoutId: workout.id, workoutName: workout.name });
+    store.save('sessions', session);
+    await pressControl('Delete workout');
+    await answerConfirmation('Delete');
+
+    expect(store.list('workouts')).toEqual([]);
+    expect(store.list('sessions')).toEqual([session]);
+  });
+});
+
+describe("the detail of another user's workout", () => {
+  it("starts at the viewer's level", async () => {
+    await openSharedWorkout();
+    expect(screen.getByLabelText('Step 1: Squat, 10 reps, adapted to 7 reps')).toBeOnTheScreen();
+  });
+
+  it('offers neither Edit nor Delete', async () => {
+    await openSharedWorkout();
+    expect(screen.queryByRole('button', { name: /^(Edit|Delete workout)$/ })).toBeNull();
+  });
+
+  it('sends a report', async () => {
+    const { backend, author, workout } = await openSharedWorkout();
+    await pressControl('Report');
+    await pressControl('Spam or advertising', 'radio');
+    await pressControl('Send report');
+
+    expect(backend.workouts.reports).toEqual([
+      {
+        contentType: 'workout',
+        contentId: workout.id,
+        authorId: author.id,
+        reason: 'spam',
+        note: '',
+      },
+    ]);
+  });
+
+  it('blocks the author after a confirmation', async () => {
+    const { backend, author } = await openSharedWorkout();
+    const blockedIds: string[] = [];
+    backend.handle(blockUserEndpoint, ({ params }) => {
+      blockedIds.push(params.id);
+      return {};
+    });
+    await pressControl('Report');
+    await pressControl('Block Author');
+    await answerConfirmation('Block');
+
+    expect(blockedIds).toEqual([author.id]);
+  });
+});
