@@ -1,5 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
 import { Map as MapLibreMap, Marker, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -9,6 +7,13 @@ import { Pressable } from 'react-native';
 import type { MapViewMarker, MapViewProps } from '../../apps/mobile/src/services/map';
 
 const LONG_PRESS_MS = 500;
+
+/** The rules of the library's style sheet that a map without controls needs. */
+const MAP_CSS = `
+  .maplibregl-map { overflow: hidden; }
+  .maplibregl-canvas, .maplibregl-marker { position: absolute; top: 0; left: 0; }
+  .maplibregl-interactive .maplibregl-canvas { cursor: grab; outline: none; touch-action: none; }
+`;
 
 function PreviewMarker({ map, marker }: { map: MapLibreMap; marker: MapViewMarker }) {
   const [element] = useState(() => document.createElement('div'));
@@ -78,7 +83,7 @@ export function PreviewMapView(props: MapViewProps) {
     newMap.keyboard.disableRotation();
     newMap.on('error', () => getProps().onLoadError());
     newMap.on('movestart', () => setIsIdle(false));
-    newMap.on('idle', () => setIsIdle(true));
+    newMap.on('render', () => setIsIdle(newMap.loaded() && !newMap.isMoving()));
     newMap.on('moveend', () => {
       const center = toCoordinates(newMap.getCenter().toArray());
       getProps().onCameraChange?.({ center, zoom: newMap.getZoom() });
@@ -99,6 +104,7 @@ export function PreviewMapView(props: MapViewProps) {
       data-idle={isIdle}
       style={{ position: 'absolute', inset: 0 }}
     >
+      <style>{MAP_CSS}</style>
       {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} marker={marker} />)}
     </div>
   );

@@ -24,3 +24,11 @@ export function isWithinRadius(center: Coordinates, radiusM: number) {
 export function getDegreeDistance(origin: Coordinates) {
   return sql<number>`point(lng, lat) <-> point(${origin.lng}, ${origin.lat})`;
 }
+
+/**
+ * The LIMIT of a nearest-first query. PostgreSQL expects any box to hold 0.1% of a table, so for
+ * a literal limit it sorts all rows in the box. For one that it cannot see, it scans in order.
+ */
+export function getNearestLimit(rowCount: number) {
+  return sql<number>`(select ${rowCount}::integer)`;
+}

@@ -62,8 +62,9 @@ export function EventCalendarScreen() {
   }
 
   function createEvent(): void {
-    const date = range.fromDate < today ? today : range.fromDate;
-    router.push(`/events/edit?date=${date}`);
+    const isDateChosen = selectedDate !== null || month > today;
+    const hasDate = isDateChosen && range.fromDate >= today;
+    router.push(hasDate ? `/events/edit?date=${range.fromDate}` : '/events/edit');
   }
 
   function renderEmptyAgenda() {

@@ -1,10 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { addDays } from 'date-fns/addDays';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { type DefaultValues, useForm } from 'react-hook-form';
 
 import { calendarDateSchema } from '@fitness/domain/common';
-import { type EventInput, eventInputSchema, saveEventEndpoint } from '@fitness/domain/events';
+import {
+  type EventInput,
+  eventInputSchema,
+  saveEventEndpoint,
+  toCalendarDate,
+} from '@fitness/domain/events';
 
 import { useAccount } from '../../data/account/account-context';
 import { useServices } from '../../services/services-context';
@@ -16,6 +22,7 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { useShowToast } from '../../ui/toast';
 import { useConfirmLeave } from '../../ui/use-confirm-leave';
+import { useNow } from '../../utilities/use-now';
 import {
   DEFAULT_START_TIME,
   DescriptionField,
@@ -93,7 +100,7 @@ function EventForm({ existingEventId, defaultValues }: EventFormProps) {
 
 export function EventEditorScreen() {
   const { id, date } = useLocalSearchParams<{ id?: string; date?: string }>();
-  const today = useToday();
+  const tomorrow = toCalendarDate(addDays(useNow(), 1));
 
   if (id) {
     return (
@@ -107,7 +114,7 @@ export function EventEditorScreen() {
   const defaultValues = {
     title: '',
     description: '',
-    date: calendarDateSchema.safeParse(date).data ?? today,
+    date: calendarDateSchema.safeParse(date).data ?? tomorrow,
     startTime: DEFAULT_START_TIME,
     distanceKm: DEFAULT_DISTANCE_KM,
     lat: undefined,

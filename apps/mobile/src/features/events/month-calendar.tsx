@@ -86,7 +86,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
   return (
     <Card style={styles.card}>
       <Row gap={spacing.sm} style={styles.header}>
-        <Text role="heading" variant="titleSmall" style={styles.title}>
+        <Text role="heading" variant="numberSmall" style={styles.title}>
           {format(parseCalendarDate(month), 'MMMM yyyy')}
         </Text>
         <IconButton label="Previous month" icon={ChevronLeft} onPress={() => moveMonth(-1)} />
@@ -94,7 +94,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
       </Row>
       <Row gap={0} aria-hidden style={styles.weekdays}>
         {weeks[0]?.map((date) => (
-          <Text key={date} variant="label" isCentered style={styles.title}>
+          <Text key={date} variant="label" isCentered style={styles.weekday}>
             {format(parseCalendarDate(date), 'EEEEE')}
           </Text>
         ))}
@@ -124,7 +124,8 @@ export function MonthCalendar(props: MonthCalendarProps) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm },
   header: { padding: spacing.xs, paddingLeft: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, textTransform: 'uppercase' },
+  weekday: { flex: 1 },
   weekdays: { paddingVertical: spacing.sm },
   cell: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   disc: {

@@ -1,5 +1,4 @@
 export { Attribution } from './attribution';
-export { createCityCamera } from './cameras';
 export { findCity } from './cities';
 export { CitySheet } from './city-sheet';
 export { LocationPicker } from './location-picker';
@@ -8,6 +7,7 @@ export { MARKER_APPEARANCES } from './marker-appearance';
 export { MarkerPin, PositionDot } from './marker-pin';
 export { MarkerSummary } from './marker-summary';
 export { RouteMap } from './route-map';
-export { type Basemap, useBasemap } from './use-basemap';
+export { useBasemap } from './use-basemap';
+export { MIN_LOCAL_ZOOM, useMapCamera } from './use-map-camera';
 export { formatProximity, useProximityText, useUserLocation } from './use-user-location';
 export { useViewSize } from './use-view-size';

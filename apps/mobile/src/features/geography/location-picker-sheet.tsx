@@ -14,13 +14,11 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { colors, radii, sizes, spacing } from '../../ui/tokens';
 import { Attribution } from './attribution';
-import { createCityCamera } from './cameras';
 import { CityList } from './city-list';
 import { CenteredPin } from './marker-pin';
 import { useBasemap } from './use-basemap';
+import { MIN_LOCAL_ZOOM, useMapCamera } from './use-map-camera';
 import { useUserLocation } from './use-user-location';
-
-const STREET_ZOOM = 14.5;
 
 interface LocationPickerSheetProps {
   kind: MarkerKind;
@@ -36,10 +34,11 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
   const { origin, requestLocation } = useUserLocation();
   const [query, setQuery] = useState('');
   const [isPositionMissing, setIsPositionMissing] = useState(false);
-  const [targetCamera, setTargetCamera] = useState(() =>
-    initialValue ? { center: initialValue, zoom: STREET_ZOOM } : createCityCamera(origin),
+  const { camera, targetCamera, moveCamera, onCameraChange } = useMapCamera(
+    initialValue ?? origin,
+    !hasFailed,
   );
-  const [center, setCenter] = useState(targetCamera.center);
+  const isZoomedIn = camera.zoom >= MIN_LOCAL_ZOOM;
   const isListShown = query !== '' || hasFailed;
 
   /** Without a map, a city or the position is the result itself. */
@@ -47,8 +46,7 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
     if (hasFailed) return onSelect({ lat, lng });
     Keyboard.dismiss();
     setQuery('');
-    setCenter({ lat, lng });
-    setTargetCamera(createCityCamera({ lat, lng }));
+    moveCamera({ lat, lng });
   }
 
   async function moveToPosition(): Promise<void> {
@@ -60,9 +58,14 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
   const footer = (
     <>
       <Text variant="caption" isCentered>
-        Move the map to put the pin on the spot.
+        {isZoomedIn ? 'Move the map to put the pin on the spot.' : 'Zoom in or search for a city.'}
       </Text>
-      <Button label="Use this place" variant="accent" onPress={() => onSelect(center)} />
+      <Button
+        label="Use this place"
+        variant="accent"
+        isDisabled={!isZoomedIn}
+        onPress={() => onSelect(camera.center)}
+      />
     </>
   );
 
@@ -92,7 +95,7 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
               {...viewProps}
               camera={targetCamera}
               isInteractive
-              onCameraChange={(camera) => setCenter(camera.center)}
+              onCameraChange={onCameraChange}
             />
             <CenteredPin kind={kind} />
             <Attribution mapStyle={viewProps.mapStyle} />

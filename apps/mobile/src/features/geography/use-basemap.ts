@@ -10,8 +10,6 @@ import { useServices } from '../../services/services-context';
 const STYLE_STALE_TIME_MS = 3600_000;
 const TRANSITION_MS = 450;
 
-export type Basemap = ReturnType<typeof useBasemap>;
-
 /** Loads the map style and tracks whether it or a tile has failed. A reconnection retries. */
 export function useBasemap() {
   const { api } = useAccount();

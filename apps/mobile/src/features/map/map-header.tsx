@@ -9,9 +9,7 @@ import type { MapCamera } from '@fitness/domain/map';
 
 import { IconButton } from '../../ui/button';
 import { TitleHeader } from '../../ui/header';
-import { findCity } from '../geography';
-
-const MIN_NAMED_AREA_ZOOM = 8;
+import { findCity, MIN_LOCAL_ZOOM } from '../geography';
 
 interface MapHeaderProps {
   camera: MapCamera;
@@ -22,12 +20,12 @@ interface MapHeaderProps {
 
 export function MapHeader({ camera, isListShown, onToggleList, onChooseCity }: MapHeaderProps) {
   const cityName = useMemo(
-    () => (camera.zoom >= MIN_NAMED_AREA_ZOOM ? findCity(camera.center)?.name : undefined),
+    () => (camera.zoom >= MIN_LOCAL_ZOOM ? findCity(camera.center)?.name : undefined),
     [camera],
   );
   return (
     <TitleHeader overline={cityName ?? 'Explore'} title="Map">
-      <IconButton label="Search cities" icon={Search} onPress={onChooseCity} />
+      <IconButton label="Find a city" icon={Search} onPress={onChooseCity} />
       <IconButton
         label="Event calendar"
         icon={CalendarDays}

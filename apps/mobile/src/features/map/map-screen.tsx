@@ -11,13 +11,7 @@ import {
 
 import { useServices } from '../../services/services-context';
 import { colors } from '../../ui/tokens';
-import {
-  Attribution,
-  createCityCamera,
-  useBasemap,
-  useUserLocation,
-  useViewSize,
-} from '../geography';
+import { Attribution, useMapCamera, useBasemap, useUserLocation, useViewSize } from '../geography';
 import { FilterChips } from './filter-chips';
 import { LocationPrompt } from './location-prompt';
 import { MapControls } from './map-controls';
@@ -28,7 +22,6 @@ import { MapSheet, type SheetContent } from './map-sheet';
 import { MarkerGroup } from './marker-group';
 import { MarkerList } from './marker-list';
 import { MarkerMap } from './marker-map';
-import { useMapCamera } from './use-map-camera';
 import { useMarkers } from './use-markers';
 
 /** A list cannot be panned, so it covers at least a city and its surroundings. */
@@ -54,7 +47,7 @@ export function MapScreen() {
 
   async function moveToPosition(): Promise<void> {
     const reading = await requestLocation();
-    if (reading.position) moveCamera(createCityCamera(reading.position));
+    if (reading.position) moveCamera(reading.position);
     else chooseCity();
   }
 
@@ -67,7 +60,7 @@ export function MapScreen() {
   function selectItem(item: Marker | MarkerCluster): void {
     setCoincidentMarkers(item.kind === 'cluster' ? item.coincidentMarkers : null);
     if (item.kind !== 'cluster') setSheetContent(item);
-    else moveCamera({ center: { lat: item.lat, lng: item.lng }, zoom: item.expansionZoom });
+    else moveCamera(item, item.expansionZoom);
   }
 
   function reload(): void {
@@ -166,7 +159,7 @@ export function MapScreen() {
       {sheetContent && (
         <MapSheet
           content={sheetContent}
-          onSelectLocation={(coordinates) => moveCamera(createCityCamera(coordinates))}
+          onSelectLocation={moveCamera}
           onClose={() => setSheetContent(null)}
         />
       )}

@@ -18,8 +18,8 @@ import { MARKER_SOURCES, type MarkerScope } from './marker-sources';
 const MAX_SQUARE_COUNT_PER_SIDE = 16;
 const GRID_LEVEL_RANGE = { min: 4, max: 24 };
 
-/** A viewport at a finer level spans at most 1.4 degrees, and is aggregated on request. */
-const MAX_STORED_GRID_LEVEL = 11;
+/** A viewport at a finer level spans at most 0.7 degrees, and is aggregated on request. */
+const MAX_STORED_GRID_LEVEL = 12;
 
 const WORLD_BOUNDS: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 

@@ -4,7 +4,7 @@ import { PRESENCE_PERIOD_DAYS, summarizePresence } from '@fitness/domain/presenc
 import type { Expression, NotNull } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { getDegreeDistance, isWithinBounds } from '../../database/geography';
+import { getDegreeDistance, getNearestLimit, isWithinBounds } from '../../database/geography';
 import { isCompetitionOpenAt, isCompetitionVisibleTo } from '../competitions';
 import { selectVisibleEvents } from '../events';
 import { selectVisibleTallies } from '../presence';
@@ -54,7 +54,7 @@ const presenceSource: MarkerSource = {
     const tallies = await selectTallies(scope)
       .select(['day', 'pointCountBySport'])
       .orderBy(getDegreeDistance(origin))
-      .limit(limit * PRESENCE_PERIOD_DAYS)
+      .limit(getNearestLimit(limit * PRESENCE_PERIOD_DAYS))
       .execute();
 
     const cells = new Map<string, Coordinates & { tallies: typeof tallies }>();
@@ -77,7 +77,7 @@ const competitionSource: MarkerSource = {
     const rows = await selectCompetitions(scope)
       .select(['id', 'title', 'sport', 'startsAt', 'endsAt'])
       .orderBy(getDegreeDistance(origin))
-      .limit(limit)
+      .limit(getNearestLimit(limit))
       .execute();
     return rows.map((row) => ({
       ...row,
@@ -94,7 +94,7 @@ const eventSource: MarkerSource = {
     const rows = await selectEvents(scope)
       .select(['id', 'title', 'date', 'distanceKm'])
       .orderBy(getDegreeDistance(origin))
-      .limit(limit)
+      .limit(getNearestLimit(limit))
       .execute();
     return rows.map((row) => ({ ...row, kind: 'event' }));
   },

@@ -28,27 +28,29 @@ function intersects(first: BoundingBox, second: BoundingBox): boolean {
 }
 
 function clipRing(ring: Point[], box: BoundingBox): Point[][] {
-  const [first, ...others] = clipPolygon(ring, box);
-  return first && others.length >= 2 ? [[first, ...others, first]] : [];
+  const points = clipPolygon(ring, box);
+  // The encoder expects a ring to end with its first point.
+  return points.length >= 3 ? [points.concat(points.slice(0, 1))] : [];
 }
 
+/** Returns what remains of `feature` within `box`: one feature or none. */
 function clipFeature(
-  { id, type, tags, geometry }: DecodedFeature,
+  { id, type, tags, parts }: DecodedFeature,
   box: BoundingBox,
   transform: (point: Point) => Point,
-): Feature {
+): Feature[] {
+  const nearParts = parts.filter((part) => intersects(part.boundingBox, box));
+  if (nearParts.length === 0) return [];
   if (type === POINT_TYPE) {
-    const points = geometry.flat().filter(([x, y]) => intersects([x, y, x, y], box));
-    return { id, type, tags, geometry: points.map(transform) };
+    return [{ id, type, tags, geometry: nearParts.flatMap((part) => part.points.map(transform)) }];
   }
   const isLine = type === LINE_TYPE;
-  const parts = geometry.flatMap((part) => (isLine ? clipPolyline : clipRing)(part, box));
-  return {
-    id,
-    type: isLine ? LINE_TYPE : POLYGON_TYPE,
-    tags,
-    geometry: parts.map((part) => part.map(transform)),
-  };
+  const geometry = nearParts
+    .flatMap(({ points }) => (isLine ? clipPolyline : clipRing)(points, box))
+    .map((points) => points.map(transform));
+  return geometry.length > 0
+    ? [{ id, type: isLine ? LINE_TYPE : POLYGON_TYPE, tags, geometry }]
+    : [];
 }
 
 /** Creates the tile at `address` by enlarging its part of `ancestor`, a tile of `ancestorZ`. */
@@ -69,10 +71,7 @@ export function overzoomTile(
   ];
 
   const layers = ancestor.flatMap((layer) => {
-    const features = layer.features
-      .filter((feature) => intersects(feature.boundingBox, box))
-      .map((feature) => clipFeature(feature, box, transform))
-      .filter((feature) => feature.geometry.length > 0);
+    const features = layer.features.flatMap((feature) => clipFeature(feature, box, transform));
     return features.length > 0 ? [[layer.name, { features }] as const] : [];
   });
   return encodeTile(Object.fromEntries(layers));

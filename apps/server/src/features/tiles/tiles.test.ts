@@ -68,13 +68,18 @@ describe('with a tile store', async () => {
   it('keeps the position of a point beyond the maximum zoom', async () => {
     const { places } = await getLayers(server, '9/0/0');
 
-    expect(places?.[0]?.geometry).toEqual([[[TILE_EXTENT / 2, TILE_EXTENT / 2]]]);
+    expect(places?.[0]?.parts[0]?.points).toEqual([[TILE_EXTENT / 2, TILE_EXTENT / 2]]);
   });
 
   it('clips an enlarged polygon to the tile and its buffer', async () => {
     const { earth } = await getLayers(server, '18/100/100');
 
-    expect(earth?.[0]?.boundingBox).toEqual([-128, -128, TILE_EXTENT + 128, TILE_EXTENT + 128]);
+    expect(earth?.[0]?.parts[0]?.boundingBox).toEqual([
+      -128,
+      -128,
+      TILE_EXTENT + 128,
+      TILE_EXTENT + 128,
+    ]);
   });
 
   it('omits the features outside an enlarged tile', async () => {

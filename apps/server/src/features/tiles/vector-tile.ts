@@ -23,16 +23,32 @@ export interface TileSource {
   readTile(address: TileAddress): Promise<Buffer | null>;
 }
 
-/** `geometry` spans 0 to `TILE_EXTENT` on both axes. */
+/** A point, a line or a ring. The tile spans 0 to `TILE_EXTENT` on both axes. */
+interface GeometryPart {
+  points: Point[];
+  boundingBox: BoundingBox;
+}
+
 export interface DecodedFeature {
   id: number | undefined;
   type: number;
   tags: Record<string, unknown>;
-  geometry: Point[][];
-  boundingBox: BoundingBox;
+  parts: GeometryPart[];
 }
 
 export type DecodedTile = { name: string; features: DecodedFeature[] }[];
+
+function decodePart(part: readonly { x: number; y: number }[], scale: number): GeometryPart {
+  const points = part.map(({ x, y }): Point => [x * scale, y * scale]);
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [x, y] of points) {
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
+  }
+  return { points, boundingBox: [minX, minY, maxX, maxY] };
+}
 
 export async function decodeTile(tile: Buffer): Promise<DecodedTile> {
   const { layers } = new VectorTile(new Pbf(await decompress(tile)));
@@ -40,15 +56,8 @@ export async function decodeTile(tile: Buffer): Promise<DecodedTile> {
     const scale = TILE_EXTENT / layer.extent;
     const features = Array.from({ length: layer.length }, (_, featureIndex) => {
       const feature = layer.feature(featureIndex);
-      return {
-        id: feature.id,
-        type: feature.type,
-        tags: feature.properties,
-        geometry: feature
-          .loadGeometry()
-          .map((part) => part.map(({ x, y }): Point => [x * scale, y * scale])),
-        boundingBox: feature.bbox().map((value) => value * scale) as BoundingBox,
-      };
+      const parts = feature.loadGeometry().map((part) => decodePart(part, scale));
+      return { id: feature.id, type: feature.type, tags: feature.properties, parts };
     });
     return { name: layer.name, features };
   });

@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, screen } from '@testing-library/react-native';
+
+import type { Coordinates } from '@fitness/domain/common';
+import type { EventInput } from '@fitness/domain/events';
+
+import { SAMPLE_COURSE_START as SPLIT } from '../../dev/fakes/sample-course';
+import { buildEventInput, getDateAfter } from '../event-factories';
+import { buildBookmark } from '../factories';
+import { answerConfirmation, fillField, pressControl } from './actions';
+import { advanceTime, createSignedInPhone } from './create-phone';
+
+const ZAGREB = { lat: 45.81, lng: 15.98 };
+
+/** A position about `distanceKm` north of the phone. */
+function getNorthOfSplit(distanceKm: number): Coordinates {
+  return { lat: SPLIT.lat + distanceKm / 111.2, lng: SPLIT.lng };
+}
+
+async function createPhoneInSplit(...events: Partial<EventInput>[]) {
+  const phone = await createSignedInPhone();
+  phone.fakes.location.setPermission('granted');
+  for (const fields of events) {
+    phone.backend.map.saveEvent(randomUUID(), randomUUID(), buildEventInput(new Date(), fields));
+  }
+  return phone;
+}
+
+async function openMapWithBookmark() {
+  const phone = await createPhoneInSplit({ title: 'Hill run', ...getNorthOfSplit(2) });
+  phone.store.save(
+    'bookmarks',
+    buildBookmark({ name: 'Bars', note: 'Shady', ...getNorthOfSplit(-1) }),
+  );
+  await phone.launchApp('/map');
+  await screen.findByRole('button', { name: 'Event: Hill run' });
+  await screen.findByLabelText('Your location');
+  return phone;
+}
+
+describe('the map', () => {
+  test('hides a kind when its chip is turned off', async () => {
+    await openMapWithBookmark();
+    await pressControl('Events', 'checkbox');
+
+    expect(screen.queryByRole('button', { name: 'Event: Hill run' })).toBeNull();
+  });
+
+  test('splits a cluster when it is tapped', async () => {
+    const phone = await openMapWithBookmark();
+    act(() => phone.fakes.map.moveCamera({ center: SPLIT, zoom: 6 }));
+    await pressControl('Group of 1 event, 1 bookmark');
+
+    expect(await screen.findByRole('button', { name: 'Event: Hill run' })).toBeOnTheScreen();
+  });
+
+  test("joins an event from its pin's sheet", async () => {
+    await openMapWithBookmark();
+    await pressControl('Event: Hill run');
+    await pressControl('Join event');
+
+    expect(await screen.findByText('Joined')).toBeOnTheScreen();
+  });
+
+  test('lists the pins by distance when tiles fail', async () => {
+    const phone = await openMapWithBookmark();
+    act(() => phone.fakes.map.failLoading());
+
+    const rows = await screen.findAllByRole('button', { name: / km$/ });
+    expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+      'Bookmark: Bars, Shady, 1 km',
+      expect.stringMatching(/^Event: Hill run, .*, 2 km$/),
+    ]);
+  });
+
+  test('shows "Offline" and keeps a bookmark readable', async () => {
+    const phone = await openMapWithBookmark();
+    act(() => phone.fakes.network.setOnline(false));
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+
+    await pressControl('Bookmark: Bars');
+    expect(screen.getByText('Shady')).toBeOnTheScreen();
+  });
+
+  test('with location denied, remembers the chosen city after a restart', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.location.setPermission('denied');
+    await phone.launchApp('/map');
+    await pressControl('Choose a city');
+    await fillField('Search cities', 'zurich');
+    await pressControl('Zürich, Switzerland');
+    await phone.launchApp('/map');
+    await screen.findByTestId('map-view');
+
+    expect(phone.fakes.map.getCamera()?.center).toEqual({ lat: 47.367, lng: 8.55 });
+  });
+});
+
+describe('a bookmark', () => {
+  test('is synced after an edit', async () => {
+    const phone = await openMapWithBookmark();
+    await pressControl('Bookmark: Bars');
+    await pressControl('Edit');
+    await fillField('Note (optional)', 'Sunny');
+    await pressControl('Save bookmark');
+
+    expect(phone.backend.listRecords(phone.user.id, 'bookmarks')).toMatchObject([
+      { name: 'Bars', note: 'Sunny' },
+    ]);
+  });
+
+  test('is deleted after a confirmation', async () => {
+    await openMapWithBookmark();
+    await pressControl('Bookmark: Bars');
+    await pressControl('Delete');
+    await answerConfirmation('Delete');
+
+    expect(screen.queryByRole('button', { name: 'Bookmark: Bars' })).toBeNull();
+  });
+
+  test('keeps typed text when closing is not confirmed', async () => {
+    await openMapWithBookmark();
+    await pressControl('Bookmark the centre of the map');
+    await fillField('Name', 'Track');
+    await pressControl('Close');
+    await answerConfirmation('Keep editing');
+
+    expect(screen.getByDisplayValue('Track')).toBeOnTheScreen();
+  });
+});
+
+describe('the event calendar', () => {
+  test('keeps the nearby events', async () => {
+    const phone = await createPhoneInSplit({ title: 'Near' }, { title: 'Far', ...ZAGREB });
+    await phone.launchApp('/events');
+    await screen.findByRole('button', { name: /^Far, .* 259 km away$/ });
+    await pressControl('Nearby', 'checkbox');
+    await screen.findByText('Near');
+
+    expect(screen.queryByText('Far')).toBeNull();
+  });
+
+  test('lists only the events of a marked day that is pressed', async () => {
+    const phone = await createPhoneInSplit(
+      { title: 'Now', date: getDateAfter(new Date(), 0) },
+      { title: 'Later', date: getDateAfter(new Date(), 40) },
+    );
+    await phone.launchApp('/events');
+    await pressControl(/has events$/, 'checkbox');
+    await screen.findByText('Now');
+
+    expect(screen.queryByText('Later')).toBeNull();
+  });
+
+  test('publishes an event at the place that was picked', async () => {
+    const phone = await createPhoneInSplit();
+    await phone.launchApp('/events/edit?date=2199-05-18');
+    await fillField('Title', 'Spring half');
+    await fillField('Distance', '21,1');
+    await pressControl('Place, Choose on the map');
+    await screen.findByTestId('map-view');
+    act(() => phone.fakes.map.moveCamera({ center: ZAGREB, zoom: 14 }));
+    await pressControl('Use this place');
+    await pressControl('Publish event');
+    await advanceTime();
+
+    expect(phone.backend.map.listEventRows()).toMatchObject([
+      { title: 'Spring half', date: '2199-05-18', distanceKm: 21.1, ...ZAGREB },
+    ]);
+  });
+
+  test('asks for the place of a new event', async () => {
+    const phone = await createPhoneInSplit();
+    await phone.launchApp('/events/edit');
+    await fillField('Title', 'Spring half');
+    await pressControl('Publish event');
+
+    expect(await screen.findByText('Choose where the run starts.')).toBeOnTheScreen();
+  });
+});
