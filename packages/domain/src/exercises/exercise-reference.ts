@@ -22,6 +22,7 @@ const CUSTOM_EXERCISE: Exercise = {
   name: 'Exercise',
   poseModelKey: null,
   phonePlacement: null,
+  cameraFraming: null,
   hasReps: true,
   defaultBpm: 60,
   beatsPerRep: 2,

@@ -39,6 +39,9 @@ export type PoseModelKey =
   | 'dumbbell-row'
   | 'triceps-extension';
 
+/** What the camera must have in view. */
+export type CameraFraming = 'standing' | 'overhead' | 'floor' | 'hanging';
+
 export interface PhonePlacement {
   /** The side of the body that faces the camera. */
   view: 'front' | 'side';
@@ -52,6 +55,7 @@ export interface Exercise<Id extends string = string> {
   poseModelKey: PoseModelKey | null;
   /** Null exactly when `poseModelKey` is null. */
   phonePlacement: PhonePlacement | null;
+  cameraFraming: CameraFraming | null;
   /** False for holds and continuous movement, such as a plank or a run. */
   hasReps: boolean;
   defaultBpm: number;

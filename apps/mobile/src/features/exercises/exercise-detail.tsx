@@ -12,10 +12,12 @@ import { Text } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
 import { ExerciseIllustration } from './exercise-illustration';
 import { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS } from './labels';
+import { getPhonePlacement } from './phone-placement';
 
 /** The animation, muscle groups, instructions and phone placement of an exercise. */
 export function ExerciseDetail({ reference }: { reference: ExerciseReference }) {
-  const { muscleGroups, equipment, instructions, phonePlacement } = getExercise(reference);
+  const { muscleGroups, equipment, instructions } = getExercise(reference);
+  const phonePlacement = getPhonePlacement(reference);
   return (
     <Column gap={spacing.lg}>
       <Glow size={220} color={colors.accent}>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { WorkoutDefinition } from '@fitness/domain/workouts';
 
@@ -7,12 +7,11 @@ import type { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { colors, spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { ExerciseTile } from '../exercises';
 import { describeWorkout, getCoverExercise } from './describe-workout';
 import { FORMAT_COLORS, FORMAT_LABELS } from './formats';
 import { WorkoutChart } from './workout-chart';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface WorkoutCardProps {
   workout: WorkoutDefinition;
@@ -26,7 +25,7 @@ interface WorkoutCardProps {
 }
 
 export function WorkoutCard({ workout, levelScale, note, isOnSurface, onPress }: WorkoutCardProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const color = FORMAT_COLORS[workout.format];
   const formatLabel = FORMAT_LABELS[workout.format];
   const summary = describeWorkout(workout, levelScale);

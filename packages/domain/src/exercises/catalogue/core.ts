@@ -10,6 +10,7 @@ export const CORE_EXERCISES = [
     id: 'sit-up',
     name: 'Sit-up',
     phonePlacement: FLOOR_SIDE,
+    cameraFraming: 'floor',
     defaultBpm: 60,
     beatsPerRep: 3,
     muscleGroups: ['core'],

@@ -1,13 +1,13 @@
-import type { Exercise, PhonePlacement, PoseModelKey } from '../exercise';
+import type { CameraFraming, Exercise, PhonePlacement, PoseModelKey } from '../exercise';
 
 type ExerciseFields<Id extends string> = Omit<
   Exercise<Id>,
-  'poseModelKey' | 'phonePlacement' | 'hasReps'
+  'poseModelKey' | 'phonePlacement' | 'cameraFraming' | 'hasReps'
 >;
 
 /** Defines an exercise whose repetitions the camera counts. */
 export function defineCountedExercise<Id extends PoseModelKey>(
-  fields: ExerciseFields<Id> & { phonePlacement: PhonePlacement },
+  fields: ExerciseFields<Id> & { phonePlacement: PhonePlacement; cameraFraming: CameraFraming },
 ): Exercise<Id> {
   return { ...fields, poseModelKey: fields.id, hasReps: true };
 }
@@ -16,12 +16,24 @@ export function defineCountedExercise<Id extends PoseModelKey>(
 export function defineUncountedExercise<Id extends string>(
   fields: ExerciseFields<Id>,
 ): Exercise<Id> {
-  return { ...fields, poseModelKey: null, phonePlacement: null, hasReps: true };
+  return {
+    ...fields,
+    poseModelKey: null,
+    phonePlacement: null,
+    cameraFraming: null,
+    hasReps: true,
+  };
 }
 
 /** Defines a hold or a continuous movement. */
 export function defineContinuousExercise<Id extends string>(
   fields: ExerciseFields<Id>,
 ): Exercise<Id> {
-  return { ...fields, poseModelKey: null, phonePlacement: null, hasReps: false };
+  return {
+    ...fields,
+    poseModelKey: null,
+    phonePlacement: null,
+    cameraFraming: null,
+    hasReps: false,
+  };
 }

@@ -29,7 +29,6 @@ export type HeldEquipment =
   | 'kettlebell-at-chest'
   | 'kettlebells'
   | 'barbell'
-  | 'barbell-on-back'
   | 'bar'
   | 'band'
   | 'rope'

@@ -107,8 +107,6 @@ function createHeldEquipment(
       return [...createKettlebell(near.wrist, 0), ...createKettlebell(far.wrist, 0)];
     case 'barbell':
       return isFrontView ? createBarbellFromFront(handCentre) : createBarbellPlate(near.wrist);
-    case 'barbell-on-back':
-      return createBarbellPlate(movePoint(skeleton.chest, 265 - pose.spine[1], 5));
     case 'bar':
       return [createCrossbar(handCentre, 90, 29, 1.3)];
     case 'band':

@@ -48,13 +48,15 @@ export const LEG_ANIMATIONS = {
     ],
   },
   'back-squat': {
+    view: 'front',
     anchor: 'ankle',
     durationMs: 1300,
-    equipment: 'barbell-on-back',
+    stillIndex: 2,
+    equipment: 'barbell',
     keyframes: [
-      { spine: [5, 5, 3], arm: [-45, -200], leg: [4, -4, 90] },
-      { spine: [16, 16, 9], arm: [-54, -204], leg: [39, -27, 90] },
-      { spine: [40, 40, 24], arm: [-75, -215], leg: [90, -23, 90] },
+      { spine: [0, 0, 0], arm: [48, 172], leg: [14, 10, 70] },
+      { spine: [0, 0, 0], arm: [48, 172], leg: [52, -24, 70] },
+      { spine: [0, 0, 0], arm: [48, 172], leg: [80, -26, 70] },
     ],
   },
   'front-squat': {
@@ -62,9 +64,9 @@ export const LEG_ANIMATIONS = {
     durationMs: 1300,
     equipment: 'barbell',
     keyframes: [
-      { spine: [0, 0, 0], arm: [70, 235], leg: [4, -4, 90] },
-      { spine: [6, 6, 4], arm: [72, 236], leg: [38, -29, 90] },
-      { spine: [20, 20, 12], arm: [75, 238], leg: [88, -32, 90] },
+      { spine: [0, 0, -8], arm: [45, 172], leg: [4, -4, 90] },
+      { spine: [5, 5, -6], arm: [46, 172], leg: [39, -29, 90] },
+      { spine: [18, 16, 0], arm: [48, 172], leg: [90, -29, 90] },
     ],
   },
   'split-squat': {
