@@ -33,7 +33,7 @@ test('event calendar and detail', async ({ page, createUser }) => {
     distanceKm: 5,
   });
   await publishEvent(organiser, {
-    title: 'International winter ultramarathon along the coast and over three high passes',
+    title: 'International winter ultramarathon over three coastal passes',
     date: getDate(11),
     distanceKm: 160.9,
     lat: 45.33,

@@ -7,7 +7,7 @@ import {
   idSchema,
 } from '../common/schemas';
 
-export const EVENT_TITLE_LENGTH_RANGE = { min: 3, max: 80 };
+export const EVENT_TITLE_LENGTH_RANGE = { min: 3, max: 60 };
 export const EVENT_DESCRIPTION_MAX_LENGTH = 1000;
 export const EVENT_DISTANCE_KM_RANGE = { min: 0.1, max: 1000 };
 export const NEARBY_EVENT_RADIUS_M = 100_000;

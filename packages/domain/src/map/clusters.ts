@@ -9,6 +9,7 @@ import { toCoordinates, toLngLat } from './projection';
 
 const CLUSTER_RADIUS_PX = 52;
 const AGGREGATE_ZOOM_INCREMENT = 2;
+const STREET_ZOOM = 15;
 
 export type MarkerCounts = Record<MarkerKind, number>;
 
@@ -17,7 +18,7 @@ export interface MarkerCluster extends Coordinates {
   id: string;
   markerCount: number;
   countByKind: MarkerCounts;
-  /** A zoom at which the cluster splits. */
+  /** A zoom at which the cluster splits, or street level if it never does. */
   expansionZoom: number;
   /** The cluster's markers if no zoom separates them, else null. */
   coincidentMarkers: Marker[] | null;
@@ -63,7 +64,7 @@ export function createMarkerIndex(
 
 function getExpansion(index: MarkerIndex, clusterId: number | null, zoom: number) {
   const aggregateExpansion = {
-    expansionZoom: Math.min(MAP_ZOOM_RANGE.max, Math.floor(zoom) + AGGREGATE_ZOOM_INCREMENT),
+    expansionZoom: Math.min(MAP_ZOOM_RANGE.max, zoom + AGGREGATE_ZOOM_INCREMENT),
     coincidentMarkers: null,
   };
   if (clusterId === null) return aggregateExpansion;
@@ -71,7 +72,7 @@ function getExpansion(index: MarkerIndex, clusterId: number | null, zoom: number
   if (expansionZoom <= MAP_ZOOM_RANGE.max) return { expansionZoom, coincidentMarkers: null };
   const markers = index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.marker);
   if (!markers.every((marker) => marker !== null)) return aggregateExpansion;
-  return { expansionZoom: MAP_ZOOM_RANGE.max, coincidentMarkers: markers };
+  return { expansionZoom: Math.max(zoom, STREET_ZOOM), coincidentMarkers: markers };
 }
 
 /** Returns what to draw within `bounds` at `zoom`: single markers and clusters. */

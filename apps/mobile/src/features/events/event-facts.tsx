@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { parseCalendarDate, type RunningEvent } from '@fitness/domain/events';
 
@@ -9,15 +9,18 @@ import { Metric } from '../../ui/metric';
 import { colors } from '../../ui/tokens';
 import { getCourseQuantity } from './event-text';
 
+const NARROW_SCREEN_WIDTH = 375;
+
 /** The distance, the start and the number of runners, side by side. */
 export function EventFacts({ event, isOnSurface }: { event: RunningEvent; isOnSurface?: boolean }) {
   const { distanceUnit } = useProfile();
+  const size = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'numberSmall' : 'number';
   const start = event.startTime ?? formatDayAndMonth(parseCalendarDate(event.date));
   return (
     <Card style={[styles.card, isOnSurface && styles.raisedCard]}>
-      <Metric label="Distance" {...getCourseQuantity(event.distanceKm, distanceUnit)} />
-      <Metric label="Start" value={start} />
-      <Metric label="Runners" value={formatNumber(event.participantCount)} />
+      <Metric size={size} label="Distance" {...getCourseQuantity(event.distanceKm, distanceUnit)} />
+      <Metric size={size} label="Start" value={start} />
+      <Metric size={size} label="Runners" value={formatNumber(event.participantCount)} />
     </Card>
   );
 }

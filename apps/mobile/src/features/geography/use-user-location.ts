@@ -1,6 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { computeDistanceM, type Coordinates, type DistanceUnit } from '@fitness/domain/common';
+import {
+  computeDistanceM,
+  convertFromMetres,
+  type Coordinates,
+  type DistanceUnit,
+} from '@fitness/domain/common';
 import type { City } from '@fitness/domain/map';
 
 import { useProfile, useSetting } from '../../data/hooks';
@@ -55,8 +60,9 @@ export function useUserLocation() {
   };
 }
 
-/** "0.4 km", "2.1 mi", "258 km". */
+/** "<0.1 km", "0.4 km", "2.1 mi", "258 km". */
 export function formatProximity(distanceM: number, unit: DistanceUnit): string {
+  if (convertFromMetres(distanceM, unit) < 0.1) return `<0.1 ${unit}`;
   return formatDistance(distanceM, unit, distanceM < WHOLE_UNIT_DISTANCE_M ? 1 : 0);
 }
 

@@ -107,6 +107,7 @@ export function MapScreen() {
         bounds={bounds}
         zoom={camera.zoom}
         position={position}
+        newBookmark={sheetContent?.kind === 'newBookmark' ? sheetContent.bookmark : null}
         onSelect={selectItem}
         onCameraChange={onCameraChange}
         onLongPress={addBookmark}

@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
+import { colors, spacing } from '../../ui/tokens';
 import { MarkerRow } from './marker-row';
 import { getMarkerKey } from './marker-text';
 
@@ -38,6 +38,6 @@ export function MarkerGroup({ markers, onSelect, onClose }: MarkerGroupProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { maxHeight: 290, gap: 0, padding: spacing.xs },
+  card: { maxHeight: 290, gap: 0, padding: spacing.xs, borderWidth: 1, borderColor: colors.border },
   header: { padding: spacing.sm, paddingLeft: spacing.md, paddingBottom: 0 },
 });

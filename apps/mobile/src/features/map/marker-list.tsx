@@ -61,7 +61,7 @@ export function MarkerList({ content, origin, header, onSelect, onAddBookmark }:
           {header}
           {rows.length > 0 && (
             <SectionHeader
-              title={isOnline ? 'In this area' : 'Your bookmarks'}
+              title={isOnline ? 'Pins and spots' : 'Your bookmarks'}
               detail={aggregates.length > 0 ? 'Only the nearest' : 'Nearest first'}
             />
           )}

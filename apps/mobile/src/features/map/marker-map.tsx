@@ -30,11 +30,14 @@ interface MarkerMapProps extends Omit<MapViewProps, 'markers' | 'isInteractive'>
   bounds: Bounds;
   zoom: number;
   position: Coordinates | null;
+  /** The bookmark that is being named. */
+  newBookmark: Coordinates | null;
   onSelect: (item: Marker | MarkerCluster) => void;
 }
 
 /** The interactive map with clustered markers and the user's position. */
-export function MarkerMap({ content, bounds, zoom, position, onSelect, ...props }: MarkerMapProps) {
+export function MarkerMap(props: MarkerMapProps) {
+  const { content, bounds, zoom, position, newBookmark, onSelect, ...viewProps } = props;
   const { MapView } = useServices().map;
   const { markers, aggregates } = content ?? NO_CONTENT;
   const index = useMemo(() => createMarkerIndex(markers, aggregates), [markers, aggregates]);
@@ -55,6 +58,15 @@ export function MarkerMap({ content, bounds, zoom, position, onSelect, ...props 
       element: <PositionDot />,
     });
   }
+  if (newBookmark) {
+    viewMarkers.push({
+      id: 'new-bookmark',
+      coordinates: newBookmark,
+      anchor: 'bottom',
+      accessibilityLabel: 'Place of the new bookmark',
+      element: <MarkerPin kind="bookmark" />,
+    });
+  }
 
-  return <MapView {...props} isInteractive markers={viewMarkers} />;
+  return <MapView {...viewProps} isInteractive markers={viewMarkers} />;
 }

@@ -58,9 +58,22 @@ const FLAVOR: Flavor = {
 /** Road shields compete with the app's markers. */
 const OMITTED_LAYER_IDS = ['roads_shields'];
 
+/** The world outline has no roads or labels, so a stroke sets its land off from the sea. */
+const COASTLINE_LAYER = {
+  id: 'coastline',
+  type: 'line',
+  source: SOURCE_ID,
+  'source-layer': 'earth',
+  layout: { 'line-join': 'round' },
+  paint: { 'line-color': MINOR_ROAD, 'line-width': 1 },
+};
+
 /** Creates the style of `store`, whose resources are served under `baseUrl`. */
 export function createMapStyle(store: TileStore, baseUrl: string): MapStyle {
   const hasLabels = store.hasArchives && store.hasGlyphs;
+  const basemapLayers = layers(SOURCE_ID, FLAVOR, hasLabels ? { lang: 'en' } : {}).filter(
+    (layer) => !OMITTED_LAYER_IDS.includes(layer.id),
+  );
   return {
     version: 8,
     ...(hasLabels && { glyphs: `${baseUrl}/fonts/{fontstack}/{range}.pbf` }),
@@ -73,8 +86,6 @@ export function createMapStyle(store: TileStore, baseUrl: string): MapStyle {
         attribution: store.hasArchives ? '© OpenStreetMap' : 'Natural Earth',
       },
     },
-    layers: layers(SOURCE_ID, FLAVOR, hasLabels ? { lang: 'en' } : {}).filter(
-      (layer) => !OMITTED_LAYER_IDS.includes(layer.id),
-    ),
+    layers: store.hasArchives ? basemapLayers : [...basemapLayers, COASTLINE_LAYER],
   };
 }
