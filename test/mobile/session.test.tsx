@@ -61,6 +61,16 @@ describe('hands-free flow', () => {
     expect(screen.getByText('Step into view')).toBeOnTheScreen();
   });
 
+  test('shows "Go lower" for quarter squats and does not count them', async () => {
+    await startQuickSquats(phone);
+    for (const progress of [0, 0.4, 0, 0.4, 0, 0.4, 0]) {
+      await act(async () => phone.fakes.camera.holdPose('squat', progress));
+    }
+
+    expect(screen.getByText('Go lower')).toBeOnTheScreen();
+    expect(screen.getByLabelText('0 reps')).toBeOnTheScreen();
+  });
+
   test('stays on an idle step after a tap', async () => {
     await startLegs();
     await skipTime(25_000);
@@ -115,6 +125,26 @@ describe('sound', () => {
 
     expect(beatCount).toBeGreaterThan(0);
     expect(countBeats()).toBe(beatCount);
+  });
+
+  test('counts down the last seconds of a rest', async () => {
+    await startLegs();
+    await performReps(phone, 'squat', 3);
+    await skipTime(16_000);
+    for (let second = 0; second < 4; second += 1) await skipTime(1000);
+
+    expect(phone.fakes.speech.getSpokenTexts().slice(-4)).toEqual(['3', '2', '1', 'Go']);
+  });
+
+  test('says nothing after the voice is muted', async () => {
+    await startQuickSquats(phone);
+    await pressControl('Pause');
+    await pressControl('Voice', 'switch');
+    await pressControl('Resume');
+    await skipTime(3000);
+    await performReps(phone, 'squat', 1);
+
+    expect(phone.fakes.speech.getSpokenTexts().at(-1)).toBe('Paused');
   });
 
   test('tells a user who is well ahead of the beat to slow down', async () => {

@@ -45,8 +45,8 @@ test('quick session', async ({ page, createUser }) => {
   await captureState(page, 'session--get-ready', OTHER_PHONES);
 
   await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
-  await page.evaluate(() => window.fakes.camera.standStill());
   await pressButton(page, 'Start');
+  await page.evaluate(() => window.fakes.camera.standStill());
   await captureFrozenState(page, 'session--countdown', OTHER_PHONES);
   await finishCountdown(page);
 
@@ -64,7 +64,7 @@ test('quick session', async ({ page, createUser }) => {
   await pressButton(page, 'Scan weight');
   await pressButton(page, 'Enter weight');
   await captureState(page, 'session--enter-weight');
-  await pressButton(page, 'Set weight');
+  await pressButton(page, 'Save');
 
   await performReps(page, 'squat', 8);
   await page.evaluate(() => window.fakes.camera.leaveView());

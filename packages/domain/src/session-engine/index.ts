@@ -1,4 +1,4 @@
-export { createSessionPlan, isClockFormat, type SessionRequest } from './plan';
+export { createSessionPlan, type SessionRequest } from './plan';
 export { reduceSession, REST_EXTENSION_SEC } from './reducer';
 export { getEndedSession } from './result';
 export { createSessionState, hasEnded, listStepProgress } from './state';

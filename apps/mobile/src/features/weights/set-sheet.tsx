@@ -6,14 +6,12 @@ import {
   enteredSetSchema,
   type PlannedSet,
 } from '@fitness/domain/sessions';
-import { WEIGHT_KG_RANGE } from '@fitness/domain/workouts';
 
-import { useProfile } from '../../data/hooks';
 import { Button } from '../../ui/button';
 import { formatNumber } from '../../ui/format';
 import { Sheet } from '../../ui/sheet';
 import { Stepper } from '../../ui/stepper';
-import { describeWeightRange, WeightField } from '../../ui/weight-field';
+import { LoadField } from './load-field';
 
 interface SetSheetProps {
   exerciseName: string;
@@ -24,7 +22,6 @@ interface SetSheetProps {
 
 /** Edits the reps and the weight of one step. */
 export function SetSheet({ exerciseName, set, onSubmit, onClose }: SetSheetProps) {
-  const { weightUnit } = useProfile();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(enteredSetSchema),
     defaultValues: set,
@@ -62,17 +59,11 @@ export function SetSheet({ exerciseName, set, onSubmit, onClose }: SetSheetProps
         control={control}
         name="weightKg"
         render={({ field, fieldState }) => (
-          <WeightField
-            label="Weight"
-            unit={weightUnit}
+          <LoadField
             weightKg={field.value}
             onChange={field.onChange}
             hint="Leave it empty for body weight."
-            error={
-              fieldState.error &&
-              `Enter a weight from ${describeWeightRange(WEIGHT_KG_RANGE, weightUnit)}`
-            }
-            isOnSurface
+            isInvalid={fieldState.invalid}
           />
         )}
       />

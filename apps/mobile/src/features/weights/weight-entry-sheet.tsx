@@ -3,13 +3,12 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Load } from '@fitness/domain/weights';
-import { WEIGHT_KG_RANGE, weightKgSchema } from '@fitness/domain/workouts';
+import { weightKgSchema } from '@fitness/domain/workouts';
 
-import { useProfile } from '../../data/hooks';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Row } from '../../ui/stack';
-import { describeWeightRange, WeightField } from '../../ui/weight-field';
+import { LoadField } from './load-field';
 
 const formSchema = z.object({ weightKg: weightKgSchema.nullable().pipe(weightKgSchema) });
 
@@ -22,7 +21,6 @@ interface WeightEntrySheetProps {
 }
 
 export function WeightEntrySheet({ load, exerciseName, onSubmit, onClose }: WeightEntrySheetProps) {
-  const { weightUnit } = useProfile();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { weightKg: load?.weightKg ?? null },
@@ -45,20 +43,14 @@ export function WeightEntrySheet({ load, exerciseName, onSubmit, onClose }: Weig
         control={control}
         name="weightKg"
         render={({ field, fieldState }) => (
-          <WeightField
-            label="Weight"
-            unit={weightUnit}
+          <LoadField
             weightKg={field.value}
             onChange={field.onChange}
             onSubmitEditing={submitForm}
             hint={`The total you lift in each rep of ${exerciseName}.`}
-            error={
-              fieldState.error &&
-              `Enter a weight from ${describeWeightRange(WEIGHT_KG_RANGE, weightUnit)}`
-            }
+            isInvalid={fieldState.invalid}
             autoFocus
             selectTextOnFocus
-            isOnSurface
           />
         )}
       />

@@ -1,5 +1,4 @@
 import { getExerciseName } from '@fitness/domain/exercises';
-import type { SessionView } from '@fitness/domain/session-engine';
 import type { SoundName } from '@fitness/domain/sounds';
 import type { Step } from '@fitness/domain/workouts';
 
