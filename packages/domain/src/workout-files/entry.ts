@@ -1,4 +1,5 @@
 import type { WeightUnit } from '../common/units';
+import type { ExerciseReference } from '../exercises/exercise-reference';
 import { type Step, STEP_COUNT_RANGE } from '../workouts/workout';
 import { parseWeightUnit } from './quantities';
 import { findPair, findText, getPairs, type Pair } from './tree';
@@ -21,6 +22,8 @@ export interface Scope {
   isInterleaved: boolean;
   /** Returns the pairs of the library exercise or the template with `id`. */
   resolveReference(field: 'library' | 'templates', id: string, lineNumber: number): Pair[];
+  /** The exercises that the document has named so far. A plan repeats its names. */
+  referencesByName: Map<string, ExerciseReference>;
   skipEntry(lineNumber: number, reason: string): void;
   addConversion(lineNumber: number, message: string): void;
 }

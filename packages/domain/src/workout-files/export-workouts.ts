@@ -14,7 +14,9 @@ export function exportWorkouts(definitions: readonly WorkoutDefinition[]): strin
   return stringify(content, (_key, value: unknown) => value ?? undefined, {
     aliasDuplicateObjects: false,
     lineWidth: 0,
-    blockQuote: false,
+    defaultKeyType: 'PLAIN',
+    defaultStringType: 'QUOTE_DOUBLE',
+    doubleQuotedAsJSON: true,
   });
 }
 

@@ -24,6 +24,16 @@ const STANDARD_TAG_PATTERN = /^(!|tag:yaml\.org,2002:(str|int|float|bool|null|ma
 const NULL_PATTERN = /^(~|null|Null|NULL)$/;
 const PROGRESS_INTERVAL_CHARACTERS = 16_384;
 
+/** Undoes what pasting from a web page or a chat adds. Line numbers do not change. */
+function cleanPastedText(text: string): string {
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/^```\w*$/gm, '')
+    .replace(/^[ \u00a0-]*(?:[\w ]{1,40}:\u00a0)?/gm, (structure) =>
+      structure.replaceAll('\u00a0', ' '),
+    );
+}
+
 /** Lists the pairs that a `<<` key merges from one mapping or from a list of mappings. */
 function listMergedPairs(value: TreeNode): Pair[] {
   return value.kind === 'list' ? value.items.flatMap(getPairs) : getPairs(value);
@@ -127,7 +137,7 @@ export function* parseYaml(text: string): Generator<number, (TreeNode | ImportEr
   };
 
   let nextProgressOffset = PROGRESS_INTERVAL_CHARACTERS;
-  for (const lexeme of new Lexer().lex(text)) {
+  for (const lexeme of new Lexer().lex(cleanPastedText(text))) {
     for (const token of parser.next(lexeme)) addDocuments(composer.next(token));
     if (parser.stack.length > MAX_NESTING_DEPTH)
       return [new ImportError(NESTING_MESSAGE, lineCounter.lineStarts.length)];

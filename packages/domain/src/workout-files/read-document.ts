@@ -63,6 +63,7 @@ export function* readDocument(
     name: null,
     weightUnit: null,
     isInterleaved: false,
+    referencesByName: new Map(),
     skipEntry,
     addConversion: () => undefined,
     resolveReference(field, id, lineNumber) {

@@ -50,14 +50,20 @@ function listPerSetValues({ field, value }: Pair): TreeNode[] {
 function readReference(
   name: string,
   pairs: readonly Pair[],
+  scope: Scope,
   addConversion: AddConversion,
 ): ExerciseReference {
   const customName = findText(pairs, 'customName');
-  if (customName === undefined) return resolveExercise(fitName(name, addConversion));
-  return {
-    exerciseId: findExercise(name)?.id ?? CUSTOM_EXERCISE_ID,
-    customName: fitName(customName, addConversion),
-  };
+  if (customName !== undefined) {
+    return {
+      exerciseId: findExercise(name)?.id ?? CUSTOM_EXERCISE_ID,
+      customName: fitName(customName, addConversion),
+    };
+  }
+  const fittedName = fitName(name, addConversion);
+  const reference = scope.referencesByName.get(fittedName) ?? resolveExercise(fittedName);
+  scope.referencesByName.set(fittedName, reference);
+  return reference;
 }
 
 function readWeightKg(pair: Pair, scope: Scope): number | null {
@@ -119,7 +125,7 @@ function readSet(pairs: readonly Pair[], name: string | null, scope: Scope, isLa
   const { repCount, durationSec } = readTarget(pairs, name, addConversion);
   if (name === null && durationSec === null)
     throw new ImportError('The entry has reps but no exercise name.');
-  const reference = readReference(name ?? 'Interval', pairs, addConversion);
+  const reference = readReference(name ?? 'Interval', pairs, scope, addConversion);
   const restSec = readOptional('rest', readRestSec);
   const usesRestAfter = isLastSet || (scope.isInterleaved && !restSec);
   const options = {

@@ -74,6 +74,7 @@ export function readFormat(pairs: readonly Pair[], scope: Scope): FormatSettings
     .filter(({ field }) => field === 'type')
     .map(({ value }) => formatValue(value))
     .join(' ')
+    .normalize('NFKC')
     .toLowerCase();
   const isFormat = (format: 'tabata' | 'amrap' | 'pyramid') =>
     typeText.includes(format) ||

@@ -179,9 +179,16 @@ describe('a workout', () => {
     );
   });
 
-  test('is the same with a byte order mark and CRLF', () => {
-    const text = 'name: Früh\nexercises:\n  - 10 squats\n  - nonsense\n';
+  test.each([
+    ['a byte order mark', (text) => `\uFEFF${text}`],
+    ['CRLF', (text) => text.replaceAll('\n', '\r\n')],
+    ['CR', (text) => text.replaceAll('\n', '\r')],
+    ['no-break spaces', (text) => text.replace(/(?<=[\n :-]) /g, '\u00a0')],
+    ['a Markdown fence', (text) => `\`\`\`yaml${text}\`\`\``],
+    ['upper-case keys', (text) => text.replace(/\w+:/g, (key) => key.toUpperCase())],
+  ])('is the same with %s', (_variant, transform) => {
+    const text = '\nname: Früh\nexercises:\n  - 10 squats\n  - nonsense\n';
 
-    expect(importText(`\uFEFF${text.replaceAll('\n', '\r\n')}`)).toEqual(importText(text));
+    expect(importText(transform(text))).toEqual(importText(text));
   });
 });
