@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { blockUserEndpoint } from '@fitness/domain/friends';
 import type { Workout } from '@fitness/domain/workouts';
@@ -71,6 +72,14 @@ describe('the library', () => {
     expect(screen.queryByText('Not synced')).toBeNull();
   });
 
+  it("returns from Community to the user's own workouts after an import", async () => {
+    await openCommunity([]);
+    await pressControl('Import workouts');
+    act(() => router.dismissTo('/workouts'));
+
+    expect(await screen.findByRole('radio', { name: 'Mine' })).toBeChecked();
+  });
+
   it('offers the starter workouts offline', async () => {
     const phone = await createSignedInPhone({ fitnessLevel: 'beginner' });
     phone.fakes.network.setOnline(false);
@@ -88,6 +97,32 @@ describe("the detail of the user's own workout", () => {
     await pressControl('Make it harder');
 
     expect(screen.getByLabelText('Step 1: Squat, 10 reps, adapted to 11 reps')).toBeOnTheScreen();
+  });
+
+  it('starts a session of the workout', async () => {
+    await openOwnWorkout();
+    await pressControl('Start workout');
+
+    expect(screen).toHavePathname('/session');
+  });
+
+  it('exports a file that is named after the workout', async () => {
+    const { fakes } = await openOwnWorkout();
+    await pressControl('Export');
+
+    expect(fakes.files.getSharedFiles()).toMatchObject([
+      { name: expect.stringMatching(/^leg-day\.ya?ml$/) },
+    ]);
+  });
+
+  it('sends a link to the shared workout', async () => {
+    const { fakes, user, workout } = await openOwnWorkout({ isPublic: true });
+    await pressControl('Share');
+    await pressControl('Send a link');
+
+    expect(fakes.files.getSharedTexts()).toEqual([
+      expect.stringContaining(`workouts/${workout.id}?authorId=${user.id}`),
+    ]);
   });
 
   it('stops sharing', async () => {

@@ -69,8 +69,11 @@ export async function listSharedWorkouts(
     .execute();
   if (recentRows.length === limit) return recentRows;
 
-  // OFFSET 0 keeps the planner from merging the subquery with the outer ORDER BY and LIMIT.
-  const indexedCandidates = candidates.where(matchesTerms).offset(0);
+  // ARRAY() runs once, apart from the outer ORDER BY and LIMIT, and reads no document.
+  const matchingNumbers = candidates.clearSelect().select('shareNumber').where(matchesTerms);
+  const indexedCandidates = selectShared(database).where(
+    sql<boolean>`share_number = any(array${matchingNumbers})`,
+  );
   return selectVisible(database, viewerId, indexedCandidates).limit(limit).execute();
 }
 

@@ -13,6 +13,7 @@ import {
 
 import { useProfile } from '../../../data/hooks';
 import { Badge } from '../../../ui/badge';
+import { IconButton } from '../../../ui/button';
 import { navigateBack } from '../../../ui/navigate-back';
 import { FITNESS_LEVEL_LABELS } from '../../profile-form';
 import { ReportSheet } from '../../reports';
@@ -81,6 +82,7 @@ function PublicWorkoutDetail({
       onLevelScaleChange={setLevelScale}
       description={description}
       badges={badge}
+      headerActions={onReport && <IconButton label="Report" icon={Flag} onPress={onReport} />}
       actions={
         <>
           <ActionTile
@@ -93,7 +95,6 @@ function PublicWorkoutDetail({
             icon={Share2}
             onPress={() => sendWorkoutLink(workout, authorId)}
           />
-          {onReport && <ActionTile label="Report" icon={Flag} onPress={onReport} />}
         </>
       }
     />

@@ -33,7 +33,8 @@ export function useSendWorkoutLink() {
   const { files } = useServices();
   const showToast = useShowToast();
   return (workout: Workout, authorId?: string) => {
-    const url = createURL(`workouts/${workout.id}`, { queryParams: { authorId } });
+    const queryString = authorId === undefined ? '' : `?authorId=${authorId}`;
+    const url = createURL(`workouts/${workout.id}`) + queryString;
     files
       .shareText(`Try the workout “${workout.name}”: ${url}`)
       .catch(() => showToast('The link could not be shared.', 'error'));

@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
@@ -9,6 +10,8 @@ import { Screen } from '../../../ui/screen';
 import { Row } from '../../../ui/stack';
 import { spacing } from '../../../ui/tokens';
 import { useStartSession } from '../../session';
+import { useExportWorkout } from '../../workout-files';
+import { ActionTile } from './action-tile';
 import { LevelCard } from './level-card';
 import { StepList } from './step-list';
 import { WorkoutHero } from './workout-hero';
@@ -21,7 +24,7 @@ interface WorkoutDetailProps {
   badges: ReactNode;
   /** The buttons at the right of the header. */
   headerActions?: ReactNode;
-  /** A row of `ActionTile`s. */
+  /** The `ActionTile`s before Export. */
   actions: ReactNode;
 }
 
@@ -36,6 +39,7 @@ export function WorkoutDetail({
   actions,
 }: WorkoutDetailProps) {
   const startSession = useStartSession();
+  const exportWorkout = useExportWorkout();
   return (
     <Screen
       header={<NavigationHeader title="Workout">{headerActions}</NavigationHeader>}
@@ -56,6 +60,7 @@ export function WorkoutDetail({
       />
       <Row gap={spacing.sm} align="stretch">
         {actions}
+        <ActionTile label="Export" icon={FileUp} onPress={() => exportWorkout(workout)} />
       </Row>
       {expandWorkout(workout).some(isScalableStep) && (
         <LevelCard levelScale={levelScale} onChange={onLevelScaleChange} />

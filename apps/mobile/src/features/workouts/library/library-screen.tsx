@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -19,8 +19,17 @@ const TABS = [
 ] as const;
 
 export function LibraryScreen() {
-  const [tab, setTab] = useState<'mine' | 'community'>('mine');
+  // The tab is a route parameter, so that navigating to /workouts always shows the user's own.
+  const tab = useLocalSearchParams().tab === 'community' ? 'community' : 'mine';
+  const setTab = (value: typeof tab) => router.setParams({ tab: value });
   const [filter, setFilter] = useState<WorkoutFilter>(EMPTY_FILTER);
+
+  /** Clears the filter, which could hide the workouts that the route adds. */
+  function openCreationRoute(path: '/workouts/import' | '/workouts/edit'): void {
+    setFilter(EMPTY_FILTER);
+    router.push(path);
+  }
+
   return (
     <ScreenFrame
       header={
@@ -29,13 +38,13 @@ export function LibraryScreen() {
             <IconButton
               label="Import workouts"
               icon={FileDown}
-              onPress={() => router.push('/workouts/import')}
+              onPress={() => openCreationRoute('/workouts/import')}
             />
             <IconButton
               label="New workout"
               icon={Plus}
               variant="accent"
-              onPress={() => router.push('/workouts/edit')}
+              onPress={() => openCreationRoute('/workouts/edit')}
             />
           </TitleHeader>
           <SegmentedControl label="Library" options={TABS} value={tab} onChange={setTab} />
