@@ -7,8 +7,8 @@ import {
   sportSchema,
   timestampSchema,
 } from '../common/schemas';
+import { exerciseReferenceSchema } from '../exercises/exercise-reference';
 import {
-  exerciseReferenceSchema,
   levelScaleSchema,
   nameSchema,
   weightKgSchema,

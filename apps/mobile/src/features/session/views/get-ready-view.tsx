@@ -11,6 +11,7 @@ import { Column, Row } from '../../../ui/stack';
 import { Text } from '../../../ui/text';
 import { colors, spacing } from '../../../ui/tokens';
 import type { CameraState } from '../../camera';
+import { getPhonePlacement } from '../../exercises';
 import { FramingPrompt, GetReadyFrame, useAutoStart, useHudLayout } from '../../hud';
 import { getPlanTitle } from '../session-text';
 import { TimerModeNotice } from './timer-mode-notice';
@@ -72,7 +73,7 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
         note={
           view.isTimerMode
             ? undefined
-            : (exercise.phonePlacement?.instruction ?? exercise.instructions[0])
+            : (getPhonePlacement(view.step)?.instruction ?? exercise.instructions[0])
         }
       />
       <Row gap={10}>

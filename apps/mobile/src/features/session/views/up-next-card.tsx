@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { getExercise } from '@fitness/domain/exercises';
+import { getExerciseName } from '@fitness/domain/exercises';
 import type { SessionView } from '@fitness/domain/session-engine';
 
 import { useProfile } from '../../../data/hooks';
@@ -8,7 +8,7 @@ import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/stack';
 import { createDisplayStyle, Text } from '../../../ui/text';
 import { colors, spacing } from '../../../ui/tokens';
-import { ExerciseIllustration } from '../../exercises';
+import { ExerciseIllustration, getPhonePlacement } from '../../exercises';
 import { useHudLayout } from '../../hud';
 import { describeTarget } from '../session-text';
 
@@ -28,7 +28,8 @@ export function UpNextCard({ overline, view, color, note }: UpNextCardProps) {
   const { weightUnit } = useProfile();
   const { isCompact } = useHudLayout();
   const { upcomingStep, load, isTimerMode } = view;
-  const { name, phonePlacement } = getExercise(upcomingStep);
+  const name = getExerciseName(upcomingStep);
+  const phonePlacement = getPhonePlacement(upcomingStep);
   const target = describeTarget(
     { ...upcomingStep, plannedWeightKg: load?.weightKg ?? upcomingStep.plannedWeightKg },
     weightUnit,
