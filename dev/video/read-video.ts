@@ -9,9 +9,11 @@ import { z } from 'zod';
 /** What a mid-range phone processes. */
 const FRAMES_PER_SEC = 15;
 const IMAGE_BYTE_COUNT = IMAGE_SIDE * IMAGE_SIDE * CHANNEL_COUNT;
+/** ffmpeg also decodes still images and plain text as video. */
+const NON_VIDEO_FORMAT_PATTERN = /^(tty|image2|\w+_pipe)$/;
 
 const probeSchema = z.object({
-  format: z.object({ duration: z.coerce.number().optional() }),
+  format: z.object({ format_name: z.string(), duration: z.coerce.number().optional() }),
   streams: z.array(
     z.object({
       width: z.number(),
@@ -54,6 +56,9 @@ export async function probeVideo(filePath: string): Promise<Video> {
   const { format, streams } = probeSchema.parse(JSON.parse(await runProbe(url)));
   const [stream] = streams;
   if (stream === undefined || stream.width === 0) throw new Error('invalid video: no video stream');
+  if (NON_VIDEO_FORMAT_PATTERN.test(format.format_name)) {
+    throw new Error(`invalid video: format ${format.format_name} is not a video format`);
+  }
 
   const [pixelWidth, pixelHeight] = stream.sample_aspect_ratio.split(':').map(Number);
   const width = stream.width * (pixelWidth && pixelHeight ? pixelWidth / pixelHeight : 1);

@@ -28,7 +28,7 @@ interface Slot {
   deadlineMs: number;
 }
 
-export interface GameFrame {
+interface GameFrame {
   timestampMs: number;
   player: Player;
   area: PlayArea;

@@ -26,7 +26,7 @@ export interface PlayArea {
   bottom: number;
 }
 
-export interface Scene {
+interface Scene {
   player: Player;
   torso: Torso;
   area: PlayArea;

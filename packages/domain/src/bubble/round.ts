@@ -4,7 +4,7 @@ import { getFinalState } from '../sessions/totals';
 
 export const ROUND_DURATION_MS = 60_000;
 
-export interface RoundPlan {
+interface RoundPlan {
   sessionId: string;
   gameMode: GameMode;
   competitionId: string | null;

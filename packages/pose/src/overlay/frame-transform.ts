@@ -9,7 +9,7 @@ export interface Point {
 }
 
 /** How the pixels of a camera buffer are rotated relative to the interface. */
-export type BufferOrientation = 'up' | 'right' | 'down' | 'left';
+type BufferOrientation = 'up' | 'right' | 'down' | 'left';
 
 /** Maps coordinates that are normalised to an upright frame to the pixels of a target. */
 export interface FrameTransform {

@@ -1,5 +1,4 @@
 export {
-  applyTransform,
   createFrameTransform,
   createPreviewTransform,
   getUprightSize,

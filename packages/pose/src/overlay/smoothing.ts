@@ -6,7 +6,7 @@ const SPEED_CUTOFF_HZ = 1;
 const MAX_GAP_MS = 500;
 
 /** A One Euro filter (Casiez et al., 2012): it removes jitter at rest and lags little in motion. */
-export interface SmoothingFilter {
+interface SmoothingFilter {
   values: number[];
   speeds: number[];
   /** Null before the first sample and after a reset. */

@@ -8,7 +8,7 @@ const BODY_SIZE = 0.6;
 /** Each landmark's position in the camera view, or null if the landmark is not visible. */
 export type ViewPose = readonly (Point | null)[];
 
-export type PoseProjector = (frame: PoseFrame, viewSize: Size) => ViewPose;
+type PoseProjector = (frame: PoseFrame, viewSize: Size) => ViewPose;
 
 /** Creates a function that smooths consecutive frames and lines them up with the preview. */
 export function createPoseProjector(): PoseProjector {

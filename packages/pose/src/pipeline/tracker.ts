@@ -34,14 +34,14 @@ export interface PoseTracker {
 }
 
 /** Inference is the caller's, because it is synchronous on the phone and asynchronous in Node. */
-export interface InferenceRequest {
+interface InferenceRequest {
   modelName: 'detector' | 'landmarks';
   input: ArrayBuffer;
   /** Consumes the model's output tensors and returns the next step. */
   resume: (outputs: readonly ArrayBufferLike[]) => TrackingStep;
 }
 
-export type TrackingStep = InferenceRequest | PoseFrame;
+type TrackingStep = InferenceRequest | PoseFrame;
 
 export function createPoseTracker(): PoseTracker {
   'worklet';
