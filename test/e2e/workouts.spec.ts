@@ -76,6 +76,20 @@ test('a second account finds and duplicates a shared workout', async ({
     ]);
 });
 
+test('scrolling Community loads the next page', async ({ page, createUser }) => {
+  const author = await createUser();
+  for (let number = 1; number <= 25; number += 1) {
+    await author.saveRecord('workouts', buildWorkout({ name: `Paged ${number}`, isPublic: true }));
+  }
+  await openApp(page, await createUser(), '/workouts?tab=community');
+  await page.getByText('Paged 25').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Paged 1', { exact: true })).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
+
 test('dragging a step by its handle reorders the workout', async ({ page, createUser }) => {
   const user = await createUser();
   await user.saveRecord(

@@ -5,7 +5,7 @@ import { findExercise } from './catalogue/exercises';
 import type { Exercise } from './exercise';
 
 export const CUSTOM_EXERCISE_ID = 'custom';
-export const CUSTOM_NAME_LENGTH_RANGE = { min: 1, max: 80 };
+const CUSTOM_NAME_LENGTH_RANGE = { min: 1, max: 80 };
 
 /** Identifies an exercise: a catalogue id, or `CUSTOM_EXERCISE_ID` with a `customName`. */
 export const exerciseReferenceSchema = z.object({
@@ -21,7 +21,6 @@ const CUSTOM_EXERCISE: Exercise = {
   id: CUSTOM_EXERCISE_ID,
   name: 'Exercise',
   poseModelKey: null,
-  phonePlacement: null,
   cameraFraming: null,
   hasReps: true,
   defaultBpm: 60,

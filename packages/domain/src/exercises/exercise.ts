@@ -42,19 +42,12 @@ export type PoseModelKey =
 /** What the camera must have in view. */
 export type CameraFraming = 'standing' | 'overhead' | 'floor' | 'hanging';
 
-export interface PhonePlacement {
-  /** The side of the body that faces the camera. */
-  view: 'front' | 'side';
-  instruction: string;
-}
-
 export interface Exercise<Id extends string = string> {
   id: Id;
   name: string;
   /** Null when the camera cannot count the exercise. Its steps are then timed. */
   poseModelKey: PoseModelKey | null;
   /** Null exactly when `poseModelKey` is null. */
-  phonePlacement: PhonePlacement | null;
   cameraFraming: CameraFraming | null;
   /** False for holds and continuous movement, such as a plank or a run. */
   hasReps: boolean;

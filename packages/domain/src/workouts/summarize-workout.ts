@@ -4,7 +4,7 @@ import { getExercise } from '../exercises/exercise-reference';
 import { expandWorkout } from './expand-workout';
 import type { Step, WorkoutDefinition } from './workout';
 
-export interface WorkoutSummary {
+interface WorkoutSummary {
   durationSec: number;
   /** The number of expanded steps; of one round in an AMRAP. */
   stepCount: number;

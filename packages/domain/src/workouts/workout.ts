@@ -13,8 +13,6 @@ import {
 } from '../exercises/exercise-reference';
 import { computePyramidLevels } from './pyramid';
 
-export { exerciseReferenceSchema, type ExerciseReference } from '../exercises/exercise-reference';
-
 export const NAME_LENGTH_RANGE = { min: 1, max: 80 };
 export const STEP_COUNT_RANGE = { min: 1, max: 50 };
 export const TARGET_REPS_RANGE = { min: 1, max: 1000 };
@@ -31,7 +29,7 @@ export const PYRAMID_INCREMENT_RANGE = { min: 1, max: 50 };
 export const LEVEL_SCALE_RANGE = { min: 0.5, max: 1.5 };
 
 /** Identifies a rule that spans several fields. A Zod issue carries it as `params.rule`. */
-export type WorkoutRule =
+type WorkoutRule =
   | 'one_target_required'
   | 'uncounted_exercise_is_timed'
   | 'custom_name_required'
@@ -92,7 +90,7 @@ export const stepSchema = exerciseReferenceSchema
   });
 export type Step = z.infer<typeof stepSchema>;
 
-export const tabataSettingsSchema = z.object({
+const tabataSettingsSchema = z.object({
   workSec: createIntegerSchema(TABATA_WORK_SEC_RANGE),
   restSec: createIntegerSchema(TABATA_REST_SEC_RANGE),
   roundCount: createIntegerSchema(TABATA_ROUND_COUNT_RANGE),

@@ -15,9 +15,10 @@ import { getErrorMessage } from '../../ui/error-message';
 import { FieldError } from '../../ui/field-error';
 import { Sheet } from '../../ui/sheet';
 import { useShowToast } from '../../ui/toast';
+import { DISCARD_CHANGES_CONFIRMATION } from '../../ui/use-confirm-leave';
 import { ReportFields } from './report-fields';
 
-export type ReportTarget = Pick<Report, 'contentType' | 'contentId' | 'authorId'> & {
+type ReportTarget = Pick<Report, 'contentType' | 'contentId' | 'authorId'> & {
   authorName: string;
 };
 
@@ -38,7 +39,7 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
   const { api, queryClient } = useAccount();
   const { dialogs } = useServices();
   const showToast = useShowToast();
-  const { control, handleSubmit } = useForm<Report>({
+  const { control, getValues, handleSubmit } = useForm<Report>({
     resolver: zodResolver(reportSchema),
     defaultValues: { ...content, note: '' },
   });
@@ -56,6 +57,11 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
   });
   const submitReport = handleSubmit((body) => report.mutate(body));
 
+  async function confirmClose(): Promise<void> {
+    const hasUnsentNote = !report.isSuccess && getValues('note').trim() !== '';
+    if (!hasUnsentNote || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
+  }
+
   async function confirmBlock(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: `Block ${authorName}?`,
@@ -71,7 +77,7 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
   return (
     <Sheet
       title={`Report ${content.contentType}`}
-      onClose={onClose}
+      onClose={() => void confirmClose()}
       footer={
         <>
           <FieldError message={error === null ? undefined : getErrorMessage(error)} />
@@ -100,7 +106,7 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
         <EmptyState
           icon={CircleCheck}
           title="Report sent"
-          message="Thank you. The author is not told who sent it."
+          message="Thank you. It is anonymous to the author."
         />
       ) : (
         <ReportFields control={control} />

@@ -17,7 +17,7 @@ export function joinDetails(parts: readonly (string | false | null)[]): string {
 }
 
 /** "90 s", "5 min", "2:30 min". Unlike `formatDuration`, it does not round. */
-export function formatExactDuration(durationSec: number): string {
+function formatExactDuration(durationSec: number): string {
   if (durationSec < 120) return `${durationSec} s`;
   if (durationSec % 60 === 0) return formatDuration(durationSec);
   return `${formatClock(durationSec)} ${durationSec < 3600 ? 'min' : 'h'}`;

@@ -8,7 +8,7 @@ import { isNotHidden } from '../reports';
 /** How many of the newest workouts a search reads before it turns to the word index. */
 export const RECENT_SCAN_ROW_COUNT = 2000;
 
-export interface SharedWorkoutSearch {
+interface SharedWorkoutSearch {
   viewerId: string;
   /** Word prefixes without ASCII punctuation, as `parseSearchTerms` returns them. */
   terms: readonly string[];

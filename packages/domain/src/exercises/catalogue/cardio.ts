@@ -3,13 +3,11 @@ import {
   defineCountedExercise,
   defineUncountedExercise,
 } from './define-exercise';
-import { FLOOR_SIDE, OVERHEAD_FRONT, OVERHEAD_SIDE, STANDING_FRONT } from './phone-placements';
 
 export const CARDIO_EXERCISES = [
   defineCountedExercise({
     id: 'jumping-jack',
     name: 'Jumping jack',
-    phonePlacement: OVERHEAD_FRONT,
     cameraFraming: 'overhead',
     defaultBpm: 110,
     beatsPerRep: 2,
@@ -25,7 +23,6 @@ export const CARDIO_EXERCISES = [
   defineCountedExercise({
     id: 'burpee',
     name: 'Burpee',
-    phonePlacement: OVERHEAD_SIDE,
     cameraFraming: 'overhead',
     defaultBpm: 60,
     beatsPerRep: 4,
@@ -41,7 +38,6 @@ export const CARDIO_EXERCISES = [
   defineCountedExercise({
     id: 'high-knees',
     name: 'High knees',
-    phonePlacement: STANDING_FRONT,
     cameraFraming: 'standing',
     defaultBpm: 130,
     beatsPerRep: 1,
@@ -56,7 +52,6 @@ export const CARDIO_EXERCISES = [
   defineCountedExercise({
     id: 'mountain-climber',
     name: 'Mountain climber',
-    phonePlacement: FLOOR_SIDE,
     cameraFraming: 'floor',
     defaultBpm: 120,
     beatsPerRep: 1,

@@ -3,13 +3,11 @@ import {
   defineCountedExercise,
   defineUncountedExercise,
 } from './define-exercise';
-import { FLOOR_SIDE } from './phone-placements';
 
 export const CORE_EXERCISES = [
   defineCountedExercise({
     id: 'sit-up',
     name: 'Sit-up',
-    phonePlacement: FLOOR_SIDE,
     cameraFraming: 'floor',
     defaultBpm: 60,
     beatsPerRep: 3,

@@ -1,13 +1,13 @@
-import type { CameraFraming, Exercise, PhonePlacement, PoseModelKey } from '../exercise';
+import type { CameraFraming, Exercise, PoseModelKey } from '../exercise';
 
 type ExerciseFields<Id extends string> = Omit<
   Exercise<Id>,
-  'poseModelKey' | 'phonePlacement' | 'cameraFraming' | 'hasReps'
+  'poseModelKey' | 'cameraFraming' | 'hasReps'
 >;
 
 /** Defines an exercise whose repetitions the camera counts. */
 export function defineCountedExercise<Id extends PoseModelKey>(
-  fields: ExerciseFields<Id> & { phonePlacement: PhonePlacement; cameraFraming: CameraFraming },
+  fields: ExerciseFields<Id> & { cameraFraming: CameraFraming },
 ): Exercise<Id> {
   return { ...fields, poseModelKey: fields.id, hasReps: true };
 }
@@ -19,7 +19,6 @@ export function defineUncountedExercise<Id extends string>(
   return {
     ...fields,
     poseModelKey: null,
-    phonePlacement: null,
     cameraFraming: null,
     hasReps: true,
   };
@@ -32,7 +31,6 @@ export function defineContinuousExercise<Id extends string>(
   return {
     ...fields,
     poseModelKey: null,
-    phonePlacement: null,
     cameraFraming: null,
     hasReps: false,
   };

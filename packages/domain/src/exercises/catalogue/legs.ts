@@ -3,13 +3,11 @@ import {
   defineCountedExercise,
   defineUncountedExercise,
 } from './define-exercise';
-import { STANDING_SIDE } from './phone-placements';
 
 export const LEG_EXERCISES = [
   defineCountedExercise({
     id: 'squat',
     name: 'Squat',
-    phonePlacement: STANDING_SIDE,
     cameraFraming: 'standing',
     defaultBpm: 60,
     beatsPerRep: 2,
@@ -33,7 +31,6 @@ export const LEG_EXERCISES = [
   defineCountedExercise({
     id: 'lunge',
     name: 'Lunge',
-    phonePlacement: STANDING_SIDE,
     cameraFraming: 'standing',
     defaultBpm: 60,
     beatsPerRep: 3,

@@ -3,13 +3,11 @@ import {
   defineCountedExercise,
   defineUncountedExercise,
 } from './define-exercise';
-import { PULL_UP_BAR_FRONT, STANDING_FRONT, STANDING_SIDE } from './phone-placements';
 
 export const PULL_EXERCISES = [
   defineCountedExercise({
     id: 'pull-up',
     name: 'Pull-up',
-    phonePlacement: PULL_UP_BAR_FRONT,
     cameraFraming: 'hanging',
     defaultBpm: 60,
     beatsPerRep: 4,
@@ -31,7 +29,6 @@ export const PULL_EXERCISES = [
   defineCountedExercise({
     id: 'bicep-curl',
     name: 'Bicep curl',
-    phonePlacement: STANDING_FRONT,
     cameraFraming: 'standing',
     defaultBpm: 60,
     beatsPerRep: 3,
@@ -57,7 +54,6 @@ export const PULL_EXERCISES = [
   defineCountedExercise({
     id: 'dumbbell-row',
     name: 'Dumbbell row',
-    phonePlacement: STANDING_SIDE,
     cameraFraming: 'standing',
     defaultBpm: 60,
     beatsPerRep: 3,

@@ -1,17 +1,9 @@
 import { defineCountedExercise, defineUncountedExercise } from './define-exercise';
-import {
-  FLOOR_SIDE,
-  OVERHEAD_FRONT,
-  OVERHEAD_SIDE,
-  STANDING_FRONT,
-  STANDING_SIDE,
-} from './phone-placements';
 
 export const PUSH_EXERCISES = [
   defineCountedExercise({
     id: 'push-up',
     name: 'Push-up',
-    phonePlacement: FLOOR_SIDE,
     cameraFraming: 'floor',
     defaultBpm: 60,
     beatsPerRep: 2,
@@ -34,7 +26,6 @@ export const PUSH_EXERCISES = [
   defineCountedExercise({
     id: 'shoulder-press',
     name: 'Shoulder press',
-    phonePlacement: OVERHEAD_FRONT,
     cameraFraming: 'overhead',
     defaultBpm: 60,
     beatsPerRep: 3,
@@ -57,7 +48,6 @@ export const PUSH_EXERCISES = [
   defineCountedExercise({
     id: 'lateral-raise',
     name: 'Lateral raise',
-    phonePlacement: STANDING_FRONT,
     cameraFraming: 'standing',
     defaultBpm: 60,
     beatsPerRep: 3,
@@ -79,7 +69,6 @@ export const PUSH_EXERCISES = [
   defineCountedExercise({
     id: 'front-raise',
     name: 'Front raise',
-    phonePlacement: STANDING_SIDE,
     cameraFraming: 'standing',
     defaultBpm: 60,
     beatsPerRep: 3,
@@ -95,7 +84,6 @@ export const PUSH_EXERCISES = [
   defineCountedExercise({
     id: 'triceps-extension',
     name: 'Triceps extension',
-    phonePlacement: OVERHEAD_SIDE,
     cameraFraming: 'overhead',
     defaultBpm: 60,
     beatsPerRep: 3,

@@ -6,7 +6,7 @@ export type ArmAngles = readonly [upperArm: number, forearm: number];
 export type LegAngles = readonly [thigh: number, shin: number, foot: number];
 
 /** Degrees of forward lean from upright. */
-export type SpineAngles = readonly [lowerBack: number, upperBack: number, neck: number];
+type SpineAngles = readonly [lowerBack: number, upperBack: number, neck: number];
 
 export interface Keyframe {
   spine: SpineAngles;
@@ -22,7 +22,7 @@ export interface Keyframe {
   ropeHeight?: number;
 }
 
-export type HeldEquipment =
+type HeldEquipment =
   | 'dumbbell'
   | 'dumbbells'
   | 'kettlebell'
@@ -36,7 +36,7 @@ export type HeldEquipment =
   | 'ankle-pad';
 
 /** A static polyline, such as a bench or a pull-up bar. */
-export interface SceneryLine {
+interface SceneryLine {
   radius: number;
   points: readonly Point[];
 }

@@ -20,7 +20,7 @@ export interface ArmJoints {
   wrist: Point;
 }
 
-export interface LegJoints {
+interface LegJoints {
   hip: Point;
   knee: Point;
   ankle: Point;

@@ -24,7 +24,7 @@ import { PREVIEW_HEIGHT, PyramidChart } from './pyramid-chart';
 import { RangeStepper } from './range-stepper';
 
 const FORMAT_DESCRIPTIONS: Record<WorkoutFormat, string> = {
-  standard: 'Your steps in order, each with its own target and rest.',
+  standard: 'Steps in order, each with a target and rest.',
   tabata: 'Short bursts against the clock. Rounds cycle through your exercises.',
   amrap: 'As many rounds of your exercises as you can before time is up.',
   pyramid: 'Reps climb to a peak and come back down.',
