@@ -16,5 +16,6 @@ export const presenceMigration = sql`
     point_count_by_sport jsonb not null,
     primary key (day, lat, lng)
   );
+  create index on presence_tallies (day, hashfloat8(lat * 1000 + lng));
   create index on presence_tallies using gist (point(lng, lat)) where point_count >= 3;
 `;

@@ -95,11 +95,24 @@ export function listEventDays(
   filter: EventFilter,
   { firstDate, lastDate }: { firstDate: string; lastDate: string },
 ) {
-  return selectListedEvents(database, userId, filter)
-    .select(['date', sql<boolean>`bool_or(${isJoinedBy(userId)})`.as('hasJoinedEvent')])
+  const events = selectListedEvents(database, userId, filter)
+    .select('date')
     .where('date', '>=', firstDate)
-    .where('date', '<=', lastDate)
-    .groupBy('date')
-    .orderBy('date')
+    .where('date', '<=', lastDate);
+  const joinedDates = events.where(isJoinedBy(userId));
+  // Without a filter, the first event of each day answers; reading them all grows with the world.
+  const hasEvents =
+    filter.near || filter.isJoinedOnly
+      ? sql<boolean>`day in ${events}`
+      : sql<boolean>`${events.where('date', '=', sql<string>`day`).limit(1)} is not null`;
+  return database
+    .selectFrom(
+      sql<{ day: string }>`(
+        select ${firstDate}::date + generate_series(0, ${lastDate}::date - ${firstDate}::date) as day
+      )`.as('month'),
+    )
+    .select(['day as date', sql<boolean>`day in ${joinedDates}`.as('hasJoinedEvent')])
+    .where(hasEvents)
+    .orderBy('day')
     .execute();
 }

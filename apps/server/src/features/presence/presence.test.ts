@@ -151,6 +151,25 @@ describe('nothing ties a user to a cell', () => {
     expect(rows).toHaveLength(1);
   });
 
+  it('rewrites 32 tallies when the day has more', async () => {
+    const day = server.clock.now().toISOString().slice(0, 10);
+    const tallies = Array.from({ length: 200 }, (_, lng) => ({
+      day,
+      lat: 0,
+      lng: lng / 2,
+      pointCount: 1,
+      pointCountBySport: { hiit: 1 },
+    }));
+    await server.database.insertInto('presenceTallies').values(tallies).execute();
+    await reportAsNewUsers(1);
+
+    const { rows } = await sql`
+      select from presence_tallies
+      where xmin = (select xmin from presence_tallies where lat = ${CELL.lat})
+    `.execute(server.database);
+    expect(rows).toHaveLength(32);
+  });
+
   it('stores the tallies in the order of their cells, not of their arrival', async () => {
     for (const lat of [30, 10, 20]) await reportAsNewUsers(1, { lat, lng: 0 });
 

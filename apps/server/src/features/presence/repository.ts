@@ -20,28 +20,40 @@ export async function insertContributor(database: Database, day: string, contrib
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
-/** Deletes and returns `rowCount` tallies of `day`: that of `cell`, if any, and random others. */
-export function takeTallies(database: Database, day: string, cell: Coordinates, rowCount: number) {
-  const selectedCells = database
+/**
+ * Returns up to `limit` tallies of `day` on each side of `cell`, in the order of a hash of their
+ * cells, which is unrelated to distance and to time. `after` starts with that of `cell`, if any.
+ */
+export async function listHashNeighbours(
+  database: Database,
+  day: string,
+  cell: Coordinates,
+  limit: number,
+) {
+  const rowHash = sql`hashfloat8(lat * 1000 + lng)`;
+  const cellHash = sql`hashfloat8(${cell.lat}::float8 * 1000 + ${cell.lng}::float8)`;
+  const tallies = database
     .selectFrom('presenceTallies')
-    .select(['lat', 'lng'])
+    .selectAll()
     .where('day', '=', day)
-    .orderBy(sql`(lat, lng) <> (${cell.lat}, ${cell.lng})`)
-    .orderBy(sql`random()`)
-    .limit(rowCount);
-  return database
-    .deleteFrom('presenceTallies')
-    .where('day', '=', day)
-    .where(sql<boolean>`(lat, lng) in ${selectedCells}`)
-    .returningAll()
-    .execute();
+    .limit(limit);
+  const before = await tallies.where(rowHash, '<', cellHash).orderBy(rowHash, 'desc').execute();
+  const after = await tallies.where(rowHash, '>=', cellHash).orderBy(rowHash).execute();
+  return { before: before.toReversed(), after };
 }
 
-/** Inserts `tallies` sorted by cell, so that their physical order carries no information. */
-export async function insertTallies(database: Database, tallies: readonly PresenceTallyRow[]) {
+/** Deletes `tallies` and inserts them sorted by cell, so that their physical order says nothing. */
+export async function rewriteTallies(database: Database, tallies: readonly PresenceTallyRow[]) {
   const sortedTallies = tallies.toSorted(
     (first, second) => first.lat - second.lat || first.lng - second.lng,
   );
+  const keys = sortedTallies.map(
+    ({ day, lat, lng }) => sql`(${day}::date, ${lat}::float8, ${lng}::float8)`,
+  );
+  await database
+    .deleteFrom('presenceTallies')
+    .where(sql<boolean>`(day, lat, lng) in (values ${sql.join(keys)})`)
+    .execute();
   await database.insertInto('presenceTallies').values(sortedTallies).execute();
 }
 

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { ApiError } from '@fitness/domain/api';
 import {
   getFirstPresenceDay,
@@ -15,9 +17,9 @@ import {
   deleteContributorsBefore,
   deleteUnusableTallies,
   insertContributor,
-  insertTallies,
+  listHashNeighbours,
   lockTallies,
-  takeTallies,
+  rewriteTallies,
 } from './repository';
 
 const REWRITTEN_TALLY_COUNT = 32;
@@ -25,12 +27,13 @@ const REWRITTEN_TALLY_COUNT = 32;
 /**
  * PostgreSQL stores the writing transaction's id with each row and appends rows in order. Either
  * would match a single changed tally to the contributor's other writes. So the tally is deleted
- * and inserted again together with random others, from which it cannot be told apart.
+ * and inserted again at a random index in a run of others, from which it cannot be told apart.
  */
 async function incrementTally(transaction: Database, day: string, point: PresencePoint) {
   const { cell, sport } = point;
-  const tallies = await takeTallies(transaction, day, cell, REWRITTEN_TALLY_COUNT);
-  const previous = tallies.find(({ lat, lng }) => lat === cell.lat && lng === cell.lng);
+  await lockTallies(transaction);
+  const { before, after } = await listHashNeighbours(transaction, day, cell, REWRITTEN_TALLY_COUNT);
+  const previous = after.find(({ lat, lng }) => lat === cell.lat && lng === cell.lng);
   const incremented = {
     day,
     ...cell,
@@ -40,7 +43,14 @@ async function incrementTally(transaction: Database, day: string, point: Presenc
       [sport]: (previous?.pointCountBySport[sport] ?? 0) + 1,
     },
   };
-  await insertTallies(transaction, [...tallies.filter((tally) => tally !== previous), incremented]);
+  const tallies = [...before, incremented, ...after.filter((tally) => tally !== previous)];
+  const minStartIndex = Math.max(0, before.length + 1 - REWRITTEN_TALLY_COUNT);
+  const maxStartIndex = Math.min(
+    before.length,
+    Math.max(0, tallies.length - REWRITTEN_TALLY_COUNT),
+  );
+  const startIndex = randomInt(minStartIndex, maxStartIndex + 1);
+  await rewriteTallies(transaction, tallies.slice(startIndex, startIndex + REWRITTEN_TALLY_COUNT));
 }
 
 /** Counts the user's first point of the day. The result does not tell whether this was it. */
@@ -58,7 +68,6 @@ export async function reportPresence(
   const day = getPresenceDay(clock.now().getTime());
   const contributorHash = computeHmac(config.TOKEN_SECRET, 'presence-contributor', userId, day);
   await database.transaction().execute(async (transaction) => {
-    await lockTallies(transaction);
     if (await insertContributor(transaction, day, contributorHash)) {
       await incrementTally(transaction, day, { cell: snapToPresenceCell(cell), sport });
     }
