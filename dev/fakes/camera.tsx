@@ -147,10 +147,10 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
       const frame = { ...clipFrame.frame, landmarks: null, worldLandmarks: null };
       holdFrame({ ...clipFrame, frame });
     },
-    /** Delivers every frame of the set before it returns. */
-    performReps(exerciseId: CountedExerciseId, repCount: number) {
+    /** Delivers every frame of the set before it returns. An `amplitude` below 1 is a partial rep. */
+    performReps(exerciseId: CountedExerciseId, repCount: number, amplitude = 1) {
       setScript([]);
-      emitFrames(createExerciseClip(exerciseId, repCount, SET_HOLD_MS));
+      emitFrames(createExerciseClip(exerciseId, repCount, SET_HOLD_MS, amplitude));
     },
     /** Plays the set in real time. */
     playReps: (exerciseId: CountedExerciseId, repCount: number) =>

@@ -54,8 +54,11 @@ export function createExerciseClip(
   exerciseId: CountedExerciseId,
   repCount: number,
   holdMs: number,
+  amplitude = 1,
 ): ClipFrame[] {
-  return createClip(generateExerciseTrace(exerciseId, { repCount, holdMs, fps: FRAMES_PER_SEC }));
+  return createClip(
+    generateExerciseTrace(exerciseId, { repCount, holdMs, amplitude, fps: FRAMES_PER_SEC }),
+  );
 }
 
 /** Returns the pose at `progress` from the start pose (0) to the far end of a rep (1). */
