@@ -17,6 +17,9 @@
       * {
         scrollbar-width: none;
       }
+      [tabindex='-1'] {
+        outline: none;
+      }
       #root {
         display: flex;
         height: 100%;
