@@ -11,6 +11,7 @@ const START_TIMEOUT_MS = 30_000;
 
 export interface ServerProcess {
   url: string;
+  processId: number | undefined;
   /** Sends SIGTERM and resolves to the exit code. */
   stop(): Promise<number | null>;
 }
@@ -49,6 +50,7 @@ export async function startServerProcess(
 
   return {
     url,
+    processId: child.pid,
     async stop() {
       child.kill('SIGTERM');
       await exit;

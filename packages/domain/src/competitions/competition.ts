@@ -68,7 +68,10 @@ export const competitionSchema = competitionSettingsSchema.extend({
 export type Competition = z.infer<typeof competitionSchema>;
 
 /** The owner can always invite friends, and a participant can if the competition is public. */
-export function canInviteFriends(competition: Competition, userId: string): boolean {
+export function canInviteFriends(
+  competition: Pick<Competition, 'owner' | 'visibility' | 'ownStatus'>,
+  userId: string,
+): boolean {
   const { owner, visibility, ownStatus } = competition;
   return owner?.id === userId || (visibility === 'public' && ownStatus === 'joined');
 }

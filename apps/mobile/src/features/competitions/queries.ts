@@ -41,6 +41,7 @@ function createOverviewQuery(api: ApiClient, scope: CompetitionScope) {
       const query = { scope, limit: OVERVIEW_PAGE_SIZE };
       return (await api.call(listCompetitionsEndpoint, { query })).items;
     },
+    staleTime: 0,
     meta: { isPersisted: true },
   });
 }

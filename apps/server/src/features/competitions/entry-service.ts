@@ -14,7 +14,7 @@ import type { Database } from '../../database/connection';
 import { findRecord } from '../sync';
 import { getVisibleCompetition } from './access';
 import { lockJoinedParticipant, updateBestEntry, upsertEntry } from './entry-repository';
-import { findStanding, listViewerIds, readLeaderboard } from './leaderboard-repository';
+import { findStanding, readLeaderboard } from './leaderboard-repository';
 import type { ParticipantKey } from './participant-repository';
 
 function createNotJoinedError(competitionId: string) {
@@ -64,11 +64,8 @@ export async function submitEntry(
 
 export async function getLeaderboard({ database, clock }: ServerContext, key: ParticipantKey) {
   const { competitionId, userId } = key;
-  const viewerIds = await listViewerIds(database, competitionId, [userId]);
-  if (!viewerIds.has(userId)) throw createCompetitionNotFoundError(competitionId);
-
   const [board, standing] = await Promise.all([
-    readLeaderboard(database, competitionId, clock.now()),
+    readLeaderboard(database, competitionId, clock.now(), userId),
     findStanding(database, key),
   ]);
   if (!board) throw createCompetitionNotFoundError(competitionId);

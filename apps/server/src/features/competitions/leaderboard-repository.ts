@@ -35,17 +35,19 @@ async function listTopRows(database: Database, competitionId: string): Promise<L
   return assignRanks(rows);
 }
 
-/** Applies no access rule: the caller checks it with `listViewerIds`. */
+/** Without `viewerId` it applies no access rule, and the caller must use `listViewerIds`. */
 export async function readLeaderboard(
   database: Database,
   competitionId: string,
   now: Date,
+  viewerId?: string,
 ): Promise<{ metric: Metric; leaderboard: Leaderboard } | undefined> {
   const [competition, rows] = await Promise.all([
     database
       .selectFrom('competitions')
       .select(['metric', 'state', 'startsAt', 'endsAt', 'participantCount'])
       .where('id', '=', competitionId)
+      .where(viewerId === undefined ? sql.lit(true) : isCompetitionVisibleTo(viewerId))
       .executeTakeFirst(),
     listTopRows(database, competitionId),
   ]);
@@ -75,18 +77,15 @@ export async function findStanding(
   database: Database,
   { competitionId, userId }: ParticipantKey,
 ): Promise<Standing | null> {
-  const otherEntries = sql`competition_participants where competition_id = ${competitionId}`;
+  const entries = sql`competition_participants where competition_id = ${competitionId}`;
   const { rows } = await sql<Standing>`
-    select abs(own.sort_value) as metric_value, own.has_manual_reps, better.entry_count + 1 as rank,
-      case when better.entry_count > 0 then json_build_object(
-        'metricValue', abs(better.next_sort_value),
-        'rank', better.entry_count + 1
-          - (select count(*) from ${otherEntries} and sort_value = better.next_sort_value)
-      ) end as next
-    from competition_participants as own, lateral (
-      select count(*) as entry_count, max(sort_value) as next_sort_value
-      from ${otherEntries} and sort_value < own.sort_value
-    ) as better
+    select abs(own.sort_value) as metric_value, own.has_manual_reps, better.entry_count + 1 as rank, (
+      select json_build_object('metricValue', abs(sort_value), 'rank', better.entry_count + 1 - count(*))
+      from ${entries} and sort_value = (select max(sort_value) from ${entries} and sort_value < own.sort_value)
+      group by sort_value
+    ) as next
+    from competition_participants as own,
+      lateral (select count(*) as entry_count from ${entries} and sort_value < own.sort_value) as better
     where own.competition_id = ${competitionId} and own.user_id = ${userId}
       and own.sort_value is not null
   `.execute(database);

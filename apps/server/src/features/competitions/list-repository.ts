@@ -20,6 +20,11 @@ const MIRROR_DATE = new Date('2200-01-01T00:00:00Z');
 const CURSOR_SEPARATOR = '_';
 const cursorSchema = z.tuple([z.iso.datetime().refine((text) => text >= '1970'), idSchema]);
 
+const OWN_RANK = sql<number | null>`case when own.sort_value is not null then (
+  select count(*) + 1 from competition_participants as other
+  where other.competition_id = competitions.id and other.sort_value < own.sort_value
+) end`;
+
 function isInScope(scope: CompetitionScope, userId: string, now: Date): RawBuilder<boolean> {
   const isOpen = isCompetitionOpenAt(now);
   switch (scope) {
@@ -64,7 +69,7 @@ export async function listCompetitions(
 ): Promise<{ items: Competition[]; nextCursor: string | null }> {
   const sortKey = getSortKey(scope, now);
   let query = selectVisibleCompetitions(database, userId)
-    .select(sortKey.as('sortKey'))
+    .select([OWN_RANK.as('ownRank'), sortKey.as('sortKey')])
     .where(isInScope(scope, userId, now));
   if (sport) query = query.where('sport', '=', sport);
   if (search) {
@@ -83,7 +88,9 @@ export async function listCompetitions(
     .execute();
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, limit).map((row) => convertRowToCompetition(row, now)),
+    items: rows
+      .slice(0, limit)
+      .map((row) => ({ ...convertRowToCompetition(row, now), ownRank: row.ownRank })),
     nextCursor: lastRow ? lastRow.sortKey.toISOString() + CURSOR_SEPARATOR + lastRow.id : null,
   };
 }

@@ -8,7 +8,7 @@ import {
 
 import type { ServerContext } from '../../context';
 import { listFriendIds } from '../friends';
-import { getVisibleCompetition } from './access';
+import { getCompetitionWithRank, getVisibleCompetition } from './access';
 import {
   deleteParticipant,
   insertInvitations,
@@ -23,7 +23,7 @@ export async function joinCompetition(
 ): Promise<Competition> {
   assertNotEnded(await getVisibleCompetition(context, key), context.clock.now().getTime());
   await upsertJoinedParticipant(context.database, key);
-  return getVisibleCompetition(context, key);
+  return getCompetitionWithRank(context, key);
 }
 
 /** A participant cannot leave after the end, because the results are then final. */

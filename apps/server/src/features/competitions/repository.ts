@@ -11,10 +11,8 @@ import type { Database } from '../../database/connection';
 import { selectDisplayName } from '../friends';
 import { isCompetitionOpenAt, isCompetitionVisibleTo } from './visibility';
 
-const OWN_RANK = sql<number | null>`case when own.sort_value is not null then (
-  select count(*) + 1 from competition_participants as other
-  where other.competition_id = competitions.id and other.sort_value < own.sort_value
-) end`;
+/** A competition without `ownRank`, whose cost grows with the number of entries. */
+export type VisibleCompetition = Omit<Competition, 'ownRank'>;
 
 /** Selects the competitions that are visible to the user, joined with the user's row as `own`. */
 export function selectVisibleCompetitions(database: Database, userId: string) {
@@ -24,14 +22,14 @@ export function selectVisibleCompetitions(database: Database, userId: string) {
       join.onRef('own.competitionId', '=', 'competitions.id').on('own.userId', '=', userId),
     )
     .selectAll('competitions')
-    .select(['own.status as ownStatus', OWN_RANK.as('ownRank')])
+    .select('own.status as ownStatus')
     .select(selectDisplayName('competitions.ownerId').as('ownerName'))
     .where(isCompetitionVisibleTo(userId));
 }
 
 type CompetitionRow = InferResult<ReturnType<typeof selectVisibleCompetitions>>[number];
 
-export function convertRowToCompetition(row: CompetitionRow, now: Date): Competition {
+export function convertRowToCompetition(row: CompetitionRow, now: Date): VisibleCompetition {
   const { ownerId, ownerName, lat, lng, state } = row;
   const period = { startsAt: row.startsAt.toISOString(), endsAt: row.endsAt.toISOString() };
   return {
@@ -48,7 +46,7 @@ export async function findVisibleCompetition(
   userId: string,
   competitionId: string,
   now: Date,
-): Promise<Competition | undefined> {
+): Promise<VisibleCompetition | undefined> {
   const row = await selectVisibleCompetitions(database, userId)
     .where('competitions.id', '=', competitionId)
     .executeTakeFirst();

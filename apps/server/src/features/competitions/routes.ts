@@ -14,7 +14,7 @@ import {
 
 import type { ServerContext } from '../../context';
 import type { Router } from '../../http/router';
-import { getVisibleCompetition } from './access';
+import { getCompetitionWithRank } from './access';
 import { getLeaderboard, submitEntry } from './entry-service';
 import { listCompetitions } from './list-repository';
 import { registerLeaderboardSocket } from './live/socket-route';
@@ -36,7 +36,7 @@ export function registerCompetitionsRoutes(router: Router, context: ServerContex
     listCompetitions(context.database, userId, query, context.clock.now()),
   );
   router.registerEndpoint(getCompetitionEndpoint, (request) =>
-    getVisibleCompetition(context, getKey(request)),
+    getCompetitionWithRank(context, getKey(request)),
   );
   router.registerEndpoint(saveCompetitionEndpoint, (request) =>
     saveCompetition(context, getKey(request), request.body),

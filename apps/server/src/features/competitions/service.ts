@@ -10,7 +10,7 @@ import {
 
 import type { ServerContext } from '../../context';
 import { lockUser } from '../sync';
-import { assertOwner, getVisibleCompetition } from './access';
+import { assertOwner, getCompetitionWithRank, getVisibleCompetition } from './access';
 import { type ParticipantKey, upsertJoinedParticipant } from './participant-repository';
 import { inviteFriends } from './participant-service';
 import {
@@ -68,7 +68,7 @@ export function saveCompetition(
     if (!existing) await upsertJoinedParticipant(database, key);
     if (request.inviteeIds.length > 0) await inviteFriends(context, key, request.inviteeIds);
     if (!request.isDraft) await scheduleStateUpdates(database, competitionId, competition);
-    return getVisibleCompetition(context, key);
+    return getCompetitionWithRank(context, key);
   });
 }
 
@@ -77,7 +77,7 @@ export function cancelCompetition(
   key: ParticipantKey,
 ): Promise<Competition> {
   return runOwnerTransaction(serverContext, key.userId, async (context) => {
-    const competition = await getVisibleCompetition(context, key);
+    const competition = await getCompetitionWithRank(context, key);
     assertOwner(competition, key.userId);
     if (competition.state === 'cancelled') return competition;
     if (competition.state === 'draft') {

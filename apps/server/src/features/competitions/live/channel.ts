@@ -6,7 +6,7 @@ import type { ServerContext } from '../../../context';
 import { listViewerIds, readBestEntries, readLeaderboard } from '../leaderboard-repository';
 
 /** The changes that arrive during a refresh or this delay share the next refresh. */
-const REFRESH_DELAY_MS = 100;
+const REFRESH_DELAY_MS = 150;
 const RETRY_DELAY_MS = 1000;
 
 export interface Subscriber {
