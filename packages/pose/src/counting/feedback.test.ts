@@ -83,6 +83,11 @@ describe('form cues', () => {
     ).toEqual(['go-lower']);
   });
 
+  test('a squat that is just too shallow to count gets go-lower', () => {
+    const frames = generateExerciseTrace('squat', { repCount: 1, amplitude: 0.45 });
+    expect(findCues('squat', frames)).toEqual(['go-lower']);
+  });
+
   test('a low lateral raise gets go-higher', () => {
     const frames = generateExerciseTrace('lateral-raise', { repCount: 1, amplitude: 0.5 });
     expect(findCues('lateral-raise', frames)).toEqual(['go-higher']);
