@@ -18,6 +18,8 @@ import { createTestClock, type TestClock } from './test-clock';
 import { createTestUser, type TestUser } from './test-user';
 import { createThrowawayDatabase } from './throwaway-database';
 
+const MAX_PRINTED_LINE_LENGTH = 300;
+
 export interface TestServer {
   app: FastifyInstance;
   context: ServerContext;
@@ -63,7 +65,8 @@ export async function setUpTestServer(options: TestServerOptions = {}): Promise<
       write(line) {
         logLines.push(line);
         // A failing test would otherwise show only "internal server error".
-        if (line.includes('"msg":"request failed"')) console.error(JSON.parse(line));
+        if (line.includes('"msg":"request failed"'))
+          console.error(line.slice(0, MAX_PRINTED_LINE_LENGTH));
       },
     },
   });

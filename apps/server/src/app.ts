@@ -2,13 +2,14 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import fastifySwagger from '@fastify/swagger';
 import fastifyWebsocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from './context';
 import { FEATURES } from './features';
 import { handleError, handleUnknownRoute } from './http/errors';
 import { createLogController, logResponse } from './http/request-log';
 import { createRouter } from './http/router';
+import { compileSerializer } from './http/serialization';
 import { compileValidator } from './http/validation';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -18,8 +19,9 @@ const REQUEST_TIMEOUT_MS = 120_000;
 /** Builds the HTTP application. Its plugins and routes load on `ready`, `listen` or `inject`. */
 export function buildApp(context: ServerContext): FastifyInstance {
   const { config } = context;
+  const logger: FastifyBaseLogger = context.logger;
   const app = Fastify({
-    loggerInstance: context.logger as FastifyBaseLogger,
+    loggerInstance: logger,
     logController: createLogController(),
     trustProxy: config.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
@@ -28,7 +30,7 @@ export function buildApp(context: ServerContext): FastifyInstance {
   });
 
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.addHook('onResponse', logResponse);

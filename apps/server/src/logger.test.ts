@@ -1,6 +1,9 @@
+import { once } from 'node:events';
+
 import { refreshTokensEndpoint, verifySignInCodeEndpoint } from '@fitness/domain/auth';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
+import WebSocket from 'ws';
 
 import { buildBookmark } from '../../../test/factories';
 import { requestSignInCode } from '../../../test/server/sign-in';
@@ -76,4 +79,12 @@ test('logs no address that an SMTP error quotes', () => {
   );
 
   expect(readLog()).not.toContain('athlete');
+});
+
+test('logs no URL of a WebSocket upgrade on an HTTP route', async () => {
+  const socket = new WebSocket(`${await server.listen()}/health?lat=${LATITUDE}`);
+
+  await once(socket, 'close');
+
+  expect(readLog()).not.toContain(LATITUDE);
 });

@@ -35,9 +35,18 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url ?? null };
 }
 
-export function createLogger(config: Config, destination?: DestinationStream): Logger {
+/** The default destination buffers lines while a write is in progress, and flushes them on exit. */
+export function createLogger(
+  config: Config,
+  destination: DestinationStream = pino.destination({ sync: false }),
+): Logger {
   return pino(
-    { level: config.LOG_LEVEL, serializers: { err: serializeError, req: serializeRequest } },
+    {
+      level: config.LOG_LEVEL,
+      serializers: { err: serializeError, req: serializeRequest },
+      // @fastify/websocket logs the URL of an upgrade request for a route without a socket.
+      redact: ['path'],
+    },
     destination,
   );
 }

@@ -21,7 +21,8 @@ function createRunnerOptions(context: ServerContext, jobs: readonly Job[]): Runn
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: new WorkerLogger(() => (level, message) => {
-      if (level === 'error') context.logger.error({ err: new Error(message) }, 'job queue error');
+      if (String(level) === 'error')
+        context.logger.error({ err: new Error(message) }, 'job queue error');
     }),
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]),

@@ -14,7 +14,7 @@ async function migrateApplicationSchema(database: Kysely<unknown>): Promise<void
   ]);
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
   const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
-  if (error) throw error;
+  if (error) throw new Error('migration failed', { cause: error });
 }
 
 /** Applies pending migrations, the job queue's included. Concurrent callers run one at a time. */

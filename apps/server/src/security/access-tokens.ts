@@ -3,12 +3,12 @@ import { createSigner, createVerifier } from 'fast-jwt';
 
 import type { Clock } from '../clock';
 import type { Database } from '../database/connection';
+import { createUserLookup } from './user-lookup';
 
 const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
-/** Bounds how long other processes accept the token of a deleted account. */
-const CACHE_LIFETIME_MS = 5000;
+const VERIFIED_TOKEN_CACHE_SIZE = 10_000;
 
-export interface Credentials {
+interface Credentials {
   userId: string;
   expiresAt: Date;
 }
@@ -17,8 +17,6 @@ export interface AccessTokens {
   issue(userId: string): string;
   /** Throws a 401 `ApiError` if `token` is invalid or expired, or its account is deleted. */
   verify(token: string): Promise<Credentials>;
-  /** Makes this process check each token against the database again. */
-  clearCache(): void;
 }
 
 export function createUnauthorizedError(message: string): ApiError {
@@ -32,34 +30,17 @@ export function createAccessTokens(secret: string, database: Database, clock: Cl
     key: secret,
     algorithms: ['HS256'],
     ignoreExpiration: true,
+    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
-  let cache = { credentialsByToken: new Map<string, Credentials>(), createdAtMs: 0 };
-
-  function clearCache(): void {
-    cache = { credentialsByToken: new Map(), createdAtMs: performance.now() };
-  }
+  const doesUserExist = createUserLookup(database);
 
   function decodeToken(token: string): Credentials {
     try {
-      const claims: { sub: string; exp: number } = verifyClaims(token);
+      const claims = verifyClaims(token) as { sub: string; exp: number };
       return { userId: claims.sub, expiresAt: new Date(claims.exp * 1000) };
     } catch {
       throw createUnauthorizedError('access token is malformed or has an invalid signature');
     }
-  }
-
-  async function loadCredentials(token: string): Promise<Credentials> {
-    // Captured first, so that a result that predates `clearCache` stays out of the new cache.
-    const { credentialsByToken } = cache;
-    const credentials = decodeToken(token);
-    const user = await database
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', credentials.userId)
-      .executeTakeFirst();
-    if (!user) throw createUnauthorizedError('access token belongs to a deleted account');
-    credentialsByToken.set(token, credentials);
-    return credentials;
   }
 
   return {
@@ -68,12 +49,14 @@ export function createAccessTokens(secret: string, database: Database, clock: Cl
       return signClaims({ sub: userId, exp });
     },
     async verify(token) {
-      if (performance.now() - cache.createdAtMs > CACHE_LIFETIME_MS) clearCache();
-      const credentials = cache.credentialsByToken.get(token) ?? (await loadCredentials(token));
-      if (credentials.expiresAt <= clock.now())
+      const credentials = decodeToken(token);
+      if (credentials.expiresAt <= clock.now()) {
         throw createUnauthorizedError('access token has expired');
+      }
+      if (!(await doesUserExist(credentials.userId))) {
+        throw createUnauthorizedError('access token belongs to a deleted account');
+      }
       return credentials;
     },
-    clearCache,
   };
 }

@@ -8,6 +8,7 @@ import { eventsMigration } from './0007-events';
 import { presenceMigration } from './0008-presence';
 import { mapMigration } from './0009-map';
 import { analysisMigration } from './0010-analysis';
+import { competitionSearchMigration } from './0011-competition-search';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -21,4 +22,5 @@ export const MIGRATIONS = {
   '0008-presence': presenceMigration,
   '0009-map': mapMigration,
   '0010-analysis': analysisMigration,
+  '0011-competition-search': competitionSearchMigration,
 };

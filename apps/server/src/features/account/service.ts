@@ -35,5 +35,4 @@ export async function deleteAccount(
     }
     await deleteUser(transaction, userId);
   });
-  context.accessTokens.clearCache();
 }

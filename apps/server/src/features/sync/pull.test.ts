@@ -1,6 +1,5 @@
 import { pullChangesEndpoint } from '@fitness/domain/sync';
-import { sql } from 'kysely';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import {
   buildAnalysis,
@@ -10,6 +9,7 @@ import {
 } from '../../../../../test/factories';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import type { TestUser } from '../../../../../test/server/test-user';
+import { waitForLockWaiter } from '../../../../../test/server/wait-for-lock-waiter';
 import { saveRecord } from '.';
 
 /** A test user's first write is the profile. */
@@ -30,13 +30,6 @@ async function pullAllPages(
   const { changes, hasMore } = await pullPage(user, afterRevision, limit);
   const laterPages = hasMore ? await pullAllPages(user, limit, changes.at(-1)?.revision) : [];
   return [changes.map(({ recordId }) => recordId), ...laterPages];
-}
-
-async function countLockWaiters(): Promise<number> {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length;
 }
 
 test('pages through the changes of all tables in write order', async () => {
@@ -103,7 +96,7 @@ test('misses no record when a write starts while an earlier transaction is open'
   const slowTransaction = await server.database.startTransaction().execute();
   await saveRecord(slowTransaction, 'bookmarks', user.id, slowRecord);
   const fastWrite = user.saveRecord('bookmarks', fastRecord);
-  await vi.waitUntil(countLockWaiters, { timeout: 10_000 });
+  await waitForLockWaiter(server.database);
 
   const firstPage = await pullPage(user);
   await slowTransaction.commit().execute();

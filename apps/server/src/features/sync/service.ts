@@ -34,7 +34,7 @@ function countListItems(root: object): number {
   for (const value of pendingValues) {
     if (Array.isArray(value)) itemCount += value.length;
     if (itemCount > MAX_PUSH_LIST_ITEM_COUNT) break;
-    for (const child of Object.values(value)) {
+    for (const child of Object.values(value) as unknown[]) {
       if (typeof child === 'object' && child !== null) pendingValues.push(child);
     }
   }
