@@ -1,5 +1,6 @@
 import { expect, pressButton, test } from './fixtures';
 import {
+  deleteSharedMarkers,
   longPressMap,
   openWithLocation,
   publishCompetition,
@@ -9,6 +10,8 @@ import {
 } from './support/map';
 
 const SHARED_POSITION = { lat: 43.52, lng: 16.44 };
+
+test.beforeEach(({ stack }) => deleteSharedMarkers(stack));
 
 test('acceptance check 9: a cell shows no point for two users, and one for three', async ({
   page,

@@ -3,11 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { joinEventEndpoint, searchEventsEndpoint } from '@fitness/domain/events';
 
 import { answerConfirmation, pressButton, test } from '../e2e/fixtures';
-import { openWithLocation, publishEvent, waitForMap } from '../e2e/support/map';
+import {
+  deleteSharedMarkers,
+  openWithLocation,
+  publishEvent,
+  waitForMap,
+} from '../e2e/support/map';
 import { getDateAfter } from '../event-factories';
 import { captureState, scrollScreen } from './capture';
 
 const SEARCH_URL_PATTERN = `**${searchEventsEndpoint.path}`;
+
+test.beforeAll(({ stack }) => deleteSharedMarkers(stack));
 
 test('event calendar and detail', async ({ page, createUser }) => {
   const [user, organiser] = [

@@ -5,6 +5,7 @@ import { searchMarkersEndpoint } from '@fitness/domain/map';
 
 import { configureFakes, expect, openApp, pressButton, test } from '../e2e/fixtures';
 import {
+  deleteSharedMarkers,
   longPressMap,
   openWithLocation,
   publishCompetition,
@@ -30,6 +31,7 @@ async function closeSheet(page: Page): Promise<void> {
 }
 
 test.beforeAll(async ({ stack }) => {
+  await deleteSharedMarkers(stack);
   await sharePresence(stack, { lat: 43.5105, lng: 16.425 }, 7);
   await sharePresence(stack, { lat: 43.5105, lng: 16.425 }, 3, 'bodyweight');
   await sharePresence(stack, { lat: 43.505, lng: 16.453 }, 3, 'hiit');

@@ -1,4 +1,3 @@
-import Pbf from 'pbf';
 import { Compression, TileType, zxyToTileId } from 'pmtiles';
 
 import type { TileAddress } from '../../apps/server/src/features/tiles/vector-tile';
@@ -6,13 +5,16 @@ import type { TileAddress } from '../../apps/server/src/features/tiles/vector-ti
 const HEADER_LENGTH = 127;
 const SPEC_VERSION = 3;
 
+function encodeVarint(value: number): number[] {
+  return value < 128 ? [value] : [128 + (value % 128), ...encodeVarint(Math.floor(value / 128))];
+}
+
 /** Returns a PMTiles archive of gzipped vector `tiles`, with an uncompressed root directory. */
 export function createTileArchive(tiles: (TileAddress & { data: Buffer })[]): Buffer {
   const entries = tiles
     .map(({ z, x, y, data }) => ({ tileId: zxyToTileId(z, x, y), data }))
     .sort((first, second) => first.tileId - second.tileId);
 
-  const writer = new Pbf();
   const varints = [
     entries.length,
     ...entries.map(({ tileId }, index) => tileId - (entries[index - 1]?.tileId ?? 0)),
@@ -21,8 +23,7 @@ export function createTileArchive(tiles: (TileAddress & { data: Buffer })[]): Bu
     ...entries.map(({ data }) => data.length),
     ...entries.map((_, index) => (index === 0 ? 1 : 0)),
   ];
-  for (const varint of varints) writer.writeVarint(varint);
-  const directory = writer.finish();
+  const directory = Buffer.from(varints.flatMap(encodeVarint));
 
   const zooms = tiles.map((tile) => tile.z);
   const header = Buffer.alloc(HEADER_LENGTH);

@@ -13,6 +13,15 @@ import type { ThrowawayStack } from '../../server/throwaway-stack';
 import { configureFakes, openApp } from './app';
 import { createTestUser, type TestUser } from './users';
 
+/** The tests of a worker share one database, and their markers would form clusters together. */
+export async function deleteSharedMarkers({
+  context: { database },
+}: ThrowawayStack): Promise<void> {
+  await database.deleteFrom('events').execute();
+  await database.deleteFrom('competitions').execute();
+  await database.deleteFrom('presenceTallies').execute();
+}
+
 /** Lets `userCount` new users share `cell`. */
 export async function sharePresence(
   stack: ThrowawayStack,
