@@ -35,12 +35,15 @@ const MIN_PARTIAL_RANGE = 0.17;
 /** Higher than for a rep, so that a hesitation on the way out does not end the cycle. */
 const PARTIAL_RETURN_FRACTION = 0.8;
 const MIN_CYCLE_DURATION_MS = 190;
-const MAX_CYCLE_DURATION_MS = 10_000;
+/** Long enough for a hold or a rest at the peak. */
+const MAX_CYCLE_DURATION_MS = 20_000;
+/** Below the far threshold, older samples are forgotten, so the trough follows a resting user. */
+const MAX_RISE_DURATION_MS = 5000;
 
 /** A rep that began before the first sample is taken to have begun at this value. */
 const ASSUMED_START_VALUE = 0.1;
 /** For `if-moving`, that expires after `timeoutMs`, or if the signal has not moved after `holdMs`. */
-const ASSUMED_START_LIMITS = { timeoutMs: 2000, holdMs: 500, minMovement: 0.05 };
+const ASSUMED_START_LIMITS = { timeoutMs: 2000, holdMs: 800, minMovement: 0.05 };
 
 /** Finds cycles between a trough and a peak that both follow the signal. */
 export class CycleDetector {
@@ -56,9 +59,9 @@ export class CycleDetector {
   addSample(sample: Sample, thresholds: Thresholds): Cycle | null {
     this.samples.push(sample);
     this.peakValue = Math.max(this.peakValue, sample.value);
-    const elapsedMs = sample.timestampMs - (this.samples[0] ?? sample).timestampMs;
-    if (this.isStartAssumed && this.hasAssumedStartExpired(elapsedMs)) this.dropAssumedStart();
+    if (this.hasStartExpired(thresholds)) this.restartAtRecentTrough(sample);
 
+    const elapsedMs = this.getElapsedMs();
     const cycle = this.findCompletedCycle(sample, thresholds);
     if (cycle !== null || elapsedMs > MAX_CYCLE_DURATION_MS) {
       this.troughValue = sample.value;
@@ -74,19 +77,31 @@ export class CycleDetector {
     return this.isStartAssumed ? Math.min(ASSUMED_START_VALUE, this.troughValue) : this.troughValue;
   }
 
-  private hasAssumedStartExpired(elapsedMs: number): boolean {
+  private getElapsedMs(): number {
+    return (this.samples.at(-1)?.timestampMs ?? 0) - (this.samples[0]?.timestampMs ?? 0);
+  }
+
+  private hasStartExpired({ far }: Thresholds): boolean {
+    const elapsedMs = this.getElapsedMs();
+    const movement = this.peakValue - this.troughValue;
+    if (!this.isStartAssumed) return elapsedMs > MAX_RISE_DURATION_MS && movement < far;
+
     const { timeoutMs, holdMs, minMovement } = ASSUMED_START_LIMITS;
-    const isHeld = elapsedMs >= holdMs && this.peakValue - this.troughValue < minMovement;
+    const isHeld = elapsedMs >= holdMs && movement < minMovement;
     return this.startAtPeak === 'if-moving' && (isHeld || elapsedMs > timeoutMs);
   }
 
-  /** Keeps only the movement since the trough, which is the start that was observed. */
-  private dropAssumedStart(): void {
-    this.isStartAssumed = false;
-    this.samples = this.samples.slice(
-      this.samples.findIndex(({ value }) => value <= this.troughValue),
+  /** Keeps only the movement since the lowest sample of the last `MAX_RISE_DURATION_MS`. */
+  private restartAtRecentTrough({ timestampMs }: Sample): void {
+    const recentSamples = this.samples.filter(
+      (sample) => timestampMs - sample.timestampMs <= MAX_RISE_DURATION_MS,
     );
-    this.peakValue = Math.max(...this.samples.map(({ value }) => value));
+    const values = recentSamples.map(({ value }) => value);
+    this.troughValue = Math.min(...values);
+    const troughIndex = values.indexOf(this.troughValue);
+    this.samples = recentSamples.slice(troughIndex);
+    this.peakValue = Math.max(...values.slice(troughIndex));
+    this.isStartAssumed = false;
   }
 
   private findCompletedCycle(sample: Sample, { far, returnFraction }: Thresholds): Cycle | null {

@@ -65,6 +65,7 @@ describe.each(COUNTED_EXERCISE_IDS)('%s', (exerciseId) => {
 test.each([
   ['squat', 'high-knees'],
   ['squat', 'push-up'],
+  ['squat', 'sit-up'],
   ['push-up', 'dumbbell-row'],
   ['push-up', 'bicep-curl'],
   ['sit-up', 'burpee'],

@@ -13,9 +13,9 @@ const STRICT_THRESHOLDS: Thresholds = { far: 0.7, returnFraction: 0.8 };
 const ADAPTATION = { depthFraction: 0.5, repCount: 5 };
 const DEFAULT_RETURN_FRACTION = 0.55;
 /** A rep in progress survives a shorter loss of tracking or posture, as the model often errs. */
-const MAX_INTERRUPTION_MS = 1500;
-/** `startAtPeak` applies only if the body is found this soon after the first frame. */
-const MAX_START_DELAY_MS = 300;
+const MAX_INTERRUPTION_MS = 3000;
+/** `startAtPeak` applies only to the first pose, and only if the model finds it this soon. */
+const MAX_START_DELAY_MS = 1000;
 const MIN_CUE_INTERVAL_MS = 8000;
 
 function adaptThresholds(definition: ExerciseDefinition, depths: readonly number[]): Thresholds {
@@ -37,6 +37,7 @@ export function createRepCounter(
   let recentDepths: number[] = [];
   let detector: RepDetector | null = null;
   let firstFrameMs: number | null = null;
+  let hasSeenBody = false;
   let lastUsableMs = -Infinity;
   let lastCueMs = -Infinity;
 
@@ -47,11 +48,11 @@ export function createRepCounter(
     if (interruptionMs < 0 || interruptionMs > MAX_INTERRUPTION_MS) detector = null;
 
     const observation = observeBody(frame, requiredJoints);
-    if (observation === null || !meetsConditions(posture.always, observation, 'both')) {
-      return NO_DETECTION;
-    }
-    const isSetStart =
-      lastUsableMs === -Infinity && timestampMs - firstFrameMs <= MAX_START_DELAY_MS;
+    if (observation === null) return NO_DETECTION;
+    const isSetStart = !hasSeenBody && timestampMs - firstFrameMs <= MAX_START_DELAY_MS;
+    hasSeenBody = true;
+    if (!meetsConditions(posture.always, observation, 'both')) return NO_DETECTION;
+
     lastUsableMs = timestampMs;
     detector ??= new RepDetector(definition, {
       isStrict,

@@ -48,6 +48,19 @@ describe('movements around a set', () => {
     expect(findReps('squat', renderKeyframes([moveTo(SQUAT_POSE), STAND, STAND]))).toEqual([]);
   });
 
+  test('standing up from a plank on the first frame is no squat', () => {
+    const standUp = [moveTo(CROUCH_POSE, 400), moveTo(SQUAT_POSE, 300), moveTo(STANDING_POSE, 700)];
+    expect(findReps('squat', renderKeyframes([moveTo(PLANK_POSE, 0), ...standUp]))).toEqual([]);
+  });
+
+  test('bending forward with soft knees is no squat', () => {
+    const bend = derivePose(STANDING_POSE, {
+      torsoPitch: 70,
+      both: { thigh: [30, 4], shin: [-10, 0], forearm: [100, 5] },
+    });
+    expect(findReps('squat', renderKeyframes([STAND, moveTo(bend), STAND, STAND]))).toEqual([]);
+  });
+
   test('lying down from sitting is no sit-up', () => {
     const lieDown = moveTo(EXERCISE_MOTIONS['sit-up'].startPose);
     const frames = renderKeyframes([moveTo(getPeakPose('sit-up'), 0), lieDown, lieDown]);
@@ -72,6 +85,15 @@ describe('the cycle', () => {
     expect(findReps('squat', lateStartFrames)).toHaveLength(2);
   });
 
+  test('a rep that is under way counts if the model needs 0.5 s to find the body', () => {
+    const frames = generateExerciseTrace('squat', {
+      repCount: 1,
+      holdMs: 0,
+      occlusions: [{ startMs: 0, endMs: 900 }],
+    }).filter(({ timestampMs }) => timestampMs >= 400);
+    expect(findReps('squat', frames)).toHaveLength(1);
+  });
+
   test('strict mode counts only reps whose start it saw', () => {
     expect(findReps('squat', lateStartFrames, { isStrict: true })).toHaveLength(1);
   });
@@ -87,6 +109,21 @@ describe('the cycle', () => {
       findReps('squat', renderKeyframes([STAND, moveTo(SQUAT_POSE), moveTo(SQUAT_POSE)])),
     ).toEqual([]);
   });
+
+  test('a squat with a 15 s hold at the bottom counts', () => {
+    const frames = renderKeyframes([STAND, moveTo(SQUAT_POSE), moveTo(SQUAT_POSE, 15_000), STAND]);
+    expect(findReps('squat', frames)).toHaveLength(1);
+  });
+
+  test.each([8000, 9000, 18_000, 19_000])(
+    'a squat counts after a rest of %i ms with bent knees',
+    (restMs) => {
+      const restPose = interpolatePose(STANDING_POSE, SQUAT_POSE, 0.25);
+      const rest = [moveTo(restPose, 500), moveTo(restPose, restMs)];
+      const frames = renderKeyframes([STAND, ...rest, moveTo(SQUAT_POSE), STAND]);
+      expect(findReps('squat', frames)).toHaveLength(1);
+    },
+  );
 
   test('a bounce at the bottom adds no rep', () => {
     const bounce = [moveTo(interpolatePose(STANDING_POSE, SQUAT_POSE, 0.65)), moveTo(SQUAT_POSE)];
@@ -132,6 +169,13 @@ describe('thresholds', () => {
     expect(
       findReps('squat', renderKeyframes([STAND, ...deepSquats, ...halfSquats, STAND])),
     ).toHaveLength(2);
+  });
+
+  test('the threshold follows a range that shrinks over 30 reps', () => {
+    const squats = Array.from({ length: 30 }).flatMap((_, repIndex) =>
+      createRepKeyframes('squat', { repCount: 1, amplitude: 1 - 0.016 * repIndex }),
+    );
+    expect(findReps('squat', renderKeyframes([STAND, ...squats, STAND]))).toHaveLength(30);
   });
 
   test('strict mode refuses a short range', () => {
@@ -195,6 +239,16 @@ describe('occlusion', () => {
 
   test('a brief loss of tracking does not lose the rep', () => {
     expect(countSquats({ startMs: 3600, endMs: 4000 })).toBe(3);
+  });
+
+  test('a slow rep survives 2 s without tracking at the bottom', () => {
+    const frames = generateExerciseTrace('squat', {
+      repCount: 1,
+      repDurationMs: 6000,
+      fps: 15,
+      occlusions: [{ startMs: 2500, endMs: 4500 }],
+    });
+    expect(findReps('squat', frames)).toHaveLength(1);
   });
 
   test('counting pauses while a required joint is hidden on both sides', () => {

@@ -8,11 +8,7 @@ const FILTER_SETTINGS = {
   fast: { medianWindowMs: 70, timeConstantMs: 15 },
 };
 /** Movement beyond the start pose, such as lowering a weight to the floor, is not range. */
-const SIGNAL_LIMITS = { min: -0.1, max: 1.5 };
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
+const MIN_SIGNAL_VALUE = -0.1;
 
 /** Filters the signal of one side, or of both sides merged, and finds its cycles. */
 export class SideTracker {
@@ -38,7 +34,7 @@ export class SideTracker {
     const rawValue = evaluateSignal(this.definition.signal, observation, this.side);
     if (!Number.isFinite(rawValue)) return null;
     const { timestampMs } = observation.frame;
-    const clampedValue = clampValue(rawValue, SIGNAL_LIMITS.min, SIGNAL_LIMITS.max);
+    const clampedValue = Math.max(rawValue, MIN_SIGNAL_VALUE);
     const value = this.filterValue(clampedValue, timestampMs);
     const fastValue = this.filterFastValue(clampedValue, timestampMs);
     const cycle = this.detector.addSample(
@@ -48,7 +44,7 @@ export class SideTracker {
 
     if (cycle !== null) this.previousStartValue = cycle.startValue;
     const zeroValue = Math.min(this.previousStartValue, this.detector.getStartValue());
-    this.rangeOfMotion = clampValue(value - zeroValue, 0, 1);
+    this.rangeOfMotion = Math.max(0, Math.min(1, value - zeroValue));
     return cycle;
   }
 }

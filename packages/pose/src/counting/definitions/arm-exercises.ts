@@ -1,3 +1,4 @@
+import { measureAngle, measureLargerSide } from '../measures';
 import {
   armElevation,
   bodyElevation,
@@ -13,16 +14,16 @@ import type { ExerciseDefinition } from './exercise-definition';
 
 /** One camera estimates depth too poorly to tell a front raise from a lateral one. */
 const ARM_RAISE = {
-  signal: [{ measure: armElevation, start: -0.95, full: 0 }],
+  signal: [{ measure: measureAngle('hip', 'shoulder', 'wrist'), start: 15, full: 90 }],
   requiredJoints: ['shoulder', 'elbow'],
-  minRange: 0.45,
+  minRange: 0.57,
   sides: 'separate',
   posture: {
     always: [UPRIGHT],
     atStart: [{ measure: armElevation, max: -0.1 }],
     atPeak: [
       { measure: elbowAngle, min: 95 },
-      { measure: forearmElevation, min: -0.5 },
+      { measure: forearmElevation, min: -0.65 },
     ],
   },
   partialRepCue: 'go-higher',
@@ -42,7 +43,7 @@ export const ARM_EXERCISES = {
       atStart: [{ measure: armElevation, min: 0.3 }],
       atPeak: [
         { measure: upperArmElevation, max: 0.65 },
-        { measure: forearmElevation, min: -0.3 },
+        { measure: measureLargerSide(forearmElevation), min: -0.3 },
       ],
     },
     hipTravel: 'up',

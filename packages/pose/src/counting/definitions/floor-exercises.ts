@@ -22,7 +22,7 @@ export const FLOOR_EXERCISES = {
       { measure: elbowAngle, start: 165, full: 85 },
     ],
     requiredJoints: ['shoulder', 'elbow'],
-    minRange: 0.33,
+    minRange: 0.27,
     sides: 'together',
     posture: {
       always: [HORIZONTAL],

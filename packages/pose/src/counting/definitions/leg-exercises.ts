@@ -8,6 +8,7 @@ import {
 } from '../measures';
 import {
   armElevation,
+  bodyElevation,
   hipAngle,
   SHOULDERS_ABOVE_HIPS,
   thighElevation,
@@ -21,20 +22,24 @@ const kneeAngle = measureAngle('hip', 'knee', 'ankle');
 
 const BOTH_LEGS_BENT: Condition = { measure: measureLargerSide(hipHeight), max: 0.7 };
 const ONE_LEG_STRAIGHT: Condition = { measure: measureLargerSide(hipHeight), min: 0.6 };
+const NOT_IN_PLANK: Condition = { measure: bodyElevation, min: 0.4 };
+const CHEST_UP: Condition = { measure: torsoElevation, min: 0.45 };
 const HANDS_OFF_FLOOR: Condition = { measure: measureHeight('wrist', 'knee'), min: -0.25 };
 
 export const LEG_EXERCISES = {
   squat: {
     signal: [
       { measure: measureHeight('hip', 'knee'), start: 0.4, full: 0.04 },
-      { measure: hipHeight, start: 0.78, full: 0.38 },
+      // A tilted camera shortens heights but keeps angles.
+      { measure: hipAngle, start: 170, full: 70 },
     ],
     requiredJoints: ['hip', 'knee'],
     minRange: 0.32,
     returnFraction: 0.65,
     sides: 'together',
     posture: {
-      always: [SHOULDERS_ABOVE_HIPS],
+      always: [SHOULDERS_ABOVE_HIPS, NOT_IN_PLANK],
+      atStart: [CHEST_UP],
       atPeak: [
         BOTH_LEGS_BENT,
         HANDS_OFF_FLOOR,
@@ -55,8 +60,8 @@ export const LEG_EXERCISES = {
     returnFraction: 0.65,
     sides: 'separate',
     posture: {
-      always: [SHOULDERS_ABOVE_HIPS],
-      atStart: [{ measure: torsoElevation, min: 0.45 }],
+      always: [SHOULDERS_ABOVE_HIPS, NOT_IN_PLANK],
+      atStart: [CHEST_UP],
       atPeak: [
         BOTH_LEGS_BENT,
         HANDS_OFF_FLOOR,
