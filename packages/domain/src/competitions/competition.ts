@@ -15,20 +15,20 @@ import { workoutDefinitionSchema } from '../workouts/workout';
 export const COMPETITION_TITLE_LENGTH_RANGE = { min: 2, max: 60 };
 export const TARGET_DISTANCE_M_RANGE = { min: 400, max: 300_000 };
 
-export const metricSchema = z.enum(['reps', 'distance', 'time', 'score']);
+const metricSchema = z.enum(['reps', 'distance', 'time', 'score']);
 export type Metric = z.infer<typeof metricSchema>;
 
 export const competitionStateSchema = z.enum(['draft', 'upcoming', 'live', 'closed', 'cancelled']);
 export type CompetitionState = z.infer<typeof competitionStateSchema>;
 
-export const visibilitySchema = z.enum(['public', 'invite']);
+const visibilitySchema = z.enum(['public', 'invite']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
 export const participantStatusSchema = z.enum(['invited', 'joined']);
 export type ParticipantStatus = z.infer<typeof participantStatusSchema>;
 
 /** A copy of a workout: editing or deleting the original leaves the competition unchanged. */
-export const linkedWorkoutSchema = workoutDefinitionSchema.safeExtend({ id: idSchema });
+const linkedWorkoutSchema = workoutDefinitionSchema.safeExtend({ id: idSchema });
 export type LinkedWorkout = z.infer<typeof linkedWorkoutSchema>;
 
 /** The fields that cannot change once a competition is live. */

@@ -21,7 +21,7 @@ export interface Attempt {
   routePoints: readonly RoutePoint[];
 }
 
-export type Evaluation = { entry: EntryResult } | { rejectionCode: SessionRejectionCode };
+type Evaluation = { entry: EntryResult } | { rejectionCode: SessionRejectionCode };
 
 function reject(rejectionCode: SessionRejectionCode): Evaluation {
   return { rejectionCode };

@@ -4,7 +4,7 @@ import { expandWorkout } from '../workouts/expand-workout';
 import type { WorkoutDefinition } from '../workouts/workout';
 import type { CompetitionRules, Metric } from './competition';
 
-export const COMPETITION_DURATION_MS_RANGE = { min: 5 * 60_000, max: 366 * 24 * 3_600_000 };
+const COMPETITION_DURATION_MS_RANGE = { min: 5 * 60_000, max: 366 * 24 * 3_600_000 };
 
 /** The valid metrics of each sport. The first one is the default. */
 export const METRICS_BY_SPORT: Record<Sport, readonly [Metric, ...Metric[]]> = {
@@ -25,7 +25,7 @@ export type SettingsRule =
   | 'exercise_is_counted'
   | 'exercise_in_workout';
 
-export interface SettingsViolation {
+interface SettingsViolation {
   field: keyof CompetitionRules;
   rule: SettingsRule;
 }

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 export const FRIEND_CODE_LENGTH = 8;
 
-// Excludes 0, O, 1, I and L, which are easily misread as each other.
-const FRIEND_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+// Excludes the groups that are easily misread: 0 O, 1 I L, 2 Z, 5 S and 8 B.
+const FRIEND_CODE_ALPHABET = '34679ACDEFGHJKMNPQRTUVWXY';
 
 /** `getRandomIndex` returns a uniformly distributed integer from 0 to `count` - 1. */
 export function generateFriendCode(getRandomIndex: (count: number) => number): string {

@@ -14,7 +14,7 @@ export interface Friendship {
 }
 
 /** The stored facts about two users at the time of a friend request. */
-export interface FriendRequestContext {
+interface FriendRequestContext {
   requesterId: string;
   recipientId: string;
   existingFriendship: Friendship | undefined;

@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { FriendList, PublicUser } from '@fitness/domain/friends';
 
@@ -21,6 +21,9 @@ import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { type FriendAction, getFriendErrorText, useFriendAction } from './queries';
+
+/** On a narrower screen the name needs the space. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 export type Relation = keyof FriendList;
 
@@ -48,6 +51,7 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
   const { dialogs } = useServices();
   const mutation = useFriendAction(id);
   const showToast = useShowToast();
+  const { width } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function runAction(action: FriendAction): void {
@@ -73,7 +77,7 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
 
   return (
     <Card style={styles.card}>
-      <Avatar name={name} />
+      {width >= MIN_WIDTH_FOR_AVATAR && <Avatar name={name} />}
       <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
         {name}
       </Text>

@@ -4,7 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { selectDisplayName, selectFriendIds } from './expressions';
 
-export type UserPair = readonly [string, string];
+type UserPair = readonly [string, string];
 
 function isFriendshipOf([firstId, secondId]: UserPair): RawBuilder<boolean> {
   return sql`(requester_id, recipient_id) in ((${firstId}, ${secondId}), (${secondId}, ${firstId}))`;
