@@ -1,2 +1,2 @@
-export { generateExerciseTrace, generateIdleTrace, generateWalkingTrace } from './generate-trace';
+export { generateExerciseTrace, generateIdleTrace } from './generate-trace';
 export { createRandomSource } from './random';

@@ -1,7 +1,5 @@
 import { createEmitter } from '../../utilities/emitter';
 
-export type ChangeTracker = ReturnType<typeof createChangeTracker>;
-
 /** Counts changes for each topic, which is a table name or a setting's key. */
 export function createChangeTracker() {
   const changes = createEmitter<readonly string[]>();

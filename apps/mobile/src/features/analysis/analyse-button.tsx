@@ -5,7 +5,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 
-import { MAX_DAILY_ANALYSIS_COUNT, MIN_ANALYSIS_SESSION_COUNT } from '@fitness/domain/analysis';
+import {
+  type AnalysisErrorCode,
+  MAX_DAILY_ANALYSIS_COUNT,
+  MIN_ANALYSIS_SESSION_COUNT,
+} from '@fitness/domain/analysis';
 import { ApiError } from '@fitness/domain/api';
 
 import { useLocalQuery } from '../../data/hooks';
@@ -22,13 +26,15 @@ import { colors } from '../../ui/tokens';
 import { AnalysisText } from './analysis-text';
 import { useRunAnalysis } from './use-run-analysis';
 
+const LIMIT_ERROR_CODE: AnalysisErrorCode = 'analysis_limit_reached';
+
 function countMissingSessions(store: LocalStore): number {
   return MIN_ANALYSIS_SESSION_COUNT - countFinishedSessions(store, MIN_ANALYSIS_SESSION_COUNT);
 }
 
 function AnalysisFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const isOnline = useIsOnline();
-  if (error instanceof ApiError && error.errorCode === 'analysis_limit_reached') {
+  if (error instanceof ApiError && error.errorCode === LIMIT_ERROR_CODE) {
     const message = `You can run ${MAX_DAILY_ANALYSIS_COUNT} analyses a day. Your saved ones are in Stats.`;
     return (
       <EmptyState

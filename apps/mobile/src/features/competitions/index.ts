@@ -17,6 +17,5 @@ export {
   useInvitations,
   useJoinCompetition,
   useJoinedCompetitions,
-  useLeaveCompetition,
 } from './queries';
 export { SubmitToCompetitionButton } from './submit-to-competition-button';
