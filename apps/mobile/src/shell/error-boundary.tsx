@@ -12,7 +12,8 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 
   async function returnToHome(): Promise<void> {
     await retry();
-    router.dismissTo('/');
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
   }
 
   return (
