@@ -1,3 +1,5 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Icon } from './icon';
@@ -16,6 +18,12 @@ const VARIANT_COLORS = {
   dark: { background: colors.background, content: colors.text },
   tinted: { background: withOpacity(colors.background, 0.14), content: colors.textOnColor },
 };
+
+const SOLID_ICONS: Icon[] = [Play, Pause];
+
+function getIconFill(icon: Icon, color: string): string {
+  return SOLID_ICONS.includes(icon) ? color : 'none';
+}
 
 interface ButtonBaseProps {
   label: string;
@@ -66,7 +74,14 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={content} />
       ) : (
-        IconComponent && <IconComponent size={18} color={content} strokeWidth={2.25} />
+        IconComponent && (
+          <IconComponent
+            size={18}
+            color={content}
+            fill={getIconFill(IconComponent, content)}
+            strokeWidth={2.25}
+          />
+        )
       )}
       <Text
         variant={isCompact ? 'bodyStrong' : 'heading'}
@@ -83,7 +98,6 @@ export function Button({
 interface IconButtonProps extends ButtonBaseProps {
   icon: Icon;
   size?: number;
-  isFilled?: boolean;
 }
 
 export function IconButton({
@@ -91,7 +105,6 @@ export function IconButton({
   icon: IconComponent,
   variant = 'secondary',
   size = sizes.touchTarget,
-  isFilled,
   isDisabled,
   onPress,
   style,
@@ -112,7 +125,7 @@ export function IconButton({
       <IconComponent
         size={Math.round(size * 0.45)}
         color={content}
-        fill={isFilled ? content : 'none'}
+        fill={getIconFill(IconComponent, content)}
       />
     </Touchable>
   );

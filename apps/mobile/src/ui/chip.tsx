@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Icon } from './icon';
 import { Text } from './text';
-import { colors, radii, sizes, spacing } from './tokens';
+import { colors, radii, sizes } from './tokens';
 import { Touchable } from './touchable';
 
 interface ChipProps {
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },

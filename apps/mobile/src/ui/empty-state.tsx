@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Glow } from './glow';
 import type { Icon } from './icon';
@@ -7,13 +7,17 @@ import { Column } from './stack';
 import { Text } from './text';
 import { colors, spacing } from './tokens';
 
+const SHORT_WINDOW_HEIGHT = 700;
+const COMPACT_SCALE = 0.58;
+
 interface EmptyStateProps {
   title: string;
   message: string;
   icon?: Icon;
   /** Replaces the icon. It should be about 130 wide. */
   illustration?: ReactNode;
-  glowSize?: number;
+  /** Shrinks the illustration to keep the actions in view. A short window always does. */
+  isCompact?: boolean;
   color?: string;
   /** The buttons. */
   children?: ReactNode;
@@ -25,15 +29,19 @@ export function EmptyState({
   message,
   icon: IconComponent,
   illustration,
-  glowSize = illustration ? 176 : 132,
+  isCompact = false,
   color = colors.accent,
   children,
 }: EmptyStateProps) {
+  const isSmall = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+  const scale = isSmall ? COMPACT_SCALE : 1;
   return (
-    <Column gap={spacing.xl} justify="center" style={styles.container}>
-      <Glow size={glowSize} color={color}>
-        {illustration ??
-          (IconComponent && <IconComponent size={54} color={color} strokeWidth={1.5} />)}
+    <Column gap={isSmall ? spacing.md : spacing.xl} justify="center" style={styles.container}>
+      <Glow size={Math.round((illustration ? 176 : 132) * scale)} color={color}>
+        <View style={{ transform: [{ scale }] }}>
+          {illustration ??
+            (IconComponent && <IconComponent size={54} color={color} strokeWidth={1.5} />)}
+        </View>
       </Glow>
       <Column gap={6}>
         <Text role="heading" variant="titleSmall" isCentered>

@@ -7,6 +7,7 @@ import { navigateBack } from './navigate-back';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { sizes, spacing } from './tokens';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 interface TitleHeaderProps {
   title: string;
@@ -18,11 +19,12 @@ interface TitleHeaderProps {
 
 /** The large title of a tab or a summary. */
 export function TitleHeader({ title, overline, children }: TitleHeaderProps) {
+  const isLong = title.length > (useIsNarrowWindow() ? 14 : 22);
   return (
     <Row gap={spacing.sm} style={styles.titleHeader}>
       <Column gap={0} isFlexible>
         {overline !== undefined && <Text variant="label">{overline}</Text>}
-        <Text role="heading" variant={title.length > 22 ? 'titleSmall' : 'title'} numberOfLines={3}>
+        <Text role="heading" variant={isLong ? 'titleSmall' : 'title'} numberOfLines={3}>
           {title}
         </Text>
       </Column>

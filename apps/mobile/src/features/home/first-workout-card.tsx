@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useWindowDimensions } from 'react-native';
 
 import { createExerciseReference } from '@fitness/domain/exercises';
 
@@ -12,19 +11,16 @@ import { colors } from '../../ui/tokens';
 import { ExerciseIllustration } from '../exercises';
 
 export function FirstWorkoutCard() {
-  const isShortScreen = useWindowDimensions().height < 700;
-  const figureSize = isShortScreen ? 76 : 136;
   return (
     <Card style={{ flexGrow: 1, padding: 2 }}>
       <EmptyState
         illustration={
           <ExerciseIllustration
             exercise={createExerciseReference('jumping-jack')}
-            size={figureSize}
+            size={136}
             color={colors.accent}
           />
         }
-        glowSize={figureSize * 1.25}
         title="Create or import your first workout"
         message="Prop up your phone and start moving. The camera counts your reps."
       >

@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { colors, radii, spacing, withOpacity } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { ExerciseIllustration } from '../exercises';
 import { useStartSession } from '../session';
 import { describeWorkout, getCoverExercise } from '../workouts';
@@ -37,6 +38,7 @@ export function SuggestionCard({
 }) {
   const startSession = useStartSession();
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const summary = describeWorkout(workout, levelScale);
   const reasonText = describeReason(reason);
 
@@ -55,10 +57,10 @@ export function SuggestionCard({
         <Row gap={spacing.xs}>
           <Column gap={spacing.xs} isFlexible>
             <Text variant="label" color={SECONDARY_TEXT_COLOR}>
-              Suggested for you
+              {isNarrow ? 'Suggested' : 'Suggested for you'}
             </Text>
             <Text
-              variant={workout.name.length > 20 || width < 360 ? 'titleSmall' : 'title'}
+              variant={workout.name.length > 20 || isNarrow ? 'titleSmall' : 'title'}
               color={colors.textOnColor}
               numberOfLines={3}
             >

@@ -1,15 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton } from '../../ui/button';
 import type { Icon } from '../../ui/icon';
 import { Row } from '../../ui/stack';
 import { sizes } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 
 /** Below this window width, a button has room for its label or its icon but not for both. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 /** 'rest' is for the bright background of a rest. */
 type HudTone = 'dark' | 'rest';
@@ -23,12 +22,12 @@ interface HudButtonProps {
 
 /** The button at the left of `HudControls`. */
 export function HudButton({ tone, icon, ...props }: HudButtonProps) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Button
       {...props}
       isFlexible
-      icon={width < MIN_WIDTH_FOR_ICON ? undefined : icon}
+      icon={isNarrow ? undefined : icon}
       variant={tone === 'rest' ? 'tinted' : 'secondary'}
     />
   );
@@ -50,7 +49,6 @@ export function HudControls({ isPaused, tone, onTogglePause, onEnd, children }: 
       <IconButton
         label={isPaused ? 'Resume' : 'Pause'}
         icon={isPaused ? Play : Pause}
-        isFilled
         size={sizes.button}
         variant={tone === 'rest' ? 'dark' : 'light'}
         onPress={onTogglePause}
