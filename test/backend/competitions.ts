@@ -128,7 +128,7 @@ export function addCompetitionHandlers(core: BackendCore) {
   core.handle(listCompetitionsEndpoint, ({ userId, query }) => ({
     items: [...rowsById.keys()]
       .map((id) => readCompetition(id, userId))
-      .filter((item) => isInScope(item, query.scope)),
+      .filter((item) => query.cursor === undefined && isInScope(item, query.scope)),
     nextCursor: null,
   }));
   core.handle(getCompetitionEndpoint, ({ userId, params }) => readCompetition(params.id, userId));

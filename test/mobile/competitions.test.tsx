@@ -33,6 +33,17 @@ describe('the Compete tab', () => {
     expect(screen.getByRole('tab', { name: 'Compete' })).toBeOnTheScreen();
   });
 
+  test('refreshes its stored list after a restart', async () => {
+    await phone.launchApp('/compete');
+    await screen.findByText('Put it to the test');
+    await advanceTime(2000);
+    addJoinedCompetition(phone);
+
+    await phone.launchApp('/compete');
+
+    expect(await screen.findByRole('button', { name: /^Winter reps, Live/ })).toBeOnTheScreen();
+  });
+
   test('shows "Offline" without a connection', async () => {
     phone.fakes.network.setOnline(false);
 

@@ -104,6 +104,7 @@ test('compete', async ({ page, stack, createUser }) => {
   await page.evaluate(() => window.fakes.network.setOnline(true));
   await selectOption(page, 'Mine');
   await waitForText(page, 'Athlete B invites you');
+  await waitForText(page, 'Spring 5K');
   await captureState(page, 'compete--populated', ['small']);
 });
 

@@ -69,8 +69,9 @@ function useCompetitionPages(filter: ListFilter, isFiltered: boolean) {
   return useInfiniteQuery({
     queryKey: [...competitionKeys.lists, filter],
     queryFn: ({ pageParam }) =>
-      api.call(listCompetitionsEndpoint, { query: { ...filter, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
+      api.call(listCompetitionsEndpoint, { query: { ...filter, cursor: pageParam ?? undefined } }),
+    // The persisted cache is JSON, which would restore `undefined` as `null`.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
     meta: { isPersisted: filter.scope === 'mine' && !isFiltered },
