@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
-export interface TcpProxy {
+interface TcpProxy {
   /** `targetUrl` with the proxy's address. */
   url: string;
   /** Closes every connection and refuses new ones, as a stopped server does. */

@@ -9,7 +9,7 @@ import {
   runMaintenanceQuery,
 } from '../../dev/server/databases';
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
   name: string;
   url: string;
   /** Drops the database and any remaining clones of it. */

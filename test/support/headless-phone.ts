@@ -14,8 +14,6 @@ export interface PhoneStorage {
   secureStorage: SecureStorage;
 }
 
-export type HeadlessApp = Awaited<ReturnType<typeof launchHeadlessApp>>;
-
 /** Launches the app's data layer without its screens, as the shell composes it. */
 export async function launchHeadlessApp(
   serverTransport: Transport,

@@ -25,7 +25,7 @@ interface CaseBase {
   description?: string;
 }
 
-export interface EndpointAccessCase extends CaseBase {
+interface EndpointAccessCase extends CaseBase {
   endpoint: Pick<Endpoint, 'method' | 'path'>;
   expected: Record<Role, Outcome>;
   arrange(actors: Actors, server: TestServer): Promise<Arranged<RequestInput>>;

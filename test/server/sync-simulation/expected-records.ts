@@ -3,7 +3,7 @@ import type { SyncRecord } from '@fitness/domain/sync';
 import { buildBookmark, buildSession, buildWorkout } from '../../factories';
 
 export const SIMULATED_TABLES = ['bookmarks', 'sessions', 'workouts'] as const;
-export type SimulatedTable = (typeof SIMULATED_TABLES)[number];
+type SimulatedTable = (typeof SIMULATED_TABLES)[number];
 
 export const DELETED_LABEL = 'deleted';
 

@@ -10,7 +10,7 @@ const FAULT_NAMES = [
   'server restarts',
 ] as const;
 
-export type FaultName = (typeof FAULT_NAMES)[number];
+type FaultName = (typeof FAULT_NAMES)[number];
 export type FaultInjector = ReturnType<typeof createFaultInjector>;
 
 /** Decides from `getRandom` which faults occur, and counts them. */

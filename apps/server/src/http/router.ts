@@ -30,8 +30,6 @@ export interface Router {
   ): void;
   /** For routes that do not exchange JSON, such as tiles and WebSockets. */
   app: FastifyInstance;
-  /** A `preParsing` hook for such routes. It requires a bearer token. */
-  authenticate(request: FastifyRequest): Promise<void>;
 }
 
 function createRouteSchema(endpoint: Endpoint): FastifySchema {
@@ -58,7 +56,6 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
 
   return {
     app,
-    authenticate,
     registerEndpoint(endpoint, handler, options = {}) {
       app.route({
         method: endpoint.method,

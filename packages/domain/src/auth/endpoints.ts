@@ -9,7 +9,7 @@ export const SIGN_IN_CODE_RESEND_DELAY_SEC = 30;
 
 export type AuthErrorCode = 'invalid_code';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 const refreshTokenBodySchema = z.object({ refreshToken: createTextSchema(1, 200) });
 

@@ -6,7 +6,7 @@ import { createTextSchema, idSchema } from '../common/schemas';
 
 export const REPORT_NOTE_MAX_LENGTH = 500;
 
-export const contentTypeSchema = z.enum(['workout', 'competition', 'event']);
+const contentTypeSchema = z.enum(['workout', 'competition', 'event']);
 export type ContentType = z.infer<typeof contentTypeSchema>;
 
 export const reportReasonSchema = z.enum(['spam', 'offensive', 'unsafe', 'other']);

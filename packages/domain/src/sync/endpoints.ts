@@ -10,7 +10,7 @@ import { SYNC_TABLES } from './tables';
 
 export const MAX_PUSH_WRITE_COUNT = 100;
 export const MAX_PUSH_BODY_BYTES = 8 * 1024 * 1024;
-export const MAX_PULL_CHANGE_COUNT = 500;
+const MAX_PULL_CHANGE_COUNT = 500;
 
 const recordChangeSchema = z.object({
   table: z.enum(SYNC_TABLES),

@@ -1,5 +1,7 @@
+import { z } from 'zod';
+
 import type { CommonErrorCode } from '../api/errors';
-import { formatIssues } from '../api/issues';
+import { describeInvalidField } from './describe-invalid-field';
 import type { SyncRejection, SyncWrite } from './endpoints';
 import { RECORD_SCHEMAS } from './tables';
 
@@ -24,11 +26,16 @@ export function validateWrite(userId: string, write: SyncWrite): WriteValidation
   }
   if (table === 'analyses') return rejectWrite('forbidden', 'only the server writes analyses');
 
-  const result = RECORD_SCHEMAS[table].safeParse(document);
-  if (!result.success)
-    return rejectWrite('invalid_request', formatIssues('document', result.error));
-  if (result.data.id !== recordId) {
+  const schema: z.ZodType<{ id: string }> = RECORD_SCHEMAS[table];
+  if (!z.validate(schema, document)) {
+    return rejectWrite(
+      'invalid_request',
+      describeInvalidField({ schema, value: document, path: 'document' }),
+    );
+  }
+  const record = schema.parse(document);
+  if (record.id !== recordId) {
     return rejectWrite('invalid_request', `document.id: must equal recordId ${recordId}`);
   }
-  return { isValid: true, write: { ...write, document: result.data } };
+  return { isValid: true, write: { ...write, document: record } };
 }

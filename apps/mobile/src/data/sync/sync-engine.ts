@@ -13,7 +13,7 @@ export const LAST_SYNCED_AT_SETTING: Setting<string | null> = {
   defaultValue: null,
 };
 
-export type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'failed'; error: unknown };
+type SyncActivity = { status: 'idle' | 'syncing' } | { status: 'failed'; error: unknown };
 
 export type SyncEngine = ReturnType<typeof createSyncEngine>;
 

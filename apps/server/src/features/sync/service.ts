@@ -22,24 +22,8 @@ import {
 
 /** A pull page ends at this size, unless its first record alone is larger. */
 const MAX_PULL_PAGE_BYTES = 128 * 1024;
-/** Above the 60,000 items of the largest valid record. */
-const MAX_PUSH_LIST_ITEM_COUNT = 65_000;
 /** Stands for the server in `sequenceNumbers`. No device has this id, because it is not a UUID. */
 const SERVER_DEVICE_ID = 'server';
-
-/** Counts the items of all arrays in `root`. It does not recurse, because `root` can be very deep. */
-function countListItems(root: object): number {
-  const pendingValues = [root];
-  let itemCount = 0;
-  for (const value of pendingValues) {
-    if (Array.isArray(value)) itemCount += value.length;
-    if (itemCount > MAX_PUSH_LIST_ITEM_COUNT) break;
-    for (const child of Object.values(value) as unknown[]) {
-      if (typeof child === 'object' && child !== null) pendingValues.push(child);
-    }
-  }
-  return itemCount;
-}
 
 /** Keeps the latest write of each record, in ascending sequence number. */
 function selectLatestWrites(writes: readonly SyncWrite[]): SyncWrite[] {
@@ -102,14 +86,6 @@ export async function pushWrites(
   userId: string,
   { deviceId, writes }: { deviceId: string; writes: SyncWrite[] },
 ): Promise<{ rejections: SyncRejection[] }> {
-  // Validation keeps an issue per invalid item, so the item count bounds its memory and time.
-  if (countListItems(writes) > MAX_PUSH_LIST_ITEM_COUNT) {
-    throw new ApiError(
-      413,
-      'payload_too_large',
-      `body.writes: more than ${MAX_PUSH_LIST_ITEM_COUNT} list items`,
-    );
-  }
   const results = writes.map((write) => validateWrite(userId, write));
   const validWrites = selectLatestWrites(
     results.flatMap((result) => (result.isValid ? [result.write] : [])),
