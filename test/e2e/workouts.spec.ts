@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { buildStep, buildWorkout } from '../factories';
-import { answerConfirmation, expect, openApp, pressButton, test } from './fixtures';
+import { answerConfirmation, expect, openApp, pressButton, selectOption, test } from './fixtures';
 
 const fillField = (page: Page, label: string, text: string) =>
   page.getByLabel(label, { exact: true }).fill(text);
-
-const selectOption = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
 
 async function enterSquatWorkout(page: Page, name: string, formatLabel: string): Promise<void> {
   await fillField(page, 'Name', name);

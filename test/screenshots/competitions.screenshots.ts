@@ -4,7 +4,7 @@ import { cancelCompetitionEndpoint, type CompetitionSettings } from '@fitness/do
 import type { Profile } from '@fitness/domain/profile';
 
 import { addMs, buildRepSession, HOUR_MS } from '../competition-factories';
-import { expect, openApp, pressButton, test, type TestUser } from '../e2e/fixtures';
+import { expect, openApp, pressButton, selectOption, test, type TestUser } from '../e2e/fixtures';
 import {
   createCompetition,
   enterSession,
@@ -12,6 +12,7 @@ import {
   makeFriends,
   movePeriod,
 } from '../e2e/support/competitions';
+import { waitForMap } from '../e2e/support/map';
 import { buildStep, buildStepResult, buildWorkout } from '../factories';
 import { captureState, scrollScreen } from './capture';
 
@@ -46,8 +47,6 @@ async function addRivals(
   return rivals;
 }
 
-const selectOption = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
 const waitForText = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
@@ -128,6 +127,7 @@ test('live board', async ({ page, stack, createUser }) => {
   await captureState(page, 'competition--live', ['small']);
 
   await scrollScreen(page);
+  await waitForMap(page);
   await captureState(page, 'competition--rules');
   await pressButton(page, /participants/);
   await waitForText(page, 'Organiser');

@@ -1,7 +1,7 @@
 import { createAnalysisEndpoint } from '@fitness/domain/analysis';
 
 import { DEMO_EMAIL, seedDemoData } from '../../dev/seed/seed-demo-data';
-import { expect, pressButton, signIn, test } from '../e2e/fixtures';
+import { expect, pressButton, selectOption, signIn, test } from '../e2e/fixtures';
 import { captureState, scrollScreen } from './capture';
 
 test.beforeEach(async ({ page, stack }) => {
@@ -22,7 +22,7 @@ test('stats', async ({ page }) => {
   await page.getByRole('tab', { name: 'Stats' }).click();
   await captureState(page, 'stats--populated', ['small']);
   await pressButton(page, 'Previous week');
-  await page.getByRole('radio', { name: 'Tonnage' }).click();
+  await selectOption(page, 'Tonnage');
   await captureState(page, 'stats--previous-week-tonnage', ['small']);
   await scrollScreen(page);
   await captureState(page, 'stats--populated-end');

@@ -6,6 +6,7 @@ import {
   pressButton,
   test,
 } from '../e2e/fixtures';
+import { waitForMap } from '../e2e/support/map';
 import { prepareOutdoorRecording, travel } from '../e2e/support/outdoor';
 import { captureState, scrollScreen } from './capture';
 
@@ -13,7 +14,7 @@ test('run', async ({ page, createUser }) => {
   await prepareOutdoorRecording(page);
   await openApp(page, await createUser(), '/outdoor?sport=running');
   await expect(page.getByText('GPS ready')).toBeVisible();
-  await page.waitForTimeout(2000);
+  await waitForMap(page);
   await captureState(page, 'outdoor--ready', ['small']);
 
   await pressButton(page, 'Heart-rate monitor, Not paired');
@@ -42,7 +43,7 @@ test('run', async ({ page, createUser }) => {
   await captureState(page, 'home--resume-run');
 
   await pressButton(page, 'Finish run');
-  await page.waitForTimeout(2000);
+  await waitForMap(page);
   await captureState(page, 'summary--run', ['small']);
   await scrollScreen(page);
   await captureState(page, 'summary--run-splits');
@@ -53,13 +54,14 @@ test('long ride', async ({ page, createUser }) => {
   await openApp(page, await createUser({ distanceUnit: 'mi' }), '/outdoor?sport=cycling');
   await pressButton(page, 'Start ride');
   await travel(page, 170_000, 18_000);
-  await page.waitForTimeout(2000);
+  await waitForMap(page);
   await captureState(page, 'outdoor--long-ride', ['small']);
 
   await pressButton(page, 'End');
   await captureState(page, 'outdoor--end-confirmation');
   await answerConfirmation(page, 'End and save');
   await expect(page.getByRole('button', { name: /^Show all/ })).toBeAttached();
+  await waitForMap(page);
   await captureState(page, 'summary--long-ride');
 });
 

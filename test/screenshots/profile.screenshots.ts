@@ -1,6 +1,6 @@
 import { pushWritesEndpoint } from '@fitness/domain/sync';
 
-import { expect, openApp, pressButton, test } from '../e2e/fixtures';
+import { expect, openApp, pressButton, selectOption, test } from '../e2e/fixtures';
 import { buildSession } from '../factories';
 import { captureState, scrollScreen } from './capture';
 
@@ -29,7 +29,7 @@ test('sync status', async ({ page, createUser }) => {
   await openApp(page, await createUser(), '/profile');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   await page.evaluate(() => window.fakes.network.setOnline(false));
-  await page.getByRole('radio', { name: 'lb' }).click();
+  await selectOption(page, 'lb');
   await pressButton(page, /^Offline/);
   await captureState(page, 'sync--offline');
 
@@ -72,7 +72,8 @@ test('screens without data', async ({ page, createUser }) => {
 test('error boundary', async ({ page, createUser }) => {
   const user = await createUser();
   const session = buildSession();
-  await user.saveRecord('sessions', { ...session, state: 'discarded', stepResults: null });
+  // The summary throws, because it has no title for this game mode.
+  await user.saveRecord('sessions', { ...session, gameMode: 'unknown-mode' });
   await openApp(page, user, `/summary/${session.id}`);
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await captureState(page, 'app--error');

@@ -9,7 +9,7 @@ import {
   type Workout,
 } from '@fitness/domain/workouts';
 
-import { expect, openApp, pressButton, test } from '../e2e/fixtures';
+import { expect, openApp, pressButton, selectOption, test } from '../e2e/fixtures';
 import { buildWorkout } from '../factories';
 import { captureState, scrollScreen } from './capture';
 
@@ -37,9 +37,6 @@ function copyStarter(starterName: string, fields: Partial<Workout> = {}): Workou
     ...fields,
   });
 }
-
-const selectOption = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).click();
 
 async function addExercise(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Add exercise');

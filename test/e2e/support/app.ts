@@ -36,6 +36,10 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+export async function selectOption(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
 /** Presses a button of the open confirmation dialog. */
 export async function answerConfirmation(page: Page, buttonName: string): Promise<void> {
   await page
