@@ -72,6 +72,7 @@ export function EventCalendarScreen() {
     if (!agenda.data) return <ErrorState error={agenda.error} onRetry={() => void refetch()} />;
     return (
       <EmptyState
+        isCompact
         icon={CalendarDays}
         color={colors.running}
         title="No events"

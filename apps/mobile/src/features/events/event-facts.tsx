@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { parseCalendarDate, type RunningEvent } from '@fitness/domain/events';
 
@@ -7,14 +7,13 @@ import { Card } from '../../ui/card';
 import { formatDayAndMonth, formatNumber } from '../../ui/format';
 import { Metric } from '../../ui/metric';
 import { colors } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { getCourseQuantity } from './event-text';
-
-const NARROW_SCREEN_WIDTH = 375;
 
 /** The distance, the start and the number of runners, side by side. */
 export function EventFacts({ event, isOnSurface }: { event: RunningEvent; isOnSurface?: boolean }) {
   const { distanceUnit } = useProfile();
-  const size = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'numberSmall' : 'number';
+  const size = useIsNarrowWindow() ? 'numberSmall' : 'number';
   const start = event.startTime ?? formatDayAndMonth(parseCalendarDate(event.date));
   return (
     <Card style={[styles.card, isOnSurface && styles.raisedCard]}>

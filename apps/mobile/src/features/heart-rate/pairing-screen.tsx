@@ -7,6 +7,7 @@ import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { NavigationHeader } from '../../ui/header';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { colors } from '../../ui/tokens';
 import { DeviceSearch } from './device-search';
@@ -41,15 +42,15 @@ export function PairingScreen() {
     return (
       <Screen
         header={header}
-        footer={
-          <Button
-            label="Forget monitor"
-            variant="destructive"
-            onPress={() => void forgetDevice(pairedDevice)}
-          />
-        }
+        footer={<Button label="Done" variant="accent" onPress={navigateBack} />}
       >
         <PairedDeviceView device={pairedDevice} />
+        <Button
+          label="Forget monitor"
+          variant="destructive"
+          isCompact
+          onPress={() => void forgetDevice(pairedDevice)}
+        />
       </Screen>
     );
   }

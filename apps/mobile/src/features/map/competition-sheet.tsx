@@ -32,7 +32,9 @@ function CompetitionFacts({ competition }: { competition: Competition }) {
   return (
     <Card style={styles.card}>
       <Row justify="space-between">
-        <Badge label={status.text} color={status.color} hasDot={status.state === 'live'} />
+        <Text variant="captionStrong" color={status.color}>
+          {status.text}
+        </Text>
         <Text variant="caption">{formatCount(competition.participantCount, 'athlete')}</Text>
       </Row>
       <Text>{describeRules(competition, distanceUnit)}</Text>
@@ -40,9 +42,12 @@ function CompetitionFacts({ competition }: { competition: Competition }) {
   );
 }
 
+function isJoinable({ ownStatus, state }: Competition): boolean {
+  return ownStatus !== 'joined' && isOpenState(state);
+}
+
 function JoinButton({ competition }: { competition: Competition }) {
   const join = useJoinCompetition();
-  if (competition.ownStatus === 'joined' || !isOpenState(competition.state)) return null;
   return (
     <>
       <FieldError message={join.isError ? getCompetitionErrorText(join.error) : undefined} />
@@ -77,7 +82,9 @@ export function CompetitionSheet({ marker, onClose }: CompetitionSheetProps) {
       }
       details={competition ? <CompetitionFacts competition={competition} /> : null}
       error={error}
-      joinButton={competition && <JoinButton competition={competition} />}
+      joinButton={
+        competition && isJoinable(competition) && <JoinButton competition={competition} />
+      }
       href={`/competitions/${marker.id}`}
       onRetry={() => void refetch()}
       onClose={onClose}
@@ -86,5 +93,5 @@ export function CompetitionSheet({ marker, onClose }: CompetitionSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.background },
+  card: { backgroundColor: colors.surfaceRaised },
 });

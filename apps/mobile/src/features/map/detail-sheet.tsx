@@ -14,6 +14,7 @@ interface DetailSheetProps {
   /** Null until the record has loaded. */
   details: ReactNode;
   error: Error | null;
+  /** Without it, See details is the main action. */
   joinButton: ReactNode;
   /** The record's own screen. */
   href: Href;
@@ -36,7 +37,11 @@ export function DetailSheet(props: DetailSheetProps) {
   ) : (
     <>
       {joinButton}
-      <Button label="See details" onPress={openScreen} />
+      <Button
+        label="See details"
+        variant={details && !joinButton ? 'accent' : 'secondary'}
+        onPress={openScreen}
+      />
     </>
   );
 

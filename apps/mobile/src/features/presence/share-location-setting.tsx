@@ -19,14 +19,17 @@ import { useUserLocation } from '../geography';
 const EXPLANATIONS = [
   {
     icon: Scan,
-    text: 'Only a square of about 1 km is sent, never your exact position. A run or ride counts at its midpoint.',
+    title: 'Never your exact position',
+    text: 'Only a square of about 1\u00A0km. A run or ride counts at its midpoint.',
   },
   {
     icon: CalendarDays,
-    text: 'At most once a day, after a session. The sport and the day are stored, without your name or the time.',
+    title: 'No name and no time',
+    text: 'Only the sport and the day, at most once a day, after a session.',
   },
   {
     icon: Users,
+    title: 'Hidden in a group',
     text: `A spot appears only when ${MIN_PRESENCE_GROUP_SIZE} or more people train there on the same day.`,
   },
 ];
@@ -63,14 +66,15 @@ export function ShareLocationSetting({ isOnSurface }: { isOnSurface?: boolean })
         />
       )}
       <Column style={styles.explanations}>
-        {EXPLANATIONS.map(({ icon: IconComponent, text }) => (
+        {EXPLANATIONS.map(({ icon: IconComponent, title, text }) => (
           <Row key={text}>
             <Column align="center" style={styles.icon}>
               <IconComponent size={18} color={colors.textMuted} />
             </Column>
-            <Text variant="caption" style={styles.text}>
-              {text}
-            </Text>
+            <Column gap={0} isFlexible>
+              <Text variant="captionStrong">{title}</Text>
+              <Text variant="caption">{text}</Text>
+            </Column>
           </Row>
         ))}
       </Column>
@@ -81,5 +85,4 @@ export function ShareLocationSetting({ isOnSurface }: { isOnSurface?: boolean })
 const styles = StyleSheet.create({
   explanations: { padding: spacing.lg, paddingBottom: spacing.md },
   icon: { width: 36 },
-  text: { flex: 1 },
 });

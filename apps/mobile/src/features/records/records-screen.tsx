@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import Medal from 'lucide-react-native/icons/medal';
+import Zap from 'lucide-react-native/icons/zap';
 
 import { useLocalQuery } from '../../data/hooks';
 import { listPersonalRecords } from '../../data/statistics/read-records';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { NavigationHeader } from '../../ui/header';
 import { ListGroup } from '../../ui/list-row';
@@ -27,7 +30,14 @@ export function RecordsScreen() {
             color={colors.record}
             title="No records yet"
             message="Your best sets, lifts and distances appear here."
-          />
+          >
+            <Button
+              label="Start a quick session"
+              icon={Zap}
+              variant="accent"
+              onPress={() => router.push('/quick-session')}
+            />
+          </EmptyState>
         }
       />
     </ScreenFrame>

@@ -59,7 +59,7 @@ export function WeekCard({ statistics, measure, weekOffset }: WeekCardProps) {
               color={percent > 0 ? colors.accent : colors.textMuted}
             />
             <Text variant="caption" style={{ fontSize: 11, textAlign: 'right' }}>
-              {weekOffset === 0 ? 'on this time\nlast week' : 'on the\nweek before'}
+              {weekOffset === 0 ? 'vs this time\nlast week' : 'vs the\nweek before'}
             </Text>
           </Column>
         )}

@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Share2 from 'lucide-react-native/icons/share-2';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
@@ -82,7 +82,9 @@ function PublicWorkoutDetail({
       onLevelScaleChange={setLevelScale}
       description={description}
       badges={badge}
-      headerActions={onReport && <IconButton label="Report" icon={Flag} onPress={onReport} />}
+      headerActions={
+        onReport && <IconButton label="Report" icon={MessageSquareWarning} onPress={onReport} />
+      }
       actions={
         <>
           <ActionTile

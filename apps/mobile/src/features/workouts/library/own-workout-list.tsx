@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 
@@ -80,7 +81,17 @@ function EmptyLibrary({ onBrowseCommunity }: Pick<OwnWorkoutListProps, 'onBrowse
         variant="light"
         onPress={() => router.push('/workouts/edit')}
       />
-      <Button label="Browse starter workouts" onPress={onBrowseCommunity} />
+      <Button
+        label="Import a file"
+        icon={FileDown}
+        onPress={() => router.push('/workouts/import')}
+      />
+      <Button
+        label="Browse starter workouts"
+        variant="plain"
+        isCompact
+        onPress={onBrowseCommunity}
+      />
     </EmptyState>
   );
 }
