@@ -5,7 +5,7 @@ import { createRegion, projectFromRegion } from './region';
 import { createCoordinateImage } from './sample-tensors';
 import { IMAGE_SIDE } from './tensors';
 
-const IMAGE = createCoordinateImage();
+const IMAGE = { pixels: createCoordinateImage() };
 const NO_LETTERBOX = { scaleX: IMAGE_SIDE, scaleY: IMAGE_SIDE, offsetX: 0, offsetY: 0 };
 const HIP_CENTER = { x: 250, y: 260 };
 const CROP_SIDE = 100;
@@ -28,6 +28,13 @@ describe.each([
   it('has the head above the hips', () => {
     const { x, y } = readPixel(crop, 50, 10);
     expect(Math.hypot(x - scalePoint.x, y - scalePoint.y)).toBeLessThan(3);
+  });
+
+  it('reads the opposite pixel of an upside-down image', () => {
+    const rotatedCrop = createCrop(CROP_SIDE);
+    cropRegion(rotatedCrop, { ...IMAGE, isUpsideDown: true }, NO_LETTERBOX, region);
+    const { x, y } = readPixel(crop, 80, 30);
+    expect(readPixel(rotatedCrop, 80, 30)).toMatchObject({ x: IMAGE_SIDE - x, y: IMAGE_SIDE - y });
   });
 
   it('is inverted by projectFromRegion', () => {

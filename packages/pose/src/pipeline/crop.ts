@@ -21,12 +21,20 @@ export interface Crop {
   columns: IndexTable;
 }
 
+export interface SourceImage {
+  /** Interleaved RGB from 0 to 1 of the frame, letterboxed in a square of `IMAGE_SIDE`. */
+  pixels: Float32Array;
+  /** True if `pixels` is rotated by 180° from upright. Regions and landmarks are always upright. */
+  isUpsideDown?: boolean;
+}
+
 interface ImageAxis {
   /** Coordinate of the region's centre. */
   center: number;
   /** Width of each letterbox bar. */
   padding: number;
   stride: number;
+  isReversed: boolean;
 }
 
 export function createCrop(side: number): Crop {
@@ -49,7 +57,8 @@ function fillIndexTable(table: IndexTable, axis: ImageAxis, step: number): void 
   for (let index = 0; index < offsets.length; index++) {
     const coordinate = firstCoordinate + index * step;
     if (coordinate >= axis.padding && coordinate < IMAGE_SIDE - axis.padding) {
-      offsets[index] = Math.floor(coordinate) * axis.stride;
+      const pixelIndex = Math.floor(coordinate);
+      offsets[index] = (axis.isReversed ? IMAGE_SIDE - 1 - pixelIndex : pixelIndex) * axis.stride;
       if (index < table.startIndex) table.startIndex = index;
       table.endIndex = index + 1;
     }
@@ -76,17 +85,24 @@ function copyPixels({ side, pixels, rows, columns }: Crop, image: Float32Array):
 /** Samples `region` of the letterboxed `image` into `crop.pixels` by nearest neighbour. */
 export function cropRegion(
   crop: Crop,
-  image: Float32Array,
+  image: SourceImage,
   letterbox: FrameTransform,
   region: Region,
 ): void {
   'worklet';
   const step = region.side / crop.side;
-  const xAxis = { center: region.center.x, padding: letterbox.offsetX, stride: CHANNEL_COUNT };
+  const isReversed = image.isUpsideDown === true;
+  const xAxis = {
+    center: region.center.x,
+    padding: letterbox.offsetX,
+    stride: CHANNEL_COUNT,
+    isReversed,
+  };
   const yAxis = {
     center: region.center.y,
     padding: letterbox.offsetY,
     stride: IMAGE_SIDE * CHANNEL_COUNT,
+    isReversed,
   };
   if (region.sin === 0) {
     fillIndexTable(crop.columns, xAxis, step * region.cos);
@@ -95,5 +111,5 @@ export function cropRegion(
     fillIndexTable(crop.columns, yAxis, step * region.sin);
     fillIndexTable(crop.rows, xAxis, -step * region.sin);
   }
-  copyPixels(crop, image);
+  copyPixels(crop, image.pixels);
 }

@@ -1,6 +1,6 @@
 import type { PoseFrame } from '../landmarks/pose-frame';
 import { createFrameTransform, type FrameTransform, type Size } from '../overlay/frame-transform';
-import { createCrop, type Crop, cropRegion } from './crop';
+import { createCrop, type Crop, cropRegion, type SourceImage } from './crop';
 import { decodeRegion } from './detection';
 import { decodeLandmarks, decodeNextRegion, decodeWorldLandmarks } from './landmark-decoding';
 import type { Region } from './region';
@@ -17,9 +17,7 @@ const IMAGE_SIZE = { width: IMAGE_SIDE, height: IMAGE_SIDE };
 const IMAGE_CENTER = { x: IMAGE_SIDE / 2, y: IMAGE_SIDE / 2 };
 const IMAGE_REGION: Region = { center: IMAGE_CENTER, side: IMAGE_SIDE, cos: 1, sin: 0 };
 
-export interface CameraImage {
-  /** Interleaved RGB from 0 to 1 of the upright frame, letterboxed in a square of `IMAGE_SIDE`. */
-  pixels: Float32Array;
+export interface CameraImage extends SourceImage {
   /** Size of the upright frame before it was resized. */
   frameSize: Size;
   timestampMs: number;
@@ -66,7 +64,7 @@ function createLetterbox(image: CameraImage): FrameTransform {
 function requestLandmarks(tracker: PoseTracker, image: CameraImage, region: Region): TrackingStep {
   'worklet';
   const letterbox = createLetterbox(image);
-  cropRegion(tracker.landmarkCrop, image.pixels, letterbox, region);
+  cropRegion(tracker.landmarkCrop, image, letterbox, region);
   return {
     modelName: 'landmarks',
     input: tracker.landmarkCrop.pixels.buffer,
@@ -86,7 +84,7 @@ function requestLandmarks(tracker: PoseTracker, image: CameraImage, region: Regi
 
 function requestDetection(tracker: PoseTracker, image: CameraImage): TrackingStep {
   'worklet';
-  cropRegion(tracker.detectorCrop, image.pixels, createLetterbox(image), IMAGE_REGION);
+  cropRegion(tracker.detectorCrop, image, createLetterbox(image), IMAGE_REGION);
   const { pixels } = tracker.detectorCrop;
   // The detector takes values from -1 to 1.
   for (let index = 0, count = pixels.length; index < count; index++) {

@@ -9,6 +9,10 @@ import {
   createLandmarkOutputs,
   UPRIGHT_DETECTION,
 } from '../../../../../packages/pose/src/pipeline/sample-tensors';
+import {
+  CHANNEL_COUNT,
+  LANDMARK_INPUT_SIDE,
+} from '../../../../../packages/pose/src/pipeline/tensors';
 import { createFrameProcessor } from './frame-processor';
 
 /** Calls that the frame thread has scheduled and the JavaScript thread has not yet run. */
@@ -70,7 +74,7 @@ function createHostObject<Fields extends object>(fields: Fields) {
 
 const PIXELS = createCoordinateImage();
 
-function setUpProcessor({ minIntervalMs = 0, isScanning = false } = {}) {
+function setUpProcessor({ minIntervalMs = 0, isScanning = false, orientation = 'right' } = {}) {
   mockScheduledCalls.length = 0;
   const detectorOutputs = createDetectorOutputs([UPRIGHT_DETECTION]);
   const landmarkOutputs = createLandmarkOutputs({ position: { x: 0.5, y: 0.25 } });
@@ -80,7 +84,7 @@ function setUpProcessor({ minIntervalMs = 0, isScanning = false } = {}) {
     undisposedFrames.add(frame);
     return frame;
   };
-  const runLandmarkModel = jest.fn(() => landmarkOutputs);
+  const runLandmarkModel = jest.fn((_inputs: ArrayBuffer[]) => landmarkOutputs);
   const scanCodes = jest.fn(() => [{ rawValue: '20kg' }]);
   const options = {
     resources: {
@@ -102,9 +106,7 @@ function setUpProcessor({ minIntervalMs = 0, isScanning = false } = {}) {
   const { callback, nonWorkletNames } = isolateWorklet(createFrameProcessor(options as never));
 
   const captureFrame = (timestamp: number) =>
-    callback(
-      createDisposable({ timestamp, width: 1024, height: 768, orientation: 'right' }) as Frame,
-    );
+    callback(createDisposable({ timestamp, width: 1024, height: 768, orientation }) as Frame);
   const runScheduledCalls = () => mockScheduledCalls.splice(0).forEach((call) => call());
   return {
     ...options,
@@ -140,6 +142,23 @@ it('delivers the upright pose of a frame from an isolated runtime', () => {
   expect(poseFrame).toMatchObject({ timestampMs: 2000, width: 768, height: 1024 });
   expect(poseFrame.landmarks[0][1]).toBeCloseTo(0.25);
 });
+
+it.each([
+  ['up', 0.25],
+  ['down', 0.25],
+  ['left', 0.75],
+  ['right', 0.75],
+])(
+  'crops a frame with orientation %s starting from the top of the scene',
+  (orientation, expectedY) => {
+    const { processFrames, runLandmarkModel } = setUpProcessor({ orientation });
+    processFrames(1);
+    const input = new Float32Array(runLandmarkModel.mock.calls[0][0][0]);
+    const upperPixelIndex = (LANDMARK_INPUT_SIDE / 4 + 0.5) * LANDMARK_INPUT_SIDE;
+    // Green holds the y of the resizer's pixel.
+    expect(input[upperPixelIndex * CHANNEL_COUNT + 1]).toBeCloseTo(expectedY, 1);
+  },
+);
 
 it('drops results while the JavaScript thread is busy', () => {
   const processor = setUpProcessor();

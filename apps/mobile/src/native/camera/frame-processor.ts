@@ -46,6 +46,9 @@ function estimatePose(
   try {
     let step = startTracking(tracker, {
       pixels: new Float32Array(resizedFrame.getPixelBuffer()),
+      // Resizer 5.2.1 rotates a sideways frame in the wrong direction: its shaders turn 'right'
+      // clockwise, where `Frame.orientation` asks for anticlockwise. Check this on every upgrade.
+      isUpsideDown: frame.orientation === 'left' || frame.orientation === 'right',
       frameSize: getUprightSize(frame, frame.orientation),
       timestampMs,
     });

@@ -1,4 +1,5 @@
 import { act, render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { useFrameOutput } from 'react-native-vision-camera';
 import { createResizer } from 'react-native-vision-camera-resizer';
 
@@ -36,19 +37,30 @@ beforeEach(() => {
   });
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 async function renderView() {
   const view = render(<PoseCameraView {...PROPS} />);
   await act(async () => undefined);
   return view;
 }
 
-it('processes frames on the CPU when the hardware delegate fails to load', async () => {
+it('processes frames on the CPU when the GPU delegate fails to load', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   jest.mocked(loadPoseModels).mockImplementation(async (accelerator) => {
-    if (accelerator === 'hardware') throw new Error('no delegate');
+    if (accelerator === 'gpu') throw new Error('no delegate');
     return {} as never;
   });
   await renderView();
-  expect(jest.mocked(useFrameOutput).mock.lastCall?.[0].onFrame).toBeDefined();
+  expect([
+    jest.mocked(loadPoseModels).mock.calls,
+    jest.mocked(useFrameOutput).mock.lastCall?.[0].onFrame,
+  ]).toEqual([[['gpu'], ['cpu']], expect.any(Function)]);
+});
+
+it('loads the models without a delegate on iOS', async () => {
+  await renderView();
+  expect(jest.mocked(loadPoseModels).mock.calls).toEqual([['cpu']]);
 });
 
 it('reports an error when the resizer cannot be created', async () => {

@@ -1,6 +1,6 @@
 import type { PoseFrame } from '@fitness/pose/landmarks';
 import { useCallback, useMemo, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   Camera,
   CommonResolutions,
@@ -19,23 +19,32 @@ import { useFrameResources } from './use-frame-resources';
 
 const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code', 'data-matrix'];
 const CONSTRAINTS: Constraint[] = [{ fps: 30 }];
+const IS_IOS = Platform.OS === 'ios';
 /** Every third frame at 30 fps. */
 const FRAMING_INTERVAL_MS = 90;
 /** `Frame.timestamp` is in seconds on iOS and in nanoseconds on Android. */
-const MS_PER_TIMESTAMP_UNIT = Platform.OS === 'ios' ? 1000 : 1e-6;
+const MS_PER_TIMESTAMP_UNIT = IS_IOS ? 1000 : 1e-6;
 
 /** Dropping frames is expected; without a listener the library logs a warning for each. */
 function ignoreDroppedFrame(): void {}
 
+/**
+ * On iOS, fast-tflite 3.0.1 creates the Core ML delegate from uninitialised options, which can
+ * crash the process.
+ */
+function getPreferredAccelerator(): Accelerator {
+  return Platform.OS === 'android' ? 'gpu' : 'cpu';
+}
+
 /** Each change of a callback's identity sends a new worklet to the frame thread. */
 export function PoseCameraView(props: CameraViewProps) {
   const { isActive, movementId, isScanning, onPoseFrame, onCodeScanned, onError } = props;
-  const [accelerator, setAccelerator] = useState<Accelerator>('hardware');
+  const [accelerator, setAccelerator] = useState(getPreferredAccelerator);
 
-  // A hardware delegate can fail on creation or on its first run, so the CPU gets one attempt.
+  // The GPU delegate can fail on creation or on its first run, so the CPU gets one attempt.
   const handlePipelineError = useCallback(
     (message: string) => {
-      if (accelerator === 'hardware') setAccelerator('cpu');
+      if (accelerator === 'gpu') setAccelerator('cpu');
       else onError(new Error(`pose pipeline failed: ${message}`));
     },
     [accelerator, onError],
@@ -68,24 +77,33 @@ export function PoseCameraView(props: CameraViewProps) {
     // Android's preview stream is 4:3, and frames must have its field of view to line up with it.
     targetResolution: CommonResolutions.HD_4_3,
     pixelFormat: 'yuv',
+    // iOS applies `mirrorMode` to frames only together with this option.
+    enablePhysicalBufferRotation: IS_IOS,
     dropFramesWhileBusy: true,
     onFrame,
     onFrameDropped: ignoreDroppedFrame,
   });
   const outputs = useMemo(() => [frameOutput], [frameOutput]);
 
+  // Frames must be unmirrored and the preview mirrored. On Android 'auto' does both. On iOS it
+  // leaves the mirroring of frames to the system and unreported, so the view mirrors the preview.
   return (
-    <Camera
-      style={StyleSheet.absoluteFill}
-      device="front"
-      isActive={isActive}
-      outputs={outputs}
-      constraints={CONSTRAINTS}
-      resizeMode="cover"
-      // Mirrors the preview and leaves frames unmirrored, on both platforms.
-      mirrorMode="auto"
-      orientationSource="interface"
-      onError={onError}
-    />
+    <View style={[StyleSheet.absoluteFill, IS_IOS && styles.mirrored]}>
+      <Camera
+        style={StyleSheet.absoluteFill}
+        device="front"
+        isActive={isActive}
+        outputs={outputs}
+        constraints={CONSTRAINTS}
+        resizeMode="cover"
+        mirrorMode={IS_IOS ? 'off' : 'auto'}
+        orientationSource="interface"
+        onError={onError}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -7,7 +7,6 @@ import {
 import landmarkModelAsset from '@mediapipe/pose/pose_landmark_full.tflite';
 import detectorAsset from '@mediapipe/pose/pose_solution_packed_assets.data';
 import { Asset } from 'expo-asset';
-import { Platform } from 'react-native';
 import {
   loadTensorflowModel,
   type TensorflowModelDelegate,
@@ -19,9 +18,8 @@ export interface PoseModels {
   landmarks: TfliteModel;
 }
 
-export type Accelerator = 'hardware' | 'cpu';
-
-const HARDWARE_DELEGATE = Platform.OS === 'ios' ? 'core-ml' : 'android-gpu';
+/** 'gpu' exists on Android only. */
+export type Accelerator = 'gpu' | 'cpu';
 
 // Models are kept until the app exits: fast-tflite never frees a delegate, and destroying a model
 // that has the GPU delegate aborts the process on PowerVR devices.
@@ -53,12 +51,12 @@ async function loadModel(
 
 export async function loadPoseModels(accelerator: Accelerator): Promise<PoseModels> {
   const [detector, landmarks] = await Promise.all([
-    // The detector has sparse weights, which the hardware delegates do not support.
+    // The detector has sparse weights, which the GPU delegate does not support.
     loadModel(detectorAsset, DETECTOR_SHAPES, []),
     loadModel(
       landmarkModelAsset,
       LANDMARK_MODEL_SHAPES,
-      accelerator === 'hardware' ? [HARDWARE_DELEGATE] : [],
+      accelerator === 'gpu' ? ['android-gpu'] : [],
     ),
   ]);
   return { detector, landmarks };
