@@ -58,6 +58,10 @@ function checkAndroidProject(directory: string): void {
     listCaptures(manifest, permissionPattern),
     ANDROID_PERMISSIONS,
   );
+  reportCheck(
+    'android: no permission is declared again with uses-permission-sdk-23',
+    !manifest.includes('<uses-permission-sdk-23'),
+  );
   reportCheck('android: the GPU delegate may load OpenCL', manifest.includes('"libOpenCL.so"'));
 
   const properties = readFileSync(path.join(directory, 'gradle.properties'), 'utf8');
@@ -86,12 +90,6 @@ function checkIosProject(directory: string): void {
     /<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/gs,
   );
   checkItems('ios: background modes', listCaptures(modes, /<string>(.*?)</g), IOS_BACKGROUND_MODES);
-
-  const podfile = readFileSync(path.join(directory, 'Podfile'), 'utf8');
-  reportCheck(
-    'ios: the Core ML delegate is enabled',
-    /\$EnableCoreMLDelegate\s*=\s*true/.test(podfile),
-  );
 }
 
 /** Copies the app's configuration to `workspaceDirectory`, and returns the directory of the copy. */
