@@ -6,6 +6,11 @@ import { Share } from 'react-native';
 
 import type { Files } from '../services/files';
 
+/** iOS rejects when the user closes the print dialog. */
+function isPrintCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
+
 export function createNativeFiles(): Files {
   return {
     async pickFile() {
@@ -29,6 +34,12 @@ export function createNativeFiles(): Files {
     async shareText(text) {
       await Share.share({ message: text });
     },
-    printHtml: (html) => printAsync({ html }),
+    async printHtml(html) {
+      try {
+        await printAsync({ html });
+      } catch (error) {
+        if (!isPrintCancellation(error)) throw error;
+      }
+    },
   };
 }

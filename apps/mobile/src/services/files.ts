@@ -15,5 +15,6 @@ export interface Files {
   pickFile(): Promise<PickedFile | null>;
   shareFile(file: TextFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Also resolves when the user cancels the print dialog. */
   printHtml(html: string): Promise<void>;
 }
