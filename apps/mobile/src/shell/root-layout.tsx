@@ -42,12 +42,12 @@ function RootStack() {
 
   if (!isReady) return null;
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack screenOptions={{ headerShown: false, animation: 'fade', orientation: 'portrait_up' }}>
       <Stack.Protected guard={status === 'signedIn'}>
         <Stack.Screen name="(account)" />
       </Stack.Protected>
       <Stack.Protected guard={status === 'signedOut'}>
-        <Stack.Screen name="sign-in" options={{ orientation: 'portrait_up' }} />
+        <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>
   );

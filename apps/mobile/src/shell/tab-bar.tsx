@@ -22,6 +22,14 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const invitationCount = useInvitations().length;
+
+  function selectTab(routeName: string): void {
+    // On this event, the tab that is already selected scrolls to its top.
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View
       role="tablist"
@@ -37,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             label={badgeCount > 0 ? `${label}, ${formatCount(badgeCount, 'invitation')}` : label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             style={styles.tab}
           >
             <View>

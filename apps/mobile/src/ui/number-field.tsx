@@ -38,6 +38,8 @@ export function NumberField({ value, onChange, isInteger, ...props }: NumberFiel
   return (
     <TextField
       inputMode={isInteger ? 'numeric' : 'decimal'}
+      // The iOS number pad has a Done button only with this hint.
+      enterKeyHint="done"
       maxLength={9}
       {...textProps}
       {...props}

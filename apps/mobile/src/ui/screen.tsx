@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, use } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { createContext, type ReactNode, use, useRef } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -57,10 +58,15 @@ interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-function useScrollProps(onRefresh: ScreenProps['onRefresh']) {
+function useScrollProps<Scroller extends ScrollView | FlatList>(
+  onRefresh: ScreenProps['onRefresh'],
+) {
+  const ref = useRef<Scroller>(null);
+  useScrollToTop(ref);
   const scrollInset = use(ScrollInsetContext);
   return {
     ...SCROLL_DEFAULTS,
+    ref,
     refreshControl: useRefreshControl(onRefresh),
     contentContainerStyle: [styles.content, { paddingBottom: spacing.xl + scrollInset }],
   };
@@ -69,7 +75,7 @@ function useScrollProps(onRefresh: ScreenProps['onRefresh']) {
 function ScreenScrollView({ children, onRefresh }: Pick<ScreenProps, 'children' | 'onRefresh'>) {
   return (
     <UnderHomeBar>
-      <ScrollView {...useScrollProps(onRefresh)}>{children}</ScrollView>
+      <ScrollView {...useScrollProps<ScrollView>(onRefresh)}>{children}</ScrollView>
     </UnderHomeBar>
   );
 }
@@ -94,7 +100,7 @@ type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh'> &
 export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>) {
   return (
     <UnderHomeBar>
-      <FlatList {...useScrollProps(onRefresh)} {...props} />
+      <FlatList {...useScrollProps<FlatList<Item>>(onRefresh)} {...props} />
     </UnderHomeBar>
   );
 }

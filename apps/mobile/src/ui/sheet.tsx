@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +43,11 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetP
   const offsetY = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offsetY.set(withTiming(0, { duration: 220 })), [offsetY]);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it was mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)

@@ -62,6 +62,7 @@ export function Stepper({
           {...textProps}
           aria-label={label}
           inputMode={Number.isInteger(increment) ? 'numeric' : 'decimal'}
+          enterKeyHint="done"
           maxLength={6}
           maxFontSizeMultiplier={1.1}
           selectTextOnFocus

@@ -51,6 +51,8 @@ export function TextField({
         <TextInput
           {...TEXT_INPUT_DEFAULTS}
           aria-label={label}
+          // iOS scrolls the form to the caret of a multiline input only if the input cannot scroll.
+          scrollEnabled={!props.multiline}
           style={[styles.input, props.multiline && styles.multilineInput]}
           onFocus={(event) => {
             setIsFocused(true);

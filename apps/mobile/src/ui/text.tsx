@@ -61,6 +61,9 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: T
         { color: color ?? (isMuted ? colors.textMuted : colors.text) },
         isCentered && { textAlign: 'center' },
         style,
+        // With a fixed line height, a frame that is rounded down fits no font size, and iOS
+        // shrinks the text to 4 points.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
       ]}
       {...props}
     />

@@ -1,3 +1,5 @@
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -13,12 +15,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of everything that can be tapped. It has a name and shows that it is pressed. */
-export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
+export function Touchable({ label, role = 'button', style, onPress, ...props }: TouchableProps) {
+  const navigation = use(NavigationContext);
   return (
     <Pressable
       role={role}
       aria-label={label}
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={(event) => {
+        // A screen still receives touches while it is being replaced, so a double tap would
+        // navigate or save twice.
+        if (navigation?.isFocused() !== false) onPress?.(event);
+      }}
       {...props}
     />
   );
