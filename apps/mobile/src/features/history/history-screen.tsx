@@ -18,6 +18,7 @@ import { ScreenFrame, ScreenList } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { Column, Row } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { NoSessionsState } from './no-sessions-state';
 import { SessionRow } from './session-row';
 import { useDeleteSession } from './use-delete-session';
@@ -27,6 +28,7 @@ const PAGE_SIZE = 50;
 export function HistoryScreen() {
   const { sync } = useAccount();
   const deleteSession = useDeleteSession();
+  const isNarrow = useIsNarrowWindow();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const [isEditing, setIsEditing] = useState(false);
   const sessions = useLocalQuery(
@@ -44,7 +46,7 @@ export function HistoryScreen() {
         <Row gap={spacing.sm}>
           <View style={styles.session}>
             <ListGroup>
-              <SessionRow session={session} />
+              <SessionRow session={session} isResultHidden={isEditing && isNarrow} />
             </ListGroup>
           </View>
           {isEditing && (

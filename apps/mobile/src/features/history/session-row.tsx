@@ -44,7 +44,13 @@ function SessionTile({ session }: { session: Session }) {
   );
 }
 
-export function SessionRow({ session }: { session: Session }) {
+export function SessionRow({
+  session,
+  isResultHidden,
+}: {
+  session: Session;
+  isResultHidden?: boolean;
+}) {
   const result = getResult(session, useProfile());
   const isSynced = useIsSynced('sessions', session.id);
   const title = getSessionTitle(session);
@@ -59,7 +65,7 @@ export function SessionRow({ session }: { session: Session }) {
       subtitle={subtitle}
       accessibilityLabel={[title, subtitle, ...(result ? [formatQuantity(result)] : [])].join(', ')}
       leading={<SessionTile session={session} />}
-      trailing={result && <QuantityText {...result} size="numberSmall" />}
+      trailing={result && !isResultHidden && <QuantityText {...result} size="numberSmall" />}
       onPress={() => router.push(`/summary/${session.id}`)}
     />
   );

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { createExerciseReference } from '@fitness/domain/exercises';
+import type { Workout } from '@fitness/domain/workouts';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -10,7 +12,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { colors } from '../../ui/tokens';
 import { ExerciseIllustration } from '../exercises';
 
-export function FirstWorkoutCard() {
+/** `starter` is a ready-made workout for a user who has none to create or import. */
+export function FirstWorkoutCard({ starter }: { starter: Workout | undefined }) {
   return (
     <Card style={{ flexGrow: 1, padding: 2 }}>
       <EmptyState
@@ -35,6 +38,15 @@ export function FirstWorkoutCard() {
           icon={FileDown}
           onPress={() => router.push('/workouts/import')}
         />
+        {starter && (
+          <Button
+            label="Try a ready-made workout"
+            variant="plain"
+            icon={Play}
+            isCompact
+            onPress={() => router.push(`/workouts/${starter.id}`)}
+          />
+        )}
       </EmptyState>
     </Card>
   );

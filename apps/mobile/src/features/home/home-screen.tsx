@@ -10,14 +10,12 @@ import { IconButton } from '../../ui/button';
 import { formatDate, formatLongDate } from '../../ui/format';
 import { TitleHeader } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { SectionHeader } from '../../ui/section-header';
 import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { useNow } from '../../utilities/use-now';
 import { ResumeBubbleCard } from '../bubble';
 import { useJoinedCompetitions } from '../competitions';
 import { ResumeOutdoorCard } from '../outdoor';
 import { ResumeSessionCard } from '../session';
-import { WorkoutCard } from '../workouts';
 import { FirstWorkoutCard } from './first-workout-card';
 import { QuickActions } from './quick-actions';
 import { readHomeData } from './read-home-data';
@@ -57,21 +55,17 @@ export function HomeScreen() {
       <ResumeOutdoorCard />
       <ResumeBubbleCard />
       {isNewAccount ? (
-        <FirstWorkoutCard />
-      ) : (
-        suggestion && <SuggestionCard suggestion={suggestion} />
-      )}
-      <QuickActions />
-      {!isNewAccount && <WeekSummaryCard data={data} now={now} />}
-      <UpcomingSections competitions={joinedCompetitions} />
-      {isNewAccount && suggestion && (
         <>
-          <SectionHeader title="Or try a ready-made one" />
-          <WorkoutCard
-            workout={suggestion.workout}
-            levelScale={suggestion.levelScale}
-            onPress={() => router.push(`/workouts/${suggestion.workout.id}`)}
-          />
+          <UpcomingSections competitions={joinedCompetitions} />
+          <FirstWorkoutCard starter={suggestion?.workout} />
+          <QuickActions />
+        </>
+      ) : (
+        <>
+          {suggestion && <SuggestionCard suggestion={suggestion} />}
+          <QuickActions />
+          <WeekSummaryCard data={data} now={now} />
+          <UpcomingSections competitions={joinedCompetitions} />
         </>
       )}
     </Screen>

@@ -38,8 +38,11 @@ export function describeTarget(step: Step, weightUnit: WeightUnit): string {
 }
 
 /** "Step 3 of 5", "Round 2 of 8" in a Tabata, or "Round 2" in an AMRAP. */
-export function describePosition({ workout, steps }: SessionPlan, stepIndex: number): string {
-  if (workout === null) return 'Quick session';
+export function describePosition(
+  { workout, steps, competitionId }: SessionPlan,
+  stepIndex: number,
+): string {
+  if (workout === null) return competitionId === null ? 'Quick session' : 'Competition attempt';
   if (workout.format === 'amrap') return `Round ${Math.floor(stepIndex / steps.length) + 1}`;
   return `${workout.format === 'tabata' ? 'Round' : 'Step'} ${stepIndex + 1} of ${steps.length}`;
 }

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,7 +14,7 @@ import { formatPastDate, formatTime } from '../../ui/format';
 import { TitleHeader } from '../../ui/header';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
-import { Row } from '../../ui/stack';
+import { Column, Row } from '../../ui/stack';
 import { colors } from '../../ui/tokens';
 import { UnsyncedBadge } from '../../ui/unsynced-badge';
 import { AnalyseButton } from '../analysis';
@@ -58,7 +58,14 @@ function FinishedSummary({ session, onDelete }: { session: Session; onDelete: ()
               <UnsyncedBadge table="sessions" recordId={session.id} />
             </Row>
             <SubmitToCompetitionButton session={session} />
-            <AnalyseButton />
+            <Row gap={10}>
+              <Column isFlexible>
+                <AnalyseButton />
+              </Column>
+              {hasJustEnded && (
+                <Button label="Done" variant="light" onPress={() => router.dismissTo('/')} />
+              )}
+            </Row>
           </>
         }
       >

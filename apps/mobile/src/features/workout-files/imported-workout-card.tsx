@@ -57,7 +57,7 @@ export function ImportedWorkoutCard({
             </Text>
             {changeCount > 0 && (
               <Text variant="caption" color={colors.warning}>
-                {formatCount(changeCount, 'conversion')}
+                {formatCount(changeCount, 'adjustment')}
               </Text>
             )}
           </Column>

@@ -4,7 +4,12 @@ import {
   CUSTOM_EXERCISE_ID,
   type ExerciseReference,
 } from '@fitness/domain/exercises';
-import { type Step, summarizeWorkout, type WorkoutDefinition } from '@fitness/domain/workouts';
+import {
+  type Step,
+  summarizeWorkout,
+  type WorkoutDefinition,
+  type WorkoutFormat,
+} from '@fitness/domain/workouts';
 
 import { formatClock, formatCount, formatDuration, formatWeight } from '../../ui/format';
 
@@ -57,6 +62,19 @@ export function describePlannedLoad(
 /** "20 s rest", or null for a step without rest. */
 export function describeRest({ restSec }: Step): string | null {
   return restSec === 0 ? null : `${formatExactDuration(restSec)} rest`;
+}
+
+/** A timed lift leads with its planned reps, except in a Tabata, where the clock sets the target. */
+export function describeStep(step: Step, format: WorkoutFormat, weightUnit: WeightUnit) {
+  const { plannedRepCount, plannedWeightKg } = step;
+  const pacing = [`${step.bpm} BPM`, describeRest(step)];
+  if (plannedRepCount === null || format === 'tabata') {
+    const details = joinDetails([describePlannedLoad(step, weightUnit), ...pacing]);
+    return { target: describeTarget(step), details };
+  }
+  const weight = plannedWeightKg !== null && formatWeight(plannedWeightKg, weightUnit);
+  const details = joinDetails([weight, describeTarget(step), ...pacing]);
+  return { target: formatCount(plannedRepCount, 'rep'), details };
 }
 
 /** Returns the exercise that illustrates a workout: its first one from the catalogue. */

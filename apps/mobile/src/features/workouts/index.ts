@@ -7,5 +7,4 @@ export {
   joinDetails,
 } from './describe-workout';
 export { FORMAT_COLORS, FORMAT_LABELS } from './formats';
-export { WorkoutCard } from './workout-card';
 export { WorkoutPicker } from './workout-picker';

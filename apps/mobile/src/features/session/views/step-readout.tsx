@@ -24,19 +24,32 @@ const CHARACTER_WIDTH = 0.49;
 const RESERVED_PORTRAIT_WIDTH = 124;
 const LANDSCAPE_WIDTH_FRACTION = 0.41;
 
-function getReadout({ step, repCount, remainingSec }: SessionView, isShowingReps: boolean) {
+interface Readout {
+  value: string;
+  unit: string;
+  /** The reps that were counted in a timed step. */
+  repsText?: string;
+  label: string;
+}
+
+function getReadout(
+  { step, repCount, remainingSec }: SessionView,
+  isShowingReps: boolean,
+): Readout {
   const reps = formatCount(repCount, 'rep');
   if (remainingSec !== null) {
     const timeLabel = `${formatCount(remainingSec, 'second')} left`;
+    // Without a unit, a time under one minute reads as a rep count.
+    const time = { value: formatTimer(remainingSec), unit: remainingSec < 60 ? 'sec' : '' };
     return isShowingReps
-      ? { value: formatTimer(remainingSec), suffix: reps, label: `${timeLabel}, ${reps}` }
-      : { value: formatTimer(remainingSec), suffix: '', label: timeLabel };
+      ? { ...time, repsText: reps, label: `${timeLabel}, ${reps}` }
+      : { ...time, label: timeLabel };
   }
   return step.targetReps === null
-    ? { value: String(repCount), suffix: repCount === 1 ? 'rep' : 'reps', label: reps }
+    ? { value: String(repCount), unit: repCount === 1 ? 'rep' : 'reps', label: reps }
     : {
         value: String(repCount),
-        suffix: `/ ${step.targetReps}`,
+        unit: `/ ${step.targetReps}`,
         label: `${repCount} of ${formatCount(step.targetReps, 'rep')}`,
       };
 }
@@ -51,11 +64,12 @@ export function StepReadout({
 }) {
   const { width, height } = useWindowDimensions();
   const { isLandscape } = useHudLayout();
-  const { value, suffix, label } = getReadout(view, isShowingReps);
+  const { value, unit, repsText = '', label } = getReadout(view, isShowingReps);
   const availableWidth = isLandscape
     ? width * LANDSCAPE_WIDTH_FRACTION
     : width - RESERVED_PORTRAIT_WIDTH;
-  const widthInEms = (value.length + suffix.length * SUFFIX_SCALE * 0.85) * CHARACTER_WIDTH;
+  const suffixLength = Math.max(unit.length, repsText.length);
+  const widthInEms = (value.length + suffixLength * SUFFIX_SCALE * 0.85) * CHARACTER_WIDTH;
   const fontSize = Math.floor(
     Math.min(MAX_FONT_SIZE, height * (isLandscape ? 0.46 : 0.25), availableWidth / widthInEms),
   );
@@ -68,6 +82,10 @@ export function StepReadout({
   }, [scale, view.repCount]);
 
   const isTimed = view.remainingSec !== null;
+  const suffixStyle = [
+    createDisplayStyle(Math.round(fontSize * SUFFIX_SCALE)),
+    { marginBottom: -fontSize * 0.04 },
+  ];
   return (
     <View accessible role="group" aria-label={label} style={styles.readout}>
       <Animated.View style={[styles.origin, !isTimed && scaleStyle]}>
@@ -78,18 +96,20 @@ export function StepReadout({
           {value}
         </Text>
       </Animated.View>
-      <Animated.View style={[styles.origin, isTimed && scaleStyle]}>
-        <Text
-          allowFontScaling={false}
-          color={isTimed ? colors.accent : colors.textMuted}
-          style={[
-            createDisplayStyle(Math.round(fontSize * SUFFIX_SCALE)),
-            { marginBottom: -fontSize * 0.04 },
-          ]}
-        >
-          {suffix}
-        </Text>
-      </Animated.View>
+      <View>
+        {repsText !== '' && (
+          <Animated.View style={[styles.origin, scaleStyle]}>
+            <Text allowFontScaling={false} color={colors.accent} style={suffixStyle}>
+              {repsText}
+            </Text>
+          </Animated.View>
+        )}
+        {unit !== '' && (
+          <Text allowFontScaling={false} color={colors.textMuted} style={suffixStyle}>
+            {unit}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -23,11 +23,16 @@ interface LevelCardProps {
   onChange: (levelScale: number) => void;
 }
 
-export function LevelCard({ levelScale, onChange }: LevelCardProps) {
-  const { haptics } = useServices();
+function describeLevelScale(levelScale: number): string {
+  if (levelScale === 1) return 'As written';
   const matchingLevel = fitnessLevelSchema.options.find(
     (level) => getDefaultLevelScale(level) === levelScale,
   );
+  return matchingLevel === undefined ? 'Custom level' : FITNESS_LEVEL_LABELS[matchingLevel];
+}
+
+export function LevelCard({ levelScale, onChange }: LevelCardProps) {
+  const { haptics } = useServices();
 
   function addToScale(difference: number): void {
     haptics.play('selection');
@@ -39,9 +44,7 @@ export function LevelCard({ levelScale, onChange }: LevelCardProps) {
       <Row gap={spacing.xs}>
         <Column gap={0} isFlexible>
           <Text variant="bodyStrong">Rep targets</Text>
-          <Text variant="caption">
-            {matchingLevel === undefined ? 'Custom level' : FITNESS_LEVEL_LABELS[matchingLevel]}
-          </Text>
+          <Text variant="caption">{describeLevelScale(levelScale)} </Text>
         </Column>
         <IconButton
           label="Make it easier"

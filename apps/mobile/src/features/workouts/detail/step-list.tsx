@@ -9,6 +9,7 @@ import {
   scaleStep,
   type Step,
   type WorkoutDefinition,
+  type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
 import { useProfile } from '../../../data/hooks';
@@ -21,12 +22,7 @@ import { Text } from '../../../ui/text';
 import { colors, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { ExerciseDetail, ExerciseTile } from '../../exercises';
-import {
-  describePlannedLoad,
-  describeRest,
-  describeTarget,
-  joinDetails,
-} from '../describe-workout';
+import { describeStep, describeTarget } from '../describe-workout';
 import { FORMAT_COLORS } from '../formats';
 
 interface StepListProps {
@@ -50,7 +46,7 @@ export function StepList({ definition, levelScale }: StepListProps) {
             step={step}
             stepNumber={index + 1}
             levelScale={levelScale}
-            color={FORMAT_COLORS[definition.format]}
+            format={definition.format}
             onPress={() => setOpenReference(step)}
           />
         ))}
@@ -68,21 +64,16 @@ interface StepRowProps {
   step: Step;
   stepNumber: number;
   levelScale: number;
-  color: string;
+  format: WorkoutFormat;
   onPress: () => void;
 }
 
-function StepRow({ step, stepNumber, levelScale, color, onPress }: StepRowProps) {
+function StepRow({ step, stepNumber, levelScale, format, onPress }: StepRowProps) {
   const { weightUnit } = useProfile();
   const name = getExerciseName(step);
   const isAdapted = levelScale !== 1 && isScalableStep(step);
-  const target = describeTarget(scaleStep(step, levelScale));
+  const { target, details } = describeStep(scaleStep(step, levelScale), format, weightUnit);
   const [targetValue, ...targetUnits] = target.split(' ');
-  const details = joinDetails([
-    describePlannedLoad(step, weightUnit),
-    `${step.bpm} BPM`,
-    describeRest(step),
-  ]);
   const spokenTarget = isAdapted ? `${describeTarget(step)}, adapted to ${target}` : target;
   return (
     <Touchable
@@ -91,7 +82,7 @@ function StepRow({ step, stepNumber, levelScale, color, onPress }: StepRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      <ExerciseTile exercise={step} size={48} color={color} />
+      <ExerciseTile exercise={step} size={48} color={FORMAT_COLORS[format]} />
       <Column gap={0} isFlexible>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption">{details}</Text>
