@@ -53,7 +53,11 @@ export function TextField({
           aria-label={label}
           // iOS scrolls the form to the caret of a multiline input only if the input cannot scroll.
           scrollEnabled={!props.multiline}
-          style={[styles.input, props.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            props.multiline && styles.multilineInput,
+            props.value === '' && styles.emptyInput,
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -108,6 +112,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // A placeholder in the weight of a value would pass for one.
+  emptyInput: { fontFamily: fonts.regular },
   multilineInput: {
     minHeight: 104,
     fontFamily: fonts.regular,
