@@ -6,10 +6,10 @@ export function createNativeDatabases(): Databases {
   return {
     async open(name) {
       const database = await openDatabaseAsync(`${name}.db`, { useNewConnection: true });
-      // A session commits several times a second on the JavaScript thread. NORMAL omits the fsync
-      // of each commit: a killed process loses nothing, and a power failure only the last commits.
+      // Commits must survive a power failure. A rolled-back outbox would reuse sequence numbers
+      // that the server has seen, and the server ignores such writes.
       database.execSync(
-        'PRAGMA busy_timeout = 2000; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
+        'PRAGMA busy_timeout = 2000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
       );
       return {
         execute: (script) => database.execSync(script),
