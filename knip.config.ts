@@ -16,6 +16,8 @@ export default {
       ignoreDependencies: [
         // The camera loads this peer dependency at run time.
         'react-native-vision-camera-worklets',
+        // Its iOS view controller passes each screen's orientation through the development launcher.
+        'expo-screen-orientation',
         // The Jest preset maps a module name to this.
         '@expo/vector-icons',
       ],
