@@ -55,8 +55,16 @@ export function interleaveSets(entries: readonly Sets[]): Sets {
   );
 }
 
-/** Returns `scope` with the weight unit that `pairs` declare: `unit: kg` or `units: {weight: kg}`. */
-export function applyDeclaredUnit(scope: Scope, pairs: readonly Pair[]): Scope {
+/** Returns `scope` with the weight unit and the `defaults` mapping that `pairs` declare. */
+export function applyDeclarations(scope: Scope, pairs: readonly Pair[]): Scope {
+  const defaults = getPairs(findPair(pairs, 'defaults')?.value);
+  if (defaults.length === 0) return applyWeightUnit(scope, pairs);
+  const scopeWithDefaults = { ...scope, defaults: [...defaults, ...scope.defaults] };
+  return applyWeightUnit(scopeWithDefaults, [...pairs, ...defaults]);
+}
+
+/** Reads `unit: kg` or `units: {weight: kg}`. */
+function applyWeightUnit(scope: Scope, pairs: readonly Pair[]): Scope {
   const unitPair = findPair(pairs, 'unit');
   if (unitPair === undefined) return scope;
   const weightUnit = parseWeightUnit(

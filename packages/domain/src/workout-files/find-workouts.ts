@@ -1,12 +1,22 @@
-import { applyDeclaredUnit, type Scope } from './entry';
-import { quoteText } from './read-values';
-import { isSection } from './read-workout';
-import { humanizeName } from './resolve-name';
 import {
+  holdsWorkouts,
+  isExerciseList,
+  isExerciseMap,
+  isNamedExercise,
+  isWorkout,
+} from './classify-nodes';
+import { applyDeclarations, type Scope } from './entry';
+import { quoteText } from './read-values';
+import { humanizeName } from './resolve-name';
+import type { Field } from './synonyms';
+import {
+  createMapNode,
   createPair,
   findPair,
   findText,
   getPairs,
+  getText,
+  hasField,
   isCollection,
   type Pair,
   type TreeNode,
@@ -21,72 +31,100 @@ export interface WorkoutSource {
 }
 
 /** Keys that wrap a workout without naming it. */
-const WRAPPER_KEY_PATTERN =
-  /^(workout|routine|session|training|wod|plan|program|programme|cycle|phases|data|export)$/i;
+const WRAPPER_KEY_PATTERN = /^(plan|program|programme|cycle|phases|data|export)$/i;
+const DAY_KEY_PATTERN = /^((mon|tues|wednes|thurs|fri|satur|sun)day|day[\s_-]?\d+)/i;
+const REST_DAY_PATTERN = /^(rest|off|rest day|day off|)$/i;
+const FIELDS_WITHOUT_WORKOUTS: Field[] = ['metadata', 'library', 'templates', 'unit', 'defaults'];
 
-function holdsWorkouts(node: TreeNode): boolean {
-  if (node.kind === 'list') return node.items.some(holdsWorkouts);
-  return getPairs(node).some(({ field, value }) => field === 'workouts' && isCollection(value));
+function findOwnName(pairs: readonly Pair[]): string | undefined {
+  const name = findText(pairs, 'name');
+  if (name !== undefined) return name;
+  const fallbackName = findText(pairs, 'fallbackName');
+  if (fallbackName !== undefined && !fallbackName.includes('\n'))
+    return /^\d+$/.test(fallbackName) ? `Day ${fallbackName}` : fallbackName;
+  return findText(getPairs(pairs.find(({ key }) => /^meta(data)?$/i.test(key))?.value), 'name');
 }
 
-function isWorkout(pairs: readonly Pair[]): boolean {
-  const hasWorkoutList = pairs.some(
-    ({ field, value }) =>
-      field === 'workouts' && value.kind === 'list' && value.items.some(isCollection),
-  );
-  const hasSection = (pair: Pair) =>
-    isSection(pair) && pair.field !== 'sets' && !holdsWorkouts(pair.value);
-  const hasNestedSection = ({ field, value }: Pair) =>
-    (field === 'tabata' || field === 'amrap' || field === 'pyramid') &&
-    getPairs(value).some(isSection);
-  return (
-    !hasWorkoutList &&
-    pairs.some(
-      (pair) => hasSection(pair) || hasNestedSection(pair) || pair.field === 'templateReference',
-    )
+function createSource(steps: TreeNode, name: string, scope: Scope): WorkoutSource {
+  const { lineNumber } = steps;
+  return { name, lineNumber, scope, pairs: [createPair('steps', steps, lineNumber)] };
+}
+
+/** Reads `{name: Legs, Squat: 3x10, rest: 60}`. A rest between the exercises is an entry. */
+function createSourceFromExerciseMap(node: TreeNode, name: string, scope: Scope): WorkoutSource {
+  const pairs = getPairs(node);
+  const firstEntryIndex = pairs.findIndex(({ field }) => field === null);
+  const isEntry = (pair: Pair, index: number) =>
+    index >= firstEntryIndex && hasField(pair, [null, 'rest']);
+  const source = createSource(createMapNode(pairs.filter(isEntry), node.lineNumber), name, scope);
+  const settings = pairs.filter((pair, index) => !isEntry(pair, index));
+  return { ...source, pairs: [...settings, ...source.pairs] };
+}
+
+/** Finds the workouts in a node that the file presents as one, and reports it if it has none. */
+function findListedWorkouts(node: TreeNode, defaultName: string, scope: Scope): WorkoutSource[] {
+  const sources = findWorkouts(node, defaultName, scope);
+  if (node.kind === 'unknown-tag' || holdsWorkouts(node)) return sources;
+  const ownName = findOwnName(getPairs(node));
+  if (sources.length > 1 && ownName !== undefined)
+    return sources.map((source) => ({ ...source, name: `${ownName}: ${source.name}` }));
+  if (sources.length > 0) return sources;
+
+  const name = ownName ?? defaultName;
+  if (node.kind === 'list' || isNamedExercise(node) || getText(node).includes('\n'))
+    return [createSource(node, name, scope)];
+  if (node.kind === 'map' || !REST_DAY_PATTERN.test(getText(node)))
+    scope.skipEntry(node.lineNumber, `${quoteText(getText(node) || name)} has no exercises.`);
+  return [];
+}
+
+function findInList(items: TreeNode[], name: string, scope: Scope, find: typeof findWorkouts) {
+  return items.flatMap((item, index) =>
+    find(item, items.length > 1 ? `${name} ${index + 1}` : name, scope),
   );
 }
 
-/** Returns whether `node` is one exercise with a target, such as "Squat 3x10" or `{reps: 10}`. */
-function isExercise(node: TreeNode): boolean {
-  if (node.kind === 'text')
-    return /\d\s*(x|×|s\b|sec|min|rep)|[x×]\s*\d|^\d+\s+\D|\D\s\d+$|\d:\d\d/i.test(
-      node.text.slice(0, 120),
+function isNamedCollection({ field, value }: Pair): boolean {
+  return field === null && isCollection(value);
+}
+
+function findInPair(pair: Pair, outerName: string, scope: Scope): WorkoutSource[] {
+  const { key, field, value } = pair;
+  if (hasField(pair, FIELDS_WITHOUT_WORKOUTS)) return [];
+  // Beside a list of workouts, `exercises` is a catalogue of names.
+  if (field === 'steps' && !holdsWorkouts(value)) return [];
+  if (field === 'workouts' && value.kind === 'list') {
+    // A list of text alone, such as `days: [mon, thu]`, is a schedule.
+    const hasWorkouts = value.items.some((item) => item.kind !== 'text' || isNamedExercise(item));
+    return hasWorkouts ? findInList(value.items, outerName, scope, findListedWorkouts) : [];
+  }
+  if (field === 'workouts' && value.kind === 'map' && value.pairs.every(isNamedCollection)) {
+    return value.pairs.flatMap((entry) =>
+      findListedWorkouts(entry.value, humanizeName(entry.key), scope),
     );
+  }
+
+  const isNamingKey = hasField(pair, [null, 'bookend']) && !WRAPPER_KEY_PATTERN.test(key);
+  const name = isNamingKey ? humanizeName(key) : outerName;
+  if (field === null && DAY_KEY_PATTERN.test(key)) return findListedWorkouts(value, name, scope);
+  // The key can be a heading such as "3 rounds" or "AMRAP 20 min", so the pair stays whole.
+  if (field === null && isExerciseList(value))
+    return [{ name, lineNumber: value.lineNumber, scope, pairs: [pair] }];
+  return findWorkouts(value, name, scope);
+}
+
+/**
+ * Finds the workouts below a mapping. If it wraps a single one, as in
+ * `{name: Legs, rounds: 3, garmin: {steps: []}}`, its name and settings belong to that workout.
+ */
+function findInMap(node: TreeNode, name: string, scope: Scope): WorkoutSource[] {
   const pairs = getPairs(node);
-  if (isWorkout(pairs) || holdsWorkouts(node)) return false;
-  const [firstPair] = pairs;
-  const isNamedTarget =
-    pairs.length === 1 &&
-    firstPair?.field === null &&
-    (isExercise(firstPair.value) || /^\d+$/.test(findScalar(firstPair.value)));
-  return (
-    isNamedTarget || (['reps', 'sets', 'duration'] as const).some((field) => findPair(pairs, field))
-  );
-}
-
-function findScalar(node: TreeNode): string {
-  return node.kind === 'text' ? node.text : '';
-}
-
-/** Returns whether `node` is a list of exercises, or a mapping from their names to targets. */
-function holdsExercises(node: TreeNode): boolean {
-  if (node.kind === 'list')
-    return node.items.some(isExercise) && !node.items.some((item) => isWorkout(getPairs(item)));
-  const pairs = getPairs(node);
-  return (
-    pairs.length > 0 &&
-    pairs.every(({ field }) => field === null || field === 'rest') &&
-    pairs.some(({ value }) => isExercise(value))
-  );
-}
-
-function getWorkoutName(pairs: readonly Pair[], defaultName: string): string {
-  const name =
-    findText(pairs, 'name', 'fallbackName') ??
-    findText(getPairs(pairs.find(({ key }) => /^meta(data)?$/i.test(key))?.value), 'name');
-  const isDayNumber = findText(pairs, 'name') === undefined && /^\d+$/.test(name ?? '');
-  return isDayNumber ? `Day ${name}` : (name ?? defaultName);
+  const sources = pairs.flatMap((pair) => findInPair(pair, name, scope));
+  const [source] = sources;
+  if (source === undefined || sources.length > 1 || holdsWorkouts(node)) return sources;
+  const settings = pairs.filter(({ field, value }) => field !== null && !isCollection(value));
+  const workoutName = findOwnName(source.pairs) ?? findText(pairs, 'name') ?? source.name;
+  return [{ ...source, name: workoutName, pairs: [...source.pairs, ...settings] }];
 }
 
 /** Finds the workouts at any depth of a document. `defaultName` names one that has no name. */
@@ -94,58 +132,28 @@ export function findWorkouts(
   node: TreeNode,
   defaultName: string,
   outerScope: Scope,
-  isListedWorkout = false,
 ): WorkoutSource[] {
-  const { lineNumber } = node;
-  const pairs = getPairs(node);
-  const scope = applyDeclaredUnit(outerScope, pairs);
-  const name = getWorkoutName(pairs, defaultName);
-  const createSource = (steps: TreeNode) => ({
-    name,
-    lineNumber,
-    scope,
-    pairs: [createPair('steps', steps, lineNumber)],
-  });
-
+  if (node.kind === 'text') return [];
   if (node.kind === 'unknown-tag') {
-    scope.skipEntry(lineNumber, `The tag ${node.tag} is not supported.`);
+    outerScope.skipEntry(node.lineNumber, `The tag ${node.tag} is not supported.`);
     return [];
   }
-  if (isWorkout(pairs)) return [{ name, lineNumber, pairs, scope }];
-  if (!isListedWorkout && holdsExercises(node)) return [createSource(node)];
   if (node.kind === 'list') {
-    return node.items.flatMap((item, index) =>
-      findWorkouts(
-        item,
-        node.items.length > 1 ? `${name} ${index + 1}` : name,
-        scope,
-        isListedWorkout && item.kind !== 'list',
-      ),
-    );
+    return isExerciseList(node)
+      ? [createSource(node, defaultName, outerScope)]
+      : findInList(node.items, defaultName, outerScope, findWorkouts);
   }
 
-  const sources = pairs.flatMap(({ key, field, value }) => {
-    if (
-      field === 'metadata' ||
-      field === 'library' ||
-      field === 'templates' ||
-      field === 'unit' ||
-      value.kind === 'text'
-    )
-      return [];
-    // Beside a list of workouts, `exercises` is a catalogue of names.
-    if (field === 'steps' && !holdsWorkouts(value)) return [];
-    const isWrapper = field !== null || WRAPPER_KEY_PATTERN.test(key);
-    return findWorkouts(
-      value,
-      isWrapper ? name : humanizeName(key),
-      scope,
-      field === 'workouts' && value.kind === 'list',
-    );
-  });
-  if (sources.length > 0 || !isListedWorkout || holdsWorkouts(node)) return sources;
-  if (node.kind === 'map' && isExercise(node)) return [createSource(node)];
-  if (node.kind === 'map' || findScalar(node).length > 12)
-    scope.skipEntry(lineNumber, `${quoteText(findScalar(node) || name)} has no exercises.`);
-  return [];
+  const { pairs, lineNumber } = node;
+  const scope = applyDeclarations(outerScope, pairs);
+  const name = findOwnName(pairs) ?? defaultName;
+  if (isWorkout(pairs)) return [{ name, lineNumber, pairs, scope }];
+  if (isExerciseMap(pairs)) return [createSourceFromExerciseMap(node, name, scope)];
+  if (findPair(pairs, 'reps') && isNamedExercise(node)) return [createSource(node, name, scope)];
+  const exercisePair = findPair(pairs, 'exercise');
+  if (exercisePair && /tabata|pyramid/i.test(findText(pairs, 'type') ?? '')) {
+    const stepsPair = createPair('steps', exercisePair.value, exercisePair.lineNumber);
+    return [{ name, lineNumber, pairs: [...pairs, stepsPair], scope }];
+  }
+  return findInMap(node, name, scope);
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, Zip, ZipPassThrough, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { stringify } from 'yaml';
 
@@ -44,6 +44,41 @@ describe('a zip', () => {
       skippedEntries: [{ file: 'photo.png' }, { file: 'broken.yml', lineNumber: 2 }],
     });
   });
+
+  test('imports each of two files with the same name', () => {
+    const zip = zipSync({
+      'a.yml': strToU8('exercises: [5 burpees, 30s plank, 5 lunges]'),
+      'b.yml': WORKOUT_BYTES,
+    });
+    const renamedZip = strToU8(strFromU8(zip, true).replaceAll('b.yml', 'a.yml'), true);
+
+    expect(importFile('plans.zip', renamedZip).workouts).toHaveLength(2);
+  });
+
+  test('reads a UTF-8 name that lacks the UTF-8 flag', () => {
+    const zip = zipSync({ 'früh.yml': strToU8('exercises: [10 squats]') });
+    const view = new DataView(zip.buffer);
+    view.setUint16(view.getUint32(zip.length - 6, true) + 8, 0, true);
+
+    expect(importFile('plans.zip', zip).workouts[0].definition.name).toBe('Früh');
+  });
+
+  test('imports a streamed file that follows a stored zip', () => {
+    const chunks = [];
+    const zip = new Zip((_error, chunk) => chunks.push(...chunk));
+    const files = {
+      'old.zip': zipSync({ 'legs.yml': strToU8('a: 1') }),
+      'legs.yml': WORKOUT_BYTES,
+    };
+    for (const [name, bytes] of Object.entries(files)) {
+      const file = new ZipPassThrough(name);
+      zip.add(file);
+      file.push(bytes, true);
+    }
+    zip.end();
+
+    expect(importFile('plans.zip', Uint8Array.from(chunks)).workouts).toHaveLength(1);
+  });
 });
 
 describe('bad input', () => {
@@ -82,6 +117,11 @@ describe('bad input', () => {
       'a.zip',
       () => createEditedZip((view, centralOffset) => view.setUint32(centralOffset + 24, 5, true)),
     ],
+    [
+      'cannot unpack',
+      'a.zip',
+      () => createEditedZip((view, centralOffset) => view.setUint16(centralOffset + 10, 12, true)),
+    ],
     ['The file is corrupt', 'a.zip', () => createEditedZip((view) => view.setUint8(45, 0x58))],
   ])('is refused with a message that says "%s"', (cause, name, createBytes) => {
     expect(importFile(name, createBytes())).toEqual({ error: expect.stringContaining(cause) });
@@ -100,7 +140,7 @@ describe('properties', () => {
 
   test('any YAML of workout-like keys gives valid workouts or an error', () => {
     const key = fc.constantFrom(
-      ...'name exercises sets reps rest duration rounds superset type weight workouts group warmup tabata pyramid start peak Squat template_ref exercise <<'.split(
+      ...'name exercises sets reps rest duration rounds superset type weight workouts group warmup tabata pyramid start peak Squat workout target defaults amrap Monday template_ref exercise <<'.split(
         ' ',
       ),
     );

@@ -18,7 +18,16 @@ import {
   NESTING_MESSAGE,
   TOO_MANY_REFERENCES_MESSAGE,
 } from './limits';
-import { createPair, formatValue, getPairs, type Pair, type TreeNode } from './tree';
+import {
+  createListNode,
+  createMapNode,
+  createPair,
+  createTextNode,
+  formatValue,
+  getPairs,
+  type Pair,
+  type TreeNode,
+} from './tree';
 
 const STANDARD_TAG_PATTERN = /^(!|tag:yaml\.org,2002:(str|int|float|bool|null|map|seq|timestamp))$/;
 const NULL_PATTERN = /^(~|null|Null|NULL)$/;
@@ -57,19 +66,29 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): T
   }
 
   function convertPairs(map: YAMLMap.Parsed, lineNumber: number, level: number): Pair[] {
-    const pairsByKey = new Map<string, Pair>();
-    const mergedPairs: Pair[] = [];
+    const ownPairs: Pair[] = [];
+    const mergeValues: TreeNode[] = [];
     for (const item of map.items) {
       const keyNode = convertNode(item.key, lineNumber, level);
       const key = formatValue(keyNode);
       const value = convertNode(item.value, keyNode.lineNumber, level);
-      if (pairsByKey.has(key))
-        throw new ImportError(`The key “${key}” appears twice in one entry.`, keyNode.lineNumber);
-      if (key === '<<') listMergedPairs(value).forEach((pair) => mergedPairs.push(pair));
-      else pairsByKey.set(key, createPair(key, value, keyNode.lineNumber));
+      if (key === '<<') mergeValues.push(value);
+      else ownPairs.push(createPair(key, value, keyNode.lineNumber));
     }
-    for (const pair of mergedPairs) if (!pairsByKey.has(pair.key)) pairsByKey.set(pair.key, pair);
-    return [...pairsByKey.values()];
+
+    // A mapping from exercise names to targets can name an exercise or a rest more than once.
+    const canRepeatKeys = ownPairs.every(({ field }) => field === null || field === 'rest');
+    const keys = new Set<string>();
+    for (const { key, lineNumber: keyLineNumber } of ownPairs) {
+      if (keys.has(key) && !canRepeatKeys)
+        throw new ImportError(`The key “${key}” appears twice in one entry.`, keyLineNumber);
+      keys.add(key);
+    }
+    for (const pair of mergeValues.flatMap(listMergedPairs)) {
+      if (!keys.has(pair.key)) ownPairs.push(pair);
+      keys.add(pair.key);
+    }
+    return ownPairs;
   }
 
   function convertContent(node: ParsedNode, lineNumber: number, level: number): TreeNode {
@@ -79,29 +98,15 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): T
     }
     if (isScalar(node)) {
       const isNull = node.type === 'PLAIN' && NULL_PATTERN.test(node.source);
-      return { kind: 'text', text: isNull ? '' : node.source.trim(), lineNumber, nodeCount: 1 };
+      return createTextNode(isNull ? '' : node.source.trim(), lineNumber);
     }
-    if (isMap(node)) {
-      const pairs = convertPairs(node, lineNumber, level + 1);
-      return {
-        kind: 'map',
-        pairs,
-        lineNumber,
-        nodeCount: pairs.reduce((total, pair) => total + pair.value.nodeCount, 1),
-      };
-    }
+    if (isMap(node)) return createMapNode(convertPairs(node, lineNumber, level + 1), lineNumber);
     const items = node.items.map((item) => convertNode(item, lineNumber, level + 1));
-    return {
-      kind: 'list',
-      items,
-      lineNumber,
-      nodeCount: items.reduce((total, item) => total + item.nodeCount, 1),
-    };
+    return createListNode(items, lineNumber);
   }
 
   function convertNode(node: ParsedNode | null, parentLineNumber: number, level: number): TreeNode {
-    if (node === null)
-      return { kind: 'text', text: '', lineNumber: parentLineNumber, nodeCount: 1 };
+    if (node === null) return createTextNode('', parentLineNumber);
     const outerDeepestLevel = deepestLevel;
     deepestLevel = level;
     const treeNode = convertContent(node, lineCounter.linePos(node.range[0]).line, level);

@@ -80,10 +80,7 @@ export function* readDocument(
 
   function* readWorkouts(node: TreeNode): Generator<ImportedWorkout> {
     for (const source of findWorkouts(node, defaultName, scope)) {
-      const result = catchImportError(() => {
-        const { pairs, name, lineNumber, scope: sourceScope } = applyTemplate(source);
-        return readWorkout(pairs, name, lineNumber, sourceScope);
-      });
+      const result = catchImportError(() => readWorkout(applyTemplate(source)));
       if (result instanceof ImportError)
         skipEntry(
           result.lineNumber ?? source.lineNumber,

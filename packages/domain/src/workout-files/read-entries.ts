@@ -1,21 +1,21 @@
-import {
-  applyDeclaredUnit,
-  checkItemCount,
-  interleaveSets,
-  type Item,
-  repeatSet,
-  type Scope,
-  type Sets,
-} from './entry';
+import { isUnknownSection } from './classify-nodes';
+import { applyDeclarations, checkItemCount, interleaveSets, type Scope, type Sets } from './entry';
 import { catchImportError, ImportError } from './import-result';
 import { normalizeEntry } from './normalize-entry';
+import { extractTargetFromName } from './normalize-target';
+import { hasTarget } from './parse-text-line';
 import { readExercise } from './read-exercise';
-import { quoteText, readRepeatCount, readRestSec } from './read-values';
+import { describeUnsupportedPairs, quoteText, readRestSec } from './read-values';
+import { findRoundsPair, readRoundSettings, repeatRounds } from './rounds';
 import type { Field } from './synonyms';
 import {
+  createMapNode,
+  createTextNode,
   findPair,
   findText,
   getPairs,
+  getText,
+  hasField,
   isBlank,
   isCollection,
   type Pair,
@@ -26,45 +26,53 @@ const REST_NAME_PATTERN = /^(rest|pause|break)( (period|time|interval))?$/i;
 /** A `type` that says nothing about what the exercise is. */
 const GENERIC_TYPE_PATTERN =
   /^(work|active|exercise|timed?|reps?|duration|interval|strength|normal|working)$/i;
-const CHILD_FIELDS: (Field | null)[] = [
-  'steps',
-  'interleaved',
-  'phases',
-  'sets',
-  'rounds',
-  'bookend',
-];
-const INHERITED_FIELDS: (Field | null)[] = ['work', 'weight', 'reps'];
+const ORDINAL_KEY_PATTERN = /^(set|round)$/i;
+/** The fields that hold the entries of a group. */
+const GROUP_FIELDS: Field[] = ['steps', 'interleaved', 'rounds', 'bookend'];
+/** The fields that hold the parts of one exercise. */
+const PART_FIELDS: Field[] = ['sets', 'phases'];
 
-export function isInterleavedType(pairs: readonly Pair[]): boolean {
-  return /superset|circuit|giant|tri.?set/i.test(findText(pairs, 'type') ?? '');
+/** In a log whose entries count up as `set: 1`, `set: 2`, those numbers are not counts. */
+function removeOrdinals(items: TreeNode[]): TreeNode[] {
+  const isOrdinal = ({ key, value }: Pair) =>
+    value.kind === 'text' && ORDINAL_KEY_PATTERN.test(key);
+  const ordinals = items
+    .flatMap(getPairs)
+    .filter(isOrdinal)
+    .map(({ value }) => getText(value));
+  if (!ordinals.includes('1') || !ordinals.includes('2')) return items;
+  return items.map((item) =>
+    item.kind === 'map' ? { ...item, pairs: item.pairs.filter((pair) => !isOrdinal(pair)) } : item,
+  );
 }
 
-/** Lists the entries of a list, or of a mapping from exercise names to their targets. */
+/** Lists the entries of a list, of a text, or of a mapping from names to targets. */
 function listEntryNodes(node: TreeNode): TreeNode[] {
-  if (node.kind === 'list') return node.items;
-  if (node.kind === 'text')
+  if (node.kind === 'list') return removeOrdinals(node.items);
+  if (node.kind === 'text' && node.text.includes('\n')) {
     return node.text
       .split('\n')
-      .map((text, index, lines) => ({
-        ...node,
-        text: text.trim(),
-        lineNumber: node.lineNumber + (lines.length > 1 ? index + 1 : 0),
-      }));
-  const pairs = getPairs(node);
+      .map((line, index) =>
+        createTextNode(line.replace(/^\s*[-*•]\s/, '').trim(), node.lineNumber + 1 + index),
+      );
+  }
+  if (node.kind === 'text' && !/\d/.test(node.text))
+    return node.text.split(',').map((name) => createTextNode(name.trim(), node.lineNumber));
+  const pairs = getPairs(node).filter(({ field }) => field !== 'metadata');
   const isNameMap =
-    pairs.length > 1 &&
-    pairs.every(
-      ({ field }) =>
-        field === null || field === 'rest' || field === 'bookend' || field === 'metadata',
-    );
-  if (!isNameMap) return [node];
-  return pairs
-    .filter(({ field }) => field !== 'metadata')
-    .map((pair) => ({ kind: 'map', pairs: [pair], lineNumber: pair.lineNumber, nodeCount: 1 }));
+    pairs.length > 1 && pairs.every((pair) => hasField(pair, [null, 'rest', 'bookend']));
+  return isNameMap ? pairs.map((pair) => createMapNode([pair], pair.lineNumber)) : [node];
 }
 
-/** Reads the entries of `node` in running order. Neighbours with one `group` value are interleaved. */
+/** Returns the value that joins an exercise to its neighbours, as in `group: A`. */
+function findGroupId(pairs: readonly Pair[]): string | undefined {
+  const groupId = findText(pairs, 'groupId', 'interleaved');
+  if (groupId === undefined || groupId === 'false') return undefined;
+  const isGroup = pairs.some((pair) => hasField(pair, GROUP_FIELDS) && isCollection(pair.value));
+  return isGroup ? undefined : groupId;
+}
+
+/** Reads the entries of `node` in running order. Neighbours with one group id are interleaved. */
 export function readEntries(node: TreeNode, scope: Scope): Sets {
   const groups: { groupId: string | undefined; entries: Sets[] }[] = [];
   let itemCount = 0;
@@ -87,70 +95,73 @@ export function readEntries(node: TreeNode, scope: Scope): Sets {
   return groups.flatMap(({ entries }) => interleaveSets(entries));
 }
 
-function findGroupId(pairs: readonly Pair[]): string | undefined {
-  const isGroup = pairs.some(
-    ({ field, value }) => CHILD_FIELDS.includes(field) && field !== 'sets' && isCollection(value),
+/** Lists the pairs that hold an entry's own entries. An exercise without listed sets has none. */
+function listChildPairs(pairs: readonly Pair[]): Pair[] {
+  const canHaveUnknownSections = !hasTarget(pairs);
+  return pairs.filter((pair) => {
+    if (pair.field === null) return canHaveUnknownSections && isUnknownSection(pair);
+    if (pair.value.kind === 'text') return pair.field === 'steps' && /\D/.test(pair.value.text);
+    return hasField(pair, GROUP_FIELDS) || hasField(pair, PART_FIELDS);
+  });
+}
+
+function readGroup(pairs: Pair[], childPairs: Pair[], lineNumber: number, scope: Scope): Sets {
+  const clockName = [findText(pairs, 'name'), findText(pairs, 'type')].find((text) =>
+    /amrap|emom|tabata/i.test(text ?? ''),
   );
-  const groupId = isGroup ? undefined : findText(pairs, 'groupId', 'interleaved');
-  return groupId === 'false' ? undefined : groupId;
-}
-
-/** Repeats `sets` for the rounds that `pairs` declare, with the declared rest after each round. */
-export function repeatRounds(sets: Sets, roundCount: number, restPair: Pair | undefined): Sets {
-  const restItems: Item[] = restPair
-    ? [{ kind: 'rest', restSec: readRestSec(restPair), lineNumber: restPair.lineNumber }]
-    : [];
-  if (roundCount === 1) return sets.map((items) => [...items, ...restItems]);
-  return sets.length === 0 ? [] : repeatSet([...sets.flat(), ...restItems], roundCount);
-}
-
-function readGroup(
-  pairs: readonly Pair[],
-  childPairs: readonly Pair[],
-  name: string | null,
-  scope: Scope,
-): Sets {
-  const type = findText(pairs, 'type') ?? '';
-  if (/amrap|emom|tabata/i.test(`${type} ${name}`)) {
+  if (clockName !== undefined && !childPairs.every((pair) => hasField(pair, PART_FIELDS))) {
     scope.addConversion(
-      pairs[0]?.lineNumber ?? 1,
-      `The block ${quoteText(name ?? type)} runs as plain steps, without its own clock.`,
+      lineNumber,
+      `The block ${quoteText(clockName)} runs as plain steps, without its own clock.`,
     );
   }
-  const roundsPair = pairs.find(
-    ({ field, value }) =>
-      (field === 'rounds' || field === 'sets' || field === 'interleaved' || field === 'reps') &&
-      value.kind === 'text' &&
-      /^\D?\d/.test(value.text),
-  );
-  const roundCount = readRepeatCount(roundsPair);
-  const hasWorkTime = findPair(pairs, 'work') !== undefined;
-  const defaults = pairs.flatMap((pair): Pair[] => {
-    if (pair.field === 'restBetweenExercises' || (pair.field === 'rest' && hasWorkTime))
-      return [{ ...pair, field: 'rest' }];
-    return pair !== roundsPair && INHERITED_FIELDS.includes(pair.field) ? [pair] : [];
-  });
+  for (const message of describeUnsupportedPairs(pairs)) scope.addConversion(lineNumber, message);
 
-  const sets = childPairs.flatMap(({ field, value }) => {
-    const isPartOfExercise = field === 'sets' || field === 'phases';
-    const isInterleaved =
-      field === 'interleaved' ||
-      (!isPartOfExercise && (isInterleavedType(pairs) || roundsPair?.field === 'interleaved'));
-    return readEntries(value, {
+  // On a group, `reps: 3` or `count: 3` repeats it.
+  const roundsPair =
+    findRoundsPair(pairs) ??
+    pairs.find(({ field, value }) => field === 'reps' && /^\d/.test(getText(value)));
+  const { roundCount, roundRestPair, defaults, isInterleaved } = readRoundSettings(
+    pairs,
+    roundsPair,
+    'rounds',
+  );
+  const sets = childPairs.flatMap((pair) =>
+    readEntries(pair.field === null ? createMapNode([pair], pair.lineNumber) : pair.value, {
       ...scope,
-      name,
-      isInterleaved,
+      isInterleaved:
+        pair.field === 'interleaved' || (isInterleaved && !hasField(pair, PART_FIELDS)),
       defaults: [...defaults, ...scope.defaults],
-    });
-  });
-  const restPair =
-    findPair(pairs, 'restAfter') ?? (hasWorkTime ? undefined : findPair(pairs, 'rest'));
+    }),
+  );
   // Exercises that already have as many sets as the group has rounds describe the same rounds.
-  const hasExpandedRounds =
-    roundCount > 1 && sets.length === roundCount && sets.every((items) => items.length > 1);
-  return repeatRounds(sets, hasExpandedRounds ? 1 : roundCount, restPair);
+  const hasExpandedRounds = sets.length === roundCount && sets.every((items) => items.length > 1);
+  return repeatRounds(sets, hasExpandedRounds ? 1 : roundCount, roundRestPair);
 }
 
+/** Returns the time of an entry that is a rest, such as `rest: 30` or `{type: rest, time: 30}`. */
+function findRestEntryPair(pairs: readonly Pair[]): Pair | undefined {
+  const name = findText(pairs, 'exercise', 'name');
+  const isNamedRest = [name, findText(pairs, 'type')].some((text) =>
+    REST_NAME_PATTERN.test(text ?? ''),
+  );
+  if (!isNamedRest)
+    return name === undefined && !hasTarget(pairs) ? findPair(pairs, 'rest') : undefined;
+
+  const restPair = pairs.find((pair) => hasTarget([pair])) ?? findPair(pairs, 'rest');
+  if (restPair === undefined) throw new ImportError('The rest has no time.');
+  return restPair;
+}
+
+function findExerciseName(pairs: readonly Pair[], scope: Scope): string | null {
+  const type = findText(pairs, 'type');
+  const typeName = type === undefined || GENERIC_TYPE_PATTERN.test(type) ? undefined : type;
+  return (
+    findText(pairs, 'exercise', 'name') ?? scope.name ?? typeName ?? findText(pairs, 'id') ?? null
+  );
+}
+
+/** Reads a group, a rest or an exercise. Throws `ImportError` if the entry must be skipped. */
 function readEntry(node: TreeNode, outerScope: Scope): Sets {
   if (node.kind === 'unknown-tag') throw new ImportError(`The tag ${node.tag} is not supported.`);
   if (node.kind === 'list')
@@ -159,30 +170,16 @@ function readEntry(node: TreeNode, outerScope: Scope): Sets {
 
   const { lineNumber } = node;
   const pairs = normalizeEntry(node, outerScope);
-  const scope = applyDeclaredUnit(outerScope, pairs);
-  const type = findText(pairs, 'type');
-  const ownName = findText(pairs, 'exercise', 'name');
-  const typeName = type !== undefined && !GENERIC_TYPE_PATTERN.test(type) ? type : undefined;
+  const scope = applyDeclarations(outerScope, pairs);
+  const childPairs = listChildPairs(pairs);
+  if (childPairs.length > 0) {
+    const name = findText(pairs, 'exercise', 'name') ?? scope.name;
+    return readGroup(pairs, childPairs, lineNumber, { ...scope, name });
+  }
 
-  const childPairs = pairs.filter(
-    ({ field, value }) =>
-      CHILD_FIELDS.includes(field) && (isCollection(value) || value.kind === 'unknown-tag'),
-  );
-  if (childPairs.length > 0) return readGroup(pairs, childPairs, ownName ?? scope.name, scope);
-
-  const targetPair =
-    findPair(pairs, 'duration') ?? findPair(pairs, 'work') ?? findPair(pairs, 'reps');
-  const isNamedRest = [ownName, type].some((text) => REST_NAME_PATTERN.test(text ?? ''));
-  const restPair = isNamedRest
-    ? (targetPair ?? findPair(pairs, 'rest'))
-    : !ownName && !targetPair && findPair(pairs, 'rest');
+  const restPair = findRestEntryPair(pairs);
   if (restPair) return [[{ kind: 'rest', restSec: readRestSec(restPair), lineNumber }]];
-  if (isNamedRest) throw new ImportError('The rest has no time.');
 
-  return readExercise(
-    pairs,
-    ownName ?? scope.name ?? typeName ?? findText(pairs, 'id') ?? null,
-    lineNumber,
-    scope,
-  );
+  const exercisePairs = node.kind === 'map' ? extractTargetFromName(pairs) : pairs;
+  return readExercise(exercisePairs, findExerciseName(exercisePairs, scope), lineNumber, scope);
 }

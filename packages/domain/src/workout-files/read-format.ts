@@ -14,9 +14,9 @@ import type { Scope } from './entry';
 import { ImportError } from './import-result';
 import { isBareNumber } from './quantities';
 import { isInRange, quotePair, readCount, readDurationSec } from './read-values';
-import { findPair, findText, formatValue, type Pair } from './tree';
+import { createTextPair, findPair, findText, formatValue, type Pair } from './tree';
 
-type FormatSettings = Pick<WorkoutDefinition, 'format'> &
+export type FormatSettings = Pick<WorkoutDefinition, 'format'> &
   Partial<Pick<WorkoutDefinition, 'tabata' | 'amrapCapSec' | 'pyramid'>>;
 
 function readTabata(pairs: readonly Pair[]): FormatSettings {
@@ -33,9 +33,18 @@ function readTabata(pairs: readonly Pair[]): FormatSettings {
   return { format: 'tabata', tabata };
 }
 
+/** Finds the cap in a `type` such as "AMRAP 20" or "12 min AMRAP". */
+function findCapInType(pairs: readonly Pair[]): Pair | undefined {
+  const typePair = findPair(pairs, 'type');
+  if (typePair === undefined) return undefined;
+  const capText = /\d[\d:.]*(\s*(min|sec))?/i.exec(formatValue(typePair.value))?.[0];
+  return capText ? createTextPair('time cap', capText, typePair.lineNumber) : undefined;
+}
+
 function readAmrap(pairs: readonly Pair[], scope: Scope): FormatSettings {
   const amrapPair = pairs.find(({ field, value }) => field === 'amrap' && value.kind === 'text');
-  const capPair = findPair(pairs, 'timeCap') ?? findPair(pairs, 'duration') ?? amrapPair;
+  const capPair =
+    findPair(pairs, 'timeCap') ?? findPair(pairs, 'duration') ?? amrapPair ?? findCapInType(pairs);
   if (capPair === undefined) throw new ImportError('The AMRAP has no time cap.');
   const capText = formatValue(capPair.value);
   const isInMinutes =
@@ -68,7 +77,7 @@ function readPyramid(pairs: readonly Pair[], startPair: Pair, peakPair: Pair): F
   return { format: 'pyramid', pyramid };
 }
 
-/** `pairs` are the workout's own, after those nested under `tabata`, `amrap` or `pyramid`. */
+/** `pairs` are the workout's settings, without its sections. */
 export function readFormat(pairs: readonly Pair[], scope: Scope): FormatSettings {
   const typeText = pairs
     .filter(({ field }) => field === 'type')

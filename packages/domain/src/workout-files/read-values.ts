@@ -15,6 +15,15 @@ export function quotePair({ key, value }: Pair): string {
   return quoteText(`${key}: ${formatValue(value)}`);
 }
 
+/** Returns a message for each of `pairs` that changes the work in a way that a step cannot hold. */
+export function describeUnsupportedPairs(pairs: readonly Pair[]): string[] {
+  return pairs
+    .filter(
+      ({ field, value }) => field === 'unsupported' && !/^(false|no|)$/i.test(formatValue(value)),
+    )
+    .map((pair) => `${quotePair(pair)} is left out.`);
+}
+
 export function isInRange(
   value: number | null | undefined,
   { min, max }: NumberRange,

@@ -19,6 +19,11 @@ export function fitName(name: string, addConversion: (message: string) => void):
   return `${name.slice(0, NAME_LENGTH_RANGE.max - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
 
+export function isCatalogueName(name: string): boolean {
+  if (name === '' || name.length > NAME_LENGTH_RANGE.max) return false;
+  return resolveExercise(name).exerciseId !== CUSTOM_EXERCISE_ID;
+}
+
 /**
  * Finds the exercise that `name` means. An unknown one keeps its name, and so does a variant of
  * a catalogue exercise, such as "Weighted lunge".

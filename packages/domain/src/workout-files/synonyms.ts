@@ -4,7 +4,7 @@ const SYNONYMS = {
   workouts:
     'workouts days sessions routines weeks mesocycles microcycles plans programs schedule trainings wods',
   steps:
-    'steps exercises exerciselist movements moves activities items drills lifts blocks sections segments parts stations intervals main mainset mainworkout sequence entries',
+    'steps exercises exerciselist movements moves activities items drills lifts blocks sections segments parts stations intervals main mainset mainworkout sequence entries übungen ejercicios exercices',
   bookend: 'warmup cooldown finisher',
   interleaved: 'superset supersets circuit circuits giantset triset',
   phases: 'zones intervalphases ramp',
@@ -13,28 +13,38 @@ const SYNONYMS = {
   templates: 'workouttemplates templates',
   exerciseReference: 'exerciseref',
   templateReference: 'templateref template',
+  defaults: 'defaults',
+  settings: 'settings config options parameters timer timing',
   id: 'id',
   formatVersion: 'fitnessworkoutsversion',
   // Names
-  name: 'name title workoutname routinename sessionname label',
-  exercise: 'exercise exercisename exercisetitle exerciseid movement move activity lift drill',
+  name: 'name title workoutname routinename sessionname label nombre nom',
+  exercise:
+    'exercise exercisename exercisetitle exerciseid movement move activity lift drill übung ejercicio exercice',
   customName: 'customname',
-  fallbackName: 'focus workout routine session day',
+  fallbackName: 'focus workout routine session training wod day dayname',
   type: 'type format style kind mode steptype workouttype grouptype',
   // Targets
-  reps: 'reps rep repetitions repeticiones wiederholungen repcount reprange repsmin minreps repsperset repsperside count',
+  reps: 'reps rep repetitions repeticiones wiederholungen repcount reprange repsmin minreps repsperset repsperside numreps numberofreps count',
   plannedReps: 'plannedrepcount',
-  duration: 'duration time hold holdtime length',
-  work: 'work worktime workduration',
+  duration: 'duration time hold holdtime length dauer duración durée',
+  work: 'work worktime workduration on',
+  /** A target whose kind follows from its text, from `measure`, or from the exercise. */
+  amount:
+    'amount value quantity target goal scheme prescription setsreps endconditionvalue durationvalue',
+  measure: 'measure endcondition durationtype durationunit timeunit',
   distance: 'distance distancemeters distancem distancekm meters metres',
-  sets: 'sets set setcount numsets numberofsets series sätze',
-  rounds: 'rounds round roundcount numrounds repeat repeats times cycles iterations loops',
-  rest: 'rest resttime restduration restperiod restinterval restbetweensets restbetween recovery pause break',
+  sets: 'sets set setcount numsets numberofsets totalsets series sätze',
+  rounds:
+    'rounds round roundcount numrounds numberofrounds totalrounds repeat repeats repeatcount times cycles iterations numberofiterations loops runden rondas',
+  rest: 'rest resttime restduration restperiod restinterval restbetweensets restbetween recovery pause break off descanso repos',
   restAfter: 'restafter restafterexercise restbetweenrounds roundrest',
   restBetweenExercises: 'restbetweenexercises restbetweensteps',
-  weight: 'weight load plannedweight resistance gewicht',
+  weight: 'weight load plannedweight resistance gewicht peso poids',
   unit: 'unit units weightunit weightunits',
   bpm: 'bpm metronome metronomebpm',
+  /** Changes the work in a way that a step cannot hold, so the preview flags it. */
+  unsupported: 'weightpercent percent1rm perside eachside skiplastrest',
   // Formats
   tabata: 'tabata',
   amrap: 'amrap',
@@ -46,7 +56,7 @@ const SYNONYMS = {
   levelScale: 'levelscale',
   // Descriptive content, which is never a step
   metadata:
-    'meta metadata notes note description comment comments instructions cues tips tags goals equipment muscles musclegroups glossary author personalrecords bodymeasurements exportsource telemetry laps splits sportsegments devices trainingdays target targets modality rpe rir tempo intensity',
+    'meta metadata notes note description comment comments instructions cues tips tags goals equipment muscles musclegroups glossary author personalrecords bodymeasurements exportsource telemetry laps splits sportsegments devices trainingdays targets reviews overview progression progressionrules athleteprofile alternatives substitutions variations level difficulty date version frequency order maxes trainingmaxes onerepmax 1rm prs modality rpe rir tempo intensity',
 };
 
 export type Field = keyof typeof SYNONYMS;
@@ -58,10 +68,12 @@ const TIME_SUFFIXES = {
   sec: 's',
   secs: 's',
   seconds: 's',
+  insec: 's',
   inseconds: 's',
   min: 'min',
   mins: 'min',
   minutes: 'min',
+  inminutes: 'min',
   ms: 'ms',
 } as const;
 const WEIGHT_SUFFIXES = { kg: 'kg', kgs: 'kg', lb: 'lb', lbs: 'lb' } as const;
@@ -80,6 +92,8 @@ interface KeyMeaning {
   field: Field | null;
   unit: FieldUnit | null;
 }
+
+const UNKNOWN_KEY: KeyMeaning = { field: null, unit: null };
 
 function buildKeyTable(): Map<string, KeyMeaning> {
   const meaningsByKey = new Map<string, KeyMeaning>();
@@ -103,8 +117,8 @@ const MEANINGS_BY_KEY = buildKeyTable();
 
 /** Looks `key` up, ignoring case and separators. An `x-` key holds anchors by convention. */
 export function resolveKey(key: string): KeyMeaning {
+  const exactMeaning = MEANINGS_BY_KEY.get(key);
+  if (exactMeaning !== undefined) return exactMeaning;
   if (/^x[-_]/i.test(key)) return { field: 'metadata', unit: null };
-  return (
-    MEANINGS_BY_KEY.get(key.toLowerCase().replace(/[\s_\-.()]/g, '')) ?? { field: null, unit: null }
-  );
+  return MEANINGS_BY_KEY.get(key.toLowerCase().replace(/[\s_\-.()]/g, '')) ?? UNKNOWN_KEY;
 }

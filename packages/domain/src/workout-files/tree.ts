@@ -1,5 +1,7 @@
 import { type Field, type FieldUnit, resolveKey } from './synonyms';
 
+const QUANTITY_KEY_PATTERN = /^(value|amount|units?|min|max|from|to|low|high)$/i;
+
 interface NodeBase {
   lineNumber: number;
   /** The number of nodes in the subtree, with aliases expanded. */
@@ -28,6 +30,39 @@ export type TreeNode = NodeBase &
 export function createPair(key: string, value: TreeNode, lineNumber: number): Pair {
   const { field, unit } = resolveKey(key);
   return { key, field, unit, value, lineNumber };
+}
+
+export function createTextNode(text: string, lineNumber: number): TreeNode {
+  return { kind: 'text', text, lineNumber, nodeCount: 1 };
+}
+
+export function createListNode(items: TreeNode[], lineNumber: number): TreeNode {
+  const nodeCount = items.reduce((total, item) => total + item.nodeCount, 1);
+  return { kind: 'list', items, lineNumber, nodeCount };
+}
+
+export function createMapNode(pairs: Pair[], lineNumber: number): TreeNode {
+  const nodeCount = pairs.reduce((total, pair) => total + pair.value.nodeCount, 1);
+  return { kind: 'map', pairs, lineNumber, nodeCount };
+}
+
+export function createTextPair(key: string, text: string, lineNumber: number): Pair {
+  return createPair(key, createTextNode(text, lineNumber), lineNumber);
+}
+
+/** Returns the text of a scalar, and empty text for any other node. */
+export function getText(node: TreeNode): string {
+  return node.kind === 'text' ? node.text : '';
+}
+
+export function hasField({ field }: Pair, fields: readonly (Field | null)[]): boolean {
+  return fields.includes(field);
+}
+
+/** Returns whether `node` is one value written as a mapping: `{min: 8, max: 12}` or `{value: 3, unit: min}`. */
+export function isQuantity(node: TreeNode): boolean {
+  const pairs = getPairs(node);
+  return pairs.length > 1 && pairs.every(({ key }) => QUANTITY_KEY_PATTERN.test(key));
 }
 
 export function isBlank(node: TreeNode): boolean {
