@@ -31,13 +31,6 @@ const parser = new XMLParser({
   isArray: (name) => LIST_ELEMENT_NAMES.has(name),
 });
 
-/** Decodes UTF-16 by its byte order mark and anything else as UTF-8; the values used are ASCII. */
-function decodeText(bytes: Uint8Array): string {
-  if (bytes[0] === 0xff && bytes[1] === 0xfe) return new TextDecoder('utf-16le').decode(bytes);
-  if (bytes[0] === 0xfe && bytes[1] === 0xff) return new TextDecoder('utf-16be').decode(bytes);
-  return new TextDecoder().decode(bytes);
-}
-
 function convertToFix({ lat, lon, time }: z.infer<typeof trackPointSchema>): LocationFix {
   return {
     lat: Number.parseFloat(lat),
@@ -61,7 +54,7 @@ function isInSequence(fix: LocationFix, index: number, fixes: LocationFix[]): bo
 
 /** Returns the fixes of each `trkseg` in chronological order. Throws if the file has none. */
 export function parseGpx(bytes: Uint8Array): LocationFix[][] {
-  const text = decodeText(bytes).trim();
+  const text = new TextDecoder().decode(bytes).trim();
   const validation = XMLValidator.validate(text);
   if (validation !== true) {
     throw new Error(`invalid XML at line ${validation.err.line}: ${validation.err.msg}`);
