@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { cancelCompetitionEndpoint, type CompetitionSettings } from '@fitness/domain/competitions';
+import { requestFriendshipEndpoint } from '@fitness/domain/friends';
 import type { Profile } from '@fitness/domain/profile';
 
 import { addMs, buildRepSession, HOUR_MS } from '../competition-factories';
@@ -61,6 +62,8 @@ test('compete', async ({ page, stack, createUser }) => {
   await waitForText(page, 'Put it to the test');
   await captureState(page, 'compete--empty', ['small']);
 
+  const requester = await createUser({ displayName: 'Athlete Y' });
+  await requester.call(requestFriendshipEndpoint, { body: { friendCode: user.friendCode } });
   await makeFriends(user, friend);
   const id = await createCompetition(stack, friend, PUSH_UPS);
   await addRivals(createUser, id, [74, 61]);

@@ -10,7 +10,7 @@ import { useIsOnline } from '../../services/device-hooks';
 import { Badge } from '../../ui/badge';
 import { ErrorState, OfflineNotice } from '../../ui/error-state';
 import { formatNumber } from '../../ui/format';
-import { NavigationHeader } from '../../ui/header';
+import { NavigationHeader, TitleHeader } from '../../ui/header';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
@@ -29,7 +29,6 @@ import { SecondaryActions } from './secondary-actions';
 import { useLeaderboard } from './use-leaderboard';
 
 const CLOCK_INTERVAL_MS = 5000;
-const MAX_LARGE_TITLE_LENGTH = 22;
 
 function describeCompetition(competition: Competition, unit: DistanceUnit): string {
   return [
@@ -119,12 +118,7 @@ export function CompetitionDetail({
       onRefresh={() => queryClient.invalidateQueries({ queryKey: competitionKeys.all })}
     >
       <Column gap={2}>
-        <Text
-          role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'titleSmall' : 'title'}
-        >
-          {title}
-        </Text>
+        <TitleHeader title={title} />
         <Text color={colors.textMuted}>{describeCompetition(competition, distanceUnit)}</Text>
       </Column>
       {state === 'cancelled' && (

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -109,7 +109,12 @@ export function SecondaryActions({ competition }: { competition: Competition }) 
       <ListRow key="edit" title="Edit" icon={Pencil} onPress={() => openEditor(id)} />
     ),
     reportTarget && (
-      <ListRow key="report" title="Report" icon={Flag} onPress={() => setIsReporting(true)} />
+      <ListRow
+        key="report"
+        title="Report"
+        icon={MessageSquareWarning}
+        onPress={() => setIsReporting(true)}
+      />
     ),
     isOpen && ownStatus && (
       <DestructiveRow

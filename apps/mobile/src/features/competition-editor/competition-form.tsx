@@ -17,6 +17,7 @@ import { useProfile } from '../../data/hooks';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { OfflineNotice } from '../../ui/error-state';
+import { formatCount } from '../../ui/format';
 import { NavigationHeader } from '../../ui/header';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
@@ -54,9 +55,11 @@ function useSaveCompetition(existing: Competition | undefined, allowLeave: () =>
   const [id] = useState(() => existing?.id ?? device.generateId());
   return useMutation({
     mutationFn: (body: SaveRequest) => api.call(saveCompetitionEndpoint, { params: { id }, body }),
-    onSuccess(competition) {
+    onSuccess(competition, { isDraft, inviteeIds }) {
       refreshCompetitions(queryClient, competition);
       haptics.play('success');
+      if (!isDraft && inviteeIds.length > 0)
+        showToast(`${formatCount(inviteeIds.length, 'invitation')} sent`);
       allowLeave();
       if (existing) navigateBack();
       else router.replace(`/competitions/${id}`);

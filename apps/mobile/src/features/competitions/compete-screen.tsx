@@ -17,7 +17,6 @@ import { SPORT_APPEARANCES } from '../../ui/sport-appearance';
 import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
 import { useDebouncedValue } from '../../utilities/use-debounced-value';
-import { FriendsLink } from '../friends';
 import { CompetitionList, type ListScope, openCompetitionEditor } from './competition-list';
 import { competitionKeys } from './queries';
 
@@ -75,7 +74,6 @@ export function CompeteScreen() {
         filter={{ scope, search, sport }}
         filterControls={
           <Column gap={spacing.sm}>
-            {scope === 'friends' && <FriendsLink />}
             <SearchField
               label="Search competitions"
               value={searchText}
@@ -98,6 +96,7 @@ export function CompeteScreen() {
             </ChipRow>
           </Column>
         }
+        onBrowsePublic={() => setScope('public')}
         onClearFilter={() => {
           setSearchText('');
           setSport(undefined);

@@ -18,6 +18,7 @@ import { ErrorState, OfflineNotice } from '../../ui/error-state';
 import { ScreenList } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { Column } from '../../ui/stack';
+import { FriendRequestsLink, FriendsLink } from '../friends';
 import { CompetitionRow } from './competition-row';
 import { InvitationCard } from './invitation-card';
 import { competitionKeys, useInvitations } from './queries';
@@ -52,14 +53,25 @@ export function openCompetitionEditor(): void {
   router.navigate('/competitions/edit');
 }
 
-function EmptyList({ scope }: { scope: ListScope }) {
+function EmptyList({ scope, onBrowsePublic }: { scope: ListScope; onBrowsePublic: () => void }) {
   return (
     <EmptyState {...EMPTY_STATES[scope]}>
       {scope === 'friends' ? (
-        <Button label="Add friends" icon={UserPlus} onPress={() => router.navigate('/friends')} />
+        <Button
+          label="Add friends"
+          icon={UserPlus}
+          variant="light"
+          onPress={() => router.navigate('/friends')}
+        />
       ) : (
-        <Button label="Create a competition" icon={Plus} onPress={openCompetitionEditor} />
+        <Button
+          label="Create a competition"
+          icon={Plus}
+          variant="light"
+          onPress={openCompetitionEditor}
+        />
       )}
+      {scope === 'mine' && <Button label="Browse public competitions" onPress={onBrowsePublic} />}
     </EmptyState>
   );
 }
@@ -83,20 +95,28 @@ interface CompetitionListProps {
   /** Scrolls with the list. */
   filterControls: ReactElement;
   onClearFilter: () => void;
+  onBrowsePublic: () => void;
 }
 
-export function CompetitionList({ filter, filterControls, onClearFilter }: CompetitionListProps) {
+export function CompetitionList({
+  filter,
+  filterControls,
+  onClearFilter,
+  onBrowsePublic,
+}: CompetitionListProps) {
   const { queryClient } = useAccount();
   const isFiltered = filter.search !== '' || filter.sport !== undefined;
   const query = useCompetitionPages(filter, isFiltered);
   const allInvitations = useInvitations();
   const invitations = filter.scope === 'mine' && !isFiltered ? allInvitations : [];
+  const competitions = query.data?.pages.flatMap((page) => page.items);
+  const hasNothingToFilter = !isFiltered && competitions?.length === 0;
 
   function renderPlaceholder(): ReactElement | null {
     if (query.isPending) return <Skeleton />;
     if (!query.data) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     if (invitations.length > 0) return null;
-    if (!isFiltered) return <EmptyList scope={filter.scope} />;
+    if (!isFiltered) return <EmptyList scope={filter.scope} onBrowsePublic={onBrowsePublic} />;
     return (
       <EmptyState icon={SearchX} title="No matches" message="Try another name or sport.">
         <Button label="Clear filters" onPress={onClearFilter} />
@@ -112,13 +132,15 @@ export function CompetitionList({ filter, filterControls, onClearFilter }: Compe
 
   return (
     <ScreenList
-      data={query.data?.pages.flatMap((page) => page.items)}
+      data={competitions}
       keyExtractor={(competition) => competition.id}
       renderItem={({ item }) => <CompetitionRow competition={item} />}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         <Column>
-          {filterControls}
+          {filter.scope === 'mine' && <FriendRequestsLink />}
+          {filter.scope === 'friends' && <FriendsLink />}
+          {!hasNothingToFilter && filterControls}
           {query.data && <OfflineNotice message="Ranks may have changed since they were loaded." />}
           {invitations.map((competition) => (
             <InvitationCard key={competition.id} competition={competition} />

@@ -1,3 +1,3 @@
 export { FriendPickerSheet } from './friend-picker-sheet';
-export { FriendsLink } from './friends-link';
+export { FriendRequestsLink, FriendsLink } from './friends-link';
 export { useFriendList } from './queries';

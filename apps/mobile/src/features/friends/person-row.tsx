@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { FriendList, PublicUser } from '@fitness/domain/friends';
 
@@ -20,10 +20,8 @@ import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
+import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
 import { type FriendAction, getFriendErrorText, useFriendAction } from './queries';
-
-/** On a narrower screen the name needs the space. */
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 export type Relation = keyof FriendList;
 
@@ -51,7 +49,7 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
   const { dialogs } = useServices();
   const mutation = useFriendAction(id);
   const showToast = useShowToast();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function runAction(action: FriendAction): void {
@@ -77,7 +75,7 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
 
   return (
     <Card style={styles.card}>
-      {width >= MIN_WIDTH_FOR_AVATAR && <Avatar name={name} />}
+      {!isNarrow && <Avatar name={name} />}
       <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
         {name}
       </Text>

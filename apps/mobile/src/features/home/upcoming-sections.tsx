@@ -5,15 +5,17 @@ import type { Competition } from '@fitness/domain/competitions';
 import { SectionHeader } from '../../ui/section-header';
 import { CompetitionRow, InvitationCard, useInvitations } from '../competitions';
 import { EventRow, useJoinedEvents } from '../events';
+import { FriendRequestsLink } from '../friends';
 
 const MAX_ROW_COUNT = 3;
 
-/** Pending invitations, and the next competitions and events that the user has joined. */
+/** Pending requests and invitations, and the next competitions and events that the user has joined. */
 export function UpcomingSections({ competitions }: { competitions: Competition[] }) {
   const invitations = useInvitations();
   const events = useJoinedEvents().data ?? [];
   return (
     <>
+      <FriendRequestsLink />
       {invitations.length > 0 && <SectionHeader title="Invitations" />}
       {invitations.slice(0, MAX_ROW_COUNT).map((competition) => (
         <InvitationCard key={competition.id} competition={competition} />
