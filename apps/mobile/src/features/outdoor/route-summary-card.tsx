@@ -7,7 +7,7 @@ import type { Recording, Session } from '@fitness/domain/sessions';
 
 import { useProfile, useRecord } from '../../data/hooks';
 import { useServices } from '../../services/services-context';
-import { getDistanceQuantity } from '../../ui/format';
+import { formatClock, getDistanceQuantity } from '../../ui/format';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { MetricCard } from '../../ui/metric';
 import { Notice } from '../../ui/notice';
@@ -18,7 +18,7 @@ import { RouteMap } from '../geography';
 import { getRateQuantity, SPORT_TEXTS } from './route-format';
 import { SplitList } from './split-list';
 
-/** The distance, average pace or speed, map, splits and GPX export of a run or ride. */
+/** The distance, duration, average pace or speed, map, splits and GPX export of a run or ride. */
 export function RouteSummaryCard({ session }: { session: Session }) {
   const { files } = useServices();
   const { distanceUnit } = useProfile();
@@ -30,13 +30,17 @@ export function RouteSummaryCard({ session }: { session: Session }) {
   const { noun, averageRateLabel } = SPORT_TEXTS[sport];
   const { color } = SPORT_APPEARANCES[sport];
   const distanceM = session.distanceM ?? 0;
+  const durationCard = <MetricCard label="Duration" value={formatClock(session.activeSec)} />;
   if (distanceM === 0) {
     return (
-      <Notice
-        icon={MapPinOff}
-        title="No route"
-        message={`GPS recorded no movement during this ${noun}.`}
-      />
+      <Column>
+        <Row>{durationCard}</Row>
+        <Notice
+          icon={MapPinOff}
+          title="No route"
+          message={`GPS recorded no movement during this ${noun}.`}
+        />
+      </Column>
     );
   }
 
@@ -58,8 +62,16 @@ export function RouteSummaryCard({ session }: { session: Session }) {
   );
   return (
     <Column>
+      <Row>
+        <MetricCard
+          label="Distance"
+          size="numberLarge"
+          color={color}
+          {...getDistanceQuantity(distanceM, distanceUnit)}
+        />
+      </Row>
       <Row align="stretch">
-        <MetricCard label="Distance" {...getDistanceQuantity(distanceM, distanceUnit)} />
+        {durationCard}
         <MetricCard label={averageRateLabel} {...averageRate} />
       </Row>
       {recording && (

@@ -24,10 +24,10 @@ export function formatTimer(durationSec: number): string {
   return durationSec < 60 ? String(durationSec) : formatClock(durationSec);
 }
 
-/** "12 reps", "30 s", "5 reps · 100 kg" or "No target". */
+/** "12 reps", "30 s", "5 reps · 100 kg" or "As many as you can". */
 export function describeTarget(step: Step, weightUnit: WeightUnit): string {
   const repCount = step.targetReps ?? step.plannedRepCount;
-  let target = 'No target';
+  let target = 'As many as you can';
   if (step.targetSec !== null) {
     target = step.targetSec < 60 ? `${step.targetSec} s` : formatClock(step.targetSec);
   }

@@ -37,8 +37,6 @@ function getScoreTiles({
 
 function getTiles(session: Session, weightUnit: WeightUnit): MetricProps[] {
   const durationTile = { label: 'Duration', value: formatClock(session.activeSec) };
-  if (session.kind !== 'workout') return [durationTile];
-
   const tiles: MetricProps[] = [durationTile, ...getScoreTiles(session)];
   // The score of a Tabata or an AMRAP is its rep count.
   if (session.score === null)
@@ -52,15 +50,15 @@ function getTiles(session: Session, weightUnit: WeightUnit): MetricProps[] {
   const tempo = formatNumber(form.repDurationMs / 1000, 1);
   // Depth and tempo share a tile when that completes the last row.
   return tiles.length % 2 === 1
-    ? [...tiles, { label: 'Form', value: `${depth}%`, unit: `depth · ${tempo} s a rep` }]
+    ? [...tiles, { label: 'Depth', value: depth, unit: `% · ${tempo} s/rep` }]
     : [
         ...tiles,
         { label: 'Depth', value: depth, unit: '%' },
-        { label: 'Tempo', value: tempo, unit: 's a rep' },
+        { label: 'Tempo', value: tempo, unit: 's/rep' },
       ];
 }
 
-/** The session's totals, two to a row. */
+/** A workout's totals, two to a row. */
 export function SessionMetrics({ session }: { session: Session }) {
   const { weightUnit } = useProfile();
   return (

@@ -69,9 +69,8 @@ function FinishedSummary({ session, onDelete }: { session: Session; onDelete: ()
           </>
         }
       >
-        {session.gameMode === null ? (
-          <SessionMetrics session={session} />
-        ) : (
+        {session.kind === 'workout' && <SessionMetrics session={session} />}
+        {session.gameMode !== null && (
           <BubbleResult session={session} gameMode={session.gameMode} />
         )}
         {records.length > 0 && <NewRecordsCard records={records} />}

@@ -11,6 +11,7 @@ import Animated, {
 import type { SessionView } from '@fitness/domain/session-engine';
 
 import { formatCount } from '../../../ui/format';
+import { Row } from '../../../ui/stack';
 import { createDisplayStyle, Text } from '../../../ui/text';
 import { colors, spacing } from '../../../ui/tokens';
 import { useHudLayout } from '../../hud';
@@ -64,14 +65,15 @@ export function StepReadout({
 }) {
   const { width, height } = useWindowDimensions();
   const { isLandscape } = useHudLayout();
-  const { value, unit, repsText = '', label } = getReadout(view, isShowingReps);
+  const { value, unit, repsText, label } = getReadout(view, isShowingReps);
   const availableWidth = isLandscape
     ? width * LANDSCAPE_WIDTH_FRACTION
     : width - RESERVED_PORTRAIT_WIDTH;
-  const suffixLength = Math.max(unit.length, repsText.length);
-  const widthInEms = (value.length + suffixLength * SUFFIX_SCALE * 0.85) * CHARACTER_WIDTH;
+  const widthInEms = (value.length + unit.length * SUFFIX_SCALE * 0.85) * CHARACTER_WIDTH;
+  const heightInEms = repsText === undefined ? 1 : 1 + SUFFIX_SCALE;
+  const availableHeight = height * (isLandscape ? 0.46 : 0.25);
   const fontSize = Math.floor(
-    Math.min(MAX_FONT_SIZE, height * (isLandscape ? 0.46 : 0.25), availableWidth / widthInEms),
+    Math.min(MAX_FONT_SIZE, availableHeight / heightInEms, availableWidth / widthInEms),
   );
 
   const scale = useSharedValue(1);
@@ -82,45 +84,38 @@ export function StepReadout({
   }, [scale, view.repCount]);
 
   const isTimed = view.remainingSec !== null;
-  const suffixStyle = [
-    createDisplayStyle(Math.round(fontSize * SUFFIX_SCALE)),
-    { marginBottom: -fontSize * 0.04 },
-  ];
+  const suffixStyle = createDisplayStyle(Math.round(fontSize * SUFFIX_SCALE));
   return (
     <View accessible role="group" aria-label={label} style={styles.readout}>
-      <Animated.View style={[styles.origin, !isTimed && scaleStyle]}>
+      {repsText !== undefined && (
+        <Animated.View style={[styles.origin, scaleStyle]}>
+          <Text allowFontScaling={false} color={colors.accent} style={suffixStyle}>
+            {repsText}
+          </Text>
+        </Animated.View>
+      )}
+      <Row align="flex-end">
+        <Animated.View style={[styles.origin, !isTimed && scaleStyle]}>
+          <Text
+            allowFontScaling={false}
+            style={[createDisplayStyle(fontSize), { marginVertical: -fontSize * 0.14 }]}
+          >
+            {value}
+          </Text>
+        </Animated.View>
         <Text
           allowFontScaling={false}
-          style={[createDisplayStyle(fontSize), { marginVertical: -fontSize * 0.14 }]}
+          color={colors.textMuted}
+          style={[suffixStyle, { marginBottom: -fontSize * 0.04 }]}
         >
-          {value}
+          {unit}
         </Text>
-      </Animated.View>
-      <View>
-        {repsText !== '' && (
-          <Animated.View style={[styles.origin, scaleStyle]}>
-            <Text allowFontScaling={false} color={colors.accent} style={suffixStyle}>
-              {repsText}
-            </Text>
-          </Animated.View>
-        )}
-        {unit !== '' && (
-          <Text allowFontScaling={false} color={colors.textMuted} style={suffixStyle}>
-            {unit}
-          </Text>
-        )}
-      </View>
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.md,
-    pointerEvents: 'none',
-  },
+  readout: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs, pointerEvents: 'none' },
   origin: { transformOrigin: 'left bottom' },
 });
