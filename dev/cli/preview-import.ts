@@ -35,10 +35,10 @@ for (const file of files) {
     process.exitCode = 1;
     continue;
   }
-  const workouts = result.workouts.map(({ definition, conversions }) => ({
-    ...definition,
-    steps: definition.steps.map((step) => ({ name: getExerciseName(step), ...step })),
-    conversions,
-  }));
+  const workouts = result.workouts.map(({ definition, conversions }) => {
+    const { name, format, steps, ...settings } = definition;
+    const namedSteps = steps.map((step) => ({ name: getExerciseName(step), ...step }));
+    return { name, format, steps: namedSteps, ...settings, conversions };
+  });
   console.log(JSON.stringify({ file, workouts, skippedEntries: result.skippedEntries }));
 }

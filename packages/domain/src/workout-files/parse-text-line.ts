@@ -54,12 +54,13 @@ export function parseTextLine(line: string, lineNumber: number): Pair[] {
   const textsByKey = new Map<string, string>();
   let name = line.slice(0, MAX_LINE_LENGTH).replace(/\s?\/\s?(side|leg|arm)\b/i, ' per $1');
   for (const { key, pattern } of line.length <= MAX_LINE_LENGTH ? PATTERNS : []) {
-    if (!/\d/.test(name)) break;
     const isTaken = textsByKey.has(key) || (key === 'amount' && textsByKey.has('reps'));
     const match = isTaken && key !== 'notes' ? null : pattern.exec(name);
     if (match === null) continue;
     textsByKey.set(key, match[1] ?? '');
     name = `${name.slice(0, match.index)} ${name.slice(match.index + match[0].length)}`;
+    // Every pattern but the list marker needs a digit.
+    if (!/\d/.test(name)) break;
   }
   name = name
     .replace(/\([\s,]*\)/g, '')
@@ -89,10 +90,10 @@ export function splitTextLine(line: string): string[] {
     entryLength = entryText.length + match[0].length;
     const [nextPart = ''] = remainingText.slice(entryLength).split(SEPARATOR_PATTERN, 1);
     const nextPairs = parseTextLine(nextPart, 0);
-    if (!hasTarget(nextPairs)) continue;
-    const entryPairs = parseTextLine(entryText, 0);
     const isNamed = findLineName(nextPairs) !== undefined;
-    if (!hasTarget(entryPairs) || !(isNamed || findPair(nextPairs, 'sets'))) continue;
+    if (!hasTarget(nextPairs) || !(isNamed || findPair(nextPairs, 'sets'))) continue;
+    const entryPairs = parseTextLine(entryText, 0);
+    if (!hasTarget(entryPairs)) continue;
 
     lines.push(entryText);
     const namePrefix = isNamed ? '' : `${findLineName(entryPairs) ?? ''} `;

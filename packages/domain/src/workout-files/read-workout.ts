@@ -1,5 +1,7 @@
 import { createWorkoutDefinition } from '../workouts/create-workout';
+import { computePyramidLevels } from '../workouts/pyramid';
 import {
+  nameSchema,
   REST_SEC_RANGE,
   type Step,
   STEP_COUNT_RANGE,
@@ -7,7 +9,6 @@ import {
   TABATA_WORK_SEC_RANGE,
   type TabataSettings,
   type WorkoutDefinition,
-  workoutDefinitionSchema,
 } from '../workouts/workout';
 import { type Item, type Scope, StepLimitError } from './entry';
 import type { WorkoutSource } from './find-workouts';
@@ -67,16 +68,17 @@ function completeTabata(
   return completed;
 }
 
-/** The readers have checked each number, so only a name or the step count can be invalid. */
-function validateDefinition(definition: WorkoutDefinition): WorkoutDefinition {
-  const result = workoutDefinitionSchema.safeParse(definition);
-  if (result.success) return result.data;
-  const hasInvalidName = result.error.issues.some(
-    ({ path }) => path.at(-1) === 'name' || path.at(-1) === 'customName',
-  );
-  throw new ImportError(
-    hasInvalidName ? 'A name holds characters that cannot be stored.' : STEP_LIMIT_MESSAGE,
-  );
+/**
+ * Checks the rules of `workoutDefinitionSchema` that the readers have not already applied to each
+ * value. Running the whole schema would add a sixth to the time of an import.
+ */
+function checkDefinition({ name, steps, tabata, pyramid }: WorkoutDefinition): void {
+  const levelCount = pyramid === null ? 1 : computePyramidLevels(pyramid).length;
+  if ((tabata?.roundCount ?? steps.length * levelCount) > STEP_COUNT_RANGE.max)
+    throw new ImportError(STEP_LIMIT_MESSAGE);
+  const names = new Set([name, ...steps.map(({ customName }) => customName ?? name)]);
+  if ([...names].some((text) => !nameSchema.safeParse(text).success))
+    throw new ImportError('A name holds characters that cannot be stored.');
 }
 
 function buildWorkout(source: WorkoutSource): ImportedWorkout {
@@ -101,8 +103,9 @@ function buildWorkout(source: WorkoutSource): ImportedWorkout {
     steps,
     levelScale: readLevelScale(settings),
   });
+  checkDefinition(definition);
   return {
-    definition: validateDefinition(definition),
+    definition,
     conversions: [...workoutConversions, ...conversions],
   };
 }

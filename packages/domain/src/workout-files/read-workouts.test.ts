@@ -74,6 +74,17 @@ describe('a workout', () => {
     expect(importText(text)).toEqual({ error: expect.stringContaining('No workout') });
   });
 
+  test.each([
+    ['more than 50 steps', 'pyramid: { start: 1, peak: 30 }\nexercises: [squats]'],
+    ['more than 50 steps', 'type: tabata\nexercises: [{ name: Burpee, sets: 9 }]'],
+    ['cannot be stored', 'name: "a\\0b"\nexercises: [10 squats]'],
+    ['cannot be stored', 'exercises: [{ name: "a\\0b", reps: 5 }]'],
+  ])('is skipped with the reason "%s" for %j', (reason, text) => {
+    expect(importText(text).skippedEntries).toMatchObject([
+      { reason: expect.stringContaining(reason) },
+    ]);
+  });
+
   test('resolves a template and its exercise references', () => {
     const result = importText(`
       exercise_library: [{ id: a, name: Squat, default_sets: 2, default_reps: 8 }]
