@@ -61,7 +61,7 @@ export const searchMarkersEndpoint = defineEndpoint({
   // POST keeps the viewport out of URLs, which proxies log.
   method: 'POST',
   path: '/v1/map/search',
-  summary: 'List the training spots, open competitions and upcoming events in a viewport',
+  summary: 'List the presence cells, open competitions and upcoming events in a viewport',
   body: z.object({
     bounds: boundsSchema,
     /** The caller's local date. Earlier events are left out. */

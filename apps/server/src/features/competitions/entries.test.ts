@@ -27,7 +27,7 @@ beforeEach(async () => {
   competition = await saveTestCompetition(server, owner);
 });
 
-async function addRivals(...repCounts: number[]): Promise<void> {
+async function addEntries(...repCounts: number[]): Promise<void> {
   await Promise.all(
     repCounts.map(async (repCount) =>
       submitReps(await createParticipant(server, competition), competition, repCount),
@@ -37,7 +37,7 @@ async function addRivals(...repCounts: number[]): Promise<void> {
 
 describe('the leaderboard', () => {
   test('gives equal values the same rank', async () => {
-    await addRivals(58, 61, 74, 61);
+    await addEntries(58, 61, 74, 61);
 
     expect(await readRanks(owner, competition)).toEqual([
       [1, 74],
@@ -54,7 +54,7 @@ describe('the leaderboard', () => {
   });
 
   test("reports the user's rank and the next better one", async () => {
-    await addRivals(74, 61, 61, 20);
+    await addEntries(74, 61, 61, 20);
 
     const { standing } = await submitReps(owner, competition, 58);
 
@@ -77,6 +77,30 @@ describe('the leaderboard', () => {
     });
 
     expect(leaderboard.rows).toMatchObject([{ hasManualReps: true }]);
+  });
+
+  test('keeps the earlier of two equal entries first when it is submitted again', async () => {
+    const session = buildRepSession(server.clock.now(), 40);
+    await submitAttempt(owner, competition, { session });
+    server.clock.advanceBy(1000);
+    await addEntries(40);
+    server.clock.advanceBy(1000);
+
+    await submitAttempt(owner, competition, { session });
+
+    const { leaderboard } = await owner.call(getLeaderboardEndpoint, {
+      params: { id: competition.id },
+    });
+    expect(leaderboard.rows[0]?.userId).toBe(owner.id);
+  });
+
+  test('keeps an entry whose session is deleted', async () => {
+    const session = buildRepSession(server.clock.now(), 40);
+    await submitAttempt(owner, competition, { session });
+
+    await owner.deleteRecord('sessions', session.id);
+
+    expect(await readRanks(owner, competition)).toEqual([[1, 40]]);
   });
 
   test('keeps its final results after the end', async () => {
@@ -115,6 +139,18 @@ describe('a submission', () => {
     });
 
     expect(await readRanks(owner, competition)).toEqual([[1, 38]]);
+  });
+
+  test('adds the manual-reps mark when a correction leaves the value unchanged', async () => {
+    const session = buildRepSession(server.clock.now(), 40);
+    await submitAttempt(owner, competition, { session });
+    const stepResults = [buildStepResult({ repCount: 40, manualRepCount: 2 })];
+
+    const { standing } = await submitAttempt(owner, competition, {
+      session: { ...session, stepResults },
+    });
+
+    expect(standing).toMatchObject({ metricValue: 40, hasManualReps: true });
   });
 
   test('is refused from the end on, before the job has run', async () => {

@@ -23,15 +23,16 @@ export async function upsertEntry(
   database: Database,
   entry: ParticipantKey & EntryResult & { sessionId: string; submittedAt: Date },
 ): Promise<void> {
-  const { metricValue, hasManualReps, submittedAt } = entry;
+  const { metricValue, hasManualReps } = entry;
+  const submittedAt = sql<Date>`case when competition_entries.metric_value = excluded.metric_value
+    then competition_entries.submitted_at else excluded.submitted_at end`;
   await database
     .insertInto('competitionEntries')
     .values(entry)
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'competitionId', 'sessionId'])
-        .doUpdateSet({ metricValue, hasManualReps, submittedAt })
-        .where('competitionEntries.metricValue', '<>', metricValue),
+        .doUpdateSet({ metricValue, hasManualReps, submittedAt }),
     )
     .execute();
 }

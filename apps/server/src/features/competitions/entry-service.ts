@@ -64,10 +64,10 @@ export async function submitEntry(
 
 export async function getLeaderboard({ database, clock }: ServerContext, key: ParticipantKey) {
   const { competitionId, userId } = key;
-  const [board, standing] = await Promise.all([
+  const [snapshot, standing] = await Promise.all([
     readLeaderboard(database, competitionId, clock.now(), userId),
     findStanding(database, key),
   ]);
-  if (!board) throw createCompetitionNotFoundError(competitionId);
-  return { leaderboard: board.leaderboard, standing };
+  if (!snapshot) throw createCompetitionNotFoundError(competitionId);
+  return { leaderboard: snapshot.leaderboard, standing };
 }

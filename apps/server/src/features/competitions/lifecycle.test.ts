@@ -12,12 +12,13 @@ import { blockUserEndpoint } from '@fitness/domain/friends';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { addMs, HOUR_MS } from '../../../../../test/competition-factories';
+import { addMs, buildRepSession, HOUR_MS } from '../../../../../test/competition-factories';
 import { buildWorkout } from '../../../../../test/factories';
 import {
   createParticipant,
   readRanks,
   saveTestCompetition,
+  submitAttempt,
   submitReps,
 } from '../../../../../test/server/competitions';
 import { makeFriends } from '../../../../../test/server/make-friends';
@@ -197,6 +198,34 @@ describe('participation', () => {
     expect((await readAs(friend, competition)).ownStatus).toBe('invited');
   });
 
+  test("stays invisible to a participant's invitee whom the owner has blocked", async () => {
+    const competition = await saveTestCompetition(server, owner);
+    const participant = await createParticipant(server, competition);
+    const blockedUser = await server.createUser();
+    await makeFriends(participant, blockedUser);
+    await owner.call(blockUserEndpoint, { params: { id: blockedUser.id } });
+
+    await participant.call(inviteFriendsEndpoint, {
+      params: { id: competition.id },
+      body: { inviteeIds: [blockedUser.id] },
+    });
+
+    await expect(readAs(blockedUser, competition)).rejects.toMatchObject({ statusCode: 404 });
+  });
+
+  test('lets a user who left and joined again submit the same session', async () => {
+    const competition = await saveTestCompetition(server, owner);
+    const params = { id: competition.id };
+    const session = buildRepSession(server.clock.now(), 40);
+    await submitAttempt(owner, competition, { session });
+    await owner.call(leaveCompetitionEndpoint, { params });
+    await owner.call(joinCompetitionEndpoint, { params });
+
+    await submitAttempt(owner, competition, { session });
+
+    expect(await readRanks(owner, competition)).toEqual([[1, 40]]);
+  });
+
   test('withdraws an invitation when the invitee blocks the owner', async () => {
     const invitee = await server.createUser();
     await makeFriends(owner, invitee);
@@ -208,8 +237,8 @@ describe('participation', () => {
   });
 });
 
-describe('the account', () => {
-  test("leaves the owner's competition working when it is deleted", async () => {
+describe("the owner's account", () => {
+  test('leaves a published competition working when it is deleted', async () => {
     const competition = await saveTestCompetition(server, owner);
     const participant = await createParticipant(server, competition);
     await submitReps(owner, competition, 50);
@@ -224,7 +253,7 @@ describe('the account', () => {
     });
   });
 
-  test('takes its drafts with it when it is deleted', async () => {
+  test('is deleted together with its drafts', async () => {
     const draft = await saveTestCompetition(server, owner, { isDraft: true });
 
     await owner.call(deleteAccountEndpoint);

@@ -9,6 +9,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connection';
+import { createPage, type Page } from '../../database/page';
 import { selectFriendIds } from '../friends';
 import { convertRowToCompetition, selectVisibleCompetitions } from './repository';
 import { isCompetitionOpenAt } from './visibility';
@@ -66,7 +67,7 @@ export async function listCompetitions(
   userId: string,
   { scope, search, sport, cursor, limit }: ListQuery,
   now: Date,
-): Promise<{ items: Competition[]; nextCursor: string | null }> {
+): Promise<Page<Competition>> {
   const sortKey = getSortKey(scope, now);
   let query = selectVisibleCompetitions(database, userId)
     .select([OWN_RANK.as('ownRank'), sortKey.as('sortKey')])
@@ -86,11 +87,13 @@ export async function listCompetitions(
     .orderBy('competitions.id')
     .limit(limit + 1)
     .execute();
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  const { items, nextCursor } = createPage(
+    rows,
+    limit,
+    (lastRow) => lastRow.sortKey.toISOString() + CURSOR_SEPARATOR + lastRow.id,
+  );
   return {
-    items: rows
-      .slice(0, limit)
-      .map((row) => ({ ...convertRowToCompetition(row, now), ownRank: row.ownRank })),
-    nextCursor: lastRow ? lastRow.sortKey.toISOString() + CURSOR_SEPARATOR + lastRow.id : null,
+    items: items.map((row) => ({ ...convertRowToCompetition(row, now), ownRank: row.ownRank })),
+    nextCursor,
   };
 }

@@ -1,7 +1,9 @@
 import type { Participant } from '@fitness/domain/competitions';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { selectDisplayName } from '../friends';
+import { createPage, type Page } from '../../database/page';
+import { isBlockedBetween, selectDisplayName } from '../friends';
 
 export interface ParticipantKey {
   competitionId: string;
@@ -21,17 +23,23 @@ export async function upsertJoinedParticipant(
     .execute();
 }
 
-/** Leaves a user who is already invited or joined unchanged. */
+/**
+ * Skips a user who is already invited or joined. It also skips a user across a block with the
+ * owner, without an error, which would reveal the block to the inviter.
+ */
 export async function insertInvitations(
   database: Database,
   competitionId: string,
   userIds: readonly string[],
 ): Promise<void> {
-  await database
-    .insertInto('competitionParticipants')
-    .values(userIds.map((userId) => ({ competitionId, userId, status: 'invited' as const })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await sql`
+    insert into competition_participants (competition_id, user_id, status)
+    select competitions.id, invitee_id, 'invited'
+    from competitions, unnest(${userIds}::uuid[]) as invitee_id
+    where competitions.id = ${competitionId}
+      and not ${isBlockedBetween(sql.ref('inviteeId'), sql.ref('competitions.ownerId'))}
+    on conflict do nothing
+  `.execute(database);
 }
 
 /** The foreign key deletes the participant's entries too. */
@@ -50,7 +58,7 @@ export async function listParticipantPage(
     limit,
     includesInvitees,
   }: { cursor?: string; limit: number; includesInvitees: boolean },
-): Promise<{ items: Participant[]; nextCursor: string | null }> {
+): Promise<Page<Participant>> {
   let query = database
     .selectFrom('competitionParticipants')
     .select(['userId as id', 'status'])
@@ -63,8 +71,7 @@ export async function listParticipantPage(
     .orderBy('userId')
     .limit(limit + 1)
     .execute();
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), nextCursor: lastRow?.id ?? null };
+  return createPage(rows, limit, (lastRow) => lastRow.id);
 }
 
 export function listParticipations(database: Database, userId: string) {

@@ -10,7 +10,7 @@ import { updateDueStates } from './repository';
  * is enqueued for each start and end. The schedule covers a clock that lags the database's.
  */
 export const updateStatesJob: Job = {
-  name: 'update_competition_states',
+  name: 'update-competition-states',
   schedule: '* * * * *',
   run: ({ database, clock }) => updateDueStates(database, clock.now()),
 };

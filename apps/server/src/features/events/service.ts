@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
+import { createPage } from '../../database/page';
 import { lockUser } from '../sync';
 import { type EventCursor, findEvent, listEvents } from './queries';
 import {
@@ -68,11 +69,9 @@ export async function searchEvents(
 ) {
   const after = cursor === undefined ? null : parseCursor(cursor);
   const events = await listEvents(database, userId, filter, { after, limit: limit + 1 });
-  const last = events.length > limit ? events[limit - 1] : undefined;
-  return {
-    items: events.slice(0, limit),
-    nextCursor: last ? [last.date, last.startTime ?? '', last.id].join(CURSOR_SEPARATOR) : null,
-  };
+  return createPage(events, limit, ({ date, startTime, id }) =>
+    [date, startTime ?? '', id].join(CURSOR_SEPARATOR),
+  );
 }
 
 async function createEvent(context: ServerContext, userId: string, id: string, input: EventInput) {

@@ -151,7 +151,7 @@ describe('a dense viewport', () => {
     expect(await countAggregatedMarkers(WORLD)).toBe(DENSE_MARKER_COUNT);
   });
 
-  it('counts a training spot once for all its days, and none under the threshold', async () => {
+  it('counts a presence cell once for all its days, and none under the threshold', async () => {
     const tallies = createLine(200).flatMap((cell, index) =>
       [0, -1].map((dayOffset) => {
         const pointCount = index % 2 === 0 ? 3 : 2;

@@ -6,6 +6,7 @@ import {
 } from '@fitness/domain/workouts';
 
 import type { ServerContext } from '../../context';
+import { createPage } from '../../database/page';
 import { findSharedWorkout, listSharedWorkouts } from './repository';
 
 type SearchEndpoint = typeof searchSharedWorkoutsEndpoint;
@@ -22,8 +23,7 @@ export async function searchSharedWorkouts(
     beforeShareNumber: cursor === undefined ? null : Number(cursor),
     limit: limit + 1,
   });
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.shareNumber) : null };
+  return createPage(rows, limit, (lastRow) => String(lastRow.shareNumber));
 }
 
 export async function getSharedWorkout(

@@ -90,18 +90,18 @@ export class LeaderboardChannel {
     await this.removeUnauthorizedSubscribers(
       [...this.deliveries.keys()].filter(({ userId }) => needsReload || changedUserIds.has(userId)),
     );
-    const board =
+    const snapshot =
       this.subscriberCount > 0
         ? await readLeaderboard(database, competitionId, clock.now())
         : undefined;
-    if (!board) {
+    if (!snapshot) {
       this.needsReload = true;
       return;
     }
     if (needsReload) this.ranking = undefined;
-    const ranking = await this.updateRanking(board.metric, [...changedUserIds]);
+    const ranking = await this.updateRanking(snapshot.metric, [...changedUserIds]);
 
-    const { leaderboard } = board;
+    const { leaderboard } = snapshot;
     const message = Buffer.from(
       serializeMessage({ type: 'leaderboard', competitionId, leaderboard }),
     );

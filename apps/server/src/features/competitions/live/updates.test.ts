@@ -69,11 +69,14 @@ describe('a subscriber', () => {
   });
 
   test('moves up when a better participant deletes their account', async () => {
-    const rival = await createParticipant(server, competition);
-    await Promise.all([submitReps(owner, competition, 40), submitReps(rival, competition, 45)]);
+    const participant = await createParticipant(server, competition);
+    await Promise.all([
+      submitReps(owner, competition, 40),
+      submitReps(participant, competition, 45),
+    ]);
     const { received } = await subscribeAs(socketServer, owner, competition.id);
 
-    await rival.call(deleteAccountEndpoint);
+    await participant.call(deleteAccountEndpoint);
 
     await expect.poll(() => received.standing?.rank, WAIT_OPTIONS).toBe(1);
   });
