@@ -2,11 +2,12 @@ import path from 'node:path';
 
 import { ConfigError } from '../apps/server/src/config';
 import { startMailInbox } from './mail-inbox/mail-inbox';
-import { DatabaseUnreachableError, getDevelopmentDatabaseUrl } from './server/databases';
+import { getDevelopmentDatabaseUrl } from './server/databases';
 import { startDevServer } from './server/dev-server';
 import { UNLIMITED_ENVIRONMENT } from './server/environment';
 import { runExpoProcesses } from './server/expo-processes';
 import { findFreePort, findLanAddress } from './server/network';
+import { runCommand } from './server/run-command';
 import { readTraceFile } from './traces/read-trace-file';
 
 const PREFERRED_PORTS = { api: 3000, inbox: 8025, metro: 8081, preview: 8082 };
@@ -81,10 +82,4 @@ async function runDevelopment(): Promise<void> {
   process.exitCode = hasFailed ? 1 : 0;
 }
 
-try {
-  await runDevelopment();
-} catch (error) {
-  if (!(error instanceof DatabaseUnreachableError || error instanceof ConfigError)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+await runCommand(runDevelopment);

@@ -12,7 +12,8 @@ import {
 import { createExerciseReference } from '@fitness/domain/exercises';
 import { createRepStep } from '@fitness/domain/workouts';
 
-import type { DemoUser } from './demo-user';
+import type { ApiUser } from '../server/api-user';
+import { saveRecordedSession } from './demo-user';
 import {
   recordBubbleGame,
   type RecordedSession,
@@ -24,11 +25,11 @@ import type { SeedContext } from './seed-context';
 const PUSH_UP_COUNTS = [38, 54, 41, 35, 32, 32, 27, 24, 21, 18];
 
 interface CompetitionPlan {
-  owner: DemoUser;
+  owner: ApiUser;
   settings: Pick<CompetitionSettings, 'title' | 'sport' | 'metric'> & Partial<CompetitionSettings>;
   remainingDayCount: number;
-  entrants: DemoUser[];
-  invitees?: DemoUser[];
+  entrants: ApiUser[];
+  invitees?: ApiUser[];
   recordAttempt: (start: Date, entrantIndex: number) => RecordedSession;
 }
 
@@ -61,7 +62,7 @@ async function seedCompetition(
   for (const [entrantIndex, entrant] of plan.entrants.entries()) {
     const attempt = plan.recordAttempt(subHours(now, 26 + entrantIndex), entrantIndex);
     await entrant.call(joinCompetitionEndpoint, { params });
-    await entrant.saveSession(attempt);
+    await saveRecordedSession(entrant, attempt);
     await entrant.call(submitEntryEndpoint, { params, body: { sessionId: attempt.session.id } });
   }
 }

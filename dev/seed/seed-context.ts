@@ -1,11 +1,11 @@
-import type { DemoUser } from './demo-user';
+import type { ApiUser } from '../server/api-user';
 
 export interface SeedContext {
   now: Date;
   /** Sets the server's clock, so that the API accepts data from past days. */
   setClock: (time: Date) => void;
-  demoUser: DemoUser;
+  demoUser: ApiUser;
   /** The first of `athletes`, and a friend of `demoUser`. */
-  organiser: DemoUser;
-  athletes: DemoUser[];
+  organiser: ApiUser;
+  athletes: ApiUser[];
 }

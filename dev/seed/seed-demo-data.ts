@@ -2,9 +2,10 @@ import { acceptFriendshipEndpoint, requestFriendshipEndpoint } from '@fitness/do
 
 import { findOrCreateUser } from '../../apps/server/src/features/auth';
 import { findRecord } from '../../apps/server/src/features/sync';
+import type { ApiUser } from '../server/api-user';
 import { type DevServer, startDevServer } from '../server/dev-server';
 import { UNLIMITED_ENVIRONMENT } from '../server/environment';
-import { createDemoUser, type DemoUser } from './demo-user';
+import { createDemoUser, saveRecordedSession } from './demo-user';
 import { generateHistory } from './sample-history';
 import { createSampleWorkouts } from './sample-workouts';
 import { seedCompetitions } from './seed-competitions';
@@ -14,7 +15,7 @@ import { seedMap } from './seed-map';
 export const DEMO_EMAIL = 'demo@example.com';
 const FRIEND_COUNT = 4;
 
-function createAthlete(server: DevServer, letter: string): Promise<DemoUser> {
+function createAthlete(server: DevServer, letter: string): Promise<ApiUser> {
   return createDemoUser(server, `athlete-${letter.toLowerCase()}@example.com`, `Athlete ${letter}`);
 }
 
@@ -22,7 +23,7 @@ async function seedTraining({ now, demoUser, organiser }: SeedContext): Promise<
   const workouts = createSampleWorkouts();
   for (const workout of workouts) await demoUser.saveRecord('workouts', workout);
   for (const recordedSession of generateHistory(workouts, now))
-    await demoUser.saveSession(recordedSession);
+    await saveRecordedSession(demoUser, recordedSession);
   for (const workout of createSampleWorkouts())
     await organiser.saveRecord('workouts', { ...workout, isPublic: true });
 }

@@ -10,11 +10,11 @@ import {
   createCompetition,
   enterSession,
   joinCompetition,
-  makeFriends,
   movePeriod,
 } from '../e2e/support/competitions';
 import { waitForMap } from '../e2e/support/map';
 import { buildStep, buildStepResult, buildWorkout } from '../factories';
+import { makeFriends } from '../server/make-friends';
 import { captureState, scrollScreen } from './capture';
 
 const addHours = (hourCount: number) => addMs(new Date(), hourCount * HOUR_MS);

@@ -1,7 +1,7 @@
 import { blockUserEndpoint, requestFriendshipEndpoint } from '@fitness/domain/friends';
 
 import { expect, openApp, pressButton, test } from '../e2e/fixtures';
-import { makeFriends } from '../e2e/support/competitions';
+import { makeFriends } from '../server/make-friends';
 import { captureState } from './capture';
 
 test('friends', async ({ page, createUser }) => {

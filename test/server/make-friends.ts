@@ -1,8 +1,16 @@
+import type { Endpoint, EndpointInput } from '@fitness/domain/api';
 import { acceptFriendshipEndpoint, requestFriendshipEndpoint } from '@fitness/domain/friends';
 
-import type { TestUser } from './test-user';
+import type { ApiUser } from '../../dev/server/api-user';
 
-export async function makeFriends(requester: TestUser, recipient: TestUser): Promise<void> {
+type Caller = Pick<ApiUser, 'id' | 'friendCode'> & {
+  call<Definition extends Endpoint>(
+    endpoint: Definition,
+    input: EndpointInput<Definition>,
+  ): Promise<unknown>;
+};
+
+export async function makeFriends(requester: Caller, recipient: Caller): Promise<void> {
   await requester.call(requestFriendshipEndpoint, { body: { friendCode: recipient.friendCode } });
   await recipient.call(acceptFriendshipEndpoint, { params: { id: requester.id } });
 }

@@ -4,6 +4,7 @@ import {
   type EndpointInput,
   type EndpointResponse,
   type ErrorResponse,
+  formatRequestPath,
 } from '@fitness/domain/api';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 
@@ -31,23 +32,11 @@ export interface TestClient {
   ): Promise<LightMyRequestResponse>;
 }
 
-export function formatUrl(path: string, { params = {}, query = {} }: RequestInput): string {
-  const parameterValues = params as Record<string, unknown>;
-  const pathname = path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(String(parameterValues[name])),
-  );
-  const searchParams = new URLSearchParams();
-  for (const [name, value] of Object.entries(query as object)) {
-    if (value !== undefined) searchParams.append(name, String(value));
-  }
-  return searchParams.size > 0 ? `${pathname}?${searchParams}` : pathname;
-}
-
 export function createTestClient(app: FastifyInstance, getAccessToken?: () => string): TestClient {
   const send: TestClient['send'] = ({ method, path }, input = {}) =>
     app.inject({
       method,
-      url: formatUrl(path, input),
+      url: formatRequestPath(path, input),
       headers: {
         ...(getAccessToken && { authorization: `Bearer ${getAccessToken()}` }),
         ...(input.body !== undefined && { 'content-type': 'application/json' }),

@@ -6,7 +6,6 @@ import {
   saveCompetitionEndpoint,
   submitEntryEndpoint,
 } from '@fitness/domain/competitions';
-import { acceptFriendshipEndpoint, requestFriendshipEndpoint } from '@fitness/domain/friends';
 import type { Session } from '@fitness/domain/sessions';
 
 import { buildCompetitionSettings, HOUR_MS } from '../../competition-factories';
@@ -56,9 +55,4 @@ export async function enterSession(user: TestUser, id: string, session: Session)
   await joinCompetition(user, id);
   await user.saveRecord('sessions', session);
   await user.call(submitEntryEndpoint, { params: { id }, body: { sessionId: session.id } });
-}
-
-export async function makeFriends(requester: TestUser, recipient: TestUser): Promise<void> {
-  await requester.call(requestFriendshipEndpoint, { body: { friendCode: recipient.friendCode } });
-  await recipient.call(acceptFriendshipEndpoint, { params: { id: requester.id } });
 }

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Endpoint, EndpointInput } from '@fitness/domain/api';
 import type { Profile } from '@fitness/domain/profile';
-import type { SyncRecord, SyncTable } from '@fitness/domain/sync';
+import type { SyncTable } from '@fitness/domain/sync';
 
-import { callEndpoint } from '../../../apps/mobile/src/data/api/call-endpoint';
-import { createHttpTransport } from '../../../apps/mobile/src/data/api/http-transport';
 import { createTokenPair, findOrCreateUser } from '../../../apps/server/src/features/auth';
-import { saveRecord } from '../../../apps/server/src/features/sync';
+import { listRecords } from '../../../apps/server/src/features/sync';
+import { createApiUser } from '../../../dev/server/api-user';
 import { buildProfile } from '../../factories';
 import type { ThrowawayStack } from '../../server/throwaway-stack';
 
@@ -24,34 +22,19 @@ export async function listStoredRecords<Table extends SyncTable>(
   table: Table,
 ) {
   const { id } = await findOrCreateUser(stack.context, email);
-  const rows = await stack.context.database
-    .selectFrom(table as SyncTable)
-    .select('document')
-    .where('userId', '=', id)
-    .where('document', 'is not', null)
-    .orderBy('revision')
-    .execute();
-  return rows.map((row) => row.document as SyncRecord<Table>);
+  return listRecords(stack.context.database, table, id);
 }
 
 /** Creates an account that has finished Onboarding. */
 export async function createTestUser(stack: ThrowawayStack, profileFields: Partial<Profile> = {}) {
-  const { context } = stack;
-  const user = await findOrCreateUser(context, generateEmail());
-  const tokens = await createTokenPair(context, user.id);
-  const transport = createHttpTransport(stack.url);
-  const profile = buildProfile({ id: user.id, displayName: 'Athlete A', ...profileFields });
-  await saveRecord(context.database, 'profiles', user.id, profile);
+  const profile = buildProfile({ displayName: 'Athlete A', ...profileFields });
+  const apiUser = await createApiUser(stack, generateEmail(), profile);
+  const { id, email, friendCode } = apiUser;
+  const tokens = await createTokenPair(stack.context, id);
 
   return {
-    ...user,
-    credentials: { user, tokens },
-    call: <Definition extends Endpoint>(endpoint: Definition, input: EndpointInput<Definition>) =>
-      callEndpoint(transport, endpoint, input, { accessToken: tokens.accessToken }),
-    /** Stores the record on the server. The app pulls it when it starts. */
-    saveRecord: <Table extends SyncTable>(table: Table, record: SyncRecord<Table>) =>
-      saveRecord(context.database, table, user.id, record),
-    listRecords: <Table extends SyncTable>(table: Table) =>
-      listStoredRecords(stack, user.email, table),
+    ...apiUser,
+    credentials: { user: { id, email, friendCode }, tokens },
+    listRecords: <Table extends SyncTable>(table: Table) => listStoredRecords(stack, email, table),
   };
 }

@@ -1,6 +1,6 @@
 import { pushWritesEndpoint } from '@fitness/domain/sync';
 
-import { listRejectedWrites, retryRejectedWrite } from '../../../apps/mobile/src/data/sync/outbox';
+import { listRejectedWrites } from '../../../apps/mobile/src/data/sync/outbox';
 import type { HttpRequest } from '../../../apps/mobile/src/services/transport';
 import { buildBookmark } from '../../factories';
 import {
@@ -210,7 +210,7 @@ describe('refused write', () => {
     await saveBookmark();
     phone.intercept(null);
 
-    retryRejectedWrite(phone.account.store, 'bookmarks', bookmark.id);
+    phone.account.store.enqueueWrite('bookmarks', bookmark.id);
     await advanceTimers();
 
     expect(phone.listServerBookmarks()).toEqual([bookmark]);

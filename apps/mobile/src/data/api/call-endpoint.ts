@@ -4,6 +4,7 @@ import {
   type EndpointInput,
   type EndpointResponse,
   errorResponseSchema,
+  formatRequestPath,
 } from '@fitness/domain/api';
 
 import type { HttpRequest, HttpResponse, Transport } from '../../services/transport';
@@ -21,20 +22,9 @@ export interface RequestOptions {
 }
 
 interface RequestParts {
-  params?: Record<string, unknown>;
-  query?: Record<string, unknown>;
+  params?: unknown;
+  query?: unknown;
   body?: unknown;
-}
-
-function buildPath(pathPattern: string, { params = {}, query = {} }: RequestParts): string {
-  const path = pathPattern.replace(/:(\w+)/g, (_match, name: string) =>
-    encodeURIComponent(String(params[name])),
-  );
-  const queryString = Object.entries(query)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
-    .join('&');
-  return queryString === '' ? path : `${path}?${queryString}`;
 }
 
 async function sendWithTimeout(
@@ -92,7 +82,7 @@ export async function callEndpoint<Definition extends Endpoint>(
   const hasBody = parts.body !== undefined;
   const request = {
     method: endpoint.method,
-    path: buildPath(endpoint.path, parts),
+    path: formatRequestPath(endpoint.path, parts),
     headers: {
       ...(hasBody && { 'content-type': 'application/json' }),
       ...(accessToken !== undefined && { authorization: `Bearer ${accessToken}` }),

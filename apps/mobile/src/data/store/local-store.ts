@@ -44,14 +44,19 @@ export function createLocalStore(database: SqlDatabase) {
     notifyChange(table);
   }
 
+  /** Queues the record's current document under a new sequence number, and clears a rejection. */
+  function enqueueWrite(table: SyncTable, recordId: string): void {
+    database.run('INSERT OR REPLACE INTO outbox (table_name, record_id) VALUES (?, ?)', [
+      table,
+      recordId,
+    ]);
+    notifyChange('outbox');
+  }
+
   function writeWithOutboxRow(table: SyncTable, recordId: string, document: object | null): void {
     runStoreTransaction(() => {
       writeDocument(table, recordId, document);
-      database.run('INSERT OR REPLACE INTO outbox (table_name, record_id) VALUES (?, ?)', [
-        table,
-        recordId,
-      ]);
-      notifyChange('outbox');
+      enqueueWrite(table, recordId);
     });
   }
 
@@ -74,6 +79,7 @@ export function createLocalStore(database: SqlDatabase) {
     subscribe: changeTracker.subscribe,
     getVersion: changeTracker.getVersion,
     writeDocument,
+    enqueueWrite,
     list,
 
     get<Table extends SyncTable>(table: Table, recordId: string): SyncRecord<Table> | null {

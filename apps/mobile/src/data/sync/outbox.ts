@@ -1,9 +1,4 @@
-import {
-  MAX_PUSH_WRITE_COUNT,
-  type SyncRejection,
-  type SyncTable,
-  type SyncWrite,
-} from '@fitness/domain/sync';
+import { MAX_PUSH_WRITE_COUNT, type SyncRejection, type SyncWrite } from '@fitness/domain/sync';
 
 import type { LocalStore } from '../store/local-store';
 
@@ -67,13 +62,4 @@ export function listRejectedWrites(store: LocalStore): RejectedWrite[] {
     `SELECT ${OUTBOX_COLUMNS}, error_code AS errorCode, error_message AS message
      FROM outbox WHERE error_code IS NOT NULL ORDER BY sequence_number`,
   );
-}
-
-/** Queues a rejected write again, under a new sequence number. */
-export function retryRejectedWrite(store: LocalStore, table: SyncTable, recordId: string): void {
-  store.database.run('INSERT OR REPLACE INTO outbox (table_name, record_id) VALUES (?, ?)', [
-    table,
-    recordId,
-  ]);
-  store.notifyChange('outbox');
 }
