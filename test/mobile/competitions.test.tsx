@@ -222,6 +222,19 @@ describe('Friends', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('announces an incoming request on Home', async () => {
+    phone.backend.friends.saveFriendship({
+      requesterId: addAthlete(phone, 'Athlete B').id,
+      recipientId: phone.user.id,
+      status: 'pending',
+    });
+    await phone.launchApp('/');
+
+    await pressControl('1 friend request, From Athlete B');
+
+    expect(await screen.findByRole('button', { name: 'Accept Athlete B' })).toBeOnTheScreen();
+  });
+
   test('moves a blocked friend to the blocked list', async () => {
     const requesterId = addAthlete(phone, 'Athlete B').id;
     phone.backend.friends.saveFriendship({

@@ -56,6 +56,13 @@ test('updates the totals after a step is corrected', async () => {
   expect(screen.getByLabelText('Tonnage: 80 kg')).toBeOnTheScreen();
 });
 
+test('returns to Home with Done right after the session', async () => {
+  await openSummary({ ...buildRun(1, 9), endedAt: new Date().toISOString() });
+  await pressControl('Done');
+
+  expect(await screen.findByRole('button', { name: 'Quick session' })).toBeOnTheScreen();
+});
+
 test('deletes a session after a confirmation', async () => {
   const phone = await openSummary(buildRun(1, 9));
   await pressControl('Delete session');

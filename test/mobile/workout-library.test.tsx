@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { blockUserEndpoint } from '@fitness/domain/friends';
 import type { Workout } from '@fitness/domain/workouts';
 
-import { buildProfile, buildSession, buildWorkout } from '../factories';
+import { buildProfile, buildSession, buildStep, buildWorkout } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 
@@ -97,6 +97,18 @@ describe("the detail of the user's own workout", () => {
     await pressControl('Make it harder');
 
     expect(screen.getByLabelText('Step 1: Squat, 10 reps, adapted to 11 reps')).toBeOnTheScreen();
+  });
+
+  it('shows the planned reps as the target of a timed lift', async () => {
+    const step = buildStep({
+      exerciseId: 'deadlift',
+      targetReps: null,
+      targetSec: 30,
+      plannedRepCount: 5,
+    });
+    await openOwnWorkout({ steps: [step] });
+
+    expect(screen.getByLabelText('Step 1: Deadlift, 5 reps')).toBeOnTheScreen();
   });
 
   it('starts a session of the workout', async () => {

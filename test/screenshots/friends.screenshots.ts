@@ -26,7 +26,7 @@ test('friends', async ({ page, createUser }) => {
   });
   await user.call(blockUserEndpoint, { params: { id: (await createAthlete('F')).id } });
   await page.reload();
-  await expect(page.getByText('Athlete D')).toBeVisible({ timeout: 15_000 });
+  await expect(page.getByRole('button', { name: 'Accept Athlete D' })).toBeVisible();
   await captureState(page, 'friends--populated', ['small']);
 
   await pressButton(page, 'More options for Athlete B');
