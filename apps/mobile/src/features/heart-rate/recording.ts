@@ -37,8 +37,12 @@ export function useRecordHeartRate(
     if (sessionId === undefined || startedAtMs === undefined) return;
     return readings.subscribe((reading) => {
       const offsetMs = Math.round(Date.now() - startedAtMs);
-      if (reading.status === 'live' && offsetMs >= 0) {
+      if (reading.status !== 'live' || offsetMs < 0) return;
+      try {
         insertSample(store, sessionId, { offsetMs, bpm: reading.bpm });
+      } catch (error) {
+        // An error that reaches the Bluetooth callback would crash the app in mid-session.
+        console.warn(`failed to store the heart-rate sample at offsetMs ${offsetMs}`, error);
       }
     });
   }, [readings, store, sessionId, startedAtMs]);

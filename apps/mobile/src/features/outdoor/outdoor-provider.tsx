@@ -86,7 +86,13 @@ export function OutdoorProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!isRecording) return;
-    const timer = setInterval(() => writeHeartbeat(store), HEARTBEAT_INTERVAL_MS);
+    const timer = setInterval(() => {
+      try {
+        writeHeartbeat(store);
+      } catch (error) {
+        console.warn('failed to write the recording heartbeat', error);
+      }
+    }, HEARTBEAT_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [store, isRecording]);
 
