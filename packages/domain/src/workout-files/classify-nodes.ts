@@ -85,7 +85,7 @@ export function isKnownSection({ field, value }: Pair): boolean {
   switch (field) {
     case 'steps':
       return !isBlank(value) && !/^\d+$/.test(getText(value));
-    case 'bookend':
+    case 'unrepeatedSection':
       return !isBlank(value) && !/^(true|false|yes|no|none)$/i.test(getText(value));
     case 'interleaved':
     case 'rounds':
@@ -129,7 +129,7 @@ export function isWorkout(pairs: readonly Pair[]): boolean {
     if (pair.field === null) return hasRounds && isExerciseList(pair.value);
     if (hasField(pair, SETTINGS_FIELDS) && getPairs(pair.value).some(isKnownSection)) return true;
     // A list of sets makes an exercise, and a warm-up in words can belong to a whole plan.
-    if (pair.field === 'sets' || (pair.field === 'bookend' && pair.value.kind === 'text'))
+    if (pair.field === 'sets' || (pair.field === 'unrepeatedSection' && pair.value.kind === 'text'))
       return false;
     return isKnownSection(pair) && !holdsWorkouts(pair.value);
   });

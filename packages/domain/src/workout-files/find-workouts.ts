@@ -104,7 +104,7 @@ function findInPair(pair: Pair, outerName: string, scope: Scope): WorkoutSource[
     );
   }
 
-  const isNamingKey = hasField(pair, [null, 'bookend']) && !WRAPPER_KEY_PATTERN.test(key);
+  const isNamingKey = hasField(pair, [null, 'unrepeatedSection']) && !WRAPPER_KEY_PATTERN.test(key);
   const name = isNamingKey ? humanizeName(key) : outerName;
   if (field === null && DAY_KEY_PATTERN.test(key)) return findListedWorkouts(value, name, scope);
   // The key can be a heading such as "3 rounds" or "AMRAP 20 min", so the pair stays whole.

@@ -28,7 +28,7 @@ const WRAPPER_FIELDS: (Field | null)[] = [
   'exercise',
   'rounds',
   'interleaved',
-  'bookend',
+  'unrepeatedSection',
   'rest',
   'work',
   'repIncrement',
@@ -36,7 +36,7 @@ const WRAPPER_FIELDS: (Field | null)[] = [
   'amrap',
 ];
 /** The wrapper keys that also name the entry. */
-const NAMING_FIELDS: (Field | null)[] = [null, 'bookend', 'rest', 'tabata', 'amrap'];
+const NAMING_FIELDS: (Field | null)[] = [null, 'unrepeatedSection', 'rest', 'tabata', 'amrap'];
 /** An entry with one of these fields is not named by its first key. */
 const IDENTIFYING_FIELDS: Field[] = ['name', 'exercise', 'exerciseReference', 'steps'];
 const ATTRIBUTE_FIELDS: Field[] = ['sets', 'reps', 'duration', 'weight', 'rest', 'metadata'];
@@ -88,7 +88,7 @@ function expandNamedPair(pair: Pair): Pair[] {
     const pairs = expandText(value.text, lineNumber);
     // The value names the exercise in `Warm-up: 5 min jog` and `A1: 10 squats`.
     const isNamedByValue =
-      field === 'bookend' ||
+      field === 'unrepeatedSection' ||
       (isCatalogueName(findText(pairs, 'name') ?? '') && !isCatalogueName(key));
     return isNamedByValue ? [...pairs, ...namePairs] : [...namePairs, ...pairs];
   }
@@ -113,7 +113,7 @@ function findNamedPair(pairs: readonly Pair[]): Pair | undefined {
   if (holdsFields && !isQuantity(value))
     return hasField(firstPair, WRAPPER_FIELDS) ? firstPair : undefined;
 
-  if (!hasField(firstPair, [null, 'bookend'])) return undefined;
+  if (!hasField(firstPair, [null, 'unrepeatedSection'])) return undefined;
   const isIdentified = IDENTIFYING_FIELDS.some((field) => findPair(pairs, field));
   // In `{power: 90, duration: 60}` the first key is an attribute of an interval.
   const isAttribute = hasTarget(pairs) && !isBlank(value);

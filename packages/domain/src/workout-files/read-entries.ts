@@ -28,7 +28,7 @@ const GENERIC_TYPE_PATTERN =
   /^(work|active|exercise|timed?|reps?|duration|interval|strength|normal|working)$/i;
 const ORDINAL_KEY_PATTERN = /^(set|round)$/i;
 /** The fields that hold the entries of a group. */
-const GROUP_FIELDS: Field[] = ['steps', 'interleaved', 'rounds', 'bookend'];
+const GROUP_FIELDS: Field[] = ['steps', 'interleaved', 'rounds', 'unrepeatedSection'];
 /** The fields that hold the parts of one exercise. */
 const PART_FIELDS: Field[] = ['sets', 'phases'];
 
@@ -60,7 +60,7 @@ function listEntryNodes(node: TreeNode): TreeNode[] {
     return node.text.split(',').map((name) => createTextNode(name.trim(), node.lineNumber));
   const pairs = getPairs(node).filter(({ field }) => field !== 'metadata');
   const isNameMap =
-    pairs.length > 1 && pairs.every((pair) => hasField(pair, [null, 'rest', 'bookend']));
+    pairs.length > 1 && pairs.every((pair) => hasField(pair, [null, 'rest', 'unrepeatedSection']));
   return isNameMap ? pairs.map((pair) => createMapNode([pair], pair.lineNumber)) : [node];
 }
 

@@ -14,7 +14,7 @@ import {
   type TreeNode,
 } from './tree';
 
-const isBookend = ({ field }: Pair) => field === 'bookend';
+const isUnrepeated = ({ field }: Pair) => field === 'unrepeatedSection';
 
 /** Separates the pairs that hold a workout's entries from those that describe it. */
 export function splitSections(ownPairs: readonly Pair[]): { settings: Pair[]; sections: Pair[] } {
@@ -27,7 +27,7 @@ export function splitSections(ownPairs: readonly Pair[]): { settings: Pair[]; se
     (isKnownSection(pair) || isUnknownSection(pair) ? sections : settings).push(pair);
 
   // A heading such as `AMRAP 20 min` over the only main section gives the workout's format.
-  const [main, ...otherMains] = sections.filter((pair) => !isBookend(pair));
+  const [main, ...otherMains] = sections.filter((pair) => !isUnrepeated(pair));
   if (main === undefined || otherMains.length > 0 || !/amrap|tabata/i.test(main.key))
     return { settings, sections };
   return {
@@ -84,7 +84,7 @@ export function readSections(
   format: FormatSettings,
   scope: Scope,
 ): Item[] {
-  function readBookend(section: Pair): Item[] {
+  function readUnrepeated(section: Pair): Item[] {
     if (format.format === 'standard')
       return readEntries(getSectionNode(section), { ...scope, defaults: [] }).flat();
     scope.skipEntry(
@@ -95,15 +95,15 @@ export function readSections(
   }
 
   const isWarmUp = ({ key }: Pair) => /warm/i.test(key);
-  const bookends = sections.filter(isBookend);
+  const unrepeatedSections = sections.filter(isUnrepeated);
   return [
-    ...bookends.filter(isWarmUp).flatMap(readBookend),
+    ...unrepeatedSections.filter(isWarmUp).flatMap(readUnrepeated),
     ...readMainSections(
-      sections.filter((pair) => !isBookend(pair)),
+      sections.filter((pair) => !isUnrepeated(pair)),
       settings,
       format,
       scope,
     ),
-    ...bookends.filter((pair) => !isWarmUp(pair)).flatMap(readBookend),
+    ...unrepeatedSections.filter((pair) => !isWarmUp(pair)).flatMap(readUnrepeated),
   ];
 }

@@ -3,7 +3,7 @@ import { readRepeatCount, readRestSec } from './read-values';
 import { findPair, findText, getText, hasField, type Pair } from './tree';
 
 /** How a workout or a group repeats its entries. */
-export interface RoundSettings {
+interface RoundSettings {
   roundCount: number;
   roundRestPair: Pair | undefined;
   /** The pairs that its exercises inherit. */

@@ -5,7 +5,7 @@ const SYNONYMS = {
     'workouts days sessions routines weeks mesocycles microcycles plans programs schedule trainings wods',
   steps:
     'steps exercises exerciselist movements moves activities items drills lifts blocks sections segments parts stations intervals main mainset mainworkout sequence entries übungen ejercicios exercices',
-  bookend: 'warmup cooldown finisher',
+  unrepeatedSection: 'warmup cooldown finisher',
   interleaved: 'superset supersets circuit circuits giantset triset',
   phases: 'zones intervalphases ramp',
   groupId: 'group supersetid supersetgroup supersetgroupid circuitid groupid',
