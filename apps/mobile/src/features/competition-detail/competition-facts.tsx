@@ -12,7 +12,7 @@ import { formatCount, formatDate, formatTime } from '../../ui/format';
 import { ListGroup, ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { SPORT_APPEARANCES } from '../../ui/sport-appearance';
-import { describeRules } from '../competitions';
+import { describeGoal, describeRules } from '../competitions';
 import { LocationPreview } from '../geography';
 import { describeLinkedWorkout, LinkedWorkoutSheet } from './linked-workout-sheet';
 import { ParticipantsSheet } from './participants-sheet';
@@ -43,8 +43,8 @@ export function CompetitionFacts({ competition }: { competition: Competition }) 
         <ListRow
           icon={sport.icon}
           iconColor={sport.color}
-          title={describeRules(competition, distanceUnit)}
-          subtitle="Your best attempt counts"
+          title={describeGoal(competition, distanceUnit)}
+          subtitle={`${describeRules(competition, distanceUnit)} Your best attempt counts.`}
         />
         {workout && (
           <ListRow

@@ -71,7 +71,7 @@ function EmptyList({ scope, onBrowsePublic }: { scope: ListScope; onBrowsePublic
           onPress={openCompetitionEditor}
         />
       )}
-      {scope === 'mine' && <Button label="Browse public competitions" onPress={onBrowsePublic} />}
+      {scope === 'mine' && <Button label="Find one to join" onPress={onBrowsePublic} />}
     </EmptyState>
   );
 }
