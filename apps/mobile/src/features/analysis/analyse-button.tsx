@@ -66,7 +66,7 @@ function AnalysisFailure({ error, onRetry }: { error: unknown; onRetry: () => vo
 }
 
 /** Runs an analysis and shows its result in a sheet. */
-export function AnalyseButton({ isCompact }: { isCompact?: boolean }) {
+export function AnalyseButton(layoutProps: { isCompact?: boolean; isFlexible?: boolean }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const missingSessionCount = useLocalQuery(['sessions'], countMissingSessions);
   const run = useRunAnalysis();
@@ -99,7 +99,7 @@ export function AnalyseButton({ isCompact }: { isCompact?: boolean }) {
 
   return (
     <>
-      <Button label="Analyse with AI" icon={Sparkles} isCompact={isCompact} onPress={openSheet} />
+      <Button label="Analyse with AI" icon={Sparkles} {...layoutProps} onPress={openSheet} />
       {isSheetOpen && (
         <Sheet title="Analysis" onClose={() => setIsSheetOpen(false)}>
           {renderContent()}

@@ -2,23 +2,21 @@ import { format } from 'date-fns/format';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Share from 'lucide-react-native/icons/share';
 
-import { computeSpeedMps, formatGpx } from '@fitness/domain/routes';
+import { formatGpx } from '@fitness/domain/routes';
 import type { Recording, Session } from '@fitness/domain/sessions';
 
 import { useProfile, useRecord } from '../../data/hooks';
 import { useServices } from '../../services/services-context';
-import { formatClock, getDistanceQuantity } from '../../ui/format';
 import { ListGroup, ListRow } from '../../ui/list-row';
-import { MetricCard } from '../../ui/metric';
 import { Notice } from '../../ui/notice';
 import { SPORT_APPEARANCES } from '../../ui/sport-appearance';
-import { Column, Row } from '../../ui/stack';
+import { Column } from '../../ui/stack';
 import { useShowToast } from '../../ui/toast';
 import { RouteMap } from '../geography';
-import { getRateQuantity, SPORT_TEXTS } from './route-format';
+import { SPORT_TEXTS } from './route-format';
 import { SplitList } from './split-list';
 
-/** The distance, duration, average pace or speed, map, splits and GPX export of a run or ride. */
+/** The map, splits and GPX export of a run or ride. */
 export function RouteSummaryCard({ session }: { session: Session }) {
   const { files } = useServices();
   const { distanceUnit } = useProfile();
@@ -27,22 +25,18 @@ export function RouteSummaryCard({ session }: { session: Session }) {
   const { sport } = session;
   if (session.kind !== 'outdoor' || (sport !== 'running' && sport !== 'cycling')) return null;
 
-  const { noun, averageRateLabel } = SPORT_TEXTS[sport];
+  const { noun } = SPORT_TEXTS[sport];
   const { color } = SPORT_APPEARANCES[sport];
-  const distanceM = session.distanceM ?? 0;
-  const durationCard = <MetricCard label="Duration" value={formatClock(session.activeSec)} />;
-  if (distanceM === 0) {
+  if (!session.distanceM) {
     return (
-      <Column>
-        <Row>{durationCard}</Row>
-        <Notice
-          icon={MapPinOff}
-          title="No route"
-          message={`GPS recorded no movement during this ${noun}.`}
-        />
-      </Column>
+      <Notice
+        icon={MapPinOff}
+        title="No route"
+        message={`GPS recorded no movement during this ${noun}.`}
+      />
     );
   }
+  if (recording === null) return null;
 
   function exportGpx(routeRecording: Recording) {
     const name = `${noun}-${format(session.startedAt, 'yyyy-MM-dd-HHmm')}.gpx`;
@@ -55,40 +49,19 @@ export function RouteSummaryCard({ session }: { session: Session }) {
       .catch(() => showToast('Could not export the route. Try again.', 'error'));
   }
 
-  const averageRate = getRateQuantity(
-    sport,
-    computeSpeedMps(distanceM, session.activeSec * 1000),
-    distanceUnit,
-  );
   return (
     <Column>
-      <Row>
-        <MetricCard
-          label="Distance"
-          size="numberLarge"
-          color={color}
-          {...getDistanceQuantity(distanceM, distanceUnit)}
+      <RouteMap routePoints={recording.routePoints} color={color} />
+      <SplitList routePoints={recording.routePoints} sport={sport} unit={distanceUnit} />
+      <ListGroup>
+        <ListRow
+          title="Export GPX"
+          subtitle="Use this route in another app"
+          icon={Share}
+          iconColor={color}
+          onPress={() => exportGpx(recording)}
         />
-      </Row>
-      <Row align="stretch">
-        {durationCard}
-        <MetricCard label={averageRateLabel} {...averageRate} />
-      </Row>
-      {recording && (
-        <>
-          <RouteMap routePoints={recording.routePoints} color={color} />
-          <SplitList routePoints={recording.routePoints} sport={sport} unit={distanceUnit} />
-          <ListGroup>
-            <ListRow
-              title="Export GPX"
-              subtitle="Use this route in another app"
-              icon={Share}
-              iconColor={color}
-              onPress={() => exportGpx(recording)}
-            />
-          </ListGroup>
-        </>
-      )}
+      </ListGroup>
     </Column>
   );
 }

@@ -14,14 +14,14 @@ import { formatPastDate, formatTime } from '../../ui/format';
 import { TitleHeader } from '../../ui/header';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
-import { Column, Row } from '../../ui/stack';
+import { Row } from '../../ui/stack';
 import { colors } from '../../ui/tokens';
 import { UnsyncedBadge } from '../../ui/unsynced-badge';
 import { AnalyseButton } from '../analysis';
 import { GAME_MODE_TEXTS } from '../bubble';
 import { SubmitToCompetitionButton } from '../competitions';
 import { useDeleteSession } from '../history';
-import { RouteSummaryCard } from '../outdoor';
+import { RouteSummaryCard, RouteTotals } from '../outdoor';
 import { usePersonalRecords } from '../records';
 import { BubbleResult } from './bubble-result';
 import { Confetti } from './confetti';
@@ -59,9 +59,7 @@ function FinishedSummary({ session, onDelete }: { session: Session; onDelete: ()
             </Row>
             <SubmitToCompetitionButton session={session} />
             <Row gap={10}>
-              <Column isFlexible>
-                <AnalyseButton />
-              </Column>
+              <AnalyseButton isFlexible />
               {hasJustEnded && (
                 <Button label="Done" variant="light" onPress={() => router.dismissTo('/')} />
               )}
@@ -73,6 +71,7 @@ function FinishedSummary({ session, onDelete }: { session: Session; onDelete: ()
         {session.gameMode !== null && (
           <BubbleResult session={session} gameMode={session.gameMode} />
         )}
+        <RouteTotals session={session} />
         {records.length > 0 && <NewRecordsCard records={records} />}
         <ProgressionCard session={session} />
         <RouteSummaryCard session={session} />
