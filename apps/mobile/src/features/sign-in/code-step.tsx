@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_DELAY_SEC } from '@fitness/domain/auth';
 
@@ -28,6 +28,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     SIGN_IN_CODE_RESEND_DELAY_SEC - Math.floor((now.getTime() - sentAt.getTime()) / 1000);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
