@@ -54,6 +54,16 @@ describe('hands-free flow', () => {
     ]);
   });
 
+  test('counts the last rep of a step once when the same exercise follows without a rest', async () => {
+    const steps = [2, 10].map((targetReps) =>
+      buildStep({ exerciseId: 'push-up', targetReps, restSec: 0 }),
+    );
+    await startWorkout(phone, buildWorkout({ steps }));
+    await performReps(phone, 'push-up', 5);
+
+    expect(screen.getByLabelText('3 of 10 reps')).toBeOnTheScreen();
+  });
+
   test('asks the user to step into view', async () => {
     await startQuickSquats(phone);
     await act(async () => phone.fakes.camera.leaveView());

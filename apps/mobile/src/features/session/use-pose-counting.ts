@@ -28,11 +28,11 @@ export function usePoseCounting(runner: SessionRunner, onFormCue: (cue: FormCue)
   useEffect(
     () =>
       runner.subscribe(({ previousView, view }) => {
-        if (
-          view.stepIndex === previousView.stepIndex &&
-          view.isCountingReps === previousView.isCountingReps
-        )
-          return;
+        // A rep registers before it ends, so a new counter could count the rest of it again.
+        const isSameMovement =
+          view.upcomingStep.exerciseId === previousView.upcomingStep.exerciseId &&
+          view.isCountingReps === previousView.isCountingReps;
+        if (isSameMovement) return;
         counterRef.current = null;
         framingRef.current = null;
         setFraming(null);
