@@ -5,6 +5,8 @@ const MAX_LINE_LENGTH = 300;
 
 const DURATION = String.raw`(?:${CLOCK}(?:\s*min\b)?|${NUMBER}${RANGE_END}?\s*${TIME_UNIT}(?:\s*${NUMBER}\s*${TIME_UNIT})?)`;
 const COUNTS = String.raw`\d+(?:(?:\s*[,/]\s*\d+)+|${RANGE_END}+|\+)?(?![\d.,]*\d)(?!\s*${DISTANCE_UNIT}|%)`;
+/** Starts the name of a stretch, and is no list of reps. */
+const ANGLE_NAME = '90[/-]90';
 const TIMES = String.raw`(?:\bx|×)`;
 
 /**
@@ -12,10 +14,11 @@ const TIMES = String.raw`(?:\bx|×)`;
  * A key takes its first match only, except `notes`.
  */
 const EXTRACTIONS: [key: string, source: string][] = [
-  // "A1. ", "RPE 8", "75%", "tempo 3-1-1"
+  // "A1. ", "RPE 8", "75%", "tempo 3-1-1", the end of "3x20, 10 each side"
   ['notes', String.raw`^([a-z]?\d{1,2}[.)]\s+|[a-z]\d?[.):]\s+)`],
   ['notes', String.raw`(@?\s*(?:rpe|rir)\s*${NUMBER}|@?\s*${NUMBER}\s*%(?:\s*(?:of\s*)?1rm)?)`],
   ['notes', String.raw`\b(tempo:?\s*\d(?:[-/:]?[\dx]){2,3})\b`],
+  ['notes', String.raw`(,(?<=[x×]\s*\d+,)\s*\d+\s*(?:each|per)\s+(?:side|leg|arm))`],
   // "rest 60 s", "60 s rest"
   ['rest', String.raw`\b(?:rest|pause|break)\b(?:\s+for)?[\s:]*(${DURATION}|\d+\b(?!\s*[x×]))`],
   ['rest', String.raw`(?:with\s+)?(${DURATION})\s*(?:of\s+)?(?:rest|pause|break|off)\b`],
@@ -35,8 +38,11 @@ const EXTRACTIONS: [key: string, source: string][] = [
   ['reps', String.raw`${TIMES}\s*(${COUNTS})`],
   ['reps', String.raw`(?:^|[\s:(])(${COUNTS})\s*(?:x\b|×)`],
   // "10 squats", "Squat 10"
-  ['amount', String.raw`^\s*(${COUNTS})(?=\s|$)`],
-  ['amount', String.raw`(?:^|[\s:(])(${COUNTS})(?=[\s,)]*(?:$|\(|each\b|per\b|/))`],
+  ['amount', String.raw`^\s*(?!${ANGLE_NAME})(${COUNTS})(?=\s|$)`],
+  [
+    'amount',
+    String.raw`(?:^|[\s:(])(?!${ANGLE_NAME})(${COUNTS})(?=[\s,)]*(?:$|\(|each\b|per\b|/))`,
+  ],
 ];
 
 const PATTERNS = EXTRACTIONS.map(([key, source]) => ({ key, pattern: new RegExp(source, 'i') }));

@@ -16,6 +16,11 @@ describe('a step', () => {
     ['Push-ups x 10', { exerciseId: 'push-up', targetReps: 10 }],
     ['45s plank', { exerciseId: 'plank', targetSec: 45 }],
     ['Plank: 1:30', { targetSec: 90 }],
+    [
+      '90/90 hip switch 30s',
+      { customName: '90/90 hip switch', targetSec: 30, plannedRepCount: null },
+    ],
+    ['Lunges 1x20, 10 each side', { exerciseId: 'lunge', targetReps: 20 }],
     ['Plank 1 min 15 s', { targetSec: 75 }],
     ['Squat 8-12 reps', { targetReps: 8 }],
     ['Squat 1x5 @ 20,5 kg, rest 2 min', { targetReps: 5, plannedWeightKg: 20.5, restSec: 120 }],
