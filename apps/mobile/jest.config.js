@@ -49,7 +49,10 @@ function createProject(platform, platformPreset, testMatch) {
 export default {
   rootDir,
   // Routes are compiled during the first test of a file.
-  testTimeout: 240_000,
+  testTimeout: 400_000,
+  // `npm test` runs the other suites on the other half.
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createProject('ios', iosPreset, ['**/*.test.ts?(x)']),
     createProject('android', androidPreset, ['<rootDir>/test/mobile/acceptance/*.test.tsx']),
