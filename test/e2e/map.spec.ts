@@ -20,7 +20,7 @@ test('acceptance check 9: a cell shows no point for two users, and one for three
 }) => {
   const user = await createUser();
   await sharePresence(stack, SHARED_POSITION, 2);
-  // The event arrives in the same response as any training spot.
+  // The event arrives in the same response as every training spot.
   await publishEvent(user, { title: 'Harbour run', lat: 43.5, lng: 16.43 });
   await openWithLocation(page, user, '/map');
   await expect(page.getByRole('img', { name: 'Your location' })).toBeVisible();

@@ -1,5 +1,5 @@
 import { answerConfirmation, expect, openApp, pressButton, test } from './fixtures';
-import { prepareOutdoorRecording, travel } from './support/outdoor';
+import { prepareOutdoorRecording, simulateTravel } from './support/outdoor';
 
 test('a run syncs with its route and heart rate', async ({ page, createUser }) => {
   const user = await createUser();
@@ -10,7 +10,7 @@ test('a run syncs with its route and heart rate', async ({ page, createUser }) =
   await pressButton(page, 'Chest Strap 4F2A');
   await pressButton(page, 'Back');
   await pressButton(page, 'Start run');
-  await travel(page, 1200, 360);
+  await simulateTravel(page, 1200, 360);
   await page.clock.runFor(3000);
   await pressButton(page, 'End');
   await answerConfirmation(page, 'End and save');
@@ -33,7 +33,7 @@ test('a run resumes with the same distance after a reload', async ({ page, creat
   await prepareOutdoorRecording(page);
   await openApp(page, await createUser(), '/outdoor?sport=running');
   await pressButton(page, 'Start run');
-  await travel(page, 515, 150);
+  await simulateTravel(page, 515, 150);
   const distanceLabel = await page.getByLabel(/^Distance: 0\.5\d km$/).getAttribute('aria-label');
 
   await page.goto('/');

@@ -23,7 +23,7 @@ function skipTime(durationSec: number) {
 }
 
 /** Moves along the sample course, by default at 5:00 per km. */
-async function travel({ fakes }: Phone, distanceM: number, durationSec = distanceM * 0.3) {
+async function simulateTravel({ fakes }: Phone, distanceM: number, durationSec = distanceM * 0.3) {
   skipTime(durationSec);
   act(() => fakes.location.emitTravel(distanceM, durationSec));
   await advanceTime();
@@ -42,7 +42,7 @@ const expectDistance = (distanceM: number) => expect.closeTo(distanceM, -1);
 
 describe('recording', () => {
   it('shows the time, distance and pace', async () => {
-    await travel(await startRun(), 200);
+    await simulateTravel(await startRun(), 200);
     await advanceTime(500);
     const labels = ['Time: 1:00', /^Distance: 0\.19 km$/, /^Pace: 5:0\d \/km$/];
     expect(labels.filter((label) => screen.queryByLabelText(label) === null)).toEqual([]);
@@ -52,7 +52,7 @@ describe('recording', () => {
     const phone = await createSignedInPhone({ distanceUnit: 'mi' });
     await phone.launchApp('/outdoor?sport=cycling');
     await pressControl('Start ride');
-    await travel(phone, 200, 25);
+    await simulateTravel(phone, 200, 25);
     await advanceTime(500);
     expect(screen.getByLabelText('Speed: 17.9 mph')).toBeOnTheScreen();
   });
@@ -60,8 +60,8 @@ describe('recording', () => {
   it('speaks each split once, also behind a locked screen', async () => {
     const phone = await startRun();
     act(() => phone.fakes.lifecycle.setForeground(false));
-    await travel(phone, 1100);
-    await travel(phone, 100);
+    await simulateTravel(phone, 1100);
+    await simulateTravel(phone, 100);
     expect(phone.fakes.speech.getSpokenTexts()).toEqual([
       expect.stringMatching(/^1 kilometre in 5 minutes.*\. Pace 5 minutes.* per kilometre\.$/),
     ]);
@@ -70,17 +70,17 @@ describe('recording', () => {
   it('speaks no split when the voice is muted', async () => {
     const phone = await startRun();
     await pressControl('Mute voice');
-    await travel(phone, 1100);
+    await simulateTravel(phone, 1100);
     expect(phone.fakes.speech.getSpokenTexts()).toEqual([]);
   });
 
   it('counts neither the time nor the distance of a pause', async () => {
     const phone = await startRun();
-    await travel(phone, 200);
+    await simulateTravel(phone, 200);
     await pressControl('Pause');
-    await travel(phone, 500);
+    await simulateTravel(phone, 500);
     await pressControl('Resume');
-    await travel(phone, 100);
+    await simulateTravel(phone, 100);
     expect(await endActivity(phone)).toMatchObject({
       activeSec: 90,
       distanceM: expectDistance(300),
@@ -89,7 +89,7 @@ describe('recording', () => {
 
   it('stores a route that reproduces the distance of the session', async () => {
     const phone = await startRun();
-    await travel(phone, 1500);
+    await simulateTravel(phone, 1500);
     const session = await endActivity(phone);
     const routePoints = phone.store.get('recordings', session.id)?.routePoints ?? [];
     expect(computeRouteDistanceM(routePoints)).toBe(session.distanceM);
@@ -97,7 +97,7 @@ describe('recording', () => {
 
   it('stops location updates at the end', async () => {
     const phone = await startRun();
-    await travel(phone, 100);
+    await simulateTravel(phone, 100);
     await endActivity(phone);
     expect(phone.fakes.location.isRecording()).toBe(false);
   });
@@ -112,7 +112,7 @@ describe('recording', () => {
 
   it('exports the route as GPX from the summary', async () => {
     const phone = await startRun();
-    await travel(phone, 300);
+    await simulateTravel(phone, 300);
     await endActivity(phone);
     await pressControl(/^Export GPX/);
     expect(phone.fakes.files.getSharedFiles()).toMatchObject([
@@ -154,12 +154,12 @@ describe('without a position', () => {
 describe('after the app is killed', () => {
   it('resumes from Home without counting the gap', async () => {
     const phone = await startRun();
-    await travel(phone, 200);
+    await simulateTravel(phone, 200);
     screen.unmount();
-    await travel(phone, 1000);
+    await simulateTravel(phone, 1000);
     await phone.launchApp('/');
     await pressControl('Resume run');
-    await travel(phone, 100);
+    await simulateTravel(phone, 100);
     expect(await endActivity(phone)).toMatchObject({
       activeSec: 90,
       distanceM: expectDistance(300),
@@ -171,15 +171,15 @@ describe('after the app is killed', () => {
     registerHeadlessRecording(phone.fakes);
     await phone.launchApp('/outdoor?sport=running');
     await pressControl('Start run');
-    await travel(phone, 200);
+    await simulateTravel(phone, 200);
     screen.unmount();
     return phone;
   }
 
   it('stores the fixes that arrive with no React tree mounted', async () => {
     const phone = await startRunAndUnmount();
-    await travel(phone, 100);
-    await travel(phone, 300);
+    await simulateTravel(phone, 100);
+    await simulateTravel(phone, 300);
     await phone.launchApp('/outdoor');
     expect(await endActivity(phone)).toMatchObject({
       activeSec: 180,
@@ -190,7 +190,7 @@ describe('after the app is killed', () => {
   it('stops location updates when nobody is signed in', async () => {
     const phone = await startRunAndUnmount();
     await phone.fakes.secureStorage.deleteItem(CREDENTIALS_KEY);
-    await travel(phone, 10);
+    await simulateTravel(phone, 10);
     expect(phone.fakes.location.isRecording()).toBe(false);
   });
 });

@@ -7,7 +7,7 @@ import {
   test,
 } from '../e2e/fixtures';
 import { waitForMap } from '../e2e/support/map';
-import { prepareOutdoorRecording, travel } from '../e2e/support/outdoor';
+import { prepareOutdoorRecording, simulateTravel } from '../e2e/support/outdoor';
 import { captureState, scrollScreen } from './capture';
 
 test('run', async ({ page, createUser }) => {
@@ -22,9 +22,9 @@ test('run', async ({ page, createUser }) => {
   await pressButton(page, 'Chest Strap 4F2A');
   await pressButton(page, 'Back');
   await pressButton(page, 'Start run');
-  await travel(page, 1000, 322);
-  await travel(page, 1000, 296);
-  await travel(page, 1260, 390);
+  await simulateTravel(page, 1000, 322);
+  await simulateTravel(page, 1000, 296);
+  await simulateTravel(page, 1260, 390);
   await page.evaluate(() => window.fakes.location.startSimulation());
   await page.clock.runFor(30_000);
   await captureState(page, 'outdoor--recording', ['small']);
@@ -53,7 +53,7 @@ test('long ride', async ({ page, createUser }) => {
   await prepareOutdoorRecording(page);
   await openApp(page, await createUser({ distanceUnit: 'mi' }), '/outdoor?sport=cycling');
   await pressButton(page, 'Start ride');
-  await travel(page, 170_000, 18_000);
+  await simulateTravel(page, 170_000, 18_000);
   await waitForMap(page);
   await captureState(page, 'outdoor--long-ride', ['small']);
 

@@ -9,7 +9,11 @@ export async function prepareOutdoorRecording(page: Page): Promise<void> {
 }
 
 /** Moves `distanceM` along the sample course in `durationSec` of simulated time. */
-export async function travel(page: Page, distanceM: number, durationSec: number): Promise<void> {
+export async function simulateTravel(
+  page: Page,
+  distanceM: number,
+  durationSec: number,
+): Promise<void> {
   await page.clock.fastForward(durationSec * 1000);
   await page.evaluate((leg) => window.fakes.location.emitTravel(leg.distanceM, leg.durationSec), {
     distanceM,

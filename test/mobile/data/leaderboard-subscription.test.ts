@@ -17,7 +17,7 @@ const FIRST_RECONNECT_DELAY_MS = 500;
 beforeEach(() => jest.useFakeTimers());
 
 /** Subscribes through a transport whose sockets the test drives. */
-function subscribe() {
+function createTestSubscription() {
   const sockets: (SocketListeners & { sentMessages: unknown[] })[] = [];
   const snapshots: LeaderboardSnapshot[] = [];
   let accessToken = 'first-token';
@@ -38,21 +38,22 @@ function subscribe() {
     onDisconnect: () => undefined,
     onNotFound: () => undefined,
   });
-  const receive = (message: ServerMessage) => sockets.at(-1)?.onMessage(JSON.stringify(message));
+  const receiveMessage = (message: ServerMessage) =>
+    sockets.at(-1)?.onMessage(JSON.stringify(message));
 
   function receiveBoard(participantCount: number): void {
-    receive({
+    receiveMessage({
       type: 'leaderboard',
       competitionId: COMPETITION_ID,
       leaderboard: { state: 'live', participantCount, rows: [] },
     });
-    receive({ type: 'standing', competitionId: COMPETITION_ID, standing: null });
+    receiveMessage({ type: 'standing', competitionId: COMPETITION_ID, standing: null });
   }
-  return { sockets, snapshots, unsubscribe, receive, receiveBoard };
+  return { sockets, snapshots, unsubscribe, receive: receiveMessage, receiveBoard };
 }
 
 test('delivers the current board again after the server has restarted', () => {
-  const { sockets, snapshots, receiveBoard } = subscribe();
+  const { sockets, snapshots, receiveBoard } = createTestSubscription();
   receiveBoard(1);
 
   sockets[0]?.onClose(ABNORMAL_CLOSE_CODE);
@@ -63,7 +64,7 @@ test('delivers the current board again after the server has restarted', () => {
 });
 
 test('authenticates with a new token after the old one was refused', () => {
-  const { sockets } = subscribe();
+  const { sockets } = createTestSubscription();
 
   sockets[0]?.onClose(SOCKET_CLOSE_CODES.unauthorized);
   jest.advanceTimersByTime(FIRST_RECONNECT_DELAY_MS);
@@ -76,7 +77,7 @@ test('authenticates with a new token after the old one was refused', () => {
 });
 
 test('keeps a socket that delivers heartbeats', () => {
-  const { sockets, receive } = subscribe();
+  const { sockets, receive } = createTestSubscription();
 
   for (let index = 0; index < 3; index += 1) {
     receive({ type: 'heartbeat' });
@@ -87,7 +88,7 @@ test('keeps a socket that delivers heartbeats', () => {
 });
 
 test('replaces a socket that misses a heartbeat', () => {
-  const { sockets, receiveBoard } = subscribe();
+  const { sockets, receiveBoard } = createTestSubscription();
   receiveBoard(1);
 
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS + 11_000);
@@ -96,7 +97,7 @@ test('replaces a socket that misses a heartbeat', () => {
 });
 
 test('does not reconnect after access was lost', () => {
-  const { sockets, receive } = subscribe();
+  const { sockets, receive } = createTestSubscription();
 
   receive({ type: 'not_found', competitionId: COMPETITION_ID });
   jest.advanceTimersByTime(60_000);
@@ -105,7 +106,7 @@ test('does not reconnect after access was lost', () => {
 });
 
 test('does not reconnect after it was unsubscribed', () => {
-  const { sockets, unsubscribe } = subscribe();
+  const { sockets, unsubscribe } = createTestSubscription();
 
   unsubscribe();
   sockets[0]?.onClose(ABNORMAL_CLOSE_CODE);

@@ -19,13 +19,13 @@ export function createNativeAudio(): Audio {
       AudioManager.observeAudioInterruptions(true);
       AudioManager.addSystemEventListener('interruption', ({ type }) => {
         if (type === 'began') interruptionListeners.forEach((listener) => listener());
-        else if (isActive) void activate();
+        else if (isActive) void activateAudio();
       });
     }
     return new AudioContext();
   }
 
-  async function activate(): Promise<void> {
+  async function activateAudio(): Promise<void> {
     isActive = true;
     try {
       const audioLibrary = await activateAudioSession();
@@ -49,7 +49,7 @@ export function createNativeAudio(): Audio {
   }
 
   return {
-    activate,
+    activate: activateAudio,
     deactivate() {
       isActive = false;
       context?.suspend().catch((error: unknown) => console.warn('Audio suspension failed', error));

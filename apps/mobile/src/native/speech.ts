@@ -10,7 +10,7 @@ export function createNativeSpeech(): Speech {
   let initialization: Promise<unknown> | null = null;
   let latestUtteranceId = 0;
 
-  async function speak(text: string): Promise<void> {
+  async function speakText(text: string): Promise<void> {
     const utteranceId = (latestUtteranceId += 1);
     // Android queues utterances until its engine has started, and `stop()` leaves that queue
     // intact. The list of voices resolves once the engine has started.
@@ -33,7 +33,7 @@ export function createNativeSpeech(): Speech {
   const logFailure = (error: unknown) => console.warn('Speech synthesis failed', error);
 
   return {
-    speak: (text) => speak(text).catch(logFailure),
+    speak: (text) => speakText(text).catch(logFailure),
     stop() {
       latestUtteranceId += 1;
       ExpoSpeech.stop().catch(logFailure);

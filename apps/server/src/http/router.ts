@@ -46,7 +46,7 @@ function createRouteSchema(endpoint: Endpoint): FastifySchema {
 export function createRouter(app: FastifyInstance, context: ServerContext): Router {
   app.decorateRequest('userId', '');
 
-  async function authenticate(request: FastifyRequest): Promise<void> {
+  async function authenticateRequest(request: FastifyRequest): Promise<void> {
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
     if (token === undefined)
       throw createUnauthorizedError('Authorization header has no bearer token');
@@ -63,7 +63,7 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
         schema: createRouteSchema(endpoint),
         bodyLimit: options.maxBodyBytes,
         // This runs after the rate limit and before the body is read.
-        preParsing: endpoint.isPublic ? [] : [authenticate],
+        preParsing: endpoint.isPublic ? [] : [authenticateRequest],
         handler(request) {
           const { params, query, body } = request;
           const caller = endpoint.isPublic

@@ -46,12 +46,12 @@ function createRandom(seed: number) {
   return () => values[index++ % values.length]! / 1000;
 }
 
-function advance(field: Field, timestampMs: number, player: Player, seed = 1) {
+function advanceTestField(field: Field, timestampMs: number, player: Player, seed = 1) {
   return advanceField(field, { timestampMs, player, area: AREA }, createRandom(seed));
 }
 
 function spawnBubbles(gameMode: GameMode, seed: number, player = STANDING_PLAYER): Bubble[] {
-  return listBubbles(advance(createField(gameMode), 0, player, seed).field);
+  return listBubbles(advanceTestField(createField(gameMode), 0, player, seed).field);
 }
 
 const HAND_BUBBLE: Bubble = { id: 0, kind: 'hand', center: { x: 80, y: 250 }, radius: 30 };
@@ -62,13 +62,13 @@ const FIELD_WITH_BUBBLE: Field = {
 };
 
 function countPopsOfMove(from: Point | null, to: Point, intervalMs: number): number {
-  const { field } = advance(FIELD_WITH_BUBBLE, 0, moveLimbEnd('hand', from));
-  return advance(field, intervalMs, moveLimbEnd('hand', to)).poppedBubbles.length;
+  const { field } = advanceTestField(FIELD_WITH_BUBBLE, 0, moveLimbEnd('hand', from));
+  return advanceTestField(field, intervalMs, moveLimbEnd('hand', to)).poppedBubbles.length;
 }
 
 describe('popping', () => {
   it('pops a bubble that a hand enters', () => {
-    const result = advance(FIELD_WITH_BUBBLE, 0, moveLimbEnd('hand', { x: 100, y: 250 }));
+    const result = advanceTestField(FIELD_WITH_BUBBLE, 0, moveLimbEnd('hand', { x: 100, y: 250 }));
     expect(result.poppedBubbles).toEqual([HAND_BUBBLE]);
   });
 
@@ -93,14 +93,16 @@ describe('popping', () => {
   });
 
   it('keeps a hand bubble that a foot enters', () => {
-    const result = advance(FIELD_WITH_BUBBLE, 0, moveLimbEnd('foot', HAND_BUBBLE.center));
+    const result = advanceTestField(FIELD_WITH_BUBBLE, 0, moveLimbEnd('foot', HAND_BUBBLE.center));
     expect(result.poppedBubbles).toEqual([]);
   });
 
   it('pops a foot bubble that a foot enters', () => {
-    const { field } = advance(createField('full-body'), 0, STANDING_PLAYER);
+    const { field } = advanceTestField(createField('full-body'), 0, STANDING_PLAYER);
     const bubble = listBubbles(field).find(({ kind }) => kind === 'foot')!;
-    expect(advance(field, 66, moveLimbEnd('foot', bubble.center)).poppedBubbles).toEqual([bubble]);
+    expect(advanceTestField(field, 66, moveLimbEnd('foot', bubble.center)).poppedBubbles).toEqual([
+      bubble,
+    ]);
   });
 });
 
@@ -154,20 +156,24 @@ describe('spawning', () => {
   });
 
   it('refills a slot 600 ms after its bubble popped', () => {
-    const { field } = advance(FIELD_WITH_BUBBLE, 0, moveLimbEnd('hand', HAND_BUBBLE.center));
+    const { field } = advanceTestField(
+      FIELD_WITH_BUBBLE,
+      0,
+      moveLimbEnd('hand', HAND_BUBBLE.center),
+    );
     const countBubbles = (timestampMs: number) =>
-      listBubbles(advance(field, timestampMs, STANDING_PLAYER).field).length;
+      listBubbles(advanceTestField(field, timestampMs, STANDING_PLAYER).field).length;
     expect([countBubbles(599), countBubbles(600)]).toEqual([0, 1]);
   });
 
   it('removes the bubbles when the phone is rotated', () => {
-    const { field } = advance(FIELD_WITH_BUBBLE, 0, STANDING_PLAYER);
+    const { field } = advanceTestField(FIELD_WITH_BUBBLE, 0, STANDING_PLAYER);
     const frame = { timestampMs: 66, player: STANDING_PLAYER, area: { ...AREA, right: 700 } };
     expect(listBubbles(advanceField(field, frame, createRandom(1)).field)).toEqual([]);
   });
 
   it('replaces an expired bubble without a pop', () => {
-    const { field, poppedBubbles } = advance(FIELD_WITH_BUBBLE, 4000, STANDING_PLAYER);
+    const { field, poppedBubbles } = advanceTestField(FIELD_WITH_BUBBLE, 4000, STANDING_PLAYER);
     expect(poppedBubbles).toEqual([]);
     expect(listBubbles(field).map(({ id }) => id)).toEqual([1]);
   });

@@ -19,23 +19,29 @@ const READY_ROUND = createRound({
   competitionId: null,
 });
 
-function apply(round: Round, action: RoundAction, offsetSec: number): Round {
+function applyAction(round: Round, action: RoundAction, offsetSec: number): Round {
   return reduceRound(round, action, START_MS + offsetSec * 1000);
 }
 
 function startPlaying(round: Round, offsetSec: number): Round {
-  return apply(apply(round, { type: 'start' }, offsetSec - 3), { type: 'play' }, offsetSec);
+  return applyAction(
+    applyAction(round, { type: 'start' }, offsetSec - 3),
+    { type: 'play' },
+    offsetSec,
+  );
 }
 
 const PLAYING_ROUND = startPlaying(READY_ROUND, 0);
 
 describe('reduceRound', () => {
   it('scores one point a bubble', () => {
-    expect(apply(apply(PLAYING_ROUND, POP, 1), { type: 'pop', bubbleCount: 2 }, 2).score).toBe(3);
+    expect(
+      applyAction(applyAction(PLAYING_ROUND, POP, 1), { type: 'pop', bubbleCount: 2 }, 2).score,
+    ).toBe(3);
   });
 
   it('ends after 60 seconds, however late the tick arrives', () => {
-    expect(apply(PLAYING_ROUND, { type: 'tick' }, 75)).toMatchObject({
+    expect(applyAction(PLAYING_ROUND, { type: 'tick' }, 75)).toMatchObject({
       phase: 'ended',
       activeMs: 60_000,
       clockMs: START_MS + 60_000,
@@ -43,36 +49,38 @@ describe('reduceRound', () => {
   });
 
   it('ignores a pop after the 60 seconds', () => {
-    expect(apply(PLAYING_ROUND, POP, 60).score).toBe(0);
+    expect(applyAction(PLAYING_ROUND, POP, 60).score).toBe(0);
   });
 
   it('ignores a pop during a pause', () => {
-    expect(apply(apply(PLAYING_ROUND, { type: 'pause' }, 10), POP, 11).score).toBe(0);
+    expect(applyAction(applyAction(PLAYING_ROUND, { type: 'pause' }, 10), POP, 11).score).toBe(0);
   });
 
   it('counts neither a pause nor the countdown after it as active time', () => {
-    const resumedRound = startPlaying(apply(PLAYING_ROUND, { type: 'pause' }, 10), 100);
-    expect(getRemainingSec(apply(resumedRound, { type: 'tick' }, 105))).toBe(45);
+    const resumedRound = startPlaying(applyAction(PLAYING_ROUND, { type: 'pause' }, 10), 100);
+    expect(getRemainingSec(applyAction(resumedRound, { type: 'tick' }, 105))).toBe(45);
   });
 
   it('returns to ready when the first countdown is interrupted', () => {
-    const countdownRound = apply(READY_ROUND, { type: 'start' }, 0);
-    expect(apply(countdownRound, { type: 'pause' }, 1).phase).toBe('ready');
+    const countdownRound = applyAction(READY_ROUND, { type: 'start' }, 0);
+    expect(applyAction(countdownRound, { type: 'pause' }, 1).phase).toBe('ready');
   });
 
   it('adds no time when the clock is set back', () => {
-    expect(getRemainingSec(apply(PLAYING_ROUND, { type: 'tick' }, -3600))).toBe(60);
+    expect(getRemainingSec(applyAction(PLAYING_ROUND, { type: 'tick' }, -3600))).toBe(60);
   });
 
   it('does not count the time for which a stored round was not running', () => {
-    const restoredRound = restoreRound(apply(PLAYING_ROUND, POP, 20));
+    const restoredRound = restoreRound(applyAction(PLAYING_ROUND, POP, 20));
     expect(getRemainingSec(startPlaying(restoredRound, 3600))).toBe(40);
   });
 });
 
 describe('createRoundSession', () => {
   it('creates a valid HIIT session with the score', () => {
-    const session = createRoundSession(apply(apply(PLAYING_ROUND, POP, 1), { type: 'tick' }, 60));
+    const session = createRoundSession(
+      applyAction(applyAction(PLAYING_ROUND, POP, 1), { type: 'tick' }, 60),
+    );
     expect(sessionSchema.parse(session)).toMatchObject({
       kind: 'bubble',
       sport: 'hiit',
@@ -84,10 +92,12 @@ describe('createRoundSession', () => {
   });
 
   it('discards a round that is ended within 10 seconds', () => {
-    expect(createRoundSession(apply(PLAYING_ROUND, { type: 'end' }, 9))?.state).toBe('discarded');
+    expect(createRoundSession(applyAction(PLAYING_ROUND, { type: 'end' }, 9))?.state).toBe(
+      'discarded',
+    );
   });
 
   it('returns null for a round that never started', () => {
-    expect(createRoundSession(apply(READY_ROUND, { type: 'end' }, 0))).toBeNull();
+    expect(createRoundSession(applyAction(READY_ROUND, { type: 'end' }, 0))).toBeNull();
   });
 });

@@ -17,7 +17,7 @@ const START = new Date('2026-03-04T12:00:00.000Z');
 const NOW_MS = START.getTime() + HOUR_MS;
 
 /** Returns the entry, or the rejection code. The default session is 40 squats in two minutes. */
-function evaluate(
+function evaluateTestAttempt(
   rules: Partial<CompetitionSettings>,
   fields: Partial<Session> = {},
   routePoints: RoutePoint[] = [],
@@ -55,7 +55,7 @@ describe('any metric', () => {
       'implausible_session',
     ],
   ])('rejects a session that %s', (_description, fields, expectedCode) => {
-    expect(evaluate({}, fields)).toBe(expectedCode);
+    expect(evaluateTestAttempt({}, fields)).toBe(expectedCode);
   });
 });
 
@@ -66,18 +66,21 @@ describe('reps', () => {
   ];
 
   test('adds up all exercises and marks manual reps', () => {
-    expect(evaluate({}, { stepResults })).toEqual({ metricValue: 42, hasManualReps: true });
+    expect(evaluateTestAttempt({}, { stepResults })).toEqual({
+      metricValue: 42,
+      hasManualReps: true,
+    });
   });
 
   test('counts only the named exercise', () => {
-    expect(evaluate({ exerciseId: 'squat' }, { stepResults })).toEqual({
+    expect(evaluateTestAttempt({ exerciseId: 'squat' }, { stepResults })).toEqual({
       metricValue: 30,
       hasManualReps: false,
     });
   });
 
   test('leaves out manual reps under the camera-only rule', () => {
-    expect(evaluate({ isCameraOnly: true }, { stepResults })).toEqual({
+    expect(evaluateTestAttempt({ isCameraOnly: true }, { stepResults })).toEqual({
       metricValue: 40,
       hasManualReps: false,
     });
@@ -86,13 +89,13 @@ describe('reps', () => {
   test('rejects a session of manual reps under the camera-only rule', () => {
     const manualResults = [buildStepResult({ repCount: 40, manualRepCount: 40 })];
 
-    expect(evaluate({ isCameraOnly: true }, { stepResults: manualResults })).toBe(
+    expect(evaluateTestAttempt({ isCameraOnly: true }, { stepResults: manualResults })).toBe(
       'camera_reps_required',
     );
   });
 
   test('rejects a session without the named exercise', () => {
-    expect(evaluate({ exerciseId: 'burpee' })).toBe('no_result');
+    expect(evaluateTestAttempt({ exerciseId: 'burpee' })).toBe('no_result');
   });
 });
 
@@ -108,7 +111,9 @@ describe('the time of a workout', () => {
   }
 
   test('includes pauses', () => {
-    expect(evaluate(rules, { ...buildFields(), endedAt: addMs(START, 300_000) })).toMatchObject({
+    expect(
+      evaluateTestAttempt(rules, { ...buildFields(), endedAt: addMs(START, 300_000) }),
+    ).toMatchObject({
       metricValue: 300,
     });
   });
@@ -119,19 +124,22 @@ describe('the time of a workout', () => {
     ['a scaled target', { targetReps: 7 }, 'workout_mismatch'],
     ['another exercise', { exerciseId: 'lunge' }, 'workout_mismatch'],
   ])('rejects %s', (_description, stepFields, expectedCode) => {
-    expect(evaluate(rules, buildFields(stepFields))).toBe(expectedCode);
+    expect(evaluateTestAttempt(rules, buildFields(stepFields))).toBe(expectedCode);
   });
 
   test('rejects a session that ended before the last step', () => {
     expect(
-      evaluate(rules, { ...buildFields(), stepResults: [buildStepResult({ targetReps: 10 })] }),
+      evaluateTestAttempt(rules, {
+        ...buildFields(),
+        stepResults: [buildStepResult({ targetReps: 10 })],
+      }),
     ).toBe('workout_incomplete');
   });
 
   test('rejects a target that was reached by hand under the camera-only rule', () => {
-    expect(evaluate({ ...rules, isCameraOnly: true }, buildFields({ manualRepCount: 1 }))).toBe(
-      'camera_reps_required',
-    );
+    expect(
+      evaluateTestAttempt({ ...rules, isCameraOnly: true }, buildFields({ manualRepCount: 1 })),
+    ).toBe('camera_reps_required');
   });
 });
 
@@ -146,11 +154,13 @@ describe('score', () => {
   };
 
   test('rejects the hands-only bubble game', () => {
-    expect(evaluate(rules, { ...game, gameMode: 'hands', score: 30 })).toBe('game_mismatch');
+    expect(evaluateTestAttempt(rules, { ...game, gameMode: 'hands', score: 30 })).toBe(
+      'game_mismatch',
+    );
   });
 
   test('rejects more pops than a round has bubbles', () => {
-    expect(evaluate(rules, { ...game, score: 1000 })).toBe('implausible_session');
+    expect(evaluateTestAttempt(rules, { ...game, score: 1000 })).toBe('implausible_session');
   });
 
   test('rejects an AMRAP that ran past the linked cap', () => {
@@ -158,7 +168,7 @@ describe('score', () => {
     const stepResults = [buildStepResult({ targetReps: 10 })];
 
     expect(
-      evaluate(
+      evaluateTestAttempt(
         { ...rules, workout },
         { sport: 'hiit', workoutId: workout.id, workoutFormat: 'amrap', stepResults },
       ),
@@ -178,20 +188,24 @@ describe('a run', () => {
   const route = buildRoutePoints({ distanceM: 3000, durationSec: 900 });
 
   test("is measured on its route, whatever the session's distanceM says", () => {
-    expect(evaluate(distanceRules, { ...run, distanceM: 42_195 }, route)).toMatchObject({
+    expect(evaluateTestAttempt(distanceRules, { ...run, distanceM: 42_195 }, route)).toMatchObject({
       metricValue: 3000,
     });
   });
 
   test('is rejected when it is shorter than the target distance', () => {
-    expect(evaluate({ ...timeRules, targetDistanceM: 5000 }, run, route)).toBe(
+    expect(evaluateTestAttempt({ ...timeRules, targetDistanceM: 5000 }, run, route)).toBe(
       'distance_too_short',
     );
   });
 
   test('is rejected at the speed of a bicycle', () => {
     expect(
-      evaluate(distanceRules, run, buildRoutePoints({ distanceM: 8000, durationSec: 900 })),
+      evaluateTestAttempt(
+        distanceRules,
+        run,
+        buildRoutePoints({ distanceM: 8000, durationSec: 900 }),
+      ),
     ).toBe('implausible_session');
   });
 
@@ -201,10 +215,10 @@ describe('a run', () => {
       { distanceM: 700, durationSec: 700 },
     );
 
-    expect(evaluate(timeRules, run, points)).toBe('implausible_session');
+    expect(evaluateTestAttempt(timeRules, run, points)).toBe('implausible_session');
   });
 
   test('is rejected when its points are out of order', () => {
-    expect(evaluate(timeRules, run, [...route].reverse())).toBe('implausible_session');
+    expect(evaluateTestAttempt(timeRules, run, [...route].reverse())).toBe('implausible_session');
   });
 });

@@ -23,12 +23,12 @@ export interface Attempt {
 
 type Evaluation = { entry: EntryResult } | { rejectionCode: SessionRejectionCode };
 
-function reject(rejectionCode: SessionRejectionCode): Evaluation {
+function rejectAttempt(rejectionCode: SessionRejectionCode): Evaluation {
   return { rejectionCode };
 }
 
-function accept(metricValue: number, hasManualReps = false): Evaluation {
-  return metricValue > 0 ? { entry: { metricValue, hasManualReps } } : reject('no_result');
+function acceptAttempt(metricValue: number, hasManualReps = false): Evaluation {
+  return metricValue > 0 ? { entry: { metricValue, hasManualReps } } : rejectAttempt('no_result');
 }
 
 /** Compares the steps too, because the original workout can be edited after it was linked. */
@@ -62,14 +62,14 @@ function evaluateRepCount(rules: CompetitionRules, session: Session): Evaluation
     (result) => rules.exerciseId === null || result.exerciseId === rules.exerciseId,
   );
   if (!rules.isCameraOnly) {
-    return accept(
+    return acceptAttempt(
       sumBy(results, (result) => result.repCount),
       hasManualReps(results),
     );
   }
   const cameraRepCount = sumBy(results, (result) => result.cameraRepCount);
-  if (cameraRepCount === 0 && hasManualReps(results)) return reject('camera_reps_required');
-  return accept(cameraRepCount);
+  if (cameraRepCount === 0 && hasManualReps(results)) return rejectAttempt('camera_reps_required');
+  return acceptAttempt(cameraRepCount);
 }
 
 function evaluateWorkoutTime(
@@ -81,21 +81,22 @@ function evaluateWorkoutTime(
   const isComplete =
     stepResults.length === expandWorkout(workout, 1).length &&
     stepResults.every((result) => !result.isSkipped && result.repCount >= (result.targetReps ?? 0));
-  if (!isComplete) return reject('workout_incomplete');
+  if (!isComplete) return rejectAttempt('workout_incomplete');
   const needsManualReps = stepResults.some(
     (result) => result.cameraRepCount < (result.targetReps ?? 0),
   );
-  if (rules.isCameraOnly && needsManualReps) return reject('camera_reps_required');
-  return accept(Math.round(getElapsedMs(session) / 1000), needsManualReps);
+  if (rules.isCameraOnly && needsManualReps) return rejectAttempt('camera_reps_required');
+  return acceptAttempt(Math.round(getElapsedMs(session) / 1000), needsManualReps);
 }
 
 function evaluateIndoorSession(rules: CompetitionRules, session: Session): Evaluation {
   const { metric, workout } = rules;
   if (workout === null && metric === 'score') {
     const isFullBodyGame = session.kind === 'bubble' && session.gameMode === 'full-body';
-    return isFullBodyGame ? accept(session.score ?? 0) : reject('game_mismatch');
+    return isFullBodyGame ? acceptAttempt(session.score ?? 0) : rejectAttempt('game_mismatch');
   }
-  if (workout !== null && !isSessionOfWorkout(session, workout)) return reject('workout_mismatch');
+  if (workout !== null && !isSessionOfWorkout(session, workout))
+    return rejectAttempt('workout_mismatch');
   if (workout !== null && metric === 'time') return evaluateWorkoutTime(rules, workout, session);
   // The score of a Tabata or AMRAP is its total of reps.
   return evaluateRepCount(rules, session);
@@ -111,14 +112,14 @@ function evaluateRoute(
     !isPlausibleRoute(session, routePoints) ||
     !isPlausibleSpeed(sport, distanceM, session.activeSec)
   ) {
-    return reject('implausible_session');
+    return rejectAttempt('implausible_session');
   }
-  if (targetDistanceM === null) return accept(distanceM);
+  if (targetDistanceM === null) return acceptAttempt(distanceM);
   const effortMs = findFastestEffortMs(routePoints, targetDistanceM);
-  if (effortMs === null) return reject('distance_too_short');
+  if (effortMs === null) return rejectAttempt('distance_too_short');
   if (!isPlausibleSpeed(sport, targetDistanceM, effortMs / 1000))
-    return reject('implausible_session');
-  return accept(Math.round(effortMs / 1000));
+    return rejectAttempt('implausible_session');
+  return acceptAttempt(Math.round(effortMs / 1000));
 }
 
 /** Computes the value of an attempt under `rules`, or the reason for which it does not count. */
@@ -129,12 +130,12 @@ export function evaluateAttempt(
 ): Evaluation {
   const { session } = attempt;
   const startMs = Date.parse(session.startedAt);
-  if (session.state !== 'finished') return reject('session_not_finished');
-  if (session.sport !== rules.sport) return reject('sport_mismatch');
+  if (session.state !== 'finished') return rejectAttempt('session_not_finished');
+  if (session.sport !== rules.sport) return rejectAttempt('sport_mismatch');
   if (startMs < Date.parse(rules.startsAt) || startMs >= Date.parse(rules.endsAt)) {
-    return reject('session_outside_period');
+    return rejectAttempt('session_outside_period');
   }
-  if (!isPlausibleSession(session, nowMs)) return reject('implausible_session');
+  if (!isPlausibleSession(session, nowMs)) return rejectAttempt('implausible_session');
   return isOutdoorSport(rules.sport)
     ? evaluateRoute(rules.sport, rules.targetDistanceM, attempt)
     : evaluateIndoorSession(rules, session);

@@ -105,13 +105,13 @@ describe('resolveCompetitionSave', () => {
   });
 
   test('refuses to turn a published competition back into a draft', () => {
-    const save = () =>
+    const saveSettings = () =>
       resolveCompetitionSave(
         { ...settings, state: 'live' },
         { settings, isDraft: true },
         NOW.getTime(),
       );
 
-    expect(save).toThrow('isDraft must be false');
+    expect(saveSettings).toThrow('isDraft must be false');
   });
 });

@@ -93,32 +93,40 @@ export function findSettingsViolations(
   const durationMs = endMs - Math.max(Date.parse(rules.startsAt), nowMs);
   const { min: minDurationMs, max: maxDurationMs } = COMPETITION_DURATION_MS_RANGE;
   const violations: SettingsViolation[] = [];
-  const check = (field: SettingsViolation['field'], rule: SettingsRule, isMet: boolean) => {
+  const checkRule = (field: SettingsViolation['field'], rule: SettingsRule, isMet: boolean) => {
     if (!isMet) violations.push({ field, rule });
   };
 
-  check('metric', 'metric_fits_sport', METRICS_BY_SPORT[sport].includes(metric));
-  check('endsAt', 'end_in_future', endMs > nowMs);
-  check('endsAt', 'duration_in_range', durationMs >= minDurationMs && durationMs <= maxDurationMs);
-  check('isCameraOnly', 'field_applies', applicable.isCameraOnly || !rules.isCameraOnly);
+  checkRule('metric', 'metric_fits_sport', METRICS_BY_SPORT[sport].includes(metric));
+  checkRule('endsAt', 'end_in_future', endMs > nowMs);
+  checkRule(
+    'endsAt',
+    'duration_in_range',
+    durationMs >= minDurationMs && durationMs <= maxDurationMs,
+  );
+  checkRule('isCameraOnly', 'field_applies', applicable.isCameraOnly || !rules.isCameraOnly);
   for (const field of ['exerciseId', 'targetDistanceM', 'workout'] as const) {
-    check(field, 'field_applies', applicable[field] || rules[field] === null);
+    checkRule(field, 'field_applies', applicable[field] || rules[field] === null);
   }
   if (applicable.targetDistanceM) {
-    check('targetDistanceM', 'target_distance_required', rules.targetDistanceM !== null);
+    checkRule('targetDistanceM', 'target_distance_required', rules.targetDistanceM !== null);
   }
   if (applicable.workout) {
-    check('workout', 'workout_required', workout !== null || metric !== 'time');
-    check('workout', 'workout_fits_metric', workout === null || canLinkWorkout(metric, workout));
+    checkRule('workout', 'workout_required', workout !== null || metric !== 'time');
+    checkRule(
+      'workout',
+      'workout_fits_metric',
+      workout === null || canLinkWorkout(metric, workout),
+    );
   }
   if (exerciseId !== null) {
     const isInWorkout = workout?.steps.some((step) => step.exerciseId === exerciseId) ?? true;
-    check(
+    checkRule(
       'exerciseId',
       'exercise_is_counted',
       isCameraCounted(createExerciseReference(exerciseId)),
     );
-    check('exerciseId', 'exercise_in_workout', isInWorkout);
+    checkRule('exerciseId', 'exercise_in_workout', isInWorkout);
   }
   return violations;
 }

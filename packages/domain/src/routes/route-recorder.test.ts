@@ -62,12 +62,15 @@ describe('generated tracks', () => {
   });
 
   it('loses no distance when the user starts again after standing', () => {
-    const path = (distanceM: number): [number, number] => [
+    const getPathPosition = (distanceM: number): [number, number] => [
       Math.min(distanceM, 300) + Math.max(0, distanceM - 600),
       0,
     ];
     expect(
-      measureDistanceM('running', generateTrack({ speedMps: 3, durationSec: 300, path })),
+      measureDistanceM(
+        'running',
+        generateTrack({ speedMps: 3, durationSec: 300, path: getPathPosition }),
+      ),
     ).toBe(600);
   });
 

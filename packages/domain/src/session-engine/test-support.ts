@@ -29,32 +29,32 @@ export function startSession(request: SessionRequest) {
   let state = createSessionState(createSessionPlan(SESSION_ID, request));
   let timestampMs = START_TIME_MS - 3000;
 
-  function dispatch(action: SessionAction) {
+  function dispatchAction(action: SessionAction) {
     state = reduceSession(state, { ...action, timestampMs });
   }
 
   function advanceTime(durationSec: number) {
     timestampMs += durationSec * 1000;
-    dispatch({ type: 'tick' });
+    dispatchAction({ type: 'tick' });
   }
 
-  dispatch({ type: 'start' });
+  dispatchAction({ type: 'start' });
   advanceTime(3);
 
   return {
-    dispatch,
+    dispatch: dispatchAction,
     advanceTime,
     getView: () => getSessionView(state),
     /** Each rep takes 2 s. */
     performReps(repCount: number, depth = 1) {
       for (let repIndex = 0; repIndex < repCount; repIndex += 1) {
         advanceTime(2);
-        dispatch({ type: 'cameraRep', depth, durationMs: 2000 });
+        dispatchAction({ type: 'cameraRep', depth, durationMs: 2000 });
       }
     },
     /** Ends the session unless it has ended by itself. */
     endSession() {
-      dispatch({ type: 'end' });
+      dispatchAction({ type: 'end' });
       const session = getEndedSession(state);
       if (!session) throw new Error(`No session record in status ${state.status}`);
       return session;

@@ -4,16 +4,16 @@ import { decodeRegion } from './detection';
 import { CENTER_ANCHOR_INDEX, createDetectorOutputs, UPRIGHT_DETECTION } from './sample-tensors';
 import { readDetectorOutput } from './tensors';
 
-function decode(detections: Parameters<typeof createDetectorOutputs>[0]) {
+function decodeTestOutputs(detections: Parameters<typeof createDetectorOutputs>[0]) {
   return decodeRegion(readDetectorOutput(createDetectorOutputs(detections)));
 }
 
 it('finds nobody when every score is below 0.5', () => {
-  expect(decode([{ ...UPRIGHT_DETECTION, logit: -0.1 }])).toBeNull();
+  expect(decodeTestOutputs([{ ...UPRIGHT_DETECTION, logit: -0.1 }])).toBeNull();
 });
 
 it('centres the region on the hips, with 2.5 times their distance to the scale point', () => {
-  expect(decode([UPRIGHT_DETECTION])).toMatchObject({
+  expect(decodeTestOutputs([UPRIGHT_DETECTION])).toMatchObject({
     center: { x: 256, y: 256 },
     side: expect.closeTo(512),
   });
@@ -25,14 +25,14 @@ it.each([
   [28 * 28 * 2 + 2, 1.5 / 14, 0.5 / 14],
   [2253, 6.5 / 7, 6.5 / 7],
 ])('places anchor %i at the centre of its cell', (anchorIndex, x, y) => {
-  expect(decode([{ ...UPRIGHT_DETECTION, anchorIndex }])?.center).toEqual({
+  expect(decodeTestOutputs([{ ...UPRIGHT_DETECTION, anchorIndex }])?.center).toEqual({
     x: expect.closeTo(x * 512),
     y: expect.closeTo(y * 512),
   });
 });
 
 it('averages overlapping detections by their scores', () => {
-  const region = decode([
+  const region = decodeTestOutputs([
     { ...UPRIGHT_DETECTION, logit: 20 },
     {
       ...UPRIGHT_DETECTION,
@@ -45,6 +45,9 @@ it('averages overlapping detections by their scores', () => {
 });
 
 it('ignores a less confident person elsewhere in the image', () => {
-  const region = decode([{ ...UPRIGHT_DETECTION, anchorIndex: 0, logit: 1 }, UPRIGHT_DETECTION]);
+  const region = decodeTestOutputs([
+    { ...UPRIGHT_DETECTION, anchorIndex: 0, logit: 1 },
+    UPRIGHT_DETECTION,
+  ]);
   expect(region?.center).toEqual({ x: 256, y: 256 });
 });

@@ -61,7 +61,7 @@ export function createLocalStore(database: SqlDatabase) {
   }
 
   /** Lists the records of `table`. `clauses` is constant SQL, such as `WHERE kind = ? LIMIT 1`. */
-  function list<Table extends SyncTable>(
+  function listRecords<Table extends SyncTable>(
     table: Table,
     clauses = '',
     parameters: readonly SqlValue[] = [],
@@ -80,10 +80,10 @@ export function createLocalStore(database: SqlDatabase) {
     getVersion: changeTracker.getVersion,
     writeDocument,
     enqueueWrite,
-    list,
+    list: listRecords,
 
     get<Table extends SyncTable>(table: Table, recordId: string): SyncRecord<Table> | null {
-      return list(table, 'WHERE id = ?', [recordId])[0] ?? null;
+      return listRecords(table, 'WHERE id = ?', [recordId])[0] ?? null;
     },
 
     /** Validates `record` and commits it together with its outbox row. */

@@ -63,7 +63,7 @@ export function subscribeToLeaderboard(options: SubscriptionOptions): () => void
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeSocket(): void {
     const [socket, snapshot] = [currentSocket, getSnapshot()];
     currentSocket = undefined;
     received = {};
@@ -73,16 +73,19 @@ export function subscribeToLeaderboard(options: SubscriptionOptions): () => void
   }
 
   function scheduleReconnect(): void {
-    disconnect();
+    closeSocket();
     failureCount += 1;
-    restartTimer(connect, computeBackoffDelayMs(RECONNECT_POLICY, failureCount, Math.random()));
+    restartTimer(
+      connectSocket,
+      computeBackoffDelayMs(RECONNECT_POLICY, failureCount, Math.random()),
+    );
   }
 
   function handleMessage(message: ServerMessage | undefined): void {
     failureCount = 0;
     restartTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
     if (message?.type === 'not_found') {
-      disconnect();
+      closeSocket();
       return options.onNotFound();
     }
     if (message?.type === 'leaderboard') received.leaderboard = message.leaderboard;
@@ -98,7 +101,7 @@ export function subscribeToLeaderboard(options: SubscriptionOptions): () => void
     scheduleReconnect();
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     const sendMessage = (message: ClientMessage) => socket.send(JSON.stringify(message));
     // A socket that was replaced can still deliver events.
     const isCurrent = () => socket === currentSocket;
@@ -119,6 +122,6 @@ export function subscribeToLeaderboard(options: SubscriptionOptions): () => void
     restartTimer(scheduleReconnect, FIRST_MESSAGE_TIMEOUT_MS);
   }
 
-  connect();
-  return disconnect;
+  connectSocket();
+  return closeSocket;
 }

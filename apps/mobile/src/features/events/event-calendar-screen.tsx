@@ -54,7 +54,7 @@ export function EventCalendarScreen() {
   const { title, range } = getAgendaScope(month, selectedDate, today);
   const agenda = useAgenda({ near, isJoinedOnly }, range);
   const days = useEventDays({ near, isJoinedOnly }, month);
-  const refetch = () => Promise.all([agenda.refetch(), days.refetch()]);
+  const refetchCalendar = () => Promise.all([agenda.refetch(), days.refetch()]);
 
   function clearFilters(): void {
     setIsNearbyOnly(false);
@@ -69,7 +69,8 @@ export function EventCalendarScreen() {
 
   function renderEmptyAgenda() {
     if (agenda.isPending) return <Skeleton rowCount={3} rowHeight={80} />;
-    if (!agenda.data) return <ErrorState error={agenda.error} onRetry={() => void refetch()} />;
+    if (!agenda.data)
+      return <ErrorState error={agenda.error} onRetry={() => void refetchCalendar()} />;
     return (
       <EmptyState
         isCompact
@@ -126,7 +127,7 @@ export function EventCalendarScreen() {
         data={agenda.data}
         keyExtractor={(event) => event.id}
         renderItem={({ item }) => <EventRow event={item} />}
-        onRefresh={refetch}
+        onRefresh={refetchCalendar}
         onEndReached={() => {
           if (agenda.hasNextPage && !agenda.isFetching) void agenda.fetchNextPage();
         }}

@@ -23,14 +23,14 @@ export function CitySheet({ onSelect, onClose }: CitySheetProps) {
   const { permission, position, setChosenCity, requestLocation } = useUserLocation();
   const [query, setQuery] = useState('');
 
-  function select(coordinates: Coordinates): void {
+  function selectCoordinates(coordinates: Coordinates): void {
     onSelect(coordinates);
     onClose();
   }
 
   async function selectPosition(): Promise<void> {
     const reading = await requestLocation();
-    if (reading.position) select(reading.position);
+    if (reading.position) selectCoordinates(reading.position);
   }
 
   const positionRow =
@@ -61,7 +61,7 @@ export function CitySheet({ onSelect, onClose }: CitySheetProps) {
         header={query === '' ? positionRow : null}
         onSelect={(city) => {
           setChosenCity(city);
-          select({ lat: city.lat, lng: city.lng });
+          selectCoordinates({ lat: city.lat, lng: city.lng });
         }}
       />
     </Sheet>

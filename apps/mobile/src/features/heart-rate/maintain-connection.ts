@@ -29,7 +29,7 @@ export function maintainConnection(
   let connectionTimer: ReturnType<typeof setTimeout> | undefined;
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function disconnect() {
+  function disconnectMonitor() {
     clearTimeout(connectionTimer);
     clearTimeout(staleTimer);
     closeConnection?.();
@@ -37,9 +37,12 @@ export function maintainConnection(
   }
 
   function handleFailure() {
-    disconnect();
+    disconnectMonitor();
     failureCount += 1;
-    connectionTimer = setTimeout(connect, computeReconnectDelayMs(failureCount, Math.random()));
+    connectionTimer = setTimeout(
+      connectMonitor,
+      computeReconnectDelayMs(failureCount, Math.random()),
+    );
     onReading({ status: hasAnswered ? 'lost' : 'unreachable' });
   }
 
@@ -62,7 +65,7 @@ export function maintainConnection(
     );
   }
 
-  function connect() {
+  function connectMonitor() {
     restartPacketTimeout();
     closeConnection = monitor.connectToDevice(deviceId, {
       onPacket: handlePacket,
@@ -73,14 +76,14 @@ export function maintainConnection(
   const stopWatching = monitor.watchBluetoothState((state) => {
     if (state === bluetoothState) return;
     bluetoothState = state;
-    disconnect();
+    disconnectMonitor();
     failureCount = 0;
     onReading({ status: state === 'on' ? 'connecting' : state });
-    if (state === 'on') connect();
+    if (state === 'on') connectMonitor();
   });
 
   return () => {
     stopWatching();
-    disconnect();
+    disconnectMonitor();
   };
 }

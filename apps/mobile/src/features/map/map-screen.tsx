@@ -63,7 +63,7 @@ export function MapScreen() {
     else moveCamera(item, item.expansionZoom);
   }
 
-  function reload(): void {
+  function reloadMap(): void {
     retry();
     void content.refetch();
   }
@@ -74,7 +74,7 @@ export function MapScreen() {
   }
 
   const notice = (
-    <MapNotice hasMapFailed={hasFailed} markerError={content.error} onRetry={reload} />
+    <MapNotice hasMapFailed={hasFailed} markerError={content.error} onRetry={reloadMap} />
   );
   const locationPrompt = permission && !origin && (
     <LocationPrompt

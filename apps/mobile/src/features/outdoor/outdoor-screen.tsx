@@ -54,7 +54,7 @@ function StartView({
 }) {
   const access = useLocationAccess();
   const actions = useActivityActions();
-  const start = () => actions.start(sport, competitionId);
+  const startRecording = () => actions.start(sport, competitionId);
   const { title } = SPORT_TEXTS[sport];
   const isAttempt = competitionId !== null;
 
@@ -70,11 +70,11 @@ function StartView({
       <LocationProblemView
         title={title}
         problem={access}
-        onStartWithoutGps={isAttempt ? undefined : start}
+        onStartWithoutGps={isAttempt ? undefined : startRecording}
       />
     );
   }
-  return <ReadyView sport={sport} isAttempt={isAttempt} onStart={start} />;
+  return <ReadyView sport={sport} isAttempt={isAttempt} onStart={startRecording} />;
 }
 
 /** Shows the activity in progress, whatever the parameters are, or prepares a new one. */

@@ -69,14 +69,14 @@ export function startPresenceReporting(
     await sendPendingPoint();
   }
 
-  const retry = () => void sendPendingPoint();
-  const retryTimer = setInterval(retry, RETRY_INTERVAL_MS);
-  const unsubscribeFromNetwork = network.subscribe(retry);
+  const retrySending = () => void sendPendingPoint();
+  const retryTimer = setInterval(retrySending, RETRY_INTERVAL_MS);
+  const unsubscribeFromNetwork = network.subscribe(retrySending);
   const unsubscribeFromStore = store.subscribe((topics) => {
     if (topics.includes('sessions')) void reportNewSession();
-    if (topics.includes('profiles')) retry();
+    if (topics.includes('profiles')) retrySending();
   });
-  retry();
+  retrySending();
 
   return () => {
     isStopped = true;

@@ -48,7 +48,7 @@ export function openSessionRunner(store: LocalStore, getTimestampMs: () => numbe
     }
   }
 
-  function dispatch(action: SessionAction): void {
+  function dispatchAction(action: SessionAction): void {
     const event = { ...action, timestampMs: getTimestampMs() };
     state = reduceSession(state, event);
     const nextView = getSessionView(state);
@@ -62,7 +62,7 @@ export function openSessionRunner(store: LocalStore, getTimestampMs: () => numbe
 
   return {
     plan: state.plan,
-    dispatch,
+    dispatch: dispatchAction,
     getState: () => state,
     /** The result keeps its identity until something that the user can see has changed. */
     getView: () => view,

@@ -24,7 +24,7 @@ beforeEach(async () => {
   );
 });
 
-function search(bounds: Bounds, user = viewer) {
+function searchMarkers(bounds: Bounds, user = viewer) {
   const today = getDateAfter(server.clock.now(), 0);
   return user.call(searchMarkersEndpoint, { body: { bounds, today } });
 }
@@ -57,20 +57,20 @@ function createLine(spanDeg: number): Coordinates[] {
 }
 
 async function countAggregatedMarkers(bounds: Bounds): Promise<number> {
-  return sumBy((await search(bounds)).aggregates, (aggregate) => aggregate.markerCount);
+  return sumBy((await searchMarkers(bounds)).aggregates, (aggregate) => aggregate.markerCount);
 }
 
 describe('a sparse viewport', () => {
   it('returns the markers on both sides of the antimeridian and no others', async () => {
     await insertEvents([179, -175, 169, -169, 0].map((lng) => ({ lat: 0, lng })));
 
-    expect((await search(PACIFIC)).markers.map((marker) => marker.lng)).toEqual([179, -175]);
+    expect((await searchMarkers(PACIFIC)).markers.map((marker) => marker.lng)).toEqual([179, -175]);
   });
 
   it('has no aggregates', async () => {
     await insertEvents([{ lat: 0, lng: 0 }]);
 
-    expect((await search(WORLD)).aggregates).toEqual([]);
+    expect((await searchMarkers(WORLD)).aggregates).toEqual([]);
   });
 
   it.each([
@@ -79,14 +79,14 @@ describe('a sparse viewport', () => {
   ])('omits a %s event', async (_name, fields) => {
     await insertEvents([{ lat: 0, lng: 0 }], fields);
 
-    expect((await search(WORLD)).markers).toEqual([]);
+    expect((await searchMarkers(WORLD)).markers).toEqual([]);
   });
 
   it('omits a competition that has ended, before the job closes it', async () => {
     const { endsAt } = await publishCompetition();
     server.clock.setTime(endsAt);
 
-    expect((await search(WORLD)).markers).toEqual([]);
+    expect((await searchMarkers(WORLD)).markers).toEqual([]);
   });
 
   it('omits the markers of a blocked user', async () => {
@@ -95,7 +95,7 @@ describe('a sparse viewport', () => {
     await insertEvents([{ lat: 0, lng: 0 }]);
     await publishCompetition();
 
-    expect((await search(WORLD, blocker)).markers).toEqual([]);
+    expect((await searchMarkers(WORLD, blocker)).markers).toEqual([]);
   });
 });
 
@@ -103,7 +103,7 @@ describe('a dense viewport', () => {
   it('returns only the markers that are nearest to the centre', async () => {
     await insertEvents(createLine(200));
 
-    const longitudes = (await search(WORLD)).markers.map((marker) => Math.abs(marker.lng));
+    const longitudes = (await searchMarkers(WORLD)).markers.map((marker) => Math.abs(marker.lng));
     expect(longitudes).toHaveLength(MAX_MARKER_COUNT_PER_KIND);
     expect(Math.max(...longitudes)).toBeLessThan(25);
   });
@@ -112,7 +112,7 @@ describe('a dense viewport', () => {
     await insertEvents(createLine(200));
     await server.runJob('rebuild-marker-aggregates');
 
-    expect((await search(WORLD)).aggregates).toHaveLength(10);
+    expect((await searchMarkers(WORLD)).aggregates).toHaveLength(10);
     expect(await countAggregatedMarkers(WORLD)).toBe(DENSE_MARKER_COUNT);
   });
 

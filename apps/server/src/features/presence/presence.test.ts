@@ -23,13 +23,13 @@ beforeEach(async () => {
 
 const createSharingUser = () => server.createUser({ shareLocation: true });
 
-function report(user: TestUser, cell: Coordinates = POSITION, sport: Sport = 'running') {
+function reportCell(user: TestUser, cell: Coordinates = POSITION, sport: Sport = 'running') {
   return user.call(reportPresenceEndpoint, { body: { cell, sport } });
 }
 
 async function reportAsNewUsers(userCount: number, cell?: Coordinates, sport?: Sport) {
   for (let index = 0; index < userCount; index += 1)
-    await report(await createSharingUser(), cell, sport);
+    await reportCell(await createSharingUser(), cell, sport);
 }
 
 async function listMarkers() {
@@ -66,7 +66,7 @@ describe('the threshold', () => {
   it('shows nothing for one person who trains three times', async () => {
     const user = await createSharingUser();
     for (const sport of ['running', 'hiit', 'cycling'] as const)
-      await report(user, POSITION, sport);
+      await reportCell(user, POSITION, sport);
 
     expect(await listMarkers()).toEqual([]);
   });
@@ -75,7 +75,7 @@ describe('the threshold', () => {
     const user = await createSharingUser();
     for (let dayIndex = 0; dayIndex < 3; dayIndex += 1) {
       server.clock.advanceBy(DAY_MS);
-      await report(user);
+      await reportCell(user);
     }
 
     expect(await listMarkers()).toEqual([]);
@@ -83,7 +83,7 @@ describe('the threshold', () => {
 
   it('counts each person once under parallel requests', async () => {
     const users = await Promise.all(Array.from({ length: 4 }, createSharingUser));
-    await Promise.all([...users, ...users, ...users].map((user) => report(user)));
+    await Promise.all([...users, ...users, ...users].map((user) => reportCell(user)));
 
     expect(await listTallies()).toMatchObject([{ pointCount: 4 }]);
   });
@@ -109,7 +109,7 @@ describe('the threshold', () => {
 
 describe('a report', () => {
   it('is refused while sharing is off', async () => {
-    await expect(report(viewer)).rejects.toMatchObject({ errorCode: 'sharing_disabled' });
+    await expect(reportCell(viewer)).rejects.toMatchObject({ errorCode: 'sharing_disabled' });
   });
 
   it('is stored as the cell, whatever position was sent', async () => {
@@ -129,7 +129,7 @@ describe('nothing ties a user to a cell', () => {
   it('adds the user id to no table', async () => {
     const user = await createSharingUser();
     const tablesBefore = await findTablesContaining(server.database, user.id);
-    await report(user);
+    await reportCell(user);
 
     expect(await findTablesContaining(server.database, user.id)).toEqual(tablesBefore);
   });
@@ -190,7 +190,7 @@ describe('nothing ties a user to a cell', () => {
 
   it('has no cell in the account export', async () => {
     const user = await createSharingUser();
-    await report(user);
+    await reportCell(user);
 
     expect(JSON.stringify(await user.call(exportAccountEndpoint))).not.toContain(String(CELL.lng));
   });
@@ -204,9 +204,9 @@ describe('the clean-up job', () => {
 
   it("keeps today's contributors, who would otherwise count twice", async () => {
     const user = await createSharingUser();
-    await report(user);
+    await reportCell(user);
     await runJobAfter(0);
-    await report(user);
+    await reportCell(user);
 
     expect(await listTallies()).toMatchObject([{ pointCount: 1 }]);
   });

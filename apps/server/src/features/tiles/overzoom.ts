@@ -21,7 +21,7 @@ export function getAncestorAddress({ z, x, y }: TileAddress, ancestorZ: number):
   return { z: ancestorZ, x: Math.floor(x / scale), y: Math.floor(y / scale) };
 }
 
-function intersects(first: BoundingBox, second: BoundingBox): boolean {
+function doBoxesIntersect(first: BoundingBox, second: BoundingBox): boolean {
   return (
     first[0] <= second[2] && second[0] <= first[2] && first[1] <= second[3] && second[1] <= first[3]
   );
@@ -39,7 +39,7 @@ function clipFeature(
   box: BoundingBox,
   transform: (point: Point) => Point,
 ): Feature[] {
-  const nearParts = parts.filter((part) => intersects(part.boundingBox, box));
+  const nearParts = parts.filter((part) => doBoxesIntersect(part.boundingBox, box));
   if (nearParts.length === 0) return [];
   if (type === POINT_TYPE) {
     return [{ id, type, tags, geometry: nearParts.flatMap((part) => part.points.map(transform)) }];
@@ -65,13 +65,13 @@ export function overzoomTile(
   const top = (address.y % scale) * size;
   const buffer = size * BUFFER_FRACTION;
   const box: BoundingBox = [left - buffer, top - buffer, left + size + buffer, top + size + buffer];
-  const transform = ([x, y]: Point): Point => [
+  const transformPoint = ([x, y]: Point): Point => [
     Math.round((x - left) * scale),
     Math.round((y - top) * scale),
   ];
 
   const layers = ancestor.flatMap((layer) => {
-    const features = layer.features.flatMap((feature) => clipFeature(feature, box, transform));
+    const features = layer.features.flatMap((feature) => clipFeature(feature, box, transformPoint));
     return features.length > 0 ? [[layer.name, { features }] as const] : [];
   });
   return encodeTile(Object.fromEntries(layers));

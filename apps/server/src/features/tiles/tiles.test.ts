@@ -51,7 +51,7 @@ describe('with a tile store', async () => {
     await writeFile(join(directory, path), content);
   const environment = { TILE_DIRECTORY: directory, PUBLIC_URL: 'https://api.example.test/' };
   const server = await setUpTestServer({ environment });
-  const get = (path: string, headers = {}) =>
+  const requestPath = (path: string, headers = {}) =>
     server.app.inject({ url: `/v1/basemap/${path}`, headers });
 
   it.each([
@@ -105,17 +105,19 @@ describe('with a tile store', async () => {
   });
 
   it('lets caches keep a tile', async () => {
-    expect((await get('tiles/8/0/0.mvt')).headers['cache-control']).toBe('public, max-age=604800');
+    expect((await requestPath('tiles/8/0/0.mvt')).headers['cache-control']).toBe(
+      'public, max-age=604800',
+    );
   });
 
   it('answers 304 to a current ETag', async () => {
-    const { etag } = (await get('tiles/8/0/0.mvt')).headers;
+    const { etag } = (await requestPath('tiles/8/0/0.mvt')).headers;
 
-    expect((await get('tiles/8/0/0.mvt', { 'if-none-match': etag })).statusCode).toBe(304);
+    expect((await requestPath('tiles/8/0/0.mvt', { 'if-none-match': etag })).statusCode).toBe(304);
   });
 
   it('decompresses a tile for a client without gzip', async () => {
-    expect((await get('tiles/8/0/0.mvt')).body).toContain('city');
+    expect((await requestPath('tiles/8/0/0.mvt')).body).toContain('city');
   });
 
   it.each([
@@ -123,7 +125,7 @@ describe('with a tile store', async () => {
     ['fonts/Noto%20Sans%20Regular/256-511.pbf', ''],
     ['sprites/dark@2x.json', '{}'],
   ])('answers %s with "%s"', async (path, body) => {
-    expect(await get(path)).toMatchObject({ statusCode: 200, body });
+    expect(await requestPath(path)).toMatchObject({ statusCode: 200, body });
   });
 
   it.each([
@@ -134,11 +136,11 @@ describe('with a tile store', async () => {
     'fonts/..%2F/secret.pbf',
     'sprites/..%2Fsecret.pbf',
   ])('refuses %s', async (path) => {
-    expect((await get(path)).statusCode).toBe(400);
+    expect((await requestPath(path)).statusCode).toBe(400);
   });
 
   it('logs no tile address', async () => {
-    await get('tiles/15/17880/11975.mvt');
+    await requestPath('tiles/15/17880/11975.mvt');
 
     expect(server.logLines.join()).not.toContain('17880/11975');
   });

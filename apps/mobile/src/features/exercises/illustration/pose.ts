@@ -10,14 +10,17 @@ export function createPose(keyframe: Keyframe): Pose {
 
 function interpolatePoses(from: Pose, to: Pose, fraction: number): Pose {
   'worklet';
-  const mix = (start: number, end: number) => start + (end - start) * fraction;
+  const interpolateValue = (start: number, end: number) => start + (end - start) * fraction;
   const mixPair = (field: 'arm' | 'farArm' | 'offset') =>
-    [mix(from[field][0], to[field][0]), mix(from[field][1], to[field][1])] as const;
+    [
+      interpolateValue(from[field][0], to[field][0]),
+      interpolateValue(from[field][1], to[field][1]),
+    ] as const;
   const mixTriple = (field: 'spine' | 'leg' | 'farLeg') =>
     [
-      mix(from[field][0], to[field][0]),
-      mix(from[field][1], to[field][1]),
-      mix(from[field][2], to[field][2]),
+      interpolateValue(from[field][0], to[field][0]),
+      interpolateValue(from[field][1], to[field][1]),
+      interpolateValue(from[field][2], to[field][2]),
     ] as const;
   return {
     spine: mixTriple('spine'),
@@ -26,7 +29,7 @@ function interpolatePoses(from: Pose, to: Pose, fraction: number): Pose {
     leg: mixTriple('leg'),
     farLeg: mixTriple('farLeg'),
     offset: mixPair('offset'),
-    ropeHeight: mix(from.ropeHeight, to.ropeHeight),
+    ropeHeight: interpolateValue(from.ropeHeight, to.ropeHeight),
   };
 }
 

@@ -30,7 +30,7 @@ export function startChangeListener(
   let timer: NodeJS.Timeout | undefined;
   let failureCount = 0;
 
-  async function disconnect(): Promise<void> {
+  async function disconnectClient(): Promise<void> {
     const client = currentClient;
     currentClient = undefined;
     clearTimeout(timer);
@@ -40,10 +40,10 @@ export function startChangeListener(
   function handleFailure(client: pg.Client, error: unknown): void {
     if (client !== currentClient) return;
     logger.warn({ err: error }, 'leaderboard listener lost its database connection');
-    void disconnect();
+    void disconnectClient();
     failureCount += 1;
     timer = setTimeout(
-      connect,
+      connectClient,
       computeBackoffDelayMs(RECONNECT_POLICY, failureCount, Math.random()),
     );
   }
@@ -59,7 +59,7 @@ export function startChangeListener(
     }, HEALTH_CHECK_INTERVAL_MS);
   }
 
-  async function listen(client: pg.Client): Promise<void> {
+  async function listenForChanges(client: pg.Client): Promise<void> {
     await client.connect();
     await client.query(`listen ${CHANNEL_NAME}`);
     failureCount = 0;
@@ -67,7 +67,7 @@ export function startChangeListener(
     onChange({ competitionId: null, userId: null });
   }
 
-  function connect(): void {
+  function connectClient(): void {
     const client = new pg.Client({
       connectionString: config.DATABASE_URL,
       application_name: CHANNEL_NAME,
@@ -79,9 +79,9 @@ export function startChangeListener(
     client.on('notification', ({ payload }) => {
       if (payload) onChange(JSON.parse(payload) as LeaderboardChange);
     });
-    listen(client).catch((error: unknown) => handleFailure(client, error));
+    listenForChanges(client).catch((error: unknown) => handleFailure(client, error));
   }
 
-  connect();
-  return { stop: disconnect };
+  connectClient();
+  return { stop: disconnectClient };
 }

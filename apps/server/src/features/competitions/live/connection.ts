@@ -58,7 +58,7 @@ export function serveConnection(
     sendMessages([serializeMessage({ type: 'not_found', competitionId })]);
   }
 
-  async function authenticate(accessToken: string): Promise<void> {
+  async function authenticateSocket(accessToken: string): Promise<void> {
     const { userId, expiresAt } = await context.accessTokens.verify(accessToken);
     if (!isOpen()) return;
     if (!hub.addConnection(userId)) {
@@ -72,7 +72,7 @@ export function serveConnection(
     if (!isOpen()) return;
     if (message.type === 'authenticate') {
       if (login) return socket.close(SOCKET_CLOSE_CODES.invalidMessage, 'already authenticated');
-      return authenticate(message.accessToken);
+      return authenticateSocket(message.accessToken);
     }
     if (!login)
       return socket.close(SOCKET_CLOSE_CODES.unauthorized, 'authenticate must come first');
