@@ -50,6 +50,9 @@ function RejectedWriteCard({ write }: { write: RejectedWrite }) {
         <Text color={colors.error}>
           {getErrorMessage(new ApiError(400, write.errorCode, write.message))}
         </Text>
+        <Text variant="caption" selectable>
+          Server’s reason: {write.message}
+        </Text>
       </Column>
       <Button label="Try again" isCompact onPress={retryWrite} />
     </Card>
