@@ -6,7 +6,7 @@ import { isBlockedBetween, selectDisplayName } from '../friends';
 import { isNotHidden } from '../reports';
 
 /** How many of the newest workouts a search reads before it turns to the word index. */
-export const RECENT_SCAN_ROW_COUNT = 2000;
+export const RECENT_SCAN_ROW_COUNT = 600;
 
 interface SharedWorkoutSearch {
   viewerId: string;
