@@ -30,7 +30,7 @@ import {
 
 const SET_HOLD_MS = 600;
 
-interface FakeCameraOptions {
+export interface FakeCameraOptions {
   /** Whether the figure performs the view's `movementId` unasked. Otherwise it stands still. */
   isAutoplayEnabled?: boolean;
   /** A recorded trace that autoplay uses instead of generated ones. */

@@ -2,7 +2,7 @@ import { createBackendAnalyser } from '../../apps/mobile/src/data/api/backend-an
 import { createHttpTransport } from '../../apps/mobile/src/data/api/http-transport';
 import type { Services } from '../../apps/mobile/src/services/services';
 import { createFakeAudio } from '../fakes/audio';
-import { createFakeCamera } from '../fakes/camera';
+import { createFakeCamera, type FakeCameraOptions } from '../fakes/camera';
 import { FakeDatePicker } from '../fakes/date-picker';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeDialogs } from '../fakes/dialogs';
@@ -20,9 +20,11 @@ import { createPreviewSecureStorage } from './secure-storage';
 export type PreviewServices = Awaited<ReturnType<typeof createPreviewServices>>;
 
 /** Returns the trace that POSE_TRACE names on the development server, if any. */
-async function fetchPoseTrace(apiUrl: string) {
+async function fetchPoseTrace(apiUrl: string): Promise<FakeCameraOptions['trace']> {
   const response = await fetch(`${apiUrl}/dev/pose-trace`).catch(() => null);
-  return response?.status === 200 ? response.json() : undefined;
+  return response?.status === 200
+    ? ((await response.json()) as FakeCameraOptions['trace'])
+    : undefined;
 }
 
 export async function createPreviewServices(apiUrl: string) {

@@ -35,12 +35,11 @@ const PROGRESS_INTERVAL_CHARACTERS = 16_384;
 
 /** Undoes what pasting from a web page or a chat adds. Line numbers do not change. */
 function cleanPastedText(text: string): string {
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replace(/^```\w*$/gm, '')
-    .replace(/^[ \u00a0-]*(?:[\w ]{1,40}:\u00a0)?/gm, (structure) =>
-      structure.replaceAll('\u00a0', ' '),
-    );
+  const unfencedText = text.replace(/\r\n?/g, '\n').replace(/^```\w*$/gm, '');
+  if (!unfencedText.includes('\u00a0')) return unfencedText;
+  return unfencedText.replace(/^[ \u00a0-]*(?:[\w ]{1,40}:\u00a0)?/gm, (structure) =>
+    structure.replaceAll('\u00a0', ' '),
+  );
 }
 
 /** Lists the pairs that a `<<` key merges from one mapping or from a list of mappings. */

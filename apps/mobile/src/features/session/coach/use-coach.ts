@@ -22,18 +22,18 @@ export function useCoach(runner: SessionRunner) {
   const [checkPace] = useState(createPaceMonitor);
   const [hint, setHint] = useState<{ text: string } | null>(null);
 
-  function speak(cue: SpokenCue): void {
+  function offerCue(cue: SpokenCue): void {
     if (isVoiceEnabled) speakCue(cue);
   }
 
   function showHint(hintName: keyof typeof HINT_TEXTS): void {
     setHint({ text: HINT_TEXTS[hintName] });
-    speak({ text: HINT_TEXTS[hintName], kind: 'hint' });
+    offerCue({ text: HINT_TEXTS[hintName], kind: 'hint' });
   }
 
   const handleViewChange = useEffectEvent((change: ViewChange) => {
     const cue = getCue(change);
-    if (cue?.speech) speak(cue.speech);
+    if (cue?.speech) offerCue(cue.speech);
     if (cue?.sound) audio.playSound(cue.sound);
     if (cue?.haptic) haptics.play(cue.haptic);
 
@@ -61,7 +61,7 @@ export function useFramingSpeech(
   framing: FramingStatus | null,
   speak: (cue: SpokenCue) => void,
 ): void {
-  const speakProblem = useEffectEvent((text: string) => speak({ text, kind: 'hint' }));
+  const speakProblem = useEffectEvent((text: string) => offerCue({ text, kind: 'hint' }));
   useEffect(() => {
     if (framing === null || framing === 'ok') return;
     const timer = setTimeout(() => speakProblem(FRAMING_TEXTS[framing]), FRAMING_SPEECH_DELAY_MS);
