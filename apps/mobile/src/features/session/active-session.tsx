@@ -41,7 +41,7 @@ export function ActiveSession({ runner }: { runner: SessionRunner }) {
   const isTrackingPose = exercise.poseModelKey !== null && isStepNear && !isPaused && !isTimerMode;
   const isFramingRelevant = isTrackingPose && view.phase === 'work' && !isHandlingWeight;
   const relevantFraming = isFramingRelevant ? framing : null;
-  useFramingSpeech(relevantFraming, coach.speak);
+  useFramingSpeech(relevantFraming, coach.offerCue);
 
   useEffect(() => runner.dispatch({ type: 'setTimerMode', isTimerMode }), [runner, isTimerMode]);
 

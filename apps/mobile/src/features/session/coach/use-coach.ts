@@ -53,13 +53,13 @@ export function useCoach(runner: SessionRunner) {
     if (!isVoiceEnabled) speech.stop();
   }, [isVoiceEnabled, speech]);
 
-  return { hintText: hint?.text ?? null, showHint, speak };
+  return { hintText: hint?.text ?? null, showHint, offerCue };
 }
 
 /** Speaks a framing problem that persists, for a user who cannot see the screen. */
 export function useFramingSpeech(
   framing: FramingStatus | null,
-  speak: (cue: SpokenCue) => void,
+  offerCue: (cue: SpokenCue) => void,
 ): void {
   const speakProblem = useEffectEvent((text: string) => offerCue({ text, kind: 'hint' }));
   useEffect(() => {
