@@ -1,20 +1,21 @@
 import { Asset } from 'expo-asset';
-import { del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { Databases, SqlDatabase, SqlValue } from '../../apps/mobile/src/services/databases';
+import { createSnapshotStorage } from './snapshot-storage';
 
-/** SQLite in WebAssembly, saved to IndexedDB after each task that wrote to it. */
+/** SQLite in WebAssembly, saved after each task that wrote to it. */
 export function createPreviewDatabases(): Databases {
   const sqlite = initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri });
+  const { saveSnapshot, readSnapshot, deleteSnapshot } = createSnapshotStorage();
 
   async function openDatabase(name: string): Promise<SqlDatabase> {
-    const database = new (await sqlite).Database(await get<Uint8Array>(name));
+    const database = new (await sqlite).Database(await readSnapshot(name));
     let isSavePending = false;
 
     function saveIfPending(): void {
-      if (isSavePending) void set(name, database.export());
+      if (isSavePending) void saveSnapshot(name, database.export());
       isSavePending = false;
     }
 
@@ -50,5 +51,5 @@ export function createPreviewDatabases(): Databases {
     };
   }
 
-  return { open: openDatabase, delete: del };
+  return { open: openDatabase, delete: deleteSnapshot };
 }
