@@ -1,5 +1,4 @@
-import path from 'node:path';
-
+import { resolveCallerPath } from './caller-path';
 import { ConfigError } from '../apps/server/src/config';
 import { startMailInbox } from './mail-inbox/mail-inbox';
 import { getDevelopmentDatabaseUrl } from './server/databases';
@@ -15,7 +14,7 @@ const PREFERRED_PORTS = { api: 3000, inbox: 8025, metro: 8081, preview: 8082 };
 /** Returns the path in the variable `name`, resolved against the directory in which npm was run. */
 function resolvePathVariable(name: string): string | undefined {
   const value = process.env[name];
-  return value ? path.resolve(process.env.INIT_CWD ?? '.', value) : undefined;
+  return value ? resolveCallerPath(value) : undefined;
 }
 
 async function readPoseTrace(): Promise<unknown> {

@@ -1,5 +1,4 @@
 import { stat } from 'node:fs/promises';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import {
@@ -9,13 +8,12 @@ import {
   isCountedExerciseId,
 } from '@fitness/pose/counting';
 
+import { resolveCallerPath } from '../caller-path';
 import { readTraceFile } from '../traces/read-trace-file';
 import { traceVideo } from '../video/trace-video';
 
 const USAGE = 'usage: count-reps [--exercise ID] FILE...';
 const TRACE_FILE_PATTERN = /\.(json|gz)$/i;
-/** npm runs a script in the project root and passes the caller's directory as INIT_CWD. */
-const WORKING_DIRECTORY = process.env.INIT_CWD ?? process.cwd();
 
 function parseExerciseId(exercise: string | null | undefined): CountedExerciseId {
   if (!exercise) throw new Error('the file names no exercise; pass --exercise ID');
@@ -26,7 +24,7 @@ function parseExerciseId(exercise: string | null | undefined): CountedExerciseId
 }
 
 async function countReps(file: string, exerciseOption: string | undefined) {
-  const filePath = path.resolve(WORKING_DIRECTORY, file);
+  const filePath = resolveCallerPath(file);
   if (!(await stat(filePath)).isFile()) throw new Error('not a regular file');
 
   if (TRACE_FILE_PATTERN.test(file)) {

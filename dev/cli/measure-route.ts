@@ -1,8 +1,8 @@
 import { type OutdoorSport, outdoorSportSchema } from '@fitness/domain/routes';
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { resolveCallerPath } from '../caller-path';
 import { measureGpxDistanceM } from './routes/measure-gpx';
 
 const USAGE = 'usage: npm run -s measure-route -- --sport running|cycling FILE...';
@@ -23,12 +23,10 @@ function parseCommandLine(): { sport: OutdoorSport; files: string[] } {
 }
 
 const { sport, files } = parseCommandLine();
-// npm runs a script in the package's directory and keeps the caller's in INIT_CWD.
-const workingDirectory = process.env.INIT_CWD ?? process.cwd();
 
 for (const file of files) {
   try {
-    const distanceM = measureGpxDistanceM(readFileSync(resolve(workingDirectory, file)), sport);
+    const distanceM = measureGpxDistanceM(readFileSync(resolveCallerPath(file)), sport);
     console.log(JSON.stringify({ file, distanceM }));
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);

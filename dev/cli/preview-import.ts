@@ -1,5 +1,4 @@
 import { readFileSync, statSync } from 'node:fs';
-import { resolve } from 'node:path';
 
 import { getExerciseName } from '@fitness/domain/exercises';
 import {
@@ -9,9 +8,10 @@ import {
   MAX_FILE_BYTES,
 } from '@fitness/domain/workout-files';
 
+import { resolveCallerPath } from '../caller-path';
+
 function importPath(file: string): ImportResult {
-  // npm runs a script in the package's directory and keeps the caller's in INIT_CWD.
-  const filePath = resolve(process.env.INIT_CWD ?? '.', file);
+  const filePath = resolveCallerPath(file);
   let bytes;
   try {
     if (statSync(filePath).size > MAX_FILE_BYTES) return { error: FILE_TOO_LARGE_MESSAGE };

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
+
+import { resolveCallerPath } from '../../dev/caller-path';
 
 const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
 if (outputDirectory === undefined) {
@@ -13,7 +14,7 @@ const { status } = spawnSync(
   {
     env: {
       ...process.env,
-      SCREENSHOT_DIRECTORY: path.resolve(process.env.INIT_CWD ?? '.', outputDirectory),
+      SCREENSHOT_DIRECTORY: resolveCallerPath(outputDirectory),
     },
     stdio: 'inherit',
   },

@@ -1,4 +1,5 @@
 import { computeDistanceM } from '../common/geometry';
+import { wrapLongitude } from '../map/projection';
 import { computeDetourM } from './detour';
 import type { LocationFix } from './location-fix';
 
@@ -35,10 +36,6 @@ export interface JitterFilter {
 
 function createCluster(fix: LocationFix): Cluster {
   return { mean: fix, fixCount: 1, startMs: fix.timestampMs, endMs: fix.timestampMs };
-}
-
-function wrapLongitude(lng: number): number {
-  return lng - 360 * Math.round(lng / 360);
 }
 
 function extendCluster({ mean, fixCount, startMs }: Cluster, fix: LocationFix): Cluster {

@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
-import { ApiError } from '@fitness/domain/api';
 import type { Competition } from '@fitness/domain/competitions';
 
+import { isMissingRecordError } from '../../data/api/is-missing-record';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
@@ -22,8 +22,7 @@ interface CompetitionLoaderProps {
 /** Renders the screen of a competition, or its loading, error or not-found state. */
 export function CompetitionLoader({ competitionId, renderScreen }: CompetitionLoaderProps) {
   const { data, error, refetch } = useCompetition(competitionId);
-  // A link can hold a malformed id, which the server refuses with a 400.
-  const isMissing = error instanceof ApiError && [400, 404].includes(error.statusCode);
+  const isMissing = isMissingRecordError(error);
   if (data && !isMissing) return renderScreen(data);
 
   return (

@@ -1,9 +1,9 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 
-import { ApiError } from '@fitness/domain/api';
 import type { RunningEvent } from '@fitness/domain/events';
 
+import { isMissingRecordError } from '../../data/api/is-missing-record';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ErrorState } from '../../ui/error-state';
@@ -22,8 +22,7 @@ interface EventLoaderProps {
 /** Renders the screen that `children` returns, or one for loading, a failure or a missing event. */
 export function EventLoader({ eventId, children }: EventLoaderProps) {
   const { data: event, error, refetch } = useEvent(eventId);
-  // A malformed id in a link is answered with 400.
-  const isMissing = error instanceof ApiError && [400, 404].includes(error.statusCode);
+  const isMissing = isMissingRecordError(error);
   if (event && !isMissing) return children(event, refetch);
 
   function renderPlaceholder() {

@@ -1,5 +1,29 @@
 import type { FigureAnimation } from '../animation';
 
+const FLAT_BENCH: FigureAnimation['scenery'] = [
+  {
+    radius: 2.4,
+    points: [
+      [-44, -8],
+      [6, -8],
+    ],
+  },
+  {
+    radius: 1.5,
+    points: [
+      [-40, -8],
+      [-40, -24],
+    ],
+  },
+  {
+    radius: 1.5,
+    points: [
+      [2, -8],
+      [2, -24],
+    ],
+  },
+];
+
 export const PUSH_ANIMATIONS = {
   'push-up': {
     anchor: 'toe',
@@ -60,29 +84,7 @@ export const PUSH_ANIMATIONS = {
       { spine: [-90, -90, -90], arm: [121, 217], leg: [83, 6, 90] },
       { spine: [-90, -90, -90], arm: [168, 188], leg: [83, 6, 90] },
     ],
-    scenery: [
-      {
-        radius: 2.4,
-        points: [
-          [-44, -8],
-          [6, -8],
-        ],
-      },
-      {
-        radius: 1.5,
-        points: [
-          [-40, -8],
-          [-40, -24],
-        ],
-      },
-      {
-        radius: 1.5,
-        points: [
-          [2, -8],
-          [2, -24],
-        ],
-      },
-    ],
+    scenery: FLAT_BENCH,
   },
   'incline-press': {
     anchor: 'hip',
@@ -126,29 +128,7 @@ export const PUSH_ANIMATIONS = {
       { spine: [-90, -90, -90], arm: [165, 185], leg: [83, 6, 90], farArm: [205, 185] },
       { spine: [-90, -90, -90], arm: [112, 140], leg: [83, 6, 90], farArm: [245, 218] },
     ],
-    scenery: [
-      {
-        radius: 2.4,
-        points: [
-          [-44, -8],
-          [6, -8],
-        ],
-      },
-      {
-        radius: 1.5,
-        points: [
-          [-40, -8],
-          [-40, -24],
-        ],
-      },
-      {
-        radius: 1.5,
-        points: [
-          [2, -8],
-          [2, -24],
-        ],
-      },
-    ],
+    scenery: FLAT_BENCH,
   },
   'overhead-press': {
     view: 'front',
