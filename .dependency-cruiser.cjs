@@ -1,4 +1,9 @@
 const TEST_FILE = '\\.test\\.tsx?$';
+/** An area or shared component of the app, or a feature of the server. */
+const MODULE_DIRECTORY = 'apps/[^/]+/src/(?:features|components)/[^/]+';
+
+/** An area imports only the areas before it, so the areas form no cycle. */
+const AREAS = ['account', 'training', 'workouts', 'competitions', 'map', 'progress', 'home'];
 
 const NATIVE_LIBRARIES = [
   '@maplibre/maplibre-react-native',
@@ -42,8 +47,21 @@ const forbiddenImports = [
   },
   {
     name: 'features-import-each-other-by-index',
-    from: { path: '^(apps/[^/]+/src/features)/([^/]+)/' },
-    to: { path: '^$1/', pathNot: ['^$1/$2/', '^$1/[^/]+/index\\.ts$'] },
+    from: { path: `^(${MODULE_DIRECTORY})/` },
+    to: { path: `^${MODULE_DIRECTORY}/`, pathNot: ['^$1/', `^${MODULE_DIRECTORY}/index\\.ts$`] },
+  },
+  ...AREAS.map((area, areaIndex) => ({
+    name: 'no-cycles-between-areas',
+    from: { path: `^apps/mobile/src/features/${area}/` },
+    to: {
+      path: '^apps/mobile/src/features/',
+      pathNot: `^apps/mobile/src/features/(${AREAS.slice(0, areaIndex + 1).join('|')})/`,
+    },
+  })),
+  {
+    name: 'shared-code-imports-no-area',
+    from: { path: '^apps/mobile/src/(components|data|services|ui|utilities)/' },
+    to: { path: '^apps/mobile/src/features/' },
   },
 ];
 
@@ -52,6 +70,7 @@ module.exports = {
   options: {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^(apps/[^/]+|dev/preview|bench)/(dist|\\.expo)/' },
+    tsConfig: { fileName: 'tsconfig.base.json' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

@@ -1,10 +1,17 @@
+import path from 'node:path';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { alias: { '@': path.join(import.meta.dirname, 'apps/mobile/src') } },
   test: {
     projects: [
-      { test: { name: 'unit', include: ['{packages,dev}/**/*.test.ts'], testTimeout: 60_000 } },
       {
+        extends: true,
+        test: { name: 'unit', include: ['{packages,dev}/**/*.test.ts'], testTimeout: 60_000 },
+      },
+      {
+        extends: true,
         test: {
           name: 'server',
           include: ['apps/server/**/*.test.ts', 'test/server/**/*.test.ts'],

@@ -39,6 +39,7 @@ function createProject(platform, platformPreset, testMatch) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
       // expo-router's test library installs this mock, which lacks what the reorderable list uses.
       '^react-native-reanimated/mock$': '<rootDir>/test/mobile/actual-reanimated.cjs',
     },

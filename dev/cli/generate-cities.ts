@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { roundToDecimals } from '@fitness/domain/common';
 import { format, resolveConfig } from 'prettier';
 
-const OUTPUT_PATH = 'apps/mobile/src/features/geography/cities.json';
+const OUTPUT_PATH = 'apps/mobile/src/components/geography/cities.json';
 const MIN_POPULATION = 100_000;
 const CAPITAL_FEATURE_CODE = 'PPLC';
 const DISTRICT_FEATURE_CODE = 'PPLX';

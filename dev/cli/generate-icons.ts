@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { colors } from '../../apps/mobile/src/ui/tokens';
+import { colors } from '@/ui/tokens';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../apps/mobile/assets');
 const SIZE = 1024;

@@ -1,4 +1,4 @@
-import type { Analyser } from '../../apps/mobile/src/services/analyser';
+import type { Analyser } from '@/services/analyser';
 
 const CANNED_TEXT = 'You trained steadily this week.\nNext: add one short session.';
 

@@ -1,6 +1,6 @@
 import type { SoundName } from '@fitness/domain/sounds';
 
-import type { Audio } from '../../apps/mobile/src/services/audio';
+import type { Audio } from '@/services/audio';
 
 interface PlayedSound {
   soundName: SoundName;

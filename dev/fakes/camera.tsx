@@ -5,11 +5,7 @@ import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type {
-  CameraPermission,
-  CameraService,
-  CameraViewProps,
-} from '../../apps/mobile/src/services/camera';
+import type { CameraPermission, CameraService, CameraViewProps } from '@/services/camera';
 import {
   type ClipFrame,
   createExerciseClip,

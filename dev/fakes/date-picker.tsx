@@ -4,9 +4,9 @@ import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import type { DatePickerProps } from '../../apps/mobile/src/services/date-picker';
-import { textStyles } from '../../apps/mobile/src/ui/text';
-import { colors, radii, sizes } from '../../apps/mobile/src/ui/tokens';
+import type { DatePickerProps } from '@/services/date-picker';
+import { textStyles } from '@/ui/text';
+import { colors, radii, sizes } from '@/ui/tokens';
 
 const PATTERNS = { date: 'd MMM yyyy', time: 'HH:mm' };
 

@@ -1,4 +1,4 @@
-import type { Device } from '../../apps/mobile/src/services/device';
+import type { Device } from '@/services/device';
 
 export function createFakeDevice(generateId: () => string) {
   let keepAwakeCount = 0;

@@ -1,12 +1,12 @@
 import { useSyncExternalStore } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
-import type { Confirmation } from '../../apps/mobile/src/services/dialogs';
-import { Button } from '../../apps/mobile/src/ui/button';
-import { Column } from '../../apps/mobile/src/ui/stack';
-import { Text } from '../../apps/mobile/src/ui/text';
-import { colors, radii, spacing } from '../../apps/mobile/src/ui/tokens';
-import { createObservable } from '../../apps/mobile/src/utilities/emitter';
+import type { Confirmation } from '@/services/dialogs';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, radii, spacing } from '@/ui/tokens';
+import { createObservable } from '@/utilities/emitter';
 
 type OpenDialog = Confirmation & { resolve(isConfirmed: boolean): void };
 

@@ -1,4 +1,4 @@
-import type { Files, PickedFile, TextFile } from '../../apps/mobile/src/services/files';
+import type { Files, PickedFile, TextFile } from '@/services/files';
 
 /** Records what is shared or printed. The picker returns the file given to `setPickedFile`. */
 export function createFakeFiles() {

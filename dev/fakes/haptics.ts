@@ -1,4 +1,4 @@
-import type { HapticEffect } from '../../apps/mobile/src/services/haptics';
+import type { HapticEffect } from '@/services/haptics';
 
 export function createFakeHaptics() {
   const playedEffects: HapticEffect[] = [];

@@ -3,7 +3,7 @@ import type {
   HeartRateConnectionListener,
   HeartRateDevice,
   HeartRateMonitorService,
-} from '../../apps/mobile/src/services/heart-rate-monitor';
+} from '@/services/heart-rate-monitor';
 
 const CONTACT_DETECTED_FLAGS = 0b110;
 const SIMULATION_INTERVAL_MS = 1000;

@@ -1,4 +1,4 @@
-import { createObservable } from '../../apps/mobile/src/utilities/emitter';
+import { createObservable } from '@/utilities/emitter';
 
 export function createFakeLifecycle() {
   const isForeground = createObservable(true);

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@fitness/domain/common';
 import type { LocationFix } from '@fitness/domain/routes';
 
-import type { LocationPermission, LocationService } from '../../apps/mobile/src/services/location';
+import type { LocationPermission, LocationService } from '@/services/location';
 import { getCoursePosition, SAMPLE_COURSE_START } from './sample-course';
 
 const FIX_INTERVAL_MS = 1000;

@@ -3,7 +3,7 @@ import type { MapCamera } from '@fitness/domain/map';
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { MapService, MapViewProps } from '../../apps/mobile/src/services/map';
+import type { MapService, MapViewProps } from '@/services/map';
 
 interface MountedView {
   moveCamera(camera: MapCamera): void;

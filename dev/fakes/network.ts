@@ -1,6 +1,6 @@
-import type { Network } from '../../apps/mobile/src/services/network';
-import type { Transport } from '../../apps/mobile/src/services/transport';
-import { createObservable } from '../../apps/mobile/src/utilities/emitter';
+import type { Network } from '@/services/network';
+import type { Transport } from '@/services/transport';
+import { createObservable } from '@/utilities/emitter';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 

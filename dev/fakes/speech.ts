@@ -1,4 +1,4 @@
-import type { Speech } from '../../apps/mobile/src/services/speech';
+import type { Speech } from '@/services/speech';
 
 /** Records text instead of speaking it. Each utterance ends immediately. */
 export function createFakeSpeech() {

@@ -1,6 +1,6 @@
-import { createBackendAnalyser } from '../../apps/mobile/src/data/api/backend-analyser';
-import { createHttpTransport } from '../../apps/mobile/src/data/api/http-transport';
-import type { Services } from '../../apps/mobile/src/services/services';
+import { createBackendAnalyser } from '@/data/api/backend-analyser';
+import { createHttpTransport } from '@/data/api/http-transport';
+import type { Services } from '@/services/services';
 import { createFakeAudio } from '../fakes/audio';
 import { createFakeCamera, type FakeCameraOptions } from '../fakes/camera';
 import { FakeDatePicker } from '../fakes/date-picker';

@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import initSqlJs from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
-import type { Databases, SqlDatabase, SqlValue } from '../../apps/mobile/src/services/databases';
+import type { Databases, SqlDatabase, SqlValue } from '@/services/databases';
 import { createSnapshotStorage } from './snapshot-storage';
 
 /** SQLite in WebAssembly, saved after each task that wrote to it. */

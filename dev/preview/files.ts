@@ -1,4 +1,4 @@
-import type { PickedFile, TextFile } from '../../apps/mobile/src/services/files';
+import type { PickedFile, TextFile } from '@/services/files';
 import { createFakeFiles } from '../fakes/files';
 
 function pickFile(): Promise<PickedFile | null> {

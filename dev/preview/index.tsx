@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import { App } from '../../apps/mobile/src/root';
+import { App } from '@/root';
 import { createPreviewServices, type PreviewServices } from './create-services';
 
 declare global {

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Pressable } from 'react-native';
 
-import type { MapViewMarker, MapViewProps } from '../../apps/mobile/src/services/map';
+import type { MapViewMarker, MapViewProps } from '@/services/map';
 
 const LONG_PRESS_MS = 500;
 

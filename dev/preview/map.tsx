@@ -1,6 +1,6 @@
 import { lazy, Suspense } from 'react';
 
-import type { MapService, MapViewProps } from '../../apps/mobile/src/services/map';
+import type { MapService, MapViewProps } from '@/services/map';
 
 const LazyMapView = lazy(async () => ({ default: (await import('./map-view')).PreviewMapView }));
 

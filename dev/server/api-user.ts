@@ -2,8 +2,8 @@ import type { Endpoint, EndpointInput } from '@fitness/domain/api';
 import type { Profile } from '@fitness/domain/profile';
 import type { SyncRecord, SyncTable } from '@fitness/domain/sync';
 
-import { callEndpoint } from '../../apps/mobile/src/data/api/call-endpoint';
-import { createHttpTransport } from '../../apps/mobile/src/data/api/http-transport';
+import { callEndpoint } from '@/data/api/call-endpoint';
+import { createHttpTransport } from '@/data/api/http-transport';
 import { findOrCreateUser } from '../../apps/server/src/features/auth';
 import { saveRecord } from '../../apps/server/src/features/sync';
 import type { DevServer } from './dev-server';

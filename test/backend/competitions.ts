@@ -26,7 +26,7 @@ import {
   submitEntryEndpoint,
 } from '@fitness/domain/competitions';
 
-import { createEmitter } from '../../apps/mobile/src/utilities/emitter';
+import { createEmitter } from '@/utilities/emitter';
 import type { BackendCore } from './core';
 import { getPublicUser } from './friends';
 import { addLeaderboardSocket } from './leaderboard-socket';

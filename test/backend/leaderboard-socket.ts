@@ -6,7 +6,7 @@ import {
   type Standing,
 } from '@fitness/domain/competitions';
 
-import type { Emitter } from '../../apps/mobile/src/utilities/emitter';
+import type { Emitter } from '@/utilities/emitter';
 import type { BackendCore } from './core';
 
 const NORMAL_CLOSE_CODE = 1000;

@@ -11,7 +11,7 @@ import type {
   Socket,
   SocketListeners,
   Transport,
-} from '../../apps/mobile/src/services/transport';
+} from '@/services/transport';
 
 type Handler<Definition extends Endpoint> = (
   request: EndpointRequest<Definition> & { userId: string },

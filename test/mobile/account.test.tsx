@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
 import { pushWritesEndpoint } from '@fitness/domain/sync';
 
-import { getDatabaseName } from '../../apps/mobile/src/data/account/open-account';
+import { getDatabaseName } from '@/data/account/open-account';
 import { SIGN_IN_CODE } from '../backend/core';
 import { buildWorkout } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';

@@ -2,10 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Text } from 'react-native';
 
-import { PoseCamera, useCamera } from '../../apps/mobile/src/features/camera';
-import type { CameraService } from '../../apps/mobile/src/services/camera';
-import type { Services } from '../../apps/mobile/src/services/services';
-import { ServicesContext } from '../../apps/mobile/src/services/services-context';
+import { PoseCamera, useCamera } from '@/components/camera';
+import type { CameraService } from '@/services/camera';
+import type { Services } from '@/services/services';
+import { ServicesContext } from '@/services/services-context';
 import { createFakeCamera } from '../../dev/fakes/camera';
 import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 
 import type { Profile } from '@fitness/domain/profile';
 
-import { getDatabaseName } from '../../apps/mobile/src/data/account/open-account';
-import { CREDENTIALS_KEY } from '../../apps/mobile/src/data/auth/authenticator';
-import { migrateDatabase } from '../../apps/mobile/src/data/database/migrate-database';
-import { ACCOUNT_MIGRATIONS } from '../../apps/mobile/src/data/database/migrations';
-import { createLocalStore } from '../../apps/mobile/src/data/store/local-store';
-import { ServicesContext } from '../../apps/mobile/src/services/services-context';
+import { getDatabaseName } from '@/data/account/open-account';
+import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
+import { migrateDatabase } from '@/data/database/migrate-database';
+import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
+import { createLocalStore } from '@/data/store/local-store';
+import { ServicesContext } from '@/services/services-context';
 import { createMemoryBackend } from '../backend';
 import { buildProfile } from '../factories';
 import { createTestServices } from './create-test-services';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Services } from '../../apps/mobile/src/services/services';
-import type { Transport } from '../../apps/mobile/src/services/transport';
+import type { Services } from '@/services/services';
+import type { Transport } from '@/services/transport';
 import { createFakeAnalyser } from '../../dev/fakes/analyser';
 import { createFakeAudio } from '../../dev/fakes/audio';
 import { createFakeCamera } from '../../dev/fakes/camera';

@@ -4,11 +4,11 @@ import { Path } from 'react-native-svg';
 
 import { createExerciseReference, EXERCISES } from '@fitness/domain/exercises';
 
-import { ExerciseIllustration } from '../../apps/mobile/src/features/exercises';
-import { createFigureLayers } from '../../apps/mobile/src/features/exercises/illustration/figure';
-import { formatPath } from '../../apps/mobile/src/features/exercises/illustration/geometry';
-import { getAnimation } from '../../apps/mobile/src/features/exercises/illustration/get-animation';
-import { computePose } from '../../apps/mobile/src/features/exercises/illustration/pose';
+import { ExerciseIllustration } from '@/components/exercises';
+import { createFigureLayers } from '@/components/exercises/illustration/figure';
+import { formatPath } from '@/components/exercises/illustration/geometry';
+import { getAnimation } from '@/components/exercises/illustration/get-animation';
+import { computePose } from '@/components/exercises/illustration/pose';
 
 const PROGRESS_SAMPLES = [0, 0.13, 0.5, 0.77, 1];
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { writeSetting } from '../../apps/mobile/src/data/store/settings';
-import { PAIRED_DEVICE_SETTING } from '../../apps/mobile/src/features/heart-rate/paired-device';
+import { PAIRED_DEVICE_SETTING } from '@/components/heart-rate/paired-device';
+import { writeSetting } from '@/data/store/settings';
 import { answerConfirmation, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 

@@ -4,8 +4,8 @@ import { act, screen } from 'expo-router/testing-library';
 import type { Profile } from '@fitness/domain/profile';
 import { computeRouteDistanceM } from '@fitness/domain/routes';
 
-import { CREDENTIALS_KEY } from '../../apps/mobile/src/data/auth/authenticator';
-import { registerHeadlessRecording } from '../../apps/mobile/src/features/outdoor';
+import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
+import { registerHeadlessRecording } from '@/features/training';
 import { answerConfirmation, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 

@@ -1,7 +1,7 @@
 import { snapToPresenceCell } from '@fitness/domain/presence';
 import type { Session } from '@fitness/domain/sessions';
 
-import { startPresenceReporting } from '../../apps/mobile/src/features/presence/presence-reporting';
+import { startPresenceReporting } from '@/features/account/presence/presence-reporting';
 import { SAMPLE_COURSE_START } from '../../dev/fakes/sample-course';
 import { buildRecording, buildSession } from '../factories';
 import { launchHeadlessApp } from '../support/headless-phone';

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
 
-import { ServicesContext } from '../../apps/mobile/src/services/services-context';
+import { ServicesContext } from '@/services/services-context';
 import { buildStep, buildWorkout } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';

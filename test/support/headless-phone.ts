@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Account, openAccount } from '../../apps/mobile/src/data/account/open-account';
-import { createAuthenticator } from '../../apps/mobile/src/data/auth/authenticator';
-import type { Databases } from '../../apps/mobile/src/services/databases';
-import type { SecureStorage } from '../../apps/mobile/src/services/secure-storage';
-import type { Transport } from '../../apps/mobile/src/services/transport';
+import { type Account, openAccount } from '@/data/account/open-account';
+import { createAuthenticator } from '@/data/auth/authenticator';
+import type { Databases } from '@/services/databases';
+import type { SecureStorage } from '@/services/secure-storage';
+import type { Transport } from '@/services/transport';
 import { createFakeDevice } from '../../dev/fakes/device';
 import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 import { createFakeNetwork, routeThroughNetwork } from '../../dev/fakes/network';

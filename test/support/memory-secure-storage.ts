@@ -1,4 +1,4 @@
-import type { SecureStorage } from '../../apps/mobile/src/services/secure-storage';
+import type { SecureStorage } from '@/services/secure-storage';
 
 export function createMemorySecureStorage(): SecureStorage {
   const valuesByKey = new Map<string, string>();

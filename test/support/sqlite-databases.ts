@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 
-import type { Databases, SqlDatabase, SqlValue } from '../../apps/mobile/src/services/databases';
+import type { Databases, SqlDatabase, SqlValue } from '@/services/databases';
 
 /** Opens SQLite in Node behind the interface that the phone's database has. */
 export function openSqliteDatabase(filePath = ':memory:'): SqlDatabase {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { CREDENTIALS_KEY } from '../../../apps/mobile/src/data/auth/authenticator';
+import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
 import type { PreviewServices } from '../../../dev/preview/create-services';
 import { findSignInCode } from '../../../dev/mail-inbox/received-mail';
 import type { ThrowawayStack } from '../../server/throwaway-stack';

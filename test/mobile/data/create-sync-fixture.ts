@@ -1,9 +1,5 @@
-import type { Account } from '../../../apps/mobile/src/data/account/open-account';
-import type {
-  HttpRequest,
-  HttpResponse,
-  Transport,
-} from '../../../apps/mobile/src/services/transport';
+import type { Account } from '@/data/account/open-account';
+import type { HttpRequest, HttpResponse, Transport } from '@/services/transport';
 import { createBackendCore, SIGN_IN_CODE } from '../../backend/core';
 import { launchHeadlessApp } from '../../support/headless-phone';
 import { createMemorySecureStorage } from '../../support/memory-secure-storage';

@@ -7,8 +7,8 @@ import {
 import {
   type LeaderboardSnapshot,
   subscribeToLeaderboard,
-} from '../../../apps/mobile/src/features/competition-detail/leaderboard-subscription';
-import type { SocketListeners } from '../../../apps/mobile/src/services/transport';
+} from '@/features/competitions/detail/leaderboard-subscription';
+import type { SocketListeners } from '@/services/transport';
 
 const COMPETITION_ID = '00000000-0000-4000-8000-000000000001';
 const ABNORMAL_CLOSE_CODE = 1006;

@@ -1,7 +1,7 @@
 import { pushWritesEndpoint } from '@fitness/domain/sync';
 
-import { listRejectedWrites } from '../../../apps/mobile/src/data/sync/outbox';
-import type { HttpRequest } from '../../../apps/mobile/src/services/transport';
+import { listRejectedWrites } from '@/data/sync/outbox';
+import type { HttpRequest } from '@/services/transport';
 import { buildBookmark } from '../../factories';
 import {
   advanceTimers,

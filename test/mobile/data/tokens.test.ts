@@ -1,7 +1,7 @@
 import { refreshTokensEndpoint, revokeRefreshTokenEndpoint } from '@fitness/domain/auth';
 import { pullChangesEndpoint } from '@fitness/domain/sync';
 
-import { CREDENTIALS_KEY } from '../../../apps/mobile/src/data/auth/authenticator';
+import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
 import { buildBookmark } from '../../factories';
 import { advanceTimers, createSyncFixture, EMAIL, respondWithError } from './create-sync-fixture';
 

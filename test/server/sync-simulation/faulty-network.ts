@@ -1,9 +1,5 @@
-import { createHttpTransport } from '../../../apps/mobile/src/data/api/http-transport';
-import type {
-  HttpRequest,
-  HttpResponse,
-  Transport,
-} from '../../../apps/mobile/src/services/transport';
+import { createHttpTransport } from '@/data/api/http-transport';
+import type { HttpRequest, HttpResponse, Transport } from '@/services/transport';
 import type { FaultInjector } from './faults';
 
 const FAULT_PROBABILITY = 0.06;

@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import type { Account } from '../../../apps/mobile/src/data/account/open-account';
-import { createHttpTransport } from '../../../apps/mobile/src/data/api/http-transport';
-import type { SqlDatabase } from '../../../apps/mobile/src/services/databases';
-import type { Transport } from '../../../apps/mobile/src/services/transport';
+import type { Account } from '@/data/account/open-account';
+import { createHttpTransport } from '@/data/api/http-transport';
+import type { SqlDatabase } from '@/services/databases';
+import type { Transport } from '@/services/transport';
 import { findSignInCode } from '../../../dev/mail-inbox/received-mail';
 import { launchHeadlessApp, type PhoneStorage } from '../../support/headless-phone';
 import { createMemorySecureStorage } from '../../support/memory-secure-storage';

@@ -1,2 +1,2 @@
-export { ErrorBoundary } from '../shell/error-boundary';
-export { RootLayout as default } from '../shell/root-layout';
+export { ErrorBoundary } from '@/shell/error-boundary';
+export { RootLayout as default } from '@/shell/root-layout';

@@ -2,7 +2,7 @@ import { synthesizeSound, type SoundName } from '@fitness/domain/sounds';
 import { Platform } from 'react-native';
 import type { AudioBuffer, AudioContext } from 'react-native-audio-api';
 
-import type { Audio } from '../services/audio';
+import type { Audio } from '@/services/audio';
 import { activateAudioSession } from './audio-session';
 
 type AudioLibrary = Awaited<ReturnType<typeof activateAudioSession>>;

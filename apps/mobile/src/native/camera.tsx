@@ -1,6 +1,6 @@
 import { lazy, Suspense } from 'react';
 
-import type { CameraService, CameraViewProps } from '../services/camera';
+import type { CameraService, CameraViewProps } from '@/services/camera';
 
 const PoseCameraView = lazy(async () => ({
   default: (await import('./camera/pose-camera-view')).PoseCameraView,

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Databases } from '../services/databases';
+import type { Databases } from '@/services/databases';
 
 export function createNativeDatabases(): Databases {
   return {

@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
-import type { DatePicker, DatePickerProps } from '../services/date-picker';
-import { Chip } from '../ui/chip';
-import { formatDate, formatTime } from '../ui/format';
-import { colors } from '../ui/tokens';
+import type { DatePicker, DatePickerProps } from '@/services/date-picker';
+import { Chip } from '@/ui/chip';
+import { formatDate, formatTime } from '@/ui/format';
+import { colors } from '@/ui/tokens';
 
 function IosDatePicker({ label, mode, value, minimumDate, onChange }: DatePickerProps) {
   return (

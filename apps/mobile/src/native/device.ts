@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { Linking } from 'react-native';
 
-import type { Device } from '../services/device';
+import type { Device } from '@/services/device';
 
 export function createNativeDevice(): Device {
   return {

@@ -1,6 +1,6 @@
 import { Alert } from 'react-native';
 
-import type { Dialogs } from '../services/dialogs';
+import type { Dialogs } from '@/services/dialogs';
 
 export function createNativeDialogs(): Dialogs {
   return {

@@ -4,7 +4,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { Files } from '../services/files';
+import type { Files } from '@/services/files';
 
 /** iOS rejects when the user closes the print dialog. */
 function isPrintCancellation(error: unknown): boolean {

@@ -6,7 +6,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 
-import type { HapticEffect, Haptics } from '../services/haptics';
+import type { HapticEffect, Haptics } from '@/services/haptics';
 
 const PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   selection: selectionAsync,

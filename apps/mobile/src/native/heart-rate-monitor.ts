@@ -1,7 +1,7 @@
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, type Device, State, type Subscription } from 'react-native-ble-plx';
 
-import type { BluetoothState, HeartRateMonitorService } from '../services/heart-rate-monitor';
+import type { BluetoothState, HeartRateMonitorService } from '@/services/heart-rate-monitor';
 
 const SERVICE_UUID = '0000180d-0000-1000-8000-00805f9b34fb';
 const MEASUREMENT_UUID = '00002a37-0000-1000-8000-00805f9b34fb';

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { Lifecycle } from '../services/lifecycle';
+import type { Lifecycle } from '@/services/lifecycle';
 
 export function createNativeLifecycle(): Lifecycle {
   return {

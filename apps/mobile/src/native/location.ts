@@ -2,7 +2,7 @@ import type { LocationFix } from '@fitness/domain/routes';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
-import type { LocationPermission, LocationService } from '../services/location';
+import type { LocationPermission, LocationService } from '@/services/location';
 
 const RECORDING_TASK_NAME = 'record-route';
 const CACHED_POSITION_MAX_AGE_MS = 5 * 60_000;

@@ -9,7 +9,7 @@ import {
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapViewMarker, MapViewProps } from '../services/map';
+import type { MapViewMarker, MapViewProps } from '@/services/map';
 
 // The binding has no event for a failed tile: MapLibre Native reports it in its log alone.
 const TILE_ERROR_LOG_TEXT = 'Failed to load tile';

@@ -1,8 +1,8 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
-import type { Network } from '../services/network';
-import { createObservable } from '../utilities/emitter';
+import type { Network } from '@/services/network';
+import { createObservable } from '@/utilities/emitter';
 
 export function createNativeNetwork(): Network {
   const isOnline = createObservable(true);

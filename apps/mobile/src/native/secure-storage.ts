@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { SecureStorage } from '../services/secure-storage';
+import type { SecureStorage } from '@/services/secure-storage';
 
 // A run syncs behind a locked screen, where the default keychain class is unreadable.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,6 +1,6 @@
 import * as ExpoSpeech from 'expo-speech';
 
-import type { Speech } from '../services/speech';
+import type { Speech } from '@/services/speech';
 import { activateAudioSession } from './audio-session';
 
 // The app's text is English whatever the phone's locale is.

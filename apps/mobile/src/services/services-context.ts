@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '../utilities/use-required-context';
+import { useRequiredContext } from '@/utilities/use-required-context';
 import type { Services } from './services';
 
 export const ServicesContext = createContext<Services | null>(null);

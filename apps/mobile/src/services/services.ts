@@ -1,4 +1,4 @@
-import type { ApiClient } from '../data/api/api-client';
+import type { ApiClient } from '@/data/api/api-client';
 import type { Analyser } from './analyser';
 import type { Audio } from './audio';
 import type { CameraService } from './camera';

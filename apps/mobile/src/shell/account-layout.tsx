@@ -1,13 +1,12 @@
 import { type NativeStackNavigationOptions, Stack, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useAccount } from '../data/account/account-context';
-import { useAuthenticator, useAuthState } from '../data/auth/auth-context';
-import { useRecord } from '../data/hooks';
-import { HeartRateProvider } from '../features/heart-rate';
-import { OnboardingScreen } from '../features/onboarding';
-import { OutdoorProvider } from '../features/outdoor';
-import { PresenceReporter } from '../features/presence';
+import { HeartRateProvider } from '@/components/heart-rate';
+import { useAccount } from '@/data/account/account-context';
+import { useAuthenticator, useAuthState } from '@/data/auth/auth-context';
+import { useRecord } from '@/data/hooks';
+import { OnboardingScreen, PresenceReporter } from '@/features/account';
+import { OutdoorProvider } from '@/features/training';
 import { AccountProvider } from './account-provider';
 
 const CAMERA_ROUTE_NAMES = ['session', 'bubble'];

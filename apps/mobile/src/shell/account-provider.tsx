@@ -3,10 +3,10 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import type { User } from '@fitness/domain/auth';
 
-import { AccountContext } from '../data/account/account-context';
-import { type Account, openAccount } from '../data/account/open-account';
-import type { TokenStore } from '../data/api/api-client';
-import { useServices } from '../services/services-context';
+import { AccountContext } from '@/data/account/account-context';
+import { type Account, openAccount } from '@/data/account/open-account';
+import type { TokenStore } from '@/data/api/api-client';
+import { useServices } from '@/services/services-context';
 
 interface AccountProviderProps {
   user: User;

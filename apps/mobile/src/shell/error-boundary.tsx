@@ -2,10 +2,10 @@ import { type ErrorBoundaryProps, router, SplashScreen } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useEffect } from 'react';
 
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
-import { Screen } from '../ui/screen';
-import { colors } from '../ui/tokens';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { colors } from '@/ui/tokens';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   useEffect(() => void SplashScreen.hideAsync(), []);

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
-import { Screen } from '../ui/screen';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
 
 export function NotFoundScreen() {
   return (

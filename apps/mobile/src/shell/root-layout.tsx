@@ -8,11 +8,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { AuthContext, useAuthState } from '../data/auth/auth-context';
-import { createAuthenticator } from '../data/auth/authenticator';
-import { useServices } from '../services/services-context';
-import { ToastProvider } from '../ui/toast';
-import { colors } from '../ui/tokens';
+import { AuthContext, useAuthState } from '@/data/auth/auth-context';
+import { createAuthenticator } from '@/data/auth/authenticator';
+import { useServices } from '@/services/services-context';
+import { ToastProvider } from '@/ui/toast';
+import { colors } from '@/ui/tokens';
 
 const FONT_ASSETS = {
   BarlowCondensed_700Bold,

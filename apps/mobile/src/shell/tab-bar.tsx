@@ -6,11 +6,11 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 
-import { useInvitations } from '../features/competitions';
-import { formatCount } from '../ui/format';
-import { Text } from '../ui/text';
-import { colors, radii, spacing } from '../ui/tokens';
-import { Touchable } from '../ui/touchable';
+import { useInvitations } from '@/features/competitions';
+import { formatCount } from '@/ui/format';
+import { Text } from '@/ui/text';
+import { colors, radii, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 
 const TABS = [
   { routeName: 'index', label: 'Home', icon: House },

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { HasTabBarContext } from '../ui/screen';
+import { HasTabBarContext } from '@/ui/screen';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout() {

@@ -1,4 +1,4 @@
-import { useServices } from '../services/services-context';
+import { useServices } from '@/services/services-context';
 import { FieldError } from './field-error';
 import { Column, Row } from './stack';
 import { Text } from './text';

@@ -1,6 +1,6 @@
 import { ApiError, type CommonErrorCode } from '@fitness/domain/api';
 
-import { NetworkError } from '../data/api/network-error';
+import { NetworkError } from '@/data/api/network-error';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 

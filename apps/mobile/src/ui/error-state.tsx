@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { useIsOnline } from '../services/device-hooks';
+import { useIsOnline } from '@/services/device-hooks';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { getErrorMessage } from './error-message';

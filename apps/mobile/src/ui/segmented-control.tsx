@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../services/services-context';
+import { useServices } from '@/services/services-context';
 import { Text } from './text';
 import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './touchable';

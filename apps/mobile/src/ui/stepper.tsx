@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 
 import { clampToRange, type NumberRange, roundToDecimals } from '@fitness/domain/common';
 
-import { useServices } from '../services/services-context';
+import { useServices } from '@/services/services-context';
 import { IconButton } from './button';
 import { FieldError } from './field-error';
 import { useNumberText } from './number-field';

@@ -5,7 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRequiredContext } from '../utilities/use-required-context';
+import { useRequiredContext } from '@/utilities/use-required-context';
 import { Text } from './text';
 import { colors, radii, sizes, spacing } from './tokens';
 

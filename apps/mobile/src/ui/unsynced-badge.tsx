@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 
 import type { SyncTable } from '@fitness/domain/sync';
 
-import { useIsSynced } from '../data/hooks';
+import { useIsSynced } from '@/data/hooks';
 import { Badge } from './badge';
 
 /** Marks a record that the server has not stored yet. It renders nothing for a synced record. */

@@ -2,8 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useRef } from 'react';
 
-import type { Confirmation } from '../services/dialogs';
-import { useServices } from '../services/services-context';
+import type { Confirmation } from '@/services/dialogs';
+import { useServices } from '@/services/services-context';
 
 export const DISCARD_CHANGES_CONFIRMATION: Confirmation = {
   title: 'Discard changes?',

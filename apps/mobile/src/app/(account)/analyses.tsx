@@ -1,1 +1,1 @@
-export { AnalysesScreen as default } from '../../features/analysis/analyses-screen';
+export { AnalysesScreen as default } from '@/features/progress/analysis/analyses-screen';

@@ -1,1 +1,1 @@
-export { BubbleScreen as default } from '../../features/bubble/bubble-screen';
+export { BubbleScreen as default } from '@/features/training/bubble/bubble-screen';

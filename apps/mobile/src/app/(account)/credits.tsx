@@ -1,1 +1,1 @@
-export { CreditsScreen as default } from '../../features/profile/credits-screen';
+export { CreditsScreen as default } from '@/features/account/profile/credits-screen';

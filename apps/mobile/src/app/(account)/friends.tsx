@@ -1,1 +1,1 @@
-export { FriendsScreen as default } from '../../features/friends/friends-screen';
+export { FriendsScreen as default } from '@/features/competitions/friends/friends-screen';

@@ -1,1 +1,1 @@
-export { OutdoorScreen as default } from '../../features/outdoor/outdoor-screen';
+export { OutdoorScreen as default } from '@/features/training/outdoor/outdoor-screen';

@@ -1,1 +1,1 @@
-export { ProgressScreen as default } from '../../features/records/progress-screen';
+export { ProgressScreen as default } from '@/features/progress/records/progress-screen';

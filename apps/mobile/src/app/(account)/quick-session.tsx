@@ -1,1 +1,1 @@
-export { QuickSessionScreen as default } from '../../features/session/quick-session-screen';
+export { QuickSessionScreen as default } from '@/features/training/session/quick-session-screen';

@@ -1,1 +1,1 @@
-export { RecordsScreen as default } from '../../features/records/records-screen';
+export { RecordsScreen as default } from '@/features/progress/records/records-screen';

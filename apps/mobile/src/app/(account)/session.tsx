@@ -1,1 +1,1 @@
-export { SessionScreen as default } from '../../features/session/session-screen';
+export { SessionScreen as default } from '@/features/training/session/session-screen';

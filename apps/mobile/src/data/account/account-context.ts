@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '../../utilities/use-required-context';
+import { useRequiredContext } from '@/utilities/use-required-context';
 import type { Account } from './open-account';
 
 export const AccountContext = createContext<Account | null>(null);

@@ -2,13 +2,13 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { User } from '@fitness/domain/auth';
 
-import type { Services } from '../../services/services';
-import { type ApiClient, createApiClient, type TokenStore } from '../api/api-client';
-import { migrateDatabase } from '../database/migrate-database';
-import { ACCOUNT_MIGRATIONS } from '../database/migrations';
-import { createLocalStore, type LocalStore } from '../store/local-store';
-import { resolveDeviceId } from '../sync/device-id';
-import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
+import { type ApiClient, createApiClient, type TokenStore } from '@/data/api/api-client';
+import { migrateDatabase } from '@/data/database/migrate-database';
+import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
+import { createLocalStore, type LocalStore } from '@/data/store/local-store';
+import { resolveDeviceId } from '@/data/sync/device-id';
+import { createSyncEngine, type SyncEngine } from '@/data/sync/sync-engine';
+import type { Services } from '@/services/services';
 import { openQueryClient } from './query-client';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared with another account. */

@@ -4,8 +4,8 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from '@fitness/domain/api';
 
-import type { LocalStore } from '../store/local-store';
-import { readSetting, type Setting, writeSetting } from '../store/settings';
+import type { LocalStore } from '@/data/store/local-store';
+import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
 
 const CACHE_MAX_AGE_MS = 7 * 24 * 3600 * 1000;
 const STALE_TIME_MS = 15_000;

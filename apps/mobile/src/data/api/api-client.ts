@@ -6,7 +6,7 @@ import {
 } from '@fitness/domain/api';
 import { refreshTokensEndpoint, type TokenPair } from '@fitness/domain/auth';
 
-import type { Transport } from '../../services/transport';
+import type { Transport } from '@/services/transport';
 import { callEndpoint, type RequestOptions } from './call-endpoint';
 
 /** The tokens of one sign-in. */

@@ -1,6 +1,6 @@
 import { createAnalysisEndpoint } from '@fitness/domain/analysis';
 
-import type { Analyser } from '../../services/analyser';
+import type { Analyser } from '@/services/analyser';
 import type { ApiClient } from './api-client';
 
 export function createBackendAnalyser(api: ApiClient): Analyser {

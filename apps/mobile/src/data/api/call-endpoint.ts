@@ -7,7 +7,7 @@ import {
   formatRequestPath,
 } from '@fitness/domain/api';
 
-import type { HttpRequest, HttpResponse, Transport } from '../../services/transport';
+import type { HttpRequest, HttpResponse, Transport } from '@/services/transport';
 import { NetworkError, TimeoutError } from './network-error';
 
 export const REQUEST_TIMEOUT_MS = 8000;

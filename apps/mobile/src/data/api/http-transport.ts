@@ -1,4 +1,4 @@
-import type { Transport } from '../../services/transport';
+import type { Transport } from '@/services/transport';
 
 export function createHttpTransport(serverUrl: string): Transport {
   const baseUrl = serverUrl.replace(/\/$/, '');

@@ -1,6 +1,6 @@
 import { createContext, useSyncExternalStore } from 'react';
 
-import { useRequiredContext } from '../../utilities/use-required-context';
+import { useRequiredContext } from '@/utilities/use-required-context';
 import type { Authenticator, AuthState } from './authenticator';
 
 export const AuthContext = createContext<Authenticator | null>(null);

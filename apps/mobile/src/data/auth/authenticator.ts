@@ -9,11 +9,11 @@ import {
   verifySignInCodeEndpoint,
 } from '@fitness/domain/auth';
 
-import type { SecureStorage } from '../../services/secure-storage';
-import type { Transport } from '../../services/transport';
-import { createObservable } from '../../utilities/emitter';
-import type { TokenStore } from '../api/api-client';
-import { callEndpoint } from '../api/call-endpoint';
+import type { TokenStore } from '@/data/api/api-client';
+import { callEndpoint } from '@/data/api/call-endpoint';
+import type { SecureStorage } from '@/services/secure-storage';
+import type { Transport } from '@/services/transport';
+import { createObservable } from '@/utilities/emitter';
 
 export const CREDENTIALS_KEY = 'credentials';
 

@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../../services/databases';
+import type { SqlDatabase } from '@/services/databases';
 import { runTransaction } from './run-transaction';
 
 /** Applies each script of `migrations` that `database` lacks, in order. */

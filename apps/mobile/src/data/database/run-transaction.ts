@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../../services/databases';
+import type { SqlDatabase } from '@/services/databases';
 
 /** Runs `operation` atomically. Calls can be nested. */
 export function runTransaction(database: SqlDatabase, operation: () => void): void {

@@ -1,7 +1,7 @@
 import { computeRepCount, type Session } from '@fitness/domain/sessions';
 import { listPerformances } from '@fitness/domain/statistics';
 
-import type { SqlDatabase } from '../../services/databases';
+import type { SqlDatabase } from '@/services/databases';
 
 /** Replaces the derived rows of a session. A deleted (null) or discarded session has none. */
 export function indexSession(

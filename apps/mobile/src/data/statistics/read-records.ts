@@ -1,8 +1,8 @@
 import type { Session } from '@fitness/domain/sessions';
 import { isRecordEligible, listPerformances, type Performance } from '@fitness/domain/statistics';
 
-import type { SqlValue } from '../../services/databases';
-import type { LocalStore } from '../store/local-store';
+import type { LocalStore } from '@/data/store/local-store';
+import type { SqlValue } from '@/services/databases';
 
 export type DatedPerformance = Performance & { sessionId: string; startedAtMs: number };
 

@@ -1,7 +1,7 @@
 import type { Session } from '@fitness/domain/sessions';
 import type { Period } from '@fitness/domain/statistics';
 
-import type { LocalStore } from '../store/local-store';
+import type { LocalStore } from '@/data/store/local-store';
 
 /** Lists the latest finished sessions, latest first. */
 export function listRecentSessions(store: LocalStore, maxCount: number): Session[] {

@@ -1,6 +1,6 @@
 import { listWeeks, type Period, shiftPeriod, type Totals } from '@fitness/domain/statistics';
 
-import type { LocalStore } from '../store/local-store';
+import type { LocalStore } from '@/data/store/local-store';
 
 const STREAK_PAGE_WEEK_COUNT = 52;
 

@@ -2,11 +2,11 @@ import { TZDate } from '@date-fns/tz';
 
 import { getWeek, listDays, shiftPeriod } from '@fitness/domain/statistics';
 
+import { migrateDatabase } from '@/data/database/migrate-database';
+import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
+import { createLocalStore } from '@/data/store/local-store';
 import { buildSession, buildStepResult } from '../../../../../test/factories';
 import { openSqliteDatabase } from '../../../../../test/support/sqlite-databases';
-import { migrateDatabase } from '../database/migrate-database';
-import { ACCOUNT_MIGRATIONS } from '../database/migrations';
-import { createLocalStore } from '../store/local-store';
 import { listNewRecords, listPersonalRecords } from './read-records';
 import { countSessionsByExercise, countStreakWeeks, listTotals, readTotals } from './read-totals';
 

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../utilities/emitter';
+import { createEmitter } from '@/utilities/emitter';
 
 /** Counts changes for each topic, which is a table name or a setting's key. */
 export function createChangeTracker() {

@@ -1,9 +1,9 @@
 import type { Session } from '@fitness/domain/sessions';
 import { RECORD_SCHEMAS, type SyncRecord, type SyncTable } from '@fitness/domain/sync';
 
-import type { SqlDatabase, SqlValue } from '../../services/databases';
-import { runTransaction } from '../database/run-transaction';
-import { indexSession } from '../statistics/index-session';
+import { runTransaction } from '@/data/database/run-transaction';
+import { indexSession } from '@/data/statistics/index-session';
+import type { SqlDatabase, SqlValue } from '@/services/databases';
 import { createChangeTracker } from './change-tracker';
 
 export type LocalStore = ReturnType<typeof createLocalStore>;

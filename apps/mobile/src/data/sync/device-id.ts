@@ -1,5 +1,5 @@
-import type { LocalStore } from '../store/local-store';
-import { readSetting, type Setting, writeSetting } from '../store/settings';
+import type { LocalStore } from '@/data/store/local-store';
+import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
 import { countPendingWrites } from './outbox';
 
 const DEVICE_ID_SETTING: Setting<string | null> = { key: 'sync.deviceId', defaultValue: null };

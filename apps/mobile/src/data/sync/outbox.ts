@@ -1,6 +1,6 @@
 import { MAX_PUSH_WRITE_COUNT, type SyncRejection, type SyncWrite } from '@fitness/domain/sync';
 
-import type { LocalStore } from '../store/local-store';
+import type { LocalStore } from '@/data/store/local-store';
 
 /** A batch stops growing at this size. A single larger write is sent alone. */
 const BATCH_CHARACTER_COUNT = 256 * 1024;

@@ -1,8 +1,8 @@
 import { pullChangesEndpoint } from '@fitness/domain/sync';
 
-import { REQUEST_TIMEOUT_MS } from '../api/call-endpoint';
-import { TimeoutError } from '../api/network-error';
-import { readSetting, type Setting, writeSetting } from '../store/settings';
+import { REQUEST_TIMEOUT_MS } from '@/data/api/call-endpoint';
+import { TimeoutError } from '@/data/api/network-error';
+import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
 import type { SyncContext } from './push-writes';
 
 const LAST_REVISION_SETTING: Setting<number> = { key: 'sync.lastRevision', defaultValue: 0 };

@@ -1,8 +1,8 @@
 import { ApiError } from '@fitness/domain/api';
 import { pushWritesEndpoint, type SyncWrite } from '@fitness/domain/sync';
 
-import type { ApiClient } from '../api/api-client';
-import type { LocalStore } from '../store/local-store';
+import type { ApiClient } from '@/data/api/api-client';
+import type { LocalStore } from '@/data/store/local-store';
 import { readPendingBatch, settleWrites } from './outbox';
 
 export interface SyncContext {

@@ -1,7 +1,7 @@
 import { computeBackoffDelayMs } from '@fitness/domain/common';
 
-import { createObservable } from '../../utilities/emitter';
-import { type Setting, writeSetting } from '../store/settings';
+import { type Setting, writeSetting } from '@/data/store/settings';
+import { createObservable } from '@/utilities/emitter';
 import { countPendingWrites } from './outbox';
 import { createPuller } from './pull-changes';
 import { pushWrites, type SyncContext } from './push-writes';

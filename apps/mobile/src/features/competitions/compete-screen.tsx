@@ -6,17 +6,17 @@ import { useCallback, useState } from 'react';
 import { type Sport, sportSchema } from '@fitness/domain/common';
 import { COMPETITION_TITLE_LENGTH_RANGE } from '@fitness/domain/competitions';
 
-import { useAccount } from '../../data/account/account-context';
-import { IconButton } from '../../ui/button';
-import { Chip, ChipRow } from '../../ui/chip';
-import { TitleHeader } from '../../ui/header';
-import { ScreenFrame } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
-import { type Option, SegmentedControl } from '../../ui/segmented-control';
-import { SPORT_APPEARANCES } from '../../ui/sport-appearance';
-import { Column } from '../../ui/stack';
-import { spacing } from '../../ui/tokens';
-import { useDebouncedValue } from '../../utilities/use-debounced-value';
+import { useAccount } from '@/data/account/account-context';
+import { IconButton } from '@/ui/button';
+import { Chip, ChipRow } from '@/ui/chip';
+import { TitleHeader } from '@/ui/header';
+import { ScreenFrame } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { type Option, SegmentedControl } from '@/ui/segmented-control';
+import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
+import { Column } from '@/ui/stack';
+import { spacing } from '@/ui/tokens';
+import { useDebouncedValue } from '@/utilities/use-debounced-value';
 import { CompetitionList, type ListScope, openCompetitionEditor } from './competition-list';
 import { competitionKeys } from './queries';
 

@@ -11,15 +11,15 @@ import type { ReactElement } from 'react';
 import type { Sport } from '@fitness/domain/common';
 import { type CompetitionScope, listCompetitionsEndpoint } from '@fitness/domain/competitions';
 
-import { useAccount } from '../../data/account/account-context';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ErrorState, OfflineNotice } from '../../ui/error-state';
-import { ScreenList } from '../../ui/screen';
-import { Skeleton } from '../../ui/skeleton';
-import { Column } from '../../ui/stack';
-import { FriendRequestsLink, FriendsLink } from '../friends';
+import { useAccount } from '@/data/account/account-context';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { ScreenList } from '@/ui/screen';
+import { Skeleton } from '@/ui/skeleton';
+import { Column } from '@/ui/stack';
 import { CompetitionRow } from './competition-row';
+import { FriendRequestsLink, FriendsLink } from './friends/friends-link';
 import { InvitationCard } from './invitation-card';
 import { competitionKeys, useInvitations } from './queries';
 

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import type { Competition } from '@fitness/domain/competitions';
 
-import { isMissingRecordError } from '../../data/api/is-missing-record';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ErrorState } from '../../ui/error-state';
-import { NavigationHeader } from '../../ui/header';
-import { navigateBack } from '../../ui/navigate-back';
-import { Screen } from '../../ui/screen';
-import { Skeleton } from '../../ui/skeleton';
-import { colors } from '../../ui/tokens';
+import { isMissingRecordError } from '@/data/api/is-missing-record';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
+import { NavigationHeader } from '@/ui/header';
+import { navigateBack } from '@/ui/navigate-back';
+import { Screen } from '@/ui/screen';
+import { Skeleton } from '@/ui/skeleton';
+import { colors } from '@/ui/tokens';
 import { useCompetition } from './queries';
 
 interface CompetitionLoaderProps {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Competition } from '@fitness/domain/competitions';
 
-import { useProfile } from '../../data/hooks';
-import { TouchableCard } from '../../ui/card';
-import { formatNumber } from '../../ui/format';
-import { Column, Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { colors, radii, spacing } from '../../ui/tokens';
-import { useNow } from '../../utilities/use-now';
+import { useProfile } from '@/data/hooks';
+import { TouchableCard } from '@/ui/card';
+import { formatNumber } from '@/ui/format';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, radii, spacing } from '@/ui/tokens';
+import { useNow } from '@/utilities/use-now';
 import { describeGoal, describeStatus } from './competition-text';
 import { CompetitionTile } from './competition-tile';
 

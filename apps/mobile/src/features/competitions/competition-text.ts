@@ -15,8 +15,8 @@ import {
   formatDistance,
   formatNumber,
   getDistanceQuantity,
-} from '../../ui/format';
-import { colors } from '../../ui/tokens';
+} from '@/ui/format';
+import { colors } from '@/ui/tokens';
 
 const MINUTES_PER_DAY = 24 * 60;
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];

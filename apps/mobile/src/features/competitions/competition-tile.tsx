@@ -1,9 +1,9 @@
 import type { CompetitionRules } from '@fitness/domain/competitions';
 import { createExerciseReference } from '@fitness/domain/exercises';
 
-import { IconTile } from '../../ui/icon-tile';
-import { SPORT_APPEARANCES } from '../../ui/sport-appearance';
-import { ExerciseTile } from '../exercises';
+import { ExerciseTile } from '@/components/exercises';
+import { IconTile } from '@/ui/icon-tile';
+import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 
 const TILE_SIZE = 56;
 

@@ -1,6 +1,6 @@
 import type { CompetitionErrorCode } from '@fitness/domain/competitions';
 
-import { getErrorMessage } from '../../ui/error-message';
+import { getErrorMessage } from '@/ui/error-message';
 
 export const COMPETITION_ERROR_TEXTS: Record<CompetitionErrorCode, string> = {
   competition_closed: 'Competition closed',

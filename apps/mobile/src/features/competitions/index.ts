@@ -1,18 +1,9 @@
-export { CompetitionLoader } from './competition-loader';
 export { CompetitionRow } from './competition-row';
-export {
-  describeGoal,
-  describeRules,
-  describeStatus,
-  formatMetricNumber,
-  formatMetricValue,
-  formatOrdinal,
-} from './competition-text';
+export { describeRules, describeStatus } from './competition-text';
 export { getCompetitionErrorText } from './error-text';
+export { FriendRequestsLink } from './friends/friends-link';
 export { InvitationCard } from './invitation-card';
 export {
-  competitionKeys,
-  refreshCompetitions,
   useCompetition,
   useInvitations,
   useJoinCompetition,

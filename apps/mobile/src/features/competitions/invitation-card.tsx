@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Competition } from '@fitness/domain/competitions';
 
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { useShowToast } from '../../ui/toast';
-import { colors, spacing, withOpacity } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useShowToast } from '@/ui/toast';
+import { colors, spacing, withOpacity } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 import { CompetitionSummary, openCompetition } from './competition-row';
 import { getCompetitionErrorText } from './error-text';
 import { useJoinCompetition, useLeaveCompetition } from './queries';

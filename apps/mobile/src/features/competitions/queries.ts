@@ -11,9 +11,9 @@ import {
   listCompetitionsEndpoint,
 } from '@fitness/domain/competitions';
 
-import { useAccount } from '../../data/account/account-context';
-import type { ApiClient } from '../../data/api/api-client';
-import { useNow } from '../../utilities/use-now';
+import { useAccount } from '@/data/account/account-context';
+import type { ApiClient } from '@/data/api/api-client';
+import { useNow } from '@/utilities/use-now';
 
 const OVERVIEW_PAGE_SIZE = 50;
 const INVITATION_POLL_INTERVAL_MS = 60_000;

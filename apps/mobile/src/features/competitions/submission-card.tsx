@@ -12,15 +12,15 @@ import {
   submitEntryEndpoint,
 } from '@fitness/domain/competitions';
 
-import { useAccount } from '../../data/account/account-context';
-import { useProfile } from '../../data/hooks';
-import { useServices } from '../../services/services-context';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Notice } from '../../ui/notice';
-import { Column, Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { colors, spacing } from '../../ui/tokens';
+import { useAccount } from '@/data/account/account-context';
+import { useProfile } from '@/data/hooks';
+import { useServices } from '@/services/services-context';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
 import { CompetitionSummary } from './competition-row';
 import { formatMetricValue, formatOrdinal } from './competition-text';
 import { getCompetitionErrorText } from './error-text';

@@ -4,12 +4,12 @@ import { useMemo, useState } from 'react';
 import { evaluateAttempt } from '@fitness/domain/competitions';
 import type { Session } from '@fitness/domain/sessions';
 
-import { useRecord } from '../../data/hooks';
-import { Button } from '../../ui/button';
-import { OfflineNotice } from '../../ui/error-state';
-import { Notice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
-import { colors } from '../../ui/tokens';
+import { useRecord } from '@/data/hooks';
+import { Button } from '@/ui/button';
+import { OfflineNotice } from '@/ui/error-state';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { colors } from '@/ui/tokens';
 import { openCompetition } from './competition-row';
 import { COMPETITION_ERROR_TEXTS } from './error-text';
 import { useOwnCompetitions } from './queries';

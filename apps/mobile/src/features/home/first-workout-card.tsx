@@ -6,11 +6,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { createExerciseReference } from '@fitness/domain/exercises';
 import type { Workout } from '@fitness/domain/workouts';
 
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
-import { colors } from '../../ui/tokens';
-import { ExerciseIllustration } from '../exercises';
+import { ExerciseIllustration } from '@/components/exercises';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { colors } from '@/ui/tokens';
 
 /** `starter` is a ready-made workout for a user who has none to create or import. */
 export function FirstWorkoutCard({ starter }: { starter: Workout | undefined }) {

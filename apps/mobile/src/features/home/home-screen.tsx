@@ -4,18 +4,16 @@ import { useCallback, useMemo } from 'react';
 
 import { suggestWorkout } from '@fitness/domain/suggestions';
 
-import { useAccount } from '../../data/account/account-context';
-import { useLocalQuery, useProfile } from '../../data/hooks';
-import { IconButton } from '../../ui/button';
-import { formatDate, formatLongDate } from '../../ui/format';
-import { TitleHeader } from '../../ui/header';
-import { Screen } from '../../ui/screen';
-import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
-import { useNow } from '../../utilities/use-now';
-import { ResumeBubbleCard } from '../bubble';
-import { useJoinedCompetitions } from '../competitions';
-import { ResumeOutdoorCard } from '../outdoor';
-import { ResumeSessionCard } from '../session';
+import { useAccount } from '@/data/account/account-context';
+import { useLocalQuery, useProfile } from '@/data/hooks';
+import { useJoinedCompetitions } from '@/features/competitions';
+import { ResumeBubbleCard, ResumeOutdoorCard, ResumeSessionCard } from '@/features/training';
+import { IconButton } from '@/ui/button';
+import { formatDate, formatLongDate } from '@/ui/format';
+import { TitleHeader } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
+import { useNow } from '@/utilities/use-now';
 import { FirstWorkoutCard } from './first-workout-card';
 import { QuickActions } from './quick-actions';
 import { readHomeData } from './read-home-data';

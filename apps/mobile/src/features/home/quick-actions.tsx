@@ -5,10 +5,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet } from 'react-native';
 
-import { TouchableCard } from '../../ui/card';
-import { Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { colors, spacing } from '../../ui/tokens';
+import { TouchableCard } from '@/ui/card';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
 
 const ACTIONS = [
   {

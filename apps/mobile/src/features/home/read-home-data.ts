@@ -1,9 +1,9 @@
 import type { FirstWeekday } from '@fitness/domain/profile';
 import { getWeek, listDays } from '@fitness/domain/statistics';
 
-import { listRecentSessions } from '../../data/statistics/read-sessions';
-import { countStreakWeeks, listTotals, readTotals } from '../../data/statistics/read-totals';
-import type { LocalStore } from '../../data/store/local-store';
+import { listRecentSessions } from '@/data/statistics/read-sessions';
+import { countStreakWeeks, listTotals, readTotals } from '@/data/statistics/read-totals';
+import type { LocalStore } from '@/data/store/local-store';
 
 const RECENT_SESSION_COUNT = 40;
 const MAX_CANDIDATE_WORKOUT_COUNT = 200;

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../../ui/text';
-import { colors, radii, sizes } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { Text } from '@/ui/text';
+import { colors, radii, sizes } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 
 export function StreakChip({ weekCount }: { weekCount: number }) {
   return (

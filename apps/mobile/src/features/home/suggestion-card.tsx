@@ -5,15 +5,15 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Suggestion, SuggestionReason } from '@fitness/domain/suggestions';
 
-import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { colors, radii, spacing, withOpacity } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
-import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
-import { ExerciseIllustration } from '../exercises';
-import { useStartSession } from '../session';
-import { describeWorkout, getCoverExercise } from '../workouts';
+import { ExerciseIllustration } from '@/components/exercises';
+import { useStartSession } from '@/features/training';
+import { describeWorkout, getCoverExercise } from '@/features/workouts';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 
 const GRADIENT_COLORS = ['#D6FB5E', '#AEE52E'] as const;
 const SECONDARY_TEXT_COLOR = withOpacity(colors.textOnColor, 0.78);

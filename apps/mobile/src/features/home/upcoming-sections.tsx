@@ -2,10 +2,14 @@ import { router } from 'expo-router';
 
 import type { Competition } from '@fitness/domain/competitions';
 
-import { SectionHeader } from '../../ui/section-header';
-import { CompetitionRow, InvitationCard, useInvitations } from '../competitions';
-import { EventRow, useJoinedEvents } from '../events';
-import { FriendRequestsLink } from '../friends';
+import {
+  CompetitionRow,
+  FriendRequestsLink,
+  InvitationCard,
+  useInvitations,
+} from '@/features/competitions';
+import { EventRow, useJoinedEvents } from '@/features/map';
+import { SectionHeader } from '@/ui/section-header';
 
 const MAX_ROW_COUNT = 3;
 

@@ -6,19 +6,19 @@ import { convertFromKilograms, type WeightUnit } from '@fitness/domain/common';
 import type { Profile } from '@fitness/domain/profile';
 import { isInPeriod, type Totals } from '@fitness/domain/statistics';
 
-import { useProfile } from '../../data/hooks';
-import { TouchableCard } from '../../ui/card';
+import { useProfile } from '@/data/hooks';
+import { TouchableCard } from '@/ui/card';
 import {
   formatCompactNumber,
   formatCount,
   formatNumber,
   getDistanceQuantity,
   type Quantity,
-} from '../../ui/format';
-import { Metric, type MetricProps } from '../../ui/metric';
-import { Column, Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { colors, radii, spacing } from '../../ui/tokens';
+} from '@/ui/format';
+import { Metric, type MetricProps } from '@/ui/metric';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, radii, spacing } from '@/ui/tokens';
 import type { HomeData } from './read-home-data';
 
 function getTonnageQuantity(tonnageKg: number, unit: WeightUnit): Quantity {

@@ -11,7 +11,7 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { formatClock, formatCount, formatDuration, formatWeight } from '../../ui/format';
+import { formatClock, formatCount, formatDuration, formatWeight } from '@/ui/format';
 
 /** Joins the parts that are strings: "60 BPM · 20 s rest". A line breaks only between parts. */
 export function joinDetails(parts: readonly (string | false | null)[]): string {

@@ -1,6 +1,6 @@
 import { type WorkoutFormat, workoutFormatSchema } from '@fitness/domain/workouts';
 
-import { colors } from '../../ui/tokens';
+import { colors } from '@/ui/tokens';
 
 export const FORMAT_LABELS: Record<WorkoutFormat, string> = {
   standard: 'Standard',

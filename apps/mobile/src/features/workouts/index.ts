@@ -1,10 +1,3 @@
-export {
-  describePlannedLoad,
-  describeRest,
-  describeTarget,
-  describeWorkout,
-  getCoverExercise,
-  joinDetails,
-} from './describe-workout';
+export { describeWorkout, getCoverExercise } from './describe-workout';
 export { FORMAT_COLORS, FORMAT_LABELS } from './formats';
 export { WorkoutPicker } from './workout-picker';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { NavigationHeader } from '../../ui/header';
-import { Screen } from '../../ui/screen';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { NavigationHeader } from '@/ui/header';
+import { Screen } from '@/ui/screen';
 
 export function MissingWorkoutScreen() {
   return (

@@ -7,7 +7,7 @@ import {
   type WorkoutFilter,
 } from '@fitness/domain/workouts';
 
-import { useAccount } from '../../data/account/account-context';
+import { useAccount } from '@/data/account/account-context';
 
 const getDetailKey = (authorId: string, workoutId: string) => [
   'sharedWorkout',

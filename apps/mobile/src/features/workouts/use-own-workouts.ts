@@ -1,7 +1,7 @@
 import type { Workout } from '@fitness/domain/workouts';
 
-import { useLocalQuery } from '../../data/hooks';
-import type { LocalStore } from '../../data/store/local-store';
+import { useLocalQuery } from '@/data/hooks';
+import type { LocalStore } from '@/data/store/local-store';
 
 function listOwnWorkouts(store: LocalStore): Workout[] {
   return store.list('workouts', "ORDER BY json_extract(document, '$.updatedAt') DESC, rowid");

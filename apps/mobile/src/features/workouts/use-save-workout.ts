@@ -1,7 +1,7 @@
 import type { Workout } from '@fitness/domain/workouts';
 
-import { useAccount } from '../../data/account/account-context';
-import { useShowToast } from '../../ui/toast';
+import { useAccount } from '@/data/account/account-context';
+import { useShowToast } from '@/ui/toast';
 
 /** Returns a function that stores a workout, or shows the failure, and returns whether it did. */
 export function useSaveWorkout(): (workout: Omit<Workout, 'updatedAt'>) => boolean {

@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import type { WorkoutDefinition } from '@fitness/domain/workouts';
 
-import { TouchableCard } from '../../ui/card';
-import type { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/stack';
-import { Text } from '../../ui/text';
-import { colors, spacing } from '../../ui/tokens';
-import { useIsNarrowWindow } from '../../ui/use-is-narrow-window';
-import { ExerciseTile } from '../exercises';
+import { ExerciseTile } from '@/components/exercises';
+import { TouchableCard } from '@/ui/card';
+import type { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 import { describeWorkout, getCoverExercise } from './describe-workout';
 import { FORMAT_COLORS, FORMAT_LABELS } from './formats';
 import { WorkoutChart } from './workout-chart';

@@ -8,7 +8,7 @@ import {
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
-import { withOpacity } from '../../ui/tokens';
+import { withOpacity } from '@/ui/tokens';
 import { FORMAT_COLORS } from './formats';
 
 const MIN_HEIGHT_FRACTION = 0.25;

@@ -9,11 +9,11 @@ import {
   type Workout,
 } from '@fitness/domain/workouts';
 
-import { EmptyState } from '../../ui/empty-state';
-import { ScreenList } from '../../ui/screen';
-import { SearchField } from '../../ui/search-field';
-import { Sheet } from '../../ui/sheet';
-import { sizes, spacing } from '../../ui/tokens';
+import { EmptyState } from '@/ui/empty-state';
+import { ScreenList } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { sizes, spacing } from '@/ui/tokens';
 import { useOwnWorkouts } from './use-own-workouts';
 import { WorkoutCard } from './workout-card';
 

@@ -12,7 +12,7 @@ import {
   useBarcodeScanner,
 } from 'react-native-vision-camera-barcode-scanner';
 
-import type { CameraViewProps } from '../../services/camera';
+import type { CameraViewProps } from '@/services/camera';
 import { createFrameProcessor } from './frame-processor';
 import type { Accelerator } from './pose-models';
 import { useFrameResources } from './use-frame-resources';

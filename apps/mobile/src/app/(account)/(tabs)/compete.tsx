@@ -1,1 +1,1 @@
-export { CompeteScreen as default } from '../../../features/competitions/compete-screen';
+export { CompeteScreen as default } from '@/features/competitions/compete-screen';

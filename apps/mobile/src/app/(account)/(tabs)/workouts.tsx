@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '../../../features/workouts/library/library-screen';
+export { LibraryScreen as default } from '@/features/workouts/library/library-screen';

@@ -1,1 +1,1 @@
-export { CompetitionScreen as default } from '../../../features/competition-detail/competition-screen';
+export { CompetitionScreen as default } from '@/features/competitions/detail/competition-screen';

@@ -1,1 +1,1 @@
-export { CompetitionEditorScreen as default } from '../../../features/competition-editor/competition-editor-screen';
+export { CompetitionEditorScreen as default } from '@/features/competitions/editor/competition-editor-screen';

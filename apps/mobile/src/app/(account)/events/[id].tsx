@@ -1,1 +1,1 @@
-export { EventScreen as default } from '../../../features/events/event-screen';
+export { EventScreen as default } from '@/features/map/events/event-screen';

@@ -1,1 +1,1 @@
-export { EventEditorScreen as default } from '../../../features/events/event-editor-screen';
+export { EventEditorScreen as default } from '@/features/map/events/event-editor-screen';

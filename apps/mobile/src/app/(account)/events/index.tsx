@@ -1,1 +1,1 @@
-export { EventCalendarScreen as default } from '../../../features/events/event-calendar-screen';
+export { EventCalendarScreen as default } from '@/features/map/events/event-calendar-screen';

@@ -1,1 +1,1 @@
-export { PairingScreen as default } from '../../../features/heart-rate/pairing-screen';
+export { PairingScreen as default } from '@/features/account/heart-rate-pairing/pairing-screen';

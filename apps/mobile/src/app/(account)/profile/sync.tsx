@@ -1,1 +1,1 @@
-export { SyncScreen as default } from '../../../features/profile/sync-screen';
+export { SyncScreen as default } from '@/features/account/profile/sync-screen';

@@ -1,1 +1,1 @@
-export { WeightLabelsScreen as default } from '../../../features/weights/weight-labels-screen';
+export { WeightLabelsScreen as default } from '@/features/training/weights/weight-labels-screen';

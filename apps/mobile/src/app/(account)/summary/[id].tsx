@@ -1,1 +1,1 @@
-export { SummaryScreen as default } from '../../../features/summary/summary-screen';
+export { SummaryScreen as default } from '@/features/progress/summary/summary-screen';

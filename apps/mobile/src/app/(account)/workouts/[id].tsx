@@ -1,1 +1,1 @@
-export { WorkoutDetailScreen as default } from '../../../features/workouts/detail/detail-screen';
+export { WorkoutDetailScreen as default } from '@/features/workouts/detail/detail-screen';

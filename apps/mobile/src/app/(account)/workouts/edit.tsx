@@ -1,1 +1,1 @@
-export { WorkoutEditorScreen as default } from '../../../features/workouts/editor/editor-screen';
+export { WorkoutEditorScreen as default } from '@/features/workouts/editor/editor-screen';

@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '../../../features/workout-files/import-screen';
+export { ImportScreen as default } from '@/features/workouts/files/import-screen';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { TouchableCard } from '../../../ui/card';
-import type { Icon } from '../../../ui/icon';
-import { Text } from '../../../ui/text';
-import { colors, radii, sizes, spacing } from '../../../ui/tokens';
+import { TouchableCard } from '@/ui/card';
+import type { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { colors, radii, sizes, spacing } from '@/ui/tokens';
 
 interface ActionTileProps {
   label: string;

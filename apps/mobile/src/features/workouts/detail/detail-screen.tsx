@@ -3,14 +3,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { ApiError } from '@fitness/domain/api';
 import { findStarterWorkout } from '@fitness/domain/workouts';
 
-import { useAccount } from '../../../data/account/account-context';
-import { useRecord } from '../../../data/hooks';
-import { ErrorState } from '../../../ui/error-state';
-import { NavigationHeader } from '../../../ui/header';
-import { Screen } from '../../../ui/screen';
-import { Skeleton } from '../../../ui/skeleton';
-import { MissingWorkoutScreen } from '../missing-workout-screen';
-import { useSharedWorkout } from '../shared-workout-queries';
+import { useAccount } from '@/data/account/account-context';
+import { useRecord } from '@/data/hooks';
+import { MissingWorkoutScreen } from '@/features/workouts/missing-workout-screen';
+import { useSharedWorkout } from '@/features/workouts/shared-workout-queries';
+import { ErrorState } from '@/ui/error-state';
+import { NavigationHeader } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { Skeleton } from '@/ui/skeleton';
 import { OwnWorkoutDetail } from './own-workout-detail';
 import { SharedWorkoutDetail, StarterWorkoutDetail } from './public-workout-detail';
 

@@ -10,13 +10,13 @@ import {
   LEVEL_SCALE_RANGE,
 } from '@fitness/domain/workouts';
 
-import { useServices } from '../../../services/services-context';
-import { IconButton } from '../../../ui/button';
-import { Card } from '../../../ui/card';
-import { Column, Row } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
-import { spacing } from '../../../ui/tokens';
-import { FITNESS_LEVEL_LABELS } from '../../profile-form';
+import { FITNESS_LEVEL_LABELS } from '@/features/account';
+import { useServices } from '@/services/services-context';
+import { IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
 
 interface LevelCardProps {
   levelScale: number;

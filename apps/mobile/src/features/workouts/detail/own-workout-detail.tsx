@@ -9,15 +9,15 @@ import { useState } from 'react';
 
 import { createCopyName, type Workout } from '@fitness/domain/workouts';
 
-import { useAccount } from '../../../data/account/account-context';
-import { useServices } from '../../../services/services-context';
-import { Badge } from '../../../ui/badge';
-import { IconButton } from '../../../ui/button';
-import { navigateBack } from '../../../ui/navigate-back';
-import { useShowToast } from '../../../ui/toast';
-import { colors } from '../../../ui/tokens';
-import { UnsyncedBadge } from '../../../ui/unsynced-badge';
-import { useSaveWorkout } from '../use-save-workout';
+import { useAccount } from '@/data/account/account-context';
+import { useSaveWorkout } from '@/features/workouts/use-save-workout';
+import { useServices } from '@/services/services-context';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { navigateBack } from '@/ui/navigate-back';
+import { useShowToast } from '@/ui/toast';
+import { colors } from '@/ui/tokens';
+import { UnsyncedBadge } from '@/ui/unsynced-badge';
 import { ActionTile } from './action-tile';
 import { ShareSheet } from './share-sheet';
 import { useDuplicateWorkout } from './use-workout-actions';

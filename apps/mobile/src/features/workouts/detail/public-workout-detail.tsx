@@ -11,12 +11,12 @@ import {
   type Workout,
 } from '@fitness/domain/workouts';
 
-import { useProfile } from '../../../data/hooks';
-import { Badge } from '../../../ui/badge';
-import { IconButton } from '../../../ui/button';
-import { navigateBack } from '../../../ui/navigate-back';
-import { FITNESS_LEVEL_LABELS } from '../../profile-form';
-import { ReportSheet } from '../../reports';
+import { ReportSheet } from '@/components/reports';
+import { useProfile } from '@/data/hooks';
+import { FITNESS_LEVEL_LABELS } from '@/features/account';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { navigateBack } from '@/ui/navigate-back';
 import { ActionTile } from './action-tile';
 import { useDuplicateWorkout, useSendWorkoutLink } from './use-workout-actions';
 import { WorkoutDetail } from './workout-detail';

@@ -4,15 +4,15 @@ import User from 'lucide-react-native/icons/user';
 
 import type { Workout } from '@fitness/domain/workouts';
 
-import { useAccount } from '../../../data/account/account-context';
-import { useProfile } from '../../../data/hooks';
-import { Button } from '../../../ui/button';
-import { OfflineNotice } from '../../../ui/error-state';
-import { Sheet } from '../../../ui/sheet';
-import { Text } from '../../../ui/text';
-import { colors } from '../../../ui/tokens';
-import { useSaveWorkout } from '../use-save-workout';
-import { WorkoutCard } from '../workout-card';
+import { useAccount } from '@/data/account/account-context';
+import { useProfile } from '@/data/hooks';
+import { useSaveWorkout } from '@/features/workouts/use-save-workout';
+import { WorkoutCard } from '@/features/workouts/workout-card';
+import { Button } from '@/ui/button';
+import { OfflineNotice } from '@/ui/error-state';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { colors } from '@/ui/tokens';
 import { useSendWorkoutLink } from './use-workout-actions';
 
 /** Shares the user's own workout with the community, or stops sharing it. */

@@ -12,18 +12,18 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { useProfile } from '../../../data/hooks';
-import { formatNumber } from '../../../ui/format';
-import { ListGroup } from '../../../ui/list-row';
-import { SectionHeader } from '../../../ui/section-header';
-import { Sheet } from '../../../ui/sheet';
-import { Column, Row } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
-import { colors, spacing } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/touchable';
-import { ExerciseDetail, ExerciseTile } from '../../exercises';
-import { describeStep, describeTarget } from '../describe-workout';
-import { FORMAT_COLORS } from '../formats';
+import { ExerciseDetail, ExerciseTile } from '@/components/exercises';
+import { useProfile } from '@/data/hooks';
+import { describeStep, describeTarget } from '@/features/workouts/describe-workout';
+import { FORMAT_COLORS } from '@/features/workouts/formats';
+import { formatNumber } from '@/ui/format';
+import { ListGroup } from '@/ui/list-row';
+import { SectionHeader } from '@/ui/section-header';
+import { Sheet } from '@/ui/sheet';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 
 interface StepListProps {
   definition: WorkoutDefinition;

@@ -7,9 +7,9 @@ import {
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
-import { useServices } from '../../../services/services-context';
-import { useShowToast } from '../../../ui/toast';
-import { useSaveWorkout } from '../use-save-workout';
+import { useSaveWorkout } from '@/features/workouts/use-save-workout';
+import { useServices } from '@/services/services-context';
+import { useShowToast } from '@/ui/toast';
 
 /** Returns a function that saves a private copy of a definition and opens it. */
 export function useDuplicateWorkout() {

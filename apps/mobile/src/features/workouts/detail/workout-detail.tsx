@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 
 import { expandWorkout, isScalableStep, type Workout } from '@fitness/domain/workouts';
 
-import { Button } from '../../../ui/button';
-import { NavigationHeader } from '../../../ui/header';
-import { Screen } from '../../../ui/screen';
-import { Row } from '../../../ui/stack';
-import { spacing } from '../../../ui/tokens';
-import { useStartSession } from '../../session';
-import { useExportWorkout } from '../../workout-files';
+import { useStartSession } from '@/features/training';
+import { useExportWorkout } from '@/features/workouts/files/use-export-workout';
+import { Button } from '@/ui/button';
+import { NavigationHeader } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { Row } from '@/ui/stack';
+import { spacing } from '@/ui/tokens';
 import { ActionTile } from './action-tile';
 import { LevelCard } from './level-card';
 import { StepList } from './step-list';

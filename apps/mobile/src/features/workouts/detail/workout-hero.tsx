@@ -8,17 +8,17 @@ import {
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
-import { Card } from '../../../ui/card';
-import { formatNumber } from '../../../ui/format';
-import { Glow } from '../../../ui/glow';
-import { Metric, type MetricProps } from '../../../ui/metric';
-import { Column, Row } from '../../../ui/stack';
-import { createDisplayStyle, Text } from '../../../ui/text';
-import { colors, spacing } from '../../../ui/tokens';
-import { ExerciseIllustration, MUSCLE_GROUP_LABELS } from '../../exercises';
-import { getCoverExercise } from '../describe-workout';
-import { FORMAT_COLORS, FORMAT_LABELS } from '../formats';
-import { WorkoutChart } from '../workout-chart';
+import { ExerciseIllustration, MUSCLE_GROUP_LABELS } from '@/components/exercises';
+import { getCoverExercise } from '@/features/workouts/describe-workout';
+import { FORMAT_COLORS, FORMAT_LABELS } from '@/features/workouts/formats';
+import { WorkoutChart } from '@/features/workouts/workout-chart';
+import { Card } from '@/ui/card';
+import { formatNumber } from '@/ui/format';
+import { Glow } from '@/ui/glow';
+import { Metric, type MetricProps } from '@/ui/metric';
+import { Column, Row } from '@/ui/stack';
+import { createDisplayStyle, Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
 
 const MAX_FIGURE_SIZE = 104;
 const MAX_MUSCLE_GROUP_COUNT = 2;

@@ -9,15 +9,15 @@ import {
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
-import { Button } from '../../../ui/button';
-import { FieldError } from '../../../ui/field-error';
-import { formatCount, formatDuration } from '../../../ui/format';
-import { SectionHeader } from '../../../ui/section-header';
-import { SegmentedControl } from '../../../ui/segmented-control';
-import { Column } from '../../../ui/stack';
-import { TextField } from '../../../ui/text-field';
-import { colors, spacing, withOpacity } from '../../../ui/tokens';
-import { FORMAT_OPTIONS } from '../formats';
+import { FORMAT_OPTIONS } from '@/features/workouts/formats';
+import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/field-error';
+import { formatCount, formatDuration } from '@/ui/format';
+import { SectionHeader } from '@/ui/section-header';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Column } from '@/ui/stack';
+import { TextField } from '@/ui/text-field';
+import { colors, spacing, withOpacity } from '@/ui/tokens';
 import type { EditorControl, EditorValues } from './editor-form';
 import { FormatCard } from './format-card';
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { createWorkoutDefinition, getDefaultLevelScale } from '@fitness/domain/workouts';
 
-import { useProfile, useRecord } from '../../../data/hooks';
-import { useServices } from '../../../services/services-context';
-import { MissingWorkoutScreen } from '../missing-workout-screen';
+import { useProfile, useRecord } from '@/data/hooks';
+import { MissingWorkoutScreen } from '@/features/workouts/missing-workout-screen';
+import { useServices } from '@/services/services-context';
 import { WorkoutEditor } from './workout-editor';
 
 /** Edits the user's workout with the route's `id`, or a new workout without one. */

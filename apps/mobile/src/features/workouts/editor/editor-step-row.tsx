@@ -6,20 +6,20 @@ import type { WeightUnit } from '@fitness/domain/common';
 import { getExerciseName, isCameraCounted } from '@fitness/domain/exercises';
 import type { Step, WorkoutFormat } from '@fitness/domain/workouts';
 
-import { useProfile } from '../../../data/hooks';
-import { useServices } from '../../../services/services-context';
-import { Column, Row } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
-import { colors, radii, sizes, spacing } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/touchable';
-import { ExerciseTile } from '../../exercises';
+import { ExerciseTile } from '@/components/exercises';
+import { useProfile } from '@/data/hooks';
 import {
   describePlannedLoad,
   describeRest,
   describeTarget,
   joinDetails,
-} from '../describe-workout';
-import { FORMAT_COLORS } from '../formats';
+} from '@/features/workouts/describe-workout';
+import { FORMAT_COLORS } from '@/features/workouts/formats';
+import { useServices } from '@/services/services-context';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, radii, sizes, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: 'Move down' };

@@ -13,12 +13,12 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { Card } from '../../../ui/card';
-import { formatClock } from '../../../ui/format';
-import { Column } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
-import { spacing } from '../../../ui/tokens';
-import { WorkoutChart } from '../workout-chart';
+import { WorkoutChart } from '@/features/workouts/workout-chart';
+import { Card } from '@/ui/card';
+import { formatClock } from '@/ui/format';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
 import type { EditorControl, EditorValues } from './editor-form';
 import { PREVIEW_HEIGHT, PyramidChart } from './pyramid-chart';
 import { RangeStepper } from './range-stepper';

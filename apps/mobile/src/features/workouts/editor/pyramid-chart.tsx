@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { computePyramidLevels, type PyramidSettings } from '@fitness/domain/workouts';
 
-import { createDisplayStyle, Text } from '../../../ui/text';
-import { colors } from '../../../ui/tokens';
-import { FORMAT_COLORS } from '../formats';
+import { FORMAT_COLORS } from '@/features/workouts/formats';
+import { createDisplayStyle, Text } from '@/ui/text';
+import { colors } from '@/ui/tokens';
 
 export const PREVIEW_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 28;

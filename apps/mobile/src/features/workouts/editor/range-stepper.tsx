@@ -7,8 +7,8 @@ import {
 
 import type { NumberRange } from '@fitness/domain/common';
 
-import { formatNumber } from '../../../ui/format';
-import { Stepper } from '../../../ui/stepper';
+import { formatNumber } from '@/ui/format';
+import { Stepper } from '@/ui/stepper';
 
 /** "Enter 60 to 3,600 seconds." */
 export function describeRangeError({ min, max }: NumberRange, unit: string): string {

@@ -12,12 +12,12 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { useProfile } from '../../../data/hooks';
-import { formatNumber } from '../../../ui/format';
-import { Notice } from '../../../ui/notice';
-import { NumberField } from '../../../ui/number-field';
-import { SegmentedControl } from '../../../ui/segmented-control';
-import { describeWeightRange, WeightField } from '../../../ui/weight-field';
+import { useProfile } from '@/data/hooks';
+import { formatNumber } from '@/ui/format';
+import { Notice } from '@/ui/notice';
+import { NumberField } from '@/ui/number-field';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { describeWeightRange, WeightField } from '@/ui/weight-field';
 import { describeRangeError, RangeStepper } from './range-stepper';
 
 const TARGET_TYPES = [

@@ -16,16 +16,16 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { useServices } from '../../../services/services-context';
-import { Button, IconButton } from '../../../ui/button';
-import { ListGroup, ListRow } from '../../../ui/list-row';
-import { Sheet } from '../../../ui/sheet';
-import { Row } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
-import { colors, sizes, spacing } from '../../../ui/tokens';
-import { DISCARD_CHANGES_CONFIRMATION } from '../../../ui/use-confirm-leave';
-import { ExerciseIllustration, ExerciseList } from '../../exercises';
-import { FORMAT_COLORS } from '../formats';
+import { ExerciseIllustration, ExerciseList } from '@/components/exercises';
+import { FORMAT_COLORS } from '@/features/workouts/formats';
+import { useServices } from '@/services/services-context';
+import { Button, IconButton } from '@/ui/button';
+import { ListGroup, ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, sizes, spacing } from '@/ui/tokens';
+import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
 import { StepFields } from './step-fields';
 
 interface StepSheetProps {

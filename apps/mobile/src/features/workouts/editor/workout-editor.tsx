@@ -13,16 +13,16 @@ import {
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
-import { useServices } from '../../../services/services-context';
-import { Button } from '../../../ui/button';
-import { NavigationHeader } from '../../../ui/header';
-import { navigateBack } from '../../../ui/navigate-back';
-import { ScreenFrame, SCROLL_DEFAULTS } from '../../../ui/screen';
-import { Row } from '../../../ui/stack';
-import { useShowToast } from '../../../ui/toast';
-import { useConfirmLeave } from '../../../ui/use-confirm-leave';
-import { ExercisePicker } from '../../exercises';
-import { useSaveWorkout } from '../use-save-workout';
+import { ExercisePicker } from '@/components/exercises';
+import { useSaveWorkout } from '@/features/workouts/use-save-workout';
+import { useServices } from '@/services/services-context';
+import { Button } from '@/ui/button';
+import { NavigationHeader } from '@/ui/header';
+import { navigateBack } from '@/ui/navigate-back';
+import { ScreenFrame, SCROLL_DEFAULTS } from '@/ui/screen';
+import { Row } from '@/ui/stack';
+import { useShowToast } from '@/ui/toast';
+import { useConfirmLeave } from '@/ui/use-confirm-leave';
 import { AddExerciseButton, EditorFields } from './editor-fields';
 import { useEditorForm } from './editor-form';
 import { EditorStepRow } from './editor-step-row';

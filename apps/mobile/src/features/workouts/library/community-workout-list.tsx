@@ -9,18 +9,21 @@ import {
   STARTER_WORKOUTS,
 } from '@fitness/domain/workouts';
 
-import { useAccount } from '../../../data/account/account-context';
-import { useProfile } from '../../../data/hooks';
-import { Button } from '../../../ui/button';
-import { EmptyState } from '../../../ui/empty-state';
-import { ErrorState, OfflineNotice } from '../../../ui/error-state';
-import { ScreenList } from '../../../ui/screen';
-import { SectionHeader } from '../../../ui/section-header';
-import { Skeleton } from '../../../ui/skeleton';
-import { Column } from '../../../ui/stack';
-import { useDebouncedValue } from '../../../utilities/use-debounced-value';
-import { useCacheSharedWorkout, useSharedWorkoutSearch } from '../shared-workout-queries';
-import { WorkoutCard } from '../workout-card';
+import { useAccount } from '@/data/account/account-context';
+import { useProfile } from '@/data/hooks';
+import {
+  useCacheSharedWorkout,
+  useSharedWorkoutSearch,
+} from '@/features/workouts/shared-workout-queries';
+import { WorkoutCard } from '@/features/workouts/workout-card';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { ScreenList } from '@/ui/screen';
+import { SectionHeader } from '@/ui/section-header';
+import { Skeleton } from '@/ui/skeleton';
+import { Column } from '@/ui/stack';
+import { useDebouncedValue } from '@/utilities/use-debounced-value';
 import { type FilterProps, LibraryFilters, NoMatchState } from './library-filters';
 import { StarterCarousel } from './starter-carousel';
 

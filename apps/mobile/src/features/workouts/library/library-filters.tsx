@@ -2,13 +2,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 
 import type { WorkoutFilter } from '@fitness/domain/workouts';
 
-import { Button } from '../../../ui/button';
-import { Chip, ChipRow } from '../../../ui/chip';
-import { EmptyState } from '../../../ui/empty-state';
-import { SearchField } from '../../../ui/search-field';
-import { Column } from '../../../ui/stack';
-import { spacing } from '../../../ui/tokens';
-import { FORMAT_OPTIONS } from '../formats';
+import { FORMAT_OPTIONS } from '@/features/workouts/formats';
+import { Button } from '@/ui/button';
+import { Chip, ChipRow } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { SearchField } from '@/ui/search-field';
+import { Column } from '@/ui/stack';
+import { spacing } from '@/ui/tokens';
 
 export const EMPTY_FILTER: WorkoutFilter = { query: '', format: null };
 

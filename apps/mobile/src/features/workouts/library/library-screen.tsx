@@ -5,10 +5,10 @@ import { useState } from 'react';
 
 import type { WorkoutFilter } from '@fitness/domain/workouts';
 
-import { IconButton } from '../../../ui/button';
-import { TitleHeader } from '../../../ui/header';
-import { ScreenFrame } from '../../../ui/screen';
-import { SegmentedControl } from '../../../ui/segmented-control';
+import { IconButton } from '@/ui/button';
+import { TitleHeader } from '@/ui/header';
+import { ScreenFrame } from '@/ui/screen';
+import { SegmentedControl } from '@/ui/segmented-control';
 import { CommunityWorkoutList } from './community-workout-list';
 import { EMPTY_FILTER } from './library-filters';
 import { OwnWorkoutList } from './own-workout-list';

@@ -7,15 +7,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { createExerciseReference } from '@fitness/domain/exercises';
 import { filterWorkouts, type Workout } from '@fitness/domain/workouts';
 
-import { useAccount } from '../../../data/account/account-context';
-import { useIsSynced } from '../../../data/hooks';
-import { Button } from '../../../ui/button';
-import { EmptyState } from '../../../ui/empty-state';
-import { ScreenList } from '../../../ui/screen';
-import { colors } from '../../../ui/tokens';
-import { ExerciseIllustration } from '../../exercises';
-import { useOwnWorkouts } from '../use-own-workouts';
-import { WorkoutCard } from '../workout-card';
+import { ExerciseIllustration } from '@/components/exercises';
+import { useAccount } from '@/data/account/account-context';
+import { useIsSynced } from '@/data/hooks';
+import { useOwnWorkouts } from '@/features/workouts/use-own-workouts';
+import { WorkoutCard } from '@/features/workouts/workout-card';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ScreenList } from '@/ui/screen';
+import { colors } from '@/ui/tokens';
 import { type FilterProps, LibraryFilters, NoMatchState } from './library-filters';
 
 const UNSYNCED_NOTE = { text: 'Not synced', icon: CloudOff };

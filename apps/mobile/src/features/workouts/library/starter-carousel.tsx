@@ -7,16 +7,16 @@ import {
   summarizeWorkout,
 } from '@fitness/domain/workouts';
 
-import { useProfile } from '../../../data/hooks';
-import { TouchableCard } from '../../../ui/card';
-import { formatDuration } from '../../../ui/format';
-import { Column } from '../../../ui/stack';
-import { Text } from '../../../ui/text';
-import { radii, sizes, spacing, withOpacity } from '../../../ui/tokens';
-import { ExerciseIllustration } from '../../exercises';
-import { FITNESS_LEVEL_LABELS } from '../../profile-form';
-import { getCoverExercise } from '../describe-workout';
-import { FORMAT_COLORS, FORMAT_LABELS } from '../formats';
+import { ExerciseIllustration } from '@/components/exercises';
+import { useProfile } from '@/data/hooks';
+import { FITNESS_LEVEL_LABELS } from '@/features/account';
+import { getCoverExercise } from '@/features/workouts/describe-workout';
+import { FORMAT_COLORS, FORMAT_LABELS } from '@/features/workouts/formats';
+import { TouchableCard } from '@/ui/card';
+import { formatDuration } from '@/ui/format';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { radii, sizes, spacing, withOpacity } from '@/ui/tokens';
 
 /** A horizontal list of `starters`, those of the user's level first. */
 export function StarterCarousel({ starters }: { starters: readonly StarterWorkout[] }) {

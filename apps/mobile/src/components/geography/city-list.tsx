@@ -1,0 +1,54 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { City } from '@fitness/domain/map';
+
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { SCROLL_DEFAULTS } from '@/ui/screen';
+import { colors, spacing } from '@/ui/tokens';
+import { searchCities } from './cities';
+
+interface CityListProps {
+  query: string;
+  header?: ReactElement | null;
+  onSelect: (city: City) => void;
+}
+
+export function CityList({ query, header, onSelect }: CityListProps) {
+  const cities = useMemo(() => searchCities(query), [query]);
+  return (
+    <FlatList
+      {...SCROLL_DEFAULTS}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      data={cities}
+      initialNumToRender={14}
+      windowSize={5}
+      keyExtractor={(city) => `${city.name},${city.lat},${city.lng}`}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No city found"
+          message="The list has capitals and large cities. Try the nearest one."
+        />
+      }
+      renderItem={({ item: city }) => (
+        <ListRow
+          title={city.name}
+          subtitle={city.region}
+          icon={MapPin}
+          iconColor={colors.textMuted}
+          onPress={() => onSelect(city)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingBottom: spacing.xl },
+});

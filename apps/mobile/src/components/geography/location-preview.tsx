@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Coordinates } from '@fitness/domain/common';
+import type { MarkerKind } from '@fitness/domain/map';
+
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, radii, spacing } from '@/ui/tokens';
+import { findCity } from './cities';
+import { CenteredPin } from './marker-pin';
+import { StillMap } from './still-map';
+import { useProximityText } from './use-user-location';
+
+const PREVIEW_ZOOM = 14;
+
+interface LocationPreviewProps {
+  coordinates: Coordinates;
+  kind: MarkerKind;
+}
+
+function formatCoordinates({ lat, lng }: Coordinates): string {
+  const latitude = `${Math.abs(lat).toFixed(3)}° ${lat < 0 ? 'S' : 'N'}`;
+  return `${latitude}, ${Math.abs(lng).toFixed(3)}° ${lng < 0 ? 'W' : 'E'}`;
+}
+
+/** "Split, Croatia", or the coordinates far from every listed city. */
+export function useLocationName({ lat, lng }: Coordinates): string {
+  const city = useMemo(() => findCity({ lat, lng }), [lat, lng]);
+  return city ? `${city.name}, ${city.region}` : formatCoordinates({ lat, lng });
+}
+
+/** A card with a pin on a still map, the nearest city and the distance from the user. */
+export function LocationPreview({ coordinates, kind }: LocationPreviewProps) {
+  const { lat, lng } = coordinates;
+  const camera = useMemo(() => ({ center: { lat, lng }, zoom: PREVIEW_ZOOM }), [lat, lng]);
+  const locationName = useLocationName(coordinates);
+  const proximityText = useProximityText(coordinates);
+  return (
+    <View style={styles.card}>
+      <StillMap label={`Map of the place: ${locationName}`} camera={camera} style={styles.map}>
+        <CenteredPin kind={kind} />
+      </StillMap>
+      <Row justify="space-between" style={styles.caption}>
+        <Text variant="bodyStrong" style={styles.name}>
+          {locationName}
+        </Text>
+        {proximityText && <Text variant="caption">{proximityText}</Text>}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, backgroundColor: colors.surface },
+  map: { height: 168, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  caption: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  name: { flexShrink: 1 },
+});

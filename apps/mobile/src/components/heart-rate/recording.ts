@@ -1,0 +1,69 @@
+import { useCallback, useEffect } from 'react';
+
+import { limitHeartRateSamples, summarizeHeartRate } from '@fitness/domain/heart-rate';
+import type { HeartRateSample, RoutePoint, Session } from '@fitness/domain/sessions';
+
+import { useAccount } from '@/data/account/account-context';
+import { useProfile } from '@/data/hooks';
+import type { LocalStore } from '@/data/store/local-store';
+import { useHeartRateConnection } from './heart-rate-provider';
+
+function insertSample({ database }: LocalStore, sessionId: string, sample: HeartRateSample): void {
+  database.run(
+    'INSERT OR REPLACE INTO heart_rate_samples (session_id, offset_ms, bpm) VALUES (?, ?, ?)',
+    [sessionId, sample.offsetMs, sample.bpm],
+  );
+}
+
+function listSamples({ database }: LocalStore, sessionId: string): HeartRateSample[] {
+  return database.select<HeartRateSample>(
+    'SELECT offset_ms AS offsetMs, bpm FROM heart_rate_samples WHERE session_id = ? ORDER BY offset_ms',
+    [sessionId],
+  );
+}
+
+/**
+ * Keeps the paired device connected, and stores each reading at once while `target` is not null.
+ * Pass null before the start and during a pause.
+ */
+export function useRecordHeartRate(
+  target: { sessionId: string; startedAtMs: number } | null,
+): void {
+  const { store } = useAccount();
+  const readings = useHeartRateConnection();
+  const { sessionId, startedAtMs } = target ?? {};
+
+  useEffect(() => {
+    if (sessionId === undefined || startedAtMs === undefined) return;
+    return readings.subscribe((reading) => {
+      const offsetMs = Math.round(Date.now() - startedAtMs);
+      if (reading.status !== 'live' || offsetMs < 0) return;
+      try {
+        insertSample(store, sessionId, { offsetMs, bpm: reading.bpm });
+      } catch (error) {
+        // An error that reaches the Bluetooth callback would crash the app in mid-session.
+        console.warn(`failed to store the heart-rate sample at offsetMs ${offsetMs}`, error);
+      }
+    });
+  }, [readings, store, sessionId, startedAtMs]);
+}
+
+/** Returns the function that saves an ended session together with its heart rate and route. */
+export function useSaveRecordedSession(): (session: Session, routePoints?: RoutePoint[]) => void {
+  const { store } = useAccount();
+  const { maxHeartRateBpm } = useProfile();
+
+  return useCallback(
+    (session, routePoints = []) =>
+      store.runTransaction(() => {
+        const samples = listSamples(store, session.id);
+        store.save('sessions', { ...session, ...summarizeHeartRate(samples, maxHeartRateBpm) });
+        if (samples.length > 0 || routePoints.length > 0) {
+          const heartRateSamples = limitHeartRateSamples(samples);
+          store.save('recordings', { id: session.id, heartRateSamples, routePoints });
+        }
+        store.database.run('DELETE FROM heart_rate_samples WHERE session_id = ?', [session.id]);
+      }),
+    [store, maxHeartRateBpm],
+  );
+}

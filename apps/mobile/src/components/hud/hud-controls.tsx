@@ -1,0 +1,59 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+
+import { Button, IconButton } from '@/ui/button';
+import type { Icon } from '@/ui/icon';
+import { Row } from '@/ui/stack';
+import { sizes } from '@/ui/tokens';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
+
+/** Below this window width, a button has room for its label or its icon but not for both. */
+
+/** 'rest' is for the bright background of a rest. */
+type HudTone = 'dark' | 'rest';
+
+interface HudButtonProps {
+  label: string;
+  icon?: Icon;
+  tone?: HudTone;
+  onPress: () => void;
+}
+
+/** The button at the left of `HudControls`. */
+export function HudButton({ tone, icon, ...props }: HudButtonProps) {
+  const isNarrow = useIsNarrowWindow();
+  return (
+    <Button
+      {...props}
+      isFlexible
+      icon={isNarrow ? undefined : icon}
+      variant={tone === 'rest' ? 'tinted' : 'secondary'}
+    />
+  );
+}
+
+interface HudControlsProps {
+  isPaused?: boolean;
+  tone?: HudTone;
+  onTogglePause: () => void;
+  onEnd: () => void;
+  /** An optional `HudButton`. */
+  children?: ReactNode;
+}
+
+export function HudControls({ isPaused, tone, onTogglePause, onEnd, children }: HudControlsProps) {
+  return (
+    <Row gap={10} justify="flex-end">
+      {children}
+      <IconButton
+        label={isPaused ? 'Resume' : 'Pause'}
+        icon={isPaused ? Play : Pause}
+        size={sizes.button}
+        variant={tone === 'rest' ? 'dark' : 'light'}
+        onPress={onTogglePause}
+      />
+      <Button label="End" variant={tone === 'rest' ? 'tinted' : 'secondary'} onPress={onEnd} />
+    </Row>
+  );
+}

@@ -1,0 +1,116 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useForm } from 'react-hook-form';
+
+import { blockUserEndpoint } from '@fitness/domain/friends';
+import { type Report, reportContentEndpoint, reportSchema } from '@fitness/domain/reports';
+
+import { useAccount } from '@/data/account/account-context';
+import { useServices } from '@/services/services-context';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { getErrorMessage } from '@/ui/error-message';
+import { FieldError } from '@/ui/field-error';
+import { Sheet } from '@/ui/sheet';
+import { useShowToast } from '@/ui/toast';
+import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
+import { ReportFields } from './report-fields';
+
+type ReportTarget = Pick<Report, 'contentType' | 'contentId' | 'authorId'> & {
+  authorName: string;
+};
+
+interface ReportSheetProps<Target> {
+  target: Target;
+  onClose: () => void;
+  /** Called after `onClose` when the author was blocked. Their content is then unavailable. */
+  onBlocked?: () => void;
+}
+
+/** Reports shared content and offers to block its author. It is open while `target` is set. */
+export function ReportSheet({ target, ...props }: ReportSheetProps<ReportTarget | null>) {
+  return target === null ? null : <OpenReportSheet target={target} {...props} />;
+}
+
+function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<ReportTarget>) {
+  const { authorName, ...content } = target;
+  const { api, queryClient } = useAccount();
+  const { dialogs } = useServices();
+  const showToast = useShowToast();
+  const { control, getValues, handleSubmit } = useForm<Report>({
+    resolver: zodResolver(reportSchema),
+    defaultValues: { ...content, note: '' },
+  });
+  const report = useMutation({
+    mutationFn: (body: Report) => api.call(reportContentEndpoint, { body }),
+  });
+  const block = useMutation({
+    mutationFn: () => api.call(blockUserEndpoint, { params: { id: content.authorId } }),
+    onSuccess() {
+      showToast(`${authorName} is blocked`);
+      onClose();
+      onBlocked?.();
+      void queryClient.invalidateQueries();
+    },
+  });
+  const submitReport = handleSubmit((body) => report.mutate(body));
+
+  async function confirmClose(): Promise<void> {
+    const hasUnsentNote = !report.isSuccess && getValues('note').trim() !== '';
+    if (!hasUnsentNote || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
+  }
+
+  async function confirmBlock(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: `Block ${authorName}?`,
+      message:
+        'You will no longer see what the other shares, and any friendship ends. You can undo this under Friends.',
+      confirmLabel: 'Block',
+      isDestructive: true,
+    });
+    if (isConfirmed) block.mutate();
+  }
+
+  const error = report.error ?? block.error;
+  return (
+    <Sheet
+      title={`Report ${content.contentType}`}
+      onClose={() => void confirmClose()}
+      footer={
+        <>
+          <FieldError message={error === null ? undefined : getErrorMessage(error)} />
+          {report.isSuccess ? (
+            <Button label="Done" variant="accent" onPress={onClose} />
+          ) : (
+            <Button
+              label="Send report"
+              variant="accent"
+              isLoading={report.isPending}
+              onPress={() => void submitReport()}
+            />
+          )}
+          <Button
+            label={`Block ${authorName}`}
+            icon={Ban}
+            variant="destructive"
+            isCompact
+            isLoading={block.isPending}
+            onPress={() => void confirmBlock()}
+          />
+        </>
+      }
+    >
+      {report.isSuccess ? (
+        <EmptyState
+          icon={CircleCheck}
+          title="Report sent"
+          message="Thank you. It is anonymous to the author."
+        />
+      ) : (
+        <ReportFields control={control} />
+      )}
+    </Sheet>
+  );
+}

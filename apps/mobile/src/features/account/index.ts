@@ -1,0 +1,4 @@
+export { OnboardingScreen } from './onboarding/onboarding-screen';
+export { PresenceReporter } from './presence/presence-reporter';
+export { ShareLocationSetting } from './presence/share-location-setting';
+export { FITNESS_LEVEL_LABELS } from './profile-form/fitness-level-field';

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import type { Profile } from '@fitness/domain/profile';
+
+import { useAccount } from '@/data/account/account-context';
+import { FitnessLevelField } from '@/features/account/profile-form/fitness-level-field';
+import { BodyWeightField, DisplayNameField } from '@/features/account/profile-form/profile-fields';
+import { useProfileForm } from '@/features/account/profile-form/use-profile-form';
+import { useServices } from '@/services/services-context';
+import { Button } from '@/ui/button';
+import { TitleHeader } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { SectionHeader } from '@/ui/section-header';
+
+export function OnboardingForm() {
+  const { user, store } = useAccount();
+  const { device } = useServices();
+  const [initialProfile] = useState<Profile>(() => ({
+    id: user.id,
+    displayName: '',
+    fitnessLevel: 'beginner',
+    bodyWeightKg: null,
+    maxHeartRateBpm: null,
+    shareLocation: false,
+    createdAt: new Date().toISOString(),
+    ...device.getRegionalDefaults(),
+  }));
+  const { control, handleSubmit } = useProfileForm(initialProfile);
+  const saveProfile = handleSubmit((profile) => store.save('profiles', profile));
+
+  return (
+    <Screen
+      header={<TitleHeader overline="Welcome" title="About you" />}
+      footer={<Button label="Start training" variant="accent" onPress={() => void saveProfile()} />}
+    >
+      <DisplayNameField control={control} />
+      <SectionHeader title="Your level" detail="Sets your rep targets" />
+      <FitnessLevelField control={control} />
+      <SectionHeader title="Your body" detail="Only you see this" />
+      <BodyWeightField control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { type Control, useController, useWatch } from 'react-hook-form';
+
+import {
+  BODY_WEIGHT_KG_RANGE,
+  DISPLAY_NAME_LENGTH_RANGE,
+  type Profile,
+} from '@fitness/domain/profile';
+
+import { TextField } from '@/ui/text-field';
+import { describeWeightRange, WeightField } from '@/ui/weight-field';
+
+export function DisplayNameField({ control }: { control: Control<Profile> }) {
+  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const { min, max } = DISPLAY_NAME_LENGTH_RANGE;
+  return (
+    <TextField
+      label="Display name"
+      placeholder="What others see"
+      autoComplete="nickname"
+      autoCapitalize="words"
+      autoCorrect={false}
+      value={field.value}
+      error={fieldState.error && `Use ${min} to ${max} characters.`}
+      onChangeText={field.onChange}
+    />
+  );
+}
+
+export function BodyWeightField({ control }: { control: Control<Profile> }) {
+  const { field, fieldState } = useController({ control, name: 'bodyWeightKg' });
+  const unit = useWatch({ control, name: 'weightUnit' });
+  return (
+    <WeightField
+      label="Body weight (optional)"
+      unit={unit}
+      weightKg={field.value}
+      error={
+        fieldState.error &&
+        `Enter a weight from ${describeWeightRange(BODY_WEIGHT_KG_RANGE, unit)}.`
+      }
+      onChange={field.onChange}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { ActivityIndicator } from 'react-native';
+
+import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
+
+import { useAccount } from '@/data/account/account-context';
+import { useAuthenticator } from '@/data/auth/auth-context';
+import { useServices } from '@/services/services-context';
+import { getErrorMessage } from '@/ui/error-message';
+import { formatCount } from '@/ui/format';
+import { ListGroup, ListRow } from '@/ui/list-row';
+import { useShowToast } from '@/ui/toast';
+import { colors } from '@/ui/tokens';
+import { useSyncStatus } from './use-sync-status';
+
+const EXPORT_TIMEOUT_MS = 120_000;
+const BUSY_INDICATOR = <ActivityIndicator aria-hidden color={colors.textMuted} />;
+
+function ExportRow() {
+  const { api, sync } = useAccount();
+  const { files } = useServices();
+  const showToast = useShowToast();
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      await sync.syncNow();
+      const accountExport = await api.call(
+        exportAccountEndpoint,
+        {},
+        { timeoutMs: EXPORT_TIMEOUT_MS },
+      );
+      await files.shareFile({
+        name: 'fitness-data.json',
+        mimeType: 'application/json',
+        text: JSON.stringify(accountExport),
+      });
+    },
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  });
+  return (
+    <ListRow
+      icon={Download}
+      title="Export my data"
+      subtitle="Everything we store, in one file"
+      trailing={isPending ? BUSY_INDICATOR : undefined}
+      onPress={() => !isPending && mutate()}
+    />
+  );
+}
+
+function SignOutRow() {
+  const authenticator = useAuthenticator();
+  const { dialogs } = useServices();
+  const { unsyncedCount } = useSyncStatus();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: unsyncedCount > 0 ? `${formatCount(unsyncedCount, 'change')} not synced` : 'Sign out?',
+      message:
+        unsyncedCount > 0
+          ? 'What has not synced stays on this phone only, until you sign in here again.'
+          : 'Everything is synced. Sign in with your email to come back.',
+      confirmLabel: 'Sign out',
+      isDestructive: unsyncedCount > 0,
+    });
+    if (isConfirmed) await authenticator.signOut();
+  }
+
+  return <ListRow icon={LogOut} title="Sign out" onPress={() => void confirmSignOut()} />;
+}
+
+function DeleteAccountRow() {
+  const account = useAccount();
+  const authenticator = useAuthenticator();
+  const { dialogs } = useServices();
+  const showToast = useShowToast();
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      await account.api.call(deleteAccountEndpoint, {});
+      account.markDeleted();
+      await authenticator.signOut();
+      showToast('Your account is deleted');
+    },
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete your account?',
+      message:
+        'Your workouts, sessions, results and friends are deleted from the server and from this phone. This cannot be undone.',
+      confirmLabel: 'Delete account',
+      isDestructive: true,
+    });
+    if (isConfirmed) mutate();
+  }
+
+  return (
+    <ListRow
+      icon={Trash}
+      title="Delete account"
+      isDestructive
+      trailing={isPending ? BUSY_INDICATOR : undefined}
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}
+
+export function AccountRows() {
+  return (
+    <ListGroup>
+      <ExportRow />
+      <SignOutRow />
+      <DeleteAccountRow />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { requestSignInCodeEndpoint } from '@fitness/domain/auth';
+
+import { useAuthenticator } from '@/data/auth/auth-context';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import { SignInError } from './sign-in-error';
+import { SignInHero } from './sign-in-hero';
+
+interface EmailStepProps {
+  initialEmail: string;
+  isExpired: boolean;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProps) {
+  const authenticator = useAuthenticator();
+  const [requestError, setRequestError] = useState<unknown>(null);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(requestSignInCodeEndpoint.body),
+    defaultValues: { email: initialEmail },
+  });
+
+  const submitEmail = handleSubmit(async ({ email }) => {
+    setRequestError(null);
+    try {
+      await authenticator.requestCode(email);
+      onCodeSent(email);
+    } catch (error) {
+      setRequestError(error);
+    }
+  });
+
+  const footer = (
+    <>
+      {requestError !== null && <SignInError error={requestError} />}
+      {isExpired && requestError === null && (
+        <Notice message="Sign in again to keep syncing. Your training is safe on this phone." />
+      )}
+      <Controller
+        control={control}
+        name="email"
+        render={({ field, fieldState }) => (
+          <TextField
+            label="Email"
+            placeholder="you@example.com"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="send"
+            value={field.value}
+            error={fieldState.error && 'Enter an email address like you@example.com.'}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => void submitEmail()}
+          />
+        )}
+      />
+      <Button
+        label="Email me a code"
+        variant="accent"
+        isLoading={formState.isSubmitting}
+        onPress={() => void submitEmail()}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <SignInHero />
+    </Screen>
+  );
+}

@@ -1,2 +1,0 @@
-export { AnalyseButton } from './analyse-button';
-export { LatestAnalysis } from './latest-analysis';

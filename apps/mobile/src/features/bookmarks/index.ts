@@ -1,2 +1,0 @@
-export { BookmarkSheet } from './bookmark-sheet';
-export { useBookmarks } from './use-bookmarks';

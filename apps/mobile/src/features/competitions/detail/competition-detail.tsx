@@ -1,0 +1,143 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+
+import type { DistanceUnit } from '@fitness/domain/common';
+import { canInviteFriends, type Competition, isOpenState } from '@fitness/domain/competitions';
+
+import { useAccount } from '@/data/account/account-context';
+import { useProfile } from '@/data/hooks';
+import { describeGoal, describeStatus } from '@/features/competitions/competition-text';
+import { competitionKeys } from '@/features/competitions/queries';
+import { useIsOnline } from '@/services/device-hooks';
+import { Badge } from '@/ui/badge';
+import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { formatNumber } from '@/ui/format';
+import { NavigationHeader, TitleHeader } from '@/ui/header';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { SectionHeader } from '@/ui/section-header';
+import { Skeleton } from '@/ui/skeleton';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors } from '@/ui/tokens';
+import { useNow } from '@/utilities/use-now';
+import { CompetitionFacts } from './competition-facts';
+import { InviteButton } from './invite-button';
+import { LeaderboardView } from './leaderboard-view';
+import { OwnStanding } from './own-standing';
+import { PrimaryAction } from './primary-action';
+import { SecondaryActions } from './secondary-actions';
+import { useLeaderboard } from './use-leaderboard';
+
+const CLOCK_INTERVAL_MS = 5000;
+
+function describeCompetition(competition: Competition, unit: DistanceUnit): string {
+  return [
+    describeGoal(competition, unit),
+    ...(competition.isCameraOnly ? ['camera counted'] : []),
+    `${formatNumber(competition.participantCount)} joined`,
+  ].join(' · ');
+}
+
+interface BoardSectionProps {
+  competition: Competition;
+  board: ReturnType<typeof useLeaderboard>;
+}
+
+function BoardSection({ competition, board: { snapshot, error, refetch } }: BoardSectionProps) {
+  const isOnline = useIsOnline();
+  const isClosed = competition.state === 'closed';
+  if (!snapshot) {
+    return error ? (
+      <ErrorState error={error} onRetry={() => void refetch()} />
+    ) : (
+      <Skeleton rowCount={4} rowHeight={64} />
+    );
+  }
+  return (
+    <>
+      <OfflineNotice message="This is the last ranking that was loaded." />
+      {error && isOnline && (
+        <Notice
+          title="Reconnecting"
+          message="The ranking may be out of date."
+          icon={RotateCw}
+          color={colors.warning}
+        />
+      )}
+      {isClosed && <SectionHeader title="Final results" />}
+      <LeaderboardView
+        rows={snapshot.leaderboard.rows}
+        metric={competition.metric}
+        emptyMessage={
+          isClosed ? 'Nobody submitted an entry.' : 'No entries yet. The first one takes the lead.'
+        }
+      />
+    </>
+  );
+}
+
+export function CompetitionDetail({
+  competition: loadedCompetition,
+}: {
+  competition: Competition;
+}) {
+  const { queryClient } = useAccount();
+  const { id: userId, distanceUnit } = useProfile();
+  const board = useLeaderboard(loadedCompetition.id);
+  const {
+    state,
+    text: statusText,
+    color: statusColor,
+  } = describeStatus(loadedCompetition, useNow(CLOCK_INTERVAL_MS));
+  const { participantCount } = board.snapshot?.leaderboard ?? loadedCompetition;
+  const competition = { ...loadedCompetition, state, participantCount };
+  const { id, title, metric } = competition;
+  const hasBoard = state === 'live' || state === 'closed';
+  const hasEnded = state !== 'draft' && !isOpenState(state);
+  const standing = hasBoard ? board.snapshot?.standing : null;
+
+  return (
+    <Screen
+      header={
+        <NavigationHeader
+          center={<Badge label={statusText} color={statusColor} hasDot={state === 'live'} />}
+        >
+          {!hasEnded && canInviteFriends(competition, userId) && (
+            <InviteButton competitionId={id} />
+          )}
+        </NavigationHeader>
+      }
+      footer={
+        (standing || !hasEnded) && (
+          <>
+            {standing && <OwnStanding metric={metric} standing={standing} isFinal={hasEnded} />}
+            <PrimaryAction competition={competition} />
+          </>
+        )
+      }
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: competitionKeys.all })}
+    >
+      <Column gap={2}>
+        <TitleHeader title={title} />
+        <Text color={colors.textMuted}>{describeCompetition(competition, distanceUnit)}</Text>
+      </Column>
+      {state === 'cancelled' && (
+        <Notice message="The organiser cancelled this competition." icon={CircleX} />
+      )}
+      {state === 'draft' && (
+        <Notice
+          message="Only you can see this draft. Invitations go out when you publish it."
+          color={colors.warning}
+        />
+      )}
+      {hasBoard ? (
+        <BoardSection competition={competition} board={board} />
+      ) : (
+        <OfflineNotice message="Changes need a connection." />
+      )}
+      <CompetitionFacts competition={competition} />
+      <SecondaryActions competition={competition} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import Hand from 'lucide-react-native/icons/hand';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
+
+import type { LeaderboardRow, Metric } from '@fitness/domain/competitions';
+
+import { useProfile } from '@/data/hooks';
+import { formatMetricNumber } from '@/features/competitions/competition-text';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
+import { describeRow, type DisplayRow } from './leaderboard-text';
+import { Podium, PODIUM_ROW_COUNT } from './podium';
+import { RankedRow } from './ranked-row';
+
+const COLLAPSED_ROW_COUNT = 10;
+
+function useDisplayRows(rows: readonly LeaderboardRow[], metric: Metric): DisplayRow[] {
+  const { id: userId, distanceUnit } = useProfile();
+  const [initialRanks] = useState(() => new Map(rows.map((row) => [row.userId, row.rank])));
+  return rows.map((row) => ({
+    ...row,
+    isOwn: row.userId === userId,
+    valueText: formatMetricNumber(metric, row.metricValue, distanceUnit),
+    unit: metric === 'distance' ? distanceUnit : undefined,
+    label: describeRow(
+      row.userId === userId ? { ...row, displayName: 'You' } : row,
+      metric,
+      distanceUnit,
+    ),
+    rankChange: (initialRanks.get(row.userId) ?? row.rank) - row.rank,
+  }));
+}
+
+interface LeaderboardViewProps {
+  rows: readonly LeaderboardRow[];
+  metric: Metric;
+  emptyMessage: string;
+}
+
+export function LeaderboardView({ rows, metric, emptyMessage }: LeaderboardViewProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allRows = useDisplayRows(rows, metric);
+  const shownRows = isExpanded ? allRows : allRows.slice(0, COLLAPSED_ROW_COUNT);
+
+  return (
+    <LayoutAnimationConfig skipEntering>
+      <Podium rows={shownRows} />
+      {rows.length === 0 && (
+        <Text color={colors.textMuted} isCentered>
+          {emptyMessage}
+        </Text>
+      )}
+      {rows.length > PODIUM_ROW_COUNT && (
+        <Card style={styles.card}>
+          {shownRows.slice(PODIUM_ROW_COUNT).map((row) => (
+            <RankedRow key={row.userId} row={row} />
+          ))}
+          {rows.length > COLLAPSED_ROW_COUNT && (
+            <Button
+              label={`Show top ${isExpanded ? COLLAPSED_ROW_COUNT : rows.length}`}
+              variant="plain"
+              isCompact
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </Card>
+      )}
+      {shownRows.some((row) => row.hasManualReps) && (
+        <Row gap={6} justify="center">
+          <Hand size={13} color={colors.textMuted} />
+          <Text variant="caption">Includes reps counted by hand</Text>
+        </Row>
+      )}
+    </LayoutAnimationConfig>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: spacing.sm },
+});

@@ -1,0 +1,80 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import {
+  type EventFilter,
+  getEventEndpoint,
+  type RunningEvent,
+  searchEventDaysEndpoint,
+  searchEventsEndpoint,
+  toCalendarDate,
+} from '@fitness/domain/events';
+
+import { useAccount } from '@/data/account/account-context';
+import { useNow } from '@/utilities/use-now';
+
+const LISTS_QUERY_KEY = ['events', 'lists'];
+const getEventQueryKey = (eventId: string) => ['events', 'detail', eventId];
+
+export interface DateRange {
+  fromDate: string;
+  toDate?: string;
+}
+
+export function useToday(): string {
+  return toCalendarDate(useNow());
+}
+
+export function useEvent(eventId: string) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: getEventQueryKey(eventId),
+    queryFn: () => api.call(getEventEndpoint, { params: { id: eventId } }),
+    meta: { isPersisted: true },
+  });
+}
+
+export function useAgenda(filter: EventFilter, range: DateRange) {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    queryKey: [...LISTS_QUERY_KEY, 'agenda', filter, range],
+    queryFn: ({ pageParam: cursor }) =>
+      api.call(searchEventsEndpoint, { body: { ...filter, ...range, cursor } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useEventDays(filter: EventFilter, month: string) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [...LISTS_QUERY_KEY, 'days', filter, month],
+    queryFn: () => api.call(searchEventDaysEndpoint, { body: { ...filter, month } }),
+    select: ({ days }) => days,
+  });
+}
+
+/** The next events that the user has joined or organises. They survive a restart offline. */
+export function useJoinedEvents() {
+  const { api } = useAccount();
+  const today = useToday();
+  return useQuery({
+    queryKey: [...LISTS_QUERY_KEY, 'joined'],
+    queryFn: () =>
+      api.call(searchEventsEndpoint, { body: { isJoinedOnly: true, fromDate: today } }),
+    select: ({ items }) => items.filter((event) => event.date >= today),
+    meta: { isPersisted: true },
+  });
+}
+
+/** A write that returns the changed event, after which the lists are reloaded. */
+export function useEventMutation<Input = void>(write: (input: Input) => Promise<RunningEvent>) {
+  const { queryClient } = useAccount();
+  return useMutation({
+    mutationFn: write,
+    onSuccess(event) {
+      queryClient.setQueryData(getEventQueryKey(event.id), event);
+      void queryClient.invalidateQueries({ queryKey: LISTS_QUERY_KEY });
+    },
+  });
+}

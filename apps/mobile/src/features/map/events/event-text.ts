@@ -1,0 +1,37 @@
+import { convertToMetres, type DistanceUnit } from '@fitness/domain/common';
+import {
+  type EventErrorCode,
+  MAX_UPCOMING_EVENT_COUNT_PER_ORGANISER,
+  parseCalendarDate,
+  type RunningEvent,
+} from '@fitness/domain/events';
+
+import { getErrorMessage } from '@/ui/error-message';
+import { formatDate, formatQuantity, getDistanceQuantity, type Quantity } from '@/ui/format';
+
+export const PAST_DATE_MESSAGE = 'Choose today or a later date.';
+
+const ERROR_MESSAGES: Record<EventErrorCode, string> = {
+  event_cancelled: 'This event has been cancelled.',
+  event_past: 'This event has already taken place.',
+  event_date_in_past: PAST_DATE_MESSAGE,
+  event_limit_reached: `You can organise up to ${MAX_UPCOMING_EVENT_COUNT_PER_ORGANISER} upcoming events.`,
+};
+
+export function getEventErrorText(error: unknown): string {
+  return getErrorMessage(error, ERROR_MESSAGES);
+}
+
+export function getCourseQuantity(distanceKm: number, unit: DistanceUnit): Quantity {
+  return getDistanceQuantity(convertToMetres(distanceKm, 'km'), unit, 1);
+}
+
+/** "10 km run". */
+export function describeCourse(distanceKm: number, unit: DistanceUnit): string {
+  return `${formatQuantity(getCourseQuantity(distanceKm, unit))} run`;
+}
+
+/** "Sun 18 May · 09:00". */
+export function describeStart({ date, startTime }: Pick<RunningEvent, 'date' | 'startTime'>) {
+  return [formatDate(parseCalendarDate(date)), startTime].filter(Boolean).join(' · ');
+}

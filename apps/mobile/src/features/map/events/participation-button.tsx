@@ -1,0 +1,39 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import {
+  getEventState,
+  joinEventEndpoint,
+  leaveEventEndpoint,
+  type RunningEvent,
+} from '@fitness/domain/events';
+
+import { useAccount } from '@/data/account/account-context';
+import { useServices } from '@/services/services-context';
+import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/field-error';
+import { useEventMutation, useToday } from './event-queries';
+import { getEventErrorText } from './event-text';
+
+/** Join or Leave. It renders nothing when neither applies. */
+export function ParticipationButton({ event }: { event: RunningEvent }) {
+  const { api } = useAccount();
+  const { haptics } = useServices();
+  const state = getEventState(event, useToday());
+  const mutation = useEventMutation(() =>
+    api.call(event.isJoined ? leaveEventEndpoint : joinEventEndpoint, { params: { id: event.id } }),
+  );
+  if (state === 'past' || (state === 'cancelled' && !event.isJoined)) return null;
+
+  return (
+    <>
+      <FieldError message={mutation.isError ? getEventErrorText(mutation.error) : undefined} />
+      <Button
+        label={event.isJoined ? 'Leave event' : 'Join event'}
+        icon={event.isJoined ? undefined : Plus}
+        variant={event.isJoined ? 'secondary' : 'accent'}
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate(undefined, { onSuccess: () => haptics.play('success') })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { useJoinedEvents } from './events/event-queries';
+export { EventRow } from './events/event-row';

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo } from 'react';
+
+import type { MapCamera } from '@fitness/domain/map';
+
+import { findCity, MIN_LOCAL_ZOOM } from '@/components/geography';
+import { IconButton } from '@/ui/button';
+import { TitleHeader } from '@/ui/header';
+
+interface MapHeaderProps {
+  camera: MapCamera;
+  isListShown: boolean;
+  onToggleList: () => void;
+  onChooseCity: () => void;
+}
+
+export function MapHeader({ camera, isListShown, onToggleList, onChooseCity }: MapHeaderProps) {
+  const cityName = useMemo(
+    () => (camera.zoom >= MIN_LOCAL_ZOOM ? findCity(camera.center)?.name : undefined),
+    [camera],
+  );
+  return (
+    <TitleHeader overline={cityName ?? 'Explore'} title="Map">
+      <IconButton label="Find a city" icon={Search} onPress={onChooseCity} />
+      <IconButton
+        label="Event calendar"
+        icon={CalendarDays}
+        onPress={() => router.push('/events')}
+      />
+      <IconButton
+        label={isListShown ? 'Show map' : 'Show list'}
+        icon={isListShown ? MapIcon : List}
+        onPress={onToggleList}
+      />
+    </TitleHeader>
+  );
+}

@@ -1,2 +1,0 @@
-export { PresenceReporter } from './presence-reporter';
-export { ShareLocationSetting } from './share-location-setting';

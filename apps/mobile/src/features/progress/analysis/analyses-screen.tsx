@@ -1,0 +1,30 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import { useLocalQuery } from '@/data/hooks';
+import { EmptyState } from '@/ui/empty-state';
+import { NavigationHeader } from '@/ui/header';
+import { ScreenFrame, ScreenList } from '@/ui/screen';
+import { colors } from '@/ui/tokens';
+import { AnalyseButton } from './analyse-button';
+import { AnalysisCard } from './analysis-card';
+import { listAnalyses } from './read-analyses';
+
+export function AnalysesScreen() {
+  const analyses = useLocalQuery(['analyses'], listAnalyses);
+  return (
+    <ScreenFrame header={<NavigationHeader title="Saved analyses" />} footer={<AnalyseButton />}>
+      <ScreenList
+        data={analyses}
+        renderItem={({ item }) => <AnalysisCard analysis={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Sparkles}
+            color={colors.analysis}
+            title="No analyses yet"
+            message="Each analysis that you run is kept here."
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import { ANALYSIS_WEEK_COUNT, type AnalysisRequest } from '@fitness/domain/analysis';
+import type { Profile } from '@fitness/domain/profile';
+import { getWeek, listWeeks, shiftPeriod } from '@fitness/domain/statistics';
+
+import {
+  countSessionsByExercise,
+  findFirstSessionStart,
+  listTotals,
+} from '@/data/statistics/read-totals';
+import type { LocalStore } from '@/data/store/local-store';
+
+export function readAnalysisRequest(
+  store: LocalStore,
+  profile: Profile,
+  now: Date,
+): AnalysisRequest {
+  const { firstWeekday, fitnessLevel, distanceUnit } = profile;
+  const currentWeek = getWeek(now, firstWeekday);
+  const weeks = listTotals(store, listWeeks(currentWeek, ANALYSIS_WEEK_COUNT).reverse());
+  return {
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    firstWeekday,
+    fitnessLevel,
+    distanceUnit,
+    weeks: weeks.map(
+      ({ period, sessionCount, repCount, tonnageKg, activeSec, distanceM, hrAvg }) => ({
+        sessionCount,
+        repCount,
+        tonnageKg,
+        activeMinutes: Math.round(activeSec / 60),
+        distanceM,
+        hrAvg,
+        exercises: countSessionsByExercise(store, period),
+      }),
+    ),
+    hasOlderSessions:
+      (findFirstSessionStart(store) ?? now) < shiftPeriod(currentWeek, -ANALYSIS_WEEK_COUNT).end,
+  };
+}

@@ -1,0 +1,58 @@
+import { getExerciseName } from '@fitness/domain/exercises';
+import type { Profile } from '@fitness/domain/profile';
+import type { Performance, PerformanceMetric } from '@fitness/domain/statistics';
+
+import {
+  formatClock,
+  formatNumber,
+  getDistanceQuantity,
+  getWeightQuantity,
+  type Quantity,
+} from '@/ui/format';
+
+const METRIC_LABELS: Record<PerformanceMetric, string> = {
+  setRepCount: 'Most reps in a set',
+  weightKg: 'Heaviest weight',
+  setDurationSec: 'Longest set',
+  distanceM: 'Longest distance',
+  bubbleScore: 'Best score',
+};
+
+const SUBJECT_NAMES: Partial<Record<string, string>> = {
+  running: 'Run',
+  cycling: 'Ride',
+  hands: 'Bubbles, hands only',
+  'full-body': 'Bubbles, full body',
+};
+
+export interface PerformanceText extends Quantity {
+  /** The exercise, sport or game. */
+  label: string;
+  metricLabel: string;
+}
+
+function getQuantity({ metric, value }: Performance, profile: Profile): Quantity {
+  switch (metric) {
+    case 'setRepCount':
+      return { value: formatNumber(value), unit: value === 1 ? 'rep' : 'reps' };
+    case 'weightKg':
+      return getWeightQuantity(value, profile.weightUnit);
+    case 'setDurationSec':
+      return value < 60
+        ? { value: formatNumber(value), unit: 's' }
+        : { value: formatClock(value), unit: value < 3600 ? 'min' : 'h' };
+    case 'distanceM':
+      return getDistanceQuantity(value, profile.distanceUnit);
+    case 'bubbleScore':
+      return { value: formatNumber(value), unit: 'popped' };
+  }
+}
+
+export function describePerformance(performance: Performance, profile: Profile): PerformanceText {
+  const { metric, subject, exercise } = performance;
+  return {
+    ...getQuantity(performance, profile),
+    label: exercise ? getExerciseName(exercise) : (SUBJECT_NAMES[subject] ?? 'Session'),
+    metricLabel: METRIC_LABELS[metric],
+  };
+}

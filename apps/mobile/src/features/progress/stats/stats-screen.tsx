@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { getWeek, shiftPeriod } from '@fitness/domain/statistics';
+
+import { useAccount } from '@/data/account/account-context';
+import { useLocalQuery, useProfile } from '@/data/hooks';
+import { LatestAnalysis } from '@/features/progress/analysis/latest-analysis';
+import { NoSessionsState } from '@/features/progress/history/no-sessions-state';
+import { SessionRow } from '@/features/progress/history/session-row';
+import { RecordRow } from '@/features/progress/records/record-row';
+import { TitleHeader } from '@/ui/header';
+import { ListGroup, ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { SectionHeader } from '@/ui/section-header';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { useNow } from '@/utilities/use-now';
+import { createMeasures, type MeasureId } from './measures';
+import { readWeekStatistics } from './read-week-statistics';
+import { TrendCard } from './trend-card';
+import { WeekCard } from './week-card';
+import { WeekSwitcher } from './week-switcher';
+import { ZonesCard } from './zones-card';
+
+const MEASURE_IDS: MeasureId[] = ['reps', 'tonnage', 'minutes', 'distance'];
+
+export function StatsScreen() {
+  const { sync } = useAccount();
+  const profile = useProfile();
+  const { firstWeekday } = profile;
+  const now = useNow();
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [measureId, setMeasureId] = useState<MeasureId>('reps');
+  const statistics = useLocalQuery(
+    ['sessions'],
+    useCallback(
+      (store) =>
+        readWeekStatistics(store, shiftPeriod(getWeek(now, firstWeekday), weekOffset), now),
+      [now, firstWeekday, weekOffset],
+    ),
+  );
+  const { firstSessionStart, totals, weeklyTotals, sessions, records } = statistics;
+
+  if (firstSessionStart === null) {
+    return (
+      <Screen header={<TitleHeader title="Stats" />} onRefresh={sync.syncNow}>
+        <NoSessionsState />
+      </Screen>
+    );
+  }
+
+  const measures = createMeasures(profile);
+  const header = (
+    <TitleHeader title="Stats">
+      <WeekSwitcher
+        week={totals.period}
+        hasPrevious={firstSessionStart < totals.period.start}
+        hasNext={weekOffset < 0}
+        onShift={(weekCount) => setWeekOffset(weekOffset + weekCount)}
+      />
+    </TitleHeader>
+  );
+  return (
+    <Screen header={header} onRefresh={sync.syncNow}>
+      <SegmentedControl
+        label="Measure"
+        options={MEASURE_IDS.map((value) => ({ value, label: measures[value].label }))}
+        value={measureId}
+        onChange={setMeasureId}
+      />
+      <WeekCard statistics={statistics} measure={measures[measureId]} weekOffset={weekOffset} />
+      <TrendCard weeklyTotals={weeklyTotals} measure={measures[measureId]} />
+      <ZonesCard hrZoneSec={totals.hrZoneSec} />
+      <LatestAnalysis />
+
+      <SectionHeader
+        title="Sessions"
+        detail="Full history"
+        onPress={() => router.push('/history')}
+      />
+      <ListGroup>
+        {sessions.map((session) => (
+          <SessionRow key={session.id} session={session} />
+        ))}
+        {sessions.length === 0 && (
+          <ListRow
+            title="Nothing in this week"
+            subtitle="Earlier sessions are in your full history"
+          />
+        )}
+      </ListGroup>
+
+      {records.length > 0 && (
+        <>
+          <SectionHeader
+            title="Personal records"
+            detail="See all"
+            onPress={() => router.push('/records')}
+          />
+          <ListGroup>
+            {records.map((record) => (
+              <RecordRow key={`${record.metric}/${record.subject}`} record={record} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,2 +1,0 @@
-export { RecordRow } from './record-row';
-export { usePersonalRecords } from './use-personal-records';

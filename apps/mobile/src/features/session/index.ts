@@ -1,2 +1,0 @@
-export { ResumeSessionCard } from './resume-session-card';
-export { useStartSession } from './use-start-session';

@@ -1,0 +1,32 @@
+import { getRemainingSec, type Round, type RoundAction } from '@fitness/domain/bubble';
+import { useEffect } from 'react';
+
+import { useRecordHeartRate } from '@/components/heart-rate';
+import { useActiveAudio, useLeaveGuard, usePauseOnInterruption } from '@/components/hud';
+import { useKeepScreenAwake } from '@/services/device-hooks';
+import { useServices } from '@/services/services-context';
+
+const FINAL_BEEP_COUNT = 3;
+
+/** Ties a round to the screen lock, the audio, the heart-rate monitor and the back button. */
+export function useRoundLifecycle(round: Round, dispatch: (action: RoundAction) => void): void {
+  const { audio } = useServices();
+  const { phase, sessionId, startedAtMs } = round;
+
+  useKeepScreenAwake();
+  useActiveAudio();
+  usePauseOnInterruption(() => dispatch({ type: 'pause' }));
+  useRecordHeartRate(
+    phase === 'playing' && startedAtMs !== null ? { sessionId, startedAtMs } : null,
+  );
+  useLeaveGuard({
+    isEnabled: startedAtMs !== null && phase !== 'ended',
+    message: 'Your score so far is saved.',
+    onConfirm: () => dispatch({ type: 'end' }),
+  });
+
+  const remainingSec = phase === 'playing' ? getRemainingSec(round) : Infinity;
+  useEffect(() => {
+    if (remainingSec <= FINAL_BEEP_COUNT) audio.playSound('countdown');
+  }, [audio, remainingSec]);
+}

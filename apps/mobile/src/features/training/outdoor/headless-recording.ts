@@ -1,0 +1,52 @@
+import type { LocationFix } from '@fitness/domain/routes';
+
+import { getDatabaseName } from '@/data/account/open-account';
+import { readCredentials } from '@/data/auth/authenticator';
+import { migrateDatabase } from '@/data/database/migrate-database';
+import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
+import { createLocalStore } from '@/data/store/local-store';
+import type { Services } from '@/services/services';
+import { recoverStoredActivity } from './activity-storage';
+import { recordFixes } from './record-fixes';
+import { createRouteReader } from './route-reader';
+
+type HeadlessServices = Pick<Services, 'databases' | 'location' | 'secureStorage' | 'speech'>;
+
+/**
+ * Records the fixes that arrive while no React tree is mounted: after Android has destroyed the
+ * app's window, or has started the bundle for the location task alone. Call it at module scope.
+ */
+export function registerHeadlessRecording(services: HeadlessServices): void {
+  const { databases, location, secureStorage, speech } = services;
+  const readRoute = createRouteReader();
+  let isRecovered = false;
+  let previousBatch = Promise.resolve();
+
+  // The connection lasts for one batch, so that the app can open or delete the database later.
+  async function recordForUser(userId: string, fixes: LocationFix[]): Promise<boolean> {
+    const database = await databases.open(getDatabaseName(userId));
+    try {
+      migrateDatabase(database, ACCOUNT_MIGRATIONS);
+      const store = createLocalStore(database);
+      if (!isRecovered) recoverStoredActivity(store);
+      isRecovered = true;
+      return recordFixes({ store, userId, speech, readRoute }, fixes);
+    } finally {
+      database.close();
+    }
+  }
+
+  async function recordBatch(fixes: LocationFix[]): Promise<void> {
+    const credentials = await readCredentials(secureStorage);
+    const isRecording = credentials !== null && (await recordForUser(credentials.user.id, fixes));
+    if (!isRecording) await location.stopRecording();
+  }
+
+  location.setRecordingListener((fixes) => {
+    previousBatch = previousBatch
+      .then(() => recordBatch(fixes))
+      .catch((error: unknown) =>
+        console.warn(`failed to record ${fixes.length} location fixes`, error),
+      );
+  });
+}

@@ -1,0 +1,72 @@
+import Play from 'lucide-react-native/icons/play';
+import Trophy from 'lucide-react-native/icons/trophy';
+
+import { getSignalQuality, type OutdoorSport } from '@fitness/domain/routes';
+import type { RoutePoint } from '@fitness/domain/sessions';
+
+import { HeartRateMonitorRow } from '@/components/heart-rate';
+import { VoiceToggle } from '@/components/hud';
+import { Button } from '@/ui/button';
+import { ListGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
+import { colors } from '@/ui/tokens';
+import { useNow } from '@/utilities/use-now';
+import { useLatestFix } from './location-hooks';
+import { MapPanel } from './map-panel';
+import { RecorderHeader } from './recorder-header';
+import { SPORT_TEXTS } from './route-format';
+import { SignalBadge } from './signal-badge';
+
+const NO_POINTS: RoutePoint[] = [];
+
+interface ReadyViewProps {
+  sport: OutdoorSport;
+  isAttempt: boolean;
+  onStart: () => void;
+}
+
+export function ReadyView({ sport, isAttempt, onStart }: ReadyViewProps) {
+  const fix = useLatestFix();
+  const quality = getSignalQuality(fix, useNow(1000).getTime());
+  const { title, noun } = SPORT_TEXTS[sport];
+
+  return (
+    <Screen
+      header={<RecorderHeader title={title} backLabel="Close" />}
+      footer={
+        quality === 'good' ? (
+          <Button label={`Start ${noun}`} icon={Play} variant="accent" onPress={onStart} />
+        ) : (
+          <Button label="Start without waiting" icon={Play} onPress={onStart} />
+        )
+      }
+    >
+      <MapPanel
+        routePoints={NO_POINTS}
+        currentPosition={fix}
+        color={SPORT_APPEARANCES[sport].color}
+        status={<SignalBadge quality={quality} />}
+      />
+      {quality !== 'good' && (
+        <Notice
+          title="Waiting for GPS"
+          message="Go outside, away from tall buildings. Distance counts once there is a signal."
+        />
+      )}
+      {isAttempt && (
+        <Notice
+          icon={Trophy}
+          color={colors.record}
+          title="Competition attempt"
+          message={`Submit your ${noun} from its summary when you finish.`}
+        />
+      )}
+      <ListGroup>
+        <VoiceToggle />
+        <HeartRateMonitorRow />
+      </ListGroup>
+    </Screen>
+  );
+}

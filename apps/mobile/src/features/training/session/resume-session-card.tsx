@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { getSessionView, listStepProgress } from '@fitness/domain/session-engine';
+import { computeRepCount } from '@fitness/domain/sessions';
+
+import { ExerciseTile } from '@/components/exercises';
+import { InterruptedCard } from '@/components/hud';
+import { useLocalQuery } from '@/data/hooks';
+import { formatClock, formatCount } from '@/ui/format';
+import { colors } from '@/ui/tokens';
+import { replaySessionLog, SESSION_LOG_TOPIC } from './session-log';
+import { describePosition, getPlanTitle } from './session-text';
+import { useFinishSession } from './use-finish-session';
+
+/** Renders nothing unless a session was interrupted. */
+export function ResumeSessionCard() {
+  const state = useLocalQuery([SESSION_LOG_TOPIC], replaySessionLog);
+  const finishSession = useFinishSession();
+  if (state === null || state.startedAtMs === null) return null;
+
+  const view = getSessionView(state);
+  const details = [
+    describePosition(state.plan, view.stepIndex),
+    formatCount(computeRepCount(listStepProgress(state)), 'rep'),
+    formatClock(view.activeSec),
+  ];
+  return (
+    <InterruptedCard
+      tile={<ExerciseTile exercise={view.step} size={60} color={colors.warning} />}
+      label="Session in progress"
+      color={colors.warning}
+      title={getPlanTitle(state.plan)}
+      details={details.join(' · ')}
+      onResume={() => router.navigate('/session')}
+      onFinish={() => {
+        finishSession(state);
+        router.push(`/summary/${state.plan.sessionId}`);
+      }}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  getSessionView,
+  reduceSession,
+  type SessionAction,
+  type SessionEvent,
+  type SessionView,
+} from '@fitness/domain/session-engine';
+
+import type { LocalStore } from '@/data/store/local-store';
+import { createEmitter } from '@/utilities/emitter';
+import { appendSessionEvents, replaySessionLog } from './session-log';
+
+export const TICK_INTERVAL_MS = 100;
+
+export interface ViewChange {
+  previousView: SessionView;
+  view: SessionView;
+}
+
+export type SessionRunner = NonNullable<ReturnType<typeof openSessionRunner>>;
+
+/**
+ * Connects the session in progress to the clock and the database, or returns null if there is none.
+ * A session that was interrupted opens paused as of its last event, so the gap is not active time.
+ */
+export function openSessionRunner(store: LocalStore, getTimestampMs: () => number) {
+  const storedState = replaySessionLog(store);
+  if (storedState === null) return null;
+
+  const pauseEvent: SessionEvent = { type: 'pause', timestampMs: storedState.clockMs };
+  const viewChanges = createEmitter<ViewChange>();
+  const saveFailures = createEmitter<unknown>();
+  let state = reduceSession(storedState, pauseEvent);
+  let view = getSessionView(state);
+  let unsavedEvents: SessionEvent[] = [pauseEvent];
+  let isSaveFailing = false;
+
+  /** A failed write does not stop the workout: its events are written with the next one. */
+  function saveEvent(event: SessionEvent): void {
+    unsavedEvents.push(event);
+    try {
+      appendSessionEvents(store, unsavedEvents);
+      unsavedEvents = [];
+      isSaveFailing = false;
+    } catch (error) {
+      if (!isSaveFailing) saveFailures.emit(error);
+      isSaveFailing = true;
+    }
+  }
+
+  function dispatchAction(action: SessionAction): void {
+    const event = { ...action, timestampMs: getTimestampMs() };
+    state = reduceSession(state, event);
+    const nextView = getSessionView(state);
+    const hasViewChanged = JSON.stringify(nextView) !== JSON.stringify(view);
+    if (action.type !== 'tick' || hasViewChanged) saveEvent(event);
+    if (!hasViewChanged) return;
+    const previousView = view;
+    view = nextView;
+    viewChanges.emit({ previousView, view });
+  }
+
+  return {
+    plan: state.plan,
+    dispatch: dispatchAction,
+    getState: () => state,
+    /** The result keeps its identity until something that the user can see has changed. */
+    getView: () => view,
+    subscribe: viewChanges.subscribe,
+    subscribeToSaveFailures: saveFailures.subscribe,
+  };
+}

@@ -1,0 +1,49 @@
+import { Redirect, router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { hasEnded } from '@fitness/domain/session-engine';
+
+import { SaveFailureScreen } from '@/components/hud';
+import { useAccount } from '@/data/account/account-context';
+import { navigateBack } from '@/ui/navigate-back';
+import { ActiveSession } from './active-session';
+import { openSessionRunner, type SessionRunner } from './session-runner';
+import { useFinishSession } from './use-finish-session';
+
+/** Shows the session until it ends, then saves it and opens its summary. */
+function SessionFlow({ runner }: { runner: SessionRunner }) {
+  const finishSession = useFinishSession();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  function saveSession(): void {
+    try {
+      const session = finishSession(runner.getState());
+      if (session) router.replace(`/summary/${session.id}`);
+      else navigateBack();
+    } catch (error) {
+      console.warn('Session save failed', error);
+      setHasSaveFailed(true);
+    }
+  }
+
+  const saveEndedSession = useEffectEvent(() => {
+    if (hasEnded(runner.getView())) saveSession();
+  });
+  useEffect(() => {
+    // The app can have been killed between the last event and the save.
+    queueMicrotask(() => saveEndedSession());
+    return runner.subscribe(() => saveEndedSession());
+  }, [runner]);
+
+  return hasSaveFailed ? (
+    <SaveFailureScreen onRetry={saveSession} />
+  ) : (
+    <ActiveSession runner={runner} />
+  );
+}
+
+export function SessionScreen() {
+  const { store } = useAccount();
+  const [runner] = useState(() => openSessionRunner(store, () => Date.now()));
+  return runner ? <SessionFlow runner={runner} /> : <Redirect href="/" />;
+}

@@ -1,0 +1,58 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { hasEnded, type SessionView } from '@fitness/domain/session-engine';
+
+import { useRecordHeartRate } from '@/components/heart-rate';
+import {
+  SAVE_FAILURE_MESSAGE,
+  useActiveAudio,
+  useLeaveGuard,
+  usePauseOnInterruption,
+} from '@/components/hud';
+import { useAccount } from '@/data/account/account-context';
+import { useKeepScreenAwake } from '@/services/device-hooks';
+import { useShowToast } from '@/ui/toast';
+import { SESSION_LOG_TOPIC } from './session-log';
+import { type SessionRunner, TICK_INTERVAL_MS } from './session-runner';
+
+/** Ties a session to the clock and the device while its screen is open, and returns its view. */
+export function useSessionLifecycle(runner: SessionRunner): SessionView {
+  const { store } = useAccount();
+  const showToast = useShowToast();
+  const view = useSyncExternalStore(runner.subscribe, runner.getView);
+  const { status, startedAtMs } = view;
+
+  useKeepScreenAwake();
+  useActiveAudio();
+  usePauseOnInterruption(() => runner.dispatch({ type: 'pause' }));
+  useRecordHeartRate(
+    status === 'running' && startedAtMs !== null
+      ? { sessionId: runner.plan.sessionId, startedAtMs }
+      : null,
+  );
+  useLeaveGuard({
+    isEnabled: status !== 'ready' && !hasEnded(view),
+    message: 'What you have done so far is saved.',
+    onConfirm: () => runner.dispatch({ type: 'end' }),
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => runner.dispatch({ type: 'tick' }), TICK_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      // If a link replaced the screen in mid-session, Home now offers to resume it.
+      store.notifyChange(SESSION_LOG_TOPIC);
+    };
+  }, [runner, store]);
+
+  useEffect(
+    () =>
+      runner.subscribeToSaveFailures((error) => {
+        console.warn('Session event write failed', error);
+        showToast(SAVE_FAILURE_MESSAGE, 'error');
+      }),
+    [runner, showToast],
+  );
+
+  return view;
+}

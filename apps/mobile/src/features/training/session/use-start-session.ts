@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+
+import { createSessionPlan, hasEnded, type SessionRequest } from '@fitness/domain/session-engine';
+
+import { SAVE_FAILURE_MESSAGE } from '@/components/hud';
+import { useAccount } from '@/data/account/account-context';
+import { useServices } from '@/services/services-context';
+import { useShowToast } from '@/ui/toast';
+import { createSessionLog, replaySessionLog } from './session-log';
+import { getPlanTitle } from './session-text';
+import { useFinishSession } from './use-finish-session';
+
+/**
+ * Returns a function that opens a new session, after asking about one that is still in progress.
+ * The default `navigation` keeps the calling screen in the stack and ignores a double tap.
+ */
+export function useStartSession(
+  navigation: 'navigate' | 'replace' = 'navigate',
+): (request: SessionRequest) => void {
+  const { store } = useAccount();
+  const { device, dialogs } = useServices();
+  const finishSession = useFinishSession();
+  const showToast = useShowToast();
+
+  async function startSession(request: SessionRequest): Promise<void> {
+    const currentState = replaySessionLog(store);
+    if (currentState !== null && currentState.startedAtMs !== null) {
+      const isConfirmed =
+        hasEnded(currentState) ||
+        (await dialogs.confirm({
+          title: 'Session in progress',
+          message: `${getPlanTitle(currentState.plan)} is not finished. Save it as it is and start a new session?`,
+          confirmLabel: 'Finish and start new',
+        }));
+      if (!isConfirmed) return;
+      finishSession(currentState);
+    }
+    createSessionLog(store, createSessionPlan(device.generateId(), request));
+    router[navigation]('/session');
+  }
+
+  return (request) => {
+    startSession(request).catch((error: unknown) => {
+      console.warn('Session start failed', error);
+      showToast(SAVE_FAILURE_MESSAGE, 'error');
+    });
+  };
+}

@@ -1,0 +1,46 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { getExercise } from '@fitness/domain/exercises';
+
+import { IconButton } from '@/ui/button';
+import { formatCount } from '@/ui/format';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
+import type { SessionViewProps } from './view-props';
+
+/** The count of the current step, or of the step just done, with buttons to correct it. */
+export function CountCorrection({
+  runner,
+  view,
+  isOnColor,
+}: SessionViewProps & { isOnColor?: boolean }) {
+  const variant = isOnColor ? 'tinted' : 'secondary';
+  return (
+    <Row gap={spacing.sm}>
+      <Column isFlexible>
+        <Text
+          variant="heading"
+          numberOfLines={2}
+          color={isOnColor ? colors.textOnColor : colors.text}
+        >
+          {getExercise(view.step).name}: {formatCount(view.repCount, 'rep')}
+        </Text>
+      </Column>
+      <IconButton
+        label="−1 rep"
+        icon={Minus}
+        variant={variant}
+        isDisabled={view.repCount === 0}
+        onPress={() => runner.dispatch({ type: 'removeRep' })}
+      />
+      <IconButton
+        label="+1 rep"
+        icon={Plus}
+        variant={variant}
+        onPress={() => runner.dispatch({ type: 'manualRep' })}
+      />
+    </Row>
+  );
+}

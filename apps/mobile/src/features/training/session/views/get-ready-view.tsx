@@ -1,0 +1,90 @@
+import Play from 'lucide-react-native/icons/play';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import Timer from 'lucide-react-native/icons/timer';
+
+import { getExercise } from '@fitness/domain/exercises';
+import type { FramingStatus } from '@fitness/pose/counting';
+
+import type { CameraState } from '@/components/camera';
+import { getPhonePlacement } from '@/components/exercises';
+import { FramingPrompt, GetReadyFrame, useAutoStart, useHudLayout } from '@/components/hud';
+import { getPlanTitle } from '@/features/training/session/session-text';
+import { Button } from '@/ui/button';
+import { Glow } from '@/ui/glow';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
+import { TimerModeNotice } from './timer-mode-notice';
+import { UpNextCard } from './up-next-card';
+import type { WeightedViewProps } from './view-props';
+
+interface GetReadyViewProps extends WeightedViewProps {
+  camera: CameraState;
+  framing: FramingStatus | null;
+}
+
+function NoCameraStatus({ title, message }: { title: string; message: string }) {
+  const { isCompact } = useHudLayout();
+  return (
+    <Column gap={spacing.lg}>
+      {!isCompact && (
+        <Glow size={120} color={colors.accent}>
+          <Timer size={52} color={colors.accent} strokeWidth={1.5} />
+        </Glow>
+      )}
+      <Column gap={2} align="center">
+        <Text variant="titleSmall">{title}</Text>
+        <Text color={colors.textMuted}>{message}</Text>
+      </Column>
+    </Column>
+  );
+}
+
+export function GetReadyView({ runner, view, camera, framing, onWeightPress }: GetReadyViewProps) {
+  const exercise = getExercise(view.step);
+  const isCounted = exercise.poseModelKey !== null;
+  const startCountdown = () => runner.dispatch({ type: 'start' });
+  useAutoStart(framing === 'ok', startCountdown);
+
+  function renderStatus() {
+    if (!isCounted) {
+      return <NoCameraStatus title="Timed step" message="Start when you are ready." />;
+    }
+    if (view.isTimerMode) {
+      return <NoCameraStatus title="Count by hand" message="Tap +1 after each rep." />;
+    }
+    return <FramingPrompt framing={framing} />;
+  }
+
+  return (
+    <GetReadyFrame
+      subtitle={
+        runner.plan.competitionId === null ? getPlanTitle(runner.plan) : 'Competition attempt'
+      }
+      status={renderStatus()}
+      isOpaque={!isCounted}
+      onClose={() => runner.dispatch({ type: 'end' })}
+    >
+      {view.isTimerMode && <TimerModeNotice camera={camera} />}
+      <UpNextCard
+        overline="First up"
+        view={view}
+        color={colors.accent}
+        note={
+          view.isTimerMode
+            ? undefined
+            : (getPhonePlacement(view.step)?.instruction ?? exercise.instructions[0])
+        }
+      />
+      <Row gap={10}>
+        <Button
+          label="Weight"
+          accessibilityLabel="Set weight"
+          icon={ScanQrCode}
+          onPress={onWeightPress}
+        />
+        <Button label="Start" icon={Play} variant="accent" isFlexible onPress={startCountdown} />
+      </Row>
+    </GetReadyFrame>
+  );
+}

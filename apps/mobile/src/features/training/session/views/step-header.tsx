@@ -1,0 +1,74 @@
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+
+import { getExerciseName } from '@fitness/domain/exercises';
+
+import { HeartRateChip } from '@/components/heart-rate';
+import { useHudLayout } from '@/components/hud';
+import { describePosition } from '@/features/training/session/session-text';
+import { IconButton } from '@/ui/button';
+import { formatClock } from '@/ui/format';
+import { Column, Row } from '@/ui/stack';
+import { createDisplayStyle, Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
+import { LoadChip } from './load-chip';
+import { ProgressBar } from './progress-bar';
+import type { SessionViewProps } from './view-props';
+
+const MAX_SHORT_NAME_LENGTH = 18;
+
+export function StepHeader({ runner, view }: SessionViewProps) {
+  const { isLandscape, isCompact } = useHudLayout();
+  const name = getExerciseName(view.step);
+  const position = describePosition(runner.plan, view.stepIndex);
+  const fontSize = name.length > MAX_SHORT_NAME_LENGTH ? 36 : isCompact ? 44 : 56;
+  const Accessories = isLandscape ? Row : Column;
+
+  return (
+    <Column>
+      <ProgressBar runner={runner} view={view} />
+      <Row align="flex-start">
+        <Column gap={0} isFlexible>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={isLandscape ? 1 : 2}
+            style={createDisplayStyle(fontSize)}
+          >
+            {name}
+          </Text>
+          <Text variant="heading">
+            {view.capRemainingSec === null
+              ? `${position} · ${formatClock(view.activeSec)}`
+              : position}
+          </Text>
+          {view.capRemainingSec !== null && (
+            <Text variant={isCompact ? 'number' : 'numberLarge'} color={colors.accent}>
+              {formatClock(view.capRemainingSec)} left
+            </Text>
+          )}
+        </Column>
+        <Accessories gap={spacing.sm} align={isLandscape ? 'center' : 'flex-end'}>
+          <HeartRateChip />
+          {view.load && <LoadChip load={view.load} />}
+          {runner.plan.workout !== null && (
+            <Row gap={spacing.sm}>
+              {view.canGoBack && (
+                <IconButton
+                  label="Previous step"
+                  icon={SkipBack}
+                  onPress={() => runner.dispatch({ type: 'previous' })}
+                />
+              )}
+              <IconButton
+                label="Skip step"
+                icon={SkipForward}
+                onPress={() => runner.dispatch({ type: 'skip' })}
+              />
+            </Row>
+          )}
+        </Accessories>
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,148 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { getExercise } from '@fitness/domain/exercises';
+import type { FramingStatus } from '@fitness/pose/counting';
+
+import type { CameraState } from '@/components/camera';
+import { ExerciseIllustration } from '@/components/exercises';
+import { FRAMING_TEXTS, HudButton, HudFrame, Instruction, useHudLayout } from '@/components/hud';
+import { useProfile } from '@/data/hooks';
+import { getTempo } from '@/features/training/session/coach/pace-monitor';
+import { describeTarget } from '@/features/training/session/session-text';
+import type { MotionValues } from '@/features/training/session/use-pose-counting';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { colors, spacing } from '@/ui/tokens';
+import { FittedSquare } from './fitted-square';
+import { ManualRepButtons } from './manual-rep-buttons';
+import { MetronomePulse } from './metronome-pulse';
+import { MotionMeter } from './motion-meter';
+import { SessionControls } from './session-controls';
+import { StepHeader } from './step-header';
+import { StepReadout } from './step-readout';
+import { TimerModeNotice } from './timer-mode-notice';
+import type { WeightedViewProps } from './view-props';
+
+interface StepViewProps extends WeightedViewProps {
+  camera: CameraState;
+  framing: FramingStatus | null;
+  motion: MotionValues;
+  hintText: string | null;
+}
+
+/** The most urgent instruction and the range-of-motion meter, over the camera's picture. */
+function CameraStage({ view, framing, motion, hintText }: StepViewProps) {
+  function renderInstruction() {
+    if (view.autoAdvanceSec !== null) {
+      return (
+        <Instruction
+          text={`Moving on in\u00a0${view.autoAdvanceSec}`}
+          detail="Do a rep or tap to stay"
+          color={colors.rest}
+        />
+      );
+    }
+    if (framing !== null && framing !== 'ok')
+      return <Instruction text={FRAMING_TEXTS[framing]} color={colors.warning} />;
+    return hintText !== null && <Instruction text={hintText} color={colors.accent} />;
+  }
+
+  return (
+    <Row isFlexible style={styles.passive}>
+      <Column isFlexible>{renderInstruction()}</Column>
+      <MotionMeter {...motion} />
+    </Row>
+  );
+}
+
+/** Demonstrates an exercise that the camera cannot count. */
+function UncountedStage({ view: { step } }: StepViewProps) {
+  const { weightUnit } = useProfile();
+  const { isCompact } = useHudLayout();
+  return (
+    <Column isFlexible align="center">
+      <FittedSquare maxSize={280}>
+        {(size) => (
+          <ExerciseIllustration exercise={step} size={size} color={colors.accent} isAnimated />
+        )}
+      </FittedSquare>
+      {step.plannedRepCount !== null && (
+        <Text variant={isCompact ? 'number' : 'numberLarge'} isCentered>
+          {describeTarget(step, weightUnit)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function StepView(props: StepViewProps) {
+  const { runner, view, camera, onWeightPress } = props;
+  const { isLandscape } = useHudLayout();
+  const isCounted = getExercise(view.step).poseModelKey !== null;
+  const hasManualButtons = isCounted && view.isTimerMode;
+
+  const notice = hasManualButtons && <TimerModeNotice camera={camera} />;
+  const readout = <StepReadout view={view} isShowingReps={isCounted} />;
+  const pulse = <MetronomePulse key={view.stepIndex} {...getTempo(view.step)} />;
+  let stage = isCounted ? <CameraStage {...props} /> : <UncountedStage {...props} />;
+  if (hasManualButtons) stage = <ManualRepButtons runner={runner} view={view} />;
+  const controls = (
+    <SessionControls runner={runner}>
+      {view.isTimerMode ? (
+        <HudButton label="Enter weight" icon={Keyboard} onPress={onWeightPress} />
+      ) : (
+        <HudButton label="Scan weight" icon={ScanQrCode} onPress={onWeightPress} />
+      )}
+    </SessionControls>
+  );
+
+  return (
+    <HudFrame style={!isCounted && styles.opaque}>
+      {view.autoAdvanceSec !== null && (
+        <Pressable
+          role="button"
+          aria-label="Stay on this step"
+          onPress={() => runner.dispatch({ type: 'cancelAutoAdvance' })}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <StepHeader runner={runner} view={view} />
+      {isLandscape ? (
+        <Row isFlexible align="stretch" gap={spacing.xl} style={styles.transparentToTouch}>
+          <Column isFlexible style={styles.transparentToTouch}>
+            {notice}
+            {readout}
+          </Column>
+          <Column style={[styles.landscapeColumn, styles.transparentToTouch]}>
+            <Row isFlexible align="stretch" style={styles.transparentToTouch}>
+              {stage}
+              <Column justify="flex-end">{pulse}</Column>
+            </Row>
+            {controls}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {notice}
+          {!hasManualButtons && stage}
+          <Row align="flex-end" style={[styles.readoutRow, styles.transparentToTouch]}>
+            {readout}
+            {pulse}
+          </Row>
+          {hasManualButtons && stage}
+          {controls}
+        </>
+      )}
+    </HudFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  opaque: { backgroundColor: colors.background },
+  passive: { pointerEvents: 'none' },
+  transparentToTouch: { pointerEvents: 'box-none' },
+  readoutRow: { paddingVertical: spacing.xs },
+  landscapeColumn: { width: '50%' },
+});

@@ -1,1 +1,0 @@
-export { useExportWorkout } from './use-export-workout';
