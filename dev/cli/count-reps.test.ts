@@ -4,8 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { generateExerciseTrace } from '@fitness/pose/generator';
 import { afterAll, describe, expect, it } from 'vitest';
+
+import { generateExerciseTrace } from '../pose-generator';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'count-reps-'));
 afterAll(() => rmSync(directory, { recursive: true }));

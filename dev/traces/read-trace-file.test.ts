@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { generateIdleTrace } from '@fitness/pose/generator';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { generateIdleTrace } from '../pose-generator';
 import { readTraceFile } from './read-trace-file';
 
 const frames = generateIdleTrace('squat', { durationMs: 100 });

@@ -1,7 +1,7 @@
-import { createRandomSource } from '@fitness/pose/generator';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { createRandomSource } from '../../dev/pose-generator';
 import { buildSession } from '../factories';
 import { answerConfirmation, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';

@@ -1,7 +1,8 @@
 import type { CountedExerciseId } from '@fitness/pose/counting';
-import { generateExerciseTrace } from '@fitness/pose/generator';
 import { MIN_VISIBILITY, type PoseFrame } from '@fitness/pose/landmarks';
 import type { Size } from '@fitness/pose/overlay';
+
+import { generateExerciseTrace } from '../../pose-generator';
 
 export const FRAMES_PER_SEC = 15;
 export const FRAME_INTERVAL_MS = 1000 / FRAMES_PER_SEC;

@@ -1,7 +1,7 @@
 import { COUNTED_EXERCISE_IDS, findReps } from '@fitness/pose/counting';
-import { generateExerciseTrace } from '@fitness/pose/generator';
 import { expect, it } from 'vitest';
 
+import { generateExerciseTrace } from '../../pose-generator';
 import { type ClipFrame, createExerciseClip, fitToView } from './clips';
 import { createPerformer } from './performer';
 

@@ -4,8 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createRandomSource } from '@fitness/pose/generator';
-
+import { createRandomSource } from '../../../dev/pose-generator';
 import { listRecords } from '../../../apps/server/src/features/sync';
 import {
   buildLabelledRecord,

@@ -1,14 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
-import { derivePose } from '../generator/body-pose';
-import { EXERCISE_MOTIONS } from '../generator/exercise-motions';
+import { derivePose } from '../../../../dev/pose-generator/body-pose';
+import { EXERCISE_MOTIONS } from '../../../../dev/pose-generator/exercise-motions';
 import {
   createRepKeyframes,
   generateExerciseTrace,
   generateIdleTrace,
   generateWalkingTrace,
-} from '../generator/generate-trace';
-import { renderTrace, type RenderOptions } from '../generator/render-trace';
+} from '../../../../dev/pose-generator/generate-trace';
+import { renderTrace, type RenderOptions } from '../../../../dev/pose-generator/render-trace';
 import { LANDMARK_INDEX, type PoseFrame } from '../landmarks/pose-frame';
 import { COUNTED_EXERCISE_IDS, type CountedExerciseId } from './exercises';
 import { findReps } from './find-reps';

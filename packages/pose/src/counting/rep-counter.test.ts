@@ -5,7 +5,7 @@ import {
   generateIdleTrace,
   generateWalkingTrace,
   type ExerciseTraceOptions,
-} from '../generator/generate-trace';
+} from '../../../../dev/pose-generator/generate-trace';
 import { COUNTED_EXERCISE_IDS } from './exercises';
 import { findReps } from './find-reps';
 

@@ -7,10 +7,13 @@ import {
   swapSides,
   type BodyPose,
   type Keyframe,
-} from '../generator/body-pose';
-import { EXERCISE_MOTIONS } from '../generator/exercise-motions';
-import { createRepKeyframes, generateExerciseTrace } from '../generator/generate-trace';
-import { renderTrace, type Occlusion } from '../generator/render-trace';
+} from '../../../../dev/pose-generator/body-pose';
+import { EXERCISE_MOTIONS } from '../../../../dev/pose-generator/exercise-motions';
+import {
+  createRepKeyframes,
+  generateExerciseTrace,
+} from '../../../../dev/pose-generator/generate-trace';
+import { renderTrace, type Occlusion } from '../../../../dev/pose-generator/render-trace';
 import { LANDMARK_INDEX } from '../landmarks/pose-frame';
 import type { CountedExerciseId } from './exercises';
 import { findReps } from './find-reps';

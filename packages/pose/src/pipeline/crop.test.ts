@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createCrop, type Crop, cropRegion } from './crop';
 import { createRegion, projectFromRegion } from './region';
-import { createCoordinateImage } from './sample-tensors';
+import { createCoordinateImage } from '../../../../dev/pose-generator/sample-tensors';
 import { IMAGE_SIDE } from './tensors';
 
 const IMAGE = { pixels: createCoordinateImage() };

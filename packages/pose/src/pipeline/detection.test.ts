@@ -1,7 +1,11 @@
 import { expect, it } from 'vitest';
 
 import { decodeRegion } from './detection';
-import { CENTER_ANCHOR_INDEX, createDetectorOutputs, UPRIGHT_DETECTION } from './sample-tensors';
+import {
+  CENTER_ANCHOR_INDEX,
+  createDetectorOutputs,
+  UPRIGHT_DETECTION,
+} from '../../../../dev/pose-generator/sample-tensors';
 import { readDetectorOutput } from './tensors';
 
 function decodeTestOutputs(detections: Parameters<typeof createDetectorOutputs>[0]) {

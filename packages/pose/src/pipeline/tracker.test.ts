@@ -5,7 +5,7 @@ import {
   createLandmarkOutputs,
   createCoordinateImage,
   UPRIGHT_DETECTION,
-} from './sample-tensors';
+} from '../../../../dev/pose-generator/sample-tensors';
 import { HEATMAP_SIDE, MODEL_LANDMARK_COUNT } from './tensors';
 import { createPoseTracker, type PoseTracker, startTracking } from './tracker';
 

@@ -8,7 +8,7 @@ import {
   createDetectorOutputs,
   createLandmarkOutputs,
   UPRIGHT_DETECTION,
-} from '../../../../../packages/pose/src/pipeline/sample-tensors';
+} from '../../../../../dev/pose-generator/sample-tensors';
 import {
   CHANNEL_COUNT,
   LANDMARK_INPUT_SIDE,

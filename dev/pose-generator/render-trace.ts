@@ -1,5 +1,10 @@
-import { mirrorFrame } from '../landmarks/mirror-frame';
-import type { Landmark, PoseFrame, WorldLandmark } from '../landmarks/pose-frame';
+import {
+  type Landmark,
+  type PoseFrame,
+  type WorldLandmark,
+  mirrorFrame,
+} from '@fitness/pose/landmarks';
+
 import { samplePose, type Keyframe } from './body-pose';
 import { createRandomSource, sampleNormal } from './random';
 import { createSkeleton, getMidpoint, type Anchor, type Point } from './skeleton';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { mirrorFrame } from '../landmarks/mirror-frame';
-import { LANDMARK_INDEX } from '../landmarks/pose-frame';
+import { LANDMARK_INDEX, mirrorFrame } from '@fitness/pose/landmarks';
+
 import { generateExerciseTrace } from './generate-trace';
 
 const generateSquat = (seed: number) =>

@@ -1,5 +1,6 @@
-import { getBestCameraView, type CountedExerciseId } from '../counting/exercises';
-import type { PoseFrame } from '../landmarks/pose-frame';
+import { getBestCameraView, type CountedExerciseId } from '@fitness/pose/counting';
+import type { PoseFrame } from '@fitness/pose/landmarks';
+
 import { derivePose, interpolatePose, STANDING_POSE, swapSides, type Keyframe } from './body-pose';
 import { EXERCISE_MOTIONS } from './exercise-motions';
 import { renderTrace, type RenderOptions } from './render-trace';

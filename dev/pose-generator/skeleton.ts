@@ -1,4 +1,5 @@
-import { LANDMARK_INDEX, type BodySide } from '../landmarks/pose-frame';
+import { LANDMARK_INDEX, type BodySide } from '@fitness/pose/landmarks';
+
 import type { BodyPose, Direction } from './body-pose';
 
 /** Metres along the body's axes: x to its left, y up from the floor and z forward. */

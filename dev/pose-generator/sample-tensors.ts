@@ -1,6 +1,6 @@
 // Synthetic model outputs and images, for tests and benchmarks that run without the models.
 
-import type { Point } from '../overlay/frame-transform';
+import type { Point } from '@fitness/pose/overlay';
 import {
   ANCHOR_COUNT,
   CHANNEL_COUNT,
@@ -10,7 +10,7 @@ import {
   MODEL_LANDMARK_COUNT,
   VALUES_PER_BOX,
   VALUES_PER_LANDMARK,
-} from './tensors';
+} from '@fitness/pose/pipeline';
 
 const HIP_CENTER_INDEX = 33;
 const SCALE_POINT_INDEX = 34;

@@ -1,4 +1,5 @@
-import type { CountedExerciseId } from '../counting/exercises';
+import type { CountedExerciseId } from '@fitness/pose/counting';
+
 import { derivePose, STANDING_POSE, type BodyPose } from './body-pose';
 import type { Anchor } from './skeleton';
 
