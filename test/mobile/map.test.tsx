@@ -5,6 +5,7 @@ import type { Coordinates } from '@fitness/domain/common';
 import { SAMPLE_COURSE_START as SPLIT } from '../../dev/fakes/sample-course';
 import { buildBookmark } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
+import { createSignedInPhone } from './create-phone';
 import { createPhoneInSplit } from './map-actions';
 
 /** A position about `distanceKm` north of the phone. */
