@@ -1,6 +1,7 @@
 import type { LocationFix } from '@fitness/domain/routes';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { LocationPermission, LocationService } from '@/services/location';
 
@@ -11,6 +12,10 @@ const POSITION_TIMEOUT_MS = 10_000;
 // In the background, Android runs JavaScript timers only while a task is pending. A task that
 // lasts a few frames lets the due ones fire, among them the heart-rate monitor's reconnection.
 const TASK_DURATION_MS = 50;
+
+// Android delivers each batch as a job, and from version 16 job quotas also apply beside a
+// foreground service. Only fixes in the background are batched.
+const ANDROID_BATCH_INTERVAL_MS = 5000;
 
 const FIX_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -92,6 +97,7 @@ export function createNativeLocation(): LocationService {
     startRecording: ({ title, body }) =>
       Location.startLocationUpdatesAsync(RECORDING_TASK_NAME, {
         ...FIX_OPTIONS,
+        deferredUpdatesInterval: Platform.OS === 'android' ? ANDROID_BATCH_INTERVAL_MS : 0,
         activityType: Location.ActivityType.Fitness,
         // iOS defaults to true, and does not restart paused updates in the background.
         pausesUpdatesAutomatically: false,
