@@ -6,7 +6,10 @@ export function createHttpTransport(serverUrl: string): Transport {
     baseUrl,
     async send({ method, path, headers, bodyText, signal }) {
       const response = await fetch(baseUrl + path, { method, headers, body: bodyText, signal });
-      return { statusCode: response.status, bodyText: await response.text() };
+      const responseText = await response.text();
+      // On Android, expo/fetch resolves `text()` with a truncated body after an abort.
+      if (signal.aborted) throw new Error(`${method} request was aborted during the response body`);
+      return { statusCode: response.status, bodyText: responseText };
     },
     openSocket(path, listeners) {
       const socket = new WebSocket(baseUrl.replace(/^http/, 'ws') + path);
