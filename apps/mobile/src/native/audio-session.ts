@@ -1,3 +1,5 @@
+export type AudioLibrary = Awaited<ReturnType<typeof activateAudioSession>>;
+
 /**
  * Loads the audio library and activates the iOS audio session. The `playback` category sounds with
  * the ring switch off and behind a locked screen; `mixWithOthers` leaves the user's music playing.

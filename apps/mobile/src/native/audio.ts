@@ -3,9 +3,7 @@ import { Platform } from 'react-native';
 import type { AudioBuffer, AudioContext } from 'react-native-audio-api';
 
 import type { Audio } from '@/services/audio';
-import { activateAudioSession } from './audio-session';
-
-type AudioLibrary = Awaited<ReturnType<typeof activateAudioSession>>;
+import { activateAudioSession, type AudioLibrary } from './audio-session';
 
 export function createNativeAudio(): Audio {
   const buffers = new Map<SoundName, AudioBuffer>();

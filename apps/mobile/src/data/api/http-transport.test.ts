@@ -22,7 +22,9 @@ it('reports a timeout when an abort resolves the body truncated, as expo/fetch d
 });
 
 it('reports a network error when a lost connection truncates the body', async () => {
-  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ status: 200, text: async () => TRUNCATED_BODY });
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue({ status: 200, text: async () => TRUNCATED_BODY });
 
   await expect(callEndpoint(transport, getMapStyleEndpoint, {})).rejects.toThrow(NetworkError);
 });

@@ -25,7 +25,9 @@ export function createSpeaker(speech: Speech): (cue: SpokenCue) => void {
       utterance.startTimeMs - current.startTimeMs < UTTERANCE_TIMEOUT_MS;
     if (isBlocked) return;
     current = utterance;
-    void speech.speak(cue.text).then(() => {
+    // Counts and countdowns recur every second or two, and would make the music's volume oscillate.
+    const isMusicDucked = cue.kind === 'instruction' || cue.kind === 'hint';
+    void speech.speak(cue.text, { isMusicDucked }).then(() => {
       if (current === utterance) current = null;
     });
   };
