@@ -62,7 +62,7 @@ export async function createSignedInPhone(
   migrateDatabase(database, ACCOUNT_MIGRATIONS);
   const store = createLocalStore(database);
   const profile = buildProfile({ id: user.id, displayName: 'Athlete A', ...profileFields });
-  store.writeDocument('profiles', user.id, profile);
+  store.applyServerRecord('profiles', user.id, profile);
   backend.saveRecord(user.id, 'profiles', profile);
-  return { ...phone, user, store };
+  return { ...phone, user, database, store };
 }

@@ -114,7 +114,7 @@ describe('during a session', () => {
   it('keeps showing the heart rate while the database refuses writes', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     const phone = await startRun();
-    phone.store.database.run('PRAGMA query_only = ON');
+    phone.database.run('PRAGMA query_only = ON');
     await emitBpm(phone, 142, 6);
     warn.mockRestore();
     expect(screen.getByLabelText('Heart rate: 142 bpm, zone 3')).toBeOnTheScreen();

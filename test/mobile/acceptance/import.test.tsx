@@ -33,9 +33,8 @@ test('an unticked workout is not created', async () => {
 });
 
 test('a failure while saving creates none of the workouts', async () => {
-  const { store } = await chooseFile(SAMPLE_WORKOUT_FILE);
-  store.database
-    .execute(`CREATE TRIGGER full_disk BEFORE INSERT ON workouts WHEN (SELECT count(*) FROM workouts) > 0
+  const { database, store } = await chooseFile(SAMPLE_WORKOUT_FILE);
+  database.execute(`CREATE TRIGGER full_disk BEFORE INSERT ON workouts WHEN (SELECT count(*) FROM workouts) > 0
     BEGIN SELECT raise(ABORT, 'disk is full'); END`);
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   await pressControl('Import 2 workouts');

@@ -1,6 +1,5 @@
 import { pushWritesEndpoint } from '@fitness/domain/sync';
 
-import { listRejectedWrites } from '@/data/sync/outbox';
 import type { HttpRequest } from '@/services/transport';
 import { buildBookmark } from '../../factories';
 import {
@@ -181,7 +180,7 @@ describe('refused write', () => {
 
     await saveBookmark();
 
-    expect(listRejectedWrites(phone.account.store)).toMatchObject([
+    expect(phone.account.store.outbox.listRejectedWrites()).toMatchObject([
       { ...rejection, recordId: bookmark.id },
     ]);
   });
@@ -210,7 +209,7 @@ describe('refused write', () => {
     await saveBookmark();
     phone.intercept(null);
 
-    phone.account.store.enqueueWrite('bookmarks', bookmark.id);
+    phone.account.store.outbox.enqueueWrite('bookmarks', bookmark.id);
     await advanceTimers();
 
     expect(phone.listServerBookmarks()).toEqual([bookmark]);

@@ -1,26 +1,11 @@
 import { useCallback, useEffect } from 'react';
 
 import { limitHeartRateSamples, summarizeHeartRate } from '@fitness/domain/heart-rate';
-import type { HeartRateSample, RoutePoint, Session } from '@fitness/domain/sessions';
+import type { RoutePoint, Session } from '@fitness/domain/sessions';
 
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
-import type { LocalStore } from '@/data/store/local-store';
 import { useHeartRateConnection } from './heart-rate-provider';
-
-function insertSample({ database }: LocalStore, sessionId: string, sample: HeartRateSample): void {
-  database.run(
-    'INSERT OR REPLACE INTO heart_rate_samples (session_id, offset_ms, bpm) VALUES (?, ?, ?)',
-    [sessionId, sample.offsetMs, sample.bpm],
-  );
-}
-
-function listSamples({ database }: LocalStore, sessionId: string): HeartRateSample[] {
-  return database.select<HeartRateSample>(
-    'SELECT offset_ms AS offsetMs, bpm FROM heart_rate_samples WHERE session_id = ? ORDER BY offset_ms',
-    [sessionId],
-  );
-}
 
 /**
  * Keeps the paired device connected, and stores each reading at once while `target` is not null.
@@ -39,7 +24,7 @@ export function useRecordHeartRate(
       const offsetMs = Math.round(Date.now() - startedAtMs);
       if (reading.status !== 'live' || offsetMs < 0) return;
       try {
-        insertSample(store, sessionId, { offsetMs, bpm: reading.bpm });
+        store.heartRateSamples.insertSample(sessionId, { offsetMs, bpm: reading.bpm });
       } catch (error) {
         // An error that reaches the Bluetooth callback would crash the app in mid-session.
         console.warn(`failed to store the heart-rate sample at offsetMs ${offsetMs}`, error);
@@ -56,13 +41,13 @@ export function useSaveRecordedSession(): (session: Session, routePoints?: Route
   return useCallback(
     (session, routePoints = []) =>
       store.runTransaction(() => {
-        const samples = listSamples(store, session.id);
+        const samples = store.heartRateSamples.listSamples(session.id);
         store.save('sessions', { ...session, ...summarizeHeartRate(samples, maxHeartRateBpm) });
         if (samples.length > 0 || routePoints.length > 0) {
           const heartRateSamples = limitHeartRateSamples(samples);
           store.save('recordings', { id: session.id, heartRateSamples, routePoints });
         }
-        store.database.run('DELETE FROM heart_rate_samples WHERE session_id = ?', [session.id]);
+        store.heartRateSamples.deleteSamples(session.id);
       }),
     [store, maxHeartRateBpm],
   );

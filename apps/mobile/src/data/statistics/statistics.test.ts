@@ -7,8 +7,6 @@ import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
 import { createLocalStore } from '@/data/store/local-store';
 import { buildSession, buildStepResult } from '../../../../../test/factories';
 import { openSqliteDatabase } from '../../../../../test/support/sqlite-databases';
-import { listNewRecords, listPersonalRecords } from './read-records';
-import { countSessionsByExercise, countStreakWeeks, listTotals, readTotals } from './read-totals';
 
 const WEEK = getWeek(new TZDate('2026-03-04T12:00:00Z', 'Europe/Berlin'), 'monday');
 
@@ -31,7 +29,7 @@ function buildWeeklySessions(weekOffsets) {
 }
 
 const listDailyRepCounts = (store, week) =>
-  listTotals(store, listDays(week)).map(({ repCount }) => repCount);
+  store.totals.listTotals(listDays(week)).map(({ repCount }) => repCount);
 
 test('counts a session just after local midnight on the new day', () => {
   const store = createStoreWith([buildSquatSession('2026-03-02T23:01:00.000Z')]);
@@ -58,8 +56,9 @@ test.each([
     const store = createStoreWith([buildSquatSession('2026-03-01T12:00:00.000Z')]);
 
     expect(
-      readTotals(store, getWeek(new TZDate('2026-03-04T12:00:00Z', 'Europe/Berlin'), firstWeekday))
-        .repCount,
+      store.totals.readTotals(
+        getWeek(new TZDate('2026-03-04T12:00:00Z', 'Europe/Berlin'), firstWeekday),
+      ).repCount,
     ).toBe(repCount);
   },
 );
@@ -68,9 +67,9 @@ test('counts a discarded session nowhere', () => {
   const store = createStoreWith([buildSession({ state: 'discarded' })]);
 
   expect([
-    readTotals(store, WEEK).sessionCount,
-    listPersonalRecords(store).length,
-    countStreakWeeks(store, WEEK),
+    store.totals.readTotals(WEEK).sessionCount,
+    store.performances.listPersonalRecords().length,
+    store.totals.countStreakWeeks(WEEK),
   ]).toEqual([0, 0, 0]);
 });
 
@@ -81,7 +80,7 @@ test('weights the average heart rate by the active time of sessions that have on
     buildSession({ hrAvg: null, activeSec: 9000 }),
   ]);
 
-  expect(readTotals(store, WEEK).hrAvg).toBe(140);
+  expect(store.totals.readTotals(WEEK).hrAvg).toBe(140);
 });
 
 test('counts an exercise once a session', () => {
@@ -90,17 +89,19 @@ test('counts an exercise once a session', () => {
     buildSession(),
   ]);
 
-  expect(countSessionsByExercise(store, WEEK)).toEqual([{ exerciseId: 'squat', sessionCount: 2 }]);
+  expect(store.totals.countSessionsByExercise(WEEK)).toEqual([
+    { exerciseId: 'squat', sessionCount: 2 },
+  ]);
 });
 
 test('keeps the streak while the current week is still empty', () => {
-  expect(countStreakWeeks(createStoreWith(buildWeeklySessions([-1, -2, -4])), WEEK)).toBe(2);
+  expect(createStoreWith(buildWeeklySessions([-1, -2, -4])).totals.countStreakWeeks(WEEK)).toBe(2);
 });
 
 test('counts a streak of more than a year', () => {
   const weekOffsets = Array.from({ length: 60 }, (_, index) => -index);
 
-  expect(countStreakWeeks(createStoreWith(buildWeeklySessions(weekOffsets)), WEEK)).toBe(60);
+  expect(createStoreWith(buildWeeklySessions(weekOffsets)).totals.countStreakWeeks(WEEK)).toBe(60);
 });
 
 test('restores the previous record when the record session is deleted', () => {
@@ -108,7 +109,7 @@ test('restores the previous record when the record session is deleted', () => {
   const store = createStoreWith([buildSquatSession('2026-03-02T10:00:00.000Z', 20), recordSession]);
   store.remove('sessions', recordSession.id);
 
-  expect(listPersonalRecords(store)).toMatchObject([{ subject: 'squat', value: 20 }]);
+  expect(store.performances.listPersonalRecords()).toMatchObject([{ subject: 'squat', value: 20 }]);
 });
 
 test('marks only a result above every earlier one as a new record', () => {
@@ -117,5 +118,7 @@ test('marks only a result above every earlier one as a new record', () => {
   );
   const store = createStoreWith(sessions);
 
-  expect(sessions.map((session) => listNewRecords(store, session).length)).toEqual([0, 1, 0, 0, 1]);
+  expect(sessions.map((session) => store.performances.listNewRecords(session).length)).toEqual([
+    0, 1, 0, 0, 1,
+  ]);
 });

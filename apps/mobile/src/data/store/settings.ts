@@ -7,9 +7,8 @@ export interface Setting<Value> {
 }
 
 export function readSetting<Value>(store: LocalStore, setting: Setting<Value>): Value {
-  const statement = 'SELECT value FROM settings WHERE key = ?';
-  const [row] = store.database.select<{ value: string }>(statement, [setting.key]);
-  return row === undefined ? setting.defaultValue : (JSON.parse(row.value) as Value);
+  const json = store.settings.findJson(setting.key);
+  return json === null ? setting.defaultValue : (JSON.parse(json) as Value);
 }
 
 export function writeSetting<Value>(
@@ -17,7 +16,5 @@ export function writeSetting<Value>(
   setting: Setting<Value>,
   value: Value,
 ): void {
-  const statement = 'INSERT OR REPLACE INTO settings (key, value) VALUES (?, ?)';
-  store.database.run(statement, [setting.key, JSON.stringify(value)]);
-  store.notifyChange(setting.key);
+  store.settings.saveJson(setting.key, JSON.stringify(value));
 }

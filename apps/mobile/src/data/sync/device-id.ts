@@ -1,6 +1,5 @@
 import type { LocalStore } from '@/data/store/local-store';
 import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
-import { countPendingWrites } from './outbox';
 
 const DEVICE_ID_SETTING: Setting<string | null> = { key: 'sync.deviceId', defaultValue: null };
 
@@ -11,7 +10,7 @@ const DEVICE_ID_SETTING: Setting<string | null> = { key: 'sync.deviceId', defaul
  */
 export function resolveDeviceId(store: LocalStore, generateId: () => string): string {
   const storedId = readSetting(store, DEVICE_ID_SETTING);
-  if (storedId !== null && countPendingWrites(store) > 0) return storedId;
+  if (storedId !== null && store.outbox.countPendingWrites() > 0) return storedId;
   const deviceId = generateId();
   writeSetting(store, DEVICE_ID_SETTING, deviceId);
   return deviceId;

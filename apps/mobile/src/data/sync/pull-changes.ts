@@ -38,7 +38,7 @@ export function createPuller({ store, api }: SyncContext) {
         const page = await fetchPage(signal);
         store.runTransaction(() => {
           for (const { table, recordId, document } of page.changes) {
-            if (store.isSynced(table, recordId)) store.writeDocument(table, recordId, document);
+            if (store.isSynced(table, recordId)) store.applyServerRecord(table, recordId, document);
           }
           const lastChange = page.changes.at(-1);
           if (lastChange) writeSetting(store, LAST_REVISION_SETTING, lastChange.revision);

@@ -3,7 +3,6 @@ import { pushWritesEndpoint, type SyncWrite } from '@fitness/domain/sync';
 
 import type { ApiClient } from '@/data/api/api-client';
 import type { LocalStore } from '@/data/store/local-store';
-import { readPendingBatch, settleWrites } from './outbox';
 
 export interface SyncContext {
   store: LocalStore;
@@ -28,7 +27,7 @@ async function pushBatch(
       { body: { deviceId, writes } },
       { signal },
     );
-    settleWrites(store, writes, rejections);
+    store.outbox.settleWrites(writes, rejections);
   } catch (error) {
     if (!isContentRefusal(error)) throw error;
     if (writes.length > 1) {
@@ -36,8 +35,7 @@ async function pushBatch(
       return;
     }
     const { errorCode, message } = error;
-    settleWrites(
-      store,
+    store.outbox.settleWrites(
       writes,
       writes.map(({ sequenceNumber }) => ({ sequenceNumber, errorCode, message })),
     );
@@ -46,9 +44,9 @@ async function pushBatch(
 
 /** Sends batches until no write is pending. */
 export async function pushWrites(context: SyncContext, signal: AbortSignal): Promise<void> {
-  let writes = readPendingBatch(context.store);
+  let writes = context.store.outbox.readPendingBatch();
   while (writes.length > 0) {
     await pushBatch(context, writes, signal);
-    writes = readPendingBatch(context.store);
+    writes = context.store.outbox.readPendingBatch();
   }
 }

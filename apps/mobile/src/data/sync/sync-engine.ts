@@ -2,7 +2,6 @@ import { computeBackoffDelayMs } from '@fitness/domain/common';
 
 import { type Setting, writeSetting } from '@/data/store/settings';
 import { createObservable } from '@/utilities/emitter';
-import { countPendingWrites } from './outbox';
 import { createPuller } from './pull-changes';
 import { pushWrites, type SyncContext } from './push-writes';
 
@@ -79,7 +78,8 @@ export function createSyncEngine(context: SyncContext, getRandomFraction = Math.
 
   const unsubscribe = store.subscribe((topics) => {
     const isBackingOff = failureCount > 0 && activeCycle === null;
-    if (topics.includes('outbox') && !isBackingOff && countPendingWrites(store) > 0) requestSync();
+    if (topics.includes('outbox') && !isBackingOff && store.outbox.countPendingWrites() > 0)
+      requestSync();
   });
 
   return {

@@ -1,8 +1,6 @@
 import type { FirstWeekday } from '@fitness/domain/profile';
 import { getWeek, listDays } from '@fitness/domain/statistics';
 
-import { listRecentSessions } from '@/data/statistics/read-sessions';
-import { countStreakWeeks, listTotals, readTotals } from '@/data/statistics/read-totals';
 import type { LocalStore } from '@/data/store/local-store';
 
 const RECENT_SESSION_COUNT = 40;
@@ -13,12 +11,10 @@ export type HomeData = ReturnType<typeof readHomeData>;
 export function readHomeData(store: LocalStore, firstWeekday: FirstWeekday, now: Date) {
   const week = getWeek(now, firstWeekday);
   return {
-    weekTotals: readTotals(store, week),
-    dailyTotals: listTotals(store, listDays(week)),
-    streakWeekCount: countStreakWeeks(store, week),
-    recentSessions: listRecentSessions(store, RECENT_SESSION_COUNT),
-    ownWorkouts: store
-      .list('workouts', 'ORDER BY rowid DESC LIMIT ?', [MAX_CANDIDATE_WORKOUT_COUNT])
-      .reverse(),
+    weekTotals: store.totals.readTotals(week),
+    dailyTotals: store.totals.listTotals(listDays(week)),
+    streakWeekCount: store.totals.countStreakWeeks(week),
+    recentSessions: store.sessions.listRecentSessions(RECENT_SESSION_COUNT),
+    ownWorkouts: store.workouts.listNewestWorkouts(MAX_CANDIDATE_WORKOUT_COUNT),
   };
 }

@@ -4,7 +4,7 @@ import { useLocalQuery } from '@/data/hooks';
 import type { LocalStore } from '@/data/store/local-store';
 
 function listOwnWorkouts(store: LocalStore): Workout[] {
-  return store.list('workouts', "ORDER BY json_extract(document, '$.updatedAt') DESC, rowid");
+  return store.workouts.listWorkouts();
 }
 
 /** Returns the user's workouts, the most recently changed first. */

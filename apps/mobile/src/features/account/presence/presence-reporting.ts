@@ -32,8 +32,7 @@ export function startPresenceReporting(
 
   /** A session that a sync has pulled from another phone has no outbox row. */
   function findNewSession(): Session | null {
-    const clauses = "WHERE state = 'finished' ORDER BY started_at DESC LIMIT 1";
-    const [session] = store.list('sessions', clauses);
+    const [session] = store.sessions.listRecentSessions(1);
     if (!session || store.isSynced('sessions', session.id)) return null;
     return isReportableSession(session, Date.now()) ? session : null;
   }

@@ -6,7 +6,7 @@ import type { SyncTable } from '@fitness/domain/sync';
 
 import { useAccount } from '@/data/account/account-context';
 import type { LocalStore } from '@/data/store/local-store';
-import type { RejectedWrite } from '@/data/sync/outbox';
+import type { RejectedWrite } from '@/data/store/outbox';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -38,7 +38,7 @@ function RejectedWriteCard({ write }: { write: RejectedWrite }) {
   const name = findRecordName(store, write);
 
   function retryWrite(): void {
-    store.enqueueWrite(write.table, write.recordId);
+    store.outbox.enqueueWrite(write.table, write.recordId);
     sync.requestSync();
   }
 

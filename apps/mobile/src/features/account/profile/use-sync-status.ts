@@ -6,12 +6,15 @@ import { useSyncExternalStore } from 'react';
 
 import { useAccount } from '@/data/account/account-context';
 import { useLocalQuery, useSetting } from '@/data/hooks';
-import { countPendingWrites, listRejectedWrites } from '@/data/sync/outbox';
+import type { LocalStore } from '@/data/store/local-store';
 import { LAST_SYNCED_AT_SETTING } from '@/data/sync/sync-engine';
 import { useIsOnline } from '@/services/device-hooks';
 import { getErrorMessage } from '@/ui/error-message';
 import { formatCount, formatPastDate, formatTime } from '@/ui/format';
 import { colors } from '@/ui/tokens';
+
+const countPendingWrites = (store: LocalStore) => store.outbox.countPendingWrites();
+const listRejectedWrites = (store: LocalStore) => store.outbox.listRejectedWrites();
 
 export function useSyncStatus() {
   const { sync } = useAccount();

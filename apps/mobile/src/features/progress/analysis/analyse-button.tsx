@@ -13,7 +13,6 @@ import {
 import { ApiError } from '@fitness/domain/api';
 
 import { useLocalQuery } from '@/data/hooks';
-import { countFinishedSessions } from '@/data/statistics/read-totals';
 import type { LocalStore } from '@/data/store/local-store';
 import { useIsOnline } from '@/services/device-hooks';
 import { Button } from '@/ui/button';
@@ -29,7 +28,9 @@ import { useRunAnalysis } from './use-run-analysis';
 const LIMIT_ERROR_CODE: AnalysisErrorCode = 'analysis_limit_reached';
 
 function countMissingSessions(store: LocalStore): number {
-  return MIN_ANALYSIS_SESSION_COUNT - countFinishedSessions(store, MIN_ANALYSIS_SESSION_COUNT);
+  return (
+    MIN_ANALYSIS_SESSION_COUNT - store.totals.countFinishedSessions(MIN_ANALYSIS_SESSION_COUNT)
+  );
 }
 
 function AnalysisFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {

@@ -1,13 +1,15 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { useLocalQuery } from '@/data/hooks';
+import type { LocalStore } from '@/data/store/local-store';
 import { EmptyState } from '@/ui/empty-state';
 import { NavigationHeader } from '@/ui/header';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
 import { colors } from '@/ui/tokens';
 import { AnalyseButton } from './analyse-button';
 import { AnalysisCard } from './analysis-card';
-import { listAnalyses } from './read-analyses';
+
+const listAnalyses = (store: LocalStore) => store.analyses.listAnalyses();
 
 export function AnalysesScreen() {
   const analyses = useLocalQuery(['analyses'], listAnalyses);

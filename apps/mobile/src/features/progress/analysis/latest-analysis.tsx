@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 
 import { useLocalQuery } from '@/data/hooks';
+import type { LocalStore } from '@/data/store/local-store';
 import { Button } from '@/ui/button';
 import { AnalyseButton } from './analyse-button';
 import { AnalysisCard } from './analysis-card';
-import { findLatestAnalysis } from './read-analyses';
+
+const findLatestAnalysis = (store: LocalStore) => store.analyses.findLatestAnalysis();
 
 export function LatestAnalysis() {
   const analysis = useLocalQuery(['analyses'], findLatestAnalysis);

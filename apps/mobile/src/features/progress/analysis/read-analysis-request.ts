@@ -2,11 +2,6 @@ import { ANALYSIS_WEEK_COUNT, type AnalysisRequest } from '@fitness/domain/analy
 import type { Profile } from '@fitness/domain/profile';
 import { getWeek, listWeeks, shiftPeriod } from '@fitness/domain/statistics';
 
-import {
-  countSessionsByExercise,
-  findFirstSessionStart,
-  listTotals,
-} from '@/data/statistics/read-totals';
 import type { LocalStore } from '@/data/store/local-store';
 
 export function readAnalysisRequest(
@@ -16,7 +11,7 @@ export function readAnalysisRequest(
 ): AnalysisRequest {
   const { firstWeekday, fitnessLevel, distanceUnit } = profile;
   const currentWeek = getWeek(now, firstWeekday);
-  const weeks = listTotals(store, listWeeks(currentWeek, ANALYSIS_WEEK_COUNT).reverse());
+  const weeks = store.totals.listTotals(listWeeks(currentWeek, ANALYSIS_WEEK_COUNT).reverse());
   return {
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     firstWeekday,
@@ -30,10 +25,11 @@ export function readAnalysisRequest(
         activeMinutes: Math.round(activeSec / 60),
         distanceM,
         hrAvg,
-        exercises: countSessionsByExercise(store, period),
+        exercises: store.totals.countSessionsByExercise(period),
       }),
     ),
     hasOlderSessions:
-      (findFirstSessionStart(store) ?? now) < shiftPeriod(currentWeek, -ANALYSIS_WEEK_COUNT).end,
+      (store.totals.findFirstSessionStart() ?? now) <
+      shiftPeriod(currentWeek, -ANALYSIS_WEEK_COUNT).end,
   };
 }

@@ -16,7 +16,7 @@ export function useRunAnalysis() {
       const analysis = await createAnalyser(api).analyse(
         readAnalysisRequest(store, profile, new Date()),
       );
-      store.writeDocument('analyses', analysis.id, analysis);
+      store.applyServerRecord('analyses', analysis.id, analysis);
       return analysis;
     },
   });

@@ -10,7 +10,6 @@ import { getSessionTitle, type Session } from '@fitness/domain/sessions';
 
 import { useAccount } from '@/data/account/account-context';
 import { useLocalQuery } from '@/data/hooks';
-import { listRecentSessions } from '@/data/statistics/read-sessions';
 import { IconButton } from '@/ui/button';
 import { NavigationHeader } from '@/ui/header';
 import { ListGroup } from '@/ui/list-row';
@@ -33,7 +32,7 @@ export function HistoryScreen() {
   const [isEditing, setIsEditing] = useState(false);
   const sessions = useLocalQuery(
     ['sessions'],
-    useCallback((store) => listRecentSessions(store, maxCount), [maxCount]),
+    useCallback((store) => store.sessions.listRecentSessions(maxCount), [maxCount]),
   );
 
   function renderSession({ item: session, index }: { item: Session; index: number }) {

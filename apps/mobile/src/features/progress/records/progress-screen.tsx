@@ -3,7 +3,7 @@ import Medal from 'lucide-react-native/icons/medal';
 import { useCallback } from 'react';
 
 import { useLocalQuery, useProfile } from '@/data/hooks';
-import { listPersonalRecords, listRecentPerformances } from '@/data/statistics/read-records';
+import type { LocalStore } from '@/data/store/local-store';
 import { Card } from '@/ui/card';
 import { ColumnChart } from '@/ui/column-chart';
 import { EmptyState } from '@/ui/empty-state';
@@ -18,6 +18,8 @@ import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 import { describePerformance } from './describe-performance';
 
+const listPersonalRecords = (store: LocalStore) => store.performances.listPersonalRecords();
+
 const SESSION_COUNT = 12;
 
 export function ProgressScreen() {
@@ -30,7 +32,7 @@ export function ProgressScreen() {
   const performances = useLocalQuery(
     ['sessions'],
     useCallback(
-      (store) => listRecentPerformances(store, metric, subject, SESSION_COUNT),
+      (store) => store.performances.listRecentPerformances(metric, subject, SESSION_COUNT),
       [metric, subject],
     ),
   );

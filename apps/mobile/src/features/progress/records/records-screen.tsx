@@ -3,7 +3,7 @@ import Medal from 'lucide-react-native/icons/medal';
 import Zap from 'lucide-react-native/icons/zap';
 
 import { useLocalQuery } from '@/data/hooks';
-import { listPersonalRecords } from '@/data/statistics/read-records';
+import type { LocalStore } from '@/data/store/local-store';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { NavigationHeader } from '@/ui/header';
@@ -11,6 +11,8 @@ import { ListGroup } from '@/ui/list-row';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
 import { colors } from '@/ui/tokens';
 import { RecordRow } from './record-row';
+
+const listPersonalRecords = (store: LocalStore) => store.performances.listPersonalRecords();
 
 export function RecordsScreen() {
   const records = useLocalQuery(['sessions'], listPersonalRecords);

@@ -3,7 +3,6 @@ import { useCallback } from 'react';
 import type { Session } from '@fitness/domain/sessions';
 
 import { useLocalQuery, useProfile } from '@/data/hooks';
-import { listNewRecords } from '@/data/statistics/read-records';
 import { describePerformance, type PerformanceText } from './describe-performance';
 
 /** Returns the personal records that `session` set. */
@@ -11,7 +10,7 @@ export function usePersonalRecords(session: Session): PerformanceText[] {
   const profile = useProfile();
   const records = useLocalQuery(
     ['sessions'],
-    useCallback((store) => listNewRecords(store, session), [session]),
+    useCallback((store) => store.performances.listNewRecords(session), [session]),
   );
   return records.map((record) => describePerformance(record, profile));
 }

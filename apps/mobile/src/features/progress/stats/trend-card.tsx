@@ -1,6 +1,6 @@
 import { sumBy } from '@fitness/domain/common';
 
-import type { PeriodTotals } from '@/data/statistics/read-totals';
+import type { PeriodTotals } from '@/data/statistics/total-queries';
 import { Card } from '@/ui/card';
 import { ColumnChart } from '@/ui/column-chart';
 import { formatDayAndMonth, formatNumber } from '@/ui/format';

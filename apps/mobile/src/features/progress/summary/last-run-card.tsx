@@ -11,9 +11,6 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 
-const PREVIOUS_SESSION_CLAUSES =
-  "WHERE workout_id = ? AND state = 'finished' AND started_at < ? ORDER BY started_at DESC LIMIT 1";
-
 interface Measure {
   label: string;
   getValue: (session: Session) => number | null;
@@ -86,18 +83,14 @@ function ChangeRow({
 /** Compares a session with the run of the same workout before it, if there is one. */
 export function LastRunCard({ session }: { session: Session }) {
   const { workoutId, startedAt } = session;
-  const [lastSession] = useLocalQuery(
+  const lastSession = useLocalQuery(
     ['sessions'],
     useCallback(
-      (store) =>
-        store.list('sessions', PREVIOUS_SESSION_CLAUSES, [
-          workoutId,
-          new Date(startedAt).toISOString(),
-        ]),
+      (store) => store.sessions.findPreviousSession(workoutId, startedAt),
       [workoutId, startedAt],
     ),
   );
-  if (lastSession === undefined) return null;
+  if (lastSession === null) return null;
 
   return (
     <>

@@ -20,9 +20,6 @@ import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
 import { useStoreWrite } from './use-store-write';
 
-const LATEST_SESSIONS_CLAUSES =
-  "WHERE workout_id = ? AND state = 'finished' ORDER BY started_at DESC LIMIT ?";
-
 const OFFERS = {
   raise: {
     title: 'Ready for more',
@@ -44,10 +41,7 @@ const OFFERS = {
 function findSuggestion(store: LocalStore, { id, workoutId }: Session) {
   const workout = workoutId === null ? null : store.get('workouts', workoutId);
   if (workout === null) return null;
-  const sessions = store.list('sessions', LATEST_SESSIONS_CLAUSES, [
-    workout.id,
-    PROGRESSION_SESSION_COUNT,
-  ]);
+  const sessions = store.sessions.listWorkoutSessions(workout.id, PROGRESSION_SESSION_COUNT);
   const levelScale = sessions[0]?.id === id ? suggestLevelScale(workout, sessions) : null;
   return levelScale === null ? null : { workout, levelScale };
 }

@@ -5,8 +5,10 @@ import { useCallback } from 'react';
 import { useSaveRecordedSession } from '@/components/heart-rate';
 import { useAccount } from '@/data/account/account-context';
 import { useLocalQuery } from '@/data/hooks';
-import { listPersonalRecords } from '@/data/statistics/read-records';
+import type { LocalStore } from '@/data/store/local-store';
 import { type Setting, writeSetting } from '@/data/store/settings';
+
+const listPersonalRecords = (store: LocalStore) => store.performances.listPersonalRecords();
 
 /** The round that has started and is not yet saved as a session. */
 export const ROUND_SETTING: Setting<Round | null> = { key: 'bubbleRound', defaultValue: null };

@@ -3,8 +3,6 @@ import { type LocationFix, type OutdoorActivity, recoverActivity } from '@fitnes
 import type { LocalStore } from '@/data/store/local-store';
 import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
 
-export const FIXES_TOPIC = 'location_fixes';
-
 export const ACTIVITY_SETTING: Setting<OutdoorActivity | null> = {
   key: 'outdoor.activity',
   defaultValue: null,
@@ -12,12 +10,6 @@ export const ACTIVITY_SETTING: Setting<OutdoorActivity | null> = {
 
 /** The latest time at which the process was known to be recording. */
 const HEARTBEAT_SETTING: Setting<number> = { key: 'outdoor.heartbeatMs', defaultValue: 0 };
-
-interface StoredFix extends LocationFix {
-  id: number;
-  /** The activity's `pauseCount` when the fix arrived. */
-  pauseCount: number;
-}
 
 export function writeHeartbeat(store: LocalStore): void {
   writeSetting(store, HEARTBEAT_SETTING, Date.now());
@@ -44,28 +36,14 @@ export function insertFixes(
   pauseCount: number,
 ): void {
   store.runTransaction(() => {
-    for (const { timestampMs, lat, lng, accuracyM } of fixes) {
-      store.database.run(
-        'INSERT INTO location_fixes (pause_count, timestamp_ms, lat, lng, accuracy_m) VALUES (?, ?, ?, ?, ?)',
-        [pauseCount, timestampMs, lat, lng, accuracyM],
-      );
-    }
+    for (const fix of fixes) store.locationFixes.insertFix(fix, pauseCount);
     writeHeartbeat(store);
-    store.notifyChange(FIXES_TOPIC);
   });
-}
-
-export function listFixesAfter(store: LocalStore, fixId: number): StoredFix[] {
-  return store.database.select<StoredFix>(
-    `SELECT id, pause_count AS pauseCount, timestamp_ms AS timestampMs, lat, lng, accuracy_m AS accuracyM
-     FROM location_fixes WHERE id > ? ORDER BY id`,
-    [fixId],
-  );
 }
 
 export function deleteActivity(store: LocalStore): void {
   store.runTransaction(() => {
-    store.database.run('DELETE FROM location_fixes');
+    store.locationFixes.deleteFixes();
     writeSetting(store, ACTIVITY_SETTING, null);
   });
 }

@@ -6,7 +6,6 @@ import {
 import type { RoutePoint } from '@fitness/domain/sessions';
 
 import type { LocalStore } from '@/data/store/local-store';
-import { listFixesAfter } from './activity-storage';
 
 export interface LiveRoute {
   /** Keeps its identity until a point is added. */
@@ -30,7 +29,7 @@ function createActivityReader({ sport, startedAtMs }: OutdoorActivity): RouteRea
   }
 
   return (store, activity) => {
-    for (const { id, pauseCount, ...fix } of listFixesAfter(store, latestFixId)) {
+    for (const { id, pauseCount, ...fix } of store.locationFixes.listFixesAfter(latestFixId)) {
       applyPauses(pauseCount);
       recorder.addFix(fix);
       latestFix = fix;

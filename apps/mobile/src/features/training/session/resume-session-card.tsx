@@ -6,15 +6,18 @@ import { computeRepCount } from '@fitness/domain/sessions';
 import { ExerciseTile } from '@/components/exercises';
 import { InterruptedCard } from '@/components/hud';
 import { useLocalQuery } from '@/data/hooks';
+import type { LocalStore } from '@/data/store/local-store';
+import { SESSION_LOG_TOPIC } from '@/data/store/session-log';
 import { formatClock, formatCount } from '@/ui/format';
 import { colors } from '@/ui/tokens';
-import { replaySessionLog, SESSION_LOG_TOPIC } from './session-log';
 import { describePosition, getPlanTitle } from './session-text';
 import { useFinishSession } from './use-finish-session';
 
+const readSessionInProgress = (store: LocalStore) => store.sessionLog.replaySessionLog();
+
 /** Renders nothing unless a session was interrupted. */
 export function ResumeSessionCard() {
-  const state = useLocalQuery([SESSION_LOG_TOPIC], replaySessionLog);
+  const state = useLocalQuery([SESSION_LOG_TOPIC], readSessionInProgress);
   const finishSession = useFinishSession();
   if (state === null || state.startedAtMs === null) return null;
 

@@ -8,7 +8,6 @@ import {
 
 import type { LocalStore } from '@/data/store/local-store';
 import { createEmitter } from '@/utilities/emitter';
-import { appendSessionEvents, replaySessionLog } from './session-log';
 
 export const TICK_INTERVAL_MS = 100;
 
@@ -24,7 +23,7 @@ export type SessionRunner = NonNullable<ReturnType<typeof openSessionRunner>>;
  * A session that was interrupted opens paused as of its last event, so the gap is not active time.
  */
 export function openSessionRunner(store: LocalStore, getTimestampMs: () => number) {
-  const storedState = replaySessionLog(store);
+  const storedState = store.sessionLog.replaySessionLog();
   if (storedState === null) return null;
 
   const pauseEvent: SessionEvent = { type: 'pause', timestampMs: storedState.clockMs };
@@ -39,7 +38,7 @@ export function openSessionRunner(store: LocalStore, getTimestampMs: () => numbe
   function saveEvent(event: SessionEvent): void {
     unsavedEvents.push(event);
     try {
-      appendSessionEvents(store, unsavedEvents);
+      store.sessionLog.appendSessionEvents(unsavedEvents);
       unsavedEvents = [];
       isSaveFailing = false;
     } catch (error) {

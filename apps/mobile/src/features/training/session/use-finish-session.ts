@@ -5,7 +5,6 @@ import type { Session } from '@fitness/domain/sessions';
 
 import { useSaveRecordedSession } from '@/components/heart-rate';
 import { useAccount } from '@/data/account/account-context';
-import { clearSessionLog } from './session-log';
 
 /**
  * Returns a function that ends a session as of its last event, and replaces its log with its record
@@ -21,7 +20,7 @@ export function useFinishSession(): (state: SessionState) => Session | null {
       );
       store.runTransaction(() => {
         if (session) saveRecordedSession(session);
-        clearSessionLog(store);
+        store.sessionLog.clearSessionLog();
       });
       return session;
     },

@@ -12,7 +12,6 @@ import {
 import { useAccount } from '@/data/account/account-context';
 import { useKeepScreenAwake } from '@/services/device-hooks';
 import { useShowToast } from '@/ui/toast';
-import { SESSION_LOG_TOPIC } from './session-log';
 import { type SessionRunner, TICK_INTERVAL_MS } from './session-runner';
 
 /** Ties a session to the clock and the device while its screen is open, and returns its view. */
@@ -41,7 +40,7 @@ export function useSessionLifecycle(runner: SessionRunner): SessionView {
     return () => {
       clearInterval(timer);
       // If a link replaced the screen in mid-session, Home now offers to resume it.
-      store.notifyChange(SESSION_LOG_TOPIC);
+      store.sessionLog.releaseSessionLog();
     };
   }, [runner, store]);
 

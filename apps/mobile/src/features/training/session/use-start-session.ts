@@ -6,7 +6,6 @@ import { SAVE_FAILURE_MESSAGE } from '@/components/hud';
 import { useAccount } from '@/data/account/account-context';
 import { useServices } from '@/services/services-context';
 import { useShowToast } from '@/ui/toast';
-import { createSessionLog, replaySessionLog } from './session-log';
 import { getPlanTitle } from './session-text';
 import { useFinishSession } from './use-finish-session';
 
@@ -23,7 +22,7 @@ export function useStartSession(
   const showToast = useShowToast();
 
   async function startSession(request: SessionRequest): Promise<void> {
-    const currentState = replaySessionLog(store);
+    const currentState = store.sessionLog.replaySessionLog();
     if (currentState !== null && currentState.startedAtMs !== null) {
       const isConfirmed =
         hasEnded(currentState) ||
@@ -35,7 +34,7 @@ export function useStartSession(
       if (!isConfirmed) return;
       finishSession(currentState);
     }
-    createSessionLog(store, createSessionPlan(device.generateId(), request));
+    store.sessionLog.startSessionLog(createSessionPlan(device.generateId(), request));
     router[navigation]('/session');
   }
 

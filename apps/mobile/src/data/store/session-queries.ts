@@ -1,0 +1,36 @@
+import type { Session } from '@fitness/domain/sessions';
+import type { Period } from '@fitness/domain/statistics';
+
+import type { SqlValue } from '@/services/databases';
+import type { StoreConnection } from './connection';
+import { selectDocuments } from './documents';
+
+/** Each query reads finished sessions only, latest first. */
+export function createSessionQueries({ database }: StoreConnection) {
+  function selectSessions(condition: string, parameters: SqlValue[], maxCount: number): Session[] {
+    const clauses = `WHERE state = 'finished' AND ${condition} ORDER BY started_at DESC LIMIT ?`;
+    return selectDocuments(database, 'sessions', clauses, [...parameters, maxCount]);
+  }
+
+  return {
+    listRecentSessions: (maxCount: number) => selectSessions('TRUE', [], maxCount),
+
+    listSessionsInPeriod: ({ start, end }: Period, maxCount: number) =>
+      selectSessions(
+        'started_at >= ? AND started_at < ?',
+        [start.toISOString(), end.toISOString()],
+        maxCount,
+      ),
+
+    listWorkoutSessions: (workoutId: string, maxCount: number) =>
+      selectSessions('workout_id = ?', [workoutId], maxCount),
+
+    /** Finds the latest session of `workoutId` that started before `startedAt`. */
+    findPreviousSession: (workoutId: string | null, startedAt: string): Session | null =>
+      selectSessions(
+        'workout_id = ? AND started_at < ?',
+        [workoutId, new Date(startedAt).toISOString()],
+        1,
+      )[0] ?? null,
+  };
+}
