@@ -6,6 +6,7 @@ import { createHttpTransport } from '@/data/api/http-transport';
 import { registerHeadlessRecording } from '@/features/training';
 import { createNativeAudio } from '@/native/audio';
 import { createNativeCamera } from '@/native/camera';
+import { createNativeClock } from '@/native/clock';
 import { createNativeDatabases } from '@/native/databases';
 import { createNativeDatePicker } from '@/native/date-picker';
 import { createNativeDevice } from '@/native/device';
@@ -28,6 +29,7 @@ if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the address 
 const services: Services = {
   audio: createNativeAudio(),
   camera: createNativeCamera(),
+  clock: createNativeClock(),
   createAnalyser: createBackendAnalyser,
   databases: createNativeDatabases(),
   DatePicker: createNativeDatePicker(),

@@ -3,6 +3,7 @@ import { createHttpTransport } from '@/data/api/http-transport';
 import type { Services } from '@/services/services';
 import { createFakeAudio } from '../fakes/audio';
 import { createFakeCamera, type FakeCameraOptions } from '../fakes/camera';
+import { createFakeClock } from '../fakes/clock';
 import { FakeDatePicker } from '../fakes/date-picker';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeDialogs } from '../fakes/dialogs';
@@ -32,6 +33,7 @@ export async function createPreviewServices(apiUrl: string) {
   const services = {
     audio: createFakeAudio(),
     camera: createFakeCamera({ isAutoplayEnabled: true, trace: await fetchPoseTrace(apiUrl) }),
+    clock: createFakeClock(() => performance.timeOrigin + performance.now()),
     createAnalyser: createBackendAnalyser,
     databases: createPreviewDatabases(),
     DatePicker: FakeDatePicker,

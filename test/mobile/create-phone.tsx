@@ -14,6 +14,7 @@ import { ServicesContext } from '@/services/services-context';
 import { createMemoryBackend } from '../backend';
 import { buildProfile } from '../factories';
 import { createTestServices } from './create-test-services';
+import { preserveMonotonicTime } from './time';
 
 const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/src/app');
 
@@ -40,7 +41,9 @@ export function createPhone(backend = createMemoryBackend()) {
   async function launchApp(url = '/'): Promise<void> {
     if (isRunning) screen.unmount();
     isRunning = true;
-    renderRouter(ROUTE_DIRECTORY, { initialUrl: url, wrapper: ServicesWrapper });
+    preserveMonotonicTime(() =>
+      renderRouter(ROUTE_DIRECTORY, { initialUrl: url, wrapper: ServicesWrapper }),
+    );
     // Credentials, then the account's database, then the first sync.
     for (let stageIndex = 0; stageIndex < 3; stageIndex += 1) await advanceTime();
   }

@@ -5,6 +5,7 @@ import type { Transport } from '@/services/transport';
 import { createFakeAnalyser } from '../../dev/fakes/analyser';
 import { createFakeAudio } from '../../dev/fakes/audio';
 import { createFakeCamera } from '../../dev/fakes/camera';
+import { createFakeClock } from '../../dev/fakes/clock';
 import { FakeDatePicker } from '../../dev/fakes/date-picker';
 import { createFakeDevice } from '../../dev/fakes/device';
 import { createFakeDialogs } from '../../dev/fakes/dialogs';
@@ -18,6 +19,7 @@ import { createFakeNetwork, routeThroughNetwork } from '../../dev/fakes/network'
 import { createFakeSpeech } from '../../dev/fakes/speech';
 import { createMemorySecureStorage } from '../support/memory-secure-storage';
 import { createMemoryDatabases } from '../support/sqlite-databases';
+import { readMonotonicMs } from './time';
 
 export function createTestServices(transport: Transport) {
   const network = createFakeNetwork();
@@ -25,6 +27,7 @@ export function createTestServices(transport: Transport) {
   const services = {
     audio: createFakeAudio(),
     camera: createFakeCamera(),
+    clock: createFakeClock(readMonotonicMs),
     createAnalyser: () => analyser,
     databases: createMemoryDatabases(),
     DatePicker: FakeDatePicker,

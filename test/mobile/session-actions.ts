@@ -5,14 +5,15 @@ import type { CountedExerciseId } from '@fitness/pose/counting';
 
 import { pressControl } from './actions';
 import { advanceTime, type createSignedInPhone } from './create-phone';
+import { sleepPhone } from './time';
 
 export type SignedInPhone = Awaited<ReturnType<typeof createSignedInPhone>>;
 
 const COUNTDOWN_MS = 3000;
 
-/** Jumps the clock without the frames and ticks in between, which a session does not depend on. */
+/** Lets time pass without the frames and ticks in between, which a session does not depend on. */
 export async function skipTime(durationMs: number): Promise<void> {
-  jest.setSystemTime(Date.now() + durationMs - 100);
+  sleepPhone(durationMs - 100);
   await advanceTime(100);
 }
 

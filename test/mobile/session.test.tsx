@@ -18,6 +18,7 @@ import {
   startQuickSquats,
   startWorkout,
 } from './session-actions';
+import { sleepPhone } from './time';
 
 const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/src/app');
 const STEPS = [buildStep({ targetReps: 3, restSec: 20 }), buildStep({ exerciseId: 'lunge' })];
@@ -189,7 +190,7 @@ describe('interruptions', () => {
     await startQuickSquats(phone);
     await performReps(phone, 'squat', 2);
     await skipTime(15_000);
-    jest.setSystemTime(Date.now() + 3_600_000);
+    sleepPhone(3_600_000);
 
     await phone.launchApp('/');
     await pressControl('Finish');

@@ -2,6 +2,7 @@ import type { ApiClient } from '@/data/api/api-client';
 import type { Analyser } from './analyser';
 import type { Audio } from './audio';
 import type { CameraService } from './camera';
+import type { Clock } from './clock';
 import type { Databases } from './databases';
 import type { DatePicker } from './date-picker';
 import type { Device } from './device';
@@ -21,6 +22,7 @@ import type { Transport } from './transport';
 export interface Services {
   audio: Audio;
   camera: CameraService;
+  clock: Clock;
   createAnalyser: (api: ApiClient) => Analyser;
   databases: Databases;
   DatePicker: DatePicker;

@@ -66,8 +66,8 @@ function applyDeadline(state: SessionState): SessionState {
 
 /**
  * Moves the session to `timestampMs`, applying each deadline on the way at its exact time. The
- * result therefore does not depend on how often ticks arrive. If the device's clock was set back,
- * no time passes.
+ * result therefore does not depend on how often ticks arrive. No time passes if `timestampMs` is
+ * earlier than the last event, which a stored log with wall-clock timestamps can contain.
  */
 export function advanceClock(initialState: SessionState, timestampMs: number): SessionState {
   let state = { ...initialState, clockMs: Math.min(initialState.clockMs, timestampMs) };

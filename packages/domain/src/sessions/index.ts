@@ -5,6 +5,7 @@ export * from './progression';
 export * from './recording';
 export * from './rounds';
 export * from './session';
+export * from './session-time';
 export * from './title';
 export * from './totals';
 export * from './update-session';

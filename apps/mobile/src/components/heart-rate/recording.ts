@@ -9,19 +9,19 @@ import { useHeartRateConnection } from './heart-rate-provider';
 
 /**
  * Keeps the paired device connected, and stores each reading at once while `target` is not null.
- * Pass null before the start and during a pause.
+ * `getTimestampMs` is the session's clock. Pass null before the start and during a pause.
  */
 export function useRecordHeartRate(
-  target: { sessionId: string; startedAtMs: number } | null,
+  target: { sessionId: string; startedAtMs: number; getTimestampMs: () => number } | null,
 ): void {
   const { store } = useAccount();
   const readings = useHeartRateConnection();
-  const { sessionId, startedAtMs } = target ?? {};
+  const { sessionId, startedAtMs, getTimestampMs } = target ?? {};
 
   useEffect(() => {
-    if (sessionId === undefined || startedAtMs === undefined) return;
+    if (sessionId === undefined || startedAtMs === undefined || !getTimestampMs) return;
     return readings.subscribe((reading) => {
-      const offsetMs = Math.round(Date.now() - startedAtMs);
+      const offsetMs = Math.round(getTimestampMs() - startedAtMs);
       if (reading.status !== 'live' || offsetMs < 0) return;
       try {
         store.heartRateSamples.insertSample(sessionId, { offsetMs, bpm: reading.bpm });
@@ -30,7 +30,7 @@ export function useRecordHeartRate(
         console.warn(`failed to store the heart-rate sample at offsetMs ${offsetMs}`, error);
       }
     });
-  }, [readings, store, sessionId, startedAtMs]);
+  }, [readings, store, sessionId, startedAtMs, getTimestampMs]);
 }
 
 /** Returns the function that saves an ended session together with its heart rate and route. */

@@ -1,4 +1,4 @@
-import { getRemainingSec, type Round, type RoundAction } from '@fitness/domain/bubble';
+import { getRemainingSec } from '@fitness/domain/bubble';
 import type { PoseFrame } from '@fitness/pose/landmarks';
 import type { ViewPose } from '@fitness/pose/overlay';
 import { useEffect } from 'react';
@@ -19,20 +19,17 @@ import { GameHud } from './game-hud';
 import { GetReadyView } from './get-ready-view';
 import { useBubbleField } from './use-bubble-field';
 import { useGameFraming } from './use-game-framing';
+import type { RunningRound } from './use-round';
 import { useRoundLifecycle } from './use-round-lifecycle';
 
-interface BubbleGameProps {
-  round: Round;
-  dispatch: (action: RoundAction) => void;
-}
-
-export function BubbleGame({ round, dispatch }: BubbleGameProps) {
+export function BubbleGame({ runningRound }: { runningRound: RunningRound }) {
+  const { round, dispatch } = runningRound;
   const { audio, haptics } = useServices();
   const { phase, gameMode } = round;
   const camera = useCamera();
   const { framing, updateFraming } = useGameFraming(gameMode);
   const { bubbles, poppedBubbles, updateField, clearField } = useBubbleField(gameMode);
-  useRoundLifecycle(round, dispatch);
+  useRoundLifecycle(runningRound);
 
   const isCameraUnavailable = camera.status === 'denied' || camera.status === 'failed';
   useEffect(() => {

@@ -10,7 +10,8 @@ import { useRound } from './use-round';
 
 /** Shows the game until the round ends, then saves it and opens its summary. */
 export function RoundFlow({ initialRound }: { initialRound: Round }) {
-  const [round, dispatch] = useRound(initialRound);
+  const runningRound = useRound(initialRound);
+  const { round } = runningRound;
   const finishRound = useFinishRound();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
@@ -33,6 +34,6 @@ export function RoundFlow({ initialRound }: { initialRound: Round }) {
   return hasSaveFailed ? (
     <SaveFailureScreen onRetry={saveRound} />
   ) : (
-    <BubbleGame round={round} dispatch={dispatch} />
+    <BubbleGame runningRound={runningRound} />
   );
 }

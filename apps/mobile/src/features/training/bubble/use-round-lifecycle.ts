@@ -1,15 +1,16 @@
-import { getRemainingSec, type Round, type RoundAction } from '@fitness/domain/bubble';
+import { getRemainingSec } from '@fitness/domain/bubble';
 import { useEffect } from 'react';
 
 import { useRecordHeartRate } from '@/components/heart-rate';
 import { useActiveAudio, useLeaveGuard, usePauseOnInterruption } from '@/components/hud';
 import { useKeepScreenAwake } from '@/services/device-hooks';
 import { useServices } from '@/services/services-context';
+import type { RunningRound } from './use-round';
 
 const FINAL_BEEP_COUNT = 3;
 
 /** Ties a round to the screen lock, the audio, the heart-rate monitor and the back button. */
-export function useRoundLifecycle(round: Round, dispatch: (action: RoundAction) => void): void {
+export function useRoundLifecycle({ round, dispatch, getTimestampMs }: RunningRound): void {
   const { audio } = useServices();
   const { phase, sessionId, startedAtMs } = round;
 
@@ -17,7 +18,7 @@ export function useRoundLifecycle(round: Round, dispatch: (action: RoundAction) 
   useActiveAudio();
   usePauseOnInterruption(() => dispatch({ type: 'pause' }));
   useRecordHeartRate(
-    phase === 'playing' && startedAtMs !== null ? { sessionId, startedAtMs } : null,
+    phase === 'playing' && startedAtMs !== null ? { sessionId, startedAtMs, getTimestampMs } : null,
   );
   useLeaveGuard({
     isEnabled: startedAtMs !== null && phase !== 'ended',

@@ -101,7 +101,9 @@ export function OutdoorProvider({ children }: { children: ReactNode }) {
 
   return (
     <OutdoorContext value={value}>
-      {recordingActivity && <HeartRateRecording target={recordingActivity} />}
+      {recordingActivity && (
+        <HeartRateRecording target={{ ...recordingActivity, getTimestampMs: Date.now }} />
+      )}
       {children}
     </OutdoorContext>
   );

@@ -7,6 +7,8 @@ import {
 } from '@fitness/domain/session-engine';
 
 import type { LocalStore } from '@/data/store/local-store';
+import { openSessionClock } from '@/features/training/session-clock';
+import type { Clock } from '@/services/clock';
 import { createEmitter } from '@/utilities/emitter';
 
 export const TICK_INTERVAL_MS = 100;
@@ -22,10 +24,15 @@ export type SessionRunner = NonNullable<ReturnType<typeof openSessionRunner>>;
  * Connects the session in progress to the clock and the database, or returns null if there is none.
  * A session that was interrupted opens paused as of its last event, so the gap is not active time.
  */
-export function openSessionRunner(store: LocalStore, getTimestampMs: () => number) {
+export function openSessionRunner(store: LocalStore, clock: Clock) {
   const storedState = store.sessionLog.replaySessionLog();
   if (storedState === null) return null;
 
+  const { getTimestampMs, saveCheckpoint } = openSessionClock(store, clock, {
+    kind: 'workout',
+    sessionId: storedState.plan.sessionId,
+    latestTimestampMs: storedState.clockMs,
+  });
   const pauseEvent: SessionEvent = { type: 'pause', timestampMs: storedState.clockMs };
   const viewChanges = createEmitter<ViewChange>();
   const saveFailures = createEmitter<unknown>();
@@ -38,7 +45,10 @@ export function openSessionRunner(store: LocalStore, getTimestampMs: () => numbe
   function saveEvent(event: SessionEvent): void {
     unsavedEvents.push(event);
     try {
-      store.sessionLog.appendSessionEvents(unsavedEvents);
+      store.runTransaction(() => {
+        store.sessionLog.appendSessionEvents(unsavedEvents);
+        saveCheckpoint();
+      });
       unsavedEvents = [];
       isSaveFailing = false;
     } catch (error) {
@@ -62,6 +72,7 @@ export function openSessionRunner(store: LocalStore, getTimestampMs: () => numbe
   return {
     plan: state.plan,
     dispatch: dispatchAction,
+    getTimestampMs,
     getState: () => state,
     /** The result keeps its identity until something that the user can see has changed. */
     getView: () => view,

@@ -5,6 +5,7 @@ import { hasEnded } from '@fitness/domain/session-engine';
 
 import { SaveFailureScreen } from '@/components/hud';
 import { useAccount } from '@/data/account/account-context';
+import { useServices } from '@/services/services-context';
 import { navigateBack } from '@/ui/navigate-back';
 import { ActiveSession } from './active-session';
 import { openSessionRunner, type SessionRunner } from './session-runner';
@@ -44,6 +45,7 @@ function SessionFlow({ runner }: { runner: SessionRunner }) {
 
 export function SessionScreen() {
   const { store } = useAccount();
-  const [runner] = useState(() => openSessionRunner(store, () => Date.now()));
+  const { clock } = useServices();
+  const [runner] = useState(() => openSessionRunner(store, clock));
   return runner ? <SessionFlow runner={runner} /> : <Redirect href="/" />;
 }

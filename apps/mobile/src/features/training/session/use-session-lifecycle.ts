@@ -26,7 +26,7 @@ export function useSessionLifecycle(runner: SessionRunner): SessionView {
   usePauseOnInterruption(() => runner.dispatch({ type: 'pause' }));
   useRecordHeartRate(
     status === 'running' && startedAtMs !== null
-      ? { sessionId: runner.plan.sessionId, startedAtMs }
+      ? { sessionId: runner.plan.sessionId, startedAtMs, getTimestampMs: runner.getTimestampMs }
       : null,
   );
   useLeaveGuard({

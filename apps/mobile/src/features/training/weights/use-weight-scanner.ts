@@ -41,7 +41,7 @@ export function useWeightScanner(load: Load | null, onLoadChange: (load: Load) =
     close: () => setState({ status: 'closed' }),
 
     handleCode(code: string) {
-      if (state.status === 'closed' || !acceptCode(code, Date.now())) return;
+      if (state.status === 'closed' || !acceptCode(code, performance.now())) return;
       const weightKg = parseWeightCode(code);
       haptics.play(weightKg === null ? 'warning' : 'success');
       if (weightKg === null) return setState({ status: 'invalid' });

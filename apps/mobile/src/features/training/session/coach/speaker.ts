@@ -18,7 +18,7 @@ export function createSpeaker(speech: Speech): (cue: SpokenCue) => void {
   let current: { priority: number; startTimeMs: number } | null = null;
 
   return (cue) => {
-    const utterance = { priority: PRIORITIES[cue.kind], startTimeMs: Date.now() };
+    const utterance = { priority: PRIORITIES[cue.kind], startTimeMs: performance.now() };
     const isBlocked =
       current !== null &&
       current.priority > utterance.priority &&

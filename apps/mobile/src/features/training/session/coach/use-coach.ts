@@ -37,7 +37,7 @@ export function useCoach(runner: SessionRunner) {
     if (cue?.sound) audio.playSound(cue.sound);
     if (cue?.haptic) haptics.play(cue.haptic);
 
-    const deviation = checkPace(change, Date.now());
+    const deviation = checkPace(change, runner.getTimestampMs());
     // A competitor sets their own pace.
     if (deviation && isMetronomeEnabled && runner.plan.competitionId === null) showHint(deviation);
   });
