@@ -1,4 +1,17 @@
-import type { Files, PickedFile, TextFile } from '@/services/files';
+import type { Files, PickedFile, StreamedFile, TextFile } from '@/services/files';
+
+export async function collectTextFile({
+  name,
+  mimeType,
+  writeContent,
+}: StreamedFile): Promise<TextFile> {
+  const decoder = new TextDecoder();
+  let text = '';
+  await writeContent((chunk) => {
+    text += decoder.decode(chunk, { stream: true });
+  });
+  return { name, mimeType, text };
+}
 
 /** Records what is shared or printed. The picker returns the file given to `setPickedFile`. */
 export function createFakeFiles() {
@@ -10,6 +23,7 @@ export function createFakeFiles() {
   const files: Files = {
     pickFile: async () => pickedFile,
     shareFile: async (file) => void sharedFiles.push(file),
+    shareStreamedFile: async (file) => void sharedFiles.push(await collectTextFile(file)),
     shareText: async (text) => void sharedTexts.push(text),
     printHtml: async (html) => void printedPages.push(html),
   };

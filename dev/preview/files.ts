@@ -1,5 +1,5 @@
-import type { PickedFile, TextFile } from '@/services/files';
-import { createFakeFiles } from '../fakes/files';
+import type { PickedFile, StreamedFile, TextFile } from '@/services/files';
+import { collectTextFile, createFakeFiles } from '../fakes/files';
 
 function pickFile(): Promise<PickedFile | null> {
   return new Promise((resolve) => {
@@ -26,13 +26,17 @@ function downloadFile({ name, mimeType, text }: TextFile): void {
 /** Picks files with the browser's picker, and downloads what the phone would share or print. */
 export function createPreviewFiles() {
   const fakeFiles = createFakeFiles();
+
+  async function shareFile(file: TextFile): Promise<void> {
+    await fakeFiles.shareFile(file);
+    downloadFile(file);
+  }
+
   return {
     ...fakeFiles,
     pickFile,
-    async shareFile(file: TextFile) {
-      await fakeFiles.shareFile(file);
-      downloadFile(file);
-    },
+    shareFile,
+    shareStreamedFile: async (file: StreamedFile) => shareFile(await collectTextFile(file)),
     async printHtml(html: string) {
       await fakeFiles.printHtml(html);
       downloadFile({ name: 'print.html', mimeType: 'text/html', text: html });

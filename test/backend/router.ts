@@ -50,7 +50,9 @@ export function createRouter() {
 
   async function sendRequest(request: HttpRequest): Promise<HttpResponse> {
     try {
-      return { statusCode: 200, bodyText: JSON.stringify(dispatchRequest(request)) };
+      const bodyText = JSON.stringify(dispatchRequest(request));
+      request.onBodyChunk?.(new TextEncoder().encode(bodyText));
+      return { statusCode: 200, bodyText: request.onBodyChunk ? '' : bodyText };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const { statusCode, errorCode, message } = error;

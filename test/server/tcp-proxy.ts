@@ -6,6 +6,8 @@ interface TcpProxy {
   url: string;
   /** Closes every connection and refuses new ones, as a stopped server does. */
   stop(): Promise<void>;
+  /** Keeps every connection open and forwards nothing, as a frozen server does. */
+  freeze(): void;
   resume(): Promise<void>;
 }
 
@@ -13,12 +15,14 @@ interface TcpProxy {
 export async function startTcpProxy(targetUrl: string, defaultPort = 5432): Promise<TcpProxy> {
   const { hostname, port: targetPort } = new URL(targetUrl);
   const sockets = new Set<Socket>();
+  let isFrozen = false;
 
   function pipeSocket(source: Socket, destination: Socket): void {
     sockets.add(source);
     source.on('error', () => destination.destroy());
     source.on('close', () => sockets.delete(source));
     source.pipe(destination);
+    if (isFrozen) source.pause();
   }
 
   const server = createServer((clientSocket) => {
@@ -39,7 +43,13 @@ export async function startTcpProxy(targetUrl: string, defaultPort = 5432): Prom
       for (const socket of sockets) socket.destroy();
       await once(server, 'close');
     },
+    freeze() {
+      isFrozen = true;
+      for (const socket of sockets) socket.pause();
+    },
     async resume() {
+      isFrozen = false;
+      for (const socket of sockets) socket.resume();
       if (!server.listening) await once(server.listen(port, '127.0.0.1'), 'listening');
     },
   };

@@ -13,7 +13,7 @@ export interface Job {
 export interface ServerFeature {
   registerRoutes(router: Router, context: ServerContext): void | Promise<void>;
   jobs?: readonly Job[];
-  /** Returns the feature's rows about `userId` for the account export, by section name. */
+  /** Returns the feature's rows about `userId` by section name. The export adds the synced tables. */
   exportUserData?(context: ServerContext, userId: string): Promise<Record<string, unknown[]>>;
   /** Runs in the transaction that deletes `userId`, for changes that no foreign key can make. */
   prepareUserDeletion?(context: ServerContext, userId: string): Promise<void>;

@@ -4,11 +4,26 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import type { Files } from '@/services/files';
+import { type Files, FileWriteError, type StreamedFile } from '@/services/files';
 
 /** iOS rejects when the user closes the print dialog. */
 function isPrintCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+}
+
+async function writeFile(file: File, writeContent: StreamedFile['writeContent']): Promise<void> {
+  const handle = file.open();
+  try {
+    await writeContent((chunk) => {
+      try {
+        handle.writeBytes(chunk);
+      } catch (cause) {
+        throw new FileWriteError(`cannot append ${chunk.length} bytes to ${file.name}`, { cause });
+      }
+    });
+  } finally {
+    handle.close();
+  }
 }
 
 export function createNativeFiles(): Files {
@@ -29,6 +44,17 @@ export function createNativeFiles(): Files {
       const file = new File(Paths.cache, name);
       file.create({ overwrite: true });
       file.write(text);
+      await shareAsync(file.uri, { mimeType });
+    },
+    async shareStreamedFile({ name, mimeType, writeContent }) {
+      const file = new File(Paths.cache, name);
+      file.create({ overwrite: true });
+      try {
+        await writeFile(file, writeContent);
+      } catch (error) {
+        file.delete();
+        throw error;
+      }
       await shareAsync(file.uri, { mimeType });
     },
     async shareText(text) {

@@ -5,6 +5,8 @@ export interface HttpRequest {
   headers: Record<string, string>;
   bodyText: string | undefined;
   signal: AbortSignal;
+  /** Receives the body of a successful JSON response as it arrives. `bodyText` is then empty. */
+  onBodyChunk?: (chunk: Uint8Array) => void;
 }
 
 export interface HttpResponse {

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -6,6 +8,8 @@ import type { Config } from '../config';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** How long after its statement timeout PostgreSQL has to report that timeout. */
+const RESPONSE_TIMEOUT_MARGIN_MS = 5000;
 
 /** The connection pool or a transaction. Every repository function takes one first. */
 export type Database = Kysely<Tables>;
@@ -34,9 +38,20 @@ export function createPool(config: Config, logger: Logger, options: pg.PoolConfi
   return pool;
 }
 
+/** A frozen PostgreSQL enforces no statement timeout and keeps its connections open. */
+function createSocket({ DATABASE_STATEMENT_TIMEOUT_MS: statementTimeoutMs }: Config): Socket {
+  const socket = new Socket();
+  if (statementTimeoutMs === 0) return socket;
+  return socket.setTimeout(statementTimeoutMs + RESPONSE_TIMEOUT_MARGIN_MS, () => socket.destroy());
+}
+
 export function createDatabase(config: Config, logger: Logger): Database {
+  const pool = createPool(config, logger, {
+    types: typeParsers,
+    stream: () => createSocket(config),
+  });
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(config, logger, { types: typeParsers }) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

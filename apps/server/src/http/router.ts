@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import {
   type Endpoint,
   type EndpointRequest,
@@ -17,9 +19,10 @@ type Caller<Definition extends Endpoint> = Definition extends { isPublic: true }
   ? { clientAddress: string }
   : { userId: string };
 
+/** A handler can stream a large response as JSON text, which is sent without validation. */
 type Handler<Definition extends Endpoint> = (
   request: EndpointRequest<Definition> & Caller<Definition>,
-) => Promise<EndpointResponse<Definition>>;
+) => Promise<EndpointResponse<Definition> | Readable>;
 
 export interface Router {
   /** Registers `endpoint` with authentication, validation and its OpenAPI description. */
@@ -64,7 +67,8 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
         bodyLimit: options.maxBodyBytes,
         // This runs after the rate limit and before the body is read.
         preParsing: endpoint.isPublic ? [] : [authenticateRequest],
-        handler(request) {
+        handler(request, reply) {
+          reply.type('application/json; charset=utf-8');
           const { params, query, body } = request;
           const caller = endpoint.isPublic
             ? { clientAddress: normalizeIP(request.ip) }

@@ -11,7 +11,6 @@ const accountExportSchema = z.object({
   /** The user's records by section name, such as `sessions`. */
   sections: z.record(z.string(), z.array(z.unknown())),
 });
-export type AccountExport = z.infer<typeof accountExportSchema>;
 
 export const exportAccountEndpoint = defineEndpoint({
   method: 'GET',

@@ -8,6 +8,7 @@ import { refreshTokensEndpoint, type TokenPair } from '@fitness/domain/auth';
 
 import type { Transport } from '@/services/transport';
 import { callEndpoint, type RequestOptions } from './call-endpoint';
+import { downloadEndpoint } from './download-endpoint';
 
 /** The tokens of one sign-in. */
 export interface TokenStore {
@@ -24,6 +25,8 @@ export interface ApiClient {
     input: EndpointInput<Definition>,
     options?: RequestOptions,
   ): Promise<EndpointResponse<Definition>>;
+  /** Like `call`, for a response of any size from an endpoint without input. */
+  download(endpoint: Endpoint, writeChunk: (chunk: Uint8Array) => void): Promise<void>;
   getAccessToken(): string;
   /** Concurrent calls share one request. */
   refreshTokens(): Promise<void>;
@@ -55,20 +58,26 @@ export function createApiClient(transport: Transport, tokenStore: TokenStore): A
     return pendingRefresh;
   }
 
+  async function sendWithToken<Result>(send: (accessToken: string) => Promise<Result>) {
+    const accessToken = getAccessToken();
+    try {
+      return await send(accessToken);
+    } catch (error) {
+      if (!isUnauthorized(error)) throw error;
+      if (getAccessToken() === accessToken) await refreshTokens();
+      return send(getAccessToken());
+    }
+  }
+
   return {
-    async call(endpoint, input, options) {
-      const accessToken = getAccessToken();
-      try {
-        return await callEndpoint(transport, endpoint, input, { ...options, accessToken });
-      } catch (error) {
-        if (!isUnauthorized(error)) throw error;
-        if (getAccessToken() === accessToken) await refreshTokens();
-        return callEndpoint(transport, endpoint, input, {
-          ...options,
-          accessToken: getAccessToken(),
-        });
-      }
-    },
+    call: (endpoint, input, options) =>
+      sendWithToken((accessToken) =>
+        callEndpoint(transport, endpoint, input, { ...options, accessToken }),
+      ),
+    download: (endpoint, writeChunk) =>
+      sendWithToken((accessToken) =>
+        downloadEndpoint(transport, endpoint, accessToken, writeChunk),
+      ),
     getAccessToken,
     refreshTokens,
   };

@@ -91,6 +91,34 @@ describe('export', () => {
     });
   });
 
+  test.each([
+    ['many small', 450, ''],
+    ['few large', 5, 'é'.repeat(100_000)],
+  ])('holds each of %s records once', async (_, recordCount, name) => {
+    const user = await server.createUser();
+    const bookmarks = Array.from({ length: recordCount }, () => ({ ...buildBookmark(), name }));
+    await server.database
+      .insertInto('bookmarks')
+      .values(
+        bookmarks.map((document) => ({ userId: user.id, id: document.id, revision: 1, document })),
+      )
+      .execute();
+
+    const { sections } = await user.call(exportAccountEndpoint);
+
+    expect(sections.bookmarks).toEqual(
+      bookmarks.toSorted((first, second) => first.id.localeCompare(second.id)),
+    );
+  });
+
+  test('omits deleted records', async () => {
+    const user = await server.createUser();
+    const bookmark = await user.saveRecord('bookmarks', buildBookmark());
+    await user.deleteRecord('bookmarks', bookmark.id);
+
+    expect((await user.call(exportAccountEndpoint)).sections.bookmarks).toEqual([]);
+  });
+
   test("does not hold a friend's email address", async () => {
     const { user, friend } = await createActiveUser();
 

@@ -1,7 +1,8 @@
 import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
 
 import type { ServerFeature } from '../../feature';
-import { deleteAccount, exportAccount } from './service';
+import { exportAccount } from './export';
+import { deleteAccount } from './service';
 
 /** Creates the feature that exports and deletes what `features` store about a user. */
 export function createAccountFeature(features: readonly ServerFeature[]): ServerFeature {

@@ -1,4 +1,4 @@
-import { ApiError, type EndpointRequest } from '@fitness/domain/api';
+import type { EndpointRequest } from '@fitness/domain/api';
 import { idSchema, normalizeSearchText } from '@fitness/domain/common';
 import type {
   Competition,
@@ -9,7 +9,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connection';
-import { createPage, type Page } from '../../database/page';
+import { createPage, formatCursor, type Page, parseCursor } from '../../database/page';
 import { selectFriendIds } from '../friends';
 import { convertRowToCompetition, selectVisibleCompetitions } from './repository';
 import { isCompetitionOpenAt } from './visibility';
@@ -18,8 +18,10 @@ type ListQuery = EndpointRequest<typeof listCompetitionsEndpoint>['query'];
 
 /** Later than any `endsAt`. */
 const MIRROR_DATE = new Date('2200-01-01T00:00:00Z');
-const CURSOR_SEPARATOR = '_';
-const cursorSchema = z.tuple([z.iso.datetime().refine((text) => text >= '1970'), idSchema]);
+const cursorSchema = z.tuple([
+  z.iso.datetime({ precision: 3 }).refine((text) => text >= '1970'),
+  idSchema,
+]);
 
 const OWN_RANK = sql<number | null>`case when own.sort_value is not null then (
   select count(*) + 1 from competition_participants as other
@@ -56,12 +58,6 @@ function getSortKey(scope: CompetitionScope, now: Date): RawBuilder<Date> {
     then competitions.ends_at else ${mirror} + (${mirror} - competitions.ends_at) end`;
 }
 
-function parseCursor(cursor: string): [sortKey: string, competitionId: string] {
-  const result = cursorSchema.safeParse(cursor.split(CURSOR_SEPARATOR));
-  if (!result.success) throw new ApiError(400, 'invalid_request', 'query.cursor is malformed');
-  return result.data;
-}
-
 export async function listCompetitions(
   database: Database,
   userId: string,
@@ -78,7 +74,7 @@ export async function listCompetitions(
     query = query.where('searchText', 'like', `%${escapedText}%`);
   }
   if (cursor) {
-    const [lastSortKey, lastId] = parseCursor(cursor);
+    const [lastSortKey, lastId] = parseCursor(cursor, cursorSchema);
     query = query.where(sql<boolean>`(${sortKey}, competitions.id) > (${lastSortKey}, ${lastId})`);
   }
 
@@ -87,10 +83,8 @@ export async function listCompetitions(
     .orderBy('competitions.id')
     .limit(limit + 1)
     .execute();
-  const { items, nextCursor } = createPage(
-    rows,
-    limit,
-    (lastRow) => lastRow.sortKey.toISOString() + CURSOR_SEPARATOR + lastRow.id,
+  const { items, nextCursor } = createPage(rows, limit, (lastRow) =>
+    formatCursor([lastRow.sortKey.toISOString(), lastRow.id]),
   );
   return {
     items: items.map((row) => ({ ...convertRowToCompetition(row, now), ownRank: row.ownRank })),

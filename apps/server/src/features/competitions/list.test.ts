@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { EndpointInput } from '@fitness/domain/api';
 import {
   cancelCompetitionEndpoint,
@@ -120,4 +122,19 @@ test('Public leaves out the competitions of a blocked user', async () => {
   await viewer.call(blockUserEndpoint, { params: { id: owner.id } });
 
   expect(await listTitles(viewer, { scope: 'public' })).toEqual([]);
+});
+
+test.each([
+  ['130 fractional digits', `2026-03-04T10:00:00.${'1'.repeat(130)}Z_${randomUUID()}`],
+  ['the year 0', `0000-03-04T10:00:00.000Z_${randomUUID()}`],
+  ['30 February', `2026-02-30T10:00:00.000Z_${randomUUID()}`],
+  ['no id', '2026-03-04T10:00:00.000Z'],
+])('a cursor with %s gets 400', async (_, cursor) => {
+  const user = await server.createUser();
+
+  const response = await user.send(listCompetitionsEndpoint, {
+    query: { scope: 'public', cursor },
+  });
+
+  expect(response.statusCode).toBe(400);
 });

@@ -12,7 +12,7 @@ import {
 import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
-import { createPage } from '../../database/page';
+import { createPage, formatCursor, parseCursor } from '../../database/page';
 import { lockUser } from '../sync';
 import { type EventCursor, findEvent, listEvents } from './queries';
 import {
@@ -24,14 +24,9 @@ import {
   updateEvent,
 } from './repository';
 
-const CURSOR_SEPARATOR = '_';
-const cursorPartsSchema = z.tuple([calendarDateSchema, z.string(), idSchema]);
-
-function parseCursor(cursor: string): EventCursor {
-  const { data } = cursorPartsSchema.safeParse(cursor.split(CURSOR_SEPARATOR));
-  if (!data) throw new ApiError(400, 'invalid_request', 'body.cursor is not a nextCursor value');
-  return { date: data[0], startTime: data[1], id: data[2] };
-}
+const cursorSchema = z
+  .tuple([calendarDateSchema, z.string(), idSchema])
+  .transform(([date, startTime, id]): EventCursor => ({ date, startTime, id }));
 
 function createConflictError(errorCode: EventErrorCode, message: string): ApiError {
   return new ApiError(409, errorCode, message);
@@ -67,10 +62,10 @@ export async function searchEvents(
   userId: string,
   { cursor, limit, ...filter }: EndpointRequest<typeof searchEventsEndpoint>['body'],
 ) {
-  const after = cursor === undefined ? null : parseCursor(cursor);
+  const after = cursor === undefined ? null : parseCursor(cursor, cursorSchema);
   const events = await listEvents(database, userId, filter, { after, limit: limit + 1 });
   return createPage(events, limit, ({ date, startTime, id }) =>
-    [date, startTime ?? '', id].join(CURSOR_SEPARATOR),
+    formatCursor([date, startTime ?? '', id]),
   );
 }
 

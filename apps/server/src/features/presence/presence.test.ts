@@ -48,6 +48,19 @@ describe('the threshold', () => {
     expect(await listMarkers()).toEqual([]);
   });
 
+  it.each([
+    ['a +tag', ['same@example.test', 'same+1@example.test', 'same+a+b@example.test']],
+    ["Gmail's dots and domain", ['same@gmail.com', 's.ame@gmail.com', 'same@googlemail.com']],
+  ])('counts addresses that differ by %s as one person', async (_, emails) => {
+    for (const email of emails) {
+      const user = await createSharingUser();
+      await server.database.updateTable('users').set({ email }).where('id', '=', user.id).execute();
+      await reportCell(user);
+    }
+
+    expect(await listTallies()).toMatchObject([{ pointCount: 1 }]);
+  });
+
   it('shows the cell for three people, with no other detail', async () => {
     await reportAsNewUsers(3);
 

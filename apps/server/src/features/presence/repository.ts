@@ -3,7 +3,17 @@ import { getFirstPresenceDay, MIN_PRESENCE_GROUP_SIZE } from '@fitness/domain/pr
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { createUnauthorizedError } from '../../security/access-tokens';
 import type { PresenceTallyRow } from './tables';
+
+export async function getUserEmail(database: Database, userId: string): Promise<string> {
+  const { email } = await database
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createUnauthorizedError(`user ${userId} is deleted`));
+  return email;
+}
 
 /** Serialises the writers of `presence_tallies` until the end of `transaction`. */
 export async function lockTallies(transaction: Database): Promise<void> {

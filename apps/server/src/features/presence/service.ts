@@ -13,9 +13,11 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { computeHmac } from '../../security/hash';
 import { findRecord } from '../sync';
+import { getMailbox } from './mailbox';
 import {
   deleteContributorsBefore,
   deleteUnusableTallies,
+  getUserEmail,
   insertContributor,
   listHashNeighbours,
   lockTallies,
@@ -53,7 +55,7 @@ async function incrementTally(transaction: Database, day: string, point: Presenc
   await rewriteTallies(transaction, tallies.slice(startIndex, startIndex + REWRITTEN_TALLY_COUNT));
 }
 
-/** Counts the user's first point of the day. The result does not tell whether this was it. */
+/** Counts the first point of the day from the user's mailbox. The result does not tell whether this was it. */
 export async function reportPresence(
   { database, clock, config }: ServerContext,
   userId: string,
@@ -66,7 +68,8 @@ export async function reportPresence(
   }
 
   const day = getPresenceDay(clock.now().getTime());
-  const contributorHash = computeHmac(config.TOKEN_SECRET, 'presence-contributor', userId, day);
+  const mailbox = getMailbox(await getUserEmail(database, userId));
+  const contributorHash = computeHmac(config.TOKEN_SECRET, 'presence-contributor', mailbox, day);
   await database.transaction().execute(async (transaction) => {
     if (await insertContributor(transaction, day, contributorHash)) {
       await incrementTally(transaction, day, { cell: snapToPresenceCell(cell), sport });

@@ -7,7 +7,7 @@ export interface PresenceTallyRow extends PresenceTally {
 }
 
 export interface PresenceTables {
-  /** Who has contributed on a day, as an HMAC of user and day. It holds no cell. */
+  /** Who has contributed on a day, as an HMAC of mailbox and day. It holds no cell. */
   presenceContributors: { day: string; contributorHash: string };
   presenceTallies: PresenceTallyRow;
 }

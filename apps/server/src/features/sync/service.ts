@@ -1,6 +1,5 @@
 import { ApiError } from '@fitness/domain/api';
 import {
-  SYNC_TABLES,
   type SyncChange,
   type SyncRecord,
   type SyncRejection,
@@ -12,13 +11,7 @@ import {
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { isInvalidDataError } from '../../database/errors';
-import {
-  findRecord,
-  listChanges,
-  listRecords,
-  reserveRevisions,
-  upsertRecords,
-} from './repository';
+import { findRecord, listChanges, reserveRevisions, upsertRecords } from './repository';
 
 /** A pull page ends at this size, unless its first record alone is larger. */
 const MAX_PULL_PAGE_BYTES = 128 * 1024;
@@ -133,11 +126,4 @@ export async function getRecord<Table extends SyncTable>(
   const record = await findRecord(database, table, userId, recordId);
   if (!record) throw new ApiError(404, 'not_found', `${table} has no record with id ${recordId}`);
   return record;
-}
-
-export async function exportRecords({ database }: ServerContext, userId: string) {
-  const recordsByTable: Record<string, unknown[]> = {};
-  for (const table of SYNC_TABLES)
-    recordsByTable[table] = await listRecords(database, table, userId);
-  return recordsByTable;
 }

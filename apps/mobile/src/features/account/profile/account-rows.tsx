@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { ActivityIndicator } from 'react-native';
 
-import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
+import { deleteAccountEndpoint } from '@fitness/domain/account';
 
 import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator } from '@/data/auth/auth-context';
@@ -14,41 +13,10 @@ import { formatCount } from '@/ui/format';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
+import { ExportRow } from './export-row';
 import { useSyncStatus } from './use-sync-status';
 
-const EXPORT_TIMEOUT_MS = 120_000;
 const BUSY_INDICATOR = <ActivityIndicator aria-hidden color={colors.textMuted} />;
-
-function ExportRow() {
-  const { api, sync } = useAccount();
-  const { files } = useServices();
-  const showToast = useShowToast();
-  const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      await sync.syncNow();
-      const accountExport = await api.call(
-        exportAccountEndpoint,
-        {},
-        { timeoutMs: EXPORT_TIMEOUT_MS },
-      );
-      await files.shareFile({
-        name: 'fitness-data.json',
-        mimeType: 'application/json',
-        text: JSON.stringify(accountExport),
-      });
-    },
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
-  });
-  return (
-    <ListRow
-      icon={Download}
-      title="Export my data"
-      subtitle="Everything we store, in one file"
-      trailing={isPending ? BUSY_INDICATOR : undefined}
-      onPress={() => !isPending && mutate()}
-    />
-  );
-}
 
 function SignOutRow() {
   const authenticator = useAuthenticator();
