@@ -31,6 +31,9 @@ const configSchema = z.object({
   MAX_SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(100),
   MAX_SIGN_IN_CODES_PER_EMAIL_PER_HOUR: countSchema.default(5),
   MAX_SIGN_IN_CODES_PER_EMAIL_PER_DAY: countSchema.default(15),
+  MAX_PUBLICATIONS_PER_USER_PER_DAY: countSchema.default(100),
+  MAX_SHARED_WORKOUTS_PER_USER: countSchema.default(500),
+  MAX_STORAGE_MB_PER_USER: countSchema.default(5000),
 });
 
 /** The server's settings. docs/operations.md describes each. */

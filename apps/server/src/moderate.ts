@@ -8,26 +8,32 @@ import {
   listOpenReports,
   restoreReportedContent,
 } from './features/reports/moderation';
+import { listSuspensions, reinstateAuthor, suspendAuthor } from './features/reports/suspension';
 
-const USAGE = 'usage: moderate list | hide REPORT_ID | dismiss REPORT_ID | restore REPORT_ID';
+const USAGE = `usage: moderate list | hide REPORT_ID | dismiss REPORT_ID | restore REPORT_ID
+       moderate suspensions | suspend USER_ID | reinstate USER_ID`;
+
+const LISTINGS = { list: listOpenReports, suspensions: listSuspensions };
 
 const ACTIONS = {
   hide: hideReportedContent,
   dismiss: dismissReport,
   restore: restoreReportedContent,
+  suspend: suspendAuthor,
+  reinstate: reinstateAuthor,
 };
 
 const commandSchema = z.union([
-  z.tuple([z.literal('list')]),
-  z.tuple([z.enum(['hide', 'dismiss', 'restore']), z.uuid()]),
+  z.tuple([z.enum(['list', 'suspensions'])]),
+  z.tuple([z.enum(['hide', 'dismiss', 'restore', 'suspend', 'reinstate']), z.uuid()]),
 ]);
 
 async function runCommand(context: ServerContext, commandArguments: string[]): Promise<void> {
   const command = commandSchema.safeParse(commandArguments).data;
   if (!command) throw new Error(USAGE);
-  if (command[0] === 'list') {
+  if (command.length === 1) {
     // JSON escapes the control characters in users' text.
-    for (const report of await listOpenReports(context)) console.log(JSON.stringify(report));
+    for (const row of await LISTINGS[command[0]](context)) console.log(JSON.stringify(row));
     return;
   }
   await ACTIONS[command[0]](context, command[1]);

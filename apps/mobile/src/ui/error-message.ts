@@ -1,4 +1,4 @@
-import { ApiError, type CommonErrorCode } from '@fitness/domain/api';
+import { ApiError, type CommonErrorCode, type PublicationErrorCode } from '@fitness/domain/api';
 
 import { NetworkError } from '@/data/api/network-error';
 
@@ -15,6 +15,15 @@ const COMMON_MESSAGES: Record<CommonErrorCode, string> = {
   internal_error: 'The server had a problem. Try again soon.',
 };
 
+export const PUBLICATION_MESSAGES: Record<PublicationErrorCode, string> = {
+  account_suspended:
+    'A moderator has turned off sharing for your account. Your own training is not affected.',
+  abusive_language: 'This has a word that others may find offensive. Reword it, then try again.',
+  publication_rate_exceeded: 'You have shared a lot today. Try again tomorrow.',
+  shared_workout_limit_reached:
+    'You have reached the limit of shared workouts. Stop sharing one, then try again.',
+};
+
 /** Returns the text that users see for `error`. `messagesByCode` adds or replaces error codes. */
 export function getErrorMessage(
   error: unknown,
@@ -23,6 +32,10 @@ export function getErrorMessage(
   if (error instanceof NetworkError)
     return 'The server could not be reached. Check your connection.';
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
-  const messages: Partial<Record<string, string>> = { ...COMMON_MESSAGES, ...messagesByCode };
+  const messages: Partial<Record<string, string>> = {
+    ...COMMON_MESSAGES,
+    ...PUBLICATION_MESSAGES,
+    ...messagesByCode,
+  };
   return messages[error.errorCode] ?? FALLBACK_MESSAGE;
 }

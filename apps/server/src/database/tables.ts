@@ -3,6 +3,7 @@ import type { AuthTables } from '../features/auth/tables';
 import type { CompetitionsTables } from '../features/competitions/tables';
 import type { EventsTables } from '../features/events/tables';
 import type { FriendsTables } from '../features/friends/tables';
+import type { LimitsTables } from '../features/limits/tables';
 import type { MapTables } from '../features/map/tables';
 import type { PresenceTables } from '../features/presence/tables';
 import type { ReportsTables } from '../features/reports/tables';
@@ -16,6 +17,7 @@ export type Tables = AnalysisTables &
   CompetitionsTables &
   EventsTables &
   FriendsTables &
+  LimitsTables &
   MapTables &
   PresenceTables &
   RateLimitTables &

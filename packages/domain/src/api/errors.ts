@@ -14,6 +14,15 @@ export type CommonErrorCode =
   | 'service_unavailable'
   | 'internal_error';
 
+/** The reasons why the server does not show a user's workout, competition or event to others. */
+export const publicationErrorCodeSchema = z.enum([
+  'account_suspended',
+  'abusive_language',
+  'publication_rate_exceeded',
+  'shared_workout_limit_reached',
+]);
+export type PublicationErrorCode = z.infer<typeof publicationErrorCodeSchema>;
+
 /** An error response. Server code throws it, and the API client throws it again on the phone. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';

@@ -8,3 +8,4 @@ export * from './search-workouts';
 export * from './starter-workouts';
 export * from './summarize-workout';
 export * from './workout';
+export * from './workout-texts';

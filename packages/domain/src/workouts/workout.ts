@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { publicationErrorCodeSchema } from '../api/errors';
 import {
   createIntegerSchema,
   createTextSchema,
@@ -171,6 +172,8 @@ export const workoutDefinitionSchema = definitionFieldsSchema.superRefine(checkF
 export const workoutSchema = workoutDefinitionSchema.safeExtend({
   id: idSchema,
   isPublic: z.boolean(),
+  /** Why the server last set `isPublic` to false. */
+  shareRejection: publicationErrorCodeSchema.optional(),
   source: z.enum(['created', 'imported', 'copied']),
   updatedAt: timestampSchema,
 });

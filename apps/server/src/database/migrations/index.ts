@@ -9,6 +9,7 @@ import { presenceMigration } from './0008-presence';
 import { mapMigration } from './0009-map';
 import { analysisMigration } from './0010-analysis';
 import { competitionSearchMigration } from './0011-competition-search';
+import { limitsMigration } from './0012-limits';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -23,4 +24,5 @@ export const MIGRATIONS = {
   '0009-map': mapMigration,
   '0010-analysis': analysisMigration,
   '0011-competition-search': competitionSearchMigration,
+  '0012-limits': limitsMigration,
 };

@@ -7,8 +7,10 @@ import {
   resolveCompetitionSave,
   type saveCompetitionEndpoint,
 } from '@fitness/domain/competitions';
+import { listWorkoutTexts } from '@fitness/domain/workouts';
 
 import type { ServerContext } from '../../context';
+import { authorizePublication } from '../limits';
 import { lockUser } from '../sync';
 import { assertOwner, getCompetitionWithRank, getVisibleCompetition } from './access';
 import { type ParticipantKey, upsertJoinedParticipant } from './participant-repository';
@@ -62,6 +64,15 @@ export function saveCompetition(
     else await assertBelowLimit(context, userId);
 
     const competition = resolveCompetitionSave(existing, request, now.getTime());
+    if (!request.isDraft) {
+      await authorizePublication(context, userId, {
+        texts: [
+          competition.title,
+          ...(competition.workout ? listWorkoutTexts(competition.workout) : []),
+        ],
+        isNew: !existing || existing.state === 'draft',
+      });
+    }
     if (!(await upsertCompetition(database, { competitionId, ownerId: userId }, competition))) {
       throw createCompetitionNotFoundError(competitionId);
     }

@@ -16,7 +16,7 @@ export function isCompetitionVisibleTo(userId: UserIdOperand): RawBuilder<boolea
     competitions.owner_id is not distinct from ${userId}
     or competitions.state <> 'draft'
       and (${isOpenToUser} or ${isInvitedOrJoined})
-      and ${isNotHidden('competition', 'competitions.id')}
+      and ${isNotHidden('competition')}
   )`;
 }
 

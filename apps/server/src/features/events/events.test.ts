@@ -21,7 +21,9 @@ import { setUpTestServer } from '../../../../../test/server/test-server';
 
 const TODAY = '2026-03-04';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({
+  environment: { MAX_PUBLICATIONS_PER_USER_PER_DAY: '1000' },
+});
 const organiser = await server.createUser({ displayName: 'Running club' });
 const runner = await server.createUser();
 

@@ -23,9 +23,7 @@ function isJoinedBy(userId: string) {
 export function selectVisibleEvents(database: Database, userId: string) {
   return database
     .selectFrom('events')
-    .where((row) =>
-      row.or([row('events.organiserId', '=', userId), isNotHidden('event', 'events.id')]),
-    )
+    .where((row) => row.or([row('events.organiserId', '=', userId), isNotHidden('event')]))
     .where((row) => row.not(isBlockedBetween(userId, row.ref('events.organiserId'))));
 }
 

@@ -13,6 +13,7 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../../context';
 import { createPage, formatCursor, parseCursor } from '../../database/page';
+import { authorizePublication } from '../limits';
 import { lockUser } from '../sync';
 import { type EventCursor, findEvent, listEvents } from './queries';
 import {
@@ -97,8 +98,13 @@ export async function saveEvent(
     if (input.date < getToday(context)) {
       throw createConflictError('event_date_in_past', `body.date ${input.date} has passed`);
     }
+    const transactionContext = { ...context, database: transaction };
+    await authorizePublication(transactionContext, userId, {
+      texts: [input.title, input.description],
+      isNew: !event,
+    });
     if (event) await updateEvent(transaction, eventId, input);
-    else await createEvent({ ...context, database: transaction }, userId, eventId, input);
+    else await createEvent(transactionContext, userId, eventId, input);
   });
   return getEvent(context, userId, eventId);
 }

@@ -1,7 +1,9 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
-/** Shown for a user whose profile has not been synced yet. */
-const DEFAULT_DISPLAY_NAME = 'Athlete';
+import { isNotSuspended } from '../reports';
+
+/** Shown for a user who is suspended, or whose profile has not been synced yet. */
+export const DEFAULT_DISPLAY_NAME = 'Athlete';
 
 /** A user id, or an SQL expression that yields one. */
 export type UserIdOperand = string | Expression<string | null>;
@@ -30,7 +32,10 @@ export function selectFriendIds(userId: string): RawBuilder<string> {
 export function selectDisplayName(userIdColumn: string): RawBuilder<string> {
   const userId = sql.ref(userIdColumn);
   return sql<string>`coalesce(
-    (select document ->> 'displayName' from profiles where profiles.user_id = ${userId} and profiles.id = ${userId}),
+    (
+      select document ->> 'displayName' from profiles
+      where profiles.user_id = ${userId} and profiles.id = ${userId} and ${isNotSuspended('profiles.userId')}
+    ),
     ${sql.lit(DEFAULT_DISPLAY_NAME)}
   )`;
 }

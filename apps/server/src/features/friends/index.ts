@@ -1,4 +1,5 @@
 export {
+  DEFAULT_DISPLAY_NAME,
   isBlockedBetween,
   selectDisplayName,
   selectFriendIds,

@@ -3,6 +3,7 @@ import { reportContentEndpoint } from '@fitness/domain/reports';
 import type { ServerFeature } from '../../feature';
 import { listReportsByReporter } from './repository';
 import { reportContent } from './service';
+import { hideContentIfSuspended } from './suspension';
 
 export const reportsFeature: ServerFeature = {
   registerRoutes(router, context) {
@@ -14,4 +15,5 @@ export const reportsFeature: ServerFeature = {
   exportUserData: async ({ database }, userId) => ({
     reports: await listReportsByReporter(database, userId),
   }),
+  prepareUserDeletion: hideContentIfSuspended,
 };

@@ -1,1 +1,2 @@
-export { isNotHidden } from './visibility';
+export { isSuspended } from './suspension';
+export { isNotHidden, isNotSuspended } from './visibility';

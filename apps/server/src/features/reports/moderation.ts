@@ -34,6 +34,7 @@ export function listOpenReports({ database }: ServerContext) {
       'createdAt',
       'contentType',
       'contentId',
+      'authorId',
       contentText.as('contentText'),
       'reason',
       'note',

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { deleteAccountEndpoint } from '@fitness/domain/account';
 import { getCompetitionEndpoint } from '@fitness/domain/competitions';
 import { getEventEndpoint, saveEventEndpoint } from '@fitness/domain/events';
+import { listFriendsEndpoint } from '@fitness/domain/friends';
 import { type ContentType, type Report, reportContentEndpoint } from '@fitness/domain/reports';
 import { getSharedWorkoutEndpoint } from '@fitness/domain/workouts';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -9,6 +11,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { buildWorkout } from '../../../../../test/factories';
 import { buildEventInput } from '../../../../../test/event-factories';
 import { saveTestCompetition } from '../../../../../test/server/competitions';
+import { makeFriends } from '../../../../../test/server/make-friends';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import type { TestUser } from '../../../../../test/server/test-user';
 import {
@@ -17,6 +20,7 @@ import {
   listOpenReports,
   restoreReportedContent,
 } from './moderation';
+import { reinstateAuthor, suspendAuthor } from './suspension';
 
 const TITLE = 'Buy pills';
 
@@ -95,6 +99,60 @@ describe.each(['workout', 'competition', 'event'] as const)('a reported %s', (co
     await restoreReportedContent(context, report.reportId);
 
     expect(await getReadStatus(report)).toBe(200);
+  });
+
+  test('is invisible while its author is suspended', async () => {
+    const report = await publishAndReport(contentType);
+
+    await suspendAuthor(context, author.id);
+
+    expect(await getReadStatus(report)).toBe(404);
+  });
+
+  test('stays invisible when its suspended author deletes their account', async () => {
+    const report = await publishAndReport(contentType);
+    await suspendAuthor(context, author.id);
+
+    await author.call(deleteAccountEndpoint);
+
+    expect(await getReadStatus(report)).toBe(404);
+  });
+
+  test('is visible again once its author is reinstated', async () => {
+    const report = await publishAndReport(contentType);
+    await suspendAuthor(context, author.id);
+
+    await reinstateAuthor(context, author.id);
+
+    expect(await getReadStatus(report)).toBe(200);
+  });
+});
+
+describe('suspension', () => {
+  test("hides the author's name", async () => {
+    await makeFriends(author, reporter);
+
+    await suspendAuthor(context, author.id);
+
+    expect((await reporter.call(listFriendsEndpoint)).friends).toMatchObject([
+      { displayName: 'Athlete' },
+    ]);
+  });
+
+  test('resolves the reports about the author', async () => {
+    await publishAndReport('workout');
+
+    await suspendAuthor(context, author.id);
+
+    expect(await listOpenReports(context)).toEqual([]);
+  });
+
+  test.each(['competition', 'event'])('rejects a new %s', async (contentType) => {
+    await suspendAuthor(context, author.id);
+
+    await expect(PUBLISHERS[contentType](randomUUID())).rejects.toMatchObject({
+      errorCode: 'account_suspended',
+    });
   });
 });
 

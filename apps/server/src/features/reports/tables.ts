@@ -13,6 +13,7 @@ export interface ReportsTables {
     createdAt: Date;
     resolvedAt: Date | null;
   };
+  suspensions: { userId: string; suspendedAt: Date };
   hiddenContent: {
     contentType: ContentType;
     contentId: string;

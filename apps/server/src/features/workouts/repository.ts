@@ -40,7 +40,7 @@ function selectVisible(
     .where((expression) =>
       expression.not(isBlockedBetween(viewerId, expression.ref('workouts.userId'))),
     )
-    .where(isNotHidden('workout', 'workouts.id', 'workouts.userId'))
+    .where(isNotHidden('workout'))
     .orderBy('shareNumber', 'desc')
     .$narrowType<{ workout: Workout; shareNumber: number }>();
 }

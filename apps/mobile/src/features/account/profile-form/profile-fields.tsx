@@ -1,5 +1,6 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 
+import { containsAbusiveLanguage } from '@fitness/domain/moderation';
 import {
   BODY_WEIGHT_KG_RANGE,
   DISPLAY_NAME_LENGTH_RANGE,
@@ -12,6 +13,9 @@ import { describeWeightRange, WeightField } from '@/ui/weight-field';
 export function DisplayNameField({ control }: { control: Control<Profile> }) {
   const { field, fieldState } = useController({ control, name: 'displayName' });
   const { min, max } = DISPLAY_NAME_LENGTH_RANGE;
+  const errorText = containsAbusiveLanguage(field.value)
+    ? 'Others may find this name offensive. Choose another.'
+    : `Use ${min} to ${max} characters.`;
   return (
     <TextField
       label="Display name"
@@ -20,7 +24,7 @@ export function DisplayNameField({ control }: { control: Control<Profile> }) {
       autoCapitalize="words"
       autoCorrect={false}
       value={field.value}
-      error={fieldState.error && `Use ${min} to ${max} characters.`}
+      error={fieldState.error && errorText}
       onChangeText={field.onChange}
     />
   );

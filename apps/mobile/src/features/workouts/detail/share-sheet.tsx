@@ -13,6 +13,7 @@ import { OfflineNotice } from '@/ui/error-state';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
+import { ShareRejectionNotice } from './share-rejection-notice';
 import { useSendWorkoutLink } from './use-workout-actions';
 
 /** Shares the user's own workout with the community, or stops sharing it. */
@@ -60,6 +61,7 @@ export function ShareSheet({ workout, onClose }: { workout: Workout; onClose: ()
           ? 'Everyone can find this workout under Community. If you stop sharing, people keep the copies they made.'
           : 'Everyone will be able to find it under Community, with your display name, and make a copy. Your sessions stay private.'}
       </Text>
+      <ShareRejectionNotice workout={workout} />
       <OfflineNotice message="A change takes effect when you are back online." />
     </Sheet>
   );

@@ -13,6 +13,7 @@ import { Row } from '@/ui/stack';
 import { spacing } from '@/ui/tokens';
 import { ActionTile } from './action-tile';
 import { LevelCard } from './level-card';
+import { ShareRejectionNotice } from './share-rejection-notice';
 import { StepList } from './step-list';
 import { WorkoutHero } from './workout-hero';
 
@@ -58,6 +59,7 @@ export function WorkoutDetail({
         description={description}
         badges={badges}
       />
+      <ShareRejectionNotice workout={workout} />
       <Row gap={spacing.sm} align="stretch">
         {actions}
         <ActionTile label="Export" icon={FileUp} onPress={() => exportWorkout(workout)} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Globe from 'lucide-react-native/icons/globe';
+import GlobeLock from 'lucide-react-native/icons/globe-lock';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { createExerciseReference } from '@fitness/domain/exercises';
@@ -20,6 +21,7 @@ import { type FilterProps, LibraryFilters, NoMatchState } from './library-filter
 
 const UNSYNCED_NOTE = { text: 'Not synced', icon: CloudOff };
 const SHARED_NOTE = { text: 'Shared', icon: Globe };
+const SHARE_REJECTED_NOTE = { text: 'Could not be shared', icon: GlobeLock };
 
 interface OwnWorkoutListProps extends FilterProps {
   onBrowseCommunity: () => void;
@@ -52,7 +54,8 @@ export function OwnWorkoutList({ filter, onFilterChange, onBrowseCommunity }: Ow
 
 function OwnWorkoutCard({ workout }: { workout: Workout }) {
   const isSynced = useIsSynced('workouts', workout.id);
-  const syncedNote = workout.isPublic ? SHARED_NOTE : undefined;
+  const privateNote = workout.shareRejection && SHARE_REJECTED_NOTE;
+  const syncedNote = workout.isPublic ? SHARED_NOTE : privateNote;
   return (
     <WorkoutCard
       workout={workout}
