@@ -8,6 +8,7 @@ const rootDir = path.join(import.meta.dirname, '../..');
 // These packages publish JSX, Flow or ES modules only.
 const TRANSFORMED_PACKAGES = [
   '@?expo',
+  '@gorhom',
   '@?react-native',
   'gifted-charts-core',
   'kdbush',

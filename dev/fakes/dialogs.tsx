@@ -47,6 +47,7 @@ export function createFakeDialogs() {
   return {
     confirm: (confirmation: Confirmation) =>
       new Promise<boolean>((resolve) => openDialog.set({ ...confirmation, resolve })),
+    showActionSheet: null,
     DialogHost,
   };
 }

@@ -4,7 +4,9 @@ import { advanceTime } from './create-phone';
 
 /** Waits for the control with the accessible `name`, presses it and renders the result. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  if (role === 'switch') fireEvent(control, 'valueChange', !control.props.value);
+  else fireEvent.press(control);
   await advanceTime();
 }
 

@@ -1,6 +1,19 @@
-import { Alert } from 'react-native';
+import { ActionSheetIOS, Alert, Platform } from 'react-native';
 
-import type { Dialogs } from '@/services/dialogs';
+import type { ActionMenu, Dialogs } from '@/services/dialogs';
+
+function showIosActionSheet({ title, actions }: ActionMenu): void {
+  ActionSheetIOS.showActionSheetWithOptions(
+    {
+      title,
+      options: [...actions.map(({ label }) => label), 'Cancel'],
+      cancelButtonIndex: actions.length,
+      destructiveButtonIndex: actions.flatMap((action, index) => (action.isDestructive ? [index] : [])),
+      userInterfaceStyle: 'dark',
+    },
+    (buttonIndex) => actions[buttonIndex]?.onPress(),
+  );
+}
 
 export function createNativeDialogs(): Dialogs {
   return {
@@ -20,5 +33,6 @@ export function createNativeDialogs(): Dialogs {
           { cancelable: true, onDismiss: () => resolve(false) },
         );
       }),
+    showActionSheet: Platform.OS === 'ios' ? showIosActionSheet : null,
   };
 }

@@ -7,6 +7,8 @@ import { useAuthenticator, useAuthState } from '@/data/auth/auth-context';
 import { useRecord } from '@/data/hooks';
 import { OnboardingScreen, PresenceReporter } from '@/features/account';
 import { OutdoorProvider } from '@/features/training';
+import { ActionSheetProvider } from '@/ui/action-sheet';
+import { SheetHost } from '@/ui/sheet';
 import { AccountProvider } from './account-provider';
 
 const CAMERA_ROUTE_NAMES = ['session', 'bubble'];
@@ -57,7 +59,7 @@ export function AccountLayout() {
       {authState.isExpired && <ExpiryRedirect />}
       <HeartRateProvider>
         <OutdoorProvider>
-          <AccountStack />
+          <SheetHost><ActionSheetProvider><AccountStack /></ActionSheetProvider></SheetHost>
         </OutdoorProvider>
       </HeartRateProvider>
     </AccountProvider>

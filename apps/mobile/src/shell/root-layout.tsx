@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AuthContext, useAuthState } from '@/data/auth/auth-context';
 import { createAuthenticator } from '@/data/auth/authenticator';
 import { useServices } from '@/services/services-context';
+import { DoubleTapGuard } from '@/ui/double-tap-guard';
 import { ToastProvider } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
 
@@ -64,7 +65,7 @@ export function RootLayout() {
       <ThemeProvider value={NAVIGATION_THEME}>
         <AuthContext value={authenticator}>
           <ToastProvider>
-            <RootStack />
+            <DoubleTapGuard><RootStack /></DoubleTapGuard>
           </ToastProvider>
         </AuthContext>
       </ThemeProvider>

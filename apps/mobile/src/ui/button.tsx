@@ -30,6 +30,8 @@ interface ButtonBaseProps {
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   isDisabled?: boolean;
+  /** Takes every fast tap, as a counter does. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -52,6 +54,7 @@ export function Button({
   isDisabled = false,
   isCompact,
   isFlexible,
+  isRepeatable,
   onPress,
   style,
 }: ButtonProps) {
@@ -61,6 +64,7 @@ export function Button({
       label={accessibilityLabel}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,
@@ -106,6 +110,7 @@ export function IconButton({
   variant = 'secondary',
   size = sizes.touchTarget,
   isDisabled,
+  isRepeatable,
   onPress,
   style,
 }: IconButtonProps) {
@@ -114,6 +119,7 @@ export function IconButton({
     <Touchable
       label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.iconButton,

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
+import { useGuardedPress } from './double-tap-guard';
 import type { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Column } from './stack';
-import { SwitchIndicator } from './switch-indicator';
 import { Text } from './text';
 import { colors, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
@@ -68,18 +68,24 @@ interface SwitchRowProps extends RowContentProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, so that it is easy to hit during a workout. */
+/** The system's switch. The rest of the row toggles it too, so that it is easy to hit during a workout. */
 export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
+  const toggleValue = useGuardedPress(() => onChange(!value));
   return (
-    <Touchable
-      label={props.title}
-      accessibilityHint={props.subtitle}
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-    >
-      <ListRow {...props} trailing={<SwitchIndicator isOn={value} />} />
-    </Touchable>
+    <View style={styles.switchRow}>
+      <Pressable accessible={false} tabIndex={-1} onPress={toggleValue} style={styles.switchLabel}>
+        <ListRow {...props} />
+      </Pressable>
+      <Switch
+        accessibilityLabel={props.title}
+        accessibilityHint={props.subtitle}
+        value={value}
+        trackColor={{ false: colors.border, true: colors.accent }}
+        thumbColor={value ? colors.textOnColor : colors.text}
+        ios_backgroundColor={colors.border}
+        onValueChange={onChange}
+      />
+    </View>
   );
 }
 
@@ -112,6 +118,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  switchRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  switchLabel: { flex: 1 },
   group: { borderRadius: radii.card, backgroundColor: colors.surface, paddingVertical: spacing.xs },
   raisedGroup: { backgroundColor: colors.surfaceRaised },
   separator: {

@@ -1,3 +1,4 @@
+import { BottomSheetFlatList, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useScrollToTop } from 'expo-router';
 import { createContext, type ReactNode, use, useRef } from 'react';
 import {
@@ -16,8 +17,10 @@ import { useRefreshControl } from './use-refresh-control';
 /** True above the tab bar, which covers the bottom safe area itself. */
 export const HasTabBarContext = createContext(false);
 
-/** The bottom safe area that content may scroll under. It is zero above a footer or in a sheet. */
-export const ScrollInsetContext = createContext(0);
+/** The bottom safe area that content may scroll under. It is zero above a footer. */
+const ScrollInsetContext = createContext(0);
+
+export const IsInSheetContext = createContext(false);
 
 interface ScreenFrameProps {
   /** Fixed above the content. */
@@ -72,10 +75,13 @@ function useScrollProps<Scroller extends ScrollView | FlatList>(
   };
 }
 
-function ScreenScrollView({ children, onRefresh }: Pick<ScreenProps, 'children' | 'onRefresh'>) {
+/** Scrolling content with the standard margins and gaps, for a `ScreenFrame` or a `Sheet`. */
+export function ScreenScrollView({ children, onRefresh }: Pick<ScreenProps, 'children' | 'onRefresh'>) {
+  const scrollProps = useScrollProps<ScrollView>(onRefresh);
+  if (use(IsInSheetContext)) return <BottomSheetScrollView {...SCROLL_DEFAULTS}>{children}</BottomSheetScrollView>;
   return (
     <UnderHomeBar>
-      <ScrollView {...useScrollProps<ScrollView>(onRefresh)}>{children}</ScrollView>
+      <ScrollView {...scrollProps}>{children}</ScrollView>
     </UnderHomeBar>
   );
 }
@@ -93,14 +99,17 @@ export function Screen({ children, onRefresh, ...frameProps }: ScreenProps) {
   );
 }
 
-type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh'> &
+type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh' | 'decelerationRate'> &
   Pick<ScreenProps, 'onRefresh'>;
 
 /** A virtualised list with the standard margins and gaps, for a `ScreenFrame` or a `Sheet`. */
 export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>) {
+  const scrollProps = useScrollProps<FlatList<Item>>(onRefresh);
+  // In a sheet, a pull at the top of the list drags the sheet instead of refreshing.
+  if (use(IsInSheetContext)) return <BottomSheetFlatList {...SCROLL_DEFAULTS} {...props} />;
   return (
     <UnderHomeBar>
-      <FlatList {...useScrollProps<FlatList<Item>>(onRefresh)} {...props} />
+      <FlatList {...scrollProps} {...props} />
     </UnderHomeBar>
   );
 }

@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './button';
-import { TEXT_INPUT_DEFAULTS } from './text-field';
+import { TextInput } from './text-input';
 import { colors, fonts, radii, spacing } from './tokens';
 
 interface SearchFieldProps {
@@ -20,7 +20,6 @@ export function SearchField({ label, value, onChangeText, isOnSurface }: SearchF
     <View style={[styles.box, isOnSurface && styles.raisedBox]}>
       <Search size={18} color={colors.textMuted} />
       <TextInput
-        {...TEXT_INPUT_DEFAULTS}
         aria-label={label}
         placeholder={label}
         value={value}

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { clampToRange, type NumberRange, roundToDecimals } from '@fitness/domain/common';
 
@@ -10,7 +10,7 @@ import { FieldError } from './field-error';
 import { useNumberText } from './number-field';
 import { Column, Row } from './stack';
 import { Text } from './text';
-import { TEXT_INPUT_DEFAULTS } from './text-field';
+import { TextInput } from './text-input';
 import { colors, fonts, sizes, spacing } from './tokens';
 
 interface StepperProps {
@@ -55,10 +55,10 @@ export function Stepper({
           label={`Decrease ${label}`}
           icon={Minus}
           isDisabled={value <= range.min}
+          isRepeatable
           onPress={() => addToValue(-increment)}
         />
         <TextInput
-          {...TEXT_INPUT_DEFAULTS}
           {...textProps}
           aria-label={label}
           inputMode={Number.isInteger(increment) ? 'numeric' : 'decimal'}
@@ -72,6 +72,7 @@ export function Stepper({
           label={`Increase ${label}`}
           icon={Plus}
           isDisabled={value >= range.max}
+          isRepeatable
           onPress={() => addToValue(increment)}
         />
       </Row>

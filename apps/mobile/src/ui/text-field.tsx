@@ -1,8 +1,9 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInput as NativeTextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldError } from './field-error';
 import { Text } from './text';
+import { TextInput } from './text-input';
 import { colors, fonts, radii, spacing } from './tokens';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -13,16 +14,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   unit?: string;
   /** Use it inside a card or a sheet. */
   isOnSurface?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<NativeTextInput>;
 }
-
-/** The properties that every text input of the app shares. */
-export const TEXT_INPUT_DEFAULTS = {
-  keyboardAppearance: 'dark',
-  placeholderTextColor: colors.textMuted,
-  selectionColor: colors.accent,
-  maxFontSizeMultiplier: 1.6,
-} as const;
 
 export function TextField({
   label,
@@ -49,7 +42,6 @@ export function TextField({
           {label}
         </Text>
         <TextInput
-          {...TEXT_INPUT_DEFAULTS}
           aria-label={label}
           // iOS scrolls the form to the caret of a multiline input only if the input cannot scroll.
           scrollEnabled={!props.multiline}

@@ -16,7 +16,7 @@ type ShowToast = (message: string, kind?: ToastKind) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-/** Returns a function that shows a short message. An open sheet covers it; use `Notice` there. */
+/** Returns a function that shows a short message, also above a sheet. */
 export function useShowToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
 }

@@ -1,5 +1,3 @@
-import { NavigationContext } from 'expo-router/react-navigation';
-import { use } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -8,25 +6,26 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { useGuardedPress } from './double-tap-guard';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** Accessible name. */
   label: string;
+  /** Takes every fast tap, as a counter does. Otherwise a double tap presses once. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
 }
 
 /** The base of everything that can be tapped. It has a name and shows that it is pressed. */
-export function Touchable({ label, role = 'button', style, onPress, ...props }: TouchableProps) {
-  const navigation = use(NavigationContext);
+export function Touchable({ label, role = 'button', isRepeatable, style, onPress, ...props }: TouchableProps) {
+  const handlePress = useGuardedPress(onPress, isRepeatable);
   return (
     <Pressable
       role={role}
       aria-label={label}
       style={({ pressed }) => [style, pressed && styles.pressed]}
-      onPress={(event) => {
-        // A screen still receives touches while it is being replaced, so a double tap would
-        // navigate or save twice.
-        if (navigation?.isFocused() !== false) onPress?.(event);
-      }}
+      onPress={handlePress}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   CUSTOM_EXERCISE_ID,
@@ -15,7 +15,7 @@ import {
 
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ScreenList, SCROLL_DEFAULTS } from '@/ui/screen';
+import { ScreenList, ScreenScrollView } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
@@ -111,9 +111,9 @@ function SelectableDetail({ reference, onBack, onSelect }: SelectableDetailProps
           {getExerciseName(reference)}
         </Text>
       </Row>
-      <ScrollView {...SCROLL_DEFAULTS}>
+      <ScreenScrollView>
         <ExerciseDetail reference={reference} />
-      </ScrollView>
+      </ScreenScrollView>
       <View style={styles.bar}>
         <Button label="Choose this exercise" variant="accent" onPress={onSelect} />
       </View>

@@ -1,13 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { City } from '@fitness/domain/map';
 
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
-import { SCROLL_DEFAULTS } from '@/ui/screen';
+import { ScreenList } from '@/ui/screen';
 import { colors, spacing } from '@/ui/tokens';
 import { searchCities } from './cities';
 
@@ -20,8 +20,7 @@ interface CityListProps {
 export function CityList({ query, header, onSelect }: CityListProps) {
   const cities = useMemo(() => searchCities(query), [query]);
   return (
-    <FlatList
-      {...SCROLL_DEFAULTS}
+    <ScreenList
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       data={cities}

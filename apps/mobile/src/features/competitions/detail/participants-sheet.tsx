@@ -45,7 +45,7 @@ export function ParticipantsSheet({
   }
 
   return (
-    <Sheet title="Participants" isFullHeight onClose={onClose}>
+    <Sheet title="Participants" isFullHeight isExpandable onClose={onClose}>
       <ScreenList
         data={query.data?.pages.flatMap((page) => page.items)}
         renderItem={({ item }) => (

@@ -4,18 +4,16 @@ import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { FriendList, PublicUser } from '@fitness/domain/friends';
 
 import type { Confirmation } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
+import { useShowActionSheet } from '@/ui/action-sheet';
 import { Avatar } from '@/ui/avatar';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { ListGroup, ListRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
@@ -50,15 +48,30 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
   const mutation = useFriendAction(id);
   const showToast = useShowToast();
   const isNarrow = useIsNarrowWindow();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const showActionSheet = useShowActionSheet();
 
   function runAction(action: FriendAction): void {
-    setIsMenuOpen(false);
     mutation.mutate(action, { onError: (error) => showToast(getFriendErrorText(error), 'error') });
   }
 
   async function confirmAction(action: FriendAction, confirmation: Confirmation): Promise<void> {
     if (await dialogs.confirm(confirmation)) runAction(action);
+  }
+
+  function showMenu(): void {
+    const removal = {
+      label: 'Remove friend',
+      icon: UserMinus,
+      isDestructive: true,
+      onPress: () => void confirmAction('remove', createRemovalConfirmation(name)),
+    };
+    const block = {
+      label: 'Block',
+      icon: Ban,
+      isDestructive: true,
+      onPress: () => void confirmAction('block', createBlockConfirmation(name)),
+    };
+    showActionSheet({ title: name, actions: relation === 'friends' ? [removal, block] : [block] });
   }
 
   function renderTextButton(label: string, action: FriendAction) {
@@ -113,29 +126,9 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
             label={`More options for ${name}`}
             icon={Ellipsis}
             variant="plain"
-            onPress={() => setIsMenuOpen(true)}
+            onPress={showMenu}
           />
         </Row>
-      )}
-      {isMenuOpen && (
-        <Sheet title={name} onClose={() => setIsMenuOpen(false)}>
-          <ListGroup isOnSurface>
-            {relation === 'friends' && (
-              <ListRow
-                title="Remove friend"
-                icon={UserMinus}
-                isDestructive
-                onPress={() => void confirmAction('remove', createRemovalConfirmation(name))}
-              />
-            )}
-            <ListRow
-              title="Block"
-              icon={Ban}
-              isDestructive
-              onPress={() => void confirmAction('block', createBlockConfirmation(name))}
-            />
-          </ListGroup>
-        </Sheet>
       )}
     </Card>
   );

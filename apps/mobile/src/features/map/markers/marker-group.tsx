@@ -17,7 +17,7 @@ interface MarkerGroupProps {
   onClose: () => void;
 }
 
-/** Lists markers that no zoom separates. It is not a sheet, because each of them opens one. */
+/** Lists markers that no zoom separates. It is a card, so that the map stays usable. */
 export function MarkerGroup({ markers, onSelect, onClose }: MarkerGroupProps) {
   return (
     <Card style={styles.card}>

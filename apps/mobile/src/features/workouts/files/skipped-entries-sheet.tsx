@@ -14,7 +14,7 @@ export function SkippedEntriesSheet({
   onClose: () => void;
 }) {
   return (
-    <Sheet title="Skipped" isFullHeight onClose={onClose}>
+    <Sheet title="Skipped" isFullHeight isExpandable onClose={onClose}>
       <ScreenList
         data={entries}
         renderItem={({ item: { file, lineNumber, reason } }) => (

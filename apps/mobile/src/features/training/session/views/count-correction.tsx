@@ -33,12 +33,14 @@ export function CountCorrection({
         icon={Minus}
         variant={variant}
         isDisabled={view.repCount === 0}
+        isRepeatable
         onPress={() => runner.dispatch({ type: 'removeRep' })}
       />
       <IconButton
         label="+1 rep"
         icon={Plus}
         variant={variant}
+        isRepeatable
         onPress={() => runner.dispatch({ type: 'manualRep' })}
       />
     </Row>

@@ -13,6 +13,7 @@ export function ManualRepButtons({ runner, view }: SessionViewProps) {
       <Touchable
         label="−1 rep"
         disabled={!isRemovable}
+        isRepeatable
         onPress={() => runner.dispatch({ type: 'removeRep' })}
         style={[styles.button, styles.remove]}
       >
@@ -26,6 +27,7 @@ export function ManualRepButtons({ runner, view }: SessionViewProps) {
       </Touchable>
       <Touchable
         label="+1 rep"
+        isRepeatable
         onPress={() => runner.dispatch({ type: 'manualRep' })}
         style={[styles.button, styles.add]}
       >

@@ -1,0 +1,2 @@
+export { Sheet } from './sheet';
+export { SheetHost } from './sheet-host';
