@@ -41,6 +41,8 @@ function createProject(platform, platformPreset, testMatch) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+      // Metro uses this entry. The worklets of the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
       // expo-router's test library installs this mock, which lacks what the reorderable list uses.
       '^react-native-reanimated/mock$': '<rootDir>/test/mobile/actual-reanimated.cjs',
     },
