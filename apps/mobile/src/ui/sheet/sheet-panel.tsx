@@ -55,7 +55,7 @@ export function SheetPanel(props: SheetPanelProps) {
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const maxHeight = containerHeight - insets.top - spacing.md;
-  const fittedHeight = isFullHeight ? maxHeight : headerHeight + contentHeight + footerHeight;
+  const fittedHeight = isFullHeight ? maxHeight : headerHeight + contentHeight + footerHeight + insets.bottom;
   // The library rejects a snap point that is not positive.
   const height = Math.max(1, Math.min(fittedHeight, maxHeight));
   const snapPoints = useMemo(
@@ -131,7 +131,7 @@ export function SheetPanel(props: SheetPanelProps) {
             </IsInSheetContext>
             <View
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-              style={{ paddingBottom: insets.bottom }}
+              style={{ marginBottom: insets.bottom }}
             >
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </View>
