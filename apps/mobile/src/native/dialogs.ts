@@ -8,7 +8,9 @@ function showIosActionSheet({ title, actions }: ActionMenu): void {
       title,
       options: [...actions.map(({ label }) => label), 'Cancel'],
       cancelButtonIndex: actions.length,
-      destructiveButtonIndex: actions.flatMap((action, index) => (action.isDestructive ? [index] : [])),
+      destructiveButtonIndex: actions.flatMap((action, index) =>
+        action.isDestructive ? [index] : [],
+      ),
       userInterfaceStyle: 'dark',
     },
     (buttonIndex) => actions[buttonIndex]?.onPress(),

@@ -59,7 +59,11 @@ export function AccountLayout() {
       {authState.isExpired && <ExpiryRedirect />}
       <HeartRateProvider>
         <OutdoorProvider>
-          <SheetHost><ActionSheetProvider><AccountStack /></ActionSheetProvider></SheetHost>
+          <SheetHost>
+            <ActionSheetProvider>
+              <AccountStack />
+            </ActionSheetProvider>
+          </SheetHost>
         </OutdoorProvider>
       </HeartRateProvider>
     </AccountProvider>

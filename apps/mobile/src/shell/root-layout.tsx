@@ -65,7 +65,9 @@ export function RootLayout() {
       <ThemeProvider value={NAVIGATION_THEME}>
         <AuthContext value={authenticator}>
           <ToastProvider>
-            <DoubleTapGuard><RootStack /></DoubleTapGuard>
+            <DoubleTapGuard>
+              <RootStack />
+            </DoubleTapGuard>
           </ToastProvider>
         </AuthContext>
       </ThemeProvider>

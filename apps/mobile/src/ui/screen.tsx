@@ -76,9 +76,13 @@ function useScrollProps<Scroller extends ScrollView | FlatList>(
 }
 
 /** Scrolling content with the standard margins and gaps, for a `ScreenFrame` or a `Sheet`. */
-export function ScreenScrollView({ children, onRefresh }: Pick<ScreenProps, 'children' | 'onRefresh'>) {
+export function ScreenScrollView({
+  children,
+  onRefresh,
+}: Pick<ScreenProps, 'children' | 'onRefresh'>) {
   const scrollProps = useScrollProps<ScrollView>(onRefresh);
-  if (use(IsInSheetContext)) return <BottomSheetScrollView {...SCROLL_DEFAULTS}>{children}</BottomSheetScrollView>;
+  if (use(IsInSheetContext))
+    return <BottomSheetScrollView {...SCROLL_DEFAULTS}>{children}</BottomSheetScrollView>;
   return (
     <UnderHomeBar>
       <ScrollView {...scrollProps}>{children}</ScrollView>

@@ -1,5 +1,10 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, type TextInput as NativeTextInput, type TextInputProps, View } from 'react-native';
+import {
+  StyleSheet,
+  type TextInput as NativeTextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import { FieldError } from './field-error';
 import { Text } from './text';

@@ -18,7 +18,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** The base of everything that can be tapped. It has a name and shows that it is pressed. */
-export function Touchable({ label, role = 'button', isRepeatable, style, onPress, ...props }: TouchableProps) {
+export function Touchable({
+  label,
+  role = 'button',
+  isRepeatable,
+  style,
+  onPress,
+  ...props
+}: TouchableProps) {
   const handlePress = useGuardedPress(onPress, isRepeatable);
   return (
     <Pressable

@@ -70,7 +70,13 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
   );
 
   return (
-    <Sheet title="Choose a place" isFullHeight hasPannableContent footer={!isListShown && footer} onClose={onClose}>
+    <Sheet
+      title="Choose a place"
+      isFullHeight
+      hasPannableContent
+      footer={!isListShown && footer}
+      onClose={onClose}
+    >
       <Column gap={spacing.sm} style={styles.controls}>
         <Row gap={spacing.sm}>
           <Column isFlexible>

@@ -12,13 +12,13 @@ interface SheetEntry {
 
 function createSheetStack(setEntries: Dispatch<SetStateAction<SheetEntry[]>>) {
   return {
-    /** Adds the sheet `id` on top, or updates it in its position. */
+    /** Adds the sheet `id` on top, in place of any that is closing, or updates it in its position. */
     showSheet(id: string, props: SheetProps): void {
       const shownEntry = { id, props, isClosing: false };
       setEntries((entries) =>
         entries.some((entry) => entry.id === id)
           ? entries.map((entry) => (entry.id === id ? shownEntry : entry))
-          : [...entries, shownEntry],
+          : [...entries.filter((entry) => !entry.isClosing), shownEntry],
       );
     },
     closeSheet(id: string): void {

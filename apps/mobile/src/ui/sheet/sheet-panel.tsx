@@ -55,7 +55,9 @@ export function SheetPanel(props: SheetPanelProps) {
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const maxHeight = containerHeight - insets.top - spacing.md;
-  const fittedHeight = isFullHeight ? maxHeight : headerHeight + contentHeight + footerHeight + insets.bottom;
+  const fittedHeight = isFullHeight
+    ? maxHeight
+    : headerHeight + contentHeight + footerHeight + insets.bottom;
   // The library rejects a snap point that is not positive.
   const height = Math.max(1, Math.min(fittedHeight, maxHeight));
   const snapPoints = useMemo(
