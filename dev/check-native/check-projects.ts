@@ -28,6 +28,13 @@ const ANDROID_PERMISSIONS = [
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
 ];
+/** Since Android 12 the GPU delegate can load only the vendor libraries that are declared. */
+const ANDROID_GPU_LIBRARIES = [
+  'libGLES_mali.so',
+  'libOpenCL-pixel.so',
+  'libOpenCL.so',
+  'libPVROCL.so',
+];
 /** The resizer needs Vulkan's hardware buffer extensions. */
 const MIN_ANDROID_SDK_VERSION = 28;
 
@@ -62,7 +69,11 @@ function checkAndroidProject(directory: string): void {
     'android: no permission is declared again with uses-permission-sdk-23',
     !manifest.includes('<uses-permission-sdk-23'),
   );
-  reportCheck('android: the GPU delegate may load OpenCL', manifest.includes('"libOpenCL.so"'));
+  checkItems(
+    'android: optional GPU libraries',
+    listCaptures(manifest, /<uses-native-library android:name="([^"]+)" android:required="false"/g),
+    ANDROID_GPU_LIBRARIES,
+  );
 
   const properties = readFileSync(path.join(directory, 'gradle.properties'), 'utf8');
   const [minSdkVersion] = listCaptures(properties, /^android\.minSdkVersion=(\d+)/gm);
@@ -90,6 +101,10 @@ function checkIosProject(directory: string): void {
     /<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/gs,
   );
   checkItems('ios: background modes', listCaptures(modes, /<string>(.*?)</g), IOS_BACKGROUND_MODES);
+  reportCheck(
+    'ios: the app has the scene life cycle, which Xcode 27 requires',
+    plist.includes('<key>UIApplicationSceneManifest</key>'),
+  );
 }
 
 /** Copies the app's configuration to `workspaceDirectory`, and returns the directory of the copy. */

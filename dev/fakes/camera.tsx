@@ -5,7 +5,12 @@ import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { CameraPermission, CameraService, CameraViewProps } from '@/services/camera';
+import type {
+  CameraPermission,
+  CameraService,
+  CameraViewProps,
+  UprightOrientation,
+} from '@/services/camera';
 import {
   type ClipFrame,
   createExerciseClip,
@@ -67,10 +72,11 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
       frame = { ...fitToView(clipFrame, view.size, selectStage(view)), timestampMs };
       if (reach !== null) frame = applyReach(frame, reach);
       timestampMs += clipFrame.durationMs;
-      view.onPoseFrame(frame);
+      if (view.facing === 'front') view.onPoseFrame(frame);
       emitCode();
     }
-    if (frame !== null) view?.silhouette.set(createSilhouette(frame));
+    if (frame === null || view === null) return;
+    view.silhouette.set(view.facing === 'front' ? createSilhouette(frame) : EMPTY_SILHOUETTE);
   }
 
   function playFor(durationMs: number) {
@@ -123,6 +129,7 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
       if (permission === 'undetermined') permission = promptAnswer;
       return permission;
     },
+    isScannerReportingUsage: false,
     View: FakeCameraView,
   };
 
@@ -134,6 +141,8 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
       promptAnswer = answer;
     },
     isCapturing: () => view !== null,
+    getFacing: () => view?.facing,
+    rotatePhone: (orientation: UprightOrientation) => view?.onOrientationChange(orientation),
     standStill: () => holdFrame(null),
     holdPose: (exerciseId: CountedExerciseId, progress: number) =>
       holdFrame(createStillFrame(exerciseId, progress)),

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Text } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { PoseCamera, useCamera } from '@/components/camera';
 import type { CameraService } from '@/services/camera';
@@ -8,6 +9,9 @@ import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
 import { createFakeCamera } from '../../dev/fakes/camera';
 import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
+
+const mockNavigation = { setOptions: jest.fn() };
+jest.mock('expo-router', () => ({ useNavigation: () => mockNavigation }));
 
 function CameraScreen({ onPoseFrame }: { onPoseFrame: () => void }) {
   const camera = useCamera();
@@ -101,6 +105,45 @@ describe('capture', () => {
     const { setForeground } = await renderCamera(camera);
     await setForeground(false);
     expect(camera.isCapturing()).toBe(false);
+  });
+});
+
+describe('skeleton', () => {
+  const countVisibleBones = () =>
+    screen
+      .getAllByTestId('bone', { includeHiddenElements: true })
+      .filter((bone) => getAnimatedStyle(bone).opacity === 1).length;
+
+  it('shows the 12 bones of a body in view', async () => {
+    await renderCamera(createFakeCamera());
+    await advanceTime(200);
+    expect(countVisibleBones()).toBe(12);
+  });
+
+  it('is hidden when the body leaves the view', async () => {
+    const camera = createFakeCamera();
+    await renderCamera(camera);
+    await advanceTime(200);
+    camera.leaveView();
+    await advanceTime(200);
+    expect(countVisibleBones()).toBe(0);
+  });
+});
+
+describe('orientation', () => {
+  it('of the screen follows the phone', async () => {
+    const camera = createFakeCamera();
+    await renderCamera(camera);
+    act(() => camera.rotatePhone('landscape_left'));
+    expect(mockNavigation.setOptions).toHaveBeenLastCalledWith({ orientation: 'landscape_left' });
+  });
+
+  it("of the screen is the system's again without the camera", async () => {
+    const camera = createFakeCamera();
+    await renderCamera(camera);
+    act(() => camera.rotatePhone('landscape_left'));
+    act(() => camera.fail());
+    expect(mockNavigation.setOptions).toHaveBeenLastCalledWith({ orientation: 'default' });
   });
 });
 

@@ -49,8 +49,13 @@ test('quick session', async ({ page, createUser }) => {
   await captureFrozenState(page, 'session--countdown', OTHER_PHONES);
   await finishCountdown(page);
 
+  await page.evaluate(() => (window.fakes.camera.isScannerReportingUsage = true));
   await pressButton(page, 'Scan weight');
+  await captureState(page, 'session--scanner-consent', OTHER_PHONES);
+  await pressButton(page, 'Allow');
   await captureState(page, 'session--scanning');
+  await pressButton(page, 'Use back camera');
+  await captureState(page, 'session--scanning-back-camera');
   await page.evaluate(() => window.fakes.camera.showCode('4006381333931'));
   await captureState(page, 'session--not-a-weight-code', ['small']);
   await page.evaluate(() => window.fakes.camera.showCode('20kg'));

@@ -1,5 +1,5 @@
 import { LANDMARK_INDEX, type PoseFrame } from '@fitness/pose/landmarks';
-import { createPoseProjector, createSkeletonPaths } from '@fitness/pose/overlay';
+import { createPoseProjector, SKELETON_BONES } from '@fitness/pose/overlay';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
@@ -35,7 +35,11 @@ export function createSilhouette(frame: PoseFrame): Silhouette {
   const arc = `a${radius} ${radius} 0 1 0`;
   const headPath = `M${head.x - radius} ${head.y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
   const torsoPath = `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
-  return { path: createSkeletonPaths(pose).bones + torsoPath + headPath, limbWidth };
+  const bonePaths = SKELETON_BONES.map(({ startIndex, endIndex }) => {
+    const [start, end] = [pose[startIndex], pose[endIndex]];
+    return start && end ? `M${start.x} ${start.y}L${end.x} ${end.y}` : '';
+  });
+  return { path: bonePaths.join('') + torsoPath + headPath, limbWidth };
 }
 
 interface RoomPictureProps {

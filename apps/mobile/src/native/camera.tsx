@@ -1,4 +1,5 @@
 import { lazy, Suspense } from 'react';
+import { Platform } from 'react-native';
 
 import type { CameraService, CameraViewProps } from '@/services/camera';
 
@@ -26,6 +27,7 @@ export function createNativeCamera(): CameraService {
       const { VisionCamera } = await import('react-native-vision-camera');
       return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
     },
+    isScannerReportingUsage: Platform.OS === 'android',
     View: CameraView,
   };
 }

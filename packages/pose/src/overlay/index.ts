@@ -5,7 +5,6 @@ export {
   invertTransform,
 } from './frame-transform';
 export type { Point, Size } from './frame-transform';
-export { createSkeletonPaths } from './skeleton-paths';
-export type { SkeletonPaths } from './skeleton-paths';
+export { SKELETON_BONES, SKELETON_JOINTS } from './skeleton';
 export { createPoseProjector } from './view-pose';
 export type { ViewPose } from './view-pose';

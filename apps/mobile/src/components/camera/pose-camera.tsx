@@ -1,18 +1,20 @@
 import type { PoseFrame } from '@fitness/pose/landmarks';
-import { createPoseProjector, createSkeletonPaths, type ViewPose } from '@fitness/pose/overlay';
+import { createPoseProjector, type ViewPose } from '@fitness/pose/overlay';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import type { CameraFacing, UprightOrientation } from '@/services/camera';
 import { useIsForeground } from '@/services/device-hooks';
 import { useServices } from '@/services/services-context';
 import { CameraErrorBoundary } from './camera-error-boundary';
 import { CameraScrim } from './camera-scrim';
+import { ScreenOrientation } from './screen-orientation';
 import { SkeletonOverlay } from './skeleton-overlay';
 import type { CameraState } from './use-camera';
 import { useFrameTimeout } from './use-frame-timeout';
 
-const NO_SKELETON = createSkeletonPaths([]);
+const NO_POSE: ViewPose = [];
 
 interface PoseCameraProps {
   camera: CameraState;
@@ -23,18 +25,22 @@ interface PoseCameraProps {
   /** `viewPose` is the smoothed pose that the overlay draws, in this view's coordinates. */
   onPoseFrame: (frame: PoseFrame, viewPose: ViewPose) => void;
   isScanning?: boolean;
+  /** The back camera only scans. */
+  facing?: CameraFacing;
   onCodeScanned?: (code: string) => void;
 }
 
 function GrantedPoseCamera(props: PoseCameraProps) {
-  const { camera, isActive = true, movementId, isScanning = false } = props;
+  const { camera, isActive = true, movementId, isScanning = false, facing = 'front' } = props;
   const CameraView = useServices().camera.View;
   const isCapturing = useIsForeground() && isActive;
-  const recordFrame = useFrameTimeout(isCapturing, camera.reportFailure);
+  const isTracking = isCapturing && facing === 'front';
+  const [orientation, setOrientation] = useState<UprightOrientation | null>(null);
+  const recordFrame = useFrameTimeout(isTracking, camera.reportFailure);
   const windowSize = useWindowDimensions();
   const viewSizeRef = useRef({ width: windowSize.width, height: windowSize.height });
   const [projectPose] = useState(createPoseProjector);
-  const skeletonPaths = useSharedValue(NO_SKELETON);
+  const skeletonPose = useSharedValue(NO_POSE);
 
   // The callbacks keep their identity, because a new one would be sent to the frame thread.
   const latestPropsRef = useRef(props);
@@ -45,11 +51,11 @@ function GrantedPoseCamera(props: PoseCameraProps) {
   const handlePoseFrame = useCallback(
     (frame: PoseFrame) => {
       const viewPose = projectPose(frame, viewSizeRef.current);
-      skeletonPaths.set(createSkeletonPaths(viewPose));
+      skeletonPose.set(viewPose);
       recordFrame();
       latestPropsRef.current.onPoseFrame(frame, viewPose);
     },
-    [projectPose, skeletonPaths, recordFrame],
+    [projectPose, skeletonPose, recordFrame],
   );
   const handleCodeScanned = useCallback(
     (code: string) => latestPropsRef.current.onCodeScanned?.(code),
@@ -57,8 +63,8 @@ function GrantedPoseCamera(props: PoseCameraProps) {
   );
 
   useEffect(() => {
-    if (!isCapturing) skeletonPaths.set(NO_SKELETON);
-  }, [isCapturing, skeletonPaths]);
+    if (!isTracking) skeletonPose.set(NO_POSE);
+  }, [isTracking, skeletonPose]);
 
   return (
     <View
@@ -73,13 +79,16 @@ function GrantedPoseCamera(props: PoseCameraProps) {
           isActive={isCapturing}
           movementId={movementId}
           isScanning={isScanning}
+          facing={facing}
           onPoseFrame={handlePoseFrame}
           onCodeScanned={handleCodeScanned}
+          onOrientationChange={setOrientation}
           onError={camera.reportFailure}
         />
       </CameraErrorBoundary>
       <CameraScrim />
-      <SkeletonOverlay paths={skeletonPaths} />
+      <SkeletonOverlay pose={skeletonPose} />
+      {orientation !== null && <ScreenOrientation orientation={orientation} />}
     </View>
   );
 }

@@ -2,7 +2,6 @@ import type { PoseFrame } from '@fitness/pose/landmarks';
 import { getUprightSize } from '@fitness/pose/overlay';
 import { createPoseTracker, type PoseTracker, startTracking } from '@fitness/pose/pipeline';
 import type { Frame } from 'react-native-vision-camera';
-import type { BarcodeScanner } from 'react-native-vision-camera-barcode-scanner';
 import type { Resizer } from 'react-native-vision-camera-resizer';
 import { createSynchronizable, scheduleOnRN, type Synchronizable } from 'react-native-worklets';
 
@@ -17,11 +16,9 @@ export interface FrameResources {
 
 interface FrameProcessorOptions {
   resources: FrameResources;
-  /** Null unless codes are being scanned. */
-  scanner: BarcodeScanner | null;
   minIntervalMs: number;
   msPerTimestampUnit: number;
-  onResult: (poseFrame: PoseFrame, codes: string[]) => void;
+  onResult: (poseFrame: PoseFrame) => void;
   onError: (message: string) => void;
 }
 
@@ -59,25 +56,14 @@ function estimatePose(
   }
 }
 
-function scanCodes(scanner: BarcodeScanner, frame: Frame): string[] {
-  'worklet';
-  try {
-    return scanner.scanCodes(frame).map((barcode) => barcode.rawValue ?? '');
-  } catch (error) {
-    // Counting must outlive a scanner failure; a weight can always be entered by hand.
-    console.warn(`scanCodes failed: ${String(error)}`);
-    return [];
-  }
-}
-
-/** Creates the worklet that turns camera frames into poses and codes on the frame thread. */
+/** Creates the worklet that turns camera frames into poses on the frame thread. */
 export function createFrameProcessor(options: FrameProcessorOptions): (frame: Frame) => void {
-  const { resources, scanner, minIntervalMs, msPerTimestampUnit, onResult, onError } = options;
+  const { resources, minIntervalMs, msPerTimestampUnit, onResult, onError } = options;
   const isResultPending = createSynchronizable(false);
 
-  const deliverResult = (poseFrame: PoseFrame, codes: string[]) => {
+  const deliverResult = (poseFrame: PoseFrame) => {
     isResultPending.setBlocking(false);
-    onResult(poseFrame, codes);
+    onResult(poseFrame);
   };
 
   const processFrame = (frame: Frame) => {
@@ -89,11 +75,10 @@ export function createFrameProcessor(options: FrameProcessorOptions): (frame: Fr
     state.lastTimestampMs = timestampMs;
 
     const poseFrame = estimatePose(resources, state.tracker, frame, timestampMs);
-    const codes = scanner === null ? [] : scanCodes(scanner, frame);
     // While the JavaScript thread is busy, results are dropped instead of queued.
     if (isResultPending.getBlocking()) return;
     isResultPending.setBlocking(true);
-    scheduleOnRN(deliverResult, poseFrame, codes);
+    scheduleOnRN(deliverResult, poseFrame);
   };
 
   return (frame) => {

@@ -1,29 +1,24 @@
-import type { PoseFrame } from '@fitness/pose/landmarks';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import {
   Camera,
+  type CameraRef,
   CommonResolutions,
   type Constraint,
   useFrameOutput,
 } from 'react-native-vision-camera';
-import {
-  type TargetBarcodeFormat,
-  useBarcodeScanner,
-} from 'react-native-vision-camera-barcode-scanner';
 
 import type { CameraViewProps } from '@/services/camera';
 import { createFrameProcessor } from './frame-processor';
 import type { Accelerator } from './pose-models';
 import { useFrameResources } from './use-frame-resources';
+import { useSnapshotScanner } from './use-snapshot-scanner';
+import { useSystemScanner } from './use-system-scanner';
+import { useUprightOrientation } from './use-upright-orientation';
 
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code', 'data-matrix'];
 const CONSTRAINTS: Constraint[] = [{ fps: 30 }];
-const IS_IOS = Platform.OS === 'ios';
 /** Every third frame at 30 fps. */
 const FRAMING_INTERVAL_MS = 90;
-/** `Frame.timestamp` is in seconds on iOS and in nanoseconds on Android. */
-const MS_PER_TIMESTAMP_UNIT = IS_IOS ? 1000 : 1e-6;
 
 /** Dropping frames is expected; without a listener the library logs a warning for each. */
 function ignoreDroppedFrame(): void {}
@@ -38,8 +33,12 @@ function getPreferredAccelerator(): Accelerator {
 
 /** Each change of a callback's identity sends a new worklet to the frame thread. */
 export function PoseCameraView(props: CameraViewProps) {
-  const { isActive, movementId, isScanning, onPoseFrame, onCodeScanned, onError } = props;
+  const { isActive, movementId, facing, onPoseFrame, onCodeScanned, onError } = props;
+  const isIos = Platform.OS === 'ios';
+  const isFront = facing === 'front';
+  const cameraRef = useRef<CameraRef>(null);
   const [accelerator, setAccelerator] = useState(getPreferredAccelerator);
+  useUprightOrientation(props.onOrientationChange);
 
   // The GPU delegate can fail on creation or on its first run, so the CPU gets one attempt.
   const handlePipelineError = useCallback(
@@ -50,54 +49,55 @@ export function PoseCameraView(props: CameraViewProps) {
     [accelerator, onError],
   );
 
-  const handleResult = useCallback(
-    (poseFrame: PoseFrame, codes: string[]) => {
-      onPoseFrame(poseFrame);
-      for (const code of codes) onCodeScanned(code);
-    },
-    [onPoseFrame, onCodeScanned],
-  );
-
-  const resources = useFrameResources(isActive, accelerator, handlePipelineError);
-  const scanner = useBarcodeScanner({ barcodeFormats: BARCODE_FORMATS });
+  const resources = useFrameResources(isActive && isFront, accelerator, handlePipelineError);
   const minIntervalMs = movementId === null ? FRAMING_INTERVAL_MS : 0;
   const onFrame = useMemo(() => {
     if (resources === null) return undefined;
     return createFrameProcessor({
       resources,
-      scanner: isScanning ? scanner : null,
       minIntervalMs,
-      msPerTimestampUnit: MS_PER_TIMESTAMP_UNIT,
-      onResult: handleResult,
+      // `Frame.timestamp` is in seconds on iOS and in nanoseconds on Android.
+      msPerTimestampUnit: isIos ? 1000 : 1e-6,
+      onResult: onPoseFrame,
       onError: handlePipelineError,
     });
-  }, [resources, isScanning, scanner, minIntervalMs, handleResult, handlePipelineError]);
+  }, [resources, minIntervalMs, isIos, onPoseFrame, handlePipelineError]);
 
   const frameOutput = useFrameOutput({
     // Android's preview stream is 4:3, and frames must have its field of view to line up with it.
     targetResolution: CommonResolutions.HD_4_3,
-    pixelFormat: 'yuv',
+    // The resizer reads only full-range YUV on iOS. On Android it samples the buffer on the GPU,
+    // which not every phone allows for a 'yuv' buffer.
+    pixelFormat: isIos ? 'yuv' : 'native',
     // iOS applies `mirrorMode` to frames only together with this option.
-    enablePhysicalBufferRotation: IS_IOS,
+    enablePhysicalBufferRotation: isIos,
     dropFramesWhileBusy: true,
     onFrame,
     onFrameDropped: ignoreDroppedFrame,
   });
-  const outputs = useMemo(() => [frameOutput], [frameOutput]);
 
-  // Frames must be unmirrored and the preview mirrored. On Android 'auto' does both. On iOS it
-  // leaves the mirroring of frames to the system and unreported, so the view mirrors the preview.
+  const isScanning = isActive && props.isScanning;
+  const scannerOutput = useSystemScanner(isScanning && isIos, onCodeScanned);
+  useSnapshotScanner(isScanning && !isIos, { cameraRef, isMirrored: isFront, onCodeScanned });
+  const outputs = useMemo(
+    () => (scannerOutput === null ? [frameOutput] : [frameOutput, scannerOutput]),
+    [frameOutput, scannerOutput],
+  );
+
+  // Frames must be unmirrored and the front preview mirrored. On Android 'auto' does both. On iOS
+  // it leaves the mirroring of frames to the system and unreported, so the view mirrors the preview.
   return (
-    <View style={[StyleSheet.absoluteFill, IS_IOS && styles.mirrored]}>
+    <View style={[StyleSheet.absoluteFill, isIos && isFront && styles.mirrored]}>
       <Camera
+        ref={cameraRef}
         style={StyleSheet.absoluteFill}
-        device="front"
+        device={facing}
         isActive={isActive}
         outputs={outputs}
         constraints={CONSTRAINTS}
         resizeMode="cover"
-        mirrorMode={IS_IOS ? 'off' : 'auto'}
-        orientationSource="interface"
+        mirrorMode={isIos ? 'off' : 'auto'}
+        orientationSource="device"
         onError={onError}
       />
     </View>

@@ -23,17 +23,13 @@ export type Accelerator = 'gpu' | 'cpu';
 
 // Models are kept until the app exits: fast-tflite never frees a delegate, and destroying a model
 // that has the GPU delegate aborts the process on PowerVR devices.
-const modelCache = new Map<string, TfliteModel>();
+const modelCache = new Map<string, Promise<TfliteModel>>();
 
-async function loadModel(
+async function createModel(
   assetId: number,
   shapes: ModelShapes,
   delegates: TensorflowModelDelegate[],
 ): Promise<TfliteModel> {
-  const cacheKey = [assetId, ...delegates].join();
-  const cachedModel = modelCache.get(cacheKey);
-  if (cachedModel !== undefined) return cachedModel;
-
   // In an Android release build an asset is a resource, which fast-tflite cannot open.
   const { localUri } = await Asset.fromModule(assetId).downloadAsync();
   if (localUri === null) throw new Error(`model asset ${assetId} has no localUri`);
@@ -45,14 +41,25 @@ async function loadModel(
     },
     shapes,
   );
+  return model;
+}
+
+function loadModel(
+  assetId: number,
+  shapes: ModelShapes,
+  delegates: TensorflowModelDelegate[] = [],
+): Promise<TfliteModel> {
+  const cacheKey = [assetId, ...delegates].join();
+  const model = modelCache.get(cacheKey) ?? createModel(assetId, shapes, delegates);
   modelCache.set(cacheKey, model);
+  model.catch(() => modelCache.delete(cacheKey));
   return model;
 }
 
 export async function loadPoseModels(accelerator: Accelerator): Promise<PoseModels> {
   const [detector, landmarks] = await Promise.all([
     // The detector has sparse weights, which the GPU delegate does not support.
-    loadModel(detectorAsset, DETECTOR_SHAPES, []),
+    loadModel(detectorAsset, DETECTOR_SHAPES),
     loadModel(
       landmarkModelAsset,
       LANDMARK_MODEL_SHAPES,

@@ -111,7 +111,8 @@ export function ActiveSession({ runner }: { runner: SessionRunner }) {
           // A user who has begun to lift is done with scanning.
           if (isScanning && runner.getView().repCount > repCount) scanner.close();
         }}
-        isScanning={isScanning}
+        isScanning={isScanning && !scanner.isConsentPending}
+        facing={isScanning ? scanner.facing : 'front'}
         onCodeScanned={scanner.handleCode}
       />
       {renderView()}

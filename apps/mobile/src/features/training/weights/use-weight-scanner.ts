@@ -2,10 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { createScanFilter, type Load, parseWeightCode } from '@fitness/domain/weights';
 
+import { useSetting } from '@/data/hooks';
+import type { Setting } from '@/data/store/settings';
+import type { CameraFacing } from '@/services/camera';
 import { useServices } from '@/services/services-context';
 
 /** After a successful scan the scanner closes by itself, because the user's hands are full. */
 const CLOSE_DELAY_MS = 8000;
+const CONSENT_SETTING: Setting<boolean> = { key: 'hasScannerConsent', defaultValue: false };
 
 type ScanState =
   | { status: 'closed' | 'searching' | 'invalid' }
@@ -21,7 +25,9 @@ export type WeightScanner = ReturnType<typeof useWeightScanner>;
 
 /** Turns scanned codes into loads. A scan replaces `load` at once, without a confirmation. */
 export function useWeightScanner(load: Load | null, onLoadChange: (load: Load) => void) {
-  const { haptics } = useServices();
+  const { camera, haptics } = useServices();
+  const [hasConsent, setHasConsent] = useSetting(CONSENT_SETTING);
+  const [preferredFacing, setPreferredFacing] = useState<CameraFacing>('front');
   const [state, setState] = useState<ScanState>({ status: 'closed' });
   const [acceptCode, setAcceptCode] = useState(createScanFilter);
 
@@ -31,14 +37,26 @@ export function useWeightScanner(load: Load | null, onLoadChange: (load: Load) =
     return () => clearTimeout(timer);
   }, [state]);
 
+  // Only the front camera counts, so it takes over after a scan.
+  const isSearching = state.status === 'searching' || state.status === 'invalid';
+  const facing = isSearching ? preferredFacing : 'front';
+
   return {
     state,
+    facing,
+    /** No code may be decoded while this is true. */
+    isConsentPending: camera.isScannerReportingUsage && !hasConsent,
+    grantConsent: () => setHasConsent(true),
     isOpen: state.status !== 'closed',
     open() {
       setAcceptCode(createScanFilter);
       setState({ status: 'searching' });
     },
     close: () => setState({ status: 'closed' }),
+    switchCamera() {
+      setPreferredFacing(facing === 'front' ? 'back' : 'front');
+      setState({ status: 'searching' });
+    },
 
     handleCode(code: string) {
       if (state.status === 'closed' || !acceptCode(code, performance.now())) return;

@@ -1,4 +1,5 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { addToLoad, type Load } from '@fitness/domain/weights';
 
 import { HudFrame, useHudLayout } from '@/components/hud';
 import { useProfile } from '@/data/hooks';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatWeight, getWeightQuantity } from '@/ui/format';
 import { Metric } from '@/ui/metric';
@@ -72,6 +73,24 @@ function ScanResult({ scanner, load }: { scanner: WeightScanner; load: Load }) {
   );
 }
 
+const SEARCH_TEXTS = {
+  front:
+    'Hold the weight’s QR or Data Matrix code up to the camera. If it stays blurred, switch cameras.',
+  back: 'Point the back of your phone at the code. Reps are not counted meanwhile.',
+};
+
+function ScannerDisclosure() {
+  return (
+    <>
+      <Text variant="bodyStrong">Scan with Google’s code reader?</Text>
+      <Text variant="caption" color={colors.textMuted}>
+        ML Kit reads codes on your phone, and never sends pictures or codes. It does send Google
+        your phone’s model, the app’s version, an installation ID and usage statistics.
+      </Text>
+    </>
+  );
+}
+
 /** A viewfinder and the result of the scan, drawn over the session's camera. */
 export function WeightScanPanel({
   scanner,
@@ -81,6 +100,7 @@ export function WeightScanPanel({
   children,
 }: WeightScanPanelProps) {
   const { isLandscape } = useHudLayout();
+  const { isConsentPending, facing } = scanner;
   const { status } = scanner.state;
   return (
     <HudFrame style={isLandscape && styles.landscape}>
@@ -107,8 +127,9 @@ export function WeightScanPanel({
       </Column>
       <Column isFlexible={isLandscape} justify="flex-end">
         <Card>
-          {status === 'searching' && (
-            <Text isCentered>Hold the weight’s QR or Data Matrix code up to the camera.</Text>
+          {isConsentPending && <ScannerDisclosure />}
+          {status === 'searching' && !isConsentPending && (
+            <Text isCentered>{SEARCH_TEXTS[facing]}</Text>
           )}
           {status === 'invalid' && (
             <Notice
@@ -119,13 +140,25 @@ export function WeightScanPanel({
             />
           )}
           {load && <ScanResult scanner={scanner} load={load} />}
-          <Button
-            label="Enter weight"
-            icon={Keyboard}
-            isCompact
-            variant={status === 'invalid' ? 'accent' : 'secondary'}
-            onPress={onEnterWeight}
-          />
+          <Row gap={spacing.sm}>
+            <Button
+              label="Enter weight"
+              icon={Keyboard}
+              isCompact
+              isFlexible
+              variant={status === 'invalid' ? 'accent' : 'secondary'}
+              onPress={onEnterWeight}
+            />
+            {isConsentPending ? (
+              <Button label="Allow" variant="accent" isCompact onPress={scanner.grantConsent} />
+            ) : (
+              <IconButton
+                label={facing === 'front' ? 'Use back camera' : 'Use front camera'}
+                icon={SwitchCamera}
+                onPress={scanner.switchCamera}
+              />
+            )}
+          </Row>
         </Card>
         {children}
       </Column>
