@@ -3,12 +3,15 @@ import type { MapCamera } from '@fitness/domain/map';
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { MapService, MapViewProps } from '@/services/map';
+import type { MapService, MapViewLine, MapViewProps } from '@/services/map';
 
 interface MountedView {
+  /** Moves the camera as a gesture does. */
   moveCamera(camera: MapCamera): void;
   longPress(coordinates: Coordinates): void;
-  failLoading(): void;
+  failTile(): void;
+  setLoading(isLoading: boolean): void;
+  getLines(): readonly MapViewLine[];
 }
 
 /** The controls act on the view that was mounted last. */
@@ -27,22 +30,31 @@ export function createFakeMap(): FakeMap {
     return view;
   }
 
-  function MapView({ camera, markers = [], ...handlers }: MapViewProps) {
+  function MapView({ camera, lines, markers = [], ...handlers }: MapViewProps) {
     const moveCamera = useEffectEvent((nextCamera: MapCamera) => {
       currentCamera = nextCamera;
       handlers.onCameraChange?.(nextCamera);
     });
     const longPress = useEffectEvent((point: Coordinates) => handlers.onLongPress?.(point));
-    const failLoading = useEffectEvent(() => handlers.onLoadError());
+    const startGesture = useEffectEvent(() => handlers.onGestureStart?.());
+    const failTile = useEffectEvent(() => handlers.onTileError());
+    const setLoading = useEffectEvent((isLoading: boolean) => handlers.onLoadingChange(isLoading));
+    const getLines = useEffectEvent(() => lines);
 
     useEffect(() => moveCamera(camera), [camera]);
 
     useEffect(() => {
       const view: MountedView = {
-        moveCamera: (nextCamera) => moveCamera(nextCamera),
+        moveCamera(nextCamera) {
+          startGesture();
+          moveCamera(nextCamera);
+        },
         longPress: (point) => longPress(point),
-        failLoading: () => failLoading(),
+        failTile: () => failTile(),
+        setLoading: (isLoading) => setLoading(isLoading),
+        getLines: () => getLines(),
       };
+      setLoading(false);
       mountedViews.push(view);
       return () => {
         mountedViews.splice(mountedViews.indexOf(view), 1);
@@ -70,6 +82,8 @@ export function createFakeMap(): FakeMap {
     getCamera: () => currentCamera,
     moveCamera: (camera) => getLastView().moveCamera(camera),
     longPress: (coordinates) => getLastView().longPress(coordinates),
-    failLoading: () => getLastView().failLoading(),
+    failTile: () => getLastView().failTile(),
+    setLoading: (isLoading) => getLastView().setLoading(isLoading),
+    getLines: () => getLastView().getLines(),
   };
 }

@@ -1,10 +1,10 @@
-import { MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
-import { Map as MapLibreMap, Marker, type StyleSpecification } from 'maplibre-gl';
+import { BACKGROUND_LAYER, MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
+import { type GeoJSONSource, Map as MapLibreMap, Marker, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Pressable } from 'react-native';
 
-import type { MapViewMarker, MapViewProps } from '@/services/map';
+import type { MapViewLine, MapViewMarker, MapViewProps } from '@/services/map';
 
 const LONG_PRESS_MS = 500;
 
@@ -42,6 +42,30 @@ function PreviewMarker({ map, marker }: { map: MapLibreMap; marker: MapViewMarke
   );
 }
 
+function PreviewLine({ map, line }: { map: MapLibreMap; line: MapViewLine }) {
+  const { id, geometry, color, widthPx, isBelowTiles } = line;
+
+  useEffect(() => {
+    if (map.getSource(id)) return;
+    const layerIds = map.getLayersOrder();
+    map.addSource(id, { type: 'geojson', data: { type: 'FeatureCollection', features: [] } });
+    map.addLayer(
+      {
+        id,
+        type: 'line',
+        source: id,
+        layout: { 'line-cap': 'round', 'line-join': 'round' },
+        paint: { 'line-color': color, 'line-width': widthPx },
+      },
+      isBelowTiles ? layerIds[layerIds.indexOf(BACKGROUND_LAYER.id) + 1] : undefined,
+    );
+  }, [map, id, color, widthPx, isBelowTiles]);
+
+  useEffect(() => void map.getSource<GeoJSONSource>(id)?.setData(geometry), [map, id, geometry]);
+
+  return null;
+}
+
 /** maplibre-gl has no long-press event. */
 function addLongPressListener(map: MapLibreMap, listener: (lngLat: [number, number]) => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -58,7 +82,8 @@ function addLongPressListener(map: MapLibreMap, listener: (lngLat: [number, numb
 }
 
 export function PreviewMapView(props: MapViewProps) {
-  const { mapStyle, camera, transitionMs, markers = [] } = props;
+  const { camera, transitionMs, lines, markers = [] } = props;
+  const [firstCamera] = useState(camera);
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [isIdle, setIsIdle] = useState(false);
@@ -66,7 +91,7 @@ export function PreviewMapView(props: MapViewProps) {
 
   useEffect(() => {
     if (!containerRef.current) return;
-    const { camera: initialCamera, isInteractive } = getProps();
+    const { mapStyle, initialCamera, isInteractive } = getProps();
     const newMap = new MapLibreMap({
       container: containerRef.current,
       style: structuredClone(mapStyle) as StyleSpecification,
@@ -81,21 +106,28 @@ export function PreviewMapView(props: MapViewProps) {
     });
     newMap.touchZoomRotate.disableRotation();
     newMap.keyboard.disableRotation();
-    newMap.on('error', () => getProps().onLoadError());
-    newMap.on('movestart', () => setIsIdle(false));
-    newMap.on('render', () => setIsIdle(newMap.loaded() && !newMap.isMoving()));
+    newMap.on('error', () => getProps().onTileError());
+    newMap.on('movestart', ({ originalEvent }) => {
+      setIsIdle(false);
+      if (originalEvent) getProps().onGestureStart?.();
+    });
+    newMap.on('render', () => {
+      setIsIdle(newMap.loaded() && !newMap.isMoving());
+      getProps().onLoadingChange(!newMap.loaded());
+    });
     newMap.on('moveend', () => {
       const center = toCoordinates(newMap.getCenter().toArray());
       getProps().onCameraChange?.({ center, zoom: newMap.getZoom() });
     });
     addLongPressListener(newMap, (lngLat) => getProps().onLongPress?.(toCoordinates(lngLat)));
-    setMap(newMap);
+    newMap.on('style.load', () => setMap(newMap));
     return () => newMap.remove();
-  }, [mapStyle]);
+  }, []);
 
   useEffect(() => {
+    if (camera === firstCamera) return;
     map?.easeTo({ center: toLngLat(camera.center), zoom: camera.zoom, duration: transitionMs });
-  }, [map, camera, transitionMs]);
+  }, [map, camera, firstCamera, transitionMs]);
 
   return (
     <div
@@ -105,6 +137,7 @@ export function PreviewMapView(props: MapViewProps) {
       style={{ position: 'absolute', inset: 0 }}
     >
       <style>{MAP_CSS}</style>
+      {map && lines.map((line) => <PreviewLine key={line.id} map={map} line={line} />)}
       {map && markers.map((marker) => <PreviewMarker key={marker.id} map={map} marker={marker} />)}
     </div>
   );

@@ -5,7 +5,7 @@ import type { Coordinates } from '@fitness/domain/common';
 import { SAMPLE_COURSE_START as SPLIT } from '../../dev/fakes/sample-course';
 import { buildBookmark } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
-import { createSignedInPhone } from './create-phone';
+import { advanceTime, createSignedInPhone } from './create-phone';
 import { createPhoneInSplit } from './map-actions';
 
 /** A position about `distanceKm` north of the phone. */
@@ -51,13 +51,30 @@ describe('the map', () => {
 
   test('lists the pins by distance when tiles fail', async () => {
     const phone = await openMapWithBookmark();
-    act(() => phone.fakes.map.failLoading());
+    act(() => phone.fakes.map.failTile());
+    act(() => phone.fakes.map.failTile());
 
     const rows = await screen.findAllByRole('button', { name: / km$/ });
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
       'Bookmark: Bars, Shady, 1 km',
       expect.stringMatching(/^Event: Hill run, .*, 2 km$/),
     ]);
+  });
+
+  test('stays on screen when one tile fails', async () => {
+    const phone = await openMapWithBookmark();
+    act(() => phone.fakes.map.failTile());
+
+    expect(screen.getByRole('button', { name: 'Event: Hill run' })).toBeOnTheScreen();
+  });
+
+  test('offers the list after 8 s without tiles', async () => {
+    const phone = await openMapWithBookmark();
+    act(() => phone.fakes.map.setLoading(true));
+    await advanceTime(8000);
+    await pressControl('See the pins as a list');
+
+    expect(await screen.findByText('Pins and spots')).toBeOnTheScreen();
   });
 
   test('shows "Offline" and keeps a bookmark readable', async () => {

@@ -1,7 +1,9 @@
-import { MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
+import { BACKGROUND_LAYER, MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
 import {
   Camera,
   type CameraRef,
+  GeoJSONSource,
+  Layer,
   LogManager,
   Map as MapLibreMap,
   Marker,
@@ -9,7 +11,7 @@ import {
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapViewMarker, MapViewProps } from '@/services/map';
+import type { MapViewLine, MapViewMarker, MapViewProps } from '@/services/map';
 
 // The binding has no event for a failed tile: MapLibre Native reports it in its log alone.
 const TILE_ERROR_LOG_TEXT = 'Failed to load tile';
@@ -44,34 +46,55 @@ function NativeMarker({ marker }: { marker: MapViewMarker }) {
   );
 }
 
+function NativeLine({ id, geometry, color, widthPx, isBelowTiles }: MapViewLine) {
+  // The source would serialize an object again for each render.
+  const geometryJson = useMemo(() => JSON.stringify({ type: 'Feature', properties: {}, geometry }), [geometry]);
+  return (
+    <GeoJSONSource id={id} data={geometryJson}>
+      <Layer
+        id={id}
+        type="line"
+        afterId={isBelowTiles ? BACKGROUND_LAYER.id : undefined}
+        layout={{ 'line-cap': 'round', 'line-join': 'round' }}
+        paint={{ 'line-color': color, 'line-width': widthPx }}
+      />
+    </GeoJSONSource>
+  );
+}
+
 export function NativeMapView({
   mapStyle,
+  initialCamera,
   camera,
   transitionMs,
   isInteractive,
   markers = [],
+  lines,
+  onGestureStart,
   onCameraChange,
   onLongPress,
-  onLoadError,
+  onLoadingChange,
+  onTileError,
 }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
-  const [initialCamera] = useState(camera);
+  const [firstCamera] = useState(camera);
+  const [initialViewState] = useState({ center: toLngLat(initialCamera.center), zoom: initialCamera.zoom });
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
   useEffect(() => {
-    tileErrorListeners.add(onLoadError);
+    tileErrorListeners.add(onTileError);
     return () => {
-      tileErrorListeners.delete(onLoadError);
+      tileErrorListeners.delete(onTileError);
     };
-  }, [onLoadError]);
+  }, [onTileError]);
 
   useEffect(() => {
     // The camera's methods throw until the native map exists.
-    if (!isStyleLoaded || camera === initialCamera) return;
+    if (!isStyleLoaded || camera === firstCamera) return;
     const center = toLngLat(camera.center);
     cameraRef.current?.easeTo({ center, zoom: camera.zoom, duration: transitionMs });
-  }, [camera, initialCamera, isStyleLoaded, transitionMs]);
+  }, [camera, firstCamera, isStyleLoaded, transitionMs]);
 
   return (
     <MapLibreMap
@@ -89,7 +112,11 @@ export function NativeMapView({
       doubleTapZoom={isInteractive}
       doubleTapHoldZoom={isInteractive}
       onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
-      onDidFailLoadingMap={onLoadError}
+      onDidFinishRenderingFrame={() => onLoadingChange(true)}
+      onDidFinishRenderingFrameFully={() => onLoadingChange(false)}
+      onRegionWillChange={({ nativeEvent }) => {
+        if (nativeEvent.userInteraction) onGestureStart?.();
+      }}
       onLongPress={({ nativeEvent }) => onLongPress?.(toCoordinates(nativeEvent.lngLat))}
       onRegionDidChange={({ nativeEvent }) => {
         // Before the style has loaded, the map also reports its default camera.
@@ -99,10 +126,13 @@ export function NativeMapView({
     >
       <Camera
         ref={cameraRef}
-        initialViewState={{ center: toLngLat(initialCamera.center), zoom: initialCamera.zoom }}
+        initialViewState={initialViewState}
         minZoom={MAP_ZOOM_RANGE.min}
         maxZoom={MAP_ZOOM_RANGE.max}
       />
+      {lines.map((line) => (
+        <NativeLine key={line.id} {...line} />
+      ))}
       {markers.map((marker) => (
         <NativeMarker key={marker.id} marker={marker} />
       ))}

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fitness/domain/common';
-import type { MapCamera, MapStyle } from '@fitness/domain/map';
+import type { MapCamera, MapStyle, MultiLineString } from '@fitness/domain/map';
 import type { ComponentType, ReactElement } from 'react';
 
 export interface MapViewMarker {
@@ -13,19 +13,35 @@ export interface MapViewMarker {
   onPress?: () => void;
 }
 
+export interface MapViewLine {
+  id: string;
+  geometry: MultiLineString;
+  color: string;
+  widthPx: number;
+  /** Draws it directly above the style's background, where every tile covers it. */
+  isBelowTiles?: boolean;
+}
+
 export interface MapViewProps {
+  /** Constant while the view is mounted. */
   mapStyle: MapStyle;
-  /** The view moves to each new object that it is given. Gestures move it in between. */
+  initialCamera: MapCamera;
+  /** The view moves to each object after the first. Gestures move it in between. */
   camera: MapCamera;
   /** The duration of a move to a new `camera`. */
   transitionMs: number;
   isInteractive: boolean;
   markers?: readonly MapViewMarker[];
+  /** From bottom to top. Their ids and order are constant while the view is mounted. */
+  lines: readonly MapViewLine[];
+  onGestureStart?: () => void;
   /** Called when a gesture or a transition has ended. */
   onCameraChange?: (camera: MapCamera) => void;
   onLongPress?: (coordinates: Coordinates) => void;
-  /** Called when the style or a tile fails to load. */
-  onLoadError: () => void;
+  /** Reports whether a visible tile is still awaited. It can repeat a value for each frame. */
+  onLoadingChange: (isLoading: boolean) => void;
+  /** Called for each tile that fails to load, on a phone also for those of other views. */
+  onTileError: () => void;
 }
 
 export interface MapService {

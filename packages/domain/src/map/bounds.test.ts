@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { projectToView } from '../../../../test/project-to-view';
 import { computeDistanceM } from '../common/geometry';
 import { getBoundsCenter, getCircleBounds, getViewportBounds } from './bounds';
-import { projectToView } from './camera';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 

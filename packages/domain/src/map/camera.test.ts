@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { fitCamera, projectToView } from './camera';
+import { projectToView } from '../../../../test/project-to-view';
+import { fitCamera } from './camera';
 
 const SIZE = { width: 300, height: 200 };
 

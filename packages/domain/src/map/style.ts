@@ -10,6 +10,16 @@ const mapStyleSchema = z.looseObject({
 });
 export type MapStyle = z.infer<typeof mapStyleSchema>;
 
+/** The lowest layer of every style. It shows where a tile is missing or empty. */
+export const BACKGROUND_LAYER = {
+  id: 'background',
+  type: 'background',
+  paint: { 'background-color': '#15191e' },
+};
+
+/** Needs no request, so routes and markers also draw offline. */
+export const BLANK_MAP_STYLE: MapStyle = { version: 8, sources: {}, layers: [BACKGROUND_LAYER] };
+
 export const getMapStyleEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/basemap/style.json',

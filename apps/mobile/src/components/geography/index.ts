@@ -1,4 +1,4 @@
-export { Attribution } from './attribution';
+export { Basemap, type BasemapProps } from './basemap';
 export { findCity } from './cities';
 export { CitySheet } from './city-sheet';
 export { LocationPicker } from './location-picker';
@@ -7,7 +7,8 @@ export { MARKER_APPEARANCES } from './marker-appearance';
 export { MarkerPin, PositionDot } from './marker-pin';
 export { MarkerSummary } from './marker-summary';
 export { RouteMap } from './route-map';
-export { useBasemap } from './use-basemap';
+export { RoutePreview } from './route-preview';
+export { type BasemapStatus, useBasemap } from './use-basemap';
 export { MIN_LOCAL_ZOOM, useMapCamera } from './use-map-camera';
 export { formatProximity, useProximityText, useUserLocation } from './use-user-location';
 export { useViewSize } from './use-view-size';

@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Coordinates } from '@fitness/domain/common';
 import type { MarkerKind } from '@fitness/domain/map';
 
-import { useServices } from '@/services/services-context';
 import { Button, IconButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { SearchField } from '@/ui/search-field';
@@ -13,7 +12,7 @@ import { Sheet } from '@/ui/sheet';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, sizes, spacing } from '@/ui/tokens';
-import { Attribution } from './attribution';
+import { Basemap } from './basemap';
 import { CityList } from './city-list';
 import { CenteredPin } from './marker-pin';
 import { useBasemap } from './use-basemap';
@@ -29,15 +28,13 @@ interface LocationPickerSheetProps {
 
 export function LocationPickerSheet(props: LocationPickerSheetProps) {
   const { kind, initialValue, onSelect, onClose } = props;
-  const { MapView } = useServices().map;
-  const { viewProps, hasFailed } = useBasemap();
+  const basemap = useBasemap();
+  const hasFailed = basemap.status === 'failed';
   const { origin, requestLocation } = useUserLocation();
   const [query, setQuery] = useState('');
   const [isPositionMissing, setIsPositionMissing] = useState(false);
   const { camera, targetCamera, moveCamera, onCameraChange } = useMapCamera(
-    initialValue ?? origin,
-    !hasFailed,
-  );
+initialValue ?? origin  );
   const isZoomedIn = camera.zoom >= MIN_LOCAL_ZOOM;
   const isListShown = query !== '' || hasFailed;
 
@@ -95,18 +92,10 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
         {hasFailed && <Notice message="The map did not load. Choose a city or your location." />}
       </Column>
       <View style={styles.content}>
-        {viewProps && (
-          <View aria-hidden={isListShown} style={styles.map}>
-            <MapView
-              {...viewProps}
-              camera={targetCamera}
-              isInteractive
-              onCameraChange={onCameraChange}
-            />
-            <CenteredPin kind={kind} />
-            <Attribution mapStyle={viewProps.mapStyle} />
-          </View>
-        )}
+        <View aria-hidden={isListShown} style={styles.map}>
+          <Basemap basemap={basemap} camera={targetCamera} isInteractive onCameraChange={onCameraChange} />
+          <CenteredPin kind={kind} />
+        </View>
         {isListShown && (
           <View style={[StyleSheet.absoluteFill, styles.list]}>
             <CityList query={query} onSelect={moveTo} />

@@ -7,9 +7,10 @@ import type { MarkerKind } from '@fitness/domain/map';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing } from '@/ui/tokens';
+import { Basemap } from './basemap';
 import { findCity } from './cities';
 import { CenteredPin } from './marker-pin';
-import { StillMap } from './still-map';
+import { useBasemap } from './use-basemap';
 import { useProximityText } from './use-user-location';
 
 const PREVIEW_ZOOM = 14;
@@ -35,12 +36,14 @@ export function LocationPreview({ coordinates, kind }: LocationPreviewProps) {
   const { lat, lng } = coordinates;
   const camera = useMemo(() => ({ center: { lat, lng }, zoom: PREVIEW_ZOOM }), [lat, lng]);
   const locationName = useLocationName(coordinates);
+  const basemap = useBasemap();
   const proximityText = useProximityText(coordinates);
   return (
     <View style={styles.card}>
-      <StillMap label={`Map of the place: ${locationName}`} camera={camera} style={styles.map}>
+      <View accessible role="img" aria-label={`Map of the place: ${locationName}`} style={styles.map}>
+<Basemap basemap={basemap} camera={camera} isInteractive={false} />
         <CenteredPin kind={kind} />
-      </StillMap>
+      </View>
       <Row justify="space-between" style={styles.caption}>
         <Text variant="bodyStrong" style={styles.name}>
           {locationName}
@@ -52,8 +55,9 @@ export function LocationPreview({ coordinates, kind }: LocationPreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.card, backgroundColor: colors.surface },
-  map: { height: 168, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
+  // It takes no touches, so that the screen around it scrolls.
+  map: { height: 168, pointerEvents: 'none' },
   caption: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   name: { flexShrink: 1 },
 });

@@ -1,80 +1,82 @@
-import { useMemo } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Coordinates } from '@fitness/domain/common';
-import { createRoutePath, fitCamera, projectToView } from '@fitness/domain/map';
+import { createRouteGeometry, fitCamera } from '@fitness/domain/map';
 import type { RoutePoint } from '@fitness/domain/sessions';
 
-import { colors } from '@/ui/tokens';
-import { StillMap } from './still-map';
+import { IconButton } from '@/ui/button';
+import { colors, radii, spacing } from '@/ui/tokens';
+import { Basemap } from './basemap';
+import { createRouteMarkers } from './route-markers';
+import { useBasemap } from './use-basemap';
 import { useViewSize } from './use-view-size';
 
 const ESTIMATED_SIZE = { width: 350, height: 220 };
-const PADDING_PX = 28;
-const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+const PADDING_PX = 32;
 
-interface RouteMapProps {
+export interface RouteMapProps {
   routePoints: readonly RoutePoint[];
   color: string;
-  /** Replaces the finish mark while a route is being recorded. */
+  /** Replaces the finish marker while a route is being recorded. */
   currentPosition?: Coordinates | null;
-  /** Sets the size. The default height is 220. */
-  style?: StyleProp<ViewStyle>;
+  isInteractive?: boolean;
+  /** Sets the size. */
+  style: StyleProp<ViewStyle>;
 }
 
-/** A route fitted to a still map. The route is SVG, so it also shows offline. */
-export function RouteMap({ routePoints, color, currentPosition, style }: RouteMapProps) {
+/** A map that keeps the whole route in view until the user pans or zooms it. */
+export function RouteMap(props: RouteMapProps) {
+  const { routePoints, color, currentPosition, isInteractive = true, style } = props;
+  const basemap = useBasemap();
   const { size, onLayout } = useViewSize(ESTIMATED_SIZE);
-  const drawing = useMemo(() => {
+  const geometry = useMemo(() => createRouteGeometry(routePoints), [routePoints]);
+  const fittedCamera = useMemo(() => {
     const points = currentPosition ? [...routePoints, currentPosition] : routePoints;
-    const [firstPoint, lastPoint] = [points[0], points.at(-1)];
-    if (!firstPoint || !lastPoint) return null;
-    const camera = fitCamera(points, size, PADDING_PX);
-    return {
-      camera,
-      path: createRoutePath(routePoints, camera, size),
-      start: projectToView(firstPoint, camera, size),
-      end: projectToView(lastPoint, camera, size),
-    };
+    return points.length > 0 ? fitCamera(points, size, PADDING_PX) : null;
   }, [routePoints, currentPosition, size]);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [target, setTarget] = useState({ fittedCamera, camera: fittedCamera });
+  if (isFollowing && target.fittedCamera !== fittedCamera) {
+    setTarget({ fittedCamera, camera: fittedCamera });
+  }
+
+  function followRoute(): void {
+    setIsFollowing(true);
+    // The view moves only to a new object, and the route may not have changed.
+    setTarget({ fittedCamera, camera: fittedCamera && { ...fittedCamera } });
+  }
 
   return (
-    <StillMap
-      label="Route map"
-      camera={drawing?.camera ?? null}
-      style={[styles.defaultSize, style]}
-      onLayout={onLayout}
-    >
-      {drawing && (
-        <Svg {...size} style={StyleSheet.absoluteFill}>
-          <Path {...LINE_PROPS} d={drawing.path} stroke={colors.background} strokeWidth={8} />
-          <Path {...LINE_PROPS} d={drawing.path} stroke={color} strokeWidth={4} />
-          <Circle
-            cx={drawing.start.x}
-            cy={drawing.start.y}
-            r={5}
-            fill={colors.background}
-            stroke={color}
-            strokeWidth={3}
-          />
-          {currentPosition && (
-            <Circle cx={drawing.end.x} cy={drawing.end.y} r={17} fill={color} opacity={0.22} />
-          )}
-          <Circle
-            cx={drawing.end.x}
-            cy={drawing.end.y}
-            r={7}
-            fill={color}
-            stroke={colors.text}
-            strokeWidth={3}
-          />
-        </Svg>
+    <View style={[styles.map, style]} onLayout={onLayout}>
+      {target.camera && (
+        <Basemap
+          basemap={basemap}
+          camera={target.camera}
+          isInteractive={isInteractive}
+          lines={[
+            { id: 'route-casing', geometry, color: colors.background, widthPx: 8 },
+            { id: 'route', geometry, color, widthPx: 4 },
+          ]}
+          markers={createRouteMarkers(routePoints, currentPosition, color)}
+          onGestureStart={() => setIsFollowing(false)}
+        />
       )}
-    </StillMap>
+      {!isFollowing && (
+        <IconButton
+          label="Show the whole route"
+          icon={LocateFixed}
+          variant="light"
+          style={styles.resetButton}
+          onPress={followRoute}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  defaultSize: { height: ESTIMATED_SIZE.height },
+  map: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
+  resetButton: { position: 'absolute', right: spacing.md, bottom: spacing.xxl },
 });

@@ -6,11 +6,11 @@ import type { MapCamera } from '@fitness/domain/map';
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lng: 10 }, zoom: 1 };
 const CITY_ZOOM = 12.5;
 
-/** Below this zoom, the centre of the map does not single out one city. */
+/** Below this zoom, the center of the map does not single out one city. */
 export const MIN_LOCAL_ZOOM = 8;
 
 /** Tracks a map's camera. It shows the world until `origin` first becomes known. */
-export function useMapCamera(origin: Coordinates | null, isViewMounted: boolean) {
+export function useMapCamera(origin: Coordinates | null) {
   const createCamera = ({ lat, lng }: Coordinates, zoom = CITY_ZOOM) => ({
     center: { lat, lng },
     zoom,
@@ -28,12 +28,7 @@ export function useMapCamera(origin: Coordinates | null, isViewMounted: boolean)
     setHasReachedOrigin(true);
   }
 
-  if (origin && !hasReachedOrigin) {
-    moveCamera(origin);
-  } else if (!isViewMounted && targetCamera !== camera) {
-    // The next view then starts where the previous one was.
-    setTargetCamera(camera);
-  }
+  if (origin && !hasReachedOrigin) moveCamera(origin);
 
   return {
     /** Where the map is. */

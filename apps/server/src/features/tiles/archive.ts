@@ -5,6 +5,7 @@ import { Compression, PMTiles, SharedPromiseCache, type Source, TileType } from 
 import { compress, type TileSource } from './vector-tile';
 
 export interface TileArchive extends TileSource {
+  maxZoom: number;
   /** Changes when the file is replaced. */
   version: string;
   close(): Promise<void>;

@@ -1,4 +1,4 @@
-import type { MapStyle } from '@fitness/domain/map';
+import { BACKGROUND_LAYER, type MapStyle } from '@fitness/domain/map';
 import { DARK, type Flavor, layers } from '@protomaps/basemaps';
 
 import type { TileStore } from './tile-store';
@@ -26,8 +26,7 @@ const OUTLINE_KEYS = (Object.keys(DARK) as (keyof Flavor)[]).filter((key) =>
 
 const FLAVOR: Flavor = {
   ...DARK,
-  // The world outline has no water polygons.
-  ...assignColor(WATER, ['background', 'water']),
+  water: WATER,
   ...assignColor(EARTH, ['earth', ...OUTLINE_KEYS]),
   ...assignColor(LAND_USE, ['hospital', 'industrial', 'school', 'pedestrian', 'military']),
   ...assignColor(LAND_USE, ['aerodrome', 'glacier', 'sand']),
@@ -55,8 +54,17 @@ const FLAVOR: Flavor = {
   },
 };
 
-/** Road shields compete with the app's markers. */
-const OMITTED_LAYER_IDS = ['roads_shields'];
+/** The app has a background of its own, and road shields compete with its markers. */
+const OMITTED_LAYER_IDS = ['background', 'roads_shields'];
+
+/** The world outline has no water polygons, so its land lies on this layer. */
+const SEA_LAYER = {
+  id: 'sea',
+  type: 'fill',
+  source: SOURCE_ID,
+  'source-layer': 'sea',
+  paint: { 'fill-color': WATER, 'fill-antialias': false },
+};
 
 /** The world outline has no roads or labels, so a stroke sets its land off from the sea. */
 const COASTLINE_LAYER = {
@@ -86,6 +94,6 @@ export function createMapStyle(store: TileStore, baseUrl: string): MapStyle {
         attribution: store.hasArchives ? '© OpenStreetMap' : 'Natural Earth',
       },
     },
-    layers: store.hasArchives ? basemapLayers : [...basemapLayers, COASTLINE_LAYER],
+    layers: [BACKGROUND_LAYER, SEA_LAYER, ...basemapLayers, ...(store.hasArchives ? [] : [COASTLINE_LAYER])],
   };
 }

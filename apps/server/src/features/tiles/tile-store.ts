@@ -6,12 +6,17 @@ import { LRUCache } from 'lru-cache';
 
 import { openTileArchive } from './archive';
 import { getAncestorAddress, overzoomTile } from './overzoom';
-import { type DecodedTile, decodeTile, type TileAddress, type TileSource } from './vector-tile';
+import { type DecodedTile, decodeTile, encodeTile, type TileAddress, type TileSource } from './vector-tile';
 import { createWorldOutline } from './world-outline';
 
 const MAX_CACHED_TILE_BYTES = 32 * 1024 * 1024;
 /** Counted before decoding, which takes about 100 times the memory. */
 const MAX_CACHED_ANCESTOR_BYTES = 1024 * 1024;
+
+/** From this zoom on, the coastline of a coarser tile is wrong by many pixels. */
+const MIN_DETAIL_ZOOM = 10;
+/** Increase it when the same archives give different tiles, to invalidate cached ones. */
+const TILE_FORMAT_VERSION = 2;
 
 export interface TileStore {
   /** Changes when an archive is added, replaced or removed. */
@@ -20,7 +25,7 @@ export interface TileStore {
   hasArchives: boolean;
   hasGlyphs: boolean;
   hasSprites: boolean;
-  /** Returns a gzipped vector tile. Every address has one. */
+  /** Returns a gzipped vector tile. It is empty where the store has no detail. */
   getTile(address: TileAddress): Promise<Buffer>;
   /** Returns the file at the validated `pathSegments` within the store, or null. */
   readAsset(...pathSegments: string[]): Promise<Buffer | null>;
@@ -29,7 +34,8 @@ export interface TileStore {
 
 /** Returns the tile at `address` or else its closest ancestor, from the first source with one. */
 async function findClosestTile(sources: readonly TileSource[], address: TileAddress) {
-  for (let z = address.z; z >= 0; z -= 1) {
+  const minZoom = address.z >= MIN_DETAIL_ZOOM ? MIN_DETAIL_ZOOM : 0;
+  for (let z = address.z; z >= minZoom; z -= 1) {
     const ancestorAddress = getAncestorAddress(address, z);
     for (const source of sources) {
       const tile = await source.readTile(ancestorAddress);
@@ -43,7 +49,7 @@ function getCacheKey({ z, x, y }: TileAddress): string {
   return `${z}/${x}/${y}`;
 }
 
-/** Combines `archives` and the world outline into one pyramid without gaps. */
+/** Combines `archives` and the world outline into one pyramid. */
 function createTileReader(archives: readonly TileSource[], worldOutline: TileSource) {
   const tiles = new LRUCache<string, Buffer>({
     maxSize: MAX_CACHED_TILE_BYTES,
@@ -55,7 +61,7 @@ function createTileReader(archives: readonly TileSource[], worldOutline: TileSou
     const closest =
       (await findClosestTile(archives, address)) ??
       (await findClosestTile([worldOutline], address));
-    if (!closest) throw new Error('the world outline has no tile at zoom 0');
+    if (!closest) return encodeTile({});
     if (closest.address.z === address.z) return closest.tile;
 
     const key = getCacheKey(closest.address);
@@ -82,10 +88,10 @@ export async function openTileStore(directory: string | undefined): Promise<Tile
 
   return {
     version: createHash('sha256')
-      .update(archives.map((archive) => archive.version).join())
+      .update([TILE_FORMAT_VERSION, ...archives.map((archive) => archive.version)].join())
       .digest('hex')
       .slice(0, 12),
-    maxZoom: Math.max(worldOutline.maxZoom, ...archives.map((archive) => archive.maxZoom)),
+    maxZoom: Math.max(MIN_DETAIL_ZOOM, ...archives.map((archive) => archive.maxZoom)),
     hasArchives: archives.length > 0,
     hasGlyphs: entryNames.includes('fonts'),
     hasSprites: entryNames.includes('sprites'),

@@ -40,7 +40,7 @@ describe('with a tile store', async () => {
   afterAll(() => rm(directory, { recursive: true }));
   const files = {
     'west.pmtiles': createTileArchive([{ z: 1, x: 0, y: 0, data: await createTile('west') }]),
-    'city.pmtiles': createTileArchive([{ z: 8, x: 0, y: 0, data: await createTile('city') }]),
+    'city.pmtiles': createTileArchive([{ z: 8, x: 0, y: 0, data: await createTile('city') }, { z: 10, x: 0, y: 0, data: await createTile('street') }]),
     'fonts/Noto Sans Regular/0-255.pbf': 'glyphs',
     'sprites/dark@2x.json': '{}',
     'secret.pbf': 'secret',
@@ -57,7 +57,8 @@ describe('with a tile store', async () => {
   it.each([
     ['1/0/0', 'west'],
     ['8/0/0', 'city'],
-    ['12/0/0', 'city'],
+    ['9/0/0', 'city'],
+    ['12/0/0', 'street'],
     ['8/1/0', 'west'],
   ])('takes tile %s from the archive with the closest zoom: %s', async (address, expectedName) => {
     const { earth } = await getLayers(server, address);
@@ -72,7 +73,7 @@ describe('with a tile store', async () => {
   });
 
   it('clips an enlarged polygon to the tile and its buffer', async () => {
-    const { earth } = await getLayers(server, '18/100/100');
+    const { earth } = await getLayers(server, '18/50/50');
 
     expect(earth?.[0]?.parts[0]?.boundingBox).toEqual([
       -128,
@@ -83,7 +84,11 @@ describe('with a tile store', async () => {
   });
 
   it('omits the features outside an enlarged tile', async () => {
-    expect(await getLayers(server, '10/3/0')).toEqual({});
+    expect(await getLayers(server, '12/3/0')).toEqual({});
+  });
+
+  it('serves an empty street-level tile where the archives hold only coarse tiles', async () => {
+    expect(await getLayers(server, '10/0/1')).toEqual({});
   });
 
   it('serves a style whose every URL is on this server', async () => {
@@ -166,6 +171,16 @@ describe('without a tile store', async () => {
     const layers = await getLayers(server, `9/${Math.floor(x * 512)}/${Math.floor(y * 512)}`);
 
     expect('earth' in layers).toBe(isLand);
+  });
+
+  it('serves an empty street-level tile on land', async () => {
+    expect(await getLayers(server, '10/545/355')).toEqual({});
+  });
+
+  it('makes clients request street-level tiles instead of enlarging the outline', async () => {
+    const { sources } = await server.anonymous.call(getMapStyleEndpoint);
+
+    expect(sources.basemap?.maxzoom).toBe(10);
   });
 
   it('serves a style without labels, which would need glyphs', async () => {

@@ -18,7 +18,6 @@ export interface TileAddress {
 }
 
 export interface TileSource {
-  maxZoom: number;
   /** Returns a gzipped Mapbox Vector Tile, or null if the source has none at `address`. */
   readTile(address: TileAddress): Promise<Buffer | null>;
 }

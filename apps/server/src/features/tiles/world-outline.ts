@@ -15,6 +15,13 @@ const TOPOLOGY_MODULE = 'world-atlas/countries-10m.json';
 /** Keeps the data's full precision, and bounds the index at 5,461 tiles. */
 const MAX_ZOOM = 6;
 
+/** Covers the tile, below the land. */
+const SEA_FEATURE: Feature = {
+  type: 3,
+  tags: {},
+  geometry: [[[0, 0], [TILE_EXTENT, 0], [TILE_EXTENT, TILE_EXTENT], [0, TILE_EXTENT], [0, 0]]],
+};
+
 type WorldTopology = Topology<{ countries: GeometryCollection }>;
 
 /** The data is spherical: a line that crosses the antimeridian jumps by 360 degrees there. */
@@ -63,7 +70,6 @@ async function createLayerIndexes() {
 export function createWorldOutline(): TileSource {
   let layerIndexes: ReturnType<typeof createLayerIndexes> | undefined;
   return {
-    maxZoom: MAX_ZOOM,
     async readTile({ z, x, y }) {
       if (z > MAX_ZOOM) return null;
       layerIndexes ??= createLayerIndexes();
@@ -72,7 +78,7 @@ export function createWorldOutline(): TileSource {
         const features = (index.getTile(z, x, y)?.features ?? []) as Feature[];
         return [name, { features }] as const;
       });
-      return encodeTile(Object.fromEntries(layers));
+      return encodeTile({ sea: { features: [SEA_FEATURE] }, ...Object.fromEntries(layers) });
     },
   };
 }

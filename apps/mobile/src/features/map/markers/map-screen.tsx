@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { Coordinates } from '@fitness/domain/common';
 import {
@@ -10,14 +10,12 @@ import {
 } from '@fitness/domain/map';
 
 import {
-  Attribution,
   useMapCamera,
   useBasemap,
   useUserLocation,
   useViewSize,
 } from '@/components/geography';
 import { useServices } from '@/services/services-context';
-import { colors } from '@/ui/tokens';
 import { FilterChips } from './filter-chips';
 import { LocationPrompt } from './location-prompt';
 import { MapControls } from './map-controls';
@@ -35,16 +33,16 @@ const MAX_LIST_ZOOM = 9;
 
 export function MapScreen() {
   const { device, haptics } = useServices();
-  const { viewProps, hasFailed, retry } = useBasemap();
+  const basemap = useBasemap();
   const { permission, position, origin, requestLocation } = useUserLocation();
-  const { camera, targetCamera, moveCamera, onCameraChange } = useMapCamera(origin, !hasFailed);
+  const { camera, targetCamera, moveCamera, onCameraChange } = useMapCamera(origin);
   const { size, onLayout } = useViewSize(useWindowDimensions());
   const [hiddenKinds, setHiddenKinds] = useState<MarkerKind[]>([]);
-  const [isListChosen, setIsListChosen] = useState(false);
+  const [chosenView, setChosenView] = useState<'map' | 'list' | null>(null);
   const [sheetContent, setSheetContent] = useState<SheetContent | null>(null);
   const [coincidentMarkers, setCoincidentMarkers] = useState<Marker[] | null>(null);
 
-  const isListShown = isListChosen || hasFailed;
+  const isListShown = chosenView ? chosenView === 'list' : basemap.status === 'failed';
   const zoom = isListShown ? Math.min(camera.zoom, MAX_LIST_ZOOM) : camera.zoom;
   const bounds = getViewportBounds({ center: camera.center, zoom }, size);
   const content = useMarkers(bounds, hiddenKinds);
@@ -70,17 +68,14 @@ export function MapScreen() {
   }
 
   function reloadMap(): void {
-    retry();
+    if (basemap.status !== 'ok') basemap.retry();
     void content.refetch();
   }
 
-  function toggleList(): void {
-    if (hasFailed) retry();
-    setIsListChosen(!isListShown);
-  }
+  const toggleList = () => setChosenView(isListShown ? 'map' : 'list');
 
   const notice = (
-    <MapNotice hasMapFailed={hasFailed} markerError={content.error} onRetry={reloadMap} />
+    <MapNotice basemapStatus={basemap.status} markerError={content.error} isListShown={isListShown} onShowList={toggleList} onRetry={reloadMap} />
   );
   const locationPrompt = permission && !origin && (
     <LocationPrompt
@@ -104,10 +99,9 @@ export function MapScreen() {
     />
   );
 
-  const map = viewProps ? (
-    <>
+  const map = (
       <MarkerMap
-        {...viewProps}
+        basemap={basemap}
         camera={targetCamera}
         content={isListShown ? null : content}
         bounds={bounds}
@@ -118,14 +112,6 @@ export function MapScreen() {
         onCameraChange={onCameraChange}
         onLongPress={addBookmark}
       />
-      <Attribution mapStyle={viewProps.mapStyle} />
-    </>
-  ) : (
-    <ActivityIndicator
-      aria-label="Loading map"
-      color={colors.textMuted}
-      style={StyleSheet.absoluteFill}
-    />
   );
 
   const list = isListShown && (

@@ -28,13 +28,14 @@ interface MarkerListProps {
 /** The map's markers by distance. */
 export function MarkerList({ content, origin, header, onSelect, onAddBookmark }: MarkerListProps) {
   const isOnline = useIsOnline();
-  const { markers, aggregates, isLoading, refetch } = content;
+  const { markers, aggregates, isLoading, error, refetch } = content;
   const rows = useMemo(() => sortByDistance(markers, origin), [markers, origin]);
   const addButton = (
     <Button label="Bookmark this place" icon={BookmarkPlus} onPress={onAddBookmark} />
   );
 
-  const emptyState = (
+  // After an error the header states the cause, and the area is not known to be empty.
+  const emptyState = error ? addButton : (
     <EmptyState
       icon={MapPinned}
       title={isOnline ? 'Nothing here yet' : 'No bookmarks yet'}

@@ -9,9 +9,8 @@ import {
   type MarkerCluster,
 } from '@fitness/domain/map';
 
-import { MarkerPin, PositionDot } from '@/components/geography';
-import type { MapViewMarker, MapViewProps } from '@/services/map';
-import { useServices } from '@/services/services-context';
+import { Basemap, type BasemapProps, MarkerPin, PositionDot } from '@/components/geography';
+import type { MapViewMarker } from '@/services/map';
 import { ClusterRing, PresenceGlow } from './marker-shapes';
 import { getMarkerKey, getMarkerLabel } from './marker-text';
 import type { ViewportMarkers } from './use-markers';
@@ -24,7 +23,7 @@ function getShape(item: Marker | MarkerCluster): Pick<MapViewMarker, 'anchor' | 
   return { anchor: 'bottom', element: <MarkerPin kind={item.kind} /> };
 }
 
-interface MarkerMapProps extends Omit<MapViewProps, 'markers' | 'isInteractive'> {
+interface MarkerMapProps extends Omit<BasemapProps, 'markers' | 'isInteractive'> {
   /** Null while the map is covered. */
   content: ViewportMarkers | null;
   bounds: Bounds;
@@ -38,7 +37,6 @@ interface MarkerMapProps extends Omit<MapViewProps, 'markers' | 'isInteractive'>
 /** The interactive map with clustered markers and the user's position. */
 export function MarkerMap(props: MarkerMapProps) {
   const { content, bounds, zoom, position, newBookmark, onSelect, ...viewProps } = props;
-  const { MapView } = useServices().map;
   const { markers, aggregates } = content ?? NO_CONTENT;
   const index = useMemo(() => createMarkerIndex(markers, aggregates), [markers, aggregates]);
 
@@ -68,5 +66,5 @@ export function MarkerMap(props: MarkerMapProps) {
     });
   }
 
-  return <MapView {...viewProps} isInteractive markers={viewMarkers} />;
+  return <Basemap {...viewProps} isInteractive markers={viewMarkers} />;
 }

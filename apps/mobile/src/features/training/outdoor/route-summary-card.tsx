@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { formatGpx } from '@fitness/domain/routes';
 import type { Recording, Session } from '@fitness/domain/sessions';
 
-import { RouteMap } from '@/components/geography';
+import { RoutePreview } from '@/components/geography';
 import { useProfile, useRecord } from '@/data/hooks';
 import { useServices } from '@/services/services-context';
 import { ListGroup, ListRow } from '@/ui/list-row';
@@ -51,7 +51,7 @@ export function RouteSummaryCard({ session }: { session: Session }) {
 
   return (
     <Column>
-      <RouteMap routePoints={recording.routePoints} color={color} />
+      <RoutePreview routePoints={recording.routePoints} color={color} />
       <SplitList routePoints={recording.routePoints} sport={sport} unit={distanceUnit} />
       <ListGroup>
         <ListRow
