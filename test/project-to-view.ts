@@ -1,5 +1,11 @@
 import type { Coordinates } from '@fitness/domain/common';
-import { type MapCamera, projectToWorld, unwrapLongitude, type ViewSize, WORLD_SIZE_PX } from '@fitness/domain/map';
+import {
+  type MapCamera,
+  projectToWorld,
+  unwrapLongitude,
+  type ViewSize,
+  WORLD_SIZE_PX,
+} from '@fitness/domain/map';
 
 /** Returns the position of `coordinates` in a view of `size`, on the nearest copy of the world. */
 export function projectToView(coordinates: Coordinates, camera: MapCamera, size: ViewSize) {
@@ -12,4 +18,3 @@ export function projectToView(coordinates: Coordinates, camera: MapCamera, size:
     y: size.height / 2 + (point.y - center.y) * scale,
   };
 }
-

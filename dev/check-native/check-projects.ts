@@ -44,6 +44,8 @@ const IOS_USAGE_DESCRIPTIONS = [
   // Added by expo-dev-client, which finds Metro with it.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // The audio and camera libraries link recording APIs.
+  'NSMicrophoneUsageDescription',
   // expo-location links Core Motion.
   'NSMotionUsageDescription',
 ];

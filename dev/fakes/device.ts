@@ -3,12 +3,16 @@ import type { Device } from '@/services/device';
 export function createFakeDevice(generateId: () => string) {
   let keepAwakeCount = 0;
   let openSettingsCount = 0;
+  const openedUrls: string[] = [];
 
   const device: Device = {
     generateId,
     getRegionalDefaults: () => ({ weightUnit: 'kg', distanceUnit: 'km', firstWeekday: 'monday' }),
     openSettings() {
       openSettingsCount += 1;
+    },
+    async openUrl(url) {
+      openedUrls.push(url);
     },
     keepScreenAwake() {
       keepAwakeCount += 1;
@@ -20,6 +24,7 @@ export function createFakeDevice(generateId: () => string) {
   return {
     ...device,
     isScreenKeptAwake: () => keepAwakeCount > 0,
+    getOpenedUrls: () => [...openedUrls],
     getOpenSettingsCount: () => openSettingsCount,
   };
 }

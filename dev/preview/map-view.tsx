@@ -1,5 +1,10 @@
 import { BACKGROUND_LAYER, MAP_ZOOM_RANGE, toCoordinates, toLngLat } from '@fitness/domain/map';
-import { type GeoJSONSource, Map as MapLibreMap, Marker, type StyleSpecification } from 'maplibre-gl';
+import {
+  type GeoJSONSource,
+  Map as MapLibreMap,
+  Marker,
+  type StyleSpecification,
+} from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Pressable } from 'react-native';

@@ -6,6 +6,9 @@ export const DEVELOPMENT_ENVIRONMENT = {
   MAIL_FROM: 'Fitness <sign-in@fitness.test>',
   TOKEN_SECRET: 'token-secret-for-local-development-only',
   SIGN_IN_CODE_SECRET: 'code-secret-for-local-development-only',
+  PRIVACY_POLICY_URL: 'https://fitness.test/privacy',
+  TERMS_URL: 'https://fitness.test/terms',
+  CONTACT_EMAIL: 'help@fitness.test',
   PORT: '0',
   LOG_LEVEL: 'error',
 };

@@ -55,8 +55,8 @@ export function createRouter() {
       return { statusCode: 200, bodyText: request.onBodyChunk ? '' : bodyText };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      const { statusCode, errorCode, message } = error;
-      return { statusCode, bodyText: JSON.stringify({ errorCode, message }) };
+      const { statusCode, errorCode, message, retryAfterSec } = error;
+      return { statusCode, bodyText: JSON.stringify({ errorCode, message, retryAfterSec }) };
     }
   }
 

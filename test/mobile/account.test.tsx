@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
 import { pushWritesEndpoint } from '@fitness/domain/sync';
@@ -55,7 +55,7 @@ describe('sign-in', () => {
     const { backend, fakes } = await launchWithUnsyncedWorkout();
     await pressControl('Sign out');
     await answerConfirmation('Sign out');
-    fakes.network.setOnline(true);
+    act(() => fakes.network.setOnline(true));
     await signIn('another@example.com');
     await screen.findByLabelText('Display name');
 

@@ -40,6 +40,38 @@ async function endActivity({ store }: Phone) {
 /** Matches within 5 m, which the corners of the course can cost. */
 const expectDistance = (distanceM: number) => expect.closeTo(distanceM, -1);
 
+describe('the live map', () => {
+  const pannedCamera = { center: { lat: 43.52, lng: 16.45 }, zoom: 12 };
+
+  it('draws the route as a line layer offline', async () => {
+    const phone = await startRun();
+    act(() => phone.fakes.network.setOnline(false));
+    await simulateTravel(phone, 200);
+
+    const route = phone.fakes.map.getLines().find((line) => line.id === 'route');
+    expect(route.geometry.coordinates).toHaveLength(1);
+  });
+
+  it('keeps the camera that a gesture has set', async () => {
+    const phone = await startRun();
+    await simulateTravel(phone, 200);
+    act(() => phone.fakes.map.moveCamera(pannedCamera));
+    await simulateTravel(phone, 200);
+
+    expect(phone.fakes.map.getCamera()).toEqual(pannedCamera);
+  });
+
+  it('returns to the route on request', async () => {
+    const phone = await startRun();
+    await simulateTravel(phone, 200);
+    const fittedCamera = phone.fakes.map.getCamera();
+    act(() => phone.fakes.map.moveCamera(pannedCamera));
+    await pressControl('Show the whole route');
+
+    expect(phone.fakes.map.getCamera()).toEqual(fittedCamera);
+  });
+});
+
 describe('recording', () => {
   it('shows the time, distance and pace', async () => {
     await simulateTravel(await startRun(), 200);

@@ -161,4 +161,13 @@ test('map with failures', async ({ page, createUser }) => {
   await page.getByText('Pins did not load').waitFor();
   await waitForMap(page);
   await captureState(page, 'map--pins-failed');
+  await pressButton(page, 'Show list');
+  await captureState(page, 'map--pins-failed-list');
+});
+
+test('map with tiles that never arrive', async ({ page, createUser }) => {
+  await page.route(TILE_URL_PATTERN, () => undefined);
+  await openWithLocation(page, await createUser(), '/map');
+  await page.getByText('The map is slow to load').waitFor();
+  await captureState(page, 'map--tiles-slow', ['small']);
 });

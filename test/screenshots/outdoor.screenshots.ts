@@ -45,6 +45,10 @@ test('run', async ({ page, createUser }) => {
   await pressButton(page, 'Finish run');
   await waitForMap(page);
   await captureState(page, 'summary--run', ['small']);
+  await pressButton(page, 'Open the route map');
+  await waitForMap(page);
+  await captureState(page, 'summary--run-map');
+  await pressButton(page, 'Close');
   await scrollScreen(page);
   await captureState(page, 'summary--run-splits');
 });

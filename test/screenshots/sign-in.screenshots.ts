@@ -1,3 +1,4 @@
+import { requestSignInCodeEndpoint } from '@fitness/domain/auth';
 import { pullChangesEndpoint } from '@fitness/domain/sync';
 
 import {
@@ -32,6 +33,17 @@ test('sign-in', async ({ page }) => {
   await page.getByLabel('Sign-in code').fill('000000');
   await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
   await captureState(page, 'sign-in-code--error');
+});
+
+test('sign-in at its hourly limit', async ({ page }) => {
+  const json = { errorCode: 'rate_limited', message: 'limit exceeded', retryAfterSec: 2470 };
+  await page.route(`**${requestSignInCodeEndpoint.path}`, (route) =>
+    route.fulfill({ status: 429, json }),
+  );
+  await page.goto('/');
+  await requestSignInCode(page, generateEmail());
+  await expect(page.getByText('Sign-in is paused')).toBeVisible();
+  await captureState(page, 'sign-in--rate-limited');
 });
 
 test('onboarding', async ({ page, stack }) => {

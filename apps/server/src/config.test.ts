@@ -36,3 +36,14 @@ test('reads TRUST_PROXY as a list of addresses and ranges', () => {
 
   expect(TRUST_PROXY).toEqual(['::1', '10.0.0.0/8']);
 });
+
+test.each([{ REVIEW_ACCOUNT_EMAIL: 'review@example.test' }, { REVIEW_ACCOUNT_CODE: '123456' }])(
+  'rejects half of a review account: %o',
+  (variables) => {
+    expect(() => parseConfig({ ...ENVIRONMENT, ...variables })).toThrow('must be set together');
+  },
+);
+
+test('rejects a TERMS_URL that is not HTTP', () => {
+  expect(() => parseConfig({ ...ENVIRONMENT, TERMS_URL: 'file:///terms' })).toThrow('TERMS_URL');
+});

@@ -1,3 +1,5 @@
+import { emailSchema, signInCodeSchema } from '@fitness/domain/auth';
+import { webUrlSchema } from '@fitness/domain/common';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -13,7 +15,7 @@ const addressListSchema = z
   .transform((text) => text.trim().split(/\s*,\s*/))
   .pipe(z.array(addressSchema));
 
-const configSchema = z.object({
+const variablesSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: countSchema.default(10),
   DATABASE_STATEMENT_TIMEOUT_MS: z.coerce.number().int().min(0).default(15_000),
@@ -26,6 +28,11 @@ const configSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   TRUST_PROXY: addressListSchema.optional(),
   TILE_DIRECTORY: z.string().optional(),
+  PRIVACY_POLICY_URL: webUrlSchema.optional(),
+  TERMS_URL: webUrlSchema.optional(),
+  CONTACT_EMAIL: emailSchema.optional(),
+  REVIEW_ACCOUNT_EMAIL: emailSchema.optional(),
+  REVIEW_ACCOUNT_CODE: signInCodeSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   MAX_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(3000),
   MAX_SIGN_IN_REQUESTS_PER_IP_PER_HOUR: countSchema.default(100),
@@ -35,6 +42,12 @@ const configSchema = z.object({
   MAX_SHARED_WORKOUTS_PER_USER: countSchema.default(500),
   MAX_STORAGE_MB_PER_USER: countSchema.default(5000),
 });
+
+const configSchema = variablesSchema.refine(
+  (config) =>
+    (config.REVIEW_ACCOUNT_EMAIL === undefined) === (config.REVIEW_ACCOUNT_CODE === undefined),
+  { path: ['REVIEW_ACCOUNT_EMAIL'], error: 'and REVIEW_ACCOUNT_CODE must be set together' },
+);
 
 /** The server's settings. docs/operations.md describes each. */
 export type Config = z.infer<typeof configSchema>;

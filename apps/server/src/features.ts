@@ -7,6 +7,7 @@ import { eventsFeature } from './features/events/feature';
 import { friendsFeature } from './features/friends/feature';
 import { healthFeature } from './features/health/feature';
 import { mapFeature } from './features/map/feature';
+import { operatorFeature } from './features/operator/feature';
 import { presenceFeature } from './features/presence/feature';
 import { reportsFeature } from './features/reports/feature';
 import { syncFeature } from './features/sync/feature';
@@ -21,6 +22,7 @@ const productFeatures = [
   friendsFeature,
   healthFeature,
   mapFeature,
+  operatorFeature,
   presenceFeature,
   reportsFeature,
   syncFeature,

@@ -17,6 +17,7 @@ export function createNativeDevice(): Device {
       };
     },
     openSettings: () => void Linking.openSettings().catch(console.warn),
+    openUrl: (url) => Linking.openURL(url),
     keepScreenAwake() {
       const tag = randomUUID();
       activateKeepAwakeAsync(tag).catch(console.warn);

@@ -48,7 +48,10 @@ function NativeMarker({ marker }: { marker: MapViewMarker }) {
 
 function NativeLine({ id, geometry, color, widthPx, isBelowTiles }: MapViewLine) {
   // The source would serialize an object again for each render.
-  const geometryJson = useMemo(() => JSON.stringify({ type: 'Feature', properties: {}, geometry }), [geometry]);
+  const geometryJson = useMemo(
+    () => JSON.stringify({ type: 'Feature', properties: {}, geometry }),
+    [geometry],
+  );
   return (
     <GeoJSONSource id={id} data={geometryJson}>
       <Layer
@@ -78,7 +81,10 @@ export function NativeMapView({
 }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const [firstCamera] = useState(camera);
-  const [initialViewState] = useState({ center: toLngLat(initialCamera.center), zoom: initialCamera.zoom });
+  const [initialViewState] = useState({
+    center: toLngLat(initialCamera.center),
+    zoom: initialCamera.zoom,
+  });
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 

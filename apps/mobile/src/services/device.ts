@@ -8,6 +8,8 @@ export interface Device {
   getRegionalDefaults(): RegionalDefaults;
   /** Opens this app's page in the system settings. */
   openSettings(): void;
+  /** Opens `url` in the app that handles it. Rejects if there is none. */
+  openUrl(url: string): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
 }

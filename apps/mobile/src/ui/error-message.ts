@@ -1,3 +1,5 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
 import { ApiError, type CommonErrorCode, type PublicationErrorCode } from '@fitness/domain/api';
 
 import { NetworkError } from '@/data/api/network-error';
@@ -32,6 +34,10 @@ export function getErrorMessage(
   if (error instanceof NetworkError)
     return 'The server could not be reached. Check your connection.';
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
+  if (error.errorCode === 'rate_limited' && error.retryAfterSec !== undefined) {
+    const delay = formatDistanceStrict(error.retryAfterSec * 1000, 0, { roundingMethod: 'ceil' });
+    return `Too many tries. Try again in ${delay}.`;
+  }
   const messages: Partial<Record<string, string>> = {
     ...COMMON_MESSAGES,
     ...PUBLICATION_MESSAGES,

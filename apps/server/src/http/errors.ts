@@ -2,7 +2,6 @@ import { ApiError, type ErrorResponse } from '@fitness/domain/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isDatabaseUnavailableError, isMissingReferenceError } from '../database/errors';
-import { RateLimitError } from '../security/rate-limits';
 
 const ERROR_CODES_BY_STATUS: Record<number, string> = {
   404: 'not_found',
@@ -30,13 +29,13 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, errorCode, message } = convertToApiError(error);
+  const { statusCode, errorCode, message, retryAfterSec } = convertToApiError(error);
   if (statusCode >= 500) request.log.error({ req: request, err: error }, 'request failed');
-  if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSec);
+  if (retryAfterSec !== undefined) reply.header('retry-after', retryAfterSec);
   reply
     .status(statusCode)
     .type('application/json')
-    .send({ errorCode, message } satisfies ErrorResponse);
+    .send({ errorCode, message, retryAfterSec } satisfies ErrorResponse);
 }
 
 export function handleUnknownRoute(request: FastifyRequest): never {

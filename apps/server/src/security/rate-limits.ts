@@ -12,14 +12,12 @@ export interface RateLimit {
 }
 
 export class RateLimitError extends ApiError {
-  constructor(
-    limit: RateLimit,
-    readonly retryAfterSec: number,
-  ) {
+  constructor(limit: RateLimit, retryAfterSec: number) {
     super(
       429,
       'rate_limited',
       `${limit.name} exceed ${limit.maxRequestCount} per ${limit.windowSec} s`,
+      retryAfterSec,
     );
   }
 }

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-export const errorResponseSchema = z.object({ errorCode: z.string(), message: z.string() });
+export const errorResponseSchema = z.object({
+  errorCode: z.string(),
+  message: z.string(),
+  /** How long the rate limit that rejected the request still applies. */
+  retryAfterSec: z.number().optional(),
+});
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** The error codes that any route can return. A feature declares its own beside its endpoints. */
@@ -31,6 +36,7 @@ export class ApiError extends Error {
     readonly statusCode: number,
     readonly errorCode: string,
     message: string,
+    readonly retryAfterSec?: number,
   ) {
     super(message);
   }

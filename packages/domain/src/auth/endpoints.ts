@@ -5,11 +5,13 @@ import { emptyResponseSchema } from '../api/schemas';
 import { createTextSchema, idSchema } from '../common/schemas';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
 export const SIGN_IN_CODE_RESEND_DELAY_SEC = 30;
 
 export type AuthErrorCode = 'invalid_code';
 
-const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const signInCodeSchema = z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
 
 const refreshTokenBodySchema = z.object({ refreshToken: createTextSchema(1, 200) });
 
@@ -35,7 +37,7 @@ export const verifySignInCodeEndpoint = defineEndpoint({
   isPublic: true,
   body: z.object({
     email: emailSchema,
-    code: z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/),
+    code: signInCodeSchema,
   }),
   response: z.object({ user: userSchema, tokens: tokenPairSchema }),
 });

@@ -50,3 +50,6 @@ export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 export const sportSchema = z.enum(['running', 'cycling', 'bodyweight', 'hiit']);
 export type Sport = z.infer<typeof sportSchema>;
+
+/** An address that the app may open in the browser. */
+export const webUrlSchema = z.url({ protocol: /^https?$/ }).max(500);

@@ -14,7 +14,10 @@ describe('createRouteGeometry', () => {
   it('does not join two segments', () => {
     const route = [createPoint(1), createPoint(2), createPoint(3, 1), createPoint(4, 1)];
 
-    expect(listLongitudes(createRouteGeometry(route))).toEqual([[1, 2], [3, 4]]);
+    expect(listLongitudes(createRouteGeometry(route))).toEqual([
+      [1, 2],
+      [3, 4],
+    ]);
   });
 
   it('omits a segment of one point, which is invalid GeoJSON', () => {

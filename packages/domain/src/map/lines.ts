@@ -45,8 +45,14 @@ export function createGridGeometry({ center, zoom }: MapCamera): MultiLineString
   return {
     type: 'MultiLineString',
     coordinates: [
-      ...longitudes.map((lng): Line => [[lng, south], [lng, north]]),
-      ...latitudes.map((lat): Line => [[west, lat], [east, lat]]),
+      ...longitudes.map((lng): Line => [
+        [lng, south],
+        [lng, north],
+      ]),
+      ...latitudes.map((lat): Line => [
+        [west, lat],
+        [east, lat],
+      ]),
     ],
   };
 }

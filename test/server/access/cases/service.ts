@@ -1,6 +1,8 @@
 import { type AccessCase, expectForAllRoles } from '../access-case';
 
-export const serviceAccessCases: AccessCase[] = ['/health', '/openapi.json'].map((path) => ({
+const PUBLIC_PATHS = ['/health', '/openapi.json', '/v1/operator/links'];
+
+export const serviceAccessCases: AccessCase[] = PUBLIC_PATHS.map((path) => ({
   endpoint: { method: 'GET', path },
   expected: expectForAllRoles(200),
   arrange: async () => ({ input: {} }),

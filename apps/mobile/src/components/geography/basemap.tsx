@@ -12,7 +12,8 @@ import type { BasemapState } from './use-basemap';
 const TRANSITION_MS = 450;
 const GRID_LINE = { id: 'grid', color: colors.surfaceRaised, widthPx: 1, isBelowTiles: true };
 
-type ViewPropName = 'camera' | 'isInteractive' | 'markers' | 'onGestureStart' | 'onCameraChange' | 'onLongPress';
+type ViewPropName =
+  'camera' | 'isInteractive' | 'markers' | 'onGestureStart' | 'onCameraChange' | 'onLongPress';
 
 export interface BasemapProps extends Pick<MapViewProps, ViewPropName> {
   basemap: BasemapState;

@@ -33,8 +33,7 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
   const { origin, requestLocation } = useUserLocation();
   const [query, setQuery] = useState('');
   const [isPositionMissing, setIsPositionMissing] = useState(false);
-  const { camera, targetCamera, moveCamera, onCameraChange } = useMapCamera(
-initialValue ?? origin  );
+  const { camera, targetCamera, moveCamera, onCameraChange } = useMapCamera(initialValue ?? origin);
   const isZoomedIn = camera.zoom >= MIN_LOCAL_ZOOM;
   const isListShown = query !== '' || hasFailed;
 
@@ -93,7 +92,12 @@ initialValue ?? origin  );
       </Column>
       <View style={styles.content}>
         <View aria-hidden={isListShown} style={styles.map}>
-          <Basemap basemap={basemap} camera={targetCamera} isInteractive onCameraChange={onCameraChange} />
+          <Basemap
+            basemap={basemap}
+            camera={targetCamera}
+            isInteractive
+            onCameraChange={onCameraChange}
+          />
           <CenteredPin kind={kind} />
         </View>
         {isListShown && (

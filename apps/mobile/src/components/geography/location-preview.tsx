@@ -40,8 +40,13 @@ export function LocationPreview({ coordinates, kind }: LocationPreviewProps) {
   const proximityText = useProximityText(coordinates);
   return (
     <View style={styles.card}>
-      <View accessible role="img" aria-label={`Map of the place: ${locationName}`} style={styles.map}>
-<Basemap basemap={basemap} camera={camera} isInteractive={false} />
+      <View
+        accessible
+        role="img"
+        aria-label={`Map of the place: ${locationName}`}
+        style={styles.map}
+      >
+        <Basemap basemap={basemap} camera={camera} isInteractive={false} />
         <CenteredPin kind={kind} />
       </View>
       <Row justify="space-between" style={styles.caption}>

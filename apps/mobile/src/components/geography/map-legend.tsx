@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { computeScaleBar, getAttribution, type MapCamera, type MapStyle } from '@fitness/domain/map';
+import {
+  computeScaleBar,
+  getAttribution,
+  type MapCamera,
+  type MapStyle,
+} from '@fitness/domain/map';
 
 import { useProfile } from '@/data/hooks';
 import { formatNumber } from '@/ui/format';
@@ -30,7 +35,13 @@ export function MapLegend({ mapStyle, camera }: { mapStyle: MapStyle; camera: Ma
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: 6, pointerEvents: 'none' },
+  legend: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: 6,
+    pointerEvents: 'none',
+  },
   chip: {
     paddingHorizontal: 6,
     overflow: 'hidden',

@@ -29,7 +29,9 @@ export function createRouteMarkers(
       anchor: 'center',
       accessibilityLabel: currentPosition ? 'Your location' : 'Finish',
       element: (
-        <View style={[styles.halo, currentPosition && { backgroundColor: withOpacity(color, 0.22) }]}>
+        <View
+          style={[styles.halo, currentPosition && { backgroundColor: withOpacity(color, 0.22) }]}
+        >
           <View style={[styles.end, { backgroundColor: color }]} />
         </View>
       ),
@@ -39,7 +41,19 @@ export function createRouteMarkers(
 }
 
 const styles = StyleSheet.create({
-  start: { width: 14, height: 14, borderRadius: radii.pill, borderWidth: 3, backgroundColor: colors.background },
+  start: {
+    width: 14,
+    height: 14,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    backgroundColor: colors.background,
+  },
   halo: { padding: 8, borderRadius: radii.pill },
-  end: { width: 18, height: 18, borderRadius: radii.pill, borderWidth: 3, borderColor: colors.text },
+  end: {
+    width: 18,
+    height: 18,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.text,
+  },
 });

@@ -59,5 +59,10 @@ const styles = StyleSheet.create({
   },
   screen: { flex: 1, backgroundColor: colors.background },
   fullMap: { flex: 1, borderRadius: 0 },
-  closeButton: { position: 'absolute', left: sizes.screenMargin, borderWidth: 1, borderColor: colors.border },
+  closeButton: {
+    position: 'absolute',
+    left: sizes.screenMargin,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
 });

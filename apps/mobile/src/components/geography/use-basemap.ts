@@ -30,7 +30,9 @@ export function useBasemap() {
     staleTime: STYLE_STALE_TIME_MS,
   });
   const mapStyle = styleQuery.data ?? BLANK_MAP_STYLE;
-  const hasFailed = styleQuery.data ? tileErrorCount >= OUTAGE_TILE_ERROR_COUNT : styleQuery.isError;
+  const hasFailed = styleQuery.data
+    ? tileErrorCount >= OUTAGE_TILE_ERROR_COUNT
+    : styleQuery.isError;
 
   useEffect(() => {
     if (!isLoading) return;

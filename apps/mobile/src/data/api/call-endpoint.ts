@@ -68,7 +68,7 @@ export function parseResponse({ statusCode, bodyText }: HttpResponse): unknown {
 
   const error = errorResponseSchema.safeParse(body).data;
   if (!error) throw new NetworkError(foreignResponseMessage);
-  throw new ApiError(statusCode, error.errorCode, error.message);
+  throw new ApiError(statusCode, error.errorCode, error.message, error.retryAfterSec);
 }
 
 /** Sends one request. Throws `ApiError` for an error response and `NetworkError` for none. */

@@ -1,7 +1,11 @@
 import { randomInt } from 'node:crypto';
 
 import { ApiError } from '@fitness/domain/api';
-import { type AuthErrorCode, SIGN_IN_CODE_LENGTH } from '@fitness/domain/auth';
+import {
+  type AuthErrorCode,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MIN,
+} from '@fitness/domain/auth';
 
 import type { Config } from '../../config';
 import type { ServerContext } from '../../context';
@@ -10,7 +14,6 @@ import { computeHmac } from '../../security/hash';
 import { enforceRateLimit, type RateLimit, refundRateLimit } from '../../security/rate-limits';
 import { countCodeAttempt, deleteSignInCode, replaceSignInCode } from './repository';
 
-const CODE_LIFETIME_MIN = 10;
 const MAX_ATTEMPT_COUNT = 5;
 const HOUR_SEC = 3600;
 
@@ -43,34 +46,42 @@ function createSignInMail(email: string, code: string): Mail {
     subject: `${code} is your sign-in code`,
     text: [
       `Your sign-in code is ${code}.`,
-      `It works once and expires in ${CODE_LIFETIME_MIN} minutes.`,
+      `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MIN} minutes.`,
       "If you didn't ask for it, you can ignore this email.",
     ].join('\n\n'),
   };
 }
 
-/** Emails a code that replaces any earlier one. It does the same whether or not the account exists. */
+/** Emails a new code and returns it. */
+async function mailRandomCode(context: ServerContext, email: string): Promise<string> {
+  const { config, mailer, logger } = context;
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  try {
+    await mailer.sendMail(createSignInMail(email, code));
+    return code;
+  } catch (error) {
+    logger.error({ err: error }, 'sending the sign-in mail failed');
+    for (const limit of getEmailLimits(config)) await refundRateLimit(context, limit, email);
+    throw new ApiError(503, 'service_unavailable', 'SMTP server did not accept the mail');
+  }
+}
+
+/** Issues a code that replaces any earlier one. It does the same whether or not the account exists. */
 export async function sendSignInCode(
   context: ServerContext,
   email: string,
   clientAddress: string,
 ): Promise<void> {
-  const { config, database, clock, mailer, logger } = context;
-  const emailLimits = getEmailLimits(config);
+  const { config, database, clock } = context;
   await enforceRateLimit(context, getAddressLimit(config), clientAddress);
-  for (const limit of emailLimits) await enforceRateLimit(context, limit, email);
+  for (const limit of getEmailLimits(config)) await enforceRateLimit(context, limit, email);
 
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  try {
-    await mailer.sendMail(createSignInMail(email, code));
-  } catch (error) {
-    logger.error({ err: error }, 'sending the sign-in mail failed');
-    for (const limit of emailLimits) await refundRateLimit(context, limit, email);
-    throw new ApiError(503, 'service_unavailable', 'SMTP server did not accept the mail');
-  }
+  // A store's reviewer cannot read mail. Every limit applies to the configured code too.
+  const reviewCode = email === config.REVIEW_ACCOUNT_EMAIL ? config.REVIEW_ACCOUNT_CODE : undefined;
+  const code = reviewCode ?? (await mailRandomCode(context, email));
 
   // Stored after sending: otherwise a refunded request would grant new attempts at no cost.
-  const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_MIN * 60_000);
+  const expiresAt = new Date(clock.now().getTime() + SIGN_IN_CODE_LIFETIME_MIN * 60_000);
   await replaceSignInCode(database, { ...computeHashes(config, email, code), expiresAt });
 }
 

@@ -94,6 +94,11 @@ export function createMapStyle(store: TileStore, baseUrl: string): MapStyle {
         attribution: store.hasArchives ? '© OpenStreetMap' : 'Natural Earth',
       },
     },
-    layers: [BACKGROUND_LAYER, SEA_LAYER, ...basemapLayers, ...(store.hasArchives ? [] : [COASTLINE_LAYER])],
+    layers: [
+      BACKGROUND_LAYER,
+      SEA_LAYER,
+      ...basemapLayers,
+      ...(store.hasArchives ? [] : [COASTLINE_LAYER]),
+    ],
   };
 }

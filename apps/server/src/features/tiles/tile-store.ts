@@ -6,7 +6,13 @@ import { LRUCache } from 'lru-cache';
 
 import { openTileArchive } from './archive';
 import { getAncestorAddress, overzoomTile } from './overzoom';
-import { type DecodedTile, decodeTile, encodeTile, type TileAddress, type TileSource } from './vector-tile';
+import {
+  type DecodedTile,
+  decodeTile,
+  encodeTile,
+  type TileAddress,
+  type TileSource,
+} from './vector-tile';
 import { createWorldOutline } from './world-outline';
 
 const MAX_CACHED_TILE_BYTES = 32 * 1024 * 1024;

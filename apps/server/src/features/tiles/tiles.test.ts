@@ -40,7 +40,10 @@ describe('with a tile store', async () => {
   afterAll(() => rm(directory, { recursive: true }));
   const files = {
     'west.pmtiles': createTileArchive([{ z: 1, x: 0, y: 0, data: await createTile('west') }]),
-    'city.pmtiles': createTileArchive([{ z: 8, x: 0, y: 0, data: await createTile('city') }, { z: 10, x: 0, y: 0, data: await createTile('street') }]),
+    'city.pmtiles': createTileArchive([
+      { z: 8, x: 0, y: 0, data: await createTile('city') },
+      { z: 10, x: 0, y: 0, data: await createTile('street') },
+    ]),
     'fonts/Noto Sans Regular/0-255.pbf': 'glyphs',
     'sprites/dark@2x.json': '{}',
     'secret.pbf': 'secret',

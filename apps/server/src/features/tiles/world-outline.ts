@@ -19,7 +19,15 @@ const MAX_ZOOM = 6;
 const SEA_FEATURE: Feature = {
   type: 3,
   tags: {},
-  geometry: [[[0, 0], [TILE_EXTENT, 0], [TILE_EXTENT, TILE_EXTENT], [0, TILE_EXTENT], [0, 0]]],
+  geometry: [
+    [
+      [0, 0],
+      [TILE_EXTENT, 0],
+      [TILE_EXTENT, TILE_EXTENT],
+      [0, TILE_EXTENT],
+      [0, 0],
+    ],
+  ],
 };
 
 type WorldTopology = Topology<{ countries: GeometryCollection }>;

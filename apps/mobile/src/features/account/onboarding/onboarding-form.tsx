@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Profile } from '@fitness/domain/profile';
 
 import { useAccount } from '@/data/account/account-context';
+import { useAuthenticator } from '@/data/auth/auth-context';
 import { FitnessLevelField } from '@/features/account/profile-form/fitness-level-field';
 import { BodyWeightField, DisplayNameField } from '@/features/account/profile-form/profile-fields';
 import { useProfileForm } from '@/features/account/profile-form/use-profile-form';
@@ -14,6 +15,7 @@ import { SectionHeader } from '@/ui/section-header';
 
 export function OnboardingForm() {
   const { user, store } = useAccount();
+  const authenticator = useAuthenticator();
   const { device } = useServices();
   const [initialProfile] = useState<Profile>(() => ({
     id: user.id,
@@ -30,7 +32,11 @@ export function OnboardingForm() {
 
   return (
     <Screen
-      header={<TitleHeader overline="Welcome" title="About you" />}
+      header={
+        <TitleHeader overline="Welcome" title="About you">
+          <Button label="Sign out" isCompact onPress={() => void authenticator.signOut()} />
+        </TitleHeader>
+      }
       footer={<Button label="Start training" variant="accent" onPress={() => void saveProfile()} />}
     >
       <DisplayNameField control={control} />

@@ -8,6 +8,7 @@ import { HeartRateMonitorRow } from '@/components/heart-rate';
 import { MetronomeToggle, VoiceToggle } from '@/components/hud';
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
+import { useOperatorLinks } from '@/features/account/operator-links/use-operator-links';
 import { ShareLocationSetting } from '@/features/account/presence/share-location-setting';
 import { FITNESS_LEVEL_LABELS } from '@/features/account/profile-form/fitness-level-field';
 import { Avatar } from '@/ui/avatar';
@@ -27,6 +28,7 @@ import { UnitSettings } from './unit-settings';
 export function ProfileScreen() {
   const { user, sync } = useAccount();
   const { displayName, fitnessLevel, bodyWeightKg, weightUnit } = useProfile();
+  const operatorLinks = useOperatorLinks();
   const header = (
     <NavigationHeader title="Profile">
       <IconButton label="Edit profile" icon={Pencil} onPress={() => router.push('/profile/edit')} />
@@ -85,6 +87,9 @@ export function ProfileScreen() {
       <SectionHeader title="Account" />
       <AccountRows />
       <ListGroup>
+        {operatorLinks.map(({ label, ...link }) => (
+          <ListRow key={label} title={label} {...link} />
+        ))}
         <ListRow icon={Info} title="Credits" onPress={() => router.push('/credits')} />
       </ListGroup>
     </Screen>

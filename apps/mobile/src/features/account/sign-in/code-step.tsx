@@ -1,9 +1,14 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_DELAY_SEC } from '@fitness/domain/auth';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MIN,
+  SIGN_IN_CODE_RESEND_DELAY_SEC,
+} from '@fitness/domain/auth';
 
 import { useAuthenticator } from '@/data/auth/auth-context';
+import type { CodeRequest } from '@/data/auth/code-request';
 import { Button } from '@/ui/button';
 import { formatClock } from '@/ui/format';
 import { NavigationHeader } from '@/ui/header';
@@ -16,16 +21,15 @@ import { useNow } from '@/utilities/use-now';
 import { CodeField } from './code-field';
 import { SignInError } from './sign-in-error';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
+export function CodeStep({ email, sentAtMs, onBack }: CodeRequest & { onBack: () => void }) {
   const authenticator = useAuthenticator();
   const showToast = useShowToast();
   const now = useNow(1000);
-  const [sentAt, setSentAt] = useState(now);
   const [code, setCode] = useState('');
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const resendDelaySec =
-    SIGN_IN_CODE_RESEND_DELAY_SEC - Math.floor((now.getTime() - sentAt.getTime()) / 1000);
+    SIGN_IN_CODE_RESEND_DELAY_SEC - Math.floor(Math.max(0, now.getTime() - sentAtMs) / 1000);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -52,7 +56,6 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
 
   async function resendCode(): Promise<void> {
     await authenticator.requestCode(email);
-    setSentAt(now);
     setCode('');
     showToast('A new code is on its way');
   }
@@ -87,8 +90,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           Check your email
         </Text>
         <Text color={colors.textMuted}>
-          Enter the six-digit code sent to <Text variant="bodyStrong">{email}</Text>. It works for
-          10 minutes.
+          Enter the six-digit code sent to <Text variant="bodyStrong">{email}</Text>. It works for{' '}
+          {SIGN_IN_CODE_LIFETIME_MIN} minutes.
         </Text>
       </Column>
       <CodeField code={code} isInvalid={error !== null} onChange={changeCode} />

@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { requestSignInCodeEndpoint } from '@fitness/domain/auth';
 
 import { useAuthenticator } from '@/data/auth/auth-context';
+import { OperatorLinkBar } from '@/features/account/operator-links/operator-link-bar';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -15,10 +16,9 @@ import { SignInHero } from './sign-in-hero';
 interface EmailStepProps {
   initialEmail: string;
   isExpired: boolean;
-  onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProps) {
+export function EmailStep({ initialEmail, isExpired }: EmailStepProps) {
   const authenticator = useAuthenticator();
   const [requestError, setRequestError] = useState<unknown>(null);
   const { control, handleSubmit, formState } = useForm({
@@ -30,7 +30,6 @@ export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProp
     setRequestError(null);
     try {
       await authenticator.requestCode(email);
-      onCodeSent(email);
     } catch (error) {
       setRequestError(error);
     }
@@ -73,6 +72,7 @@ export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProp
   return (
     <Screen footer={footer}>
       <SignInHero />
+      <OperatorLinkBar />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 
+import { ApiError } from '@fitness/domain/api';
 import type { AuthErrorCode } from '@fitness/domain/auth';
 
 import { getErrorMessage } from '@/ui/error-message';
@@ -11,9 +12,10 @@ const MESSAGES: Record<AuthErrorCode, string> = {
 };
 
 export function SignInError({ error }: { error: unknown }) {
+  const isRateLimited = error instanceof ApiError && error.errorCode === 'rate_limited';
   return (
     <Notice
-      title="Sign-in failed, try again"
+      title={isRateLimited ? 'Sign-in is paused' : 'Sign-in failed, try again'}
       message={getErrorMessage(error, MESSAGES)}
       icon={CircleAlert}
       color={colors.error}

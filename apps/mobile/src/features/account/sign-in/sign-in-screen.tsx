@@ -1,23 +1,30 @@
 import { useState } from 'react';
 
-import { useAuthState } from '@/data/auth/auth-context';
+import { useAuthenticator, useAuthState } from '@/data/auth/auth-context';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
 export function SignInScreen() {
+  const authenticator = useAuthenticator();
   const authState = useAuthState();
-  const expiredEmail = authState.status === 'signedOut' ? authState.expiredEmail : null;
-  const [email, setEmail] = useState(expiredEmail ?? '');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [previousEmail, setPreviousEmail] = useState<string | null>(null);
+  if (authState.status !== 'signedOut') return null;
 
-  if (isCodeSent) return <CodeStep email={email} onBack={() => setIsCodeSent(false)} />;
+  const { codeRequest, expiredEmail } = authState;
+  if (codeRequest === null) {
+    return (
+      <EmailStep
+        initialEmail={previousEmail ?? expiredEmail ?? ''}
+        isExpired={expiredEmail !== null}
+      />
+    );
+  }
   return (
-    <EmailStep
-      initialEmail={email}
-      isExpired={expiredEmail !== null}
-      onCodeSent={(recipientEmail) => {
-        setEmail(recipientEmail);
-        setIsCodeSent(true);
+    <CodeStep
+      {...codeRequest}
+      onBack={() => {
+        setPreviousEmail(codeRequest.email);
+        void authenticator.cancelCodeRequest();
       }}
     />
   );

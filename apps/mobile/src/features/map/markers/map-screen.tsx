@@ -9,12 +9,7 @@ import {
   type MarkerKind,
 } from '@fitness/domain/map';
 
-import {
-  useMapCamera,
-  useBasemap,
-  useUserLocation,
-  useViewSize,
-} from '@/components/geography';
+import { useMapCamera, useBasemap, useUserLocation, useViewSize } from '@/components/geography';
 import { useServices } from '@/services/services-context';
 import { FilterChips } from './filter-chips';
 import { LocationPrompt } from './location-prompt';
@@ -75,7 +70,13 @@ export function MapScreen() {
   const toggleList = () => setChosenView(isListShown ? 'map' : 'list');
 
   const notice = (
-    <MapNotice basemapStatus={basemap.status} markerError={content.error} isListShown={isListShown} onShowList={toggleList} onRetry={reloadMap} />
+    <MapNotice
+      basemapStatus={basemap.status}
+      markerError={content.error}
+      isListShown={isListShown}
+      onShowList={toggleList}
+      onRetry={reloadMap}
+    />
   );
   const locationPrompt = permission && !origin && (
     <LocationPrompt
@@ -100,18 +101,18 @@ export function MapScreen() {
   );
 
   const map = (
-      <MarkerMap
-        basemap={basemap}
-        camera={targetCamera}
-        content={isListShown ? null : content}
-        bounds={bounds}
-        zoom={camera.zoom}
-        position={position}
-        newBookmark={sheetContent?.kind === 'newBookmark' ? sheetContent.bookmark : null}
-        onSelect={selectItem}
-        onCameraChange={onCameraChange}
-        onLongPress={addBookmark}
-      />
+    <MarkerMap
+      basemap={basemap}
+      camera={targetCamera}
+      content={isListShown ? null : content}
+      bounds={bounds}
+      zoom={camera.zoom}
+      position={position}
+      newBookmark={sheetContent?.kind === 'newBookmark' ? sheetContent.bookmark : null}
+      onSelect={selectItem}
+      onCameraChange={onCameraChange}
+      onLongPress={addBookmark}
+    />
   );
 
   const list = isListShown && (

@@ -35,7 +35,9 @@ export function MarkerList({ content, origin, header, onSelect, onAddBookmark }:
   );
 
   // After an error the header states the cause, and the area is not known to be empty.
-  const emptyState = error ? addButton : (
+  const emptyState = error ? (
+    addButton
+  ) : (
     <EmptyState
       icon={MapPinned}
       title={isOnline ? 'Nothing here yet' : 'No bookmarks yet'}
