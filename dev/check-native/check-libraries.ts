@@ -8,13 +8,30 @@ import { reportCheck } from './report';
 const PATCH_DIRECTORY = path.join(ROOT_DIRECTORY, 'patches');
 const ML_KIT_PACKAGE = 'react-native-vision-camera-barcode-scanner';
 
-function listLinkedPackages(platform: 'ios' | 'android'): string[] {
+function runAutolinking(command: string, platform: 'ios' | 'android'): unknown {
   const output = execFileSync(
     process.execPath,
-    [resolveFromApp('expo/bin/autolinking'), 'react-native-config', '-p', platform, '--json'],
+    [resolveFromApp('expo/bin/autolinking'), command, '-p', platform, '--json'],
     { cwd: APP_DIRECTORY, encoding: 'utf8' },
   );
-  return Object.keys((JSON.parse(output) as { dependencies: object }).dependencies);
+  return JSON.parse(output);
+}
+
+function listLinkedPackages(platform: 'ios' | 'android'): string[] {
+  const config = runAutolinking('react-native-config', platform) as { dependencies: object };
+  return Object.keys(config.dependencies);
+}
+
+/** An Expo module links a prebuilt archive, without its patch, unless it is built from source. */
+function checkPatchedExpoModules(patchFileNames: string[]): void {
+  const { configuration } = runAutolinking('resolve', 'android') as {
+    configuration?: { buildFromSource: string[] };
+  };
+  const packageNames = patchFileNames.map((fileName) => fileName.replace(/\+.*/, ''));
+  for (const packageName of packageNames.filter((name) => name.startsWith('expo-'))) {
+    const isBuiltFromSource = configuration?.buildFromSource.includes(packageName) ?? false;
+    reportCheck(`android: ${packageName} is built from source`, isBuiltFromSource);
+  }
 }
 
 function checkPatch(fileName: string): void {
@@ -31,7 +48,9 @@ function checkPatch(fileName: string): void {
 
 /** Checks the patches of the installed libraries, and which libraries a build links. */
 export function checkLibraries(): void {
-  readdirSync(PATCH_DIRECTORY).forEach(checkPatch);
+  const patchFileNames = readdirSync(PATCH_DIRECTORY);
+  patchFileNames.forEach(checkPatch);
+  checkPatchedExpoModules(patchFileNames);
   reportCheck('ios: ML Kit is not linked', !listLinkedPackages('ios').includes(ML_KIT_PACKAGE));
   reportCheck('android: ML Kit is linked', listLinkedPackages('android').includes(ML_KIT_PACKAGE));
 }
