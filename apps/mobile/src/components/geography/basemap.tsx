@@ -18,10 +18,18 @@ type ViewPropName =
 export interface BasemapProps extends Pick<MapViewProps, ViewPropName> {
   basemap: BasemapState;
   lines?: readonly MapViewLine[];
+  /** Eases to each new `camera`. A map that follows fixes would then render without a pause. */
+  isAnimated?: boolean;
 }
 
 /** A map that fills its parent. A grid shows wherever a tile is missing or has no detail. */
-export function Basemap({ basemap, lines = [], onCameraChange, ...props }: BasemapProps) {
+export function Basemap({
+  basemap,
+  lines = [],
+  isAnimated,
+  onCameraChange,
+  ...props
+}: BasemapProps) {
   const { MapView } = useServices().map;
   const isMotionReduced = useReducedMotion();
   // A reported camera is current only until the app sends the map to another target.
@@ -35,7 +43,7 @@ export function Basemap({ basemap, lines = [], onCameraChange, ...props }: Basem
         {...basemap.viewProps}
         {...props}
         initialCamera={currentCamera}
-        transitionMs={props.isInteractive && !isMotionReduced ? TRANSITION_MS : 0}
+        transitionMs={isAnimated && !isMotionReduced ? TRANSITION_MS : 0}
         lines={[{ ...GRID_LINE, geometry: grid }, ...lines]}
         onCameraChange={(camera) => {
           setReport({ target: props.camera, camera });

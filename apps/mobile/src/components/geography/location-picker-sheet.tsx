@@ -96,6 +96,7 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
             basemap={basemap}
             camera={targetCamera}
             isInteractive
+            isAnimated
             onCameraChange={onCameraChange}
           />
           <CenteredPin kind={kind} />

@@ -66,5 +66,5 @@ export function MarkerMap(props: MarkerMapProps) {
     });
   }
 
-  return <Basemap {...viewProps} isInteractive markers={viewMarkers} />;
+  return <Basemap {...viewProps} isInteractive isAnimated markers={viewMarkers} />;
 }
