@@ -48,7 +48,7 @@ test('run', async ({ page, createUser }) => {
   await pressButton(page, 'Open the route map');
   await waitForMap(page);
   await captureState(page, 'summary--run-map');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Close the map');
   await scrollScreen(page);
   await captureState(page, 'summary--run-splits');
 });

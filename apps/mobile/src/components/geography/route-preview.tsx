@@ -35,7 +35,7 @@ export function RoutePreview(props: Pick<RouteMapProps, 'routePoints' | 'color'>
         <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
           <RouteMap {...props} style={styles.fullMap} />
           <IconButton
-            label="Close"
+            label="Close the map"
             icon={X}
             style={[styles.closeButton, { top: insets.top + spacing.md }]}
             onPress={closeMap}

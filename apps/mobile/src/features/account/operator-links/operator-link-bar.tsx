@@ -10,7 +10,7 @@ export function OperatorLinkBar() {
   const links = useOperatorLinks();
   if (links.length === 0) return null;
   return (
-    <Row gap={0} style={styles.bar}>
+    <Row gap={spacing.xl} style={styles.bar}>
       {links.map(({ label, onPress }) => (
         <Touchable key={label} label={label} role="link" onPress={onPress} style={styles.link}>
           <Text variant="caption" style={styles.label}>
@@ -23,7 +23,7 @@ export function OperatorLinkBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexWrap: 'wrap', columnGap: spacing.lg },
+  bar: { flexWrap: 'wrap', rowGap: 0 },
   link: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   label: { textDecorationLine: 'underline' },
 });
