@@ -8,6 +8,7 @@ import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
 import { registerHeadlessRecording } from '@/features/training';
 import { answerConfirmation, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
+import { changePhoneClock, sleepPhone } from './time';
 
 type Phone = Awaited<ReturnType<typeof createSignedInPhone>>;
 
@@ -19,7 +20,7 @@ async function startRun(profileFields: Partial<Profile> = {}): Promise<Phone> {
 }
 
 function skipTime(durationSec: number) {
-  jest.setSystemTime(Date.now() + durationSec * 1000);
+  sleepPhone(durationSec * 1000);
 }
 
 /** Moves along the sample course, by default at 5:00 per km. */

@@ -4,7 +4,7 @@
  */
 export interface Clock {
   /** Returns the whole milliseconds since boot, sleep included. */
-  getUptimeMs(): number;
+  getUptimeMs: () => number;
   /** Returns a value that changes with each boot, or null if the system provides none. */
-  getBootId(): string | null;
+  getBootId: () => string | null;
 }

@@ -1,4 +1,5 @@
 export * from './fastest-effort';
+export * from './fix-time';
 export * from './gpx-export';
 export * from './location-fix';
 export * from './outdoor-activity';

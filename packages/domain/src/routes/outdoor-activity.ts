@@ -9,7 +9,7 @@ import { computeRouteDistanceM } from './route-distance';
 /** Android restarts a killed location service within seconds; a longer gap is a real stop. */
 const MAX_RESTART_GAP_MS = 60_000;
 
-/** A run or ride in progress. It stays on the phone until it ends as a `Session`. */
+/** A run or ride in progress. It stays on the phone until it ends. Its times are session time. */
 export interface OutdoorActivity {
   sessionId: string;
   sport: OutdoorSport;

@@ -1,6 +1,6 @@
 import { isUsableFix, type LocationFix } from './location-fix';
 
-const MAX_FIX_AGE_MS = 15_000;
+export const MAX_FIX_AGE_MS = 15_000;
 
 export type SignalQuality = 'none' | 'weak' | 'good';
 

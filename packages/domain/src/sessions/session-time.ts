@@ -14,14 +14,16 @@ export interface ClockCheckpoint extends ClockReading {
   timestampMs: number;
 }
 
+export function isSameBoot(earlier: ClockReading, later: ClockReading): boolean {
+  return later.bootId === earlier.bootId && later.uptimeMs >= earlier.uptimeMs;
+}
+
 /**
  * Returns the session time at `reading`. No monotonic clock spans a reboot, so the wall clock measures
  * that one gap, which lasted at least as long as the phone has been up.
  */
 export function computeSessionTimeMs(checkpoint: ClockCheckpoint, reading: ClockReading): number {
-  const isSameBoot =
-    reading.bootId === checkpoint.bootId && reading.uptimeMs >= checkpoint.uptimeMs;
-  const gapMs = isSameBoot
+  const gapMs = isSameBoot(checkpoint, reading)
     ? reading.uptimeMs - checkpoint.uptimeMs
     : Math.max(reading.uptimeMs, reading.wallTimeMs - checkpoint.wallTimeMs);
   return checkpoint.timestampMs + gapMs;

@@ -2,6 +2,7 @@ import {
   type ClockCheckpoint,
   type ClockReading,
   computeSessionTimeMs,
+  isSameBoot,
   type Session,
 } from '@fitness/domain/sessions';
 
@@ -14,6 +15,8 @@ export interface SessionClock {
   getTimestampMs: () => number;
   /** Lets a later process continue this clock. Call it in each transaction that stores a timestamp. */
   saveCheckpoint: () => void;
+  /** Whether the phone had rebooted since the last checkpoint when this clock was opened. */
+  hasRebooted: boolean;
 }
 
 interface TimedSession {
@@ -38,15 +41,17 @@ export function openSessionClock(
     key: `${kind}.clockCheckpoint`,
     defaultValue: null,
   };
-  const checkpoint = readSetting(store, setting);
+  const storedCheckpoint = readSetting(store, setting);
+  const checkpoint = storedCheckpoint?.sessionId === sessionId ? storedCheckpoint : null;
   const openReading = readClocks(clock);
   const openTimestampMs =
-    checkpoint?.sessionId === sessionId
+    checkpoint
       ? computeSessionTimeMs(checkpoint, openReading)
       : Math.max(openReading.wallTimeMs, latestTimestampMs);
   const bootTimestampMs = openTimestampMs - openReading.uptimeMs;
 
   return {
+    hasRebooted: checkpoint !== null && !isSameBoot(checkpoint, openReading),
     getTimestampMs: () => bootTimestampMs + clock.getUptimeMs(),
     saveCheckpoint() {
       const reading = readClocks(clock);

@@ -6,7 +6,6 @@ import {
   type OutdoorSport,
   pauseActivity,
   resumeActivity,
-  startActivity,
 } from '@fitness/domain/routes';
 
 import { useSaveRecordedSession } from '@/components/heart-rate';
@@ -16,7 +15,7 @@ import { writeSetting } from '@/data/store/settings';
 import { FIXES_TOPIC } from '@/data/store/location-fixes';
 import { useServices } from '@/services/services-context';
 import { useShowToast } from '@/ui/toast';
-import { ACTIVITY_SETTING, deleteActivity, updateActivity } from './activity-storage';
+import { ACTIVITY_SETTING, createActivity, deleteActivity, openActivityClock, updateActivity } from './activity-storage';
 import { useOutdoorContext } from './outdoor-provider';
 import { SPORT_TEXTS } from './route-format';
 import type { LiveRoute } from './route-reader';
@@ -31,7 +30,7 @@ export function useLiveRoute(activity: OutdoorActivity): LiveRoute {
 
 export function useActivityActions() {
   const { store } = useAccount();
-  const { device, haptics } = useServices();
+  const { clock, device, haptics } = useServices();
   const { readRoute } = useOutdoorContext();
   const saveRecordedSession = useSaveRecordedSession();
   const showToast = useShowToast();
@@ -39,30 +38,27 @@ export function useActivityActions() {
   return {
     start(sport: OutdoorSport, competitionId: string | null) {
       haptics.play('heavy');
-      const activity = startActivity(
-        { sessionId: device.generateId(), sport, competitionId },
-        Date.now(),
-      );
-      writeSetting(store, ACTIVITY_SETTING, activity);
+      createActivity(store, clock, { sessionId: device.generateId(), sport, competitionId });
     },
 
     pause() {
       haptics.play('light');
-      updateActivity(store, pauseActivity);
+      updateActivity(store, clock, pauseActivity);
     },
 
     resume() {
       haptics.play('light');
-      updateActivity(store, resumeActivity);
+      updateActivity(store, clock, resumeActivity);
     },
 
     /** Saves the activity as a session. Returns false, and leaves it paused, if that fails. */
     finish(activity: OutdoorActivity): boolean {
-      const pausedActivity = pauseActivity(activity, Date.now());
+      const nowMs = openActivityClock(store, clock, activity).getTimestampMs();
+      const pausedActivity = pauseActivity(activity, nowMs);
       try {
         writeSetting(store, ACTIVITY_SETTING, pausedActivity);
         const { points } = readRoute(store, pausedActivity);
-        const { session, routePoints } = finishActivity(pausedActivity, points, Date.now());
+        const { session, routePoints } = finishActivity(pausedActivity, points, nowMs);
         store.runTransaction(() => {
           saveRecordedSession(session, routePoints);
           deleteActivity(store);

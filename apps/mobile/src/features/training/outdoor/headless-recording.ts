@@ -10,14 +10,14 @@ import { recoverStoredActivity } from './activity-storage';
 import { recordFixes } from './record-fixes';
 import { createRouteReader } from './route-reader';
 
-type HeadlessServices = Pick<Services, 'databases' | 'location' | 'secureStorage' | 'speech'>;
+type HeadlessServices = Pick<Services, 'clock' | 'databases' | 'location' | 'secureStorage' | 'speech'>;
 
 /**
  * Records the fixes that arrive while no React tree is mounted: after Android has destroyed the
  * app's window, or has started the bundle for the location task alone. Call it at module scope.
  */
 export function registerHeadlessRecording(services: HeadlessServices): void {
-  const { databases, location, secureStorage, speech } = services;
+  const { clock, databases, location, secureStorage, speech } = services;
   const readRoute = createRouteReader();
   let isRecovered = false;
   let previousBatch = Promise.resolve();
@@ -28,9 +28,9 @@ export function registerHeadlessRecording(services: HeadlessServices): void {
     try {
       migrateDatabase(database, ACCOUNT_MIGRATIONS);
       const store = createLocalStore(database);
-      if (!isRecovered) recoverStoredActivity(store);
+      if (!isRecovered) recoverStoredActivity(store, clock);
       isRecovered = true;
-      return recordFixes({ store, userId, speech, readRoute }, fixes);
+      return recordFixes({ store, userId, clock, speech, readRoute }, fixes);
     } finally {
       database.close();
     }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { LocationFix } from '@fitness/domain/routes';
+import { convertFixTimes, type FixAnchor, type LocationFix, MAX_FIX_AGE_MS } from '@fitness/domain/routes';
 
 import { useIsForeground } from '@/services/device-hooks';
 import type { LocationService } from '@/services/location';
@@ -14,7 +14,9 @@ type LocationAccess = 'checking' | 'available' | LocationProblem;
 
 async function getLocationAccess(location: LocationService): Promise<LocationAccess> {
   if (!(await location.isEnabled())) return 'disabled';
-  const permission = await location.getPermission();
+  let permission = await location.getPermission();
+  // On iOS, "Allow once" can lapse while this screen waits in the background.
+  if (permission === 'undetermined') permission = await location.requestPermission();
   if (permission === 'undetermined') return 'denied';
   return permission === 'granted' ? 'available' : permission;
 }
@@ -43,14 +45,24 @@ export function useLocationAccess(): LocationAccess {
   return access;
 }
 
-/** Watches the position while the app is in the foreground, which also warms the receiver up. */
+/**
+ * Watches the position while the app is in the foreground, which also warms the receiver up.
+ * The fix's `timestampMs` is an uptime.
+ */
 export function useLatestFix(): LocationFix | null {
-  const { location } = useServices();
+  const { clock, location } = useServices();
   const isForeground = useIsForeground();
   const [fix, setFix] = useState<LocationFix | null>(null);
-  useEffect(
-    () => (isForeground ? location.watchFixes(setFix) : undefined),
-    [location, isForeground],
-  );
+  useEffect(() => {
+    if (!isForeground) return;
+    const requestedAtMs = clock.getUptimeMs() - MAX_FIX_AGE_MS;
+    let anchor: FixAnchor | null = null;
+    return location.watchFixes((reportedFix) => {
+      const times = { requestedAtMs, receivedAtMs: clock.getUptimeMs(), wallTimeMs: Date.now() };
+      const result = convertFixTimes({ reportedFixes: [reportedFix], ...times }, anchor);
+      anchor = result.anchor;
+      if (result.fixes[0]) setFix(result.fixes[0]);
+    });
+  }, [clock, location, isForeground]);
   return fix;
 }

@@ -7,25 +7,31 @@ import {
   useState,
 } from 'react';
 
-import type { OutdoorSport } from '@fitness/domain/routes';
+import { type OutdoorActivity, pauseActivity } from '@fitness/domain/routes';
 
 import { useRecordHeartRate } from '@/components/heart-rate';
 import { useAccount } from '@/data/account/account-context';
+import { useAuthenticator } from '@/data/auth/auth-context';
 import { useSetting } from '@/data/hooks';
-import { useIsForeground } from '@/services/device-hooks';
 import { useServices } from '@/services/services-context';
 import { useRequiredContext } from '@/utilities/use-required-context';
-import { ACTIVITY_SETTING, recoverStoredActivity, writeHeartbeat } from './activity-storage';
+import { useActivityClock } from './activity-clock-hooks';
+import {
+  ACTIVITY_SETTING,
+  recoverStoredActivity,
+  updateActivity,
+  writeHeartbeat,
+} from './activity-storage';
 import { recordFixes } from './record-fixes';
-import { SPORT_TEXTS } from './route-format';
 import { createRouteReader, type RouteReader } from './route-reader';
+import { stopLocationUpdates, useLocationUpdates } from './use-location-updates';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
 
 interface OutdoorContextValue {
   readRoute: RouteReader;
-  /** True when the system refused to start location updates. */
-  isLocationRefused: boolean;
+  /** True when the system rejected the request for location updates. */
+  isLocationRejected: boolean;
 }
 
 const OutdoorContext = createContext<OutdoorContextValue | null>(null);
@@ -34,76 +40,64 @@ export function useOutdoorContext(): OutdoorContextValue {
   return useRequiredContext(OutdoorContext, 'OutdoorContext');
 }
 
-/** Keeps location updates on while `sport` is not null. Returns whether the system refused them. */
-function useLocationUpdates(sport: OutdoorSport | null): boolean {
-  const { location } = useServices();
-  const isForeground = useIsForeground();
-  const [isRefused, setIsRefused] = useState(false);
+/** Runs while `activity` is not paused. It renders nothing. */
+function ActiveRecording({ activity }: { activity: OutdoorActivity }) {
+  const { store } = useAccount();
+  const { clock, location } = useServices();
+  const authenticator = useAuthenticator();
+  const activityClock = useActivityClock(activity);
 
-  // There is no clean-up: the updates must outlive the React tree.
+  useRecordHeartRate({ ...activity, getTimestampMs: activityClock.getTimestampMs });
+
   useEffect(() => {
-    if (sport === null) {
-      location
-        .stopRecording()
-        .catch((error: unknown) => console.warn('failed to stop location updates', error));
-    } else if (isForeground) {
-      // Android starts them only in the foreground. Each return also retries after a refusal.
-      location
-        .startRecording({
-          title: `Recording your ${SPORT_TEXTS[sport].noun}`,
-          body: 'Open the app to pause or finish.',
-        })
-        .then(
-          () => setIsRefused(false),
-          () => setIsRefused(true),
-        );
-    }
-  }, [location, sport, isForeground]);
+    const timer = setInterval(() => {
+      try {
+        writeHeartbeat(store, activityClock);
+      } catch (error) {
+        console.warn('failed to write the recording heartbeat', error);
+      }
+    }, HEARTBEAT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [store, activityClock]);
 
-  return isRefused;
-}
+  // The listener runs before the sign-out unmounts this tree and closes the database.
+  useEffect(
+    () =>
+      authenticator.subscribe(({ status }) => {
+        if (status === 'signedIn') return;
+        stopLocationUpdates(location);
+        try {
+          updateActivity(store, clock, pauseActivity);
+        } catch (error) {
+          console.warn('failed to pause the activity at sign-out', error);
+        }
+      }),
+    [authenticator, store, clock, location],
+  );
 
-function HeartRateRecording({ target }: { target: Parameters<typeof useRecordHeartRate>[0] }) {
-  useRecordHeartRate(target);
   return null;
 }
 
 /** Records the run or ride in progress, whichever screen is open. */
 export function OutdoorProvider({ children }: { children: ReactNode }) {
   const { store, user } = useAccount();
-  const { location, speech } = useServices();
+  const { clock, location, speech } = useServices();
   const [activity] = useSetting(ACTIVITY_SETTING);
   const [readRoute] = useState(createRouteReader);
-  const recordingActivity = activity?.isPaused ? null : activity;
-  const isRecording = recordingActivity !== null;
 
   useLayoutEffect(() => {
-    recoverStoredActivity(store);
+    recoverStoredActivity(store, clock);
     return location.setRecordingListener((fixes) => {
-      recordFixes({ store, userId: user.id, speech, readRoute }, fixes);
+      recordFixes({ store, userId: user.id, clock, speech, readRoute }, fixes);
     });
-  }, [store, user.id, location, speech, readRoute]);
+  }, [store, user.id, clock, location, speech, readRoute]);
 
-  useEffect(() => {
-    if (!isRecording) return;
-    const timer = setInterval(() => {
-      try {
-        writeHeartbeat(store);
-      } catch (error) {
-        console.warn('failed to write the recording heartbeat', error);
-      }
-    }, HEARTBEAT_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [store, isRecording]);
-
-  const isLocationRefused = useLocationUpdates(recordingActivity?.sport ?? null);
-  const value = useMemo(() => ({ readRoute, isLocationRefused }), [readRoute, isLocationRefused]);
+  const isLocationRejected = useLocationUpdates(activity);
+  const value = useMemo(() => ({ readRoute, isLocationRejected }), [readRoute, isLocationRejected]);
 
   return (
     <OutdoorContext value={value}>
-      {recordingActivity && (
-        <HeartRateRecording target={{ ...recordingActivity, getTimestampMs: Date.now }} />
-      )}
+      {activity && !activity.isPaused && <ActiveRecording activity={activity} />}
       {children}
     </OutdoorContext>
   );

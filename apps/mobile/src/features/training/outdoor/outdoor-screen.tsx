@@ -10,6 +10,7 @@ import {
 } from '@fitness/domain/routes';
 import { getFinalState } from '@fitness/domain/sessions';
 
+import { useAccount } from '@/data/account/account-context';
 import { useSetting } from '@/data/hooks';
 import type { Confirmation } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
@@ -17,7 +18,7 @@ import { NavigationHeader } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Skeleton } from '@/ui/skeleton';
 import { useActivityActions } from './activity-hooks';
-import { ACTIVITY_SETTING } from './activity-storage';
+import { ACTIVITY_SETTING, openActivityClock } from './activity-storage';
 import { useLocationAccess } from './location-hooks';
 import { LocationProblemView } from './location-problem-view';
 import { ReadyView } from './ready-view';
@@ -80,14 +81,16 @@ function StartView({
 /** Shows the activity in progress, whatever the parameters are, or prepares a new one. */
 export function OutdoorScreen() {
   const parameters = useLocalSearchParams();
-  const { dialogs } = useServices();
+  const { store } = useAccount();
+  const { clock, dialogs } = useServices();
   const { finish } = useActivityActions();
   const [activity] = useSetting(ACTIVITY_SETTING);
   const [isFinished, setIsFinished] = useState(false);
 
   async function confirmEnd(currentActivity: OutdoorActivity) {
     // The activity ends when End is pressed, however long the question stays open.
-    const endedActivity = pauseActivity(currentActivity, Date.now());
+    const nowMs = openActivityClock(store, clock, currentActivity).getTimestampMs();
+    const endedActivity = pauseActivity(currentActivity, nowMs);
     const isConfirmed = await dialogs.confirm(
       getEndConfirmation(endedActivity, endedActivity.changedAtMs),
     );

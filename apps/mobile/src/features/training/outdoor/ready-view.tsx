@@ -6,13 +6,14 @@ import type { RoutePoint } from '@fitness/domain/sessions';
 
 import { HeartRateMonitorRow } from '@/components/heart-rate';
 import { VoiceToggle } from '@/components/hud';
+import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { ListGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 import { colors } from '@/ui/tokens';
-import { useNow } from '@/utilities/use-now';
+import { usePolledTime } from './activity-clock-hooks';
 import { useLatestFix } from './location-hooks';
 import { MapPanel } from './map-panel';
 import { RecorderHeader } from './recorder-header';
@@ -28,8 +29,9 @@ interface ReadyViewProps {
 }
 
 export function ReadyView({ sport, isAttempt, onStart }: ReadyViewProps) {
+  const { clock } = useServices();
   const fix = useLatestFix();
-  const quality = getSignalQuality(fix, useNow(1000).getTime());
+  const quality = getSignalQuality(fix, usePolledTime(clock.getUptimeMs, 1000));
   const { title, noun } = SPORT_TEXTS[sport];
 
   return (

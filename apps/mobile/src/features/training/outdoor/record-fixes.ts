@@ -3,6 +3,7 @@ import { getSplitDistanceM, type LocationFix } from '@fitness/domain/routes';
 import { VOICE_SETTING } from '@/components/hud';
 import type { LocalStore } from '@/data/store/local-store';
 import { readSetting } from '@/data/store/settings';
+import type { Clock } from '@/services/clock';
 import type { Speech } from '@/services/speech';
 import { ACTIVITY_SETTING, insertFixes } from './activity-storage';
 import type { RouteReader } from './route-reader';
@@ -11,6 +12,7 @@ import { formatSplitAnnouncement } from './split-announcement';
 interface RecordingContext {
   store: LocalStore;
   userId: string;
+  clock: Clock;
   speech: Speech;
   readRoute: RouteReader;
 }
@@ -20,16 +22,14 @@ interface RecordingContext {
  * Returns false when no activity is recording.
  */
 export function recordFixes(
-  { store, userId, speech, readRoute }: RecordingContext,
+  { store, userId, clock, speech, readRoute }: RecordingContext,
   fixes: LocationFix[],
 ): boolean {
   const activity = readSetting(store, ACTIVITY_SETTING);
   if (!activity || activity.isPaused) return false;
 
   const previousDistanceM = readRoute(store, activity).distanceM;
-  // The system first delivers its cached position, which can be from the pause.
-  const currentFixes = fixes.filter((fix) => fix.timestampMs >= activity.changedAtMs);
-  insertFixes(store, currentFixes, activity.pauseCount);
+  insertFixes(store, clock, activity, fixes);
   const { points, distanceM } = readRoute(store, activity);
 
   const unit = store.get('profiles', userId)?.distanceUnit ?? 'km';

@@ -20,7 +20,7 @@ import { Screen } from '@/ui/screen';
 import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 import { Row } from '@/ui/stack';
 import { colors, sizes } from '@/ui/tokens';
-import { useNow } from '@/utilities/use-now';
+import { useActivityClock, usePolledTime } from './activity-clock-hooks';
 import { useActivityActions, useLiveRoute } from './activity-hooks';
 import { LiveMetrics } from './live-metrics';
 import { MapPanel } from './map-panel';
@@ -46,11 +46,11 @@ export function RecordingView({
   onEnd: () => void;
 }) {
   const { device } = useServices();
-  const { isLocationRefused } = useOutdoorContext();
+  const { isLocationRejected } = useOutdoorContext();
   const { isVoiceEnabled, toggleVoice } = useSoundSettings();
   const { pause, resume } = useActivityActions();
   const route = useLiveRoute(activity);
-  const nowMs = useNow(CLOCK_INTERVAL_MS).getTime();
+  const nowMs = usePolledTime(useActivityClock(activity).getTimestampMs, CLOCK_INTERVAL_MS);
   const { latestFix, points } = route;
 
   const controls = (
@@ -75,7 +75,7 @@ export function RecordingView({
       header={<RecorderHeader title={SPORT_TEXTS[activity.sport].title} backLabel="Minimise" />}
       footer={controls}
     >
-      {!isLocationRefused && (
+      {!isLocationRejected && (
         <MapPanel
           routePoints={points}
           currentPosition={latestFix && isUsableFix(latestFix) ? latestFix : null}
@@ -92,9 +92,9 @@ export function RecordingView({
         activity={activity}
         route={route}
         nowMs={nowMs}
-        isTimeOnly={isLocationRefused && points.length === 0}
+        isTimeOnly={isLocationRejected && points.length === 0}
       />
-      {isLocationRefused && (
+      {isLocationRejected && (
         <EmptyState
           icon={MapPinOff}
           color={colors.warning}

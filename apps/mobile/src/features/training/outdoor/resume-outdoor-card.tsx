@@ -11,7 +11,7 @@ import { IconTile } from '@/ui/icon-tile';
 import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useNow } from '@/utilities/use-now';
+import { useActivityClock, usePolledTime } from './activity-clock-hooks';
 import { useActivityActions, useLiveRoute } from './activity-hooks';
 import { ACTIVITY_SETTING } from './activity-storage';
 import { formatDistanceValue, SPORT_TEXTS } from './route-format';
@@ -20,7 +20,8 @@ function ActivityCard({ activity }: { activity: OutdoorActivity }) {
   const { distanceUnit } = useProfile();
   const { distanceM } = useLiveRoute(activity);
   const { resume, finish } = useActivityActions();
-  const activeMs = computeActiveMs(activity, useNow(1000).getTime());
+  const nowMs = usePolledTime(useActivityClock(activity).getTimestampMs, 1000);
+  const activeMs = computeActiveMs(activity, nowMs);
   const { title, noun } = SPORT_TEXTS[activity.sport];
   const { icon, color } = SPORT_APPEARANCES[activity.sport];
 
