@@ -15,6 +15,7 @@ export function createFakeLocation() {
   let permission: LocationPermission = 'undetermined';
   let position: Coordinates | null = SAMPLE_COURSE_START;
   let courseDistanceM = 0;
+  let receiverClockErrorMs = 0;
   let isEnabled = true;
   let isRecording = false;
   let simulationTimer: ReturnType<typeof setInterval> | undefined;
@@ -22,7 +23,7 @@ export function createFakeLocation() {
   const createFix = (coordinates: Coordinates, timestampMs = Date.now()): LocationFix => ({
     ...coordinates,
     accuracyM: ACCURACY_M,
-    timestampMs,
+    timestampMs: timestampMs + receiverClockErrorMs,
   });
 
   function emitFixes(fixes: LocationFix[]) {
@@ -88,6 +89,10 @@ export function createFakeLocation() {
     },
     setEnabled(isSwitchOn: boolean) {
       isEnabled = isSwitchOn;
+    },
+    /** Shifts the timestamps of later fixes against the phone's clock. */
+    setReceiverClockError(errorMs: number) {
+      receiverClockErrorMs = errorMs;
     },
     /** Null simulates a phone without a fix. */
     setPosition(coordinates: Coordinates | null) {

@@ -12,6 +12,8 @@ import { changePhoneClock, sleepPhone } from './time';
 
 type Phone = Awaited<ReturnType<typeof createSignedInPhone>>;
 
+const HOUR_MS = 3_600_000;
+
 async function startRun(profileFields: Partial<Profile> = {}): Promise<Phone> {
   const phone = await createSignedInPhone(profileFields);
   await phone.launchApp('/outdoor?sport=running');
@@ -181,6 +183,137 @@ describe('without a position', () => {
     await pressControl('Record time only');
     skipTime(600);
     expect(await endActivity(phone)).toMatchObject({ activeSec: 600, distanceM: 0 });
+  });
+});
+
+describe('when a clock is wrong', () => {
+  const EXPECTED_RUN = { state: 'finished', activeSec: 180, distanceM: expectDistance(600) };
+
+  it.each([
+    ['set back', -HOUR_MS],
+    ['set forward', HOUR_MS],
+  ])('keeps the time and distance when the phone’s clock is %s', async (_, deltaMs) => {
+    const phone = await startRun();
+    await simulateTravel(phone, 300);
+    changePhoneClock(deltaMs);
+    await simulateTravel(phone, 300);
+    expect(await endActivity(phone)).toMatchObject(EXPECTED_RUN);
+  });
+
+  it('keeps the distance when the fixes are 1,024 weeks early', async () => {
+    const phone = await startRun();
+    phone.fakes.location.setReceiverClockError(-1024 * 7 * 24 * HOUR_MS);
+    await simulateTravel(phone, 600);
+    expect(await endActivity(phone)).toMatchObject(EXPECTED_RUN);
+  });
+
+  it('reports a signal when the fixes are an hour behind', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.location.setReceiverClockError(-HOUR_MS);
+    phone.fakes.location.startSimulation();
+    await phone.launchApp('/outdoor?sport=running');
+    await advanceTime(2000);
+    phone.fakes.location.stopSimulation();
+    expect(screen.getByText('GPS ready')).toBeOnTheScreen();
+  });
+
+  it('keeps a pause in the elapsed time when the clock is set back during it', async () => {
+    const phone = await startRun();
+    await simulateTravel(phone, 100);
+    await pressControl('Pause');
+    skipTime(300);
+    changePhoneClock(-300_000);
+    await pressControl('Resume');
+    await simulateTravel(phone, 100);
+    const session = await endActivity(phone);
+    expect(phone.store.get('recordings', session.id).routePoints.at(-1).offsetMs).toBe(360_000);
+  });
+
+  it('continues in a new headless process after the clock was set forward', async () => {
+    const phone = await startRun();
+    await simulateTravel(phone, 300);
+    screen.unmount();
+    changePhoneClock(HOUR_MS);
+    registerHeadlessRecording(phone.fakes);
+    await simulateTravel(phone, 100);
+    await simulateTravel(phone, 200);
+    await phone.launchApp('/outdoor');
+    expect(await endActivity(phone)).toMatchObject(EXPECTED_RUN);
+  });
+
+  it('counts no time for a reboot across which the clock was set back', async () => {
+    const phone = await startRun();
+    await simulateTravel(phone, 300);
+    screen.unmount();
+    phone.fakes.clock.reboot();
+    skipTime(40);
+    changePhoneClock(-HOUR_MS);
+    await phone.launchApp('/');
+    await pressControl('Resume run');
+    await simulateTravel(phone, 300);
+    expect(await endActivity(phone)).toMatchObject(EXPECTED_RUN);
+  });
+});
+
+describe('when "Allow once" has lapsed', () => {
+  it('asks again on Resume and records the distance', async () => {
+    const phone = await startRun();
+    await simulateTravel(phone, 200);
+    await pressControl('Pause');
+    phone.fakes.location.setPermission('undetermined');
+    await pressControl('Resume');
+    await simulateTravel(phone, 100);
+    expect(await endActivity(phone)).toMatchObject({ distanceM: expectDistance(300) });
+  });
+
+  it('asks again when a restarted app continues the run', async () => {
+    const phone = await startRun();
+    phone.fakes.location.setPermission('undetermined');
+    await phone.launchApp('/');
+    expect(await phone.fakes.location.getPermission()).toBe('granted');
+  });
+
+  it('asks only once when the user declines', async () => {
+    const { fakes } = await startRun();
+    await pressControl('Pause');
+    fakes.location.setPermission('denied');
+    const requestPermission = jest.spyOn(fakes.location, 'requestPermission');
+    await pressControl('Resume');
+    act(() => fakes.lifecycle.setForeground(false));
+    act(() => fakes.lifecycle.setForeground(true));
+    await advanceTime();
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('signing out during a run', () => {
+  async function pressSignOut(): Promise<Phone> {
+    const phone = await startRun();
+    await simulateTravel(phone, 200);
+    await phone.launchApp('/profile');
+    await pressControl('Sign out');
+    return phone;
+  }
+
+  it('warns that the run is not finished', async () => {
+    await pressSignOut();
+    expect(screen.getByText('Your run is not finished')).toBeOnTheScreen();
+  });
+
+  it('stops location updates', async () => {
+    const { fakes } = await pressSignOut();
+    await answerConfirmation('Sign out');
+    expect(fakes.location.isRecording()).toBe(false);
+  });
+
+  it('pauses the run until the next sign-in', async () => {
+    const phone = await pressSignOut();
+    const credentials = await phone.fakes.secureStorage.getItem(CREDENTIALS_KEY);
+    await answerConfirmation('Sign out');
+    skipTime(30);
+    await phone.fakes.secureStorage.setItem(CREDENTIALS_KEY, credentials);
+    await phone.launchApp('/outdoor');
+    expect(await endActivity(phone)).toMatchObject({ activeSec: 60 });
   });
 });
 

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildStep, buildWorkout } from '../factories';
 import { pressControl } from './actions';
 import { createSignedInPhone } from './create-phone';
@@ -57,4 +59,11 @@ test('counts a reboot as a pause, whatever the clock was set to before it', asyn
   await phone.launchApp('/session');
 
   expect(await finishPlank()).toEqual({ activeSec: 60, elapsedSec: 163 });
+});
+
+test('warns before a sign-out that leaves the workout unfinished', async () => {
+  await phone.launchApp('/profile');
+  await pressControl('Sign out');
+
+  expect(screen.getByText('Your workout is not finished')).toBeOnTheScreen();
 });

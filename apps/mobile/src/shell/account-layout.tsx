@@ -6,7 +6,7 @@ import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator, useAuthState } from '@/data/auth/auth-context';
 import { useRecord } from '@/data/hooks';
 import { OnboardingScreen, PresenceReporter } from '@/features/account';
-import { OutdoorProvider } from '@/features/training';
+import { TrainingProvider, useIsRecordingActivity } from '@/features/training';
 import { ActionSheetProvider } from '@/ui/action-sheet';
 import { SheetHost } from '@/ui/sheet';
 import { AccountProvider } from './account-provider';
@@ -28,7 +28,8 @@ function getScreenOptions({ route }: { route: { name: string } }): NativeStackNa
 function ExpiryRedirect() {
   const authenticator = useAuthenticator();
   const segments: string[] = useSegments();
-  const isTraining = [...RECORDER_ROUTE_NAMES, 'summary'].includes(segments[1] ?? '');
+  const isRecordingActivity = useIsRecordingActivity();
+  const isTraining = isRecordingActivity || [...RECORDER_ROUTE_NAMES, 'summary'].includes(segments[1] ?? '');
   useEffect(() => {
     if (!isTraining) void authenticator.signOut();
   }, [authenticator, isTraining]);
@@ -58,13 +59,13 @@ export function AccountLayout() {
     >
       {authState.isExpired && <ExpiryRedirect />}
       <HeartRateProvider>
-        <OutdoorProvider>
+        <TrainingProvider>
           <SheetHost>
             <ActionSheetProvider>
               <AccountStack />
             </ActionSheetProvider>
           </SheetHost>
-        </OutdoorProvider>
+        </TrainingProvider>
       </HeartRateProvider>
     </AccountProvider>
   );

@@ -29,14 +29,21 @@ function isRepeat(fix: LocationFix, previousFix: LocationFix | undefined): boole
   );
 }
 
-/** Returns the time from each fix's predecessor in the batch, which is 0 for the first. */
-function listIntervalsMs(fixes: readonly LocationFix[], maxIntervalMs: number): number[] {
-  return fixes.map((fix, index) => {
+/** Returns the time from each fix's predecessor in a batch that was recorded within `windowMs`. */
+function listIntervalsMs(fixes: readonly LocationFix[], windowMs: number): number[] {
+  const intervalsMs = fixes.map((fix, index) => {
     const previousFix = fixes[index - 1];
     if (!previousFix) return 0;
     const intervalMs = fix.timestampMs - previousFix.timestampMs;
-    return intervalMs > 0 && intervalMs <= maxIntervalMs ? intervalMs : NOMINAL_INTERVAL_MS;
+    return intervalMs > 0 && intervalMs <= windowMs ? intervalMs : NOMINAL_INTERVAL_MS;
   });
+
+  // If the intervals overrun the window together, the longest one contains a forward jump.
+  const longestMs = Math.max(...intervalsMs);
+  if (sumBy(intervalsMs, (intervalMs) => intervalMs) > windowMs) {
+    intervalsMs[intervalsMs.indexOf(longestMs)] = Math.min(longestMs, NOMINAL_INTERVAL_MS);
+  }
+  return intervalsMs;
 }
 
 /**

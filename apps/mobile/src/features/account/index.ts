@@ -2,3 +2,4 @@ export { OnboardingScreen } from './onboarding/onboarding-screen';
 export { PresenceReporter } from './presence/presence-reporter';
 export { ShareLocationSetting } from './presence/share-location-setting';
 export { FITNESS_LEVEL_LABELS } from './profile-form/fitness-level-field';
+export { SessionInProgressContext } from './profile/session-in-progress-context';

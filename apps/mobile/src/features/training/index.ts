@@ -1,12 +1,13 @@
 export { GAME_MODE_TEXTS } from './bubble/game-appearance';
 export { ResumeBubbleCard } from './bubble/resume-bubble-card';
 export { useBestScore } from './bubble/round-storage';
+export { useIsRecordingActivity } from './outdoor/activity-hooks';
 export { registerHeadlessRecording } from './outdoor/headless-recording';
-export { OutdoorProvider } from './outdoor/outdoor-provider';
 export { ResumeOutdoorCard } from './outdoor/resume-outdoor-card';
 export { RouteSummaryCard } from './outdoor/route-summary-card';
 export { RouteTotals } from './outdoor/route-totals';
 export { ResumeSessionCard } from './session/resume-session-card';
 export { useStartSession } from './session/use-start-session';
+export { TrainingProvider } from './training-provider';
 export { describeSet } from './weights/describe-set';
 export { SetSheet } from './weights/set-sheet';

@@ -7,6 +7,7 @@ import { deleteAccountEndpoint } from '@fitness/domain/account';
 
 import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator } from '@/data/auth/auth-context';
+import type { Confirmation } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
 import { getErrorMessage } from '@/ui/error-message';
 import { formatCount } from '@/ui/format';
@@ -14,26 +15,48 @@ import { ListGroup, ListRow } from '@/ui/list-row';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
 import { ExportRow } from './export-row';
+import { useRequiredContext } from '@/utilities/use-required-context';
+import { SessionInProgressContext } from './session-in-progress-context';
 import { useSyncStatus } from './use-sync-status';
 
 const BUSY_INDICATOR = <ActivityIndicator aria-hidden color={colors.textMuted} />;
+
+function getSignOutConfirmation(sessionNoun: string | null, unsyncedCount: number): Confirmation {
+  const confirmLabel = 'Sign out';
+  if (sessionNoun !== null) {
+    const otherChanges =
+      unsyncedCount > 0 ? ` with ${formatCount(unsyncedCount, 'unsynced change')}` : '';
+    return {
+      title: `Your ${sessionNoun} is not finished`,
+      message: `It stays paused on this phone only${otherChanges}, until you sign in here again.`,
+      confirmLabel,
+      isDestructive: true,
+    };
+  }
+  if (unsyncedCount > 0) {
+    return {
+      title: `${formatCount(unsyncedCount, 'change')} not synced`,
+      message: 'What has not synced stays on this phone only, until you sign in here again.',
+      confirmLabel,
+      isDestructive: true,
+    };
+  }
+  return {
+    title: 'Sign out?',
+    message: 'Everything is synced. Sign in with your email to come back.',
+    confirmLabel,
+  };
+}
 
 function SignOutRow() {
   const authenticator = useAuthenticator();
   const { dialogs } = useServices();
   const { unsyncedCount } = useSyncStatus();
+  const findSessionNoun = useRequiredContext(SessionInProgressContext, 'SessionInProgressContext');
 
   async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: unsyncedCount > 0 ? `${formatCount(unsyncedCount, 'change')} not synced` : 'Sign out?',
-      message:
-        unsyncedCount > 0
-          ? 'What has not synced stays on this phone only, until you sign in here again.'
-          : 'Everything is synced. Sign in with your email to come back.',
-      confirmLabel: 'Sign out',
-      isDestructive: unsyncedCount > 0,
-    });
-    if (isConfirmed) await authenticator.signOut();
+    const confirmation = getSignOutConfirmation(findSessionNoun(), unsyncedCount);
+    if (await dialogs.confirm(confirmation)) await authenticator.signOut();
   }
 
   return <ListRow icon={LogOut} title="Sign out" onPress={() => void confirmSignOut()} />;

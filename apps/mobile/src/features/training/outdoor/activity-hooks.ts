@@ -10,7 +10,7 @@ import {
 
 import { useSaveRecordedSession } from '@/components/heart-rate';
 import { useAccount } from '@/data/account/account-context';
-import { useLocalQuery } from '@/data/hooks';
+import { useLocalQuery, useSetting } from '@/data/hooks';
 import { writeSetting } from '@/data/store/settings';
 import { FIXES_TOPIC } from '@/data/store/location-fixes';
 import { useServices } from '@/services/services-context';
@@ -19,6 +19,11 @@ import { ACTIVITY_SETTING, createActivity, deleteActivity, openActivityClock, up
 import { useOutdoorContext } from './outdoor-provider';
 import { SPORT_TEXTS } from './route-format';
 import type { LiveRoute } from './route-reader';
+
+export function useIsRecordingActivity(): boolean {
+  const [activity] = useSetting(ACTIVITY_SETTING);
+  return activity !== null && !activity.isPaused;
+}
 
 export function useLiveRoute(activity: OutdoorActivity): LiveRoute {
   const { readRoute } = useOutdoorContext();
