@@ -4,6 +4,7 @@ import { PAIRED_DEVICE_SETTING } from '@/components/heart-rate/paired-device';
 import { writeSetting } from '@/data/store/settings';
 import { answerConfirmation, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
+import { changePhoneClock } from './time';
 
 type Phone = Awaited<ReturnType<typeof createSignedInPhone>>;
 
@@ -118,6 +119,16 @@ describe('during a session', () => {
     await emitBpm(phone, 142, 6);
     warn.mockRestore();
     expect(screen.getByLabelText('Heart rate: 142 bpm, zone 3')).toBeOnTheScreen();
+  });
+
+  it('keeps the offsets of the samples when the clock is set back', async () => {
+    const phone = await startRun();
+    await emitBpm(phone, 120, 6);
+    changePhoneClock(-3_600_000);
+    await emitBpm(phone, 160, 6);
+    await endRun();
+    const samples = phone.store.list('recordings')[0].heartRateSamples;
+    expect(samples.at(-1).offsetMs - samples[0].offsetMs).toBe(11_000);
   });
 
   it('keeps the samples from before a restart', async () => {

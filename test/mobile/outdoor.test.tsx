@@ -210,8 +210,8 @@ describe('when a clock is wrong', () => {
   it('reports a signal when the fixes are an hour behind', async () => {
     const phone = await createSignedInPhone();
     phone.fakes.location.setReceiverClockError(-HOUR_MS);
-    phone.fakes.location.startSimulation();
     await phone.launchApp('/outdoor?sport=running');
+    phone.fakes.location.startSimulation();
     await advanceTime(2000);
     phone.fakes.location.stopSimulation();
     expect(screen.getByText('GPS ready')).toBeOnTheScreen();
@@ -304,6 +304,14 @@ describe('signing out during a run', () => {
     const { fakes } = await pressSignOut();
     await answerConfirmation('Sign out');
     expect(fakes.location.isRecording()).toBe(false);
+  });
+
+  it('keeps recording behind Home when the sign-in has expired', async () => {
+    const phone = await startRun();
+    phone.backend.revokedUserIds.add(phone.user.id);
+    await phone.launchApp('/');
+    await advanceTime(1000);
+    expect(screen.getByText('Run in progress')).toBeOnTheScreen();
   });
 
   it('pauses the run until the next sign-in', async () => {

@@ -29,7 +29,8 @@ function ExpiryRedirect() {
   const authenticator = useAuthenticator();
   const segments: string[] = useSegments();
   const isRecordingActivity = useIsRecordingActivity();
-  const isTraining = isRecordingActivity || [...RECORDER_ROUTE_NAMES, 'summary'].includes(segments[1] ?? '');
+  const isTraining =
+    isRecordingActivity || [...RECORDER_ROUTE_NAMES, 'summary'].includes(segments[1] ?? '');
   useEffect(() => {
     if (!isTraining) void authenticator.signOut();
   }, [authenticator, isTraining]);

@@ -44,10 +44,9 @@ export function openSessionClock(
   const storedCheckpoint = readSetting(store, setting);
   const checkpoint = storedCheckpoint?.sessionId === sessionId ? storedCheckpoint : null;
   const openReading = readClocks(clock);
-  const openTimestampMs =
-    checkpoint
-      ? computeSessionTimeMs(checkpoint, openReading)
-      : Math.max(openReading.wallTimeMs, latestTimestampMs);
+  const openTimestampMs = checkpoint
+    ? computeSessionTimeMs(checkpoint, openReading)
+    : Math.max(openReading.wallTimeMs, latestTimestampMs);
   const bootTimestampMs = openTimestampMs - openReading.uptimeMs;
 
   return {

@@ -15,7 +15,13 @@ import { writeSetting } from '@/data/store/settings';
 import { FIXES_TOPIC } from '@/data/store/location-fixes';
 import { useServices } from '@/services/services-context';
 import { useShowToast } from '@/ui/toast';
-import { ACTIVITY_SETTING, createActivity, deleteActivity, openActivityClock, updateActivity } from './activity-storage';
+import {
+  ACTIVITY_SETTING,
+  createActivity,
+  deleteActivity,
+  openActivityClock,
+  updateActivity,
+} from './activity-storage';
 import { useOutdoorContext } from './outdoor-provider';
 import { SPORT_TEXTS } from './route-format';
 import type { LiveRoute } from './route-reader';

@@ -10,7 +10,10 @@ import { recoverStoredActivity } from './activity-storage';
 import { recordFixes } from './record-fixes';
 import { createRouteReader } from './route-reader';
 
-type HeadlessServices = Pick<Services, 'clock' | 'databases' | 'location' | 'secureStorage' | 'speech'>;
+type HeadlessServices = Pick<
+  Services,
+  'clock' | 'databases' | 'location' | 'secureStorage' | 'speech'
+>;
 
 /**
  * Records the fixes that arrive while no React tree is mounted: after Android has destroyed the

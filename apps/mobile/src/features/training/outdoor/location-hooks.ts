@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { convertFixTimes, type FixAnchor, type LocationFix, MAX_FIX_AGE_MS } from '@fitness/domain/routes';
+import {
+  convertFixTimes,
+  type FixAnchor,
+  type LocationFix,
+  MAX_FIX_AGE_MS,
+} from '@fitness/domain/routes';
 
 import { useIsForeground } from '@/services/device-hooks';
 import type { LocationService } from '@/services/location';
