@@ -8,6 +8,7 @@ import {
   getMonthRange,
   joinEventEndpoint,
   leaveEventEndpoint,
+  mergeEventInput,
   NEARBY_EVENT_RADIUS_M,
   type RunningEvent,
   saveEventEndpoint,
@@ -95,9 +96,10 @@ function addEventHandlers(core: BackendCore) {
     cancelEventEndpoint,
     createHandler((row) => Object.assign(row, { isCancelled: true })),
   );
-  core.handle(saveEventEndpoint, ({ userId, params, body }) =>
-    toEvent(saveEvent(params.id, userId, body), userId),
-  );
+  core.handle(saveEventEndpoint, ({ userId, params, body: { changedFields, ...sentInput } }) => {
+    const input = mergeEventInput(rowsById.get(params.id) ?? sentInput, sentInput, changedFields);
+    return toEvent(saveEvent(params.id, userId, input), userId);
+  });
   core.handle(searchEventsEndpoint, ({ userId, body }) => ({
     items: listEvents(userId, body).filter(
       ({ date }) => date >= body.fromDate && date <= (body.toDate ?? date),

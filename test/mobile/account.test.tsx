@@ -94,6 +94,8 @@ describe('Profile', () => {
     const { backend, store, launchApp } = await createSignedInPhone();
     store.save('workouts', buildWorkout());
     backend.handle(pushWritesEndpoint, ({ body }) => ({
+      checkpoint: 0,
+      receipts: [],
       rejections: body.writes.map(({ sequenceNumber }) => ({
         sequenceNumber,
         errorCode: 'invalid_request',

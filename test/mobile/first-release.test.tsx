@@ -1,7 +1,7 @@
 // This import installs the mocks of expo-router, so it precedes the app's modules.
 import { act, screen } from 'expo-router/testing-library';
 
-import { RECORD_SCHEMAS } from '@fitness/domain/sync';
+import { TABLE_DEFINITIONS } from '@fitness/domain/sync';
 
 import { createLocalStore } from '@/data/store/local-store';
 import { restoreReleasedPhone, UPGRADE_TIME } from '../fixtures/first-release';
@@ -35,7 +35,7 @@ test('every record parses with all its fields', async () => {
   const records = TABLES.map((table) =>
     store
       .list(table)
-      .map((record) => RECORD_SCHEMAS[table].parse(record))
+      .map((record) => TABLE_DEFINITIONS[table].schema.parse(record))
       .sort((first, second) => first.id.localeCompare(second.id)),
   );
 

@@ -1,3 +1,5 @@
+import type { RecordChange } from '@fitness/domain/sync';
+
 import type { ServerContext } from './context';
 import type { Router } from './http/router';
 
@@ -15,6 +17,11 @@ export interface ServerFeature {
   jobs?: readonly Job[];
   /** Returns the feature's rows about `userId` by section name. The export adds the synced tables. */
   exportUserData?(context: ServerContext, userId: string): Promise<Record<string, unknown[]>>;
+  /**
+   * Runs in the transaction of a push, after its records are stored and with the user locked. A 4xx
+   * `ApiError` rejects the write that caused it.
+   */
+  onRecordsChanged?(context: ServerContext, userId: string, changes: RecordChange[]): Promise<void>;
   /** Runs in the transaction that deletes `userId`, for changes that no foreign key can make. */
   prepareUserDeletion?(context: ServerContext, userId: string): Promise<void>;
 }

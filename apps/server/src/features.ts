@@ -10,7 +10,7 @@ import { mapFeature } from './features/map/feature';
 import { operatorFeature } from './features/operator/feature';
 import { presenceFeature } from './features/presence/feature';
 import { reportsFeature } from './features/reports/feature';
-import { syncFeature } from './features/sync/feature';
+import { createSyncFeature } from './features/sync/feature';
 import { tilesFeature } from './features/tiles/feature';
 import { workoutsFeature } from './features/workouts/feature';
 
@@ -25,7 +25,6 @@ const productFeatures = [
   operatorFeature,
   presenceFeature,
   reportsFeature,
-  syncFeature,
   tilesFeature,
   workoutsFeature,
 ];
@@ -33,6 +32,7 @@ const productFeatures = [
 export const FEATURES: readonly ServerFeature[] = [
   ...productFeatures,
   createAccountFeature(productFeatures),
+  createSyncFeature(productFeatures),
 ];
 
 export const JOBS = FEATURES.flatMap((feature) => feature.jobs ?? []);

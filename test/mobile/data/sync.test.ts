@@ -155,11 +155,11 @@ describe('restart', () => {
     expect(secondBody).toEqual(firstBody);
   });
 
-  test('renews the device id when nothing is pending', async () => {
+  test('renews the device id at each launch', async () => {
     await saveBookmark();
 
     await phone.restartApp();
-    await saveBookmark();
+    await saveBookmark(buildBookmark());
 
     expect(new Set(listPushBodies().map(({ deviceId }) => deviceId)).size).toBe(2);
   });
@@ -175,6 +175,8 @@ describe('refused write', () => {
   test("is kept with the server's reason", async () => {
     const rejection = { errorCode: 'invalid_request', message: 'document.name: too long' };
     phone.backend.handle(pushWritesEndpoint, ({ body }) => ({
+      checkpoint: 0,
+      receipts: [],
       rejections: body.writes.map(({ sequenceNumber }) => ({ ...rejection, sequenceNumber })),
     }));
 
@@ -209,7 +211,8 @@ describe('refused write', () => {
     await saveBookmark();
     phone.intercept(null);
 
-    phone.account.store.outbox.enqueueWrite('bookmarks', bookmark.id);
+    const { outbox } = phone.account.store;
+    outbox.retryWrite(outbox.listRejectedWrites()[0].sequenceNumber);
     await advanceTimers();
 
     expect(phone.listServerBookmarks()).toEqual([bookmark]);

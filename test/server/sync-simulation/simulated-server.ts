@@ -11,10 +11,12 @@ export type SimulatedServer = Awaited<ReturnType<typeof startSimulatedServer>>;
 
 /** Records each committed change, so that a write that is applied twice shows. */
 const CHANGE_LOG_STATEMENTS = sql`
-  create table applied_changes (record_id uuid, document jsonb);
+  create table applied_changes (record_id uuid, sequence_numbers jsonb);
   create function log_applied_change() returns trigger language plpgsql as $$
   begin
-    insert into applied_changes values (new.id, new.document);
+    if new.revision is distinct from old.revision then
+      insert into applied_changes values (new.id, new.sequence_numbers);
+    end if;
     return null;
   end $$;
   ${sql.join(
@@ -56,11 +58,14 @@ export async function startSimulatedServer(databaseUrl: string) {
       server = await startServer();
     },
 
-    async listAppliedChanges() {
-      const { rows } = await sql<{ recordId: string; document: object | null }>`
-        select record_id, document from applied_changes
+    /** A change that leaves the record's sequence numbers as they were has applied a write again. */
+    async countAppliedChanges() {
+      const { rows } = await sql<{ appliedCount: number; duplicateCount: number }>`
+        select count(*) as applied_count,
+          count(*) - count(distinct (record_id, sequence_numbers)) as duplicate_count
+        from applied_changes
       `.execute(server.context.database);
-      return rows;
+      return rows[0] ?? { appliedCount: 0, duplicateCount: 0 };
     },
 
     async close(): Promise<void> {

@@ -59,6 +59,8 @@ export const saveEventEndpoint = defineEndpoint({
   body: eventInputSchema.extend({
     description: eventInputSchema.shape.description.default(''),
     startTime: eventInputSchema.shape.startTime.default(null),
+    /** An edit sets only these fields. Without it, it sets all. */
+    changedFields: z.array(eventInputSchema.keyof()).max(20).optional(),
   }),
   response: runningEventSchema,
 });

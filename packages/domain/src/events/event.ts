@@ -6,6 +6,7 @@ import {
   createTextSchema,
   idSchema,
 } from '../common/schemas';
+import { copyFields, expandToMergeUnits } from '../sync/fields';
 
 export const EVENT_TITLE_LENGTH_RANGE = { min: 3, max: 60 };
 export const EVENT_DESCRIPTION_MAX_LENGTH = 1000;
@@ -25,6 +26,18 @@ export const eventInputSchema = coordinatesSchema.extend({
   distanceKm: z.number().min(EVENT_DISTANCE_KM_RANGE.min).max(EVENT_DISTANCE_KM_RANGE.max),
 });
 export type EventInput = z.infer<typeof eventInputSchema>;
+
+const EVENT_MERGE_RULES = { mergeUnits: [['lat', 'lng']] };
+
+/** Returns `stored` with the `changedFields` of `input`, or with all its fields. */
+export function mergeEventInput(
+  stored: EventInput,
+  input: EventInput,
+  changedFields: readonly string[] = Object.keys(input),
+): EventInput {
+  const fields = expandToMergeUnits(EVENT_MERGE_RULES, changedFields);
+  return eventInputSchema.parse(copyFields(stored, input, fields));
+}
 
 export const runningEventSchema = eventInputSchema.extend({
   id: idSchema,

@@ -1,3 +1,7 @@
+export * from './apply-writes';
+export { formatCursors, parseCursors, type TableCursor } from './cursors';
+export * from './edit-document';
 export * from './endpoints';
+export * from './field-versions';
+export { copyFields, expandToMergeUnits, listChangedFields } from './fields';
 export * from './tables';
-export * from './validate-write';

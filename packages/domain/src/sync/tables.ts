@@ -7,19 +7,68 @@ import { recordingSchema } from '../sessions/recording';
 import { sessionSchema } from '../sessions/session';
 import { workoutSchema } from '../workouts/workout';
 
-const schemasByTable = {
-  profiles: profileSchema,
-  workouts: workoutSchema,
-  sessions: sessionSchema,
-  recordings: recordingSchema,
-  bookmarks: bookmarkSchema,
-  analyses: analysisSchema,
+export interface TableRules<Field extends string = string> {
+  /** Groups of fields that depend on each other. Every other field is a merge unit of its own. */
+  mergeUnits?: readonly (readonly Field[])[];
+  /** Boolean fields whose `false` wins over a `true` that was written without knowledge of it. */
+  privacyFields?: readonly Field[];
+  /** Deleting a record of `parentTable` deletes the record of this table that has the same id. */
+  parentTable?: string;
+  /** A device can delete such a record, but neither create nor edit it. */
+  isServerWritten?: boolean;
+}
+
+export interface TableDefinition extends TableRules {
+  schema: z.ZodObject;
+}
+
+function defineTable<Schema extends z.ZodObject>(
+  schema: Schema,
+  rules: TableRules<keyof z.infer<Schema> & string> = {},
+) {
+  return { schema, ...rules };
+}
+
+/** In download order: a new phone needs the profile first and the recordings last. */
+const definitionsByTable = {
+  profiles: defineTable(profileSchema, { privacyFields: ['shareLocation'] }),
+  workouts: defineTable(workoutSchema, {
+    mergeUnits: [['format', 'steps', 'tabata', 'amrapCapSec', 'pyramid']],
+    privacyFields: ['isPublic'],
+  }),
+  bookmarks: defineTable(bookmarkSchema, { mergeUnits: [['lat', 'lng']] }),
+  analyses: defineTable(analysisSchema, { isServerWritten: true }),
+  sessions: defineTable(sessionSchema, {
+    mergeUnits: [
+      ['stepResults', 'tonnageKg', 'roundCount', 'roundStepCount', 'score'],
+      ['startedAt', 'endedAt', 'activeSec'],
+      ['hrAvg', 'hrMax', 'hrZoneSec'],
+    ],
+  }),
+  recordings: defineTable(recordingSchema, { parentTable: 'sessions' }),
 };
 
 /** A table whose records belong to one user and are synced between that user's phones. */
-export type SyncTable = keyof typeof schemasByTable;
-export type SyncRecord<Table extends SyncTable> = z.infer<(typeof schemasByTable)[Table]>;
+export type SyncTable = keyof typeof definitionsByTable;
+export type SyncRecord<Table extends SyncTable> = {
+  [Name in SyncTable]: z.infer<(typeof definitionsByTable)[Name]['schema']>;
+}[Table] & { id: string };
 
-export const RECORD_SCHEMAS: { [Table in SyncTable]: z.ZodType<SyncRecord<Table>> } =
-  schemasByTable;
-export const SYNC_TABLES = Object.keys(RECORD_SCHEMAS) as SyncTable[];
+/** A record as it is stored and sent. It can hold fields that this release does not know. */
+export type SyncDocument = Record<string, unknown>;
+
+export interface RecordKey {
+  table: SyncTable;
+  recordId: string;
+}
+
+export const TABLE_DEFINITIONS: Record<SyncTable, TableDefinition> = definitionsByTable;
+export const SYNC_TABLES = Object.keys(TABLE_DEFINITIONS) as SyncTable[];
+
+export function isSyncTable(name: string): name is SyncTable {
+  return (SYNC_TABLES as string[]).includes(name);
+}
+
+export function formatRecordKey({ table, recordId }: RecordKey): string {
+  return `${table}/${recordId}`;
+}

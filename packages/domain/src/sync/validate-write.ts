@@ -1,41 +1,41 @@
 import { z } from 'zod';
 
-import type { CommonErrorCode } from '../api/errors';
+import { ApiError } from '../api/errors';
 import { describeInvalidField } from './describe-invalid-field';
-import type { SyncRejection, SyncWrite } from './endpoints';
-import { RECORD_SCHEMAS } from './tables';
+import type { SyncWrite } from './endpoints';
+import { type RecordKey, type SyncDocument, TABLE_DEFINITIONS } from './tables';
 
-type WriteValidation =
-  { isValid: true; write: SyncWrite } | { isValid: false; rejection: SyncRejection };
+function createForbiddenError(message: string): ApiError {
+  return new ApiError(403, 'forbidden', message);
+}
 
-/** Checks a pushed write of `userId`. A valid result holds the document as its schema parsed it. */
-export function validateWrite(userId: string, write: SyncWrite): WriteValidation {
-  const { table, recordId, document, sequenceNumber } = write;
-  const rejectWrite = (errorCode: CommonErrorCode, message: string): WriteValidation => ({
-    isValid: false,
-    rejection: { sequenceNumber, errorCode, message },
-  });
-
+/** Throws an `ApiError` if a device of `userId` may not make `write` at `revision`. */
+export function authorizeWrite(userId: string, write: SyncWrite, revision: number): void {
+  const { table, recordId, document, fieldVersions } = write;
   if (table === 'profiles' && recordId !== userId) {
-    return rejectWrite('forbidden', `recordId of a profile must be the user's id ${userId}`);
+    throw createForbiddenError(`recordId of a profile must be the user's id ${userId}`);
   }
-  if (document === null) {
-    return table === 'profiles'
-      ? rejectWrite('forbidden', 'a profile is deleted only with its account')
-      : { isValid: true, write };
+  if (table === 'profiles' && document === null) {
+    throw createForbiddenError('a profile is deleted only with its account');
   }
-  if (table === 'analyses') return rejectWrite('forbidden', 'only the server writes analyses');
+  if (TABLE_DEFINITIONS[table].isServerWritten && document !== null && !fieldVersions) {
+    throw createForbiddenError(`only the server writes ${table}`);
+  }
+  if (Object.values(fieldVersions ?? {}).some((version) => version.revision >= revision)) {
+    throw createForbiddenError(`fieldVersions must precede the current revision ${revision}`);
+  }
+}
 
-  const schema: z.ZodType<{ id: string }> = RECORD_SCHEMAS[table];
+/** Returns `document` as its table's schema parses it, or throws an `ApiError`. */
+export function parseDocument({ table, recordId }: RecordKey, document: unknown): SyncDocument {
+  const { schema } = TABLE_DEFINITIONS[table];
   if (!z.validate(schema, document)) {
-    return rejectWrite(
-      'invalid_request',
-      describeInvalidField({ schema, value: document, path: 'document' }),
-    );
+    const message = describeInvalidField({ schema, value: document, path: 'document' });
+    throw new ApiError(400, 'invalid_request', message);
   }
   const record = schema.parse(document);
   if (record.id !== recordId) {
-    return rejectWrite('invalid_request', `document.id: must equal recordId ${recordId}`);
+    throw new ApiError(400, 'invalid_request', `document.id: must equal recordId ${recordId}`);
   }
-  return { isValid: true, write: { ...write, document: record } };
+  return record;
 }

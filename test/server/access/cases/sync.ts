@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  findCheckpointEndpoint,
   getProfileEndpoint,
   getSessionEndpoint,
   pullChangesEndpoint,
@@ -33,6 +34,14 @@ export const syncAccessCases = [
     async arrange({ owner }) {
       const recording = await owner.saveRecord('recordings', buildRecording());
       return { input: { query: { afterRevision: 0, limit: 10 } }, marker: recording.id };
+    },
+  }),
+  defineAccessCase({
+    endpoint: findCheckpointEndpoint,
+    expected: { ...expectForSignedInRoles('hidden'), owner: 'visible' },
+    async arrange({ owner }) {
+      const { checkpoint } = await owner.call(pullChangesEndpoint, { query: {} });
+      return { input: { query: { maxRevision: checkpoint } }, marker: String(checkpoint) };
     },
   }),
   defineAccessCase({

@@ -6,7 +6,6 @@ import { type ApiClient, createApiClient, type TokenStore } from '@/data/api/api
 import { migrateDatabase } from '@/data/database/migrate-database';
 import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
 import { createLocalStore, type LocalStore } from '@/data/store/local-store';
-import { resolveDeviceId } from '@/data/sync/device-id';
 import { createSyncEngine, type SyncEngine } from '@/data/sync/sync-engine';
 import type { Services } from '@/services/services';
 import { openQueryClient } from './query-client';
@@ -35,10 +34,11 @@ export async function openAccount(
   const { databases, device, lifecycle, network, transport } = services;
   const database = await databases.open(getDatabaseName(user.id));
   migrateDatabase(database, ACCOUNT_MIGRATIONS);
-  const store = createLocalStore(database);
+  const deviceId = device.generateId();
+  const store = createLocalStore(database, { deviceId });
+  store.serverRecords.restoreSupportedRecords();
   const { queryClient, closeQueryClient } = await openQueryClient(store);
 
-  const deviceId = resolveDeviceId(store, () => device.generateId());
   const api = createApiClient(transport, tokenStore);
   const sync = createSyncEngine({ store, api, deviceId });
   sync.requestSync();

@@ -1,3 +1,5 @@
+import { type SyncTable, type TableDefinition } from '@fitness/domain/sync';
+
 import { runTransaction } from '@/data/database/run-transaction';
 import type { SqlDatabase } from '@/services/databases';
 import { createChangeTracker } from './change-tracker';
@@ -5,7 +7,10 @@ import { createChangeTracker } from './change-tracker';
 /** What the store's query modules share. Nothing outside `data` receives it. */
 export type StoreConnection = ReturnType<typeof createStoreConnection>;
 
-export function createStoreConnection(database: SqlDatabase) {
+export function createStoreConnection(
+  database: SqlDatabase,
+  definitionsByTable: Record<SyncTable, TableDefinition>,
+) {
   const changeTracker = createChangeTracker();
   let uncommittedTopics: Set<string> | null = null;
 
@@ -29,6 +34,7 @@ export function createStoreConnection(database: SqlDatabase) {
 
   return {
     database,
+    getDefinition: (table: SyncTable) => definitionsByTable[table],
     runTransaction: runStoreTransaction,
     notifyChange,
     subscribe: changeTracker.subscribe,

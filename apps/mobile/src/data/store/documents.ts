@@ -4,17 +4,32 @@ import type { SyncRecord, SyncTable } from '@fitness/domain/sync';
 import { indexSession } from '@/data/statistics/index-session';
 import type { SqlDatabase, SqlValue } from '@/services/databases';
 import type { StoreConnection } from './connection';
+import { quarantineCorruptRecords } from './quarantine';
 
-/** `clauses` is constant SQL, such as `WHERE kind = ? LIMIT 1`. */
+function parseDocument(json: string): object {
+  const document: unknown = JSON.parse(json);
+  if (typeof document === 'object' && document !== null) return document;
+  throw new TypeError('stored document is not a JSON object');
+}
+
+/**
+ * `clauses` is constant SQL, such as `WHERE kind = ? LIMIT 1`. A corrupt row is moved to the
+ * quarantine, and the result lacks it.
+ */
 export function selectDocuments<Table extends SyncTable>(
   database: SqlDatabase,
   table: Table,
   clauses = '',
   parameters: readonly SqlValue[] = [],
 ): SyncRecord<Table>[] {
-  return database
-    .select<{ document: string }>(`SELECT document FROM ${table} ${clauses}`, parameters)
-    .map((row) => JSON.parse(row.document) as SyncRecord<Table>);
+  try {
+    return database
+      .select<{ document: string }>(`SELECT document FROM ${table} ${clauses}`, parameters)
+      .map((row) => parseDocument(row.document) as SyncRecord<Table>);
+  } catch (error) {
+    if (quarantineCorruptRecords(database, table) === 0) throw error;
+    return selectDocuments(database, table, clauses, parameters);
+  }
 }
 
 export function findDocument<Table extends SyncTable>(

@@ -1,4 +1,10 @@
-import { RECORD_SCHEMAS, type SyncRecord, type SyncTable } from '@fitness/domain/sync';
+import {
+  createDocument,
+  type SyncRecord,
+  type SyncTable,
+  TABLE_DEFINITIONS,
+  type TableDefinition,
+} from '@fitness/domain/sync';
 
 import { createPerformanceQueries } from '@/data/statistics/performance-queries';
 import { createTotalQueries } from '@/data/statistics/total-queries';
@@ -9,39 +15,50 @@ import { findDocument, selectDocuments, writeDocument } from './documents';
 import { createHeartRateSamples } from './heart-rate-samples';
 import { createLocationFixes } from './location-fixes';
 import { createOutbox } from './outbox';
+import { createQuarantine } from './quarantine';
+import { createRecordWrites } from './record-writes';
+import { createServerRecords } from './server-records';
 import { createSessionLog } from './session-log';
 import { createSessionQueries } from './session-queries';
 import { createSettingQueries } from './setting-queries';
+import { createSyncCursors } from './sync-cursors';
 import { createWorkoutQueries } from './workout-queries';
 
 export type LocalStore = ReturnType<typeof createLocalStore>;
 
-/** The source of truth for one account's data. All its SQL is behind named queries. */
-export function createLocalStore(database: SqlDatabase) {
-  const connection = createStoreConnection(database);
-  const outbox = createOutbox(connection);
+interface StoreOptions {
+  /** The id of this launch. Without it, writes are sent under that of the launch that pushes them. */
+  deviceId?: string;
+  tableDefinitions?: Record<SyncTable, TableDefinition>;
+}
 
-  function writeWithOutboxRow(table: SyncTable, recordId: string, document: object | null): void {
-    connection.runTransaction(() => {
-      writeDocument(connection, table, recordId, document);
-      outbox.enqueueWrite(table, recordId);
-    });
-  }
+/** The source of truth for one account's data. All its SQL is behind named queries. */
+export function createLocalStore(database: SqlDatabase, options: StoreOptions = {}) {
+  const { deviceId = null, tableDefinitions = TABLE_DEFINITIONS } = options;
+  const connection = createStoreConnection(database, tableDefinitions);
+  const outbox = createOutbox(connection, deviceId);
 
   return {
     runTransaction: connection.runTransaction,
     subscribe: connection.subscribe,
     getVersion: connection.getVersion,
-    isSynced: outbox.isSynced,
+    /** The synced tables that this release knows, in download order. */
+    tables: Object.keys(tableDefinitions) as SyncTable[],
+    isSynced: (table: SyncTable, recordId: string) =>
+      outbox.listRecordWrites({ table, recordId }).length === 0,
+    ...createRecordWrites(connection, outbox),
 
     analyses: createAnalysisQueries(connection),
     heartRateSamples: createHeartRateSamples(connection),
     locationFixes: createLocationFixes(connection),
     outbox,
     performances: createPerformanceQueries(connection),
+    quarantine: createQuarantine(connection),
+    serverRecords: createServerRecords(connection, outbox),
     sessionLog: createSessionLog(connection),
     sessions: createSessionQueries(connection),
     settings: createSettingQueries(connection),
+    syncCursors: createSyncCursors(connection),
     totals: createTotalQueries(connection),
     workouts: createWorkoutQueries(connection),
 
@@ -53,19 +70,13 @@ export function createLocalStore(database: SqlDatabase) {
       return findDocument(database, table, recordId);
     },
 
-    /** Validates `record` and commits it together with its outbox row. */
-    save<Table extends SyncTable>(table: Table, record: SyncRecord<Table>): void {
-      const validRecord = RECORD_SCHEMAS[table].parse(record);
-      writeWithOutboxRow(table, validRecord.id, validRecord);
-    },
-
-    remove(table: SyncTable, recordId: string): void {
-      writeWithOutboxRow(table, recordId, null);
-    },
-
-    /** Validates and stores a record that the server already has, or its deletion for null. */
-    applyServerRecord(table: SyncTable, recordId: string, document: object | null): void {
-      writeDocument(connection, table, recordId, document && RECORD_SCHEMAS[table].parse(document));
+    /** Stores a record that the server has written, ahead of the pull that brings its versions. */
+    applyServerRecord<Table extends SyncTable>(
+      table: Table,
+      recordId: string,
+      record: SyncRecord<Table>,
+    ): void {
+      writeDocument(connection, table, recordId, createDocument(tableDefinitions[table], record));
     },
   };
 }

@@ -1,92 +1,144 @@
-import {
-  MAX_PUSH_WRITE_COUNT,
-  type SyncRejection,
-  type SyncTable,
-  type SyncWrite,
-} from '@fitness/domain/sync';
+import type { RecordKey, SyncRejection } from '@fitness/domain/sync';
 
+import type { SqlValue } from '@/services/databases';
 import type { StoreConnection } from './connection';
-import { findDocument } from './documents';
 
-/** A batch stops growing at this size. A single larger write is sent alone. */
-const BATCH_CHARACTER_COUNT = 256 * 1024;
+/** A write that the server has not acknowledged. Its document is the record's current one. */
+export interface OutboxRow extends RecordKey {
+  sequenceNumber: number;
+  /** Null stands for the launch that sends the write. */
+  deviceId: string | null;
+  /** Null is the whole record. */
+  changedFields: string[] | null;
+  baseRevision: number;
+  /** Whether it sends a record that a restored server has lost, instead of an edit. */
+  isReplay: boolean;
+  errorCode: string | null;
+  message: string | null;
+}
 
-type OutboxRow = Omit<SyncWrite, 'document'>;
 export type RejectedWrite = OutboxRow & SyncRejection;
 
-const OUTBOX_COLUMNS = `sequence_number AS sequenceNumber, table_name AS "table", record_id AS recordId`;
+type StoredRow = Omit<OutboxRow, 'changedFields' | 'isReplay'> & {
+  changedFields: string | null;
+  isReplay: number;
+};
 
-export function createOutbox({ database, runTransaction, notifyChange }: StoreConnection) {
-  /** Queues the record's current document under a new sequence number, and clears a rejection. */
-  function enqueueWrite(table: SyncTable, recordId: string): void {
-    database.run('INSERT OR REPLACE INTO outbox (table_name, record_id) VALUES (?, ?)', [
-      table,
-      recordId,
-    ]);
+interface Edit extends RecordKey {
+  changedFields: string[] | null;
+  /** The record's revision on this phone. */
+  revision: number;
+  /** Whether the edit overrides a deletion or a privacy choice that the user has seen. */
+  isOverride: boolean;
+}
+
+/** Returns the fields that any of `writes` changes, or null for the whole record. */
+export function combineChangedFields(writes: readonly Pick<OutboxRow, 'changedFields'>[]) {
+  if (writes.some((write) => write.changedFields === null)) return null;
+  return [...new Set(writes.flatMap((write) => write.changedFields ?? []))];
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;
+
+/**
+ * `deviceId` is new at each launch, and a row keeps the one that it was written under. A database
+ * restored from a device backup therefore repeats its old writes as duplicates, and its new writes
+ * never share an id and a sequence number with those of the original phone.
+ */
+export function createOutbox({ database, notifyChange }: StoreConnection, deviceId: string | null) {
+  function selectRows(clauses: string, parameters: readonly SqlValue[] = []): OutboxRow[] {
+    const statement = `
+      SELECT sequence_number AS sequenceNumber, table_name AS "table", record_id AS recordId,
+        device_id AS deviceId, changed_fields AS changedFields, base_revision AS baseRevision,
+        is_replay AS isReplay, error_code AS errorCode, error_message AS message
+      FROM outbox ${clauses}`;
+    return database.select<StoredRow>(statement, parameters).map((row) => ({
+      ...row,
+      changedFields: row.changedFields?.split(',') ?? null,
+      isReplay: row.isReplay === 1,
+    }));
+  }
+
+  function updateRows(statement: string, parameters: readonly SqlValue[]): void {
+    database.run(statement, parameters);
     notifyChange('outbox');
   }
 
-  function isSynced(table: SyncTable, recordId: string): boolean {
-    const statement = 'SELECT 1 FROM outbox WHERE table_name = ? AND record_id = ?';
-    return database.select(statement, [table, recordId]).length === 0;
+  function listRecordWrites({ table, recordId }: RecordKey): OutboxRow[] {
+    return selectRows('WHERE table_name = ? AND record_id = ?', [table, recordId]);
   }
 
-  /** Returns the oldest pending writes, each with its record's current document. */
-  function readPendingBatch(): SyncWrite[] {
-    const rows = database.select<OutboxRow>(
-      `SELECT ${OUTBOX_COLUMNS} FROM outbox WHERE error_code IS NULL ORDER BY sequence_number LIMIT ?`,
-      [MAX_PUSH_WRITE_COUNT],
-    );
-    const writes: SyncWrite[] = [];
-    let characterCount = 0;
-    for (const row of rows) {
-      const document = findDocument(database, row.table, row.recordId);
-      characterCount += JSON.stringify(document).length;
-      if (writes.length > 0 && characterCount > BATCH_CHARACTER_COUNT) break;
-      writes.push({ ...row, document });
-    }
-    return writes;
-  }
-
-  /**
-   * Deletes the outbox row of each stored write and marks each rejected one. A record that changed
-   * during the request has a row with a later sequence number, which remains.
-   */
-  function settleWrites(writes: readonly SyncWrite[], rejections: readonly SyncRejection[]): void {
-    runTransaction(() => {
-      for (const { sequenceNumber, errorCode, message } of rejections) {
-        database.run(
-          'UPDATE outbox SET error_code = ?, error_message = ? WHERE sequence_number = ?',
-          [errorCode, message, sequenceNumber],
-        );
-      }
-      for (const { sequenceNumber } of writes) {
-        database.run('DELETE FROM outbox WHERE sequence_number = ? AND error_code IS NULL', [
-          sequenceNumber,
-        ]);
-      }
-      notifyChange('outbox');
-    });
-  }
-
-  function countPendingWrites(): number {
-    const statement = 'SELECT count(*) AS rowCount FROM outbox WHERE error_code IS NULL';
-    return database.select<{ rowCount: number }>(statement)[0]?.rowCount ?? 0;
-  }
-
-  function listRejectedWrites(): RejectedWrite[] {
-    return database.select<RejectedWrite>(
-      `SELECT ${OUTBOX_COLUMNS}, error_code AS errorCode, error_message AS message
-     FROM outbox WHERE error_code IS NOT NULL ORDER BY sequence_number`,
-    );
+  function deleteWrite(sequenceNumber: number): void {
+    updateRows('DELETE FROM outbox WHERE sequence_number = ?', [sequenceNumber]);
   }
 
   return {
-    enqueueWrite,
-    isSynced,
-    readPendingBatch,
-    settleWrites,
-    countPendingWrites,
-    listRejectedWrites,
+    listRecordWrites,
+    deleteWrite,
+
+    /** Queues `edit` as one write with the record's rejected edits and those of this launch. */
+    enqueueEdit(edit: Edit): void {
+      const replacedRows = listRecordWrites(edit).filter(
+        (row) => !row.isReplay && (row.deviceId === deviceId || row.errorCode !== null),
+      );
+      for (const row of replacedRows) deleteWrite(row.sequenceNumber);
+      const earlierBases = edit.isOverride ? [] : replacedRows.map((row) => row.baseRevision);
+      updateRows(
+        `INSERT INTO outbox (table_name, record_id, device_id, changed_fields, base_revision)
+         VALUES (?, ?, ?, ?, ?)`,
+        [
+          edit.table,
+          edit.recordId,
+          deviceId,
+          combineChangedFields([...replacedRows, edit])?.join(',') ?? null,
+          Math.min(edit.revision, ...earlierBases),
+        ],
+      );
+    },
+
+    /** Queues a replay of each record and tombstone that this phone received after `revision`. */
+    enqueueReplays(revision: number): void {
+      updateRows(
+        `INSERT INTO outbox (table_name, record_id, is_replay)
+         SELECT table_name, record_id, TRUE FROM record_versions AS version
+         WHERE revision > ? AND NOT EXISTS (
+           SELECT 1 FROM outbox WHERE table_name = version.table_name AND record_id = version.record_id
+             AND (is_replay OR changed_fields IS NULL)
+         )
+         ORDER BY table_name = 'recordings', revision`,
+        [revision],
+      );
+    },
+
+    /** Replays come first, because an edit builds on the state that they restore. */
+    listPendingWrites: (maxCount: number) =>
+      selectRows('WHERE error_code IS NULL ORDER BY is_replay DESC, sequence_number LIMIT ?', [
+        maxCount,
+      ]),
+
+    listRejectedWrites: () =>
+      selectRows('WHERE error_code IS NOT NULL ORDER BY sequence_number') as RejectedWrite[],
+
+    countPendingWrites(): number {
+      const statement = 'SELECT count(*) AS rowCount FROM outbox WHERE error_code IS NULL';
+      return database.select<{ rowCount: number }>(statement)[0]?.rowCount ?? 0;
+    },
+
+    setBaseRevision(sequenceNumber: number, revision: number): void {
+      const statement = 'UPDATE outbox SET base_revision = ? WHERE sequence_number = ?';
+      database.run(statement, [revision, sequenceNumber]);
+    },
+
+    rejectWrite({ sequenceNumber, errorCode, message }: SyncRejection): void {
+      const statement =
+        'UPDATE outbox SET error_code = ?, error_message = ? WHERE sequence_number = ?';
+      updateRows(statement, [errorCode, message, sequenceNumber]);
+    },
+
+    retryWrite(sequenceNumber: number): void {
+      const statement =
+        'UPDATE outbox SET error_code = NULL, error_message = NULL WHERE sequence_number = ?';
+      updateRows(statement, [sequenceNumber]);
+    },
   };
 }

@@ -1,4 +1,5 @@
 import type { StoreConnection } from './connection';
+import { quarantineSetting } from './quarantine';
 
 /** Settings as JSON text. `settings.ts` gives them their types. */
 export function createSettingQueries({ database, notifyChange }: StoreConnection) {
@@ -9,6 +10,8 @@ export function createSettingQueries({ database, notifyChange }: StoreConnection
           ?.value ?? null
       );
     },
+
+    quarantineSetting: (key: string) => quarantineSetting(database, key),
 
     saveJson(key: string, json: string): void {
       database.run('INSERT OR REPLACE INTO settings (key, value) VALUES (?, ?)', [key, json]);

@@ -6,9 +6,16 @@ export interface Setting<Value> {
   defaultValue: Value;
 }
 
+/** Returns the default for a missing setting, and for a corrupt one, which moves to the quarantine. */
 export function readSetting<Value>(store: LocalStore, setting: Setting<Value>): Value {
   const json = store.settings.findJson(setting.key);
-  return json === null ? setting.defaultValue : (JSON.parse(json) as Value);
+  if (json === null) return setting.defaultValue;
+  try {
+    return JSON.parse(json) as Value;
+  } catch {
+    store.settings.quarantineSetting(setting.key);
+    return setting.defaultValue;
+  }
 }
 
 export function writeSetting<Value>(

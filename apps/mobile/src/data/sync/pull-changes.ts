@@ -1,12 +1,43 @@
-import { pullChangesEndpoint } from '@fitness/domain/sync';
+import type { EndpointResponse } from '@fitness/domain/api';
+import { formatCursors, pullChangesEndpoint, type SyncTable } from '@fitness/domain/sync';
 
 import { REQUEST_TIMEOUT_MS } from '@/data/api/call-endpoint';
 import { TimeoutError } from '@/data/api/network-error';
-import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
-import type { SyncContext } from './push-writes';
+import type { LocalStore } from '@/data/store/local-store';
+import { getCheckpoint, saveCheckpoint } from './checkpoint';
+import type { SyncContext } from './sync-context';
 
-const LAST_REVISION_SETTING: Setting<number> = { key: 'sync.lastRevision', defaultValue: 0 };
 const MAX_PAGE_TIMEOUT_MS = 256_000;
+
+/**
+ * Stores the changes of the tables that this release knows. The server lists the tables in the
+ * order of `store.tables`, so a page completes each one before that of its last change.
+ * Returns the tables that can have more changes.
+ */
+function storePage(store: LocalStore, page: EndpointResponse<typeof pullChangesEndpoint>) {
+  const { changes, hasMore, checkpoint } = page;
+  const lastIndex = store.tables.findIndex((table) => table === changes.at(-1)?.table);
+  const remainingTables = hasMore ? store.tables.slice(Math.max(lastIndex, 0)) : [];
+  store.runTransaction(() => {
+    for (const table of store.tables) {
+      const tableChanges = changes.filter((change) => change.table === table);
+      for (const change of tableChanges) {
+        const record = { ...change, table };
+        // The receipt of this phone's own write has already brought that revision.
+        if (store.serverRecords.findVersion(record)?.revision === record.revision) continue;
+        store.serverRecords.applyRecord(record);
+      }
+      const cursor = store.syncCursors.getCursor(table);
+      const afterRevision = tableChanges.at(-1)?.revision ?? cursor.afterRevision;
+      const isDownloaded = cursor.isDownloaded || !remainingTables.includes(table);
+      if (afterRevision !== cursor.afterRevision || isDownloaded !== cursor.isDownloaded) {
+        store.syncCursors.saveCursor({ table, afterRevision, isDownloaded });
+      }
+    }
+    saveCheckpoint(store, checkpoint);
+  });
+  return remainingTables;
+}
 
 /** Each timeout doubles the next one, so that a long recording arrives over a slow connection. */
 export function createPuller({ store, api }: SyncContext) {
@@ -14,7 +45,8 @@ export function createPuller({ store, api }: SyncContext) {
   let isFetching = false;
 
   async function fetchPage(signal: AbortSignal) {
-    const query = { afterRevision: readSetting(store, LAST_REVISION_SETTING) };
+    const cursors = formatCursors(store.tables.map(store.syncCursors.getCursor));
+    const query = { cursors, checkpoint: getCheckpoint(store) };
     isFetching = true;
     try {
       const page = await api.call(pullChangesEndpoint, { query }, { signal, timeoutMs });
@@ -31,20 +63,9 @@ export function createPuller({ store, api }: SyncContext) {
   return {
     isInExtendedRequest: () => isFetching && timeoutMs > REQUEST_TIMEOUT_MS,
 
-    /** Stores pages until the server has none left. A pending write is never overwritten. */
-    async pullChanges(signal: AbortSignal): Promise<void> {
-      let hasMore = true;
-      while (hasMore) {
-        const page = await fetchPage(signal);
-        store.runTransaction(() => {
-          for (const { table, recordId, document } of page.changes) {
-            if (store.isSynced(table, recordId)) store.applyServerRecord(table, recordId, document);
-          }
-          const lastChange = page.changes.at(-1);
-          if (lastChange) writeSetting(store, LAST_REVISION_SETTING, lastChange.revision);
-        });
-        hasMore = page.hasMore;
-      }
+    /** Stores one page, and returns the tables that can have more changes. */
+    async pullPage(signal: AbortSignal): Promise<SyncTable[]> {
+      return storePage(store, await fetchPage(signal));
     },
   };
 }

@@ -1,52 +1,42 @@
 import { ApiError } from '@fitness/domain/api';
-import { pushWritesEndpoint, type SyncWrite } from '@fitness/domain/sync';
+import { pushWritesEndpoint } from '@fitness/domain/sync';
 
-import type { ApiClient } from '@/data/api/api-client';
-import type { LocalStore } from '@/data/store/local-store';
-
-export interface SyncContext {
-  store: LocalStore;
-  api: ApiClient;
-  deviceId: string;
-}
+import { getCheckpoint, saveCheckpoint } from './checkpoint';
+import { applyReceipt, type PushBatch, readPushBatch } from './push-batch';
+import type { SyncContext } from './sync-context';
 
 /** Returns whether repeating the same request would fail again because of its content. */
-function isContentRefusal(error: unknown): error is ApiError {
+function isContentError(error: unknown): error is ApiError {
   return error instanceof ApiError && (error.statusCode === 400 || error.statusCode === 413);
 }
 
 async function pushBatch(
   context: SyncContext,
-  writes: SyncWrite[],
+  batch: PushBatch,
   signal: AbortSignal,
 ): Promise<void> {
-  const { store, api, deviceId } = context;
+  const { store, api } = context;
   try {
-    const { rejections } = await api.call(
-      pushWritesEndpoint,
-      { body: { deviceId, writes } },
-      { signal },
-    );
-    store.outbox.settleWrites(writes, rejections);
+    const body = { ...batch, checkpoint: getCheckpoint(store) };
+    const response = await api.call(pushWritesEndpoint, { body }, { signal });
+    store.runTransaction(() => {
+      for (const rejection of response.rejections) store.outbox.rejectWrite(rejection);
+      for (const receipt of response.receipts) applyReceipt(store, batch, receipt);
+      saveCheckpoint(store, response.checkpoint);
+    });
   } catch (error) {
-    if (!isContentRefusal(error)) throw error;
-    if (writes.length > 1) {
-      for (const write of writes) await pushBatch(context, [write], signal);
-      return;
-    }
+    if (!isContentError(error)) throw error;
     const { errorCode, message } = error;
-    store.outbox.settleWrites(
-      writes,
-      writes.map(({ sequenceNumber }) => ({ sequenceNumber, errorCode, message })),
-    );
+    for (const write of batch.writes) {
+      if (batch.writes.length > 1) await pushBatch(context, { ...batch, writes: [write] }, signal);
+      else store.outbox.rejectWrite({ sequenceNumber: write.sequenceNumber, errorCode, message });
+    }
   }
 }
 
 /** Sends batches until no write is pending. */
 export async function pushWrites(context: SyncContext, signal: AbortSignal): Promise<void> {
-  let writes = context.store.outbox.readPendingBatch();
-  while (writes.length > 0) {
-    await pushBatch(context, writes, signal);
-    writes = context.store.outbox.readPendingBatch();
+  for (let batch = readPushBatch(context); batch !== null; batch = readPushBatch(context)) {
+    await pushBatch(context, batch, signal);
   }
 }

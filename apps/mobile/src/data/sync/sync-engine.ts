@@ -2,8 +2,10 @@ import { computeBackoffDelayMs } from '@fitness/domain/common';
 
 import { type Setting, writeSetting } from '@/data/store/settings';
 import { createObservable } from '@/utilities/emitter';
+import { isUnknownCheckpointError, recoverFromRestore } from './checkpoint';
 import { createPuller } from './pull-changes';
-import { pushWrites, type SyncContext } from './push-writes';
+import { pushWrites } from './push-writes';
+import type { SyncContext } from './sync-context';
 
 const RETRY_POLICY = { initialDelayMs: 1000, maxDelayMs: 60_000 };
 
@@ -28,18 +30,33 @@ export function createSyncEngine(context: SyncContext, getRandomFraction = Math.
   let failureCount = 0;
   let isStopped = false;
 
+  /** Pushes and pulls until at most recordings remain, and returns whether any do. */
+  async function exchangeChanges(signal: AbortSignal): Promise<boolean> {
+    for (;;) {
+      try {
+        await pushWrites(context, signal);
+        const remainingTables = await puller.pullPage(signal);
+        if (remainingTables.every((table) => table === 'recordings')) {
+          return remainingTables.length > 0;
+        }
+      } catch (error) {
+        if (!isUnknownCheckpointError(error)) throw error;
+        await recoverFromRestore(context, signal);
+      }
+    }
+  }
+
   async function runCycle(): Promise<void> {
     if (isStopped) throw new Error('sync engine is stopped');
     clearTimeout(retryTimer);
     cycleController = new AbortController();
     activity.set({ status: 'syncing' });
     try {
-      // The pull skips records with a pending write, so it runs only once every sent write is
-      // acknowledged. Otherwise a lost response would hide a later write of another device.
-      await pushWrites(context, cycleController.signal);
-      await puller.pullChanges(cycleController.signal);
-      writeSetting(store, LAST_SYNCED_AT_SETTING, new Date().toISOString());
+      const hasMoreRecordings = await exchangeChanges(cycleController.signal);
       failureCount = 0;
+      // Each further page is a cycle of its own, so that no caller waits for all recordings.
+      if (hasMoreRecordings) return requestSync();
+      writeSetting(store, LAST_SYNCED_AT_SETTING, new Date().toISOString());
       activity.set({ status: 'idle' });
     } catch (error) {
       failureCount += 1;
@@ -50,7 +67,7 @@ export function createSyncEngine(context: SyncContext, getRandomFraction = Math.
     }
   }
 
-  /** Resolves when a cycle that started after this call has succeeded; rejects if it fails. */
+  /** Resolves when a cycle that starts after this call succeeds. Recordings can still be arriving. */
   function syncNow(): Promise<void> {
     if (activeCycle === null) {
       activeCycle = Promise.resolve()

@@ -3,13 +3,20 @@ import type { Workout } from '@fitness/domain/workouts';
 import { useAccount } from '@/data/account/account-context';
 import { useShowToast } from '@/ui/toast';
 
-/** Returns a function that stores a workout, or shows the failure, and returns whether it did. */
-export function useSaveWorkout(): (workout: Omit<Workout, 'updatedAt'>) => boolean {
+type WorkoutDraft = Omit<Workout, 'updatedAt'>;
+
+/**
+ * Returns a function that stores a workout, or shows the failure, and returns whether it did. Given
+ * the `original` that an editor opened with, it saves only what differs from that.
+ */
+export function useSaveWorkout(): (workout: WorkoutDraft, original?: Workout) => boolean {
   const { store } = useAccount();
   const showToast = useShowToast();
-  return (workout) => {
+  return (workout, original) => {
+    const record = { ...workout, updatedAt: new Date().toISOString() };
     try {
-      store.save('workouts', { ...workout, updatedAt: new Date().toISOString() });
+      if (original) return store.saveEdit('workouts', original, record);
+      store.save('workouts', record);
       return true;
     } catch (error) {
       console.warn(`workout ${workout.id} was not saved`, error);

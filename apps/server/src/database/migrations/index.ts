@@ -10,6 +10,7 @@ import { mapMigration } from './0009-map';
 import { analysisMigration } from './0010-analysis';
 import { competitionSearchMigration } from './0011-competition-search';
 import { limitsMigration } from './0012-limits';
+import { syncVersionsMigration } from './0013-sync-versions';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -25,4 +26,5 @@ export const MIGRATIONS = {
   '0010-analysis': analysisMigration,
   '0011-competition-search': competitionSearchMigration,
   '0012-limits': limitsMigration,
+  '0013-sync-versions': syncVersionsMigration,
 };

@@ -6,7 +6,9 @@ import {
   getEarliestCurrentDate,
   getEventState,
   MAX_UPCOMING_EVENT_COUNT_PER_ORGANISER,
+  mergeEventInput,
   type RunningEvent,
+  type saveEventEndpoint,
   type searchEventsEndpoint,
 } from '@fitness/domain/events';
 import { z } from 'zod';
@@ -86,7 +88,7 @@ export async function saveEvent(
   context: ServerContext,
   userId: string,
   eventId: string,
-  input: EventInput,
+  { changedFields, ...sentInput }: EndpointRequest<typeof saveEventEndpoint>['body'],
 ): Promise<RunningEvent> {
   await context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
@@ -95,6 +97,7 @@ export async function saveEvent(
       assertOrganiser(event, userId);
       assertUpcoming(context, event);
     }
+    const input = event ? mergeEventInput(event, sentInput, changedFields) : sentInput;
     if (input.date < getToday(context)) {
       throw createConflictError('event_date_in_past', `body.date ${input.date} has passed`);
     }

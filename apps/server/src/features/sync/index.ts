@@ -1,2 +1,3 @@
-export { findRecord, listRecords, lockUser } from './repository';
+export { lockUser } from './checkpoints';
+export { findRecord, listRecords } from './repository';
 export { saveRecord } from './service';

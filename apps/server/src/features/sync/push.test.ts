@@ -227,7 +227,9 @@ describe('content', () => {
 
     await user.saveRecord('recordings', recording);
 
-    const { changes } = await user.call(pullChangesEndpoint, { query: { afterRevision: 1 } });
+    const { changes } = await user.call(pullChangesEndpoint, {
+      query: { cursors: 'recordings:0' },
+    });
     expect(changes[0]?.document?.routePoints).toHaveLength(30_000);
   });
 

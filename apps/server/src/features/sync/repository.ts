@@ -1,98 +1,130 @@
+import { ApiError } from '@fitness/domain/api';
 import {
-  SYNC_TABLES,
+  createServerVersion,
+  type FieldVersions,
+  type RecordKey,
+  type StoredRecord,
   type SyncChange,
   type SyncRecord,
   type SyncTable,
+  type TableCursor,
 } from '@fitness/domain/sync';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { createUnauthorizedError } from '../../security/access-tokens';
 
-interface RecordRevision {
-  recordId: string;
-  document: object | null;
+/** Bounds the memory of a push whose small writes name large records. */
+const MAX_MERGED_BYTES = 32 * 1024 * 1024;
+
+/** A row that was stored before versions existed has none. */
+type Row<Value> = Omit<Value, 'fieldVersions'> & {
   revision: number;
-  sequenceNumber: number;
+  fieldVersions: FieldVersions | null;
+};
+
+function addMissingVersions<Value>(row: Row<Value>) {
+  return { ...row, fieldVersions: row.fieldVersions ?? { id: createServerVersion(row.revision) } };
 }
 
-/**
- * Reserves `revisionCount` consecutive revisions and returns the first. The user's row stays locked
- * until `transaction` ends, so revisions commit in ascending order and a pull misses none.
- */
-export async function reserveRevisions(
-  transaction: Database,
+function groupByTable<Item extends RecordKey>(items: readonly Item[]): [SyncTable, Item[]][] {
+  const tables = [...new Set(items.map((item) => item.table))];
+  return tables.map((table) => [table, items.filter((item) => item.table === table)]);
+}
+
+/** Returns the records and tombstones that exist for `keys`. */
+export async function findStoredRecords(
+  database: Database,
   userId: string,
-  revisionCount: number,
-): Promise<number> {
-  const user = await transaction
-    .updateTable('users')
-    .set((expression) => ({ syncRevision: expression('syncRevision', '+', revisionCount) }))
-    .where('id', '=', userId)
-    .returning('syncRevision')
-    .executeTakeFirstOrThrow(() => createUnauthorizedError(`user ${userId} is deleted`));
-  return user.syncRevision - revisionCount + 1;
+  keys: readonly RecordKey[],
+): Promise<StoredRecord[]> {
+  const tableQueries = groupByTable(keys).map(
+    ([table, tableKeys]) => sql`
+      select ${sql.lit(table)} as "table", id, revision, document, document_bytes, field_versions,
+        sequence_numbers
+      from ${sql.table(table)}
+      where user_id = ${userId} and id = any(${tableKeys.map((key) => key.recordId)})
+    `,
+  );
+  const { rows } = await sql<Row<StoredRecord & { isWithinLimit: boolean }>>`
+    select "table", id as record_id, revision, field_versions, sequence_numbers, is_within_limit,
+      case when is_within_limit then document end as document
+    from (
+      select *, sum(document_bytes) over () <= ${MAX_MERGED_BYTES} as is_within_limit
+      from (${sql.join(tableQueries, sql` union all `)}) as records
+    ) as measured_records
+  `.execute(database);
+  if (rows.some((row) => !row.isWithinLimit)) {
+    const message = `the stored records of body.writes exceed ${MAX_MERGED_BYTES} bytes`;
+    throw new ApiError(413, 'payload_too_large', message);
+  }
+  return rows.map(addMissingVersions);
 }
 
-/** Serialises `transaction` with every other write of the user. */
-export async function lockUser(transaction: Database, userId: string): Promise<void> {
-  await reserveRevisions(transaction, userId, 0);
-}
-
-/** Stores each record, unless the device has written it with the same or a later sequence number. */
 export async function upsertRecords(
   transaction: Database,
-  table: SyncTable,
-  { userId, deviceId }: { userId: string; deviceId: string },
-  records: readonly RecordRevision[],
+  userId: string,
+  records: readonly StoredRecord[],
 ): Promise<void> {
-  const rows = records.map(({ recordId, revision, document, sequenceNumber }) => {
-    const documentJson = document && JSON.stringify(document);
-    const sequenceNumbersJson = JSON.stringify({ [deviceId]: sequenceNumber });
-    return sql`(${userId}, ${recordId}, ${revision}, ${documentJson}, ${sequenceNumbersJson})`;
-  });
-  await sql`
-    insert into ${sql.table(table)} as stored (user_id, id, revision, document, sequence_numbers)
-    values ${sql.join(rows)}
-    on conflict (user_id, id) do update set
-      revision = excluded.revision,
-      document = excluded.document,
-      sequence_numbers = stored.sequence_numbers || excluded.sequence_numbers
-    where (excluded.sequence_numbers ->> ${deviceId})::bigint
-      > coalesce((stored.sequence_numbers ->> ${deviceId})::bigint, 0)
-  `.execute(transaction);
+  for (const [table, tableRecords] of groupByTable(records)) {
+    const rows = tableRecords.map(
+      ({ recordId, revision, document, fieldVersions, sequenceNumbers }) => sql`(
+        ${userId}, ${recordId}, ${revision}, ${document && JSON.stringify(document)},
+        ${JSON.stringify(fieldVersions)}, ${JSON.stringify(sequenceNumbers)}
+      )`,
+    );
+    await sql`
+      insert into ${sql.table(table)}
+        (user_id, id, revision, document, field_versions, sequence_numbers)
+      values ${sql.join(rows)}
+      on conflict (user_id, id) do update set
+        revision = excluded.revision,
+        document = excluded.document,
+        field_versions = excluded.field_versions,
+        sequence_numbers = excluded.sequence_numbers
+    `.execute(transaction);
+  }
+}
+
+interface PageOptions {
+  cursors: readonly TableCursor[];
+  /** Orders by the position in `cursors` first, and then by revision. */
+  isOrderedByTable: boolean;
+  limit: number;
+  maxBytes: number;
 }
 
 /** Reads all tables in one statement, and so from one snapshot. */
 export async function listChanges(
   database: Database,
   userId: string,
-  { afterRevision, limit, maxBytes }: { afterRevision: number; limit: number; maxBytes: number },
+  { cursors, isOrderedByTable, limit, maxBytes }: PageOptions,
 ): Promise<{ changes: SyncChange[]; hasMore: boolean }> {
+  if (cursors.length === 0) return { changes: [], hasMore: false };
   const candidateCount = limit + 1;
-  const tableQueries = SYNC_TABLES.map(
-    (table) => sql`(
-      select ${sql.lit(table)} as "table", id, revision, document, document_bytes
+  const tableQueries = cursors.map(
+    ({ table, afterRevision }, index) => sql`(
+      select ${sql.lit(table)} as "table", ${sql.lit(isOrderedByTable ? index : 0)} as table_index,
+        id, revision, document, document_bytes, field_versions
       from ${sql.table(table)}
       where user_id = ${userId} and revision > ${afterRevision}
       order by revision limit ${candidateCount}
     )`,
   );
-  const { rows } = await sql<SyncChange & { isInPage: boolean }>`
-    select "table", id as record_id, revision, is_in_page,
+  const { rows } = await sql<Row<SyncChange & { isInPage: boolean }>>`
+    select "table", id as record_id, revision, field_versions, is_in_page,
       case when is_in_page then document end as document
     from (
-      select *, row_number() over by_revision = 1
-        or (row_number() over by_revision <= ${limit} and sum(document_bytes) over by_revision <= ${maxBytes})
+      select *, row_number() over page_order = 1
+        or (row_number() over page_order <= ${limit} and sum(document_bytes) over page_order <= ${maxBytes})
         as is_in_page
       from (${sql.join(tableQueries, sql` union all `)}) as changes
-      window by_revision as (order by revision)
-      order by revision limit ${candidateCount}
+      window page_order as (order by table_index, revision)
+      order by table_index, revision limit ${candidateCount}
     ) as candidates
-    order by revision
+    order by table_index, revision
   `.execute(database);
 
-  const changes = rows.filter((row) => row.isInPage);
+  const changes = rows.filter((row) => row.isInPage).map(addMissingVersions);
   return { changes, hasMore: changes.length < rows.length };
 }
 

@@ -1,4 +1,5 @@
 import {
+  findCheckpointEndpoint,
   getProfileEndpoint,
   getSessionEndpoint,
   MAX_PUSH_BODY_BYTES,
@@ -7,13 +8,20 @@ import {
 } from '@fitness/domain/sync';
 
 import type { ServerContext } from '../../context';
+import type { ServerFeature } from '../../feature';
 import type { Router } from '../../http/router';
-import { getRecord, pullChanges, pushWrites } from './service';
+import { findCheckpoint } from './checkpoints';
+import { pushWrites } from './push-writes';
+import { getRecord, pullChanges } from './service';
 
-export function registerSyncRoutes(router: Router, context: ServerContext): void {
+export function registerSyncRoutes(
+  router: Router,
+  context: ServerContext,
+  features: readonly ServerFeature[],
+): void {
   router.registerEndpoint(
     pushWritesEndpoint,
-    ({ userId, body }) => pushWrites(context, userId, body),
+    ({ userId, body }) => pushWrites(context, features, { ...body, userId }),
     {
       maxBodyBytes: MAX_PUSH_BODY_BYTES,
     },
@@ -21,6 +29,9 @@ export function registerSyncRoutes(router: Router, context: ServerContext): void
   router.registerEndpoint(pullChangesEndpoint, ({ userId, query }) =>
     pullChanges(context, userId, query),
   );
+  router.registerEndpoint(findCheckpointEndpoint, async ({ userId, query }) => ({
+    checkpoint: await findCheckpoint(context.database, userId, query.maxRevision),
+  }));
   router.registerEndpoint(getProfileEndpoint, ({ userId }) =>
     getRecord(context, 'profiles', userId, userId),
   );

@@ -2,6 +2,7 @@ import { OUTDOOR_MIGRATION } from './outdoor';
 import { RECORDS_MIGRATION } from './records';
 import { SESSION_PROGRESS_MIGRATION } from './session-progress';
 import { STATISTICS_MIGRATION } from './statistics';
+import { SYNC_VERSIONS_MIGRATION } from './sync-versions';
 
 /** The schema of an account's database. Append only: a released script must not change. */
 export const ACCOUNT_MIGRATIONS = [
@@ -9,4 +10,5 @@ export const ACCOUNT_MIGRATIONS = [
   SESSION_PROGRESS_MIGRATION,
   OUTDOOR_MIGRATION,
   STATISTICS_MIGRATION,
+  SYNC_VERSIONS_MIGRATION,
 ];

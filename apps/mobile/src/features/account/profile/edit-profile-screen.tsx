@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { MAX_HEART_RATE_RANGE } from '@fitness/domain/profile';
@@ -17,23 +18,15 @@ import { useConfirmLeave } from '@/ui/use-confirm-leave';
 
 export function EditProfileScreen() {
   const { store } = useAccount();
-  const profile = useProfile();
-  const { control, handleSubmit, formState } = useProfileForm(profile);
+  const [initialProfile] = useState(useProfile());
+  const { control, handleSubmit, formState } = useProfileForm(initialProfile);
   const allowLeave = useConfirmLeave(formState.isDirty);
 
-  const saveProfile = handleSubmit(
-    ({ displayName, fitnessLevel, bodyWeightKg, maxHeartRateBpm }) => {
-      store.save('profiles', {
-        ...profile,
-        displayName,
-        fitnessLevel,
-        bodyWeightKg,
-        maxHeartRateBpm,
-      });
-      allowLeave();
-      navigateBack();
-    },
-  );
+  const saveProfile = handleSubmit((profile) => {
+    store.saveEdit('profiles', initialProfile, profile);
+    allowLeave();
+    navigateBack();
+  });
 
   return (
     <Screen

@@ -38,7 +38,7 @@ function RejectedWriteCard({ write }: { write: RejectedWrite }) {
   const name = findRecordName(store, write);
 
   function retryWrite(): void {
-    store.outbox.enqueueWrite(write.table, write.recordId);
+    store.outbox.retryWrite(write.sequenceNumber);
     sync.requestSync();
   }
 

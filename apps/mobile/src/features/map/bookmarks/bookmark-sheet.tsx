@@ -35,15 +35,19 @@ export function BookmarkSheet({ bookmark, isNew = false, onClose }: BookmarkShee
   const { dialogs, haptics } = useServices();
   const showToast = useShowToast();
   const [isEditing, setIsEditing] = useState(isNew);
+  const [initialBookmark] = useState(bookmark);
   const { control, handleSubmit, setError, formState } = useForm<Bookmark>({
     resolver: zodResolver(bookmarkSchema),
-    defaultValues: bookmark,
+    defaultValues: initialBookmark,
   });
   const { isDirty, errors } = formState;
 
   const saveBookmark = handleSubmit((values) => {
     try {
-      store.save('bookmarks', values);
+      if (isNew) store.save('bookmarks', values);
+      else if (!store.saveEdit('bookmarks', initialBookmark, values)) {
+        return setError('root', { message: 'This bookmark was deleted on another phone.' });
+      }
     } catch {
       return setError('root', { message: 'The bookmark could not be saved. Try again.' });
     }

@@ -11,6 +11,7 @@ import {
   saveEventEndpoint,
   toCalendarDate,
 } from '@fitness/domain/events';
+import { listChangedFields } from '@fitness/domain/sync';
 
 import { useAccount } from '@/data/account/account-context';
 import { useServices } from '@/services/services-context';
@@ -58,9 +59,11 @@ function EventForm({ existingEventId, defaultValues }: EventFormProps) {
     defaultValues,
   });
   const allowLeave = useConfirmLeave(formState.isDirty);
-  const mutation = useEventMutation((body: EventInput) =>
-    api.call(saveEventEndpoint, { params: { id }, body }),
-  );
+  const [initialValues] = useState(defaultValues);
+  const mutation = useEventMutation((input: EventInput) => {
+    const changedFields = isNew ? undefined : listChangedFields(initialValues, input);
+    return api.call(saveEventEndpoint, { params: { id }, body: { ...input, changedFields } });
+  });
 
   function leaveEditor(): void {
     allowLeave();

@@ -17,7 +17,10 @@ export function WorkoutEditorScreen() {
 function NewWorkoutEditor() {
   const { device } = useServices();
   const { fitnessLevel } = useProfile();
-  const [id] = useState(() => device.generateId());
+  const [identity] = useState(() => ({
+    id: device.generateId(),
+    updatedAt: new Date().toISOString(),
+  }));
   const definition = createWorkoutDefinition({
     name: '',
     steps: [],
@@ -26,13 +29,13 @@ function NewWorkoutEditor() {
   return (
     <WorkoutEditor
       isNew
-      initialWorkout={{ ...definition, id, isPublic: false, source: 'created' }}
+      initialWorkout={{ ...definition, ...identity, isPublic: false, source: 'created' }}
     />
   );
 }
 
 function StoredWorkoutEditor({ workoutId }: { workoutId: string }) {
-  // The first value is kept, so that a deletion synced from another phone does not discard the edits.
+  // The first value is kept, so that the editor can tell the user's edits from synced ones.
   const [workout] = useState(useRecord('workouts', workoutId));
   return workout === null ? (
     <MissingWorkoutScreen />

@@ -41,7 +41,8 @@ export function StepSheet({ step, stepNumber, format, onReplace, onClose }: Step
   const { dialogs } = useServices();
   const [isChoosingExercise, setIsChoosingExercise] = useState(false);
   const form = useForm<Step>({
-    resolver: zodResolver(stepSchema),
+    // The raw values keep the fields that a newer release has added to the step.
+    resolver: zodResolver(stepSchema, undefined, { raw: true }),
     defaultValues: step,
     mode: 'onChange',
   });

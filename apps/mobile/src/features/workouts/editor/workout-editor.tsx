@@ -14,6 +14,7 @@ import {
 } from '@fitness/domain/workouts';
 
 import { ExercisePicker } from '@/components/exercises';
+import { useAccount } from '@/data/account/account-context';
 import { useSaveWorkout } from '@/features/workouts/use-save-workout';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
@@ -29,12 +30,13 @@ import { EditorStepRow } from './editor-step-row';
 import { StepSheet } from './step-sheet';
 
 interface WorkoutEditorProps {
-  initialWorkout: Omit<Workout, 'updatedAt'>;
+  initialWorkout: Workout;
   isNew: boolean;
 }
 
 export function WorkoutEditor({ initialWorkout, isNew }: WorkoutEditorProps) {
-  const { haptics } = useServices();
+  const { store } = useAccount();
+  const { device, haptics } = useServices();
   const showToast = useShowToast();
   const saveWorkout = useSaveWorkout();
   const { form, values, previewDefinition } = useEditorForm(initialWorkout);
@@ -48,12 +50,29 @@ export function WorkoutEditor({ initialWorkout, isNew }: WorkoutEditorProps) {
   const openStep = openStepIndex === null ? undefined : values.steps[openStepIndex];
 
   function finishEditing(definition: WorkoutDefinition, isPublic: boolean): void {
-    if (!saveWorkout({ ...initialWorkout, ...definition, isPublic })) return;
-    haptics.play('success');
-    showToast(isPublic && !initialWorkout.isPublic ? 'Workout saved and shared' : 'Workout saved');
-    allowLeave();
-    if (isNew) router.replace(`/workouts/${initialWorkout.id}`);
+    // The form's own steps keep the fields that a newer release has added to them.
+    const workout = { ...initialWorkout, ...definition, steps: values.steps, isPublic };
+    const isNewlyShared = isPublic && !initialWorkout.isPublic;
+    if (!isNew && store.get('workouts', workout.id) === null) {
+      return saveAsCopy({ ...workout, id: device.generateId(), isPublic: isNewlyShared });
+    }
+    if (!saveWorkout(workout, isNew ? undefined : initialWorkout)) return;
+    confirmSave(isNewlyShared ? 'Workout saved and shared' : 'Workout saved');
+    if (isNew) router.replace(`/workouts/${workout.id}`);
     else navigateBack();
+  }
+
+  /** Keeps the edits of a workout that another phone has deleted, without undoing the deletion. */
+  function saveAsCopy(copy: Workout): void {
+    if (!saveWorkout(copy)) return;
+    confirmSave('Saved as a new workout. The original was deleted on another phone.');
+    router.dismissTo('/workouts');
+  }
+
+  function confirmSave(message: string): void {
+    haptics.play('success');
+    showToast(message);
+    allowLeave();
   }
 
   function revealErrors(errors: FieldErrors): void {

@@ -1,0 +1,216 @@
+import { ApiError } from '../api/errors';
+import type { SyncReceipt, SyncRejection, SyncWrite } from './endpoints';
+import { createServerVersion, type FieldVersion, setFieldVersions } from './field-versions';
+import { copyFields, expandToMergeUnits, isJsonEqual, listChangedFields } from './fields';
+import { mergeRecords, type VersionedRecord } from './merge-records';
+import {
+  formatRecordKey,
+  type RecordKey,
+  SYNC_TABLES,
+  type SyncDocument,
+  type SyncRecord,
+  type SyncTable,
+  TABLE_DEFINITIONS,
+} from './tables';
+import { authorizeWrite, parseDocument } from './validate-write';
+
+export interface StoredRecord extends RecordKey, VersionedRecord {
+  revision: number;
+  /** By device id, the sequence number of that device's latest write to the record. */
+  sequenceNumbers: Record<string, number>;
+}
+
+/** A record before and after a push. Null means that it is missing or deleted. */
+export type RecordChange = {
+  [Table in SyncTable]: {
+    table: Table;
+    recordId: string;
+    previousDocument: SyncRecord<Table> | null;
+    document: SyncRecord<Table> | null;
+  };
+}[SyncTable];
+
+export interface Push {
+  userId: string;
+  deviceId: string;
+  writes: readonly SyncWrite[];
+}
+
+/** The stored records that a push can change, and the source of its revisions. */
+interface RecordSet {
+  recordsByKey: Map<string, StoredRecord>;
+  nextRevision: number;
+}
+
+function listChildKeys({ table, recordId }: RecordKey): RecordKey[] {
+  return SYNC_TABLES.filter((name) => TABLE_DEFINITIONS[name].parentTable === table).map(
+    (childTable) => ({ table: childTable, recordId }),
+  );
+}
+
+function getParentKey({ table, recordId }: RecordKey): RecordKey | null {
+  const { parentTable } = TABLE_DEFINITIONS[table];
+  return parentTable === undefined ? null : { table: parentTable as SyncTable, recordId };
+}
+
+/** Lists the records that `applyWrites` reads for `writes`. It takes at most one revision for each. */
+export function listAffectedKeys(writes: readonly SyncWrite[]): RecordKey[] {
+  return writes.flatMap((write) => [
+    write,
+    ...(write.document === null ? listChildKeys(write) : []),
+    ...[getParentKey(write)].filter((key) => key !== null),
+  ]);
+}
+
+function findRecord({ recordsByKey }: RecordSet, key: RecordKey | null): StoredRecord | undefined {
+  return key === null ? undefined : recordsByKey.get(formatRecordKey(key));
+}
+
+/** Stores `record`, under a new revision if it differs from the stored one. */
+function putRecord(
+  records: RecordSet,
+  { table, recordId }: RecordKey,
+  { document, fieldVersions }: VersionedRecord,
+  sequenceNumbers: Record<string, number> = {},
+): StoredRecord {
+  const stored = findRecord(records, { table, recordId });
+  const isUnchanged =
+    stored !== undefined &&
+    isJsonEqual(stored.fieldVersions, fieldVersions) &&
+    isJsonEqual(stored.document, document);
+  const record = {
+    table,
+    recordId,
+    document,
+    fieldVersions,
+    revision: isUnchanged ? stored.revision : records.nextRevision++,
+    sequenceNumbers: { ...stored?.sequenceNumbers, ...sequenceNumbers },
+  };
+  records.recordsByKey.set(formatRecordKey(record), record);
+  return record;
+}
+
+/** Returns the record as it would be if `write` won every conflict. */
+function createIncomingRecord(
+  stored: StoredRecord | undefined,
+  { table, document, changedFields, fieldVersions }: SyncWrite,
+  version: FieldVersion,
+): VersionedRecord {
+  const definition = TABLE_DEFINITIONS[table];
+  const isKnownField = (field: string) => Object.hasOwn(definition.schema.shape, field);
+  if (fieldVersions) {
+    const knownEntries = Object.entries(fieldVersions).filter(([field]) => isKnownField(field));
+    return {
+      document,
+      fieldVersions: { ...Object.fromEntries(knownEntries), id: fieldVersions.id },
+    };
+  }
+  if (!document || !stored?.document) return { document, fieldVersions: { id: version } };
+
+  const fields = (
+    changedFields ? expandToMergeUnits(definition, changedFields) : Object.keys(document)
+  ).filter(isKnownField);
+  return {
+    document: copyFields(stored.document, document, fields),
+    fieldVersions: setFieldVersions(stored.fieldVersions, fields, version),
+  };
+}
+
+function mergeWrite(records: RecordSet, deviceId: string, write: SyncWrite): VersionedRecord {
+  const parent = findRecord(records, getParentKey(write));
+  if (parent?.document === null) return parent;
+
+  const stored = findRecord(records, write);
+  // A caller that names no base knows the record's fields, but not its deletion.
+  const { baseRevision = stored?.document ? stored.revision : 0 } = write;
+  const revision = records.nextRevision;
+  const version = { revision, baseRevision: Math.min(baseRevision, revision - 1), deviceId };
+  const incoming = createIncomingRecord(stored, write, version);
+  const { document, fieldVersions } = stored
+    ? mergeRecords(TABLE_DEFINITIONS[write.table], stored, incoming)
+    : incoming;
+  return { document: document && parseDocument(write, document), fieldVersions };
+}
+
+function applyWrite(records: RecordSet, { userId, deviceId }: Push, write: SyncWrite) {
+  authorizeWrite(userId, write, records.nextRevision);
+  const stored = findRecord(records, write);
+  // A replay is idempotent, so its sequence number is neither checked nor stored.
+  const isReplay = write.fieldVersions !== undefined;
+  if (!isReplay && stored && write.sequenceNumber <= (stored.sequenceNumbers[deviceId] ?? 0)) {
+    return stored;
+  }
+
+  const sequenceNumbers = isReplay ? {} : { [deviceId]: write.sequenceNumber };
+  const record = putRecord(records, write, mergeWrite(records, deviceId, write), sequenceNumbers);
+  if (record.document === null) {
+    for (const childKey of listChildKeys(write)) {
+      if (findRecord(records, childKey)?.document) putRecord(records, childKey, record);
+    }
+  }
+  return record;
+}
+
+/**
+ * Applies a push to `storedRecords`, the existing records of `listAffectedKeys`, with revisions from
+ * `firstRevision`. Returns the records to store, and a receipt or a rejection for each write.
+ */
+export function applyWrites(
+  push: Push,
+  storedRecords: readonly StoredRecord[],
+  firstRevision: number,
+) {
+  const recordsByKey = new Map(storedRecords.map((record) => [formatRecordKey(record), record]));
+  const records = { recordsByKey, nextRevision: firstRevision };
+  const receipts: SyncReceipt[] = [];
+  const rejections: SyncRejection[] = [];
+
+  const writes = [...push.writes].sort(
+    (first, second) => first.sequenceNumber - second.sequenceNumber,
+  );
+  for (const write of writes) {
+    const { sequenceNumber } = write;
+    try {
+      const { revision, fieldVersions, document } = applyWrite(records, push, write);
+      const isAsWritten = isJsonEqual(document, write.document);
+      receipts.push({ sequenceNumber, revision, fieldVersions, ...(!isAsWritten && { document }) });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      rejections.push({ sequenceNumber, errorCode: error.errorCode, message: error.message });
+    }
+  }
+
+  const updatedRecords = [...recordsByKey.values()].filter(
+    (record) => !storedRecords.includes(record),
+  );
+  return { updatedRecords, receipts, rejections };
+}
+
+/** Lists the documents that differ between `storedRecords` and the `updatedRecords` of a push. */
+export function listRecordChanges(
+  storedRecords: readonly StoredRecord[],
+  updatedRecords: readonly StoredRecord[],
+): RecordChange[] {
+  const storedByKey = new Map(storedRecords.map((record) => [formatRecordKey(record), record]));
+  return updatedRecords.flatMap((record) => {
+    const { table, recordId, document } = record;
+    const previousDocument = storedByKey.get(formatRecordKey(record))?.document ?? null;
+    const change = { table, recordId, previousDocument, document } as RecordChange;
+    return isJsonEqual(previousDocument, document) ? [] : [change];
+  });
+}
+
+/** Returns `stored` after the server has replaced its document. Unchanged fields keep their versions. */
+export function createServerRecord(
+  table: SyncTable,
+  document: SyncDocument & { id: string },
+  stored: StoredRecord | undefined,
+  revision: number,
+): StoredRecord {
+  const version = createServerVersion(revision);
+  const fieldVersions = stored?.document
+    ? setFieldVersions(stored.fieldVersions, listChangedFields(stored.document, document), version)
+    : { id: version };
+  const sequenceNumbers = stored?.sequenceNumbers ?? {};
+  return { table, recordId: document.id, document, fieldVersions, revision, sequenceNumbers };
+}
