@@ -5,13 +5,16 @@ import type { ContextOptions } from '../../apps/server/src/context';
 import { createServer, type Server } from '../../apps/server/src/server';
 import { createDatabaseIfMissing } from './databases';
 import { DEVELOPMENT_ENVIRONMENT } from './environment';
+import { getLocalHostname } from './network';
 
 export interface DevServer extends Omit<Server, 'start'> {
-  /** The API's address on the loopback interface. */
+  /** The API's address on this computer. */
   url: string;
 }
 
-interface DevServerOptions extends ContextOptions {
+export interface DevServerOptions extends ContextOptions {
+  /** The browser preview's origins. CORS allows no other. */
+  allowedOrigins?: string[];
   /** The trace that the preview's fake camera plays in place of a generated one. */
   poseTrace?: unknown;
 }
@@ -22,13 +25,14 @@ interface DevServerOptions extends ContextOptions {
  */
 export async function startDevServer(
   environment: Record<string, string | undefined>,
-  { poseTrace, ...contextOptions }: DevServerOptions = {},
+  { allowedOrigins = [], poseTrace, ...contextOptions }: DevServerOptions = {},
 ): Promise<DevServer> {
   const config = parseConfig({ ...DEVELOPMENT_ENVIRONMENT, ...environment });
   await createDatabaseIfMissing(config.DATABASE_URL);
 
   const server = createServer(config, contextOptions);
   server.app.register(fastifyCors, {
+    origin: allowedOrigins,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: ['retry-after'],
     maxAge: 3600,
@@ -38,7 +42,7 @@ export async function startDevServer(
   );
   try {
     const port = await server.start();
-    return { ...server, url: `http://127.0.0.1:${port}` };
+    return { ...server, url: `http://${getLocalHostname(config.HOST)}:${port}` };
   } catch (error) {
     await server.close();
     throw error;

@@ -1,14 +1,15 @@
+import { generateSecrets } from './secrets';
+
 const UNREACHABLE_LIMIT = String(1_000_000_000);
 
-/** The settings of a local server, apart from DATABASE_URL. The secrets are not secret. */
+/** The settings of a local server, apart from DATABASE_URL. Each process has new secrets. */
 export const DEVELOPMENT_ENVIRONMENT = {
   SMTP_URL: 'smtp://127.0.0.1:1025',
   MAIL_FROM: 'Fitness <sign-in@fitness.test>',
-  TOKEN_SECRET: 'token-secret-for-local-development-only',
-  SIGN_IN_CODE_SECRET: 'code-secret-for-local-development-only',
   PRIVACY_POLICY_URL: 'https://fitness.test/privacy',
   TERMS_URL: 'https://fitness.test/terms',
   CONTACT_EMAIL: 'help@fitness.test',
+  ...generateSecrets(),
   PORT: '0',
   LOG_LEVEL: 'error',
 };

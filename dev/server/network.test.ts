@@ -4,7 +4,7 @@ import type { NetworkInterfaceInfo } from 'node:os';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { findFreePort, findLanAddress } from './network';
+import { findFreePort, findLanAddress, getLocalHostname, getNetworkHostname } from './network';
 
 function buildInterface(address: string, internal = false): NetworkInterfaceInfo[] {
   return [{ address, internal, family: 'IPv4', netmask: '255.0.0.0', mac: '', cidr: null }];
@@ -22,6 +22,17 @@ test('selects the Wi-Fi address over loopback and container interfaces', () => {
 
 test('selects the loopback address without a network', () => {
   expect(findLanAddress({ lo: buildInterface('127.0.0.1', true) })).toBe('127.0.0.1');
+});
+
+test.each([
+  ['0.0.0.0', '127.0.0.1', '192.168.1.20'],
+  ['127.0.0.1', '127.0.0.1', '127.0.0.1'],
+  ['10.0.0.7', '10.0.0.7', '10.0.0.7'],
+  ['::1', '[::1]', '[::1]'],
+])('a server on %s has the hostname %s here and %s on a phone', (host, ...expectedHostnames) => {
+  const interfaces = { wlan0: buildInterface('192.168.1.20') };
+
+  expect([getLocalHostname(host), getNetworkHostname(host, interfaces)]).toEqual(expectedHostnames);
 });
 
 test('selects another port when the preferred one is in use', async () => {
