@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
 
 import { getWeek, listDays, listWeeks } from '@fitness/domain/statistics';
 import type { Workout } from '@fitness/domain/workouts';
@@ -12,6 +13,8 @@ import {
 
 const WEEK_COUNT = 12;
 const START_MINUTE_OF_DAY = 7 * 60 + 15;
+/** A week's first session has ended this many hours after its start. */
+const FIRST_SESSION_END_HOUR = 9;
 
 /** The training days of each week, as indexes from Monday. The pattern repeats. */
 const TRAINING_DAY_PATTERNS = [
@@ -27,7 +30,8 @@ const GAME_DAY_INDEX = 4;
 
 /** Generates 12 weeks of slowly improving training that ends before `now`. */
 export function generateHistory(workouts: readonly Workout[], now: Date): RecordedSession[] {
-  const history = listWeeks(getWeek(now, 'monday'), WEEK_COUNT).flatMap((week, weekIndex) => {
+  const lastWeek = getWeek(subHours(now, FIRST_SESSION_END_HOUR), 'monday');
+  const history = listWeeks(lastWeek, WEEK_COUNT).flatMap((week, weekIndex) => {
     const effort = 0.65 + (0.35 * weekIndex) / (WEEK_COUNT - 1);
     const dayIndexes = TRAINING_DAY_PATTERNS[weekIndex % TRAINING_DAY_PATTERNS.length] ?? [];
     return listDays(week).flatMap((day, dayIndex) => {
