@@ -2,19 +2,22 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './test/e2e/support/chromium';
 
+const TIME_ZONE = 'Europe/Zagreb';
+
+// The tests and the seed compute local dates, which must be those of the browser.
+process.env.TZ = TIME_ZONE;
+
 export default defineConfig({
   globalSetup: './test/e2e/support/global-setup.ts',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,
-  // A test that passes only on its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   forbidOnly: true,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    timezoneId: 'Europe/Zagreb',
+    timezoneId: TIME_ZONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { defineConfig } from 'vitest/config';
 
+process.env.TZ = 'UTC';
+
 export default defineConfig({
   resolve: { alias: { '@': path.join(import.meta.dirname, 'apps/mobile/src') } },
   test: {

@@ -1,7 +1,12 @@
 import path from 'node:path';
+import process from 'node:process';
 
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+import { TEST_START_TIME_MS } from '../../test/support/test-time.js';
+
+process.env.TZ = 'UTC';
 
 const rootDir = path.join(import.meta.dirname, '../..');
 
@@ -31,6 +36,7 @@ function createProject(platform, platformPreset, testMatch) {
     rootDir,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test/mobile'],
     testMatch,
+    fakeTimers: { now: TEST_START_TIME_MS },
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
       ...preset.transform,

@@ -3,6 +3,12 @@ import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
 
+import { shiftDate } from '../support/shift-date';
+import { TEST_START_TIME_MS } from '../support/test-time';
+
+// Covers the code that runs before a test installs fake timers.
+shiftDate(TEST_START_TIME_MS - Date.now());
+
 // The test renderer has no native views, and the sheet library warns about a list without one.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 

@@ -4,10 +4,12 @@ import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
 import type { PreviewServices } from '../../../dev/preview/create-services';
 import { findSignInCode } from '../../../dev/mail-inbox/received-mail';
 import type { ThrowawayStack } from '../../server/throwaway-stack';
+import { alignBrowserClock } from './clock';
 import type { TestUser } from './users';
 
-/** Points the preview in `page` at `stack`. */
+/** Points the preview in `page` at `stack`, and gives it the server's date. */
 export async function connectPage(page: Page, stack: ThrowawayStack): Promise<void> {
+  await alignBrowserClock(page.context());
   await page.addInitScript((apiUrl) => Object.assign(window, { apiUrl }), stack.url);
 }
 
