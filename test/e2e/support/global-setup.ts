@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -10,11 +10,7 @@ import sirv from 'sirv';
 
 const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../../dev/preview');
 
-/** Exports and serves the preview, unless PREVIEW_URL names one that is already running. */
-export default async function servePreview() {
-  if (process.env.PREVIEW_URL) return;
-
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'fitness-preview-'));
+function exportPreview(outputDirectory: string): void {
   execFileSync(
     'npx',
     ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
@@ -24,6 +20,19 @@ export default async function servePreview() {
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
+}
+
+/**
+ * Exports and serves the preview, unless PREVIEW_URL names one that is already running. Runs with
+ * the same PREVIEW_EXPORT_DIRECTORY, an absolute path, share the first one's export.
+ */
+export default async function servePreview() {
+  if (process.env.PREVIEW_URL) return;
+
+  const sharedDirectory = process.env.PREVIEW_EXPORT_DIRECTORY;
+  const outputDirectory = sharedDirectory || mkdtempSync(path.join(tmpdir(), 'fitness-preview-'));
+  if (!existsSync(path.join(outputDirectory, 'index.html'))) exportPreview(outputDirectory);
+
   const server = createServer(
     sirv(outputDirectory, { single: true, etag: true, dotfiles: true }),
   ).listen(0, '127.0.0.1');
@@ -32,6 +41,6 @@ export default async function servePreview() {
 
   return () => {
     server.close();
-    rmSync(outputDirectory, { recursive: true });
+    if (!sharedDirectory) rmSync(outputDirectory, { recursive: true });
   };
 }
