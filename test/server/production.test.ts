@@ -1,12 +1,18 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { request as createRequest } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 import { beforeAll, expect, inject, onTestFinished, test, vi } from 'vitest';
 
 import { DEVELOPMENT_ENVIRONMENT } from '../../dev/server/environment';
 import { buildServer, getBuiltEntryPath, startServerProcess } from './server-process';
 import { createThrowawayDatabase } from './throwaway-database';
+
+const MAX_ARCHIVE_BYTES = 16 * 1024 * 1024;
+const INSTALL_TIMEOUT_MS = 180_000;
 
 const database = await createThrowawayDatabase(inject('templateDatabaseName'));
 const environment = { ...DEVELOPMENT_ENVIRONMENT, DATABASE_URL: database.url };
@@ -24,6 +30,30 @@ function runEntry(
     timeout: 30_000,
   });
 }
+
+/** Follows docs/operations.md in an empty directory, with the packages that `npm ci` has cached. */
+function installServerOnly(): string {
+  const directory = mkdtempSync(path.join(tmpdir(), 'fitness-server-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const archive = execFileSync('npm', ['run', '-s', 'pack:server'], { maxBuffer: MAX_ARCHIVE_BYTES });
+  execFileSync('tar', ['-xzf', '-'], { cwd: directory, input: archive });
+  execFileSync(
+    'npm',
+    ['ci', '--omit=dev', '--workspace', '@fitness/server', '--prefer-offline', '--no-audit'],
+    { cwd: directory, stdio: 'pipe' },
+  );
+  return directory;
+}
+
+test('a server-only install serves a map tile outside the checkout', { timeout: INSTALL_TIMEOUT_MS }, async () => {
+  const entryPath = path.join(installServerOnly(), 'apps/server/dist/main.js');
+  const server = await startServerProcess(environment, [entryPath]);
+  onTestFinished(async () => void (await server.stop()));
+
+  const response = await fetch(`${server.url}/v1/basemap/tiles/0/0/0.mvt`);
+
+  expect(response.status).toBe(200);
+});
 
 test('the built server refuses to start without its secrets', () => {
   expect(
