@@ -77,22 +77,25 @@ async function runDevelopment(): Promise<void> {
   Ctrl-C stops all four.
 `);
 
-  const { hasFailed } = await runExpoProcesses([
-    {
-      name: 'metro',
-      projectDirectory: 'apps/mobile',
-      targetFlag: '--dev-client',
-      port: metroPort,
-      apiUrl: phoneApiUrl,
-    },
-    {
-      name: 'preview',
-      projectDirectory: 'dev/preview',
-      targetFlag: '--web',
-      port: previewPort,
-      apiUrl: server.url,
-    },
-  ], host);
+  const { hasFailed } = await runExpoProcesses(
+    [
+      {
+        name: 'metro',
+        projectDirectory: 'apps/mobile',
+        targetFlag: '--dev-client',
+        port: metroPort,
+        apiUrl: phoneApiUrl,
+      },
+      {
+        name: 'preview',
+        projectDirectory: 'dev/preview',
+        targetFlag: '--web',
+        port: previewPort,
+        apiUrl: server.url,
+      },
+    ],
+    host,
+  );
   await Promise.all([server.close(), inbox.close()]);
   process.exitCode = hasFailed ? 1 : 0;
 }

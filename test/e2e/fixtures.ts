@@ -16,7 +16,10 @@ export const test = baseTest.extend<TestFixtures, { stack: ThrowawayStack }>({
   /** The real server, PostgreSQL and SMTP inbox. The tests of one worker share it. */
   stack: [
     async ({ playwright: _playwright }, provide) => {
-      const stack = await startThrowawayStack({ TILE_DIRECTORY: process.env.TILE_DIRECTORY }, { allowedOrigins: [new URL(process.env.PREVIEW_URL).origin] });
+      const stack = await startThrowawayStack(
+        { TILE_DIRECTORY: process.env.TILE_DIRECTORY },
+        { allowedOrigins: [new URL(process.env.PREVIEW_URL).origin] },
+      );
       await provide(stack);
       await stack.close();
     },

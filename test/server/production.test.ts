@@ -35,7 +35,9 @@ function runEntry(
 function installServerOnly(): string {
   const directory = mkdtempSync(path.join(tmpdir(), 'fitness-server-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
-  const archive = execFileSync('npm', ['run', '-s', 'pack:server'], { maxBuffer: MAX_ARCHIVE_BYTES });
+  const archive = execFileSync('npm', ['run', '-s', 'pack:server'], {
+    maxBuffer: MAX_ARCHIVE_BYTES,
+  });
   execFileSync('tar', ['-xzf', '-'], { cwd: directory, input: archive });
   execFileSync(
     'npm',
@@ -45,15 +47,19 @@ function installServerOnly(): string {
   return directory;
 }
 
-test('a server-only install serves a map tile outside the checkout', { timeout: INSTALL_TIMEOUT_MS }, async () => {
-  const entryPath = path.join(installServerOnly(), 'apps/server/dist/main.js');
-  const server = await startServerProcess(environment, [entryPath]);
-  onTestFinished(async () => void (await server.stop()));
+test(
+  'a server-only install serves a map tile outside the checkout',
+  { timeout: INSTALL_TIMEOUT_MS },
+  async () => {
+    const entryPath = path.join(installServerOnly(), 'apps/server/dist/main.js');
+    const server = await startServerProcess(environment, [entryPath]);
+    onTestFinished(async () => void (await server.stop()));
 
-  const response = await fetch(`${server.url}/v1/basemap/tiles/0/0/0.mvt`);
+    const response = await fetch(`${server.url}/v1/basemap/tiles/0/0/0.mvt`);
 
-  expect(response.status).toBe(200);
-});
+    expect(response.status).toBe(200);
+  },
+);
 
 test('the built server refuses to start without its secrets', () => {
   expect(
