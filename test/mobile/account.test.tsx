@@ -83,6 +83,14 @@ describe('Profile', () => {
     expect(await screen.findByText('Use 2 to 30 characters.')).toBeOnTheScreen();
   });
 
+  test('rejects an abusive display name', async () => {
+    await (await createSignedInPhone()).launchApp('/profile/edit');
+    await fillField('Display name', 'Fuck you');
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Others may find this name offensive/)).toBeOnTheScreen();
+  });
+
   test('warns before signing out with unsynced data', async () => {
     await launchWithUnsyncedWorkout();
     await pressControl('Sign out');

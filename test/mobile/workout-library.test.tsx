@@ -137,6 +137,12 @@ describe("the detail of the user's own workout", () => {
     ]);
   });
 
+  it('says why the server kept a workout private', async () => {
+    await openOwnWorkout({ shareRejection: 'publication_rate_exceeded' });
+
+    expect(screen.getByText('You have shared a lot today. Try again tomorrow.')).toBeOnTheScreen();
+  });
+
   it('stops sharing', async () => {
     const { store, workout } = await openOwnWorkout({ isPublic: true });
     await pressControl('Share');

@@ -178,3 +178,17 @@ test('editor', async ({ page, createUser }) => {
   await page.getByLabel('Planned weight (optional)').fill('102,5');
   await captureState(page, 'editor-step--invalid');
 });
+
+test('a workout that the server keeps private', async ({ page, createUser }) => {
+  const user = await createUser();
+  await user.saveRecord('workouts', copyStarter('Squat pyramid', { name: 'Shitty legs' }));
+  await openApp(page, user, '/workouts');
+  await pressButton(page, /^Shitty legs/);
+  await pressButton(page, 'Share');
+  await pressButton(page, 'Share with the community');
+  await expect(page.getByRole('dialog').getByText('Saved, but not shared')).toBeVisible();
+  await captureState(page, 'workout-share--rejected');
+
+  await pressButton(page, 'Close');
+  await captureState(page, 'workout--share-rejected', ['small']);
+});

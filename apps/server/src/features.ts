@@ -6,6 +6,7 @@ import { competitionsFeature } from './features/competitions/feature';
 import { eventsFeature } from './features/events/feature';
 import { friendsFeature } from './features/friends/feature';
 import { healthFeature } from './features/health/feature';
+import { limitsFeature } from './features/limits/feature';
 import { mapFeature } from './features/map/feature';
 import { operatorFeature } from './features/operator/feature';
 import { presenceFeature } from './features/presence/feature';
@@ -21,6 +22,7 @@ const productFeatures = [
   eventsFeature,
   friendsFeature,
   healthFeature,
+  limitsFeature,
   mapFeature,
   operatorFeature,
   presenceFeature,

@@ -14,7 +14,7 @@ export const MAX_PUSH_WRITE_COUNT = 100;
 export const MAX_PUSH_BODY_BYTES = 8 * 1024 * 1024;
 const MAX_PULL_CHANGE_COUNT = 500;
 
-export type SyncErrorCode = 'unknown_checkpoint';
+export type SyncErrorCode = 'unknown_checkpoint' | 'storage_limit_reached';
 
 const documentSchema = z.record(z.string(), z.unknown()).nullable();
 const revisionParameterSchema = z.coerce.number<number>().int().min(0);

@@ -40,7 +40,8 @@ export async function downloadEndpoint(
   const response = await transport
     .send({ method, path, headers, bodyText: undefined, signal: controller.signal, onBodyChunk })
     .catch((cause: unknown) => {
-      throw writeError ?? new NetworkError(`download failed after ${byteCount} bytes`, { cause });
+      if (writeError instanceof Error) throw writeError;
+      throw new NetworkError(`download failed after ${byteCount} bytes`, { cause });
     })
     .finally(() => clearTimeout(timer));
   if (byteCount > 0) return;

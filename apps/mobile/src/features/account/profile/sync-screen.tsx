@@ -27,6 +27,11 @@ const TABLE_LABELS: Record<SyncTable, string> = {
   analyses: 'Analysis',
 };
 
+const REJECTION_MESSAGES = {
+  storage_limit_reached:
+    'Your account is full, so this is only on this phone. Delete old runs or rides, then try again.',
+};
+
 function findRecordName(store: LocalStore, { table, recordId }: RejectedWrite): string | undefined {
   if (table === 'workouts' || table === 'bookmarks') return store.get(table, recordId)?.name;
   const session = store.get('sessions', recordId);
@@ -48,7 +53,7 @@ function RejectedWriteCard({ write }: { write: RejectedWrite }) {
         <Text variant="label">{TABLE_LABELS[write.table]}</Text>
         {name !== undefined && <Text variant="heading">{name}</Text>}
         <Text color={colors.error}>
-          {getErrorMessage(new ApiError(400, write.errorCode, write.message))}
+          {getErrorMessage(new ApiError(400, write.errorCode, write.message), REJECTION_MESSAGES)}
         </Text>
         <Text variant="caption" selectable>
           Server’s reason: {write.message}
