@@ -8,6 +8,8 @@ export interface City extends Coordinates {
   name: string;
   /** The country, after the state where one is needed to tell cities apart. */
   region: string;
+  /** Its local and foreign names, each as `toCitySearchKey` returns it. */
+  alternateKeys?: readonly string[];
 }
 
 function splitWords(text: string): string[] {
@@ -17,24 +19,33 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Returns the words of `name` without case, accents or punctuation. */
+export function toCitySearchKey(name: string): string {
+  return splitWords(name).join(' ');
+}
+
 /**
- * Creates a search in which each word of the query must begin a word of the city's name or
- * region. Cities whose name begins with the query come first; ties keep the order of `cities`.
+ * Creates a search in which each word of the query must begin a word of the city's names or
+ * region. A city comes first if its name begins with the query or an alternate name equals it;
+ * ties keep the order of `cities`.
  */
 export function createCitySearch(cities: readonly City[]): (query: string) => City[] {
   const entries = cities.map((city) => {
-    const name = splitWords(city.name).join(' ');
-    return { city, name, text: ` ${name} ${splitWords(city.region).join(' ')}` };
+    const name = toCitySearchKey(city.name);
+    const keys = [name, toCitySearchKey(city.region), ...(city.alternateKeys ?? [])];
+    return { city, name, text: ` ${keys.join(' ')}` };
   });
   return (query) => {
     const queryWords = splitWords(query);
-    const namePrefix = queryWords.join(' ');
+    const queryKey = queryWords.join(' ');
+    const isCloseMatch = ({ city, name }: (typeof entries)[number]) =>
+      name.startsWith(queryKey) || city.alternateKeys?.includes(queryKey);
     const matches = entries.filter(({ text }) =>
       queryWords.every((word) => text.includes(` ${word}`)),
     );
     return [
-      ...matches.filter(({ name }) => name.startsWith(namePrefix)),
-      ...matches.filter(({ name }) => !name.startsWith(namePrefix)),
+      ...matches.filter(isCloseMatch),
+      ...matches.filter((entry) => !isCloseMatch(entry)),
     ].map(({ city }) => city);
   };
 }

@@ -9,8 +9,8 @@ let citySearch: ((query: string) => City[]) | undefined;
 /** The capitals and large cities from GeoNames, by descending population. Parsed on first use. */
 function getCities(): City[] {
   cities ??= cityRows.map((row) => {
-    const [name = '', region = '', lat, lng] = row.split('|');
-    return { name, region, lat: Number(lat), lng: Number(lng) };
+    const [name = '', region = '', lat, lng, ...alternateKeys] = row.split('|');
+    return { name, region, lat: Number(lat), lng: Number(lng), alternateKeys };
   });
   return cities;
 }

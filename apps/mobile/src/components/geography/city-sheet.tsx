@@ -59,9 +59,9 @@ export function CitySheet({ onSelect, onClose }: CitySheetProps) {
       <CityList
         query={query}
         header={query === '' ? positionRow : null}
-        onSelect={(city) => {
-          setChosenCity(city);
-          selectCoordinates({ lat: city.lat, lng: city.lng });
+        onSelect={({ name, region, lat, lng }) => {
+          setChosenCity({ name, region, lat, lng });
+          selectCoordinates({ lat, lng });
         }}
       />
     </Sheet>
