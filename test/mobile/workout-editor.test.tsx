@@ -52,6 +52,18 @@ describe('the editor', () => {
     expect(await saveWorkout('Save & Share')).toMatchObject({ isPublic: true });
   });
 
+  it('says offline that Save & Share has not shared yet', async () => {
+    const phone = await createSignedInPhone();
+    const workout = buildWorkout({ steps: STEPS });
+    phone.store.save('workouts', workout);
+    phone.fakes.network.setOnline(false);
+    await phone.launchApp(`/workouts/${workout.id}`);
+    await pressControl('Edit');
+    await pressControl('Save & Share');
+
+    expect(screen.getByText(/It will be shared when you are online/)).toBeOnTheScreen();
+  });
+
   it('saves only the settings of the chosen format', async () => {
     const saveWorkout = await openEditor({ format: 'amrap', amrapCapSec: 300 });
     await fillField('Time cap', '30');

@@ -36,7 +36,7 @@ interface WorkoutEditorProps {
 
 export function WorkoutEditor({ initialWorkout, isNew }: WorkoutEditorProps) {
   const { store } = useAccount();
-  const { device, haptics } = useServices();
+  const { device, haptics, network } = useServices();
   const showToast = useShowToast();
   const saveWorkout = useSaveWorkout();
   const { form, values, previewDefinition } = useEditorForm(initialWorkout);
@@ -57,7 +57,8 @@ export function WorkoutEditor({ initialWorkout, isNew }: WorkoutEditorProps) {
       return saveAsCopy({ ...workout, id: device.generateId(), isPublic: isNewlyShared });
     }
     if (!saveWorkout(workout, isNew ? undefined : initialWorkout)) return;
-    confirmSave(isNewlyShared ? 'Workout saved and shared' : 'Workout saved');
+    const sharingMessage = network.isOnline() ? 'Workout saved and shared' : 'Workout saved. It will be shared when you are online.';
+    confirmSave(isNewlyShared ? sharingMessage : 'Workout saved');
     if (isNew) router.replace(`/workouts/${workout.id}`);
     else navigateBack();
   }
