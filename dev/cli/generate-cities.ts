@@ -73,7 +73,10 @@ function listAlternateKeys(city: GeoNamesCity): string[] {
   return keys.slice(1).filter((key) => !containsOtherKey(key));
 }
 
-const rows = (await readFile(DUMP_URL, 'utf8')).trimEnd().split('\n').map(parseCity)
+const rows = (await readFile(DUMP_URL, 'utf8'))
+  .trimEnd()
+  .split('\n')
+  .map(parseCity)
   .filter(isListed)
   .sort((first, second) => second.population - first.population)
   .map((city) => {

@@ -1,12 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { ApiError } from '@fitness/domain/api';
 import type { Coordinates } from '@fitness/domain/common';
+import { searchMarkersEndpoint } from '@fitness/domain/map';
 
 import { SAMPLE_COURSE_START as SPLIT } from '../../dev/fakes/sample-course';
 import { buildBookmark } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
-import { createPhoneInSplit } from './map-actions';
+import { createPhoneInSplit, ZAGREB } from './map-actions';
 
 /** A position about `distanceKm` north of the phone. */
 function getNorthOfSplit(distanceKm: number): Coordinates {
@@ -77,6 +79,18 @@ describe('the map', () => {
     expect(await screen.findByText('Pins and spots')).toBeOnTheScreen();
   });
 
+  test('does not call the area empty when the pins fail to load', async () => {
+    const phone = await createPhoneInSplit();
+    phone.backend.handle(searchMarkersEndpoint, () => {
+      throw new ApiError(429, 'rate_limited', 'requests exceed the limit');
+    });
+    await phone.launchApp('/map');
+    await pressControl('Show list');
+    await screen.findByText('Pins did not load');
+
+    expect(screen.queryByText('Nothing here yet')).toBeNull();
+  });
+
   test('shows "Offline" and keeps a bookmark readable', async () => {
     const phone = await openMapWithBookmark();
     act(() => phone.fakes.network.setOnline(false));
@@ -100,7 +114,79 @@ describe('the map', () => {
   });
 });
 
+describe('sharing', () => {
+  test('with location denied, is not shown as active', async () => {
+    const phone = await createSignedInPhone({ shareLocation: true });
+    phone.fakes.location.setPermission('denied');
+    await phone.launchApp('/map');
+    await pressControl('Choose a city');
+    await fillField('Search cities', 'Wien');
+    await pressControl('Vienna, Austria');
+
+    expect(await screen.findByRole('button', { name: 'Sharing needs location' })).toBeOnTheScreen();
+  });
+
+  test('on a new phone, offers the location prompt in Profile', async () => {
+    const phone = await createSignedInPhone({ shareLocation: true });
+    await phone.launchApp('/profile');
+    await pressControl(/^Allow location/);
+
+    expect(await phone.fakes.location.getPermission()).toBe('granted');
+  });
+});
+
 describe('a bookmark', () => {
+  async function saveBookmarkNamed(name: string) {
+    await fillField('Name', name);
+    await pressControl('Save bookmark');
+  }
+
+  test("from the list is at the phone's position, wherever the map is", async () => {
+    const phone = await createPhoneInSplit();
+    await phone.launchApp('/map');
+    await screen.findByLabelText('Your location');
+    act(() => phone.fakes.map.moveCamera({ center: ZAGREB, zoom: 12 }));
+    await pressControl('Show list');
+    await pressControl('Bookmark where I am');
+    await saveBookmarkNamed('Riva');
+
+    expect(phone.store.list('bookmarks')).toMatchObject([SPLIT]);
+  });
+
+  test('from the list asks for a place when location is denied', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.location.setPermission('denied');
+    await phone.launchApp('/map');
+    await pressControl('Show list');
+    await pressControl('Bookmark where I am');
+    act(() => phone.fakes.map.moveCamera({ center: ZAGREB, zoom: 14 }));
+    await pressControl('Use this place');
+    await saveBookmarkNamed('Jarun');
+
+    expect(phone.store.list('bookmarks')).toMatchObject([ZAGREB]);
+  });
+
+  test('moves in Edit', async () => {
+    const phone = await openMapWithBookmark();
+    await pressControl('Bookmark: Bars');
+    await pressControl('Edit');
+    await pressControl('Move');
+    act(() => phone.fakes.map.moveCamera({ center: ZAGREB, zoom: 14 }));
+    await pressControl('Use this place');
+    await pressControl('Save bookmark');
+
+    expect(phone.store.list('bookmarks')).toMatchObject([ZAGREB]);
+  });
+
+  test('shows after saving although its filter was off', async () => {
+    await openMapWithBookmark();
+    await pressControl('Bookmarks', 'checkbox');
+    await pressControl('Bookmark the centre of the map');
+    await saveBookmarkNamed('Track');
+
+    expect(await screen.findByRole('button', { name: 'Bookmark: Track' })).toBeOnTheScreen();
+  });
+
   test('is synced after an edit', async () => {
     const phone = await openMapWithBookmark();
     await pressControl('Bookmark: Bars');

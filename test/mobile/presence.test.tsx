@@ -15,9 +15,9 @@ let stopApp: () => Promise<void>;
 beforeEach(() => jest.useFakeTimers({ now: Date.parse(NOW) }));
 afterEach(() => stopApp());
 
-async function launchReporter(shareLocation: boolean) {
+async function launchReporter(shareLocation: boolean, permission = 'granted') {
   const { backend, fakes, user } = await createSignedInPhone({ shareLocation });
-  fakes.location.setPermission('granted');
+  fakes.location.setPermission(permission);
   const { network, openAccount } = await launchHeadlessApp(backend.transport, fakes);
   const account = await openAccount();
   const { store } = account;
@@ -137,4 +137,11 @@ describe('a point from an offline session', () => {
 
     expect(phone.listSentPoints()).toEqual([]);
   });
+});
+
+test('a new phone asks for location at its first session, and sends the point', async () => {
+  const phone = await launchReporter(true, 'undetermined');
+  await phone.finishSession();
+
+  expect(phone.listSentPoints()).toHaveLength(1);
 });

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { getFirstPresenceDay, type PresenceTally, summarizePresence } from './presence-summary';
+import {
+  countDaysSince,
+  getFirstPresenceDay,
+  type PresenceTally,
+  summarizePresence,
+} from './presence-summary';
 
 function createTallies(...counts: PresenceTally['pointCountBySport'][]): PresenceTally[] {
   return counts.map((pointCountBySport, index) => ({
@@ -38,6 +43,17 @@ describe('summarizePresence', () => {
       sports: ['running', 'hiit'],
       lastDay: '2027-01-02',
     });
+  });
+});
+
+describe('countDaysSince', () => {
+  it.each([
+    ['2027-01-09T17:00:00-08:00', 1],
+    ['2027-01-11T09:00:00+13:00', 1],
+    ['2027-01-11T00:01:00Z', 2],
+    ['2027-01-09T23:59:00Z', 1],
+  ])('places 10 January, seen at %s, within %d days', (time, expectedCount) => {
+    expect(countDaysSince('2027-01-10', Date.parse(time))).toBe(expectedCount);
   });
 });
 

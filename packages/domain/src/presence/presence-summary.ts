@@ -25,6 +25,11 @@ export function getPresenceDay(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(0, 10);
 }
 
+/** Returns the least number of 24-hour periods before `nowMs` that include the UTC date `day`. */
+export function countDaysSince(day: string, nowMs: number): number {
+  return Math.max(1, Math.ceil((nowMs - Date.parse(day)) / DAY_MS));
+}
+
 /** Returns the first day that the map covers at `nowMs`. */
 export function getFirstPresenceDay(nowMs: number): string {
   return getPresenceDay(nowMs - (PRESENCE_PERIOD_DAYS - 1) * DAY_MS);

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { createGridGeometry, type MapCamera } from '@fitness/domain/map';
+import { createGridGeometry } from '@fitness/domain/map';
 
 import type { MapViewLine, MapViewProps } from '@/services/map';
 import { useServices } from '@/services/services-context';

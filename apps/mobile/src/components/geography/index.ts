@@ -2,6 +2,7 @@ export { Basemap, type BasemapProps } from './basemap';
 export { findCity } from './cities';
 export { CitySheet } from './city-sheet';
 export { LocationPicker } from './location-picker';
+export { LocationPickerSheet } from './location-picker-sheet';
 export { LocationPreview } from './location-preview';
 export { MARKER_APPEARANCES } from './marker-appearance';
 export { MarkerPin, PositionDot } from './marker-pin';

@@ -20,6 +20,7 @@ const WHOLE_UNIT_DISTANCE_M = 10_000;
 
 interface LocationReading {
   permission: LocationPermission;
+  isEnabled: boolean;
   position: Coordinates | null;
 }
 
@@ -30,7 +31,11 @@ export function useUserLocation() {
   const [chosenCity, setChosenCity] = useSetting(CHOSEN_CITY_SETTING);
 
   async function readLocation(permission: LocationPermission): Promise<LocationReading> {
-    return { permission, position: await location.getCurrentPosition() };
+    const [isEnabled, position] = await Promise.all([
+      location.isEnabled(),
+      location.getCurrentPosition(),
+    ]);
+    return { permission, isEnabled, position };
   }
 
   const { data: reading } = useQuery({
@@ -51,6 +56,8 @@ export function useUserLocation() {
   return {
     /** Undefined until the first reading. */
     permission: reading?.permission,
+    /** The phone's location switch. Undefined until the first reading. */
+    isEnabled: reading?.isEnabled,
     position,
     /** The position, or else the chosen city. */
     origin,

@@ -38,8 +38,12 @@ export function startPresenceReporting(
   }
 
   async function locateSession(session: Session): Promise<Coordinates | null> {
-    if (session.kind !== 'outdoor') return location.getCurrentPosition();
-    return findRouteMidpoint(store.get('recordings', session.id)?.routePoints ?? []);
+    if (session.kind === 'outdoor') {
+      return findRouteMidpoint(store.get('recordings', session.id)?.routePoints ?? []);
+    }
+    // Sharing can have been turned on from another phone.
+    if ((await location.getPermission()) === 'undetermined') await location.requestPermission();
+    return location.getCurrentPosition();
   }
 
   async function sendPendingPoint(): Promise<void> {

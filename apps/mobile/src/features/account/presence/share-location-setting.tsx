@@ -15,6 +15,7 @@ import { ListGroup, ListRow, SwitchRow } from '@/ui/list-row';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
+import { useSharingStatus } from './use-sharing-status';
 
 const EXPLANATIONS = [
   {
@@ -39,7 +40,8 @@ export function ShareLocationSetting({ isOnSurface }: { isOnSurface?: boolean })
   const { store } = useAccount();
   const { device } = useServices();
   const profile = useProfile();
-  const { permission, requestLocation } = useUserLocation();
+  const { requestLocation } = useUserLocation();
+  const status = useSharingStatus();
 
   function setSharing(shareLocation: boolean): void {
     store.save('profiles', { ...profile, shareLocation });
@@ -56,10 +58,19 @@ export function ShareLocationSetting({ isOnSurface }: { isOnSurface?: boolean })
         value={profile.shareLocation}
         onChange={setSharing}
       />
-      {profile.shareLocation && permission === 'denied' && (
+      {status === 'permissionRequired' && (
+        <ListRow
+          title="Allow location"
+          subtitle="Nothing is shared from this phone until you do."
+          icon={LocateOff}
+          iconColor={colors.warning}
+          onPress={() => void requestLocation()}
+        />
+      )}
+      {status === 'locationUnavailable' && (
         <ListRow
           title="Open Settings"
-          subtitle="Location is off for this app, so nothing is shared."
+          subtitle="Location is off, so nothing is shared."
           icon={LocateOff}
           iconColor={colors.warning}
           onPress={device.openSettings}

@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Move from 'lucide-react-native/icons/move';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { type Bookmark, bookmarkSchema } from '@fitness/domain/bookmarks';
+import type { Coordinates } from '@fitness/domain/common';
 
-import { MarkerSummary } from '@/components/geography';
+import { LocationPickerSheet, MarkerSummary } from '@/components/geography';
 import { useAccount } from '@/data/account/account-context';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
@@ -26,21 +28,30 @@ interface BookmarkSheetProps {
   bookmark: Bookmark;
   /** Opens the form of a bookmark that has not been saved yet. */
   isNew?: boolean;
+  onSaved: (bookmark: Bookmark) => void;
   onClose: () => void;
 }
 
 /** Shows, edits and deletes a bookmark. */
-export function BookmarkSheet({ bookmark, isNew = false, onClose }: BookmarkSheetProps) {
+export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: BookmarkSheetProps) {
   const { store } = useAccount();
   const { dialogs, haptics } = useServices();
   const showToast = useShowToast();
   const [isEditing, setIsEditing] = useState(isNew);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [initialBookmark] = useState(bookmark);
-  const { control, handleSubmit, setError, formState } = useForm<Bookmark>({
+  const { control, handleSubmit, setError, setValue, formState } = useForm<Bookmark>({
     resolver: zodResolver(bookmarkSchema),
     defaultValues: initialBookmark,
   });
   const { isDirty, errors } = formState;
+  const [lat, lng] = useWatch({ control, name: ['lat', 'lng'] });
+
+  function moveBookmark(coordinates: Coordinates): void {
+    setValue('lat', coordinates.lat, { shouldDirty: true });
+    setValue('lng', coordinates.lng, { shouldDirty: true });
+    setIsPickerOpen(false);
+  }
 
   const saveBookmark = handleSubmit((values) => {
     try {
@@ -53,6 +64,7 @@ export function BookmarkSheet({ bookmark, isNew = false, onClose }: BookmarkShee
     }
     haptics.play('success');
     showToast('Bookmark saved');
+    onSaved(values);
     onClose();
   });
 
@@ -97,14 +109,26 @@ export function BookmarkSheet({ bookmark, isNew = false, onClose }: BookmarkShee
       footer={footer}
       onClose={() => void confirmClose()}
     >
-      <MarkerSummary kind="bookmark" coordinates={bookmark} title="Only you see this bookmark">
-        <UnsyncedBadge table="bookmarks" recordId={bookmark.id} />
+      <MarkerSummary kind="bookmark" coordinates={{ lat, lng }} title="Only you see this bookmark">
+        {isEditing ? (
+          <Button label="Move" icon={Move} isCompact onPress={() => setIsPickerOpen(true)} />
+        ) : (
+          <UnsyncedBadge table="bookmarks" recordId={bookmark.id} />
+        )}
       </MarkerSummary>
       {isEditing && <BookmarkFields control={control} />}
       {!isEditing && bookmark.note !== '' && (
         <Card style={styles.note}>
           <Text selectable>{bookmark.note}</Text>
         </Card>
+      )}
+      {isPickerOpen && (
+        <LocationPickerSheet
+          kind="bookmark"
+          initialValue={{ lat, lng }}
+          onSelect={moveBookmark}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Sheet>
   );

@@ -2,14 +2,23 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { StyleSheet } from 'react-native';
 
-import { useProfile } from '@/data/hooks';
+import { type SharingStatus, useSharingStatus } from '@/features/account';
 import { useBookmarks } from '@/features/map/bookmarks/use-bookmarks';
 import { Button, IconButton } from '@/ui/button';
+import type { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, sizes, spacing, withOpacity } from '@/ui/tokens';
+
+const SHARING_BUTTONS: Record<SharingStatus, { label: string; icon: Icon }> = {
+  off: { label: 'Share my spot', icon: EyeOff },
+  on: { label: 'Sharing my spot', icon: Eye },
+  permissionRequired: { label: 'Sharing needs location', icon: LocateOff },
+  locationUnavailable: { label: 'Sharing needs location', icon: LocateOff },
+};
 
 interface MapControlsProps {
   onOpenSharing: () => void;
@@ -19,7 +28,7 @@ interface MapControlsProps {
 
 /** The buttons at the bottom of the map. */
 export function MapControls({ onOpenSharing, onAddBookmark, onLocate }: MapControlsProps) {
-  const { shareLocation } = useProfile();
+  const sharingStatus = useSharingStatus();
   const hasBookmarks = useBookmarks().length > 0;
   return (
     <Row align="flex-end" justify="space-between" style={styles.passThrough}>
@@ -30,8 +39,7 @@ export function MapControls({ onOpenSharing, onAddBookmark, onLocate }: MapContr
           </Text>
         )}
         <Button
-          label={shareLocation ? 'Sharing my spot' : 'Share my spot'}
-          icon={shareLocation ? Eye : EyeOff}
+          {...SHARING_BUTTONS[sharingStatus]}
           isCompact
           style={styles.outlined}
           onPress={onOpenSharing}

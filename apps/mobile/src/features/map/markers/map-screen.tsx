@@ -9,7 +9,13 @@ import {
   type MarkerKind,
 } from '@fitness/domain/map';
 
-import { useMapCamera, useBasemap, useUserLocation, useViewSize } from '@/components/geography';
+import {
+  MIN_LOCAL_ZOOM,
+  useMapCamera,
+  useBasemap,
+  useUserLocation,
+  useViewSize,
+} from '@/components/geography';
 import { useServices } from '@/services/services-context';
 import { FilterChips } from './filter-chips';
 import { LocationPrompt } from './location-prompt';
@@ -54,6 +60,18 @@ export function MapScreen() {
     haptics.play('light');
     const bookmark = { id: device.generateId(), name: '', note: '', lat, lng };
     setSheetContent({ kind: 'newBookmark', bookmark });
+  }
+
+  /** The list hides the map, whose center the user therefore cannot have chosen. */
+  async function addBookmarkAtPosition(): Promise<void> {
+    const reading = await requestLocation();
+    if (reading.position) addBookmark(reading.position);
+    else setSheetContent({ kind: 'bookmarkLocation' });
+  }
+
+  function revealBookmark(bookmark: Coordinates): void {
+    setHiddenKinds(hiddenKinds.filter((kind) => kind !== 'bookmark'));
+    moveCamera(bookmark, camera.zoom < MIN_LOCAL_ZOOM ? undefined : camera.zoom);
   }
 
   function selectItem(item: Marker | MarkerCluster): void {
@@ -126,7 +144,7 @@ export function MapScreen() {
         </>
       }
       onSelect={setSheetContent}
-      onAddBookmark={() => addBookmark(camera.center)}
+      onAddBookmark={() => void addBookmarkAtPosition()}
     />
   );
 
@@ -154,6 +172,8 @@ export function MapScreen() {
         <MapSheet
           content={sheetContent}
           onSelectLocation={moveCamera}
+          onAddBookmark={addBookmark}
+          onBookmarkSaved={revealBookmark}
           onClose={() => setSheetContent(null)}
         />
       )}

@@ -2,7 +2,7 @@ import type { Bookmark } from '@fitness/domain/bookmarks';
 import type { Coordinates } from '@fitness/domain/common';
 import type { Marker } from '@fitness/domain/map';
 
-import { CitySheet } from '@/components/geography';
+import { CitySheet, LocationPickerSheet } from '@/components/geography';
 import { ShareLocationSetting } from '@/features/account';
 import { BookmarkSheet } from '@/features/map/bookmarks/bookmark-sheet';
 import { Sheet } from '@/ui/sheet';
@@ -11,15 +11,22 @@ import { EventSheet } from './event-sheet';
 import { PresenceSheet } from './presence-sheet';
 
 export type SheetContent =
-  Marker | { kind: 'newBookmark'; bookmark: Bookmark } | { kind: 'cities' } | { kind: 'sharing' };
+  | Marker
+  | { kind: 'newBookmark'; bookmark: Bookmark }
+  | { kind: 'bookmarkLocation' }
+  | { kind: 'cities' }
+  | { kind: 'sharing' };
 
 interface MapSheetProps {
   content: SheetContent;
   onSelectLocation: (coordinates: Coordinates) => void;
+  onAddBookmark: (coordinates: Coordinates) => void;
+  onBookmarkSaved: (bookmark: Bookmark) => void;
   onClose: () => void;
 }
 
-export function MapSheet({ content, onSelectLocation, onClose }: MapSheetProps) {
+export function MapSheet(props: MapSheetProps) {
+  const { content, onSelectLocation, onAddBookmark, onBookmarkSaved, onClose } = props;
   switch (content.kind) {
     case 'presenceCell':
       return <PresenceSheet marker={content} onClose={onClose} />;
@@ -28,9 +35,25 @@ export function MapSheet({ content, onSelectLocation, onClose }: MapSheetProps) 
     case 'event':
       return <EventSheet marker={content} onClose={onClose} />;
     case 'bookmark':
-      return <BookmarkSheet bookmark={content} onClose={onClose} />;
+      return <BookmarkSheet bookmark={content} onSaved={onBookmarkSaved} onClose={onClose} />;
     case 'newBookmark':
-      return <BookmarkSheet bookmark={content.bookmark} isNew onClose={onClose} />;
+      return (
+        <BookmarkSheet
+          bookmark={content.bookmark}
+          isNew
+          onSaved={onBookmarkSaved}
+          onClose={onClose}
+        />
+      );
+    case 'bookmarkLocation':
+      return (
+        <LocationPickerSheet
+          kind="bookmark"
+          initialValue={null}
+          onSelect={onAddBookmark}
+          onClose={onClose}
+        />
+      );
     case 'cities':
       return <CitySheet onSelect={onSelectLocation} onClose={onClose} />;
     case 'sharing':

@@ -31,7 +31,7 @@ export function MarkerList({ content, origin, header, onSelect, onAddBookmark }:
   const { markers, aggregates, isLoading, error, refetch } = content;
   const rows = useMemo(() => sortByDistance(markers, origin), [markers, origin]);
   const addButton = (
-    <Button label="Bookmark this place" icon={BookmarkPlus} onPress={onAddBookmark} />
+    <Button label="Bookmark where I am" icon={BookmarkPlus} onPress={onAddBookmark} />
   );
 
   // After an error the header states the cause, and the area is not known to be empty.

@@ -1,19 +1,23 @@
 import { StyleSheet } from 'react-native';
 
-import { parseCalendarDate } from '@fitness/domain/events';
 import type { MarkerOfKind } from '@fitness/domain/map';
-import { MIN_PRESENCE_GROUP_SIZE, PRESENCE_PERIOD_DAYS } from '@fitness/domain/presence';
+import {
+  countDaysSince,
+  MIN_PRESENCE_GROUP_SIZE,
+  PRESENCE_PERIOD_DAYS,
+} from '@fitness/domain/presence';
 
 import { MarkerSummary } from '@/components/geography';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
-import { formatDayAndMonth, formatNumber } from '@/ui/format';
+import { formatNumber } from '@/ui/format';
 import { Metric } from '@/ui/metric';
 import { Sheet } from '@/ui/sheet';
 import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
+import { useNow } from '@/utilities/use-now';
 
 interface PresenceSheetProps {
   marker: MarkerOfKind<'presenceCell'>;
@@ -21,6 +25,8 @@ interface PresenceSheetProps {
 }
 
 export function PresenceSheet({ marker, onClose }: PresenceSheetProps) {
+  // `lastDay` is a UTC date, which is two different dates in every other time zone.
+  const dayCount = countDaysSince(marker.lastDay, useNow().getTime());
   return (
     <Sheet title="Training spot" onClose={onClose}>
       <MarkerSummary kind="presenceCell" coordinates={marker} title="People train in this area" />
@@ -35,8 +41,9 @@ export function PresenceSheet({ marker, onClose }: PresenceSheetProps) {
           </Column>
           <Column isFlexible>
             <Metric
-              label="Last active"
-              value={formatDayAndMonth(parseCalendarDate(marker.lastDay))}
+              label="Active within"
+              value={dayCount === 1 ? '24' : formatNumber(dayCount)}
+              unit={dayCount === 1 ? 'hours' : 'days'}
             />
           </Column>
         </Row>

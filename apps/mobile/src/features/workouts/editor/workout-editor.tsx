@@ -57,7 +57,9 @@ export function WorkoutEditor({ initialWorkout, isNew }: WorkoutEditorProps) {
       return saveAsCopy({ ...workout, id: device.generateId(), isPublic: isNewlyShared });
     }
     if (!saveWorkout(workout, isNew ? undefined : initialWorkout)) return;
-    const sharingMessage = network.isOnline() ? 'Workout saved and shared' : 'Workout saved. It will be shared when you are online.';
+    const sharingMessage = network.isOnline()
+      ? 'Workout saved and shared'
+      : 'Workout saved. It will be shared when you are online.';
     confirmSave(isNewlyShared ? sharingMessage : 'Workout saved');
     if (isNew) router.replace(`/workouts/${workout.id}`);
     else navigateBack();
