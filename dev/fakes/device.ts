@@ -4,10 +4,12 @@ export function createFakeDevice(generateId: () => string) {
   let keepAwakeCount = 0;
   let openSettingsCount = 0;
   const openedUrls: string[] = [];
+  let uses24HourClock = true;
 
   const device: Device = {
     generateId,
     getRegionalDefaults: () => ({ weightUnit: 'kg', distanceUnit: 'km', firstWeekday: 'monday' }),
+    uses24HourClock: () => uses24HourClock,
     openSettings() {
       openSettingsCount += 1;
     },
@@ -23,6 +25,9 @@ export function createFakeDevice(generateId: () => string) {
   };
   return {
     ...device,
+    setUses24HourClock(value: boolean) {
+      uses24HourClock = value;
+    },
     isScreenKeptAwake: () => keepAwakeCount > 0,
     getOpenedUrls: () => [...openedUrls],
     getOpenSettingsCount: () => openSettingsCount,

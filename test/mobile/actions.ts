@@ -21,3 +21,18 @@ export async function answerConfirmation(buttonName: string): Promise<void> {
   fireEvent.press(within(dialog).getByRole('button', { name: buttonName }));
   await advanceTime();
 }
+
+const DOUBLE_TAP_GAP_MS = 170;
+
+/**
+ * Taps the buttons one after the other at a single position, as fast as a double tap. Each name is
+ * the button that the previous tap has put under the finger.
+ */
+export async function tapRapidly(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('button', { name }), {
+      nativeEvent: { pageX: 200, pageY: 700 },
+    });
+    await advanceTime(DOUBLE_TAP_GAP_MS);
+  }
+}

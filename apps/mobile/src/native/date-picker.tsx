@@ -28,7 +28,6 @@ function AndroidDatePicker({ label, mode, value, minimumDate, onChange }: DatePi
       mode,
       value,
       minimumDate,
-      is24Hour: true,
       onValueChange: (_event, date) => onChange(date),
     });
   return (

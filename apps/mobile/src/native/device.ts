@@ -16,6 +16,7 @@ export function createNativeDevice(): Device {
         firstWeekday: getCalendars()[0].firstWeekday === Weekday.SUNDAY ? 'sunday' : 'monday',
       };
     },
+    uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
     openSettings: () => void Linking.openSettings().catch(console.warn),
     openUrl: (url) => Linking.openURL(url),
     keepScreenAwake() {

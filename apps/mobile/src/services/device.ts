@@ -6,6 +6,8 @@ export interface Device {
   /** Returns a random UUID. */
   generateId(): string;
   getRegionalDefaults(): RegionalDefaults;
+  /** The system's time format, which the user can change while the app runs. */
+  uses24HourClock(): boolean;
   /** Opens this app's page in the system settings. */
   openSettings(): void;
   /** Opens `url` in the app that handles it. Rejects if there is none. */

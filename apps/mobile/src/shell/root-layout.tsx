@@ -12,6 +12,7 @@ import { AuthContext, useAuthState } from '@/data/auth/auth-context';
 import { createAuthenticator } from '@/data/auth/authenticator';
 import { useServices } from '@/services/services-context';
 import { DoubleTapGuard } from '@/ui/double-tap-guard';
+import { setUses24HourClock } from '@/ui/format';
 import { ToastProvider } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
 
@@ -54,7 +55,18 @@ function RootStack() {
   );
 }
 
+/** Reads the phone's time format at launch, and again on each return from its settings. */
+function usePhoneTimeFormat(): void {
+  const { device, lifecycle } = useServices();
+  useEffect(() => {
+    const applyTimeFormat = () => setUses24HourClock(device.uses24HourClock());
+    applyTimeFormat();
+    return lifecycle.subscribe(applyTimeFormat);
+  }, [device, lifecycle]);
+}
+
 export function RootLayout() {
+  usePhoneTimeFormat();
   const { transport, secureStorage } = useServices();
   const [authenticator] = useState(() => createAuthenticator(transport, secureStorage));
   useEffect(() => void authenticator.restore(), [authenticator]);

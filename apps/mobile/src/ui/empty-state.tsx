@@ -5,6 +5,7 @@ import { Glow } from './glow';
 import type { Icon } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
+import { Title, TITLE_SIZES } from './title';
 import { colors, spacing } from './tokens';
 
 const SHORT_WINDOW_HEIGHT = 700;
@@ -44,9 +45,9 @@ export function EmptyState({
         </View>
       </Glow>
       <Column gap={6}>
-        <Text role="heading" variant="titleSmall" isCentered>
+        <Title size={TITLE_SIZES.small} isCentered>
           {title}
-        </Text>
+        </Title>
         <Text color={colors.textMuted} isCentered>
           {message}
         </Text>

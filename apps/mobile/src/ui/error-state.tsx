@@ -1,13 +1,15 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { useIsOnline } from '@/services/device-hooks';
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { EmptyState } from './empty-state';
 import { getErrorMessage } from './error-message';
 import { Notice } from './notice';
-import { colors } from './tokens';
+import { Column, Row } from './stack';
+import { colors, spacing } from './tokens';
 
 interface ErrorStateProps {
   error: unknown;
@@ -43,5 +45,39 @@ export function OfflineNotice({ message }: { message: string }) {
   const isOnline = useIsOnline();
   return isOnline ? null : (
     <Notice title="Offline" message={message} icon={WifiOff} color={colors.rest} />
+  );
+}
+
+interface StaleDataNoticeProps {
+  query: Pick<UseQueryResult, 'data' | 'error' | 'isRefetchError' | 'isFetching'> & {
+    refetch: () => Promise<unknown>;
+  };
+  /** What "Offline" means for this screen. */
+  message: string;
+}
+
+/** Marks the data of `query` as out of date while offline or after a failed refresh. */
+export function StaleDataNotice({ query, message }: StaleDataNoticeProps) {
+  const isOnline = useIsOnline();
+  if (query.data === undefined) return null;
+  if (!isOnline) return <OfflineNotice message={message} />;
+  if (!query.isRefetchError) return null;
+  return (
+    <Row gap={spacing.sm}>
+      <Column isFlexible>
+        <Notice
+          title="Could not refresh"
+          message={getErrorMessage(query.error)}
+          icon={TriangleAlert}
+          color={colors.warning}
+        />
+      </Column>
+      <IconButton
+        label="Retry"
+        icon={RotateCw}
+        isDisabled={query.isFetching}
+        onPress={() => void query.refetch()}
+      />
+    </Row>
   );
 }

@@ -99,9 +99,16 @@ export function formatLongDate(date: Date): string {
   return format(date, 'EEEE d MMMM');
 }
 
-/** "18:42". */
+let timePattern = 'HH:mm';
+
+/** Sets the format of `formatTime`. The root layout keeps it equal to the phone's setting. */
+export function setUses24HourClock(uses24HourClock: boolean): void {
+  timePattern = uses24HourClock ? 'HH:mm' : 'h:mm\u00a0a';
+}
+
+/** "18:42" or "6:42 PM". It is for display only. */
 export function formatTime(date: Date): string {
-  return format(date, 'HH:mm');
+  return format(date, timePattern);
 }
 
 /** "642", "3.4k", "12k". */

@@ -6,6 +6,7 @@ import { IconButton } from './button';
 import { navigateBack } from './navigate-back';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { Title, TITLE_SIZES } from './title';
 import { sizes, spacing } from './tokens';
 import { useIsNarrowWindow } from './use-is-narrow-window';
 
@@ -24,9 +25,7 @@ export function TitleHeader({ title, overline, children }: TitleHeaderProps) {
     <Row gap={spacing.sm} style={styles.titleHeader}>
       <Column gap={0} isFlexible>
         {overline !== undefined && <Text variant="label">{overline}</Text>}
-        <Text role="heading" variant={isLong ? 'titleSmall' : 'title'} numberOfLines={3}>
-          {title}
-        </Text>
+        <Title size={isLong ? TITLE_SIZES.small : TITLE_SIZES.large}>{title}</Title>
       </Column>
       {children}
     </Row>
@@ -69,6 +68,6 @@ export function NavigationHeader({
 
 const styles = StyleSheet.create({
   titleHeader: { minHeight: sizes.touchTarget },
-  center: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  center: { flex: 1, minWidth: 0, flexDirection: 'row', justifyContent: 'center' },
   actions: { minWidth: sizes.touchTarget },
 });

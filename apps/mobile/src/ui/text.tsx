@@ -7,7 +7,7 @@ import {
 
 import { colors, fonts } from './tokens';
 
-const MAX_DISPLAY_FONT_SCALE = 1.15;
+export const MAX_DISPLAY_FONT_SCALE = 1.15;
 const MAX_BODY_FONT_SCALE = 1.6;
 
 /** Returns the style of condensed display type, for titles and numbers of any size. */

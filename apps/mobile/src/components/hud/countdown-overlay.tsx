@@ -9,6 +9,7 @@ import Animated, {
 
 import { useServices } from '@/services/services-context';
 import { createDisplayStyle, Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 import { colors } from '@/ui/tokens';
 import { HudFrame, useHudLayout } from './hud-frame';
 
@@ -35,9 +36,9 @@ export function CountdownOverlay({ remainingSec, caption }: CountdownOverlayProp
 
   return (
     <HudFrame style={styles.overlay}>
-      <Text variant="title" isCentered numberOfLines={2} style={createDisplayStyle(52)}>
+      <Title size={52} numberOfLines={2} isCentered>
         {caption}
-      </Text>
+      </Title>
       <Animated.View
         accessible
         role="timer"

@@ -7,7 +7,8 @@ import type { FramingStatus } from '@fitness/pose/counting';
 import { HeartRateChip } from '@/components/heart-rate';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
-import { createDisplayStyle, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
 import { FRAMING_TEXTS } from './framing-texts';
 import { HudFrame, useHudLayout } from './hud-frame';
@@ -56,13 +57,9 @@ export function GetReadyFrame({
     <HudFrame style={isOpaque && styles.opaque}>
       <Column gap={0}>
         <Row>
-          <Text
-            role="heading"
-            variant="title"
-            style={[createDisplayStyle(isCompact ? 44 : 56), styles.flexible]}
-          >
+          <Title size={isCompact ? 44 : 56} numberOfLines={1} style={styles.flexible}>
             Get ready
-          </Text>
+          </Title>
           <IconButton label="Close" icon={X} onPress={onClose} />
         </Row>
         <Row align="flex-start">

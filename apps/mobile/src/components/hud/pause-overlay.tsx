@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
-import { createDisplayStyle, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 import { colors, spacing, withOpacity } from '@/ui/tokens';
 import { HudFrame, useHudLayout } from './hud-frame';
 
@@ -20,9 +21,9 @@ export function PauseOverlay({ caption, onResume, onEnd, children }: PauseOverla
   const { isLandscape, isCompact } = useHudLayout();
   const heading = (
     <Column gap={0} align="center">
-      <Text role="heading" variant="title" style={createDisplayStyle(isCompact ? 64 : 88)}>
+      <Title size={isCompact ? 64 : 88} isCentered>
         Paused
-      </Text>
+      </Title>
       {caption !== undefined && (
         <Text variant="heading" color={colors.textMuted} isCentered>
           {caption}

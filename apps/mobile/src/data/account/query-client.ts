@@ -1,9 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from '@fitness/domain/api';
 
+import { isMissingRecordError } from '@/data/api/is-missing-record';
 import type { LocalStore } from '@/data/store/local-store';
 import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
 
@@ -18,7 +19,22 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
   return failureCount < 1 && error instanceof ApiError && error.statusCode >= 500;
 }
 
-/** Creates one account's cache of server reads. A query with `meta.isPersisted` survives a restart. */
+/** Drops the outcome of the last request: JSON cannot restore an `Error`, and a restart refetches. */
+function serializeCache(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: {
+      ...query.state,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      fetchMeta: null,
+    },
+  }));
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** Creates one account's cache of server reads. A query with `meta.isPersisted` persists across a restart. */
 export async function openQueryClient(store: LocalStore) {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -37,9 +53,12 @@ export async function openQueryClient(store: LocalStore) {
     buster: CACHE_VERSION,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
-        query.meta?.isPersisted === true && query.state.data !== undefined,
+        query.meta?.isPersisted === true &&
+        query.state.data !== undefined &&
+        !isMissingRecordError(query.state.error),
     },
     persister: createAsyncStoragePersister({
+      serialize: serializeCache,
       storage: {
         getItem: () => readSetting(store, QUERY_CACHE_SETTING),
         setItem: (_key, value) => writeSetting(store, QUERY_CACHE_SETTING, value),

@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,9 +11,11 @@ import type { Sport } from '@fitness/domain/common';
 import { type CompetitionScope, listCompetitionsEndpoint } from '@fitness/domain/competitions';
 
 import { useAccount } from '@/data/account/account-context';
+import { loadNextPage, usePagedQuery } from '@/data/use-paged-query';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { ErrorState, StaleDataNotice } from '@/ui/error-state';
+import { NextPageFooter } from '@/ui/next-page-footer';
 import { ScreenList } from '@/ui/screen';
 import { Skeleton } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
@@ -78,15 +79,10 @@ function EmptyList({ scope, onBrowsePublic }: { scope: ListScope; onBrowsePublic
 
 function useCompetitionPages(filter: ListFilter, isFiltered: boolean) {
   const { api } = useAccount();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...competitionKeys.lists, filter],
-    queryFn: ({ pageParam }) =>
-      api.call(listCompetitionsEndpoint, { query: { ...filter, cursor: pageParam ?? undefined } }),
-    // The persisted cache is JSON, which would restore `undefined` as `null`.
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    staleTime: 0,
-    meta: { isPersisted: filter.scope === 'mine' && !isFiltered },
+    fetchPage: (cursor) => api.call(listCompetitionsEndpoint, { query: { ...filter, cursor } }),
+    isPersisted: filter.scope === 'mine' && !isFiltered,
   });
 }
 
@@ -109,7 +105,7 @@ export function CompetitionList({
   const query = useCompetitionPages(filter, isFiltered);
   const allInvitations = useInvitations();
   const invitations = filter.scope === 'mine' && !isFiltered ? allInvitations : [];
-  const competitions = query.data?.pages.flatMap((page) => page.items);
+  const competitions = query.data;
   const hasNothingToFilter = !isFiltered && competitions?.length === 0;
 
   function renderPlaceholder(): ReactElement | null {
@@ -124,12 +120,6 @@ export function CompetitionList({
     );
   }
 
-  function renderFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) return <Skeleton rowCount={1} />;
-    if (!query.isFetchNextPageError) return null;
-    return <Button label="Could not load more. Retry" onPress={() => void query.fetchNextPage()} />;
-  }
-
   return (
     <ScreenList
       data={competitions}
@@ -141,17 +131,15 @@ export function CompetitionList({
           {filter.scope === 'mine' && <FriendRequestsLink />}
           {filter.scope === 'friends' && <FriendsLink />}
           {!hasNothingToFilter && filterControls}
-          {query.data && <OfflineNotice message="Ranks may have changed since they were loaded." />}
+          <StaleDataNotice query={query} message="Ranks may have changed since they were loaded." />
           {invitations.map((competition) => (
             <InvitationCard key={competition.id} competition={competition} />
           ))}
         </Column>
       }
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={renderFooter()}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-      }}
+      ListFooterComponent={<NextPageFooter query={query} />}
+      onEndReached={() => loadNextPage(query)}
       onRefresh={() => queryClient.invalidateQueries({ queryKey: competitionKeys.lists })}
     />
   );

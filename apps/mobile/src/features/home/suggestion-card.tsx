@@ -11,6 +11,7 @@ import { describeWorkout, getCoverExercise } from '@/features/workouts';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { Title, TITLE_SIZES } from '@/ui/title';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
@@ -59,13 +60,13 @@ export function SuggestionCard({
             <Text variant="label" color={SECONDARY_TEXT_COLOR}>
               {isNarrow ? 'Suggested' : 'Suggested for you'}
             </Text>
-            <Text
-              variant={workout.name.length > 20 || isNarrow ? 'titleSmall' : 'title'}
+            <Title
+              role="none"
+              size={workout.name.length > 20 || isNarrow ? TITLE_SIZES.small : TITLE_SIZES.large}
               color={colors.textOnColor}
-              numberOfLines={3}
             >
               {workout.name}
-            </Text>
+            </Title>
             <Text variant="bodyStrong" color={colors.textOnColor}>
               {summary}
             </Text>

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import {
   getSharedWorkoutEndpoint,
@@ -8,6 +8,7 @@ import {
 } from '@fitness/domain/workouts';
 
 import { useAccount } from '@/data/account/account-context';
+import { usePagedQuery } from '@/data/use-paged-query';
 
 const getDetailKey = (authorId: string, workoutId: string) => [
   'sharedWorkout',
@@ -17,19 +18,14 @@ const getDetailKey = (authorId: string, workoutId: string) => [
 
 export function useSharedWorkoutSearch({ query, format }: WorkoutFilter) {
   const { api } = useAccount();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['sharedWorkoutSearch', query, format],
-    initialPageParam: undefined as string | undefined,
-    queryFn: ({ pageParam }) =>
+    fetchPage: (cursor) =>
       api.call(searchSharedWorkoutsEndpoint, {
-        query: { search: query, format: format ?? undefined, cursor: pageParam },
+        query: { search: query, format: format ?? undefined, cursor },
       }),
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    placeholderData: keepPreviousData,
-    // The user may just have shared a workout and expects to see it.
-    staleTime: 0,
-    meta: { isPersisted: query === '' && format === null },
+    keepsPreviousItems: true,
+    isPersisted: query === '' && format === null,
   });
 }
 

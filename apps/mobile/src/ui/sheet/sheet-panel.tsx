@@ -6,9 +6,10 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../button';
+import { useGuardedPress } from '../double-tap-guard';
 import { IsInSheetContext, SCROLL_DEFAULTS } from '../screen';
 import { Row } from '../stack';
-import { Text } from '../text';
+import { Title, TITLE_SIZES } from '../title';
 import { colors, radii, sizes, spacing } from '../tokens';
 import { SHEET_TRANSITION_MS, useSheetTransitions } from './use-sheet-transitions';
 
@@ -43,6 +44,7 @@ interface SheetPanelProps extends SheetProps {
 export function SheetPanel(props: SheetPanelProps) {
   const { id, title, footer, isFullHeight, isExpandable, isTop, isClosing, onClose } = props;
   const insets = useSafeAreaInsets();
+  const pressBackdrop = useGuardedPress(onClose);
   const { sheetRef, handleDismissal } = useSheetTransitions({
     isTop,
     isClosing,
@@ -80,7 +82,12 @@ export function SheetPanel(props: SheetPanelProps) {
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.flexible} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={pressBackdrop}
+          style={styles.flexible}
+        />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <View
@@ -112,9 +119,9 @@ export function SheetPanel(props: SheetPanelProps) {
             >
               <View style={styles.handle} />
               <Row>
-                <Text role="heading" variant="titleSmall" numberOfLines={2} style={styles.flexible}>
+                <Title size={TITLE_SIZES.small} numberOfLines={2} style={styles.flexible}>
                   {title}
-                </Text>
+                </Title>
                 <IconButton label="Close" icon={X} onPress={onClose} />
               </Row>
             </View>

@@ -20,6 +20,7 @@ import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { Title, TITLE_SIZES } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
 import { AccountRows } from './account-rows';
 import { SyncStatusRow } from './sync-status-row';
@@ -40,9 +41,9 @@ export function ProfileScreen() {
       <Row gap={spacing.lg} style={{ marginVertical: spacing.sm }}>
         <Avatar name={displayName} size={72} color={colors.accent} />
         <Column gap={0} isFlexible>
-          <Text role="heading" variant="titleSmall" numberOfLines={2}>
+          <Title size={TITLE_SIZES.small} numberOfLines={2}>
             {displayName}
-          </Text>
+          </Title>
           <Text variant="bodyStrong" color={colors.accent}>
             {FITNESS_LEVEL_LABELS[fitnessLevel]}
             {bodyWeightKg !== null && ` · ${formatWeight(bodyWeightKg, weightUnit)}`}

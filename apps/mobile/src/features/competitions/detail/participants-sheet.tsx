@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,11 +5,13 @@ import { StyleSheet } from 'react-native';
 import { type Competition, listParticipantsEndpoint } from '@fitness/domain/competitions';
 
 import { useAccount } from '@/data/account/account-context';
+import { loadNextPage, usePagedQuery } from '@/data/use-paged-query';
 import { competitionKeys } from '@/features/competitions/queries';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
+import { ErrorState, StaleDataNotice } from '@/ui/error-state';
+import { NextPageFooter } from '@/ui/next-page-footer';
 import { ScreenList } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Skeleton } from '@/ui/skeleton';
@@ -27,13 +28,10 @@ export function ParticipantsSheet({
 }) {
   const { api, user } = useAccount();
   const { id, owner } = competition;
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: competitionKeys.getParticipantsKey(id),
-    queryFn: ({ pageParam }) =>
-      api.call(listParticipantsEndpoint, { params: { id }, query: { cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    staleTime: 0,
+    fetchPage: (cursor) =>
+      api.call(listParticipantsEndpoint, { params: { id }, query: { cursor } }),
   });
 
   function renderPlaceholder(): ReactElement {
@@ -47,7 +45,7 @@ export function ParticipantsSheet({
   return (
     <Sheet title="Participants" isFullHeight isExpandable onClose={onClose}>
       <ScreenList
-        data={query.data?.pages.flatMap((page) => page.items)}
+        data={query.data}
         renderItem={({ item }) => (
           <Row>
             <Avatar
@@ -61,10 +59,12 @@ export function ParticipantsSheet({
             {item.status === 'invited' && <Badge label="Invited" />}
           </Row>
         )}
+        ListHeaderComponent={
+          <StaleDataNotice query={query} message="This list may be out of date." />
+        }
+        ListFooterComponent={<NextPageFooter query={query} rowHeight={58} />}
         ListEmptyComponent={renderPlaceholder()}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-        }}
+        onEndReached={() => loadNextPage(query)}
       />
     </Sheet>
   );

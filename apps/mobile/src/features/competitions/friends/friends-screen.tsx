@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { FriendList, PublicUser } from '@fitness/domain/friends';
 
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { ErrorState, StaleDataNotice } from '@/ui/error-state';
 import { formatNumber } from '@/ui/format';
 import { NavigationHeader } from '@/ui/header';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
@@ -71,9 +71,10 @@ export function FriendsScreen() {
           <Column>
             <FriendCodeCard />
             <AddFriendForm />
-            {query.data && (
-              <OfflineNotice message="Adding and changing friends needs a connection." />
-            )}
+            <StaleDataNotice
+              query={query}
+              message="Adding and changing friends needs a connection."
+            />
           </Column>
         }
         ListEmptyComponent={renderPlaceholder()}

@@ -11,12 +11,14 @@ import { snapToPresenceCell } from '@fitness/domain/presence';
 
 import { CitySheet, useUserLocation } from '@/components/geography';
 import { useProfile } from '@/data/hooks';
+import { loadNextPage } from '@/data/use-paged-query';
 import { Button, IconButton } from '@/ui/button';
 import { Chip, ChipRow } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { ErrorState, StaleDataNotice } from '@/ui/error-state';
 import { formatDistance, formatLongDate } from '@/ui/format';
 import { NavigationHeader } from '@/ui/header';
+import { NextPageFooter } from '@/ui/next-page-footer';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Skeleton } from '@/ui/skeleton';
@@ -92,12 +94,6 @@ export function EventCalendarScreen() {
     );
   }
 
-  function renderNextPage() {
-    if (!agenda.hasNextPage) return null;
-    if (!agenda.isFetchNextPageError) return <Skeleton rowCount={1} rowHeight={80} />;
-    return <Button label="Load more" onPress={() => void agenda.fetchNextPage()} />;
-  }
-
   const header = (
     <>
       <NavigationHeader title="Event calendar">
@@ -128,12 +124,10 @@ export function EventCalendarScreen() {
         keyExtractor={(event) => event.id}
         renderItem={({ item }) => <EventRow event={item} />}
         onRefresh={refetchCalendar}
-        onEndReached={() => {
-          if (agenda.hasNextPage && !agenda.isFetching) void agenda.fetchNextPage();
-        }}
+        onEndReached={() => loadNextPage(agenda)}
         ListHeaderComponent={
           <Column>
-            {agenda.data && <OfflineNotice message="These events may be out of date." />}
+            <StaleDataNotice query={agenda} message="These events may be out of date." />
             <MonthCalendar
               month={month}
               today={today}
@@ -152,7 +146,7 @@ export function EventCalendarScreen() {
           </Column>
         }
         ListEmptyComponent={renderEmptyAgenda()}
-        ListFooterComponent={renderNextPage()}
+        ListFooterComponent={<NextPageFooter query={agenda} rowHeight={80} />}
       />
       {isCitySheetOpen && (
         <CitySheet

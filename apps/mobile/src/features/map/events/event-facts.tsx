@@ -8,13 +8,13 @@ import { formatDayAndMonth, formatNumber } from '@/ui/format';
 import { Metric } from '@/ui/metric';
 import { colors } from '@/ui/tokens';
 import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
-import { getCourseQuantity } from './event-text';
+import { describeStartTime, getCourseQuantity } from './event-text';
 
 /** The distance, the start and the number of runners, side by side. */
 export function EventFacts({ event, isOnSurface }: { event: RunningEvent; isOnSurface?: boolean }) {
   const { distanceUnit } = useProfile();
   const size = useIsNarrowWindow() ? 'numberSmall' : 'number';
-  const start = event.startTime ?? formatDayAndMonth(parseCalendarDate(event.date));
+  const start = describeStartTime(event) ?? formatDayAndMonth(parseCalendarDate(event.date));
   return (
     <Card style={[styles.card, isOnSurface && styles.raisedCard]}>
       <Metric size={size} label="Distance" {...getCourseQuantity(event.distanceKm, distanceUnit)} />

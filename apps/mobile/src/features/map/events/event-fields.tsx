@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { type Control, useController } from 'react-hook-form';
 
 import {
@@ -20,7 +21,7 @@ import { useProfile } from '@/data/hooks';
 import { Card } from '@/ui/card';
 import { Chip, ChipRow } from '@/ui/chip';
 import { DateTimeField } from '@/ui/date-time-field';
-import { formatNumber, formatTime } from '@/ui/format';
+import { formatNumber } from '@/ui/format';
 import { NumberField } from '@/ui/number-field';
 import { Column } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
@@ -74,7 +75,7 @@ export function StartField({ control }: FieldProps) {
         error={fieldState.error && PAST_DATE_MESSAGE}
         onChange={(start) => {
           date.onChange(toCalendarDate(start));
-          startTime.onChange(formatTime(start));
+          startTime.onChange(format(start, 'HH:mm'));
         }}
       />
     </Card>

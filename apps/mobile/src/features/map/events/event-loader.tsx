@@ -12,18 +12,19 @@ import { navigateBack } from '@/ui/navigate-back';
 import { Screen } from '@/ui/screen';
 import { Skeleton } from '@/ui/skeleton';
 import { colors } from '@/ui/tokens';
-import { useEvent } from './event-queries';
+import { type EventQuery, useEvent } from './event-queries';
 
 interface EventLoaderProps {
   eventId: string;
-  children: (event: RunningEvent, refetch: () => Promise<unknown>) => ReactElement;
+  children: (event: RunningEvent, query: EventQuery) => ReactElement;
 }
 
 /** Renders the screen that `children` returns, or one for loading, a failure or a missing event. */
 export function EventLoader({ eventId, children }: EventLoaderProps) {
-  const { data: event, error, refetch } = useEvent(eventId);
+  const query = useEvent(eventId);
+  const { data: event, error, refetch } = query;
   const isMissing = isMissingRecordError(error);
-  if (event && !isMissing) return children(event, refetch);
+  if (event && !isMissing) return children(event, query);
 
   function renderPlaceholder() {
     if (!error) return <Skeleton rowCount={3} rowHeight={140} />;

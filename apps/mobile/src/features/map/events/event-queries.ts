@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   type EventFilter,
@@ -10,6 +10,7 @@ import {
 } from '@fitness/domain/events';
 
 import { useAccount } from '@/data/account/account-context';
+import { usePagedQuery } from '@/data/use-paged-query';
 import { useNow } from '@/utilities/use-now';
 
 const LISTS_QUERY_KEY = ['events', 'lists'];
@@ -33,15 +34,14 @@ export function useEvent(eventId: string) {
   });
 }
 
+export type EventQuery = ReturnType<typeof useEvent>;
+
 export function useAgenda(filter: EventFilter, range: DateRange) {
   const { api } = useAccount();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: [...LISTS_QUERY_KEY, 'agenda', filter, range],
-    queryFn: ({ pageParam: cursor }) =>
+    fetchPage: (cursor) =>
       api.call(searchEventsEndpoint, { body: { ...filter, ...range, cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }
 
@@ -54,7 +54,7 @@ export function useEventDays(filter: EventFilter, month: string) {
   });
 }
 
-/** The next events that the user has joined or organises. They survive a restart offline. */
+/** The next events that the user has joined or organises. They persist across a restart. */
 export function useJoinedEvents() {
   const { api } = useAccount();
   const today = useToday();

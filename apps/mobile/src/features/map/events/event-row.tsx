@@ -12,7 +12,7 @@ import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
 import { getStatusLabel } from './event-badge';
-import { describeCourse, describeStart } from './event-text';
+import { describeCourse, describeStart, describeStartTime } from './event-text';
 
 function DateTile({ date, color }: { date: Date; color: string }) {
   return (
@@ -33,7 +33,7 @@ export function EventRow({ event }: { event: RunningEvent }) {
   const date = parseCalendarDate(event.date);
   const course = describeCourse(event.distanceKm, distanceUnit);
   const status = getStatusLabel(event);
-  const weekdayAndTime = [format(date, 'EEE'), event.startTime].filter(Boolean).join(' ');
+  const weekdayAndTime = [format(date, 'EEE'), describeStartTime(event)].filter(Boolean).join(' ');
 
   return (
     <TouchableCard

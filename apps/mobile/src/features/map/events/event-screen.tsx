@@ -19,7 +19,7 @@ import { useServices } from '@/services/services-context';
 import { Avatar } from '@/ui/avatar';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { OfflineNotice } from '@/ui/error-state';
+import { StaleDataNotice } from '@/ui/error-state';
 import { formatDate } from '@/ui/format';
 import { NavigationHeader, TitleHeader } from '@/ui/header';
 import { ListGroup, ListRow } from '@/ui/list-row';
@@ -32,7 +32,7 @@ import { colors } from '@/ui/tokens';
 import { EventBadge } from './event-badge';
 import { EventFacts } from './event-facts';
 import { EventLoader } from './event-loader';
-import { useEventMutation, useToday } from './event-queries';
+import { type EventQuery, useEventMutation, useToday } from './event-queries';
 import { getEventErrorText } from './event-text';
 import { ParticipationButton } from './participation-button';
 
@@ -71,10 +71,10 @@ function CancelEventButton({ event }: { event: RunningEvent }) {
 
 interface EventDetailProps {
   event: RunningEvent;
-  onRefresh: () => Promise<unknown>;
+  query: EventQuery;
 }
 
-function EventDetail({ event, onRefresh }: EventDetailProps) {
+function EventDetail({ event, query }: EventDetailProps) {
   const { user } = useAccount();
   const [isReportOpen, setIsReportOpen] = useState(false);
   const state = getEventState(event, useToday());
@@ -102,9 +102,13 @@ function EventDetail({ event, onRefresh }: EventDetailProps) {
   );
 
   return (
-    <Screen header={header} footer={<ParticipationButton event={event} />} onRefresh={onRefresh}>
+    <Screen
+      header={header}
+      footer={<ParticipationButton event={event} />}
+      onRefresh={query.refetch}
+    >
       <TitleHeader overline={formatDate(parseCalendarDate(event.date))} title={event.title} />
-      <OfflineNotice message="These details may be out of date." />
+      <StaleDataNotice query={query} message="These details may be out of date." />
       {state === 'cancelled' && (
         <Notice icon={Ban} color={colors.error} message="The organiser cancelled this event." />
       )}
@@ -146,7 +150,7 @@ export function EventScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <EventLoader eventId={id}>
-      {(event, refetch) => <EventDetail event={event} onRefresh={refetch} />}
+      {(event, query) => <EventDetail event={event} query={query} />}
     </EventLoader>
   );
 }

@@ -7,7 +7,13 @@ import {
 } from '@fitness/domain/events';
 
 import { getErrorMessage } from '@/ui/error-message';
-import { formatDate, formatQuantity, getDistanceQuantity, type Quantity } from '@/ui/format';
+import {
+  formatDate,
+  formatQuantity,
+  formatTime,
+  getDistanceQuantity,
+  type Quantity,
+} from '@/ui/format';
 
 export const PAST_DATE_MESSAGE = 'Choose today or a later date.';
 
@@ -33,5 +39,12 @@ export function describeCourse(distanceKm: number, unit: DistanceUnit): string {
 
 /** "Sun 18 May · 09:00". */
 export function describeStart({ date, startTime }: Pick<RunningEvent, 'date' | 'startTime'>) {
-  return [formatDate(parseCalendarDate(date)), startTime].filter(Boolean).join(' · ');
+  return [formatDate(parseCalendarDate(date)), describeStartTime({ date, startTime })]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "09:00" or "9:00 AM", or null for an event without a start time. */
+export function describeStartTime({ date, startTime }: Pick<RunningEvent, 'date' | 'startTime'>) {
+  return startTime ? formatTime(parseCalendarDate(`${date}T${startTime}`)) : null;
 }

@@ -13,6 +13,7 @@ import { NavigationHeader } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Column, Row } from '@/ui/stack';
 import { createDisplayStyle, Text } from '@/ui/text';
+import { Title, TITLE_SIZES } from '@/ui/title';
 import { colors, spacing, withOpacity } from '@/ui/tokens';
 import { GAME_MODE_TEXTS } from './game-appearance';
 import { GameModePicture } from './game-mode-picture';
@@ -39,7 +40,9 @@ function GameModeCard({ gameMode, isSelected, onSelect }: GameModeCardProps) {
     >
       <Row gap={spacing.lg}>
         <Column gap={spacing.xs} align="flex-start" isFlexible>
-          <Text variant={isCompact ? 'titleSmall' : 'title'}>{title}</Text>
+          <Title role="none" size={isCompact ? TITLE_SIZES.small : TITLE_SIZES.large}>
+            {title}
+          </Title>
           <Text color={colors.textMuted} style={styles.description}>
             {description}
           </Text>

@@ -5,15 +5,15 @@ import { HeartRateChip } from '@/components/heart-rate';
 import { IconButton } from '@/ui/button';
 import { navigateBack } from '@/ui/navigate-back';
 import { Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 
 export function RecorderHeader({ title, backLabel }: { title: string; backLabel: string }) {
   return (
     <Row>
       <IconButton label={backLabel} icon={ChevronDown} onPress={navigateBack} />
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <Title numberOfLines={1} style={styles.title}>
         {title}
-      </Text>
+      </Title>
       <HeartRateChip />
     </Row>
   );

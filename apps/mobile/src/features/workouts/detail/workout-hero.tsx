@@ -17,12 +17,12 @@ import { formatNumber } from '@/ui/format';
 import { Glow } from '@/ui/glow';
 import { Metric, type MetricProps } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
-import { createDisplayStyle, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { Title, TITLE_SIZES } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
 
 const MAX_FIGURE_SIZE = 104;
 const MAX_MUSCLE_GROUP_COUNT = 2;
-const LONG_NAME_LENGTH = 32;
 
 interface WorkoutHeroProps {
   workout: WorkoutDefinition;
@@ -77,13 +77,9 @@ export function WorkoutHero({ workout, levelScale, description, badges }: Workou
             </Text>
             {muscleGroupText !== '' && ` · ${muscleGroupText}`}
           </Text>
-          <Text
-            role="heading"
-            variant="titleSmall"
-            style={workout.name.length > LONG_NAME_LENGTH && createDisplayStyle(22)}
-          >
+          <Title size={TITLE_SIZES.small} numberOfLines={4}>
             {workout.name}
-          </Text>
+          </Title>
           <Row gap={6} style={styles.badges}>
             {badges}
           </Row>

@@ -11,6 +11,7 @@ import {
 
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
+import { loadNextPage } from '@/data/use-paged-query';
 import {
   useCacheSharedWorkout,
   useSharedWorkoutSearch,
@@ -18,7 +19,8 @@ import {
 import { WorkoutCard } from '@/features/workouts/workout-card';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { ErrorState, StaleDataNotice } from '@/ui/error-state';
+import { NextPageFooter } from '@/ui/next-page-footer';
 import { ScreenList } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Skeleton } from '@/ui/skeleton';
@@ -43,10 +45,7 @@ export function CommunityWorkoutList({ filter, onFilterChange }: FilterProps) {
       keyExtractor={({ authorId, workout }) => `${authorId}/${workout.id}`}
       keyboardDismissMode="on-drag"
       onRefresh={() => search.refetch()}
-      onEndReached={() => {
-        if (search.hasNextPage && !search.isFetching && !search.isError)
-          void search.fetchNextPage();
-      }}
+      onEndReached={() => loadNextPage(search)}
       renderItem={({ item }) => <SharedWorkoutCard sharedWorkout={item} />}
       ListHeaderComponent={
         <Column>
@@ -59,7 +58,10 @@ export function CommunityWorkoutList({ filter, onFilterChange }: FilterProps) {
             </>
           )}
           {sharedWorkouts.length > 0 && (
-            <OfflineNotice message="These are the workouts from your last visit." />
+            <StaleDataNotice
+              query={search}
+              message="These are the workouts from your last visit."
+            />
           )}
         </Column>
       }
@@ -70,7 +72,7 @@ export function CommunityWorkoutList({ filter, onFilterChange }: FilterProps) {
           onFilterChange={onFilterChange}
         />
       }
-      ListFooterComponent={<PageFooter search={search} />}
+      ListFooterComponent={<NextPageFooter query={search} rowHeight={CARD_HEIGHT} />}
     />
   );
 }
@@ -119,17 +121,5 @@ function EmptyResults({ search, isFiltered, onFilterChange }: EmptyResultsProps)
     >
       <Button label="Create workout" onPress={() => router.push('/workouts/edit')} />
     </EmptyState>
-  );
-}
-
-/** The button loads a page that scrolling did not, such as after a failed request. */
-function PageFooter({ search }: { search: Search }) {
-  if (search.isFetchingNextPage) return <Skeleton rowCount={1} rowHeight={CARD_HEIGHT} />;
-  if (!search.hasNextPage) return null;
-  return (
-    <Button
-      label={search.isFetchNextPageError ? 'Could not load more. Retry' : 'Load more'}
-      onPress={() => void search.fetchNextPage()}
-    />
   );
 }

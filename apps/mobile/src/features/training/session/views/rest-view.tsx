@@ -15,7 +15,8 @@ import { SetSheet } from '@/features/training/weights/set-sheet';
 import { Button, IconButton } from '@/ui/button';
 import { formatClock } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
-import { createDisplayStyle, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
 import { CountCorrection } from './count-correction';
 import { FittedSquare } from './fitted-square';
@@ -64,14 +65,9 @@ export function RestView({ runner, view, onWeightPress }: WeightedViewProps) {
   const header = (
     <Row gap={spacing.sm}>
       <Column gap={0} isFlexible>
-        <Text
-          role="heading"
-          variant="title"
-          color={colors.textOnColor}
-          style={createDisplayStyle(isCompact ? 44 : 56)}
-        >
+        <Title size={isCompact ? 44 : 56} color={colors.textOnColor}>
           {isTransition ? 'Switch' : 'Rest'}
-        </Text>
+        </Title>
         {view.capRemainingSec !== null && (
           <Text variant="heading" color={colors.textOnColor}>
             {formatClock(view.capRemainingSec)} left

@@ -9,7 +9,8 @@ import { describePosition } from '@/features/training/session/session-text';
 import { IconButton } from '@/ui/button';
 import { formatClock } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
-import { createDisplayStyle, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
 import { LoadChip } from './load-chip';
 import { ProgressBar } from './progress-bar';
@@ -29,14 +30,9 @@ export function StepHeader({ runner, view }: SessionViewProps) {
       <ProgressBar runner={runner} view={view} />
       <Row align="flex-start">
         <Column gap={0} isFlexible>
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={isLandscape ? 1 : 2}
-            style={createDisplayStyle(fontSize)}
-          >
+          <Title size={fontSize} numberOfLines={isLandscape ? 1 : 2}>
             {name}
-          </Text>
+          </Title>
           <Text variant="heading">
             {view.capRemainingSec === null
               ? `${position} · ${formatClock(view.activeSec)}`

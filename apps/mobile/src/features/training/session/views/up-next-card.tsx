@@ -9,12 +9,11 @@ import { useProfile } from '@/data/hooks';
 import { describeTarget } from '@/features/training/session/session-text';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/stack';
-import { createDisplayStyle, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
 
 const CAMERA_VIEW_TEXTS = { front: 'face the camera', side: 'side to camera' };
-const MAX_SHORT_WORD_LENGTH = 8;
-const MAX_SHORT_NAME_LENGTH = 16;
 
 interface UpNextCardProps {
   overline: string;
@@ -35,9 +34,6 @@ export function UpNextCard({ overline, view, color, note }: UpNextCardProps) {
     weightUnit,
   );
   const hasCameraHint = phonePlacement !== null && !isTimerMode && note === undefined;
-  const isShortName =
-    name.length <= MAX_SHORT_NAME_LENGTH &&
-    name.split(' ').every((word) => word.length <= MAX_SHORT_WORD_LENGTH);
 
   return (
     <Card
@@ -56,13 +52,9 @@ export function UpNextCard({ overline, view, color, note }: UpNextCardProps) {
         />
         <Column gap={0} isFlexible>
           <Text variant="label">{overline}</Text>
-          <Text
-            variant="title"
-            numberOfLines={2}
-            style={createDisplayStyle(isCompact ? 30 : isShortName ? 48 : 34)}
-          >
+          <Title role="none" size={isCompact ? 30 : 48} numberOfLines={2}>
             {name}
-          </Text>
+          </Title>
           <Text variant="bodyStrong">
             {hasCameraHint ? `${target} · ${CAMERA_VIEW_TEXTS[phonePlacement.view]}` : target}
           </Text>
