@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@fitness/domain/api';
 import { getEventEndpoint } from '@fitness/domain/events';
@@ -81,7 +81,7 @@ describe.each([COMMUNITY, COMPETITIONS, FRIENDS, EVENT, ...OVERVIEWS])(
     beforeEach(() => loadAndPersist(subject));
 
     test('shows offline', async () => {
-      phone.fakes.network.setOnline(false);
+      act(() => phone.fakes.network.setOnline(false));
 
       await subject.open();
 
@@ -130,7 +130,7 @@ test('an event that the server has removed does not return from the cache', asyn
   await EVENT.open();
   await screen.findByText('Event not found');
   await advanceTime(SETTLE_MS);
-  phone.fakes.network.setOnline(false);
+  act(() => phone.fakes.network.setOnline(false));
 
   await EVENT.open();
 

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -31,8 +31,12 @@ function SheetScreen() {
   );
 }
 
+function Layout() {
+  return <SheetHost><Stack screenOptions={{ headerShown: false }} /></SheetHost>;
+}
+
 async function renderSheetScreen(): Promise<void> {
-  renderRouter({ index: SheetScreen, other: () => null }, { wrapper: SheetHost });
+  renderRouter({ _layout: Layout, index: SheetScreen, other: () => null });
   await advanceTime();
 }
 

@@ -16,7 +16,7 @@ test('a long word beside a chip', async ({ page, createUser }) => {
 
 test('a name without spaces', async ({ page, createUser }) => {
   const user = await createUser();
-  const step = buildStep({ exerciseId: null, customName: NAME_WITHOUT_SPACES });
+  const step = buildStep({ exerciseId: 'custom', customName: NAME_WITHOUT_SPACES });
   const workout = buildWorkout({ name: NAME_WITHOUT_SPACES, steps: [step] });
   await user.saveRecord('workouts', workout);
   await openApp(page, user, `/workouts/${workout.id}`);
