@@ -59,7 +59,11 @@ const OVERVIEWS = [
     ...COMPETITIONS,
     query: 'the invitations',
     publish: (title: string) =>
-      phone.backend.competitions.setStatus(addCompetition(phone, { title }), phone.user.id, 'invited'),
+      phone.backend.competitions.setStatus(
+        addCompetition(phone, { title }),
+        phone.user.id,
+        'invited',
+      ),
   },
 ];
 

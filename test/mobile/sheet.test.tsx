@@ -32,7 +32,11 @@ function SheetScreen() {
 }
 
 function Layout() {
-  return <SheetHost><Stack screenOptions={{ headerShown: false }} /></SheetHost>;
+  return (
+    <SheetHost>
+      <Stack screenOptions={{ headerShown: false }} />
+    </SheetHost>
+  );
 }
 
 async function renderSheetScreen(): Promise<void> {

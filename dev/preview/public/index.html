@@ -20,6 +20,10 @@
       [tabindex='-1'] {
         outline: none;
       }
+      /* Unlike a phone, a browser scrolls a clipped view to reveal the focus in a sheet that is entering. */
+      [role='dialog'] [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
       #root {
         display: flex;
         height: 100%;

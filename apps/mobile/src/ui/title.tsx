@@ -14,7 +14,7 @@ interface TitleProps extends Omit<TextProps, 'variant' | 'children' | 'onLayout'
 
 /**
  * A heading in display type that shrinks instead of breaking inside a word. Its width must not
- * depend on its text: it stretches across a column, and needs `flex: 1` in a row.
+ * depend on its text: it fills a column, and needs `flex: 1` in a row.
  */
 export function Title({
   size = TITLE_SIZES.large,
@@ -51,5 +51,5 @@ export function Title({
 }
 
 const styles = StyleSheet.create({
-  title: { alignSelf: 'stretch', minWidth: 0 },
+  title: { width: '100%', minWidth: 0 },
 });
