@@ -1,5 +1,5 @@
 import { findExercise } from '../exercises/catalogue/exercises';
-import type { MuscleGroup } from '../exercises/exercise';
+import type { MuscleGroup } from '../exercises/muscles';
 import type { FitnessLevel } from '../profile/profile';
 import type { AnalysisRequest } from './endpoints';
 import { type Finding, getWeeklyTotals, joinPhrases, PRIORITIES } from './finding';

@@ -23,7 +23,7 @@ describe('getExerciseName', () => {
   });
 
   it('does not expose an id from a newer catalogue', () => {
-    expect(getExerciseName(createExerciseReference('muscle-up'))).toBe('Exercise');
+    expect(getExerciseName(createExerciseReference('sled-push'))).toBe('Exercise');
   });
 });
 
@@ -44,7 +44,7 @@ describe('getExerciseKey', () => {
 describe('isCameraCounted', () => {
   it.each([
     ['squat', true],
-    ['deadlift', false],
+    ['face-pull', false],
     [CUSTOM_EXERCISE_ID, false],
   ])('for %s is %s', (exerciseId, expected) => {
     expect(isCameraCounted(createExerciseReference(exerciseId))).toBe(expected);

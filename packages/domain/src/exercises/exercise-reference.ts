@@ -2,45 +2,41 @@ import { z } from 'zod';
 
 import { createTextSchema } from '../common/schemas';
 import { findExercise } from './catalogue/exercises';
+import { createCustomExercise, customNameSchema, customTraitsSchema } from './custom-exercise';
 import type { Exercise } from './exercise';
 
 export const CUSTOM_EXERCISE_ID = 'custom';
-const CUSTOM_NAME_LENGTH_RANGE = { min: 1, max: 80 };
 
 /** Identifies an exercise: a catalogue id, or `CUSTOM_EXERCISE_ID` with a `customName`. */
 export const exerciseReferenceSchema = z.object({
   exerciseId: createTextSchema(1, 40),
-  customName: createTextSchema(
-    CUSTOM_NAME_LENGTH_RANGE.min,
-    CUSTOM_NAME_LENGTH_RANGE.max,
-  ).nullable(),
+  customName: customNameSchema.nullable(),
+  /** A copy from the author's saved exercise, so that a reference resolves for every user. */
+  customTraits: customTraitsSchema.optional(),
 });
 export type ExerciseReference = z.infer<typeof exerciseReferenceSchema>;
-
-const CUSTOM_EXERCISE: Exercise = {
-  id: CUSTOM_EXERCISE_ID,
-  name: 'Exercise',
-  poseModelKey: null,
-  cameraFraming: null,
-  hasReps: true,
-  defaultBpm: 60,
-  beatsPerRep: 2,
-  muscleGroups: [],
-  equipment: 'none',
-  instructions: [],
-  aliases: [],
-};
 
 export function createExerciseReference(exerciseId: string): ExerciseReference {
   return { exerciseId, customName: null };
 }
 
+/** Returns the reference fields of a step or a step result, without its other fields. */
+export function pickExerciseReference({
+  exerciseId,
+  customName,
+  customTraits,
+}: ExerciseReference): ExerciseReference {
+  return { exerciseId, customName, ...(customTraits && { customTraits }) };
+}
+
 /**
- * Returns the catalogue entry, or a generic uncounted exercise for an id that is not in the
- * catalogue. A `customName` replaces the name in both cases.
+ * Returns the catalogue entry, or an uncounted exercise with the `customTraits` for an id that is
+ * not in the catalogue. A `customName` replaces the name in both cases.
  */
 export function getExercise(reference: ExerciseReference): Exercise {
-  const exercise = findExercise(reference.exerciseId) ?? CUSTOM_EXERCISE;
+  const exercise =
+    findExercise(reference.exerciseId) ??
+    createCustomExercise(CUSTOM_EXERCISE_ID, reference.customTraits);
   return reference.customName === null ? exercise : { ...exercise, name: reference.customName };
 }
 

@@ -1,25 +1,5 @@
-export const MUSCLE_GROUPS = [
-  'legs',
-  'glutes',
-  'chest',
-  'back',
-  'shoulders',
-  'arms',
-  'core',
-  'cardio',
-] as const;
-export type MuscleGroup = (typeof MUSCLE_GROUPS)[number];
-
-export type Equipment =
-  | 'none'
-  | 'dumbbell'
-  | 'barbell'
-  | 'kettlebell'
-  | 'pull-up-bar'
-  | 'bench'
-  | 'machine'
-  | 'band'
-  | 'rope';
+import type { Equipment, LoadType } from './equipment';
+import type { ExerciseMuscles, MuscleGroup } from './muscles';
 
 /** Selects the repetition counter's definition of an exercise. */
 export type PoseModelKey =
@@ -42,9 +22,21 @@ export type PoseModelKey =
 /** What the camera must have in view. */
 export type CameraFraming = 'standing' | 'overhead' | 'floor' | 'hanging';
 
-export interface Exercise<Id extends string = string> {
+/** A movement with its equipment and variant. Each exercise has its own records. */
+export interface Exercise<
+  Id extends string = string,
+  MovementId extends string = string,
+> extends ExerciseMuscles {
   id: Id;
   name: string;
+  /** The id of the movement's basic exercise. */
+  movementId: MovementId;
+  equipment: Equipment;
+  /** `equipment` and a bench or bar that it is used with. Empty if nothing is needed. */
+  requiredEquipment: readonly Equipment[];
+  /** What distinguishes it from the movement besides the equipment, such as "close grip". */
+  variant: string | null;
+  loadType: LoadType;
   /** Null when the camera cannot count the exercise. Its steps are then timed. */
   poseModelKey: PoseModelKey | null;
   /** Null exactly when `poseModelKey` is null. */
@@ -55,8 +47,11 @@ export interface Exercise<Id extends string = string> {
   beatsPerRep: number;
   /** The primary group comes first. */
   muscleGroups: readonly MuscleGroup[];
-  equipment: Equipment;
   instructions: readonly string[];
-  /** Other names in imported files. Case, punctuation and plurals need no alias. */
+  /** The names of the movement, each of which names the exercise with its variant and equipment. */
+  movementNames: readonly string[];
+  /** Other complete names. Case, punctuation, plurals and word order need no alias. */
   aliases: readonly string[];
+  /** Words that a name can add without meaning another exercise, such as "standing". */
+  impliedWords: string;
 }

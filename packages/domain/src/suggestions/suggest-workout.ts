@@ -1,5 +1,5 @@
 import type { Competition } from '../competitions/competition';
-import type { MuscleGroup } from '../exercises/exercise';
+import type { MuscleGroup } from '../exercises/muscles';
 import { getExercise } from '../exercises/exercise-reference';
 import type { FitnessLevel } from '../profile/profile';
 import type { Session } from '../sessions/session';

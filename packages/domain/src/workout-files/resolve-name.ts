@@ -1,5 +1,5 @@
 import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../exercises/exercise-reference';
-import { findExerciseByName } from '../exercises/search-exercises';
+import { matchExerciseName } from '../exercises/names/match-exercise-name';
 import { NAME_LENGTH_RANGE } from '../workouts/workout';
 
 /** Words that change the equipment or the side, but not the movement. */
@@ -30,7 +30,7 @@ export function isCatalogueName(name: string): boolean {
  */
 export function resolveExercise(name: string): ExerciseReference {
   const displayName = humanizeName(name);
-  const exercise = findExerciseByName(displayName);
+  const exercise = matchExerciseName(displayName);
   if (exercise !== null) {
     const getLetters = (text: string) => text.toLowerCase().replace(/[^a-z]|s\b/g, '');
     const isSameName = [exercise.name, exercise.id].some(
@@ -41,6 +41,6 @@ export function resolveExercise(name: string): ExerciseReference {
       customName: isSameName || exercise.poseModelKey !== null ? null : displayName,
     };
   }
-  const baseExercise = findExerciseByName(displayName.replace(QUALIFIER_PATTERN, ' '));
+  const baseExercise = matchExerciseName(displayName.replace(QUALIFIER_PATTERN, ' '));
   return { exerciseId: baseExercise?.id ?? CUSTOM_EXERCISE_ID, customName: displayName };
 }

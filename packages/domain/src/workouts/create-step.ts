@@ -1,5 +1,9 @@
 import { clampToRange } from '../common/numbers';
-import { getExercise, type ExerciseReference } from '../exercises/exercise-reference';
+import {
+  getExercise,
+  pickExerciseReference,
+  type ExerciseReference,
+} from '../exercises/exercise-reference';
 import { TARGET_SEC_RANGE, type Step } from './workout';
 
 const MIN_UNCOUNTED_SET_SEC = 30;
@@ -24,8 +28,7 @@ export function createTimedStep(
   options: StepOptions = {},
 ): Step {
   return {
-    exerciseId: reference.exerciseId,
-    customName: reference.customName,
+    ...pickExerciseReference(reference),
     targetReps: null,
     targetSec,
     bpm: options.bpm ?? getExercise(reference).defaultBpm,

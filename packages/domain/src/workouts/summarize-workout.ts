@@ -1,5 +1,5 @@
 import { sumBy } from '../common/numbers';
-import type { MuscleGroup } from '../exercises/exercise';
+import type { MuscleGroup } from '../exercises/muscles';
 import { getExercise } from '../exercises/exercise-reference';
 import { expandWorkout } from './expand-workout';
 import type { Step, WorkoutDefinition } from './workout';

@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   CUSTOM_EXERCISE_ID,
+  EXERCISES,
+  getExerciseKey,
   type ExerciseFilter,
   type ExerciseReference,
-  findExerciseByName,
+  matchExerciseName,
   getExerciseName,
   searchExercises,
 } from '@fitness/domain/exercises';
@@ -30,6 +32,8 @@ export interface ExerciseListProps {
   isCustomAllowed?: boolean;
   /** Use it inside a sheet. */
   isOnSurface?: boolean;
+  /** Makes each row a checkbox, and `onSelect` its toggle. */
+  selection?: readonly ExerciseReference[];
 }
 
 /** The searchable catalogue. It fills its parent and sets its own margins. */
@@ -38,14 +42,15 @@ export function ExerciseList({
   isCameraCountedOnly = false,
   isCustomAllowed = false,
   isOnSurface,
+  selection,
 }: ExerciseListProps) {
   const emptyFilter: ExerciseFilter = { query: '', muscleGroup: null, isCameraCountedOnly };
   const [filter, setFilter] = useState(emptyFilter);
   const [detailReference, setDetailReference] = useState<ExerciseReference | null>(null);
   const customName = filter.query.trim();
   const isCustomOffered =
-    isCustomAllowed && customName !== '' && findExerciseByName(customName) === null;
-  const exercises = searchExercises(filter);
+    isCustomAllowed && customName !== '' && matchExerciseName(customName) === null;
+  const exercises = searchExercises(EXERCISES, filter);
   const customButton = isCustomOffered ? (
     <Button
       label={`Add “${customName}” as your own`}
@@ -77,7 +82,14 @@ export function ExerciseList({
           keyExtractor={(exercise) => exercise.id}
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => (
-            <ExerciseRow exercise={item} onSelect={onSelect} onShowDetail={setDetailReference} />
+            <ExerciseRow
+              exercise={item}
+              selectionIndex={selection?.findIndex(
+                (reference) => getExerciseKey(reference) === item.id,
+              )}
+              onSelect={onSelect}
+              onShowDetail={setDetailReference}
+            />
           )}
           ListEmptyComponent={
             <EmptyState

@@ -1,7 +1,12 @@
+import { useState } from 'react';
+
+import { getExerciseKey, type ExerciseReference } from '@fitness/domain/exercises';
+
+import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { ExerciseList, type ExerciseListProps } from './exercise-list';
 
-interface ExercisePickerProps extends Omit<ExerciseListProps, 'isOnSurface'> {
+interface ExercisePickerProps extends Omit<ExerciseListProps, 'isOnSurface' | 'selection'> {
   isVisible: boolean;
   /** Also called after a selection. */
   onClose: () => void;
@@ -24,6 +29,38 @@ export function ExercisePicker({
           onClose();
         }}
       />
+    </Sheet>
+  );
+}
+
+interface MultiExercisePickerProps {
+  /** Receives the exercises in the order of their selection. */
+  onSelect: (references: ExerciseReference[]) => void;
+  /** Also called after `onSelect`. */
+  onClose: () => void;
+}
+
+/** A sheet that selects several exercises at once. It is open while it is mounted. */
+export function MultiExercisePicker({ onSelect, onClose }: MultiExercisePickerProps) {
+  const [selection, setSelection] = useState<ExerciseReference[]>([]);
+  const toggleExercise = (reference: ExerciseReference) =>
+    setSelection((current) => {
+      const others = current.filter((item) => getExerciseKey(item) !== getExerciseKey(reference));
+      return others.length < current.length ? others : [...current, reference];
+    });
+  return (
+    <Sheet title="Add exercises" isFullHeight onClose={onClose}>
+      <ExerciseList isOnSurface isCustomAllowed selection={selection} onSelect={toggleExercise} />
+      {selection.length > 0 && (
+        <Button
+          label={selection.length === 1 ? 'Add 1 exercise' : `Add ${selection.length} exercises`}
+          variant="accent"
+          onPress={() => {
+            onSelect(selection);
+            onClose();
+          }}
+        />
+      )}
     </Sheet>
   );
 }

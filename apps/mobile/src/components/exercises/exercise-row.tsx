@@ -18,11 +18,18 @@ import { MUSCLE_GROUP_LABELS } from './labels';
 
 interface ExerciseRowProps {
   exercise: Exercise;
+  /** The row's index in a multiple selection, or -1 if it is not selected. */
+  selectionIndex?: number;
   onSelect: (reference: ExerciseReference) => void;
   onShowDetail: (reference: ExerciseReference) => void;
 }
 
-export function ExerciseRow({ exercise, onSelect, onShowDetail }: ExerciseRowProps) {
+export function ExerciseRow({
+  exercise,
+  selectionIndex = -1,
+  onSelect,
+  onShowDetail,
+}: ExerciseRowProps) {
   const reference = createExerciseReference(exercise.id);
   const isCounted = exercise.poseModelKey !== null;
   const muscleGroupText = exercise.muscleGroups
@@ -36,7 +43,11 @@ export function ExerciseRow({ exercise, onSelect, onShowDetail }: ExerciseRowPro
         onPress={() => onSelect(reference)}
         style={styles.target}
       >
-        <ExerciseTile exercise={reference} size={64} />
+        <ExerciseTile
+          exercise={reference}
+          size={64}
+          color={selectionIndex < 0 ? colors.accent : colors.text}
+        />
         <Column gap={2} isFlexible>
           <Text variant="heading">{exercise.name}</Text>
           <Row gap={6}>

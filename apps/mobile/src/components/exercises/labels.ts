@@ -1,4 +1,4 @@
-import type { Equipment, MuscleGroup } from '@fitness/domain/exercises';
+import type { Equipment, Muscle, MuscleGroup } from '@fitness/domain/exercises';
 
 export const MUSCLE_GROUP_LABELS: Record<MuscleGroup, string> = {
   legs: 'Legs',
@@ -11,6 +11,24 @@ export const MUSCLE_GROUP_LABELS: Record<MuscleGroup, string> = {
   cardio: 'Cardio',
 };
 
+export const MUSCLE_LABELS: Record<Muscle, string> = {
+  chest: 'Chest',
+  shoulders: 'Shoulders',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  forearms: 'Forearms',
+  traps: 'Traps',
+  'upper-back': 'Upper back',
+  'lower-back': 'Lower back',
+  abs: 'Abs',
+  obliques: 'Obliques',
+  glutes: 'Glutes',
+  quads: 'Quads',
+  hamstrings: 'Hamstrings',
+  adductors: 'Inner thighs',
+  calves: 'Calves',
+};
+
 export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   none: 'No equipment',
   dumbbell: 'Dumbbells',
@@ -21,4 +39,9 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   machine: 'Machine',
   band: 'Band',
   rope: 'Rope',
+  plate: 'Plate',
+  cable: 'Cable',
+  'smith-machine': 'Smith machine',
+  'dip-bars': 'Parallel bars',
+  other: 'Other equipment',
 };

@@ -10,7 +10,7 @@ import { LOCOMOTION_ANIMATIONS } from './animations/locomotion';
 import { PULL_ANIMATIONS } from './animations/pull';
 import { PUSH_ANIMATIONS } from './animations/push';
 
-const ANIMATIONS: Record<ExerciseId, FigureAnimation> = {
+const ANIMATIONS: Partial<Record<ExerciseId, FigureAnimation>> = {
   ...LEG_ANIMATIONS,
   ...HINGE_ANIMATIONS,
   ...PUSH_ANIMATIONS,
@@ -22,5 +22,7 @@ const ANIMATIONS: Record<ExerciseId, FigureAnimation> = {
 
 export function getAnimation(exerciseId: string): FigureAnimation {
   const exercise = findExercise(exerciseId);
-  return exercise === null ? CUSTOM_EXERCISE_ANIMATION : ANIMATIONS[exercise.id];
+  return exercise === null
+    ? CUSTOM_EXERCISE_ANIMATION
+    : (ANIMATIONS[exercise.id] ?? ANIMATIONS[exercise.movementId] ?? CUSTOM_EXERCISE_ANIMATION);
 }
