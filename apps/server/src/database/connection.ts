@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { Config } from '../config';
+import { createCallbackPool } from './callback-pool';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -51,7 +52,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
     stream: () => createSocket(config),
   });
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createCallbackPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

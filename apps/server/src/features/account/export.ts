@@ -15,11 +15,10 @@ const EXPORT_LIMIT: RateLimit = { name: 'exports per user', maxRequestCount: 10,
 /** Each batch is a query of its own, so a slow download holds no database connection. */
 async function* serializeRecords(database: Database, table: SyncTable, userId: string) {
   let batch = await listDocumentBatch(database, table, userId, undefined);
-  let separator = '';
   while (batch.length > 0) {
-    yield separator + batch.map((row) => row.documentJson).join(',\n');
-    separator = ',\n';
+    yield batch.map((row) => row.documentJson).join(',\n');
     batch = await listDocumentBatch(database, table, userId, batch.at(-1)?.id);
+    if (batch.length > 0) yield ',\n';
   }
 }
 
@@ -64,7 +63,7 @@ export async function exportAccount(
   await enforceRateLimit(context, EXPORT_LIMIT, userId);
   const user = await findUser(context.database, userId);
   if (!user) throw createUnauthorizedError(`user ${userId} is deleted`);
-  const stream = Readable.from(serializeExport(context, features, user), { objectMode: false });
+  const stream = Readable.from(serializeExport(context, features, user));
   // The status is already sent, so the client sees only an aborted response.
   return stream.on('error', (error) => context.logger.error({ err: error }, 'export failed'));
 }
