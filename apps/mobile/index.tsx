@@ -5,6 +5,7 @@ import { createBackendAnalyser } from '@/data/api/backend-analyser';
 import { createHttpTransport } from '@/data/api/http-transport';
 import { registerHeadlessRecording } from '@/features/training';
 import { createNativeAudio } from '@/native/audio';
+import { createNativeCalendar } from '@/native/calendar';
 import { createNativeCamera } from '@/native/camera';
 import { createNativeClock } from '@/native/clock';
 import { createNativeDatabases } from '@/native/databases';
@@ -28,6 +29,7 @@ if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the address 
 
 const services: Services = {
   audio: createNativeAudio(),
+  calendar: createNativeCalendar(),
   camera: createNativeCamera(),
   clock: createNativeClock(),
   createAnalyser: createBackendAnalyser,

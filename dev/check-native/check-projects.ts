@@ -40,6 +40,8 @@ const MIN_ANDROID_SDK_VERSION = 28;
 
 const IOS_USAGE_DESCRIPTIONS = [
   'NSBluetoothAlwaysUsageDescription',
+  'NSCalendarsFullAccessUsageDescription',
+  'NSCalendarsUsageDescription',
   'NSCameraUsageDescription',
   // Added by expo-dev-client, which finds Metro with it.
   'NSLocalNetworkUsageDescription',
@@ -48,6 +50,9 @@ const IOS_USAGE_DESCRIPTIONS = [
   'NSMicrophoneUsageDescription',
   // expo-location links Core Motion.
   'NSMotionUsageDescription',
+  // expo-calendar links the reminders API.
+  'NSRemindersFullAccessUsageDescription',
+  'NSRemindersUsageDescription',
 ];
 /** expo-task-manager adds `fetch`. */
 const IOS_BACKGROUND_MODES = ['audio', 'bluetooth-central', 'fetch', 'location'];

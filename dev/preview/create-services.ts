@@ -2,6 +2,7 @@ import { createBackendAnalyser } from '@/data/api/backend-analyser';
 import { createHttpTransport } from '@/data/api/http-transport';
 import type { Services } from '@/services/services';
 import { createFakeAudio } from '../fakes/audio';
+import { createFakeCalendar } from '../fakes/calendar';
 import { createFakeCamera, type FakeCameraOptions } from '../fakes/camera';
 import { createFakeClock } from '../fakes/clock';
 import { FakeDatePicker } from '../fakes/date-picker';
@@ -32,6 +33,7 @@ export async function createPreviewServices(apiUrl: string) {
   const network = createFakeNetwork();
   const services = {
     audio: createFakeAudio(),
+    calendar: createFakeCalendar(),
     camera: createFakeCamera({ isAutoplayEnabled: true, trace: await fetchPoseTrace(apiUrl) }),
     clock: createFakeClock(() => performance.timeOrigin + performance.now()),
     createAnalyser: createBackendAnalyser,

@@ -69,6 +69,7 @@ function addEventHandlers(core: BackendCore) {
   function listEvents(userId: string, { near, isJoinedOnly }: EventFilter): RunningEvent[] {
     return [...rowsById.values()]
       .map((row) => toEvent(row, userId))
+      .filter((event) => !event.isCancelled || event.isJoined)
       .filter((event) => !isJoinedOnly || event.isJoined || event.organiser?.id === userId)
       .filter((event) => !near || computeDistanceM(near, event) <= NEARBY_EVENT_RADIUS_M)
       .sort((first, second) => first.date.localeCompare(second.date));

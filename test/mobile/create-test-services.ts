@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import type { Transport } from '@/services/transport';
 import { createFakeAnalyser } from '../../dev/fakes/analyser';
 import { createFakeAudio } from '../../dev/fakes/audio';
+import { createFakeCalendar } from '../../dev/fakes/calendar';
 import { createFakeCamera } from '../../dev/fakes/camera';
 import { createFakeClock } from '../../dev/fakes/clock';
 import { FakeDatePicker } from '../../dev/fakes/date-picker';
@@ -26,6 +27,7 @@ export function createTestServices(transport: Transport) {
   const analyser = createFakeAnalyser(randomUUID);
   const services = {
     audio: createFakeAudio(),
+    calendar: createFakeCalendar(),
     camera: createFakeCamera(),
     clock: createFakeClock(readMonotonicMs),
     createAnalyser: () => analyser,

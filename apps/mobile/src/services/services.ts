@@ -1,6 +1,7 @@
 import type { ApiClient } from '@/data/api/api-client';
 import type { Analyser } from './analyser';
 import type { Audio } from './audio';
+import type { Calendar } from './calendar';
 import type { CameraService } from './camera';
 import type { Clock } from './clock';
 import type { Databases } from './databases';
@@ -21,6 +22,7 @@ import type { Transport } from './transport';
 /** Everything outside the app's JavaScript. An entry point passes the implementations to `App`. */
 export interface Services {
   audio: Audio;
+  calendar: Calendar;
   camera: CameraService;
   clock: Clock;
   createAnalyser: (api: ApiClient) => Analyser;

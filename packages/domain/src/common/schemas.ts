@@ -52,4 +52,4 @@ export const sportSchema = z.enum(['running', 'cycling', 'bodyweight', 'hiit']);
 export type Sport = z.infer<typeof sportSchema>;
 
 /** An address that the app may open in the browser. */
-export const webUrlSchema = z.url({ protocol: /^https?$/ }).max(500);
+export const webUrlSchema = createTextSchema(1, 500).pipe(z.httpUrl());

@@ -21,7 +21,7 @@ export type EventFilter = z.infer<typeof eventFilterSchema>;
 export const searchEventsEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/events/search',
-  summary: 'List events by date; a cancelled one is listed for its participants and organiser only',
+  summary: 'List events by date; a cancelled one is listed for its participants only',
   body: eventFilterSchema.extend({
     ...pageQuerySchema.shape,
     fromDate: calendarDateSchema,

@@ -5,6 +5,7 @@ import {
   coordinatesSchema,
   createTextSchema,
   idSchema,
+  webUrlSchema,
 } from '../common/schemas';
 import { copyFields, expandToMergeUnits } from '../sync/fields';
 
@@ -24,6 +25,7 @@ export const eventInputSchema = coordinatesSchema.extend({
   /** `HH:mm`. */
   startTime: z.iso.time({ precision: -1 }).nullable(),
   distanceKm: z.number().min(EVENT_DISTANCE_KM_RANGE.min).max(EVENT_DISTANCE_KM_RANGE.max),
+  registrationUrl: webUrlSchema.nullish(),
 });
 export type EventInput = z.infer<typeof eventInputSchema>;
 
@@ -60,7 +62,17 @@ export function getEventState(
   return event.date < today ? 'past' : 'upcoming';
 }
 
+/** `localTime` is `YYYY-MM-DDTHH:mm`. An event without a start time lasts its whole date. */
+export function hasStartPassed({ date, startTime }: Pick<EventInput, 'date' | 'startTime'>, localTime: string): boolean {
+  return `${date}T${startTime ?? '23:59'}` < localTime;
+}
+
+/** Returns the earliest `YYYY-MM-DDTHH:mm` that is the local time of some time zone. */
+export function getEarliestLocalTime(nowMs: number): string {
+  return new Date(nowMs + LATEST_UTC_OFFSET_MS).toISOString().slice(0, 16);
+}
+
 /** Returns the earliest date that is still today in some time zone. The server's rules use it. */
 export function getEarliestCurrentDate(nowMs: number): string {
-  return new Date(nowMs + LATEST_UTC_OFFSET_MS).toISOString().slice(0, 10);
+  return getEarliestLocalTime(nowMs).slice(0, 10);
 }

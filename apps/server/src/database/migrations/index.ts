@@ -11,6 +11,7 @@ import { analysisMigration } from './0010-analysis';
 import { competitionSearchMigration } from './0011-competition-search';
 import { limitsMigration } from './0012-limits';
 import { syncVersionsMigration } from './0013-sync-versions';
+import { eventRegistrationMigration } from './0014-event-registration';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -27,4 +28,5 @@ export const MIGRATIONS = {
   '0011-competition-search': competitionSearchMigration,
   '0012-limits': limitsMigration,
   '0013-sync-versions': syncVersionsMigration,
+  '0014-event-registration': eventRegistrationMigration,
 };

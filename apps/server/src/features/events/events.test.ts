@@ -92,9 +92,47 @@ describe('organising', () => {
     });
   });
 
+  it('rejects a start time that has passed everywhere', async () => {
+    server.clock.setTime(`${TODAY}T22:00:00Z`);
+
+    await expect(saveEvent({ date: TODAY, startTime: '09:00' })).rejects.toMatchObject({ errorCode: 'event_date_in_past' });
+  });
+
+  it('accepts an edit that keeps a start time which has passed today', async () => {
+    const { params } = await saveEvent({ date: TODAY });
+    server.clock.setTime(`${TODAY}T22:00:00Z`);
+    await saveEvent({ date: TODAY, title: 'New title' }, params.id);
+
+    expect(await listTitles()).toEqual(['New title']);
+  });
+
+  it('keeps the registration link in an edit that omits the field', async () => {
+    const event = await saveEvent({ registrationUrl: 'https://example.test/register' });
+    await saveEvent({ title: 'New title' }, event.params.id);
+
+    expect((await runner.call(getEventEndpoint, event)).registrationUrl).toBe('https://example.test/register');
+  });
+
+  it('removes the registration link when it is null', async () => {
+    const event = await saveEvent({ registrationUrl: 'https://example.test/register' });
+    await saveEvent({ registrationUrl: null }, event.params.id);
+
+    expect((await runner.call(getEventEndpoint, event)).registrationUrl).toBeNull();
+  });
+
+  it.each(['javascript:alert(1)', 'aifitness://profile', 'register here'])('rejects the registration link %s', async (registrationUrl) => {
+    await expect(saveEvent({ registrationUrl })).rejects.toMatchObject({ statusCode: 400 });
+  });
+
+  it('omits a cancelled event from the list of an organiser who has not joined it', async () => {
+    await organiser.call(cancelEventEndpoint, await saveEvent());
+
+    expect(await listTitles({ isJoinedOnly: true }, organiser)).toEqual([]);
+  });
+
   it("accepts yesterday's UTC date while it is still today in the west", async () => {
     server.clock.setTime(`${TODAY}T03:00:00Z`);
-    await saveEvent({ title: 'Evening run', date: '2026-03-03' });
+    await saveEvent({ title: 'Evening run', date: '2026-03-03', startTime: '19:00' });
 
     expect(await listTitles({ fromDate: '2026-03-03' })).toEqual(['Evening run']);
   });

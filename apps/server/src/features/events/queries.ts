@@ -32,10 +32,10 @@ type EventQuery = ReturnType<typeof selectVisibleEvents>;
 function selectListedEvents(database: Database, userId: string, filter: EventFilter): EventQuery {
   const isOwnEvent = sql<boolean>`events.id in (
     select event_id from event_participants where user_id = ${userId}
-    union all select id from events where organiser_id = ${userId}
+    union all select id from events where organiser_id = ${userId} and not is_cancelled
   )`;
   const query = selectVisibleEvents(database, userId).where(
-    filter.isJoinedOnly ? isOwnEvent : sql<boolean>`(not events.is_cancelled or ${isOwnEvent})`,
+    filter.isJoinedOnly ? isOwnEvent : sql<boolean>`(not events.is_cancelled or ${isJoinedBy(userId)})`,
   );
   return filter.near ? query.where(isWithinRadius(filter.near, NEARBY_EVENT_RADIUS_M)) : query;
 }
@@ -50,6 +50,7 @@ function selectEventFields(query: EventQuery, userId: string) {
     'lat',
     'lng',
     'distanceKm',
+    'registrationUrl',
     'source',
     'isCancelled',
     isJoinedBy(userId).as('isJoined'),

@@ -4,7 +4,9 @@ import {
   type EventErrorCode,
   type EventInput,
   getEarliestCurrentDate,
+  getEarliestLocalTime,
   getEventState,
+  hasStartPassed,
   MAX_UPCOMING_EVENT_COUNT_PER_ORGANISER,
   mergeEventInput,
   type RunningEvent,
@@ -47,6 +49,12 @@ function assertUpcoming(context: ServerContext, event: RunningEvent): void {
   const state = getEventState(event, getToday(context));
   if (state === 'upcoming') return;
   throw createConflictError(`event_${state}`, `event ${event.id} is ${state}`);
+}
+
+function assertFutureStart({ clock }: ServerContext, input: EventInput): void {
+  if (!hasStartPassed(input, getEarliestLocalTime(clock.now().getTime()))) return;
+  const message = `body.date ${input.date} with body.startTime ${input.startTime} has passed`;
+  throw createConflictError('event_date_in_past', message);
 }
 
 function assertOrganiser(event: RunningEvent, userId: string): void {
@@ -98,9 +106,7 @@ export async function saveEvent(
       assertUpcoming(context, event);
     }
     const input = event ? mergeEventInput(event, sentInput, changedFields) : sentInput;
-    if (input.date < getToday(context)) {
-      throw createConflictError('event_date_in_past', `body.date ${input.date} has passed`);
-    }
+    if (input.date !== event?.date || input.startTime !== event.startTime) assertFutureStart(context, input);
     const transactionContext = { ...context, database: transaction };
     await authorizePublication(transactionContext, userId, {
       texts: [input.title, input.description],
