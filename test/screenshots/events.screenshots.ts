@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { joinEventEndpoint, searchEventsEndpoint } from '@fitness/domain/events';
+import { cancelEventEndpoint, joinEventEndpoint, searchEventsEndpoint } from '@fitness/domain/events';
 
 import { answerConfirmation, pressButton, test } from '../e2e/fixtures';
 import {
@@ -27,6 +27,7 @@ test('event calendar and detail', async ({ page, createUser }) => {
     description:
       'Meet at the south gate 20 minutes early. One loop on forest roads, with water at halfway.',
     date: getDate(2),
+    registrationUrl: 'https://coastrunners.example.com/marjan',
     distanceKm: 12.5,
     lat: 43.5088,
     lng: 16.4292,
@@ -67,6 +68,30 @@ test('event calendar and detail', async ({ page, createUser }) => {
   await captureState(page, 'event--not-found');
 });
 
+test('joined events on their day, cancelled and offline', async ({ page, createUser }) => {
+  const [user, organiser] = [await createUser(), await createUser()];
+  const today = await publishEvent(organiser, { title: 'Night run', date: getDateAfter(new Date(), 0), startTime: '23:30' });
+  const cancelled = await publishEvent(organiser, { title: 'Storm 5K' });
+  for (const { id } of [today, cancelled]) await user.call(joinEventEndpoint, { params: { id } });
+  await organiser.call(cancelEventEndpoint, { params: { id: cancelled.id } });
+
+  await openWithLocation(page, user, '/');
+  await page.getByText('Night run').waitFor();
+  await scrollScreen(page);
+  await captureState(page, 'home--events');
+  await pressButton(page, /^Night run/);
+  await waitForMap(page);
+  await captureState(page, 'event--today', ['small']);
+  await pressButton(page, 'Back');
+
+  await page.evaluate(() => window.fakes.network.setOnline(false));
+  await pressButton(page, /Calendar/);
+  await page.getByText('The calendar did not load').waitFor();
+  await captureState(page, 'event-calendar--offline-joined');
+  await pressButton(page, /^Storm 5K/);
+  await captureState(page, 'event--cancelled-joined');
+});
+
 test('event calendar without events', async ({ page, createUser }) => {
   await page.route(SEARCH_URL_PATTERN, () => undefined);
   await openWithLocation(page, await createUser(), '/events');
@@ -96,6 +121,8 @@ test('event editor', async ({ page, createUser }) => {
   await pressButton(page, 'Use this place');
   await waitForMap(page);
   await captureState(page, 'event-editor--populated', ['small']);
+  await page.getByLabel('Registration link (optional)').fill('example.com/harbour');
+  await captureState(page, 'event-editor--registration');
 
   await pressButton(page, 'Publish event');
   await pressButton(page, 'Cancel event');

@@ -148,6 +148,25 @@ test('map without a location', async ({ page, createUser }) => {
   }
 });
 
+test('sharing and bookmarks on a new phone', async ({ page, createUser }) => {
+  await openApp(page, await createUser({ shareLocation: true }), '/map');
+  await pressButton(page, 'Choose a city');
+  await page.getByLabel('Search cities').fill('münchen');
+  await captureState(page, 'cities--local-name');
+  await pressButton(page, 'Munich, Germany');
+  await waitForMap(page);
+  await captureState(page, 'map--no-detail', ['small']);
+  await captureSheet(page, 'Sharing needs location', 'map--sharing-needs-location');
+  await closeSheet(page);
+
+  await pressButton(page, 'Show list');
+  await pressButton(page, 'Bookmark where I am');
+  await captureState(page, 'bookmark--new', ['small']);
+  await pressButton(page, 'Move');
+  await waitForMap(page);
+  await captureState(page, 'bookmark--move');
+});
+
 test('map with failures', async ({ page, createUser }) => {
   await page.route(TILE_URL_PATTERN, (route) => route.abort());
   await openWithLocation(page, await createUser(), '/map');

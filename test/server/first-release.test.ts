@@ -1,5 +1,5 @@
 import { getLeaderboardEndpoint, listCompetitionsEndpoint } from '@fitness/domain/competitions';
-import { searchEventsEndpoint } from '@fitness/domain/events';
+import { getEventEndpoint, searchEventsEndpoint } from '@fitness/domain/events';
 import { listFriendsEndpoint } from '@fitness/domain/friends';
 import { searchMarkersEndpoint } from '@fitness/domain/map';
 import { TABLE_DEFINITIONS } from '@fitness/domain/sync';
@@ -172,10 +172,13 @@ describe('a server that was upgraded from the first release', async () => {
   test('lists the events', async () => {
     const { items } = await api.call(searchEventsEndpoint, { body: { fromDate: '2026-03-04' } });
 
-    expect(items).toMatchObject([
-      { title: 'Riverside 10K', isJoined: true },
-      { title: 'Harbour 5K', isCancelled: true },
-    ]);
+    expect(items).toMatchObject([{ title: 'Riverside 10K', isJoined: true }]);
+  });
+
+  test('opens the cancelled event', async () => {
+    const params = { id: '3e83fed7-9732-4695-bea9-02dff26fd3b2' };
+
+    expect(await api.call(getEventEndpoint, { params })).toMatchObject({ title: 'Harbour 5K', isCancelled: true });
   });
 
   test('lists the shared workouts, except the hidden one', async () => {

@@ -16,6 +16,11 @@ export function toCalendarDate(instant: Date | number): string {
   return formatISO(instant, { representation: 'date' });
 }
 
+/** Returns the `YYYY-MM-DDTHH:mm` that `instant` has in the local time zone. */
+export function toLocalTime(instant: Date | number): string {
+  return formatISO(instant).slice(0, 16);
+}
+
 /** Returns local midnight of `date`. `new Date(date)` is UTC midnight, a day early in the west. */
 export function parseCalendarDate(date: string): Date {
   return parseISO(date);

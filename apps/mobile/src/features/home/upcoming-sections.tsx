@@ -16,7 +16,12 @@ const MAX_ROW_COUNT = 3;
 /** Pending requests and invitations, and the next competitions and events that the user has joined. */
 export function UpcomingSections({ competitions }: { competitions: Competition[] }) {
   const invitations = useInvitations();
-  const events = useJoinedEvents().data ?? [];
+  const joinedEvents = useJoinedEvents().data ?? [];
+  // The next cancellation is news, and takes no row from the events that still take place.
+  const events = [
+    ...joinedEvents.filter((event) => !event.isCancelled).slice(0, MAX_ROW_COUNT),
+    ...joinedEvents.filter((event) => event.isCancelled).slice(0, 1),
+  ];
   return (
     <>
       <FriendRequestsLink />
@@ -43,7 +48,7 @@ export function UpcomingSections({ competitions }: { competitions: Competition[]
           onPress={() => router.push('/events')}
         />
       )}
-      {events.slice(0, MAX_ROW_COUNT).map((event) => (
+      {events.map((event) => (
         <EventRow key={event.id} event={event} />
       ))}
     </>

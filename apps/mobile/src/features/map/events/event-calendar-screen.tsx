@@ -19,12 +19,13 @@ import { ErrorState, StaleDataNotice } from '@/ui/error-state';
 import { formatDistance, formatLongDate } from '@/ui/format';
 import { NavigationHeader } from '@/ui/header';
 import { NextPageFooter } from '@/ui/next-page-footer';
+import { Notice } from '@/ui/notice';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Skeleton } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
 import { colors } from '@/ui/tokens';
-import { type DateRange, useAgenda, useEventDays, useToday } from './event-queries';
+import { type DateRange, useAgenda, useEventDays, useJoinedEvents, useToday } from './event-queries';
 import { EventRow } from './event-row';
 import { MonthCalendar } from './month-calendar';
 
@@ -56,6 +57,11 @@ export function EventCalendarScreen() {
   const { title, range } = getAgendaScope(month, selectedDate, today);
   const agenda = useAgenda({ near, isJoinedOnly }, range);
   const days = useEventDays({ near, isJoinedOnly }, month);
+  // The agenda is not persisted, and the joined events are.
+  const joinedEvents = useJoinedEvents().data?.filter(
+    ({ date }) => date >= range.fromDate && date <= (range.toDate ?? date),
+  );
+  const isFallbackShown = !agenda.data && agenda.isError && Boolean(joinedEvents?.length);
   const refetchCalendar = () => Promise.all([agenda.refetch(), days.refetch()]);
 
   function clearFilters(): void {
@@ -120,7 +126,7 @@ export function EventCalendarScreen() {
   return (
     <ScreenFrame header={header}>
       <ScreenList
-        data={agenda.data}
+        data={isFallbackShown ? joinedEvents : agenda.data}
         keyExtractor={(event) => event.id}
         renderItem={({ item }) => <EventRow event={item} />}
         onRefresh={refetchCalendar}
@@ -128,6 +134,7 @@ export function EventCalendarScreen() {
         ListHeaderComponent={
           <Column>
             <StaleDataNotice query={agenda} message="These events may be out of date." />
+            {isFallbackShown && <Notice message="The calendar did not load. These are the events that you joined." />}
             <MonthCalendar
               month={month}
               today={today}

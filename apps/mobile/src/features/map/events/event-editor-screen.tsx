@@ -8,8 +8,10 @@ import { calendarDateSchema } from '@fitness/domain/common';
 import {
   type EventInput,
   eventInputSchema,
+  hasStartPassed,
   saveEventEndpoint,
   toCalendarDate,
+  toLocalTime,
 } from '@fitness/domain/events';
 import { listChangedFields } from '@fitness/domain/sync';
 
@@ -29,14 +31,24 @@ import {
   DescriptionField,
   DistanceField,
   LocationField,
+  RegistrationUrlField,
   StartField,
   TitleField,
 } from './event-fields';
 import { EventLoader } from './event-loader';
-import { useEventMutation, useToday } from './event-queries';
+import { useEventMutation } from './event-queries';
 import { getEventErrorText } from './event-text';
 
 const DEFAULT_DISTANCE_KM = 10;
+
+/** The start must be in the future, unless an edit keeps the `stored` one. */
+function createFormSchema(stored?: DefaultValues<EventInput>) {
+  const isStartValid = (input: EventInput) =>
+    (input.date === stored?.date && input.startTime === stored.startTime) ||
+    !hasStartPassed(input, toLocalTime(Date.now()));
+  // By default, a refinement would wait until every other field is valid.
+  return eventInputSchema.refine(isStartValid, { path: ['date'], when: () => true });
+}
 
 interface EventFormProps {
   /** Omit it for a new event. */
@@ -48,18 +60,15 @@ function EventForm({ existingEventId, defaultValues }: EventFormProps) {
   const { api } = useAccount();
   const { device } = useServices();
   const showToast = useShowToast();
-  const today = useToday();
   const isNew = existingEventId === undefined;
   // A fixed id makes a repeated request edit the event instead of creating a second one.
   const [id] = useState(() => existingEventId ?? device.generateId());
+  const [initialValues] = useState(defaultValues);
   const { control, handleSubmit, formState } = useForm<EventInput>({
-    resolver: zodResolver(
-      eventInputSchema.extend({ date: calendarDateSchema.refine((date) => date >= today) }),
-    ),
+    resolver: zodResolver(createFormSchema(isNew ? undefined : initialValues)),
     defaultValues,
   });
   const allowLeave = useConfirmLeave(formState.isDirty);
-  const [initialValues] = useState(defaultValues);
   const mutation = useEventMutation((input: EventInput) => {
     const changedFields = isNew ? undefined : listChangedFields(initialValues, input);
     return api.call(saveEventEndpoint, { params: { id }, body: { ...input, changedFields } });
@@ -96,6 +105,7 @@ function EventForm({ existingEventId, defaultValues }: EventFormProps) {
       <StartField control={control} />
       <DistanceField control={control} />
       <LocationField control={control} />
+      <RegistrationUrlField control={control} />
       <DescriptionField control={control} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import {
@@ -27,7 +28,7 @@ import { Column } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
 import { useToday } from './event-queries';
-import { PAST_DATE_MESSAGE } from './event-text';
+import { PAST_START_MESSAGE } from './event-text';
 
 export const DEFAULT_START_TIME = '09:00';
 
@@ -44,6 +45,13 @@ interface FieldProps {
 
 function convertFromKilometres(distanceKm: number, unit: DistanceUnit): number {
   return roundToDecimals(convertFromMetres(convertToMetres(distanceKm, 'km'), unit), 3);
+}
+
+/** Adds the scheme that people omit. Returns null for blank text. */
+function completeUrl(text: string): string | null {
+  const address = text.trim();
+  if (address === '') return null;
+  return address.includes('://') ? address : `https://${address}`;
 }
 
 export function TitleField({ control }: FieldProps) {
@@ -72,10 +80,11 @@ export function StartField({ control }: FieldProps) {
         hasTime
         value={parseCalendarDate(`${date.value}T${startTime.value ?? DEFAULT_START_TIME}`)}
         minimumDate={parseCalendarDate(today)}
-        error={fieldState.error && PAST_DATE_MESSAGE}
+        error={fieldState.error && PAST_START_MESSAGE}
         onChange={(start) => {
-          date.onChange(toCalendarDate(start));
+          // The date holds the error of both, and validates again when it changes.
           startTime.onChange(format(start, 'HH:mm'));
+          date.onChange(toCalendarDate(start));
         }}
       />
     </Card>
@@ -125,6 +134,26 @@ export function LocationField({ control }: FieldProps) {
       onChange={(coordinates) => {
         lat.onChange(coordinates?.lat);
         lng.onChange(coordinates?.lng);
+      }}
+    />
+  );
+}
+
+export function RegistrationUrlField({ control }: FieldProps) {
+  const { field, fieldState } = useController({ control, name: 'registrationUrl' });
+  const [text, setText] = useState(field.value ?? '');
+  return (
+    <TextField
+      label="Registration link (optional)"
+      placeholder="example.com/register"
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      value={text}
+      error={fieldState.error && 'Enter a web address like example.com/register.'}
+      onChangeText={(newText) => {
+        setText(newText);
+        field.onChange(completeUrl(newText));
       }}
     />
   );

@@ -14,6 +14,7 @@ import { usePagedQuery } from '@/data/use-paged-query';
 import { useNow } from '@/utilities/use-now';
 
 const LISTS_QUERY_KEY = ['events', 'lists'];
+const JOINED_QUERY_KEY = [...LISTS_QUERY_KEY, 'joined'];
 const getEventQueryKey = (eventId: string) => ['events', 'detail', eventId];
 
 export interface DateRange {
@@ -25,11 +26,15 @@ export function useToday(): string {
   return toCalendarDate(useNow());
 }
 
+/** Starts from the persisted list of joined events, so that each of those opens offline. */
 export function useEvent(eventId: string) {
-  const { api } = useAccount();
+  const { api, queryClient } = useAccount();
+  const joined = queryClient.getQueryState<{ items: RunningEvent[] }>(JOINED_QUERY_KEY);
   return useQuery({
     queryKey: getEventQueryKey(eventId),
     queryFn: () => api.call(getEventEndpoint, { params: { id: eventId } }),
+    initialData: joined?.data?.items.find((event) => event.id === eventId),
+    initialDataUpdatedAt: joined?.dataUpdatedAt,
     meta: { isPersisted: true },
   });
 }
@@ -59,7 +64,7 @@ export function useJoinedEvents() {
   const { api } = useAccount();
   const today = useToday();
   return useQuery({
-    queryKey: [...LISTS_QUERY_KEY, 'joined'],
+    queryKey: JOINED_QUERY_KEY,
     queryFn: () =>
       api.call(searchEventsEndpoint, { body: { isJoinedOnly: true, fromDate: today } }),
     select: ({ items }) => items.filter((event) => event.date >= today),

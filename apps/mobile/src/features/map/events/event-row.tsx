@@ -12,6 +12,7 @@ import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
 import { getStatusLabel } from './event-badge';
+import { useToday } from './event-queries';
 import { describeCourse, describeStart, describeStartTime } from './event-text';
 
 function DateTile({ date, color }: { date: Date; color: string }) {
@@ -33,7 +34,8 @@ export function EventRow({ event }: { event: RunningEvent }) {
   const date = parseCalendarDate(event.date);
   const course = describeCourse(event.distanceKm, distanceUnit);
   const status = getStatusLabel(event);
-  const weekdayAndTime = [format(date, 'EEE'), describeStartTime(event)].filter(Boolean).join(' ');
+  const dayName = event.date === useToday() ? 'Today' : format(date, 'EEE');
+  const weekdayAndTime = [dayName, describeStartTime(event)].filter(Boolean).join(' ');
 
   return (
     <TouchableCard

@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 
 import {
@@ -29,6 +30,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
+import { EventActions } from './event-actions';
 import { EventBadge } from './event-badge';
 import { EventFacts } from './event-facts';
 import { EventLoader } from './event-loader';
@@ -77,10 +79,18 @@ interface EventDetailProps {
 function EventDetail({ event, query }: EventDetailProps) {
   const { user } = useAccount();
   const [isReportOpen, setIsReportOpen] = useState(false);
-  const state = getEventState(event, useToday());
+  const today = useToday();
+  const state = getEventState(event, today);
   const { organiser } = event;
   const isOrganiser = organiser?.id === user.id;
   const isEditable = isOrganiser && state === 'upcoming';
+  const isStartable = state === 'upcoming' && event.date === today && event.isJoined;
+
+  const footer = isStartable ? (
+    <Button label="Start the run" icon={Play} variant="accent" onPress={() => router.push('/outdoor?sport=running')} />
+  ) : (
+    <ParticipationButton event={event} />
+  );
 
   const header = (
     <NavigationHeader center={<EventBadge event={event} />}>
@@ -104,7 +114,7 @@ function EventDetail({ event, query }: EventDetailProps) {
   return (
     <Screen
       header={header}
-      footer={<ParticipationButton event={event} />}
+      footer={footer}
       onRefresh={query.refetch}
     >
       <TitleHeader overline={formatDate(parseCalendarDate(event.date))} title={event.title} />
@@ -115,6 +125,7 @@ function EventDetail({ event, query }: EventDetailProps) {
       {state === 'past' && <Notice icon={CalendarCheck} message="This event has taken place." />}
       <EventFacts event={event} />
       <LocationPreview coordinates={event} kind="event" />
+      {state === 'upcoming' && <EventActions event={event} />}
       {event.description !== '' && (
         <Card>
           <Text selectable>{event.description}</Text>
@@ -129,6 +140,7 @@ function EventDetail({ event, query }: EventDetailProps) {
           />
         </ListGroup>
       )}
+      {isStartable && <ParticipationButton event={event} />}
       {isEditable && <CancelEventButton event={event} />}
       {organiser && isReportOpen && (
         <ReportSheet

@@ -15,12 +15,12 @@ import {
   type Quantity,
 } from '@/ui/format';
 
-export const PAST_DATE_MESSAGE = 'Choose today or a later date.';
+export const PAST_START_MESSAGE = 'Choose a start in the future.';
 
 const ERROR_MESSAGES: Record<EventErrorCode, string> = {
   event_cancelled: 'This event has been cancelled.',
   event_past: 'This event has already taken place.',
-  event_date_in_past: PAST_DATE_MESSAGE,
+  event_date_in_past: PAST_START_MESSAGE,
   event_limit_reached: `You can organise up to ${MAX_UPCOMING_EVENT_COUNT_PER_ORGANISER} upcoming events.`,
 };
 

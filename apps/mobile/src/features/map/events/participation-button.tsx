@@ -24,11 +24,12 @@ export function ParticipationButton({ event }: { event: RunningEvent }) {
   );
   if (state === 'past' || (state === 'cancelled' && !event.isJoined)) return null;
 
+  const leaveLabel = event.isCancelled ? 'Remove from my events' : 'Leave event';
   return (
     <>
       <FieldError message={mutation.isError ? getEventErrorText(mutation.error) : undefined} />
       <Button
-        label={event.isJoined ? 'Leave event' : 'Join event'}
+        label={event.isJoined ? leaveLabel : 'Join event'}
         icon={event.isJoined ? undefined : Plus}
         variant={event.isJoined ? 'secondary' : 'accent'}
         isLoading={mutation.isPending}
