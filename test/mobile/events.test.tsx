@@ -61,7 +61,9 @@ async function createPhoneWithJoinedEvents(...events) {
   const phone = await createPhoneInSplit();
   for (const fields of events) {
     const input = buildEventInput(new Date(), fields);
-    phone.backend.map.saveEvent(randomUUID(), randomUUID(), input).participantIds.add(phone.user.id);
+    phone.backend.map
+      .saveEvent(randomUUID(), randomUUID(), input)
+      .participantIds.add(phone.user.id);
   }
   return phone;
 }
@@ -94,9 +96,13 @@ describe('the event editor', () => {
   });
 
   test('completes a registration link that has no scheme', async () => {
-    const phone = await publishEvent('2199-05-18', () => fillField('Registration link (optional)', ' example.com/run '));
+    const phone = await publishEvent('2199-05-18', () =>
+      fillField('Registration link (optional)', ' example.com/run '),
+    );
 
-    expect(phone.backend.map.listEventRows()).toMatchObject([{ registrationUrl: 'https://example.com/run' }]);
+    expect(phone.backend.map.listEventRows()).toMatchObject([
+      { registrationUrl: 'https://example.com/run' },
+    ]);
   });
 
   test('rejects a registration link that is not an address', async () => {
@@ -136,7 +142,11 @@ describe('a joined event', () => {
     await pressControl('Add to calendar');
 
     expect(phone.fakes.calendar.getEntries()).toMatchObject([
-      { title: 'Riverside 10K', start: new Date(2199, 4, 18, 9), end: new Date(2199, 4, 18, 10, 30) },
+      {
+        title: 'Riverside 10K',
+        start: new Date(2199, 4, 18, 9),
+        end: new Date(2199, 4, 18, 10, 30),
+      },
     ]);
   });
 

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { cancelEventEndpoint, joinEventEndpoint, searchEventsEndpoint } from '@fitness/domain/events';
+import {
+  cancelEventEndpoint,
+  joinEventEndpoint,
+  searchEventsEndpoint,
+} from '@fitness/domain/events';
 
 import { answerConfirmation, pressButton, test } from '../e2e/fixtures';
 import {
@@ -70,7 +74,11 @@ test('event calendar and detail', async ({ page, createUser }) => {
 
 test('joined events on their day, cancelled and offline', async ({ page, createUser }) => {
   const [user, organiser] = [await createUser(), await createUser()];
-  const today = await publishEvent(organiser, { title: 'Night run', date: getDateAfter(new Date(), 0), startTime: '23:30' });
+  const today = await publishEvent(organiser, {
+    title: 'Night run',
+    date: getDateAfter(new Date(), 0),
+    startTime: '23:30',
+  });
   const cancelled = await publishEvent(organiser, { title: 'Storm 5K' });
   for (const { id } of [today, cancelled]) await user.call(joinEventEndpoint, { params: { id } });
   await organiser.call(cancelEventEndpoint, { params: { id: cancelled.id } });

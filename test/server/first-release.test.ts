@@ -178,7 +178,10 @@ describe('a server that was upgraded from the first release', async () => {
   test('opens the cancelled event', async () => {
     const params = { id: '3e83fed7-9732-4695-bea9-02dff26fd3b2' };
 
-    expect(await api.call(getEventEndpoint, { params })).toMatchObject({ title: 'Harbour 5K', isCancelled: true });
+    expect(await api.call(getEventEndpoint, { params })).toMatchObject({
+      title: 'Harbour 5K',
+      isCancelled: true,
+    });
   });
 
   test('lists the shared workouts, except the hidden one', async () => {

@@ -13,7 +13,12 @@ export function createNativeCalendar(): Calendar {
       if (Platform.OS === 'ios' && parseInt(Platform.Version) < IOS_VERSION_WITHOUT_PERMISSION) {
         await ExpoCalendar.requestCalendarPermissionsAsync();
       }
-      await ExpoCalendar.createEventInCalendarAsync({ ...texts, startDate: start, endDate: end, allDay: isAllDay });
+      await ExpoCalendar.createEventInCalendarAsync({
+        ...texts,
+        startDate: start,
+        endDate: end,
+        allDay: isAllDay,
+      });
     },
   };
 }

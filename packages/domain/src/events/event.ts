@@ -63,7 +63,10 @@ export function getEventState(
 }
 
 /** `localTime` is `YYYY-MM-DDTHH:mm`. An event without a start time lasts its whole date. */
-export function hasStartPassed({ date, startTime }: Pick<EventInput, 'date' | 'startTime'>, localTime: string): boolean {
+export function hasStartPassed(
+  { date, startTime }: Pick<EventInput, 'date' | 'startTime'>,
+  localTime: string,
+): boolean {
   return `${date}T${startTime ?? '23:59'}` < localTime;
 }
 

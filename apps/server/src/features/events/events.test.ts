@@ -95,7 +95,9 @@ describe('organising', () => {
   it('rejects a start time that has passed everywhere', async () => {
     server.clock.setTime(`${TODAY}T22:00:00Z`);
 
-    await expect(saveEvent({ date: TODAY, startTime: '09:00' })).rejects.toMatchObject({ errorCode: 'event_date_in_past' });
+    await expect(saveEvent({ date: TODAY, startTime: '09:00' })).rejects.toMatchObject({
+      errorCode: 'event_date_in_past',
+    });
   });
 
   it('accepts an edit that keeps a start time which has passed today', async () => {
@@ -110,7 +112,9 @@ describe('organising', () => {
     const event = await saveEvent({ registrationUrl: 'https://example.test/register' });
     await saveEvent({ title: 'New title' }, event.params.id);
 
-    expect((await runner.call(getEventEndpoint, event)).registrationUrl).toBe('https://example.test/register');
+    expect((await runner.call(getEventEndpoint, event)).registrationUrl).toBe(
+      'https://example.test/register',
+    );
   });
 
   it('removes the registration link when it is null', async () => {
@@ -120,9 +124,12 @@ describe('organising', () => {
     expect((await runner.call(getEventEndpoint, event)).registrationUrl).toBeNull();
   });
 
-  it.each(['javascript:alert(1)', 'aifitness://profile', 'register here'])('rejects the registration link %s', async (registrationUrl) => {
-    await expect(saveEvent({ registrationUrl })).rejects.toMatchObject({ statusCode: 400 });
-  });
+  it.each(['javascript:alert(1)', 'aifitness://profile', 'register here'])(
+    'rejects the registration link %s',
+    async (registrationUrl) => {
+      await expect(saveEvent({ registrationUrl })).rejects.toMatchObject({ statusCode: 400 });
+    },
+  );
 
   it('omits a cancelled event from the list of an organiser who has not joined it', async () => {
     await organiser.call(cancelEventEndpoint, await saveEvent());

@@ -35,7 +35,9 @@ function selectListedEvents(database: Database, userId: string, filter: EventFil
     union all select id from events where organiser_id = ${userId} and not is_cancelled
   )`;
   const query = selectVisibleEvents(database, userId).where(
-    filter.isJoinedOnly ? isOwnEvent : sql<boolean>`(not events.is_cancelled or ${isJoinedBy(userId)})`,
+    filter.isJoinedOnly
+      ? isOwnEvent
+      : sql<boolean>`(not events.is_cancelled or ${isJoinedBy(userId)})`,
   );
   return filter.near ? query.where(isWithinRadius(filter.near, NEARBY_EVENT_RADIUS_M)) : query;
 }

@@ -106,7 +106,8 @@ export async function saveEvent(
       assertUpcoming(context, event);
     }
     const input = event ? mergeEventInput(event, sentInput, changedFields) : sentInput;
-    if (input.date !== event?.date || input.startTime !== event.startTime) assertFutureStart(context, input);
+    if (input.date !== event?.date || input.startTime !== event.startTime)
+      assertFutureStart(context, input);
     const transactionContext = { ...context, database: transaction };
     await authorizePublication(transactionContext, userId, {
       texts: [input.title, input.description],

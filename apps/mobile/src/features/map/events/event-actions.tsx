@@ -34,7 +34,12 @@ export function EventActions({ event }: { event: RunningEvent }) {
           onPress={() => openUrl(registrationUrl)}
         />
       ) : null}
-      <ListRow title="Add to calendar" icon={CalendarPlus} iconColor={colors.running} onPress={addToCalendar} />
+      <ListRow
+        title="Add to calendar"
+        icon={CalendarPlus}
+        iconColor={colors.running}
+        onPress={addToCalendar}
+      />
     </ListGroup>
   );
 }

@@ -25,7 +25,13 @@ import { SectionHeader } from '@/ui/section-header';
 import { Skeleton } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
 import { colors } from '@/ui/tokens';
-import { type DateRange, useAgenda, useEventDays, useJoinedEvents, useToday } from './event-queries';
+import {
+  type DateRange,
+  useAgenda,
+  useEventDays,
+  useJoinedEvents,
+  useToday,
+} from './event-queries';
 import { EventRow } from './event-row';
 import { MonthCalendar } from './month-calendar';
 
@@ -134,7 +140,9 @@ export function EventCalendarScreen() {
         ListHeaderComponent={
           <Column>
             <StaleDataNotice query={agenda} message="These events may be out of date." />
-            {isFallbackShown && <Notice message="The calendar did not load. These are the events that you joined." />}
+            {isFallbackShown && (
+              <Notice message="The calendar did not load. These are the events that you joined." />
+            )}
             <MonthCalendar
               month={month}
               today={today}

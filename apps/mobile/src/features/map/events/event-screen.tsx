@@ -87,7 +87,12 @@ function EventDetail({ event, query }: EventDetailProps) {
   const isStartable = state === 'upcoming' && event.date === today && event.isJoined;
 
   const footer = isStartable ? (
-    <Button label="Start the run" icon={Play} variant="accent" onPress={() => router.push('/outdoor?sport=running')} />
+    <Button
+      label="Start the run"
+      icon={Play}
+      variant="accent"
+      onPress={() => router.push('/outdoor?sport=running')}
+    />
   ) : (
     <ParticipationButton event={event} />
   );
@@ -112,11 +117,7 @@ function EventDetail({ event, query }: EventDetailProps) {
   );
 
   return (
-    <Screen
-      header={header}
-      footer={footer}
-      onRefresh={query.refetch}
-    >
+    <Screen header={header} footer={footer} onRefresh={query.refetch}>
       <TitleHeader overline={formatDate(parseCalendarDate(event.date))} title={event.title} />
       <StaleDataNotice query={query} message="These details may be out of date." />
       {state === 'cancelled' && (
