@@ -9,7 +9,7 @@ const NATIVE_LIBRARIES = [
   '@maplibre/maplibre-react-native',
   '@react-native-community/datetimepicker',
   'expo-(crypto|document-picker|file-system|haptics|keep-awake|localization|location|network)',
-  'expo-(calendar|print|secure-store|sharing|speech|sqlite|task-manager)',
+  'expo-(calendar|notifications|print|secure-store|sharing|speech|sqlite|task-manager)',
   'react-native-(audio-api|ble-plx|fast-tflite|nitro-[^/]+|vision-camera[^/]*)',
 ];
 

@@ -19,6 +19,7 @@ import { createNativeLifecycle } from '@/native/lifecycle';
 import { createNativeLocation } from '@/native/location';
 import { createNativeMap } from '@/native/map';
 import { createNativeNetwork } from '@/native/network';
+import { createNativeNotifications } from '@/native/notifications';
 import { createNativeSecureStorage } from '@/native/secure-storage';
 import { createNativeSpeech } from '@/native/speech';
 import { App } from '@/root';
@@ -44,6 +45,7 @@ const services: Services = {
   location: createNativeLocation(),
   map: createNativeMap(),
   network: createNativeNetwork(),
+  notifications: createNativeNotifications(),
   secureStorage: createNativeSecureStorage(),
   speech: createNativeSpeech(),
   transport: createHttpTransport(serverUrl),

@@ -26,6 +26,8 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   // expo-task-manager crashes on the first background location update without it.
   'RECEIVE_BOOT_COMPLETED',
+  // Without it, the notification at the end of a rest can be late.
+  'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
 ];
 /** Since Android 12 the GPU delegate can load only the vendor libraries that are declared. */

@@ -13,6 +13,7 @@ import { createFakeHeartRateMonitor } from '../fakes/heart-rate-monitor';
 import { createFakeLifecycle } from '../fakes/lifecycle';
 import { createFakeLocation } from '../fakes/location';
 import { createFakeNetwork, routeThroughNetwork } from '../fakes/network';
+import { createFakeNotifications } from '../fakes/notifications';
 import { createFakeSpeech } from '../fakes/speech';
 import { createPreviewDatabases } from './databases';
 import { createPreviewFiles } from './files';
@@ -48,6 +49,7 @@ export async function createPreviewServices(apiUrl: string) {
     location: createFakeLocation(),
     map: createPreviewMap(),
     network,
+    notifications: createFakeNotifications(),
     secureStorage: createPreviewSecureStorage(),
     speech: createFakeSpeech(),
     transport: routeThroughNetwork(createHttpTransport(apiUrl), network),

@@ -17,6 +17,7 @@ import { createFakeLifecycle } from '../../dev/fakes/lifecycle';
 import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeMap } from '../../dev/fakes/map';
 import { createFakeNetwork, routeThroughNetwork } from '../../dev/fakes/network';
+import { createFakeNotifications } from '../../dev/fakes/notifications';
 import { createFakeSpeech } from '../../dev/fakes/speech';
 import { createMemorySecureStorage } from '../support/memory-secure-storage';
 import { createMemoryDatabases } from '../support/sqlite-databases';
@@ -42,6 +43,7 @@ export function createTestServices(transport: Transport) {
     location: createFakeLocation(),
     map: createFakeMap(),
     network,
+    notifications: createFakeNotifications(),
     secureStorage: createMemorySecureStorage(),
     speech: createFakeSpeech(),
     transport: routeThroughNetwork(transport, network),

@@ -15,6 +15,7 @@ import type { Lifecycle } from './lifecycle';
 import type { LocationService } from './location';
 import type { MapService } from './map';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { SecureStorage } from './secure-storage';
 import type { Speech } from './speech';
 import type { Transport } from './transport';
@@ -37,6 +38,7 @@ export interface Services {
   location: LocationService;
   map: MapService;
   network: Network;
+  notifications: Notifications;
   secureStorage: SecureStorage;
   speech: Speech;
   transport: Transport;

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../common/numbers';
 import { getExerciseKey } from '../exercises/exercise-reference';
 import { addRep, applySet, removeRep, type RepSource } from '../sessions/rep-tally';
 import type { Load } from '../weights/load';
@@ -56,8 +57,17 @@ function applyStepAction(state: SessionState, action: SessionAction): SessionSta
   switch (action.type) {
     case 'cameraRep': {
       if (!isCountingReps(state)) return state;
+      const { depth, isValid, invalidReason } = action;
+      const cameraRep = {
+        offsetMs: Math.round(state.elapsedMs),
+        durationMs: Math.round(action.durationMs),
+        depth: roundToDecimals(depth, 2),
+        ...(isValid !== undefined && { isValid }),
+        ...(invalidReason !== undefined && { invalidReason }),
+      };
       const measuredProgress = {
         ...progress,
+        cameraReps: [...(progress.cameraReps ?? []), cameraRep],
         measuredRepCount: progress.measuredRepCount + 1,
         depthSum: progress.depthSum + action.depth,
         repDurationSumMs: progress.repDurationSumMs + action.durationMs,

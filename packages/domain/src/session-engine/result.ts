@@ -24,6 +24,7 @@ function createStepResult(step: Step, progress: StepProgress): StepResult {
     weightEntries: progress.weightEntries,
     meanDepth: isMeasured ? roundToDecimals(progress.depthSum / measuredRepCount, 2) : null,
     meanRepDurationMs: isMeasured ? Math.round(progress.repDurationSumMs / measuredRepCount) : null,
+    ...(progress.cameraReps && { cameraReps: progress.cameraReps }),
     ...(unconfirmedSet && { unconfirmedSet }),
   };
 }

@@ -1,6 +1,6 @@
 import type { Sport } from '../common/schemas';
 import type { RepTally } from '../sessions/rep-tally';
-import type { PlannedSet } from '../sessions/session';
+import type { CameraRep, PlannedSet } from '../sessions/session';
 import type { Load } from '../weights/load';
 import type { Step, WorkoutFormat } from '../workouts/workout';
 
@@ -21,7 +21,7 @@ export interface SessionPlan {
 export type SessionAction =
   | { type: 'start' | 'tick' | 'pause' | 'resume' | 'end' }
   | { type: 'skip' | 'previous' | 'extendRest' | 'cancelAutoAdvance' }
-  | { type: 'cameraRep'; depth: number; durationMs: number }
+  | ({ type: 'cameraRep' } & Omit<CameraRep, 'offsetMs'>)
   | { type: 'manualRep' | 'removeRep' }
   | { type: 'setLoad'; load: Load | null }
   | { type: 'confirmSet'; set: PlannedSet }

@@ -5,7 +5,7 @@ import type { PlannedSet, StepResult, WeightEntry } from './session';
 /** The counts of a step. The engine and the summary change them through this module alone. */
 export type RepTally = Pick<
   StepResult,
-  'repCount' | 'cameraRepCount' | 'manualRepCount' | 'weightEntries'
+  'repCount' | 'cameraRepCount' | 'manualRepCount' | 'weightEntries' | 'cameraReps'
 >;
 
 export type RepSource = 'camera' | 'manual';
@@ -23,6 +23,10 @@ function removeWeightedRep(entries: readonly WeightEntry[]): WeightEntry[] {
       index === entries.length - 1 ? { ...entry, repCount: entry.repCount - 1 } : entry,
     )
     .filter((entry) => entry.repCount > 0);
+}
+
+function limitCameraReps({ cameraReps }: RepTally, cameraRepCount: number) {
+  return { cameraRepCount, ...(cameraReps && { cameraReps: cameraReps.slice(0, cameraRepCount) }) };
 }
 
 export function addRep<Tally extends RepTally>(
@@ -51,7 +55,7 @@ export function removeRep<Tally extends RepTally>(tally: Tally, load: Load | nul
   return {
     ...tally,
     repCount: tally.repCount - 1,
-    cameraRepCount: tally.cameraRepCount - (isManual ? 0 : 1),
+    ...limitCameraReps(tally, tally.cameraRepCount - (isManual ? 0 : 1)),
     manualRepCount: tally.manualRepCount - (isManual ? 1 : 0),
     weightEntries: isWeighted ? removeWeightedRep(tally.weightEntries) : tally.weightEntries,
   };
@@ -66,7 +70,7 @@ export function applySet<Tally extends RepTally>(tally: Tally, set: PlannedSet):
   return {
     ...tally,
     repCount,
-    cameraRepCount,
+    ...limitCameraReps(tally, cameraRepCount),
     manualRepCount: repCount - cameraRepCount,
     weightEntries: weightKg === null || repCount === 0 ? [] : [{ weightKg, repCount, scannedCode }],
   };

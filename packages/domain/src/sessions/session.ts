@@ -17,8 +17,11 @@ import {
 
 export const MAX_STEP_RESULT_COUNT = 5000;
 const MAX_WEIGHT_ENTRY_COUNT = 1000;
+export const MAX_CAMERA_REP_COUNT = 10_000;
 const MAX_DURATION_SEC = 30 * 24 * 3600;
 
+export const NOTE_MAX_LENGTH = 500;
+export const RPE_RANGE = { min: 1, max: 10 };
 export const HEART_RATE_BPM_RANGE = { min: 30, max: 230 };
 export const HEART_RATE_ZONE_COUNT = 5;
 
@@ -52,6 +55,21 @@ export const enteredSetSchema = plannedSetSchema.extend({
   repCount: createIntegerSchema(ENTERED_REP_COUNT_RANGE),
 });
 
+const noteSchema = createTextSchema(1, NOTE_MAX_LENGTH);
+
+const cameraRepSchema = z.object({
+  /** The time from the session's `startedAt` to the rep, pauses included. */
+  offsetMs: z.int().min(0),
+  durationMs: countSchema,
+  /** The range of motion; 1 is the exercise's full range. */
+  depth: z.number().min(0).max(1),
+  /** Whether the rep met the exercise's competition standard. Absent means valid. */
+  isValid: z.boolean().optional(),
+  /** A string and not an enum, so that a release can read the reasons of a later one. */
+  invalidReason: createTextSchema(1, 40).optional(),
+});
+export type CameraRep = z.infer<typeof cameraRepSchema>;
+
 export const stepResultSchema = exerciseReferenceSchema.extend({
   targetReps: countSchema.nullable(),
   targetSec: durationSecSchema.nullable(),
@@ -65,6 +83,17 @@ export const stepResultSchema = exerciseReferenceSchema.extend({
   /** Mean range of motion of the camera reps; 1 is the exercise's full range. */
   meanDepth: z.number().min(0).max(1).nullable(),
   meanRepDurationMs: countSchema.nullable(),
+  /** In order. A correction that lowers `cameraRepCount` removes the last ones. */
+  cameraReps: z.array(cameraRepSchema).max(MAX_CAMERA_REP_COUNT).optional(),
+  isWarmUp: z.boolean().optional(),
+  supersetId: createTextSchema(1, 40).optional(),
+  note: noteSchema.optional(),
+  /** The user's rating of perceived exertion. */
+  rpe: z.number().min(RPE_RANGE.min).max(RPE_RANGE.max).optional(),
+  /** The reps that the workout prescribed for an exercise that the camera did not count. */
+  plannedRepCount: countSchema.optional(),
+  /** The workout's weight for the step. `weightEntries` has what was lifted. */
+  plannedWeightKg: weightKgSchema.optional(),
   /** Present until the user confirms it. It counts toward nothing. */
   unconfirmedSet: plannedSetSchema.optional(),
 });
@@ -88,6 +117,7 @@ export const sessionSchema = z.object({
   endedAt: timestampSchema,
   activeSec: durationSecSchema,
   stepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT),
+  note: noteSchema.optional(),
   /** Completed rounds of a Tabata or AMRAP. */
   roundCount: countSchema.nullable(),
   /** The number of steps in one round of a Tabata or AMRAP. */

@@ -25,6 +25,20 @@ export function createSessionQueries({ database }: StoreConnection) {
     listWorkoutSessions: (workoutId: string, maxCount: number) =>
       selectSessions('workout_id = ?', [workoutId], maxCount),
 
+    /** Lists the sessions in which the exercise with `exerciseKey` has a set with reps or time. */
+    listExerciseSessions(exerciseKey: string, maxCount: number): Session[] {
+      const selectLatestIds = (metric: string) =>
+        `SELECT * FROM (SELECT session_id FROM performances WHERE metric = '${metric}' AND subject = ?
+           ORDER BY started_at_ms DESC LIMIT ?)`;
+      return selectDocuments(
+        database,
+        'sessions',
+        `WHERE id IN (${selectLatestIds('setRepCount')} UNION ${selectLatestIds('setDurationSec')})
+         ORDER BY started_at DESC LIMIT ?`,
+        [exerciseKey, maxCount, exerciseKey, maxCount, maxCount],
+      );
+    },
+
     /** Finds the latest session of `workoutId` that started before `startedAt`. */
     findPreviousSession: (workoutId: string | null, startedAt: string): Session | null =>
       selectSessions(

@@ -1,0 +1,36 @@
+import type {
+  LocalNotification,
+  NotificationPermission,
+  Notifications,
+} from '@/services/notifications';
+import { createEmitter } from '@/utilities/emitter';
+
+/** Records what is scheduled and delivers nothing. The user allows the prompt unless told not to. */
+export function createFakeNotifications() {
+  const scheduledById = new Map<string, LocalNotification>();
+  const taps = createEmitter<string>();
+  let permission: NotificationPermission = 'undetermined';
+  let promptResult: NotificationPermission = 'granted';
+
+  const notifications: Notifications = {
+    getPermission: async () => permission,
+    async requestPermission() {
+      if (permission === 'undetermined') permission = promptResult;
+      return permission;
+    },
+    schedule: async (notification) => void scheduledById.set(notification.id, notification),
+    cancel: async (id) => void scheduledById.delete(id),
+    listScheduledIds: async () => [...scheduledById.keys()],
+    subscribeToTaps: taps.subscribe,
+    openExactAlarmSettings: null,
+  };
+
+  return {
+    ...notifications,
+    listScheduled: () => [...scheduledById.values()],
+    setPermission: (value: NotificationPermission) => void (permission = value),
+    setPromptResult: (value: NotificationPermission) => void (promptResult = value),
+    /** Taps a notification whose route is `path`. */
+    tapNotification: taps.emit,
+  };
+}
