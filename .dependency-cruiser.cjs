@@ -32,7 +32,7 @@ const forbiddenImports = [
   },
   {
     name: 'product-imports-no-tooling',
-    from: { path: '^(apps|packages)/', pathNot: TEST_FILE },
+    from: { path: '^(apps|packages)/', pathNot: [TEST_FILE, '^apps/mobile/jest\\.config\\.js$'] },
     to: { path: '^(dev|test|bench)/' },
   },
   {
