@@ -1,7 +1,6 @@
 import { pushWritesEndpoint } from '@fitness/domain/sync';
 
-import { expect, openApp, pressButton, selectOption, test } from '../e2e/fixtures';
-import { buildSession } from '../factories';
+import { configureFakes, expect, openApp, pressButton, selectOption, test } from '../e2e/fixtures';
 import { captureState, scrollScreen } from './capture';
 
 test('profile', async ({ page, createUser }) => {
@@ -70,11 +69,13 @@ test('screens without data', async ({ page, createUser }) => {
 });
 
 test('error boundary', async ({ page, createUser }) => {
-  const user = await createUser();
-  const session = buildSession();
-  // The summary throws, because it has no title for this game mode.
-  await user.saveRecord('sessions', { ...session, gameMode: 'unknown-mode' });
-  await openApp(page, user, `/summary/${session.id}`);
+  await configureFakes(page, (fakes) => {
+    fakes.camera.View = () => {
+      throw new Error('camera view failed to render');
+    };
+  });
+  await openApp(page, await createUser(), '/quick-session');
+  await pressButton(page, 'Squat');
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await captureState(page, 'app--error');
   await pressButton(page, 'Back to Home');
