@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// The pose models are `pose_landmark_full.tflite` and `pose_solution_packed_assets.data`.
+// The pose detector is the file `pose_solution_packed_assets.data`.
 config.resolver.assetExts.push('tflite', 'data');
 
 module.exports = config;

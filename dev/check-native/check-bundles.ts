@@ -8,7 +8,13 @@ const PLATFORMS = ['ios', 'android'] as const;
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist/check-native');
 const MAX_BYTECODE_MB = 7.5;
 const HERMES_MAGIC_NUMBER = Buffer.from('c61fbc03c103191f', 'hex');
-const MODEL_FILE_NAMES = ['pose_landmark_full.tflite', 'pose_solution_packed_assets.data'];
+const MODEL_SPECIFIERS = [
+  '@fitness/pose/models/detector-crop.tflite',
+  '@fitness/pose/models/landmark-crop.tflite',
+  '@mediapipe/pose/pose_landmark_full.tflite',
+  '@mediapipe/pose/pose_landmark_lite.tflite',
+  '@mediapipe/pose/pose_solution_packed_assets.data',
+];
 /** Source paths are relative to the repository's root. */
 const FRAME_PROCESSOR_PATH = '/apps/mobile/src/native/camera/frame-processor.ts';
 const TOOLING_PATH_PATTERN = /^\/(dev|test|bench)\/|^\/(apps|packages)\/.*\.test\.tsx?$/;
@@ -37,10 +43,10 @@ function checkBundle(platform: Platform, { fileMetadata }: ExportMetadata): void
   );
 
   const assetContents = assets.map((asset) => readOutput(asset.path));
-  for (const fileName of MODEL_FILE_NAMES) {
-    const model = readFileSync(resolveFromApp(`@mediapipe/pose/${fileName}`));
+  for (const specifier of MODEL_SPECIFIERS) {
+    const model = readFileSync(resolveFromApp(specifier));
     const isBundled = assetContents.some((content) => content.equals(model));
-    reportCheck(`${platform}: the assets include ${fileName}`, isBundled);
+    reportCheck(`${platform}: the assets include ${specifier}`, isBundled);
   }
 
   const { sources } = JSON.parse(readOutput(`${bundle}.map`).toString()) as { sources: string[] };

@@ -1,13 +1,11 @@
-// Synthetic model outputs and images, for tests and benchmarks that run without the models.
+// Synthetic model outputs, for tests and benchmarks that run without the models.
 
 import type { Point } from '@fitness/pose/overlay';
 import {
   ANCHOR_COUNT,
-  CHANNEL_COUNT,
-  IMAGE_SIDE,
   LANDMARK_INPUT_SIDE,
-  LANDMARK_MODEL_SHAPES,
   MODEL_LANDMARK_COUNT,
+  MODEL_SHAPES,
   VALUES_PER_BOX,
   VALUES_PER_LANDMARK,
 } from '@fitness/pose/pipeline';
@@ -41,16 +39,6 @@ export const UPRIGHT_DETECTION: SampleDetection = {
   scalePoint: { x: 0, y: -89.6 },
 };
 
-/** Each pixel holds its own x and y as red and green, and 1 as blue. */
-export function createCoordinateImage(): Float32Array {
-  const pixels = new Float32Array(IMAGE_SIDE * IMAGE_SIDE * CHANNEL_COUNT);
-  for (let index = 0; index < IMAGE_SIDE * IMAGE_SIDE; index++) {
-    const [x, y] = [index % IMAGE_SIDE, Math.floor(index / IMAGE_SIDE)];
-    pixels.set([(x + 0.5) / IMAGE_SIDE, (y + 0.5) / IMAGE_SIDE, 1], index * CHANNEL_COUNT);
-  }
-  return pixels;
-}
-
 export function createDetectorOutputs(detections: readonly SampleDetection[]): ArrayBuffer[] {
   const boxes = new Float32Array(ANCHOR_COUNT * VALUES_PER_BOX);
   const logits = new Float32Array(ANCHOR_COUNT).fill(LOW_LOGIT);
@@ -65,7 +53,7 @@ export function createDetectorOutputs(detections: readonly SampleDetection[]): A
 /** The pose predicts the same region again, and every world landmark is (0.1, -0.5, 0). */
 export function createLandmarkOutputs(sample: SampleLandmarks = {}): ArrayBuffer[] {
   const { poseScore = 0.9, position = { x: 0.5, y: 0.5 } } = sample;
-  const tensors = LANDMARK_MODEL_SHAPES.outputs.map(
+  const tensors = MODEL_SHAPES.landmarks.outputs.map(
     (shape) => new Float32Array(shape.reduce((product, size) => product * size)),
   );
   const [landmarks, score, , heatmap, worldLandmarks] = tensors;

@@ -3,20 +3,19 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { compileFunction } from 'node:vm';
 
-import type { ModelShapes } from '@fitness/pose/pipeline';
+import type { LandmarkModelVariant, ModelName, ModelShapes } from '@fitness/pose/pipeline';
 import { loadAndCompile, loadLiteRt, Tensor, type TensorDetails } from '@litertjs/core';
 
 const requireModule = createRequire(import.meta.url);
 
+const TYPED_ARRAYS = { float32: Float32Array, int32: Int32Array, uint8: Uint8Array };
+
 interface NodeModel {
   shapes: ModelShapes;
-  run(input: ArrayBuffer): Promise<ArrayBufferLike[]>;
+  run(inputs: ArrayBuffer[]): Promise<ArrayBuffer[]>;
 }
 
-export interface NodeModels {
-  detector: NodeModel;
-  landmarks: NodeModel;
-}
+export type NodeModels = Record<ModelName, NodeModel>;
 
 type ModuleFactory = (options: { printErr: (line: string) => void }) => unknown;
 
@@ -40,8 +39,8 @@ function getShapes(tensors: readonly TensorDetails[]): number[][] {
   return tensors.map((tensor) => [...tensor.shape]);
 }
 
-async function loadModel(fileName: string): Promise<NodeModel> {
-  const content = readFileSync(requireModule.resolve(`@mediapipe/pose/${fileName}`));
+async function loadModel(specifier: string): Promise<NodeModel> {
+  const content = readFileSync(requireModule.resolve(specifier));
   const model = await loadAndCompile(new Uint8Array(content), { accelerator: 'wasm' });
   const shapes = {
     inputs: getShapes(model.getInputDetails()),
@@ -49,11 +48,15 @@ async function loadModel(fileName: string): Promise<NodeModel> {
   };
   return {
     shapes,
-    async run(input) {
-      const inputTensor = new Tensor(new Float32Array(input), shapes.inputs[0]);
-      const outputTensors = await model.run([inputTensor]);
-      const outputs = outputTensors.map((tensor) => tensor.toTypedArray().buffer);
-      for (const tensor of [inputTensor, ...outputTensors]) tensor.delete();
+    async run(inputs) {
+      const inputTensors = model
+        .getInputDetails()
+        .map(
+          ({ dtype, shape }, index) => new Tensor(new TYPED_ARRAYS[dtype](inputs[index]!), shape),
+        );
+      const outputTensors = await model.run(inputTensors);
+      const outputs = outputTensors.map((tensor) => tensor.toTypedArray().buffer as ArrayBuffer);
+      for (const tensor of [...inputTensors, ...outputTensors]) tensor.delete();
       return outputs;
     },
   };
@@ -71,11 +74,16 @@ async function loadRuntime(): Promise<void> {
   }
 }
 
-/** Loads the model files that the app bundles. LiteRT can be loaded once per process. */
-export async function loadNodeModels(): Promise<NodeModels> {
-  await loadRuntime();
+let runtimePromise: Promise<void> | undefined;
+
+/** Loads the model files that the app bundles. */
+export async function loadNodeModels(variant: LandmarkModelVariant = 'full'): Promise<NodeModels> {
+  // LiteRT can be loaded once per process.
+  await (runtimePromise ??= loadRuntime());
   return {
-    detector: await loadModel('pose_solution_packed_assets.data'),
-    landmarks: await loadModel('pose_landmark_full.tflite'),
+    detectorCrop: await loadModel('@fitness/pose/models/detector-crop.tflite'),
+    detector: await loadModel('@mediapipe/pose/pose_solution_packed_assets.data'),
+    landmarkCrop: await loadModel('@fitness/pose/models/landmark-crop.tflite'),
+    landmarks: await loadModel(`@mediapipe/pose/pose_landmark_${variant}.tflite`),
   };
 }

@@ -88,15 +88,21 @@ export async function* readImages({ url, frameSize }: Video): AsyncGenerator<Cam
   const errorOutput = text(ffmpeg.stderr);
   const closed = once(ffmpeg, 'close');
 
-  const pixels = new Float32Array(IMAGE_BYTE_COUNT);
+  const pixels = Buffer.alloc(IMAGE_BYTE_COUNT);
   let byteIndex = 0;
   let frameCount = 0;
   try {
     for await (const chunk of ffmpeg.stdout as AsyncIterable<Buffer>) {
-      for (let chunkIndex = 0; chunkIndex < chunk.length; chunkIndex++) {
-        pixels[byteIndex++] = chunk[chunkIndex]! / 255;
+      for (let chunkIndex = 0; chunkIndex < chunk.length;) {
+        const copiedCount = chunk.copy(pixels, byteIndex, chunkIndex);
+        chunkIndex += copiedCount;
+        byteIndex += copiedCount;
         if (byteIndex < IMAGE_BYTE_COUNT) continue;
-        yield { pixels, frameSize, timestampMs: (frameCount * 1000) / FRAMES_PER_SEC };
+        yield {
+          pixels: pixels.buffer,
+          frameSize,
+          timestampMs: (frameCount * 1000) / FRAMES_PER_SEC,
+        };
         byteIndex = 0;
         frameCount += 1;
       }

@@ -22,7 +22,7 @@ export async function traceVideo(
       onProgress(image.timestampMs / 1000, video.durationSec);
     }
     let step = startTracking(tracker, image);
-    while ('modelName' in step) step = step.resume(await models[step.modelName].run(step.input));
+    while ('modelName' in step) step = step.resume(await models[step.modelName].run(step.inputs));
     frames.push(step);
   }
   return frames;

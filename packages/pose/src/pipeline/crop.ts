@@ -1,35 +1,26 @@
 import type { FrameTransform } from '../overlay/frame-transform';
 import type { Region } from './region';
-import { CHANNEL_COUNT, IMAGE_SIDE } from './tensors';
+import { IMAGE_PIXEL_COUNT, IMAGE_SIDE } from './tensors';
 
 /**
- * Maps the rows or the columns of a crop to offsets in the image. The rotation is a multiple of
- * 90°, so the offset of a pixel is the sum of its row's and its column's entry.
+ * Maps the rows and the columns of a crop to offsets in the image, and is reused for every frame.
+ * The rotation is a multiple of 90°, so a pixel's index is the sum of its row's and its column's
+ * offset. The crop graph samples those pixels, and gives black for an index past the image's end.
  */
-interface IndexTable {
-  offsets: number[];
-  /** Entries from `startIndex` up to `endIndex` are inside the camera frame; the rest is black. */
-  startIndex: number;
-  endIndex: number;
-}
-
-/** A model's input tensor with its index tables, reused for every frame. */
 export interface Crop {
-  side: number;
-  pixels: Float32Array<ArrayBuffer>;
-  rows: IndexTable;
-  columns: IndexTable;
+  rowOffsets: Int32Array<ArrayBuffer>;
+  columnOffsets: Int32Array<ArrayBuffer>;
 }
 
 export interface SourceImage {
-  /** Interleaved RGB from 0 to 1 of the frame, letterboxed in a square of `IMAGE_SIDE`. */
-  pixels: Float32Array;
+  /** Interleaved RGB bytes of the frame, letterboxed in a square of `IMAGE_SIDE`. */
+  pixels: ArrayBuffer;
   /** True if `pixels` is rotated by 180° from upright. Regions and landmarks are always upright. */
   isUpsideDown?: boolean;
 }
 
 interface ImageAxis {
-  /** Coordinate of the region's centre. */
+  /** Coordinate of the region's center. */
   center: number;
   /** Width of each letterbox bar. */
   padding: number;
@@ -39,77 +30,48 @@ interface ImageAxis {
 
 export function createCrop(side: number): Crop {
   'worklet';
-  return {
-    side,
-    pixels: new Float32Array(side * side * CHANNEL_COUNT),
-    rows: { offsets: new Array<number>(side).fill(0), startIndex: 0, endIndex: 0 },
-    columns: { offsets: new Array<number>(side).fill(0), startIndex: 0, endIndex: 0 },
-  };
+  return { rowOffsets: new Int32Array(side), columnOffsets: new Int32Array(side) };
 }
 
 /** `step` is the signed distance along `axis`, in image pixels, between two entries. */
-function fillIndexTable(table: IndexTable, axis: ImageAxis, step: number): void {
+function fillOffsets(offsets: Int32Array, axis: ImageAxis, step: number): void {
   'worklet';
-  const { offsets } = table;
+  const { padding, stride, isReversed } = axis;
   const firstCoordinate = axis.center - (step * (offsets.length - 1)) / 2;
-  table.startIndex = offsets.length;
-  table.endIndex = 0;
   for (let index = 0; index < offsets.length; index++) {
     const coordinate = firstCoordinate + index * step;
-    if (coordinate >= axis.padding && coordinate < IMAGE_SIDE - axis.padding) {
+    if (coordinate >= padding && coordinate < IMAGE_SIDE - padding) {
       const pixelIndex = Math.floor(coordinate);
-      offsets[index] = (axis.isReversed ? IMAGE_SIDE - 1 - pixelIndex : pixelIndex) * axis.stride;
-      if (index < table.startIndex) table.startIndex = index;
-      table.endIndex = index + 1;
+      offsets[index] = (isReversed ? IMAGE_SIDE - 1 - pixelIndex : pixelIndex) * stride;
+    } else {
+      offsets[index] = IMAGE_PIXEL_COUNT;
     }
   }
 }
 
-function copyPixels({ side, pixels, rows, columns }: Crop, image: Float32Array): void {
-  'worklet';
-  const { offsets: columnOffsets, startIndex, endIndex } = columns;
-  pixels.fill(0);
-  for (let row = rows.startIndex; row < rows.endIndex; row++) {
-    const rowOffset = rows.offsets[row]!;
-    let targetOffset = (row * side + startIndex) * CHANNEL_COUNT;
-    for (let column = startIndex; column < endIndex; column++) {
-      const sourceOffset = rowOffset + columnOffsets[column]!;
-      pixels[targetOffset] = image[sourceOffset]!;
-      pixels[targetOffset + 1] = image[sourceOffset + 1]!;
-      pixels[targetOffset + 2] = image[sourceOffset + 2]!;
-      targetOffset += 3;
-    }
-  }
-}
-
-/** Samples `region` of the letterboxed `image` into `crop.pixels` by nearest neighbour. */
-export function cropRegion(
-  crop: Crop,
+/** Returns the crop graph's inputs that sample `region` of `image` by nearest neighbour. */
+export function prepareCropInputs(
+  { rowOffsets, columnOffsets }: Crop,
   image: SourceImage,
   letterbox: FrameTransform,
   region: Region,
-): void {
+): ArrayBuffer[] {
   'worklet';
-  const step = region.side / crop.side;
+  const step = region.side / rowOffsets.length;
   const isReversed = image.isUpsideDown === true;
-  const xAxis = {
-    center: region.center.x,
-    padding: letterbox.offsetX,
-    stride: CHANNEL_COUNT,
-    isReversed,
-  };
+  const xAxis = { center: region.center.x, padding: letterbox.offsetX, stride: 1, isReversed };
   const yAxis = {
     center: region.center.y,
     padding: letterbox.offsetY,
-    stride: IMAGE_SIDE * CHANNEL_COUNT,
+    stride: IMAGE_SIDE,
     isReversed,
   };
   if (region.sin === 0) {
-    fillIndexTable(crop.columns, xAxis, step * region.cos);
-    fillIndexTable(crop.rows, yAxis, step * region.cos);
+    fillOffsets(columnOffsets, xAxis, step * region.cos);
+    fillOffsets(rowOffsets, yAxis, step * region.cos);
   } else {
-    fillIndexTable(crop.columns, yAxis, step * region.sin);
-    fillIndexTable(crop.rows, xAxis, -step * region.sin);
+    fillOffsets(columnOffsets, yAxis, step * region.sin);
+    fillOffsets(rowOffsets, xAxis, -step * region.sin);
   }
-  copyPixels(crop, image.pixels);
+  return [image.pixels, rowOffsets.buffer, columnOffsets.buffer];
 }

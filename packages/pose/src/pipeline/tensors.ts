@@ -1,5 +1,6 @@
 /** Side in pixels of the letterboxed square that each camera frame is resized to. */
 export const IMAGE_SIDE = 512;
+export const IMAGE_PIXEL_COUNT = IMAGE_SIDE * IMAGE_SIDE;
 export const CHANNEL_COUNT = 3;
 
 export const DETECTOR_INPUT_SIDE = 224;
@@ -32,7 +33,7 @@ export interface ModelShapes {
   outputs: number[][];
 }
 
-export const DETECTOR_SHAPES: ModelShapes = {
+const DETECTOR_SHAPES: ModelShapes = {
   inputs: [[1, DETECTOR_INPUT_SIDE, DETECTOR_INPUT_SIDE, CHANNEL_COUNT]],
   outputs: [
     [1, ANCHOR_COUNT, VALUES_PER_BOX],
@@ -40,7 +41,7 @@ export const DETECTOR_SHAPES: ModelShapes = {
   ],
 };
 
-export const LANDMARK_MODEL_SHAPES: ModelShapes = {
+const LANDMARK_MODEL_SHAPES: ModelShapes = {
   inputs: [[1, LANDMARK_INPUT_SIDE, LANDMARK_INPUT_SIDE, CHANNEL_COUNT]],
   outputs: [
     [1, MODEL_LANDMARK_COUNT * VALUES_PER_LANDMARK],
@@ -50,6 +51,30 @@ export const LANDMARK_MODEL_SHAPES: ModelShapes = {
     [1, MODEL_LANDMARK_COUNT * VALUES_PER_WORLD_LANDMARK],
   ],
 };
+
+function createCropShapes(side: number): ModelShapes {
+  return {
+    inputs: [
+      [IMAGE_PIXEL_COUNT, CHANNEL_COUNT],
+      [side, 1],
+      [1, side],
+    ],
+    outputs: [[side, side, CHANNEL_COUNT]],
+  };
+}
+
+/** The output of each crop graph is the input of the model that follows it here. */
+export const MODEL_SHAPES = {
+  detectorCrop: createCropShapes(DETECTOR_INPUT_SIDE),
+  detector: DETECTOR_SHAPES,
+  landmarkCrop: createCropShapes(LANDMARK_INPUT_SIDE),
+  landmarks: LANDMARK_MODEL_SHAPES,
+};
+
+export type ModelName = keyof typeof MODEL_SHAPES;
+
+/** BlazePose's landmark model in two sizes with the same tensors. */
+export type LandmarkModelVariant = 'full' | 'lite';
 
 /** TFLite ignores an input of the wrong size, so a mismatch must be caught when a model loads. */
 export function assertModelShapes(actual: ModelShapes, expected: ModelShapes): void {

@@ -1,6 +1,6 @@
 import type { PoseFrame } from '../landmarks/pose-frame';
 import { createFrameTransform, type FrameTransform, type Size } from '../overlay/frame-transform';
-import { createCrop, type Crop, cropRegion, type SourceImage } from './crop';
+import { createCrop, type Crop, prepareCropInputs, type SourceImage } from './crop';
 import { decodeRegion } from './detection';
 import { decodeLandmarks, decodeNextRegion, decodeWorldLandmarks } from './landmark-decoding';
 import type { Region } from './region';
@@ -8,6 +8,7 @@ import {
   DETECTOR_INPUT_SIDE,
   IMAGE_SIDE,
   LANDMARK_INPUT_SIDE,
+  type ModelName,
   readDetectorOutput,
   readLandmarkOutput,
 } from './tensors';
@@ -33,10 +34,10 @@ export interface PoseTracker {
 
 /** Inference is the caller's, because it is synchronous on the phone and asynchronous in Node. */
 interface InferenceRequest {
-  modelName: 'detector' | 'landmarks';
-  input: ArrayBuffer;
+  modelName: ModelName;
+  inputs: ArrayBuffer[];
   /** Consumes the model's output tensors and returns the next step. */
-  resume: (outputs: readonly ArrayBufferLike[]) => TrackingStep;
+  resume: (outputs: ArrayBuffer[]) => TrackingStep;
 }
 
 type TrackingStep = InferenceRequest | PoseFrame;
@@ -64,39 +65,34 @@ function createLetterbox(image: CameraImage): FrameTransform {
 function requestLandmarks(tracker: PoseTracker, image: CameraImage, region: Region): TrackingStep {
   'worklet';
   const letterbox = createLetterbox(image);
-  cropRegion(tracker.landmarkCrop, image, letterbox, region);
+  const decodePose = (outputs: ArrayBuffer[]): PoseFrame => {
+    const output = readLandmarkOutput(outputs);
+    const isPresent = output.poseScore >= MIN_POSE_SCORE;
+    tracker.region = isPresent ? decodeNextRegion(output, region) : null;
+    if (!isPresent) return createEmptyFrame(image);
+    return {
+      ...createEmptyFrame(image),
+      landmarks: decodeLandmarks(output, region, letterbox),
+      worldLandmarks: decodeWorldLandmarks(output, region),
+    };
+  };
   return {
-    modelName: 'landmarks',
-    input: tracker.landmarkCrop.pixels.buffer,
-    resume(outputs) {
-      const output = readLandmarkOutput(outputs);
-      const isPresent = output.poseScore >= MIN_POSE_SCORE;
-      tracker.region = isPresent ? decodeNextRegion(output, region) : null;
-      if (!isPresent) return createEmptyFrame(image);
-      return {
-        ...createEmptyFrame(image),
-        landmarks: decodeLandmarks(output, region, letterbox),
-        worldLandmarks: decodeWorldLandmarks(output, region),
-      };
-    },
+    modelName: 'landmarkCrop',
+    inputs: prepareCropInputs(tracker.landmarkCrop, image, letterbox, region),
+    resume: (inputs) => ({ modelName: 'landmarks', inputs, resume: decodePose }),
   };
 }
 
 function requestDetection(tracker: PoseTracker, image: CameraImage): TrackingStep {
   'worklet';
-  cropRegion(tracker.detectorCrop, image, createLetterbox(image), IMAGE_REGION);
-  const { pixels } = tracker.detectorCrop;
-  // The detector takes values from -1 to 1.
-  for (let index = 0, count = pixels.length; index < count; index++) {
-    pixels[index] = pixels[index]! * 2 - 1;
-  }
+  const decodeDetection = (outputs: ArrayBuffer[]): TrackingStep => {
+    const region = decodeRegion(readDetectorOutput(outputs));
+    return region === null ? createEmptyFrame(image) : requestLandmarks(tracker, image, region);
+  };
   return {
-    modelName: 'detector',
-    input: pixels.buffer,
-    resume(outputs) {
-      const region = decodeRegion(readDetectorOutput(outputs));
-      return region === null ? createEmptyFrame(image) : requestLandmarks(tracker, image, region);
-    },
+    modelName: 'detectorCrop',
+    inputs: prepareCropInputs(tracker.detectorCrop, image, createLetterbox(image), IMAGE_REGION),
+    resume: (inputs) => ({ modelName: 'detector', inputs, resume: decodeDetection }),
   };
 }
 

@@ -4,15 +4,11 @@ import type { Frame } from 'react-native-vision-camera';
 import { createSynchronizable } from 'react-native-worklets';
 
 import {
-  createCoordinateImage,
   createDetectorOutputs,
   createLandmarkOutputs,
   UPRIGHT_DETECTION,
 } from '../../../../../dev/pose-generator/sample-tensors';
-import {
-  CHANNEL_COUNT,
-  LANDMARK_INPUT_SIDE,
-} from '../../../../../packages/pose/src/pipeline/tensors';
+import { IMAGE_SIDE, LANDMARK_INPUT_SIDE } from '../../../../../packages/pose/src/pipeline/tensors';
 import { createFrameProcessor } from './frame-processor';
 
 /** Calls that the frame thread has scheduled and the JavaScript thread has not yet run. */
@@ -72,8 +68,6 @@ function createHostObject<Fields extends object>(fields: Fields) {
   return { ...fields, isHostObject: true };
 }
 
-const PIXELS = createCoordinateImage();
-
 function setUpProcessor({ minIntervalMs = 0, orientation = 'right' } = {}) {
   mockScheduledCalls.length = 0;
   const detectorOutputs = createDetectorOutputs([UPRIGHT_DETECTION]);
@@ -85,14 +79,17 @@ function setUpProcessor({ minIntervalMs = 0, orientation = 'right' } = {}) {
     return frame;
   };
   const runLandmarkModel = jest.fn((_inputs: ArrayBuffer[]) => landmarkOutputs);
+  const runCropGraph = jest.fn((_inputs: ArrayBuffer[]) => []);
   const options = {
     resources: {
       models: {
+        detectorCrop: createHostObject({ runSync: () => [] }),
+        landmarkCrop: createHostObject({ runSync: runCropGraph }),
         detector: createHostObject({ runSync: () => detectorOutputs }),
         landmarks: createHostObject({ runSync: runLandmarkModel }),
       },
       resizer: createHostObject({
-        resize: () => createDisposable({ getPixelBuffer: () => PIXELS.buffer }),
+        resize: () => createDisposable({ getPixelBuffer: () => new ArrayBuffer(0) }),
       }),
       isOpen: createSynchronizable(true),
     },
@@ -110,6 +107,7 @@ function setUpProcessor({ minIntervalMs = 0, orientation = 'right' } = {}) {
     ...options,
     nonWorkletNames,
     undisposedFrames,
+    runCropGraph,
     runLandmarkModel,
     captureFrame,
     runScheduledCalls,
@@ -148,12 +146,11 @@ it.each([
 ])(
   'crops a frame with orientation %s starting from the top of the scene',
   (orientation, expectedY) => {
-    const { processFrames, runLandmarkModel } = setUpProcessor({ orientation });
+    const { processFrames, runCropGraph } = setUpProcessor({ orientation });
     processFrames(1);
-    const input = new Float32Array(runLandmarkModel.mock.calls[0][0][0]);
-    const upperPixelIndex = (LANDMARK_INPUT_SIDE / 4 + 0.5) * LANDMARK_INPUT_SIDE;
-    // Green holds the y of the resizer's pixel.
-    expect(input[upperPixelIndex * CHANNEL_COUNT + 1]).toBeCloseTo(expectedY, 1);
+    const rowOffsets = new Int32Array(runCropGraph.mock.calls[0][0][1]);
+    const imageRow = rowOffsets[LANDMARK_INPUT_SIDE / 4] / IMAGE_SIDE;
+    expect(imageRow / IMAGE_SIDE).toBeCloseTo(expectedY, 1);
   },
 );
 

@@ -42,14 +42,14 @@ function estimatePose(
   const resizedFrame = resizer.resize(frame);
   try {
     let step = startTracking(tracker, {
-      pixels: new Float32Array(resizedFrame.getPixelBuffer()),
+      pixels: resizedFrame.getPixelBuffer(),
       // Resizer 5.2.1 rotates a sideways frame in the wrong direction: its shaders turn 'right'
       // clockwise, where `Frame.orientation` asks for anticlockwise. Check this on every upgrade.
       isUpsideDown: frame.orientation === 'left' || frame.orientation === 'right',
       frameSize: getUprightSize(frame, frame.orientation),
       timestampMs,
     });
-    while ('modelName' in step) step = step.resume(models[step.modelName].runSync([step.input]));
+    while ('modelName' in step) step = step.resume(models[step.modelName].runSync(step.inputs));
     return step;
   } finally {
     resizedFrame.dispose();

@@ -67,12 +67,18 @@ it('processes frames on the CPU when the GPU delegate fails to load', async () =
   expect([
     jest.mocked(loadPoseModels).mock.calls,
     jest.mocked(useFrameOutput).mock.lastCall?.[0].onFrame,
-  ]).toEqual([[['gpu'], ['cpu']], expect.any(Function)]);
+  ]).toEqual([
+    [
+      ['gpu', 'full'],
+      ['cpu', 'full'],
+    ],
+    expect.any(Function),
+  ]);
 });
 
 it('loads the models without a delegate on iOS', async () => {
   await renderView();
-  expect(jest.mocked(loadPoseModels).mock.calls).toEqual([['cpu']]);
+  expect(jest.mocked(loadPoseModels).mock.calls).toEqual([['cpu', 'full']]);
 });
 
 it('reports an error when the resizer cannot be created', async () => {

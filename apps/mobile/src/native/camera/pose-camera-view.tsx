@@ -1,3 +1,4 @@
+import type { PoseFrame } from '@fitness/pose/landmarks';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import {
@@ -12,6 +13,7 @@ import type { CameraViewProps } from '@/services/camera';
 import { createFrameProcessor } from './frame-processor';
 import type { Accelerator } from './pose-models';
 import { useFrameResources } from './use-frame-resources';
+import { useModelVariant } from './use-model-variant';
 import { useSnapshotScanner } from './use-snapshot-scanner';
 import { useSystemScanner } from './use-system-scanner';
 import { useUprightOrientation } from './use-upright-orientation';
@@ -49,8 +51,22 @@ export function PoseCameraView(props: CameraViewProps) {
     [accelerator, onError],
   );
 
-  const resources = useFrameResources(isActive && isFront, accelerator, handlePipelineError);
   const minIntervalMs = movementId === null ? FRAMING_INTERVAL_MS : 0;
+  const { variant, measureFrame } = useModelVariant(accelerator, minIntervalMs === 0);
+  const handleResult = useCallback(
+    (poseFrame: PoseFrame) => {
+      measureFrame(poseFrame);
+      onPoseFrame(poseFrame);
+    },
+    [measureFrame, onPoseFrame],
+  );
+
+  const resources = useFrameResources(
+    isActive && isFront,
+    accelerator,
+    variant,
+    handlePipelineError,
+  );
   const onFrame = useMemo(() => {
     if (resources === null) return undefined;
     return createFrameProcessor({
@@ -58,10 +74,10 @@ export function PoseCameraView(props: CameraViewProps) {
       minIntervalMs,
       // `Frame.timestamp` is in seconds on iOS and in nanoseconds on Android.
       msPerTimestampUnit: isIos ? 1000 : 1e-6,
-      onResult: onPoseFrame,
+      onResult: handleResult,
       onError: handlePipelineError,
     });
-  }, [resources, minIntervalMs, isIos, onPoseFrame, handlePipelineError]);
+  }, [resources, minIntervalMs, isIos, handleResult, handlePipelineError]);
 
   const frameOutput = useFrameOutput({
     // Android's preview stream is 4:3, and frames must have its field of view to line up with it.

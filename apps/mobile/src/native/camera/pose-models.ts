@@ -1,10 +1,14 @@
+import detectorCropAsset from '@fitness/pose/models/detector-crop.tflite';
+import landmarkCropAsset from '@fitness/pose/models/landmark-crop.tflite';
 import {
   assertModelShapes,
-  DETECTOR_SHAPES,
-  LANDMARK_MODEL_SHAPES,
+  type LandmarkModelVariant,
+  MODEL_SHAPES,
+  type ModelName,
   type ModelShapes,
 } from '@fitness/pose/pipeline';
-import landmarkModelAsset from '@mediapipe/pose/pose_landmark_full.tflite';
+import fullLandmarkAsset from '@mediapipe/pose/pose_landmark_full.tflite';
+import liteLandmarkAsset from '@mediapipe/pose/pose_landmark_lite.tflite';
 import detectorAsset from '@mediapipe/pose/pose_solution_packed_assets.data';
 import { Asset } from 'expo-asset';
 import {
@@ -13,10 +17,7 @@ import {
   type TfliteModel,
 } from 'react-native-fast-tflite';
 
-export interface PoseModels {
-  detector: TfliteModel;
-  landmarks: TfliteModel;
-}
+export type PoseModels = Record<ModelName, TfliteModel>;
 
 /** 'gpu' exists on Android only. */
 export type Accelerator = 'gpu' | 'cpu';
@@ -56,15 +57,20 @@ function loadModel(
   return model;
 }
 
-export async function loadPoseModels(accelerator: Accelerator): Promise<PoseModels> {
-  const [detector, landmarks] = await Promise.all([
+export async function loadPoseModels(
+  accelerator: Accelerator,
+  variant: LandmarkModelVariant,
+): Promise<PoseModels> {
+  const [detectorCrop, detector, landmarkCrop, landmarks] = await Promise.all([
+    loadModel(detectorCropAsset, MODEL_SHAPES.detectorCrop),
     // The detector has sparse weights, which the GPU delegate does not support.
-    loadModel(detectorAsset, DETECTOR_SHAPES),
+    loadModel(detectorAsset, MODEL_SHAPES.detector),
+    loadModel(landmarkCropAsset, MODEL_SHAPES.landmarkCrop),
     loadModel(
-      landmarkModelAsset,
-      LANDMARK_MODEL_SHAPES,
+      variant === 'full' ? fullLandmarkAsset : liteLandmarkAsset,
+      MODEL_SHAPES.landmarks,
       accelerator === 'gpu' ? ['android-gpu'] : [],
     ),
   ]);
-  return { detector, landmarks };
+  return { detectorCrop, detector, landmarkCrop, landmarks };
 }

@@ -1,4 +1,4 @@
-import { IMAGE_SIDE } from '@fitness/pose/pipeline';
+import { IMAGE_SIDE, type LandmarkModelVariant } from '@fitness/pose/pipeline';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createResizer, type ResizerOptions } from 'react-native-vision-camera-resizer';
 import { createSynchronizable } from 'react-native-worklets';
@@ -12,11 +12,14 @@ const RESIZER_OPTIONS: ResizerOptions = {
   scaleMode: 'contain',
   channelOrder: 'rgb',
   pixelLayout: 'interleaved',
-  dataType: 'float32',
+  dataType: 'uint8',
 };
 
-async function openResources(accelerator: Accelerator): Promise<FrameResources> {
-  const models = await loadPoseModels(accelerator);
+async function openResources(
+  accelerator: Accelerator,
+  variant: LandmarkModelVariant,
+): Promise<FrameResources> {
+  const models = await loadPoseModels(accelerator, variant);
   const resizer = await createResizer(RESIZER_OPTIONS);
   return { models, resizer, isOpen: createSynchronizable(true) };
 }
@@ -33,6 +36,7 @@ function closeResources({ resizer, isOpen }: FrameResources): void {
 export function useFrameResources(
   isActive: boolean,
   accelerator: Accelerator,
+  variant: LandmarkModelVariant,
   onError: (message: string) => void,
 ): FrameResources | null {
   const [resources, setResources] = useState<FrameResources | null>(null);
@@ -42,7 +46,7 @@ export function useFrameResources(
     if (!isActive) return;
     let isCancelled = false;
     let openedResources: FrameResources | null = null;
-    openResources(accelerator).then(
+    openResources(accelerator, variant).then(
       (result) => {
         if (isCancelled) return closeResources(result);
         openedResources = result;
@@ -57,7 +61,7 @@ export function useFrameResources(
       if (openedResources !== null) closeResources(openedResources);
       setResources(null);
     };
-  }, [isActive, accelerator]);
+  }, [isActive, accelerator, variant]);
 
   return resources;
 }
