@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { deleteAccountEndpoint, exchangeDeletionsEndpoint } from '@fitness/domain/account';
 import { ApiError } from '@fitness/domain/api';
 import {
   refreshTokensEndpoint,
@@ -21,6 +22,7 @@ export type BackendCore = ReturnType<typeof createBackendCore>;
 export function createBackendCore() {
   const router = createRouter();
   const usersByEmail = new Map<string, User>();
+  const deletedUserIds = new Set<string>();
 
   const createTokens = (userId: string) => ({ accessToken: userId, refreshToken: userId });
 
@@ -34,6 +36,18 @@ export function createBackendCore() {
     return user;
   }
 
+  function deleteUser(userId: string) {
+    for (const user of usersByEmail.values())
+      if (user.id === userId) usersByEmail.delete(user.email);
+    deletedUserIds.add(userId);
+    router.revokedUserIds.add(userId);
+    return { userId, receipt: userId };
+  }
+
+  router.handle(deleteAccountEndpoint, ({ userId }) => deleteUser(userId));
+  router.handle(exchangeDeletionsEndpoint, ({ body }) => ({
+    deletions: body.userIds.filter((id) => deletedUserIds.has(id)).map(deleteUser),
+  }));
   router.handle(requestSignInCodeEndpoint, () => ({}));
   router.handle(revokeRefreshTokenEndpoint, () => ({}));
   router.handle(verifySignInCodeEndpoint, ({ body }) => {
@@ -52,6 +66,7 @@ export function createBackendCore() {
     ...router,
     ...registerSync(router),
     createTokens,
+    deleteUser,
     findOrCreateUser,
     listUsers: () => [...usersByEmail.values()],
   };

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { Profile } from '@fitness/domain/profile';
 
-import { getDatabaseName } from '@/data/account/open-account';
+import { getDatabaseName } from '@/data/auth/local-accounts';
 import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
 import { migrateDatabase } from '@/data/database/migrate-database';
 import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';

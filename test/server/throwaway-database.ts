@@ -32,9 +32,12 @@ async function dropDatabases(namePrefix: string): Promise<void> {
 }
 
 /** Creates a database on the server that DATABASE_URL names: a clone of `templateName`, or empty. */
-export async function createThrowawayDatabase(templateName?: string): Promise<ThrowawayDatabase> {
+export async function createThrowawayDatabase(
+  templateName?: string,
+  namePrefix = templateName ?? 'fitness_test',
+): Promise<ThrowawayDatabase> {
   const serverUrl = getDevelopmentDatabaseUrl();
-  const name = `${templateName ?? 'fitness_test'}_${randomBytes(6).toString('hex')}`;
+  const name = `${namePrefix}_${randomBytes(6).toString('hex')}`;
   const template = pg.escapeIdentifier(templateName ?? 'template1');
   await runMaintenanceQuery(serverUrl, `create database ${name} template ${template}`);
   return { name, url: replaceDatabaseName(serverUrl, name), drop: () => dropDatabases(name) };

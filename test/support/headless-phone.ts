@@ -29,7 +29,7 @@ export async function launchHeadlessApp(
     network,
     transport,
   };
-  const authenticator = createAuthenticator(transport, secureStorage);
+  const authenticator = createAuthenticator({ databases, secureStorage, transport });
   await authenticator.restore();
 
   return {

@@ -1,34 +1,49 @@
-import type { SyncRecord } from '@fitness/domain/sync';
+import type { SyncDocument, SyncRecord } from '@fitness/domain/sync';
 
-import { buildBookmark, buildSession, buildWorkout } from '../../factories';
+import { buildBookmark, buildSession, buildStep, buildWorkout } from '../../factories';
 
 export const SIMULATED_TABLES = ['bookmarks', 'sessions', 'workouts'] as const;
-type SimulatedTable = (typeof SIMULATED_TABLES)[number];
+export type SimulatedTable = (typeof SIMULATED_TABLES)[number];
 
-export const DELETED_LABEL = 'deleted';
+/** Creates the fields of one merge unit, with values that identify the write `writeIndex`. */
+type UnitFactory = (writeIndex: number) => SyncDocument;
 
-/** Each write carries a unique label in a text field, which identifies it wherever it is stored. */
-export function buildLabelledRecord(
-  table: SimulatedTable,
-  id: string,
-  label: string,
-): SyncRecord<SimulatedTable> {
-  if (table === 'sessions') return buildSession({ id, workoutName: label });
-  return table === 'workouts'
-    ? buildWorkout({ id, name: label })
-    : buildBookmark({ id, name: label });
-}
+const createTimestamp = (offsetSec: number) => new Date(1.7e12 + offsetSec * 1000).toISOString();
 
-export function getLabel(document: object | null | undefined): string {
-  if (!document) return DELETED_LABEL;
-  const { name, workoutName } = document as { name?: string; workoutName?: string };
-  return String(name ?? workoutName);
+export const UNIT_FACTORIES: Record<SimulatedTable, UnitFactory[]> = {
+  bookmarks: [
+    (index) => ({ name: `write ${index}` }),
+    (index) => ({ lat: index / 1000, lng: index / 1000 }),
+  ],
+  sessions: [
+    (index) => ({ workoutName: `write ${index}` }),
+    (index) => ({ startedAt: createTimestamp(index), endedAt: createTimestamp(index + 60) }),
+  ],
+  workouts: [
+    (index) => ({ name: `write ${index}` }),
+    (index) => ({
+      format: index % 2 === 0 ? 'amrap' : 'standard',
+      amrapCapSec: index % 2 === 0 ? 600 : null,
+      steps: [buildStep({ customName: `write ${index}` })],
+    }),
+  ],
+};
+
+export function buildRecord(table: SimulatedTable, id: string): SyncRecord<SimulatedTable> {
+  return { bookmarks: buildBookmark, sessions: buildSession, workouts: buildWorkout }[table]({
+    id,
+  });
 }
 
 export interface ExpectedRecord {
   table: SimulatedTable;
   id: string;
-  /** By phone, its latest write. Several entries are concurrent writes, of which any may win. */
-  labelsByPhone: Map<string, string>;
-  deletionCount: number;
+  /** For each merge unit, the latest write of each phone. Of several, which are concurrent, any may win. */
+  unitWrites: Map<string, SyncDocument>[];
+  isDeleted: boolean;
+  /**
+   * Set while the workout must be private: the revision that each other phone had when it was
+   * unshared. A phone that still has that revision cannot know of it.
+   */
+  revisionsAtUnshare: Map<string, number> | null;
 }

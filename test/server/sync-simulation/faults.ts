@@ -8,6 +8,10 @@ const FAULT_NAMES = [
   'token revocations',
   'app kills',
   'server restarts',
+  'server restores',
+  'phone restores',
+  'clock jumps',
+  'concurrent edits of a record',
 ] as const;
 
 type FaultName = (typeof FAULT_NAMES)[number];
@@ -21,9 +25,21 @@ export function createFaultInjector(getRandom: () => number) {
   >;
   let isEnabled = false;
 
+  const getRandomIndex = (count: number) => Math.floor(getRandom() * count);
+
   return {
     counts,
-    getRandomIndex: (count: number) => Math.floor(getRandom() * count),
+    getRandomIndex,
+    pickItem: <Item>(items: readonly Item[]) => items[getRandomIndex(items.length)] as Item,
+    countFault(name: FaultName): void {
+      counts[name] += 1;
+    },
+    async runWithoutFaults(operation: () => Promise<void>): Promise<void> {
+      const wasEnabled = isEnabled;
+      isEnabled = false;
+      await operation();
+      isEnabled = wasEnabled;
+    },
     setEnabled(value: boolean): void {
       isEnabled = value;
     },

@@ -52,7 +52,11 @@ export function createFaultyNetwork(getServerUrl: () => string, faults: FaultInj
 
   return {
     transport,
+    deliverRequest,
     releaseHeldRequest,
+    dropHeldRequests(): void {
+      heldRequests.length = 0;
+    },
     async releaseAllHeldRequests(): Promise<void> {
       while (heldRequests.length > 0) await releaseHeldRequest();
     },

@@ -1,150 +1,85 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createRandomSource } from '../../../dev/pose-generator';
-import { listRecords } from '../../../apps/server/src/features/sync';
-import {
-  buildLabelledRecord,
-  DELETED_LABEL,
-  type ExpectedRecord,
-  getLabel,
-  SIMULATED_TABLES,
-} from './expected-records';
-import { createFaultInjector, type FaultInjector } from './faults';
-import { createFaultyNetwork, type FaultyNetwork } from './faulty-network';
-import { AppKilledError, type SimulatedPhone, startSimulatedPhone } from './simulated-phone';
-import { type SimulatedServer, startSimulatedServer } from './simulated-server';
+import { startEnvironment } from './start-environment';
+import { verifyRecords, type Violations } from './verify-records';
+import { type Simulation, writeRecord } from './write-record';
 
 const ROUND_WRITE_COUNT = 200;
-/** Edits go to the newest records, so that both phones often write the same one. */
-const EDITED_RECORD_COUNT = 8;
 const TOKEN_EXPIRY_MS = 16 * 60_000;
-const MAX_SYNC_ATTEMPT_COUNT = 5;
+const CLOCK_OFFSETS_MS = [-1024 * 7 * 24, -1, 0, 1, 365 * 24].map((hours) => hours * 3_600_000);
 
-interface Simulation {
-  server: SimulatedServer;
-  network: FaultyNetwork;
-  faults: FaultInjector;
-  phones: SimulatedPhone[];
-  records: ExpectedRecord[];
-  writeCount: number;
-  /** Records whose version on the server is none of the expected ones. */
-  lostIds: Set<string>;
-  /** Records that differ between the server and a phone after both have synced. */
-  divergentIds: Set<string>;
-}
+/** Prepares a round's major fault, and returns the function that injects it. */
+type MajorFault = (simulation: Simulation) => Promise<() => Promise<void>>;
 
-function pickItem<Item>({ faults }: Simulation, items: readonly Item[]): Item {
-  return items[faults.getRandomIndex(items.length)] as Item;
-}
+const prepareServerRestart: MajorFault = async ({ server, faults }) => {
+  return async () => {
+    await server.restart();
+    faults.countFault('server restarts');
+  };
+};
 
-/** Creates, edits or deletes a record on one phone. A write that a kill interrupts never happened. */
-function writeRecord(simulation: Simulation): void {
-  const { phones, records } = simulation;
-  const phone = pickItem(simulation, phones);
-  const operation =
-    records.length === 0
-      ? 'create'
-      : pickItem(simulation, ['create', 'create', 'edit', 'edit', 'delete']);
-  const record: ExpectedRecord =
-    operation === 'create'
-      ? {
-          table: pickItem(simulation, SIMULATED_TABLES),
-          id: randomUUID(),
-          labelsByPhone: new Map(),
-          deletionCount: 0,
-        }
-      : pickItem(simulation, records.slice(-EDITED_RECORD_COUNT));
-  const { table, id } = record;
-  const label = operation === 'delete' ? DELETED_LABEL : `write ${simulation.writeCount}`;
+const prepareServerRestore: MajorFault = async ({ server, network, faults }) => {
+  const restoreBackup = await server.createBackup();
+  return async () => {
+    await restoreBackup();
+    // No request is delayed for as long as a restore takes.
+    network.dropHeldRequests();
+    faults.countFault('server restores');
+  };
+};
 
-  const { store } = phone.getAccount();
-  try {
-    if (operation !== 'create' && store.get(table, id) === null) return;
-    if (operation === 'delete') store.remove(table, id);
-    else store.save(table, buildLabelledRecord(table, id, label));
-  } catch (error) {
-    if (error instanceof AppKilledError) return;
-    throw error;
+const preparePhoneRestore: MajorFault = async ({ phones, faults }) => {
+  const restoreBackup = await faults.pickItem(phones).createBackup();
+  return async () => {
+    await restoreBackup();
+    faults.countFault('phone restores');
+  };
+};
+
+/** A round has one of these. Restoring a phone and the server together can lose a write by right. */
+const MAJOR_FAULTS = [prepareServerRestart, prepareServerRestore, preparePhoneRestore];
+
+async function injectMinorFaults({ server, faults, phones }: Simulation): Promise<void> {
+  // A reconnect ends the backoff, which would otherwise last seconds of real time.
+  if (faults.getRandomIndex(3) === 0) {
+    const phone = faults.pickItem(phones);
+    phone.setOnline(false);
+    phone.setOnline(true);
   }
-
-  // A write that the server has acknowledged precedes this one, so it must lose.
-  for (const otherPhone of phones) {
-    if (!otherPhone.isKilled() && otherPhone.getAccount().store.isSynced(table, id)) {
-      record.labelsByPhone.delete(otherPhone.name);
-    }
+  if (faults.shouldInject('token expiries', 0.02)) server.clock.advanceBy(TOKEN_EXPIRY_MS);
+  if (faults.shouldInject('token revocations', 0.01)) {
+    await server.getDatabase().deleteFrom('refreshTokenFamilies').execute();
   }
-  record.labelsByPhone.set(phone.name, label);
-  if (operation === 'create') records.push(record);
-  if (operation === 'delete') record.deletionCount += 1;
-  simulation.writeCount += 1;
+  if (faults.shouldInject('clock jumps', 0.02)) {
+    faults.pickItem(phones).setClockOffset(faults.pickItem(CLOCK_OFFSETS_MS));
+    server.clock.advanceBy(-TOKEN_EXPIRY_MS);
+  }
 }
 
-async function runFaultyRound(simulation: Simulation, targetWriteCount: number): Promise<void> {
-  const { server, network, faults, phones } = simulation;
-  const restartWriteCount =
-    simulation.writeCount + faults.getRandomIndex(targetWriteCount - simulation.writeCount);
+async function writeUntil(simulation: Simulation, targetWriteCount: number): Promise<void> {
+  const { network, faults, phones } = simulation;
   const deliveries: Promise<void>[] = [];
-  faults.setEnabled(true);
-
   while (simulation.writeCount < targetWriteCount) {
     for (const phone of phones) await phone.relaunchIfStopped();
     const previousWriteCount = simulation.writeCount;
     writeRecord(simulation);
-    // A reconnect ends the backoff, which would otherwise last seconds of real time.
-    if (faults.getRandomIndex(3) === 0) pickItem(simulation, phones).reconnect();
+    if (simulation.writeCount === previousWriteCount) continue;
     if (faults.getRandomIndex(6) === 0) deliveries.push(network.releaseHeldRequest());
-    if (faults.shouldInject('token expiries', 0.02)) server.clock.advanceBy(TOKEN_EXPIRY_MS);
-    if (faults.shouldInject('token revocations', 0.003))
-      await server.getDatabase().deleteFrom('refreshTokenFamilies').execute();
-    await sleep(faults.getRandomIndex(6));
-    if (previousWriteCount === restartWriteCount && faults.shouldInject('server restarts', 1))
-      await server.restart();
+    await injectMinorFaults(simulation);
+    await sleep(faults.getRandomIndex(20));
   }
-
-  faults.setEnabled(false);
   await Promise.all(deliveries);
 }
 
-/** A sync can fail without a fault, when the phone's refresh token was revoked earlier. */
-async function syncPhone(phone: SimulatedPhone, attemptCount = 1): Promise<void> {
-  await phone.relaunchIfStopped();
-  try {
-    await phone.getAccount().sync.syncNow();
-  } catch (error) {
-    if (attemptCount === MAX_SYNC_ATTEMPT_COUNT) throw error;
-    await syncPhone(phone, attemptCount + 1);
-  }
-}
-
-/** Syncs every phone without faults, then compares the server, the phones and the expectation. */
-async function verifyRecords(simulation: Simulation): Promise<void> {
-  const { server, phones, records } = simulation;
-  for (const phone of [...phones, ...phones]) await syncPhone(phone);
-
-  for (const table of SIMULATED_TABLES) {
-    const indexLabels = (documents: { id: string }[]) =>
-      new Map(documents.map((document) => [document.id, getLabel(document)]));
-    const userId = pickItem(simulation, phones).getAccount().user.id;
-    const serverLabels = indexLabels(await listRecords(server.getDatabase(), table, userId));
-    const phoneLabels = phones.map((phone) => indexLabels(phone.getAccount().store.list(table)));
-
-    for (const { id, labelsByPhone, deletionCount } of records.filter(
-      (record) => record.table === table,
-    )) {
-      const expectedLabels = deletionCount > 0 ? [DELETED_LABEL] : [...labelsByPhone.values()];
-      if (!expectedLabels.includes(serverLabels.get(id) ?? DELETED_LABEL))
-        simulation.lostIds.add(id);
-    }
-    for (const labels of phoneLabels) {
-      for (const id of [...labels.keys(), ...serverLabels.keys()]) {
-        if (labels.get(id) !== serverLabels.get(id)) simulation.divergentIds.add(id);
-      }
-    }
-  }
+async function runRound(simulation: Simulation, prepareFault: MajorFault, writeCount: number) {
+  const startCount = simulation.writeCount;
+  simulation.faults.setEnabled(true);
+  await writeUntil(simulation, startCount + writeCount / 3);
+  const injectFault = await prepareFault(simulation);
+  await writeUntil(simulation, startCount + (2 * writeCount) / 3);
+  await injectFault();
+  await writeUntil(simulation, startCount + writeCount);
+  simulation.faults.setEnabled(false);
 }
 
 /**
@@ -157,50 +92,39 @@ export async function runSyncSimulation(options: {
   seed: number;
   writeCount: number;
 }) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'sync-simulation-'));
-  const faults = createFaultInjector(createRandomSource(options.seed));
-  const server = await startSimulatedServer(options.databaseUrl);
-  const network = createFaultyNetwork(server.getUrl, faults);
-  const phones: SimulatedPhone[] = [];
-  const simulation: Simulation = {
-    server,
-    network,
-    faults,
-    phones,
-    records: [],
-    writeCount: 0,
+  const environment = await startEnvironment(options.databaseUrl, options.seed);
+  const simulation: Simulation = { ...environment, records: [], writeCount: 0 };
+  const violations: Violations = {
     lostIds: new Set(),
+    exposedIds: new Set(),
     divergentIds: new Set(),
   };
-  const addPhone = async (name: string) =>
-    phones.push(
-      await startSimulatedPhone({ name, directory, transport: network.transport, server, faults }),
-    );
 
   try {
-    await addPhone('first');
-    await addPhone('second');
-    while (simulation.writeCount < options.writeCount) {
-      await runFaultyRound(
+    await simulation.addPhone();
+    await simulation.addPhone();
+    for (let index = 0; simulation.writeCount < options.writeCount; index += 1) {
+      const writeCount = Math.min(ROUND_WRITE_COUNT, options.writeCount - simulation.writeCount);
+      await runRound(
         simulation,
-        Math.min(options.writeCount, simulation.writeCount + ROUND_WRITE_COUNT),
+        MAJOR_FAULTS[index % MAJOR_FAULTS.length] as MajorFault,
+        writeCount,
       );
-      await verifyRecords(simulation);
+      await verifyRecords(simulation, violations);
     }
-    await network.releaseAllHeldRequests();
-    await addPhone('new');
-    await verifyRecords(simulation);
+    await simulation.network.releaseAllHeldRequests();
+    await simulation.addPhone();
+    await verifyRecords(simulation, violations);
 
     return {
       writeCount: simulation.writeCount,
-      ...(await server.countAppliedChanges()),
-      lostCount: simulation.lostIds.size,
-      divergentCount: simulation.divergentIds.size,
-      faultCounts: faults.counts,
+      ...(await simulation.server.countAppliedChanges()),
+      lostCount: violations.lostIds.size,
+      exposedCount: violations.exposedIds.size,
+      divergentCount: violations.divergentIds.size,
+      faultCounts: simulation.faults.counts,
     };
   } finally {
-    for (const phone of phones) await phone.getAccount().close();
-    await server.close();
-    await rm(directory, { recursive: true });
+    await simulation.close();
   }
 }

@@ -1,40 +1,52 @@
+import { copyFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Account } from '@/data/account/open-account';
-import { createHttpTransport } from '@/data/api/http-transport';
+import { getDatabaseName } from '@/data/auth/local-accounts';
 import type { SqlDatabase } from '@/services/databases';
 import type { Transport } from '@/services/transport';
 import { findSignInCode } from '../../../dev/mail-inbox/received-mail';
 import { launchHeadlessApp, type PhoneStorage } from '../../support/headless-phone';
 import { createMemorySecureStorage } from '../../support/memory-secure-storage';
-import { createMemoryDatabases, openSqliteDatabase } from '../../support/sqlite-databases';
+import { openSqliteDatabase } from '../../support/sqlite-databases';
 import type { FaultInjector } from './faults';
+import type { FaultyNetwork } from './faulty-network';
 import type { SimulatedServer } from './simulated-server';
 
-const EMAIL = 'athlete@example.test';
 /** The chance of an app kill before each write statement, request and stored token. */
 const KILL_PROBABILITY = 0.001;
+const MAX_SYNC_ATTEMPT_COUNT = 5;
 
 interface PhoneOptions {
   name: string;
+  email: string;
   directory: string;
-  transport: Transport;
+  network: FaultyNetwork;
   server: SimulatedServer;
   faults: FaultInjector;
 }
 
 export class AppKilledError extends Error {}
 
+export function ignoreKill(error: unknown): void {
+  if (!(error instanceof AppKilledError)) throw error;
+}
+
+function getFilePath({ directory, name }: PhoneOptions, databaseName: string): string {
+  return path.join(directory, `${name}-${databaseName}`);
+}
+
 /** One run of the app. Once it is killed, nothing that it does reaches storage or the network. */
 function createAppProcess(options: PhoneOptions, secureStorage: PhoneStorage['secureStorage']) {
+  const { network, faults } = options;
   let isKilled = false;
-  let isKillable = false;
+  let isLaunched = false;
 
   function guardCall<Arguments extends unknown[], Result>(
     operation: (...values: Arguments) => Result,
   ) {
     return (...values: Arguments): Result => {
-      isKilled ||= isKillable && options.faults.shouldInject('app kills', KILL_PROBABILITY);
+      isKilled ||= isLaunched && faults.shouldInject('app kills', KILL_PROBABILITY);
       if (isKilled) throw new AppKilledError();
       return operation(...values);
     };
@@ -42,7 +54,7 @@ function createAppProcess(options: PhoneOptions, secureStorage: PhoneStorage['se
 
   /** Closing the connection rolls back an open transaction, as the next launch after a kill does. */
   async function openDatabase(name: string): Promise<SqlDatabase> {
-    const database = openSqliteDatabase(path.join(options.directory, `${options.name}-${name}`));
+    const database = openSqliteDatabase(getFilePath(options, name));
     database.execute('PRAGMA synchronous = OFF');
     return {
       ...database,
@@ -55,65 +67,100 @@ function createAppProcess(options: PhoneOptions, secureStorage: PhoneStorage['se
     };
   }
 
+  /** Signing in is free of faults, because the user would repeat it until it works. */
+  const sendRequest: Transport['send'] = (request) =>
+    isLaunched ? network.transport.send(request) : network.deliverRequest(request);
+
   return {
-    transport: { ...options.transport, send: guardCall(options.transport.send) },
+    transport: { ...network.transport, send: guardCall(sendRequest) },
     storage: {
-      databases: { open: openDatabase, delete: async () => undefined },
+      databases: { open: openDatabase, delete: (name: string) => rm(getFilePath(options, name)) },
       secureStorage: { ...secureStorage, setItem: guardCall(secureStorage.setItem) },
     },
     isKilled: () => isKilled,
-    allowKill(): void {
-      isKillable = true;
+    finishLaunch(): void {
+      isLaunched = true;
     },
   };
 }
 
 export type SimulatedPhone = Awaited<ReturnType<typeof startSimulatedPhone>>;
 
-/** Runs the app's real data layer on a SQLite file, signed in as the simulation's user. */
+/** Runs the app's real data layer on SQLite files, signed in as `options.email`. */
 export async function startSimulatedPhone(options: PhoneOptions) {
-  const { server } = options;
+  const { server, email, faults } = options;
   const secureStorage = createMemorySecureStorage();
+  let clockOffsetMs = 0;
 
-  async function signIn(): Promise<void> {
-    const storage = { databases: createMemoryDatabases(), secureStorage };
-    const { authenticator } = await launchHeadlessApp(
-      createHttpTransport(server.getUrl()),
-      storage,
-    );
-    await authenticator.requestCode(EMAIL);
-    await authenticator.verifyCode(EMAIL, findSignInCode(server.sentMails, EMAIL) ?? '');
-  }
-
-  async function launchApp() {
+  async function launchApp(isSignInNeeded: boolean) {
     const appProcess = createAppProcess(options, secureStorage);
     const app = await launchHeadlessApp(appProcess.transport, appProcess.storage);
+    if (isSignInNeeded) {
+      await app.authenticator.signOut();
+      await app.authenticator.requestCode(email);
+      await app.authenticator.verifyCode(email, findSignInCode(server.sentMails, email) ?? '');
+    }
     const account = await app.openAccount();
-    appProcess.allowKill();
+    appProcess.finishLaunch();
     return { ...app, ...appProcess, account };
   }
 
-  await signIn();
-  let app = await launchApp();
+  let app = await launchApp(true);
+  let isClosed = false;
+
+  async function closeApp(): Promise<void> {
+    if (!isClosed) await app.account.close().catch(ignoreKill);
+    isClosed = true;
+  }
+
+  /** Does what the user does after a kill or at the Sign-in screen. */
+  async function relaunchIfStopped(): Promise<void> {
+    const state = app.authenticator.getState();
+    const isSignInNeeded = state.status !== 'signedIn' || state.isExpired;
+    if (!isClosed && !app.isKilled() && !isSignInNeeded) return;
+    await closeApp();
+    app = await launchApp(isSignInNeeded);
+    isClosed = false;
+  }
+
+  /** A sync can fail without a fault, when the server no longer accepts the refresh token. */
+  async function syncPhone(attemptCount = 1): Promise<void> {
+    await relaunchIfStopped();
+    try {
+      await app.account.sync.syncNow();
+    } catch (error) {
+      if (attemptCount === MAX_SYNC_ATTEMPT_COUNT) throw error;
+      await syncPhone(attemptCount + 1);
+    }
+  }
 
   return {
     name: options.name,
     getAccount: (): Account => app.account,
+    getAuthenticator: () => app.authenticator,
+    getDatabasePath: () => getFilePath(options, getDatabaseName(app.account.user.id)),
     isKilled: () => app.isKilled(),
+    setOnline: (isOnline: boolean) => app.network.setOnline(isOnline),
+    relaunchIfStopped,
+    closeApp,
+    sync: () => syncPhone(),
 
-    /** Does what the user does after a kill or at the Sign-in screen. */
-    async relaunchIfStopped(): Promise<void> {
-      const state = app.authenticator.getState();
-      const isExpired = state.status === 'signedIn' && state.isExpired;
-      if (!app.isKilled() && !isExpired) return;
-      await app.account.close();
-      if (isExpired) await signIn();
-      app = await launchApp();
+    getTimestamp: () => new Date(server.clock.now().getTime() + clockOffsetMs).toISOString(),
+    setClockOffset(offsetMs: number): void {
+      clockOffsetMs = offsetMs;
     },
 
-    reconnect(): void {
-      app.network.setOnline(false);
-      app.network.setOnline(true);
+    /** Copies the account's database, and returns a function that puts the copy back. */
+    async createBackup(): Promise<() => Promise<void>> {
+      const filePath = getFilePath(options, getDatabaseName(app.account.user.id));
+      await closeApp();
+      await copyFile(filePath, `${filePath}.backup`);
+      return async () => {
+        // What has not reached the server is lost with the phone, and is no fault of sync.
+        await faults.runWithoutFaults(syncPhone);
+        await closeApp();
+        await copyFile(`${filePath}.backup`, filePath);
+      };
     },
   };
 }

@@ -1,20 +1,23 @@
 import { sql } from 'kysely';
 
 import type { Mail } from '../../../apps/server/src/mailer';
+import { getDatabaseName } from '../../../dev/server/databases';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { UNLIMITED_ENVIRONMENT } from '../../../dev/server/environment';
 import { startTcpProxy } from '../tcp-proxy';
 import { createTestClock } from '../test-clock';
+import { createThrowawayDatabase } from '../throwaway-database';
 import { SIMULATED_TABLES } from './expected-records';
 
 export type SimulatedServer = Awaited<ReturnType<typeof startSimulatedServer>>;
 
-/** Records each committed change, so that a write that is applied twice shows. */
+/** Records each committed write, so that one that is applied twice shows. A replay is no write. */
 const CHANGE_LOG_STATEMENTS = sql`
   create table applied_changes (record_id uuid, sequence_numbers jsonb);
   create function log_applied_change() returns trigger language plpgsql as $$
   begin
-    if new.revision is distinct from old.revision then
+    if new.revision is distinct from old.revision
+      and jsonb_path_query_array(new.field_versions, '$.*.revision') @> to_jsonb(new.revision) then
       insert into applied_changes values (new.id, new.sequence_numbers);
     end if;
     return null;
@@ -30,32 +33,72 @@ const CHANGE_LOG_STATEMENTS = sql`
   )}
 `;
 
-/** Starts the real server on `databaseUrl`, with a clock and a crash under the caller's control. */
+/**
+ * Starts the real server on `databaseUrl`, with a clock, crashes and restores under the caller's
+ * control. Dropping that database also drops its backups.
+ */
 export async function startSimulatedServer(databaseUrl: string) {
   const clock = createTestClock();
   const sentMails: Mail[] = [];
-  const databaseProxy = await startTcpProxy(databaseUrl);
-  const startServer = () =>
-    startDevServer(
-      { ...UNLIMITED_ENVIRONMENT, DATABASE_URL: databaseProxy.url, LOG_LEVEL: 'silent' },
-      { clock, mailer: { sendMail: async (mail) => void sentMails.push(mail) } },
+  const logLines: string[] = [];
+
+  async function startProcess(url: string) {
+    const databaseProxy = await startTcpProxy(url);
+    const server = await startDevServer(
+      {
+        ...UNLIMITED_ENVIRONMENT,
+        MAX_PUBLICATIONS_PER_USER_PER_DAY: '1000000',
+        MAX_SHARED_WORKOUTS_PER_USER: '1000000',
+        DATABASE_URL: databaseProxy.url,
+        LOG_LEVEL: 'info',
+      },
+      {
+        clock,
+        mailer: { sendMail: async (mail) => void sentMails.push(mail) },
+        logDestination: { write: (line) => void logLines.push(line) },
+      },
     );
-  let server = await startServer();
-  await CHANGE_LOG_STATEMENTS.execute(server.context.database);
+    return { server, databaseProxy, url };
+  }
+
+  /** Cuts every HTTP and database connection, as a crash does. */
+  async function killProcess(): Promise<void> {
+    const { server, databaseProxy } = current;
+    server.app.server.closeAllConnections();
+    await databaseProxy.stop();
+    await databaseProxy.resume();
+    await server.close();
+    await databaseProxy.stop();
+  }
+
+  let current = await startProcess(databaseUrl);
+  const getDatabase = () => current.server.context.database;
+  await CHANGE_LOG_STATEMENTS.execute(getDatabase());
 
   return {
     clock,
     sentMails,
-    getUrl: () => server.url,
-    getDatabase: () => server.context.database,
+    logLines,
+    getUrl: () => current.server.url,
+    getDatabase,
 
-    /** Cuts every HTTP and database connection, as a crash does, and starts a new server. */
     async restart(): Promise<void> {
-      server.app.server.closeAllConnections();
-      await databaseProxy.stop();
-      await databaseProxy.resume();
-      await server.close();
-      server = await startServer();
+      await killProcess();
+      current = await startProcess(current.url);
+    },
+
+    /** Copies the database, and returns a function that restarts the server on that copy. */
+    async createBackup(): Promise<() => Promise<void>> {
+      await killProcess();
+      const backup = await createThrowawayDatabase(
+        getDatabaseName(current.url),
+        getDatabaseName(databaseUrl),
+      );
+      current = await startProcess(current.url);
+      return async () => {
+        await killProcess();
+        current = await startProcess(backup.url);
+      };
     },
 
     /** A change that leaves the record's sequence numbers as they were has applied a write again. */
@@ -64,13 +107,10 @@ export async function startSimulatedServer(databaseUrl: string) {
         select count(*) as applied_count,
           count(*) - count(distinct (record_id, sequence_numbers)) as duplicate_count
         from applied_changes
-      `.execute(server.context.database);
+      `.execute(getDatabase());
       return rows[0] ?? { appliedCount: 0, duplicateCount: 0 };
     },
 
-    async close(): Promise<void> {
-      await server.close();
-      await databaseProxy.stop();
-    },
+    close: killProcess,
   };
 }

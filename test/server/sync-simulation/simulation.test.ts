@@ -11,7 +11,9 @@ test('600 writes on two phones under faults are neither lost nor duplicated', as
   expect(result).toMatchObject({
     writeCount: 600,
     lostCount: 0,
+    exposedCount: 0,
     duplicateCount: 0,
     divergentCount: 0,
   });
+  expect(Object.entries(result.faultCounts).filter(([, count]) => count === 0)).toEqual([]);
 });

@@ -4,10 +4,11 @@ import { useEffect } from 'react';
 
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { getSaveErrorMessage } from '@/ui/error-message';
 import { Screen } from '@/ui/screen';
 import { colors } from '@/ui/tokens';
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => void SplashScreen.hideAsync(), []);
 
   async function returnToHome(): Promise<void> {
@@ -22,7 +23,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
         icon={LifeBuoy}
         color={colors.warning}
         title="Something went wrong"
-        message="Your workouts and sessions are safe on this phone."
+        message={getSaveErrorMessage(error, 'Your workouts and sessions are safe on this phone.')}
       >
         <Button label="Back to Home" variant="accent" onPress={() => void returnToHome()} />
       </EmptyState>

@@ -5,16 +5,16 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AuthContext, useAuthState } from '@/data/auth/auth-context';
-import { createAuthenticator } from '@/data/auth/authenticator';
 import { useServices } from '@/services/services-context';
 import { DoubleTapGuard } from '@/ui/double-tap-guard';
 import { setUses24HourClock } from '@/ui/format';
 import { ToastProvider } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
+import { useStartedAuthenticator } from './use-started-authenticator';
 
 const FONT_ASSETS = {
   BarlowCondensed_700Bold,
@@ -67,9 +67,7 @@ function usePhoneTimeFormat(): void {
 
 export function RootLayout() {
   usePhoneTimeFormat();
-  const { transport, secureStorage } = useServices();
-  const [authenticator] = useState(() => createAuthenticator(transport, secureStorage));
-  useEffect(() => void authenticator.restore(), [authenticator]);
+  const authenticator = useStartedAuthenticator();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>

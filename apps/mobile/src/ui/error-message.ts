@@ -3,8 +3,10 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { ApiError, type CommonErrorCode, type PublicationErrorCode } from '@fitness/domain/api';
 
 import { NetworkError } from '@/data/api/network-error';
+import { isStorageFullError } from '@/data/database/is-storage-full-error';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
+const STORAGE_FULL_MESSAGE = 'Your phone’s storage is full. Free some space, then try again.';
 
 const COMMON_MESSAGES: Record<CommonErrorCode, string> = {
   invalid_request: 'Some of the details were not accepted. Check them and try again.',
@@ -26,6 +28,11 @@ export const PUBLICATION_MESSAGES: Record<PublicationErrorCode, string> = {
     'You have reached the limit of shared workouts. Stop sharing one, then try again.',
 };
 
+/** Returns the text for a failed local write: that the storage is full, or else `message`. */
+export function getSaveErrorMessage(error: unknown, message: string): string {
+  return isStorageFullError(error) ? STORAGE_FULL_MESSAGE : message;
+}
+
 /** Returns the text that users see for `error`. `messagesByCode` adds or replaces error codes. */
 export function getErrorMessage(
   error: unknown,
@@ -33,6 +40,7 @@ export function getErrorMessage(
 ): string {
   if (error instanceof NetworkError)
     return 'The server could not be reached. Check your connection.';
+  if (isStorageFullError(error)) return STORAGE_FULL_MESSAGE;
   if (!(error instanceof ApiError)) return FALLBACK_MESSAGE;
   if (error.errorCode === 'rate_limited' && error.retryAfterSec !== undefined) {
     const delay = formatDistanceStrict(error.retryAfterSec * 1000, 0, { roundingMethod: 'ceil' });

@@ -1,3 +1,4 @@
+import type { AccountTables } from '../features/account/tables';
 import type { AnalysisTables } from '../features/analysis/tables';
 import type { AuthTables } from '../features/auth/tables';
 import type { CompetitionsTables } from '../features/competitions/tables';
@@ -12,7 +13,8 @@ import type { WorkoutsTables } from '../features/workouts/tables';
 import type { RateLimitTables } from '../security/rate-limit-tables';
 
 /** Every table. A feature that adds columns to a synced table declares only those columns. */
-export type Tables = AnalysisTables &
+export type Tables = AccountTables &
+  AnalysisTables &
   AuthTables &
   CompetitionsTables &
   EventsTables &

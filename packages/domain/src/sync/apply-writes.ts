@@ -90,6 +90,13 @@ function putRecord(
   return record;
 }
 
+/** Returns whether a write that names its changed fields sets all fields nevertheless. */
+function isFirstCreation(stored: StoredRecord, changedFields: string[], deviceId: string): boolean {
+  const isRepeated =
+    deviceId in stored.sequenceNumbers || stored.fieldVersions.id.deviceId === deviceId;
+  return changedFields.includes('id') && !isRepeated;
+}
+
 /** Returns the record as it would be if `write` won every conflict. */
 function createIncomingRecord(
   stored: StoredRecord | undefined,
@@ -107,8 +114,9 @@ function createIncomingRecord(
   }
   if (!document || !stored?.document) return { document, fieldVersions: { id: version } };
 
+  const isPartial = changedFields && !isFirstCreation(stored, changedFields, version.deviceId);
   const fields = (
-    changedFields ? expandToMergeUnits(definition, changedFields) : Object.keys(document)
+    isPartial ? expandToMergeUnits(definition, changedFields) : Object.keys(document)
   ).filter(isKnownField);
   return {
     document: copyFields(stored.document, document, fields),

@@ -26,7 +26,10 @@ const writeSchema = z.object({
   document: documentSchema,
   /** Increases with each write of a device. The server ignores a delayed or repeated write by it. */
   sequenceNumber: z.int().min(1),
-  /** The write sets the merge units of these fields. Without it, it sets each field of `document`. */
+  /**
+   * The write sets the merge units of these fields. Without it, it sets each field of `document`.
+   * `id` marks a creation, which does that too, unless the device has made it before.
+   */
   changedFields: z.array(createTextSchema(1, 100)).max(100).optional(),
   /** The latest revision of the record that the device had received when the user made the edit. */
   baseRevision: revisionSchema.optional(),

@@ -1,6 +1,10 @@
-import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
+import {
+  deleteAccountEndpoint,
+  exchangeDeletionsEndpoint,
+  exportAccountEndpoint,
+} from '@fitness/domain/account';
 
-import { defineAccessCase, expectForSignedInRoles } from '../access-case';
+import { defineAccessCase, expectForAllRoles, expectForSignedInRoles } from '../access-case';
 
 export const accountAccessCases = [
   defineAccessCase({
@@ -12,5 +16,14 @@ export const accountAccessCases = [
     endpoint: deleteAccountEndpoint,
     expected: expectForSignedInRoles(200),
     arrange: async () => ({ input: {} }),
+  }),
+  defineAccessCase({
+    endpoint: exchangeDeletionsEndpoint,
+    description: 'for an account that exists',
+    expected: expectForAllRoles('hidden'),
+    arrange: async ({ owner }) => ({
+      input: { body: { userIds: [owner.id], receipts: [owner.id] } },
+      marker: owner.id,
+    }),
   }),
 ];

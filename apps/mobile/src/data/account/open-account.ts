@@ -3,9 +3,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { User } from '@fitness/domain/auth';
 
 import { type ApiClient, createApiClient, type TokenStore } from '@/data/api/api-client';
+import { createLocalAccounts } from '@/data/auth/local-accounts';
 import { migrateDatabase } from '@/data/database/migrate-database';
 import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
 import { createLocalStore, type LocalStore } from '@/data/store/local-store';
+import { adoptStore } from '@/data/sync/checkpoint';
 import { createSyncEngine, type SyncEngine } from '@/data/sync/sync-engine';
 import type { Services } from '@/services/services';
 import { openQueryClient } from './query-client';
@@ -17,13 +19,8 @@ export interface Account {
   api: ApiClient;
   sync: SyncEngine;
   queryClient: QueryClient;
-  /** Makes `close` delete the local database. */
-  markDeleted(): void;
+  /** Also erases the local database if the account is deleted. */
   close(): Promise<void>;
-}
-
-export function getDatabaseName(userId: string): string {
-  return `account-${userId}`;
 }
 
 export async function openAccount(
@@ -32,10 +29,12 @@ export async function openAccount(
   tokenStore: TokenStore,
 ): Promise<Account> {
   const { databases, device, lifecycle, network, transport } = services;
-  const database = await databases.open(getDatabaseName(user.id));
+  const localAccounts = createLocalAccounts(databases);
+  const database = await databases.open(await localAccounts.resolveDatabaseName(user));
   migrateDatabase(database, ACCOUNT_MIGRATIONS);
   const deviceId = device.generateId();
   const store = createLocalStore(database, { deviceId });
+  adoptStore(store, user.id);
   store.serverRecords.restoreSupportedRecords();
   const { queryClient, closeQueryClient } = await openQueryClient(store);
 
@@ -53,22 +52,18 @@ export async function openAccount(
     lifecycle.subscribe(refreshIfAvailable),
   ];
 
-  let isDeleted = false;
   return {
     user,
     store,
     api,
     sync,
     queryClient,
-    markDeleted() {
-      isDeleted = true;
-    },
     async close() {
       for (const unsubscribe of unsubscribers) unsubscribe();
       closeQueryClient();
       await sync.stop();
       database.close();
-      if (isDeleted) await databases.delete(getDatabaseName(user.id));
+      await localAccounts.eraseIfDeleted(user.id);
     },
   };
 }

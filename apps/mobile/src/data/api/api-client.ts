@@ -14,8 +14,8 @@ import { downloadEndpoint } from './download-endpoint';
 export interface TokenStore {
   getTokens(): TokenPair;
   saveTokens(tokens: TokenPair): Promise<void>;
-  /** Called when the server refuses the refresh token. */
-  markExpired(): void;
+  /** Called when the server rejects the refresh token. */
+  markExpired(): Promise<void>;
 }
 
 export interface ApiClient {
@@ -46,7 +46,7 @@ export function createApiClient(transport: Transport, tokenStore: TokenStore): A
       const body = { refreshToken: tokenStore.getTokens().refreshToken };
       await tokenStore.saveTokens(await callEndpoint(transport, refreshTokensEndpoint, { body }));
     } catch (error) {
-      if (isUnauthorized(error)) tokenStore.markExpired();
+      if (isUnauthorized(error)) await tokenStore.markExpired();
       throw error;
     }
   }

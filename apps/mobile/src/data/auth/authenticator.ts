@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { AccountDeletion } from '@fitness/domain/account';
 import {
   requestSignInCodeEndpoint,
   revokeRefreshTokenEndpoint,
@@ -12,9 +13,11 @@ import {
 import type { TokenStore } from '@/data/api/api-client';
 import { callEndpoint } from '@/data/api/call-endpoint';
 import type { SecureStorage } from '@/services/secure-storage';
-import type { Transport } from '@/services/transport';
+import type { Services } from '@/services/services';
 import { createObservable } from '@/utilities/emitter';
 import { CODE_REQUEST_KEY, type CodeRequest, readCodeRequest } from './code-request';
+import { exchangeDeletions } from './exchange-deletions';
+import { createLocalAccounts } from './local-accounts';
 
 export const CREDENTIALS_KEY = 'credentials';
 
@@ -23,8 +26,20 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 
 export type AuthState =
   | { status: 'loading' }
-  | { status: 'signedOut'; expiredEmail: string | null; codeRequest: CodeRequest | null }
-  | { status: 'signedIn'; user: User; tokenStore: TokenStore; isExpired: boolean };
+  | {
+      status: 'signedOut';
+      expiredEmail: string | null;
+      /** Whether this launch has erased the data of a deleted account. */
+      isAccountDeleted: boolean;
+      codeRequest: CodeRequest | null;
+    }
+  | {
+      status: 'signedIn';
+      user: User;
+      tokenStore: TokenStore;
+      isExpired: boolean;
+      isAccountDeleted: boolean;
+    };
 
 export async function readCredentials(secureStorage: SecureStorage): Promise<Credentials | null> {
   const storedText = await secureStorage.getItem(CREDENTIALS_KEY);
@@ -33,7 +48,12 @@ export async function readCredentials(secureStorage: SecureStorage): Promise<Cre
 
 export type Authenticator = ReturnType<typeof createAuthenticator>;
 
-export function createAuthenticator(transport: Transport, secureStorage: SecureStorage) {
+export function createAuthenticator({
+  databases,
+  secureStorage,
+  transport,
+}: Pick<Services, 'databases' | 'secureStorage' | 'transport'>) {
+  const localAccounts = createLocalAccounts(databases);
   const state = createObservable<AuthState>({ status: 'loading' });
 
   const saveCredentials = (credentials: Credentials) =>
@@ -54,11 +74,13 @@ export function createAuthenticator(transport: Transport, secureStorage: SecureS
         if (isCurrent()) await saveCredentials({ user, tokens: newTokens });
         tokens = newTokens;
       },
-      markExpired() {
-        if (isCurrent()) state.set({ status: 'signedIn', user, tokenStore, isExpired: true });
+      async markExpired() {
+        const isAccountDeleted = await exchangeDeletions(transport, localAccounts, [user.id]);
+        if (isCurrent())
+          state.set({ status: 'signedIn', user, tokenStore, isExpired: true, isAccountDeleted });
       },
     };
-    state.set({ status: 'signedIn', user, tokenStore, isExpired: false });
+    state.set({ status: 'signedIn', user, tokenStore, isExpired: false, isAccountDeleted: false });
   }
 
   function setCodeRequest(codeRequest: CodeRequest | null): void {
@@ -66,9 +88,40 @@ export function createAuthenticator(transport: Transport, secureStorage: SecureS
     if (currentState.status === 'signedOut') state.set({ ...currentState, codeRequest });
   }
 
+  /** Erases the deleted accounts that have data on this phone, except the one that is signed in. */
+  async function eraseDeletedAccounts(): Promise<void> {
+    const isSignedIn = (userId: string) => {
+      const currentState = state.get();
+      return currentState.status === 'signedIn' && currentState.user.id === userId;
+    };
+    const userIds = (await localAccounts.listUserIds()).filter((userId) => !isSignedIn(userId));
+    await exchangeDeletions(transport, localAccounts, userIds);
+    for (const userId of userIds) {
+      const isErased = !isSignedIn(userId) && (await localAccounts.eraseIfDeleted(userId));
+      const currentState = state.get();
+      if (isErased && currentState.status === 'signedOut') {
+        state.set({ ...currentState, expiredEmail: null, isAccountDeleted: true });
+      }
+    }
+  }
+
   return {
     getState: state.get,
     subscribe: state.subscribe,
+    eraseDeletedAccounts,
+
+    isAccountDeleted(): boolean {
+      const currentState = state.get();
+      return currentState.status !== 'loading' && currentState.isAccountDeleted;
+    },
+
+    /** Records the deletion of the signed-in account. Closing the account then erases its data. */
+    async recordDeletion(deletion: AccountDeletion): Promise<void> {
+      await localAccounts.saveDeletion(deletion);
+      const currentState = state.get();
+      if (currentState.status === 'signedIn')
+        state.set({ ...currentState, isAccountDeleted: true });
+    },
 
     /** Reads the stored credentials. It needs no connection. */
     async restore(): Promise<void> {
@@ -80,7 +133,7 @@ export function createAuthenticator(transport: Transport, secureStorage: SecureS
       } catch (error) {
         console.warn('stored credentials are unreadable', error);
       }
-      state.set({ status: 'signedOut', expiredEmail: null, codeRequest });
+      state.set({ status: 'signedOut', expiredEmail: null, isAccountDeleted: false, codeRequest });
     },
 
     async requestCode(email: string): Promise<void> {
@@ -96,6 +149,8 @@ export function createAuthenticator(transport: Transport, secureStorage: SecureS
     },
 
     async verifyCode(email: string, code: string): Promise<void> {
+      // The new account of an address must not inherit the data of its deleted one.
+      await eraseDeletedAccounts();
       const body = { email, code };
       const credentials = await callEndpoint(transport, verifySignInCodeEndpoint, { body });
       await saveCredentials(credentials);
@@ -103,14 +158,15 @@ export function createAuthenticator(transport: Transport, secureStorage: SecureS
       enterSignedInState(credentials);
     },
 
-    /** Removes the credentials and keeps the account's local database. */
+    /** Removes the credentials and keeps the local database, unless the account is deleted. */
     async signOut(): Promise<void> {
       const currentState = state.get();
       if (currentState.status !== 'signedIn') return;
-      const { user, tokenStore, isExpired } = currentState;
+      const { user, tokenStore, isExpired, isAccountDeleted } = currentState;
       state.set({
         status: 'signedOut',
-        expiredEmail: isExpired ? user.email : null,
+        expiredEmail: isExpired && !isAccountDeleted ? user.email : null,
+        isAccountDeleted,
         codeRequest: null,
       });
       await secureStorage.deleteItem(CREDENTIALS_KEY);

@@ -17,6 +17,7 @@ import { createLocationFixes } from './location-fixes';
 import { createOutbox } from './outbox';
 import { createQuarantine } from './quarantine';
 import { createRecordWrites } from './record-writes';
+import { replaceUserId } from './replace-user-id';
 import { createServerRecords } from './server-records';
 import { createSessionLog } from './session-log';
 import { createSessionQueries } from './session-queries';
@@ -47,6 +48,7 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
     isSynced: (table: SyncTable, recordId: string) =>
       outbox.listRecordWrites({ table, recordId }).length === 0,
     ...createRecordWrites(connection, outbox),
+    replaceUserId: (userId: string) => replaceUserId(connection, userId),
 
     analyses: createAnalysisQueries(connection),
     heartRateSamples: createHeartRateSamples(connection),

@@ -8,7 +8,7 @@ export interface OutboxRow extends RecordKey {
   sequenceNumber: number;
   /** Null stands for the launch that sends the write. */
   deviceId: string | null;
-  /** Null is the whole record. */
+  /** Null is the whole record, and `id` its creation. */
   changedFields: string[] | null;
   baseRevision: number;
   /** Whether it sends a record that a restored server has lost, instead of an edit. */

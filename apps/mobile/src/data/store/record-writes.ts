@@ -40,8 +40,9 @@ export function createRecordWrites(connection: StoreConnection, outbox: Outbox) 
     save<Table extends SyncTable>(table: Table, record: SyncRecord<Table>): void {
       const key = { table, recordId: record.id };
       const current = findDocument(database, table, record.id);
-      if (current === null) commitWrite(key, createDocument(getDefinition(table), record), null);
-      else commitEdit(key, { current, original: current, edited: record });
+      if (current !== null) return commitEdit(key, { current, original: current, edited: record });
+      const hasTombstone = findRecordVersion(database, key) !== null;
+      commitWrite(key, createDocument(getDefinition(table), record), hasTombstone ? null : ['id']);
     },
 
     /**

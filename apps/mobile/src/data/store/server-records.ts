@@ -53,7 +53,8 @@ export function createServerRecords(connection: StoreConnection, outbox: Outbox)
   function listEditedFields(key: RecordKey): string[] | null {
     const edits = outbox.listRecordWrites(key).filter((row) => !row.isReplay);
     const changedFields = combineChangedFields(edits);
-    return changedFields && expandToMergeUnits(getDefinition(key.table), changedFields);
+    if (changedFields === null || changedFields.includes('id')) return null;
+    return expandToMergeUnits(getDefinition(key.table), changedFields);
   }
 
   function findUnsupportedDocument(key: RecordKey): SyncDocument | null {

@@ -4,7 +4,7 @@ import type { StoreConnection } from './connection';
 
 export const SYNC_CURSORS_TOPIC = 'sync_cursors';
 
-interface SyncCursor {
+export interface SyncCursor {
   table: SyncTable;
   /** The last revision received. It is 0 for a table that this phone has never pulled. */
   afterRevision: number;

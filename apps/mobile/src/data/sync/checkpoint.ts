@@ -23,17 +23,28 @@ export function isUnknownCheckpointError(error: unknown): boolean {
   );
 }
 
-/** Queues everything that the server has lost, and makes the next pull start from the beginning. */
-export async function recoverFromRestore(
-  { store, api }: SyncContext,
-  signal: AbortSignal,
-): Promise<void> {
-  const query = { maxRevision: getCheckpoint(store) };
-  const { checkpoint } = await api.call(findCheckpointEndpoint, { query }, { signal });
+/** Queues everything that the server lost after `checkpoint`, and restarts the pull. */
+function rewindToCheckpoint(store: LocalStore, checkpoint: number): void {
   store.runTransaction(() => {
     store.outbox.enqueueReplays(checkpoint);
     // After two restores the server can also hold older commits that this phone never received.
     store.syncCursors.resetCursors();
     saveCheckpoint(store, checkpoint);
   });
+}
+
+/** If `store` holds an account that the server has lost, queues all of it for the new `userId`. */
+export function adoptStore(store: LocalStore, userId: string): void {
+  store.runTransaction(() => {
+    if (store.replaceUserId(userId)) rewindToCheckpoint(store, 0);
+  });
+}
+
+export async function recoverFromRestore(
+  { store, api }: SyncContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const query = { maxRevision: getCheckpoint(store) };
+  const { checkpoint } = await api.call(findCheckpointEndpoint, { query }, { signal });
+  rewindToCheckpoint(store, checkpoint);
 }

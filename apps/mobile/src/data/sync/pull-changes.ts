@@ -4,35 +4,47 @@ import { formatCursors, pullChangesEndpoint, type SyncTable } from '@fitness/dom
 import { REQUEST_TIMEOUT_MS } from '@/data/api/call-endpoint';
 import { TimeoutError } from '@/data/api/network-error';
 import type { LocalStore } from '@/data/store/local-store';
+import type { ServerRecord } from '@/data/store/server-records';
+import type { SyncCursor } from '@/data/store/sync-cursors';
 import { getCheckpoint, saveCheckpoint } from './checkpoint';
 import type { SyncContext } from './sync-context';
 
 const MAX_PAGE_TIMEOUT_MS = 256_000;
 
+function storeChange(store: LocalStore, record: ServerRecord): void {
+  // The receipt of this phone's own write has already brought that revision.
+  if (store.serverRecords.findVersion(record)?.revision === record.revision) return;
+  store.serverRecords.applyRecord(record);
+}
+
 /**
- * Stores the changes of the tables that this release knows. The server lists the tables in the
- * order of `store.tables`, so a page completes each one before that of its last change.
- * Returns the tables that can have more changes.
+ * Stores the changes of the tables in `cursors`, and returns those that can have more. The server
+ * lists the tables in the order of `cursors`, so a page completes each one before its last change.
  */
-function storePage(store: LocalStore, page: EndpointResponse<typeof pullChangesEndpoint>) {
-  const { changes, hasMore, checkpoint } = page;
-  const lastIndex = store.tables.findIndex((table) => table === changes.at(-1)?.table);
-  const remainingTables = hasMore ? store.tables.slice(Math.max(lastIndex, 0)) : [];
+function storePage(
+  store: LocalStore,
+  cursors: readonly SyncCursor[],
+  { changes, hasMore, checkpoint }: EndpointResponse<typeof pullChangesEndpoint>,
+): SyncTable[] {
+  const lastIndex = cursors.findIndex(({ table }) => table === changes.at(-1)?.table);
+  const remainingTables: SyncTable[] = [];
   store.runTransaction(() => {
-    for (const table of store.tables) {
+    for (const [index, cursor] of cursors.entries()) {
+      const { table } = cursor;
+      // Finding a corrupt record during the request has reset the cursor.
+      const isReset = store.syncCursors.getCursor(table).afterRevision !== cursor.afterRevision;
+      const isComplete = !isReset && (!hasMore || index < lastIndex);
+      if (!isComplete) remainingTables.push(table);
+      if (isReset) continue;
+
       const tableChanges = changes.filter((change) => change.table === table);
-      for (const change of tableChanges) {
-        const record = { ...change, table };
-        // The receipt of this phone's own write has already brought that revision.
-        if (store.serverRecords.findVersion(record)?.revision === record.revision) continue;
-        store.serverRecords.applyRecord(record);
-      }
-      const cursor = store.syncCursors.getCursor(table);
-      const afterRevision = tableChanges.at(-1)?.revision ?? cursor.afterRevision;
-      const isDownloaded = cursor.isDownloaded || !remainingTables.includes(table);
-      if (afterRevision !== cursor.afterRevision || isDownloaded !== cursor.isDownloaded) {
-        store.syncCursors.saveCursor({ table, afterRevision, isDownloaded });
-      }
+      for (const change of tableChanges) storeChange(store, { ...change, table });
+      if (tableChanges.length === 0 && (cursor.isDownloaded || !isComplete)) continue;
+      store.syncCursors.saveCursor({
+        table,
+        afterRevision: tableChanges.at(-1)?.revision ?? cursor.afterRevision,
+        isDownloaded: cursor.isDownloaded || isComplete,
+      });
     }
     saveCheckpoint(store, checkpoint);
   });
@@ -44,9 +56,8 @@ export function createPuller({ store, api }: SyncContext) {
   let timeoutMs = REQUEST_TIMEOUT_MS;
   let isFetching = false;
 
-  async function fetchPage(signal: AbortSignal) {
-    const cursors = formatCursors(store.tables.map(store.syncCursors.getCursor));
-    const query = { cursors, checkpoint: getCheckpoint(store) };
+  async function fetchPage(cursors: readonly SyncCursor[], signal: AbortSignal) {
+    const query = { cursors: formatCursors(cursors), checkpoint: getCheckpoint(store) };
     isFetching = true;
     try {
       const page = await api.call(pullChangesEndpoint, { query }, { signal, timeoutMs });
@@ -65,7 +76,8 @@ export function createPuller({ store, api }: SyncContext) {
 
     /** Stores one page, and returns the tables that can have more changes. */
     async pullPage(signal: AbortSignal): Promise<SyncTable[]> {
-      return storePage(store, await fetchPage(signal));
+      const cursors = store.tables.map((table) => store.syncCursors.getCursor(table));
+      return storePage(store, cursors, await fetchPage(cursors, signal));
     },
   };
 }

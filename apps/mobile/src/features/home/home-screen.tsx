@@ -4,8 +4,10 @@ import { useCallback, useMemo } from 'react';
 
 import { suggestWorkout } from '@fitness/domain/suggestions';
 
+import { SyncNotices } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 import { useLocalQuery, useProfile } from '@/data/hooks';
+import { useIsHistoryDownloading } from '@/data/sync/sync-hooks';
 import { useJoinedCompetitions } from '@/features/competitions';
 import { ResumeBubbleCard, ResumeOutdoorCard, ResumeSessionCard } from '@/features/training';
 import { IconButton } from '@/ui/button';
@@ -36,7 +38,9 @@ export function HomeScreen() {
     () => suggestWorkout({ ...data, fitnessLevel, joinedCompetitions, nowMs: now.getTime() }),
     [data, fitnessLevel, joinedCompetitions, now],
   );
-  const isNewAccount = data.ownWorkouts.length === 0 && data.recentSessions.length === 0;
+  const isHistoryDownloading = useIsHistoryDownloading();
+  const isNewAccount =
+    !isHistoryDownloading && data.ownWorkouts.length === 0 && data.recentSessions.length === 0;
 
   const header = (
     <TitleHeader overline={isNarrow ? formatDate(now) : formatLongDate(now)} title="Today">
@@ -49,6 +53,7 @@ export function HomeScreen() {
       header={header}
       onRefresh={() => Promise.all([sync.syncNow(), queryClient.invalidateQueries()])}
     >
+      <SyncNotices />
       <ResumeSessionCard />
       <ResumeOutdoorCard />
       <ResumeBubbleCard />

@@ -1,6 +1,7 @@
 import type { Workout } from '@fitness/domain/workouts';
 
 import { useAccount } from '@/data/account/account-context';
+import { getSaveErrorMessage } from '@/ui/error-message';
 import { useShowToast } from '@/ui/toast';
 
 type WorkoutDraft = Omit<Workout, 'updatedAt'>;
@@ -20,7 +21,7 @@ export function useSaveWorkout(): (workout: WorkoutDraft, original?: Workout) =>
       return true;
     } catch (error) {
       console.warn(`workout ${workout.id} was not saved`, error);
-      showToast('The workout could not be saved. Try again.', 'error');
+      showToast(getSaveErrorMessage(error, 'The workout could not be saved. Try again.'), 'error');
       return false;
     }
   };

@@ -12,6 +12,7 @@ import { competitionSearchMigration } from './0011-competition-search';
 import { limitsMigration } from './0012-limits';
 import { syncVersionsMigration } from './0013-sync-versions';
 import { eventRegistrationMigration } from './0014-event-registration';
+import { deletedAccountsMigration } from './0015-deleted-accounts';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -29,4 +30,5 @@ export const MIGRATIONS = {
   '0012-limits': limitsMigration,
   '0013-sync-versions': syncVersionsMigration,
   '0014-event-registration': eventRegistrationMigration,
+  '0015-deleted-accounts': deletedAccountsMigration,
 };

@@ -1,8 +1,12 @@
-import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
+import {
+  deleteAccountEndpoint,
+  exchangeDeletionsEndpoint,
+  exportAccountEndpoint,
+} from '@fitness/domain/account';
 
 import type { ServerFeature } from '../../feature';
 import { exportAccount } from './export';
-import { deleteAccount } from './service';
+import { deleteAccount, exchangeDeletions } from './service';
 
 /** Creates the feature that exports and deletes what `features` store about a user. */
 export function createAccountFeature(features: readonly ServerFeature[]): ServerFeature {
@@ -11,10 +15,12 @@ export function createAccountFeature(features: readonly ServerFeature[]): Server
       router.registerEndpoint(exportAccountEndpoint, ({ userId }) =>
         exportAccount(context, features, userId),
       );
-      router.registerEndpoint(deleteAccountEndpoint, async ({ userId }) => {
-        await deleteAccount(context, features, userId);
-        return {};
-      });
+      router.registerEndpoint(deleteAccountEndpoint, ({ userId }) =>
+        deleteAccount(context, features, userId),
+      );
+      router.registerEndpoint(exchangeDeletionsEndpoint, async ({ body }) => ({
+        deletions: await exchangeDeletions(context, features, body),
+      }));
     },
   };
 }

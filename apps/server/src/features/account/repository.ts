@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { User } from '@fitness/domain/auth';
 import type { SyncTable } from '@fitness/domain/sync';
 import { sql } from 'kysely';
@@ -15,8 +17,32 @@ export function findUser(database: Database, userId: string): Promise<User | und
     .executeTakeFirst();
 }
 
+/** The hash has no secret, so that a change of secrets leaves the deletion known. */
+function hashUserId(userId: string): string {
+  return createHash('sha256').update(userId).digest('base64url');
+}
+
 export async function deleteUser(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('users').where('id', '=', userId).execute();
+  await database
+    .insertInto('deletedAccounts')
+    .values({ userIdHash: hashUserId(userId) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function filterDeletedUserIds(
+  database: Database,
+  userIds: string[],
+): Promise<string[]> {
+  if (userIds.length === 0) return [];
+  const rows = await database
+    .selectFrom('deletedAccounts')
+    .select('userIdHash')
+    .where('userIdHash', 'in', userIds.map(hashUserId))
+    .execute();
+  const hashes = new Set(rows.map((row) => row.userIdHash));
+  return userIds.filter((userId) => hashes.has(hashUserId(userId)));
 }
 
 /**

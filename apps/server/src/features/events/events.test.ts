@@ -79,6 +79,18 @@ describe('organising', () => {
     },
   );
 
+  it('edits only the changedFields', async () => {
+    const { params } = await saveEvent({ title: 'Renamed elsewhere' });
+    const input = buildEventInput(server.clock.now(), { title: 'Stale', distanceKm: 5 });
+
+    const event = await organiser.call(saveEventEndpoint, {
+      params,
+      body: { ...input, changedFields: ['distanceKm'] },
+    });
+
+    expect(event).toMatchObject({ title: 'Renamed elsewhere', distanceKm: 5 });
+  });
+
   it('edits the event when its id is saved again', async () => {
     const { params } = await saveEvent();
     await saveEvent({ title: 'New title' }, params.id);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Profile } from '@fitness/domain/profile';
 
+import { useStoreWrite } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator } from '@/data/auth/auth-context';
 import { FitnessLevelField } from '@/features/account/profile-form/fitness-level-field';
@@ -14,7 +15,8 @@ import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 
 export function OnboardingForm() {
-  const { user, store } = useAccount();
+  const { user } = useAccount();
+  const writeToStore = useStoreWrite();
   const authenticator = useAuthenticator();
   const { device } = useServices();
   const [initialProfile] = useState<Profile>(() => ({
@@ -28,7 +30,9 @@ export function OnboardingForm() {
     ...device.getRegionalDefaults(),
   }));
   const { control, handleSubmit } = useProfileForm(initialProfile);
-  const saveProfile = handleSubmit((profile) => store.save('profiles', profile));
+  const saveProfile = handleSubmit((profile) =>
+    writeToStore((store) => store.save('profiles', profile)),
+  );
 
   return (
     <Screen

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_PRESENCE_GROUP_SIZE } from '@fitness/domain/presence';
 
 import { useUserLocation } from '@/components/geography';
-import { useAccount } from '@/data/account/account-context';
+import { useStoreWrite } from '@/components/sync';
 import { useProfile } from '@/data/hooks';
 import { useServices } from '@/services/services-context';
 import { ListGroup, ListRow, SwitchRow } from '@/ui/list-row';
@@ -37,15 +37,15 @@ const EXPLANATIONS = [
 
 /** The sharing switch with an explanation of what is shared. */
 export function ShareLocationSetting({ isOnSurface }: { isOnSurface?: boolean }) {
-  const { store } = useAccount();
+  const writeToStore = useStoreWrite();
   const { device } = useServices();
   const profile = useProfile();
   const { requestLocation } = useUserLocation();
   const status = useSharingStatus();
 
   function setSharing(shareLocation: boolean): void {
-    store.save('profiles', { ...profile, shareLocation });
-    if (shareLocation) void requestLocation();
+    const isSaved = writeToStore((store) => store.save('profiles', { ...profile, shareLocation }));
+    if (isSaved && shareLocation) void requestLocation();
   }
 
   return (

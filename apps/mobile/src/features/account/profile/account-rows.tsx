@@ -3,9 +3,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { ActivityIndicator } from 'react-native';
 
-import { deleteAccountEndpoint } from '@fitness/domain/account';
-
 import { useAccount } from '@/data/account/account-context';
+import { deleteAccount } from '@/data/account/delete-account';
 import { useAuthenticator } from '@/data/auth/auth-context';
 import type { Confirmation } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
@@ -68,12 +67,7 @@ function DeleteAccountRow() {
   const { dialogs } = useServices();
   const showToast = useShowToast();
   const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      await account.api.call(deleteAccountEndpoint, {});
-      account.markDeleted();
-      await authenticator.signOut();
-      showToast('Your account is deleted');
-    },
+    mutationFn: () => deleteAccount(account, authenticator),
     onError: (error) => showToast(getErrorMessage(error), 'error'),
   });
 
@@ -81,7 +75,7 @@ function DeleteAccountRow() {
     const isConfirmed = await dialogs.confirm({
       title: 'Delete your account?',
       message:
-        'Your workouts, sessions, results and friends are deleted from the server and from this phone. This cannot be undone.',
+        'Your workouts, sessions, results and friends are deleted from the server and from all your phones. This cannot be undone.',
       confirmLabel: 'Delete account',
       isDestructive: true,
     });

@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 
 import { MAX_HEART_RATE_RANGE } from '@fitness/domain/profile';
 
-import { useAccount } from '@/data/account/account-context';
+import { useStoreWrite } from '@/components/sync';
 import { useProfile } from '@/data/hooks';
 import { FitnessLevelField } from '@/features/account/profile-form/fitness-level-field';
 import { BodyWeightField, DisplayNameField } from '@/features/account/profile-form/profile-fields';
@@ -17,13 +17,13 @@ import { SectionHeader } from '@/ui/section-header';
 import { useConfirmLeave } from '@/ui/use-confirm-leave';
 
 export function EditProfileScreen() {
-  const { store } = useAccount();
+  const writeToStore = useStoreWrite();
   const [initialProfile] = useState(useProfile());
   const { control, handleSubmit, formState } = useProfileForm(initialProfile);
   const allowLeave = useConfirmLeave(formState.isDirty);
 
   const saveProfile = handleSubmit((profile) => {
-    store.saveEdit('profiles', initialProfile, profile);
+    if (!writeToStore((store) => store.saveEdit('profiles', initialProfile, profile))) return;
     allowLeave();
     navigateBack();
   });

@@ -1,6 +1,6 @@
 import type { Profile } from '@fitness/domain/profile';
 
-import { useAccount } from '@/data/account/account-context';
+import { useStoreWrite } from '@/components/sync';
 import { useProfile } from '@/data/hooks';
 import { Card } from '@/ui/card';
 import { type Option, SegmentedControl } from '@/ui/segmented-control';
@@ -17,7 +17,7 @@ interface UnitRowProps<Field extends UnitField> {
 }
 
 function UnitRow<Field extends UnitField>({ field, label, options }: UnitRowProps<Field>) {
-  const { store } = useAccount();
+  const writeToStore = useStoreWrite();
   const profile = useProfile();
   return (
     <Row>
@@ -29,7 +29,9 @@ function UnitRow<Field extends UnitField>({ field, label, options }: UnitRowProp
           label={label}
           options={options}
           value={profile[field]}
-          onChange={(value) => store.save('profiles', { ...profile, [field]: value })}
+          onChange={(value) =>
+            writeToStore((store) => store.save('profiles', { ...profile, [field]: value }))
+          }
           isOnSurface
         />
       </Column>

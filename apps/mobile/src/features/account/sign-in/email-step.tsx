@@ -16,9 +16,10 @@ import { SignInHero } from './sign-in-hero';
 interface EmailStepProps {
   initialEmail: string;
   isExpired: boolean;
+  isAccountDeleted: boolean;
 }
 
-export function EmailStep({ initialEmail, isExpired }: EmailStepProps) {
+export function EmailStep({ initialEmail, isExpired, isAccountDeleted }: EmailStepProps) {
   const authenticator = useAuthenticator();
   const [requestError, setRequestError] = useState<unknown>(null);
   const { control, handleSubmit, formState } = useForm({
@@ -40,6 +41,12 @@ export function EmailStep({ initialEmail, isExpired }: EmailStepProps) {
       {requestError !== null && <SignInError error={requestError} />}
       {isExpired && requestError === null && (
         <Notice message="Sign in again to keep syncing. Your training is safe on this phone." />
+      )}
+      {isAccountDeleted && requestError === null && (
+        <Notice
+          title="Your account is deleted"
+          message="Its data has been erased from this phone."
+        />
       )}
       <Controller
         control={control}

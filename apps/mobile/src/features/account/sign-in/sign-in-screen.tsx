@@ -10,12 +10,13 @@ export function SignInScreen() {
   const [previousEmail, setPreviousEmail] = useState<string | null>(null);
   if (authState.status !== 'signedOut') return null;
 
-  const { codeRequest, expiredEmail } = authState;
+  const { codeRequest, expiredEmail, isAccountDeleted } = authState;
   if (codeRequest === null) {
     return (
       <EmailStep
         initialEmail={previousEmail ?? expiredEmail ?? ''}
         isExpired={expiredEmail !== null}
+        isAccountDeleted={isAccountDeleted}
       />
     );
   }

@@ -10,10 +10,12 @@ import { type Bookmark, bookmarkSchema } from '@fitness/domain/bookmarks';
 import type { Coordinates } from '@fitness/domain/common';
 
 import { LocationPickerSheet, MarkerSummary } from '@/components/geography';
+import { useStoreWrite } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { getSaveErrorMessage } from '@/ui/error-message';
 import { FieldError } from '@/ui/field-error';
 import { Sheet } from '@/ui/sheet';
 import { Row } from '@/ui/stack';
@@ -35,6 +37,7 @@ interface BookmarkSheetProps {
 /** Shows, edits and deletes a bookmark. */
 export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: BookmarkSheetProps) {
   const { store } = useAccount();
+  const writeToStore = useStoreWrite();
   const { dialogs, haptics } = useServices();
   const showToast = useShowToast();
   const [isEditing, setIsEditing] = useState(isNew);
@@ -59,8 +62,9 @@ export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: Boo
       else if (!store.saveEdit('bookmarks', initialBookmark, values)) {
         return setError('root', { message: 'This bookmark was deleted on another phone.' });
       }
-    } catch {
-      return setError('root', { message: 'The bookmark could not be saved. Try again.' });
+    } catch (error) {
+      const message = getSaveErrorMessage(error, 'The bookmark could not be saved. Try again.');
+      return setError('root', { message });
     }
     haptics.play('success');
     showToast('Bookmark saved');
@@ -75,9 +79,7 @@ export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: Boo
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    store.remove('bookmarks', bookmark.id);
-    onClose();
+    if (isConfirmed && writeToStore(() => store.remove('bookmarks', bookmark.id))) onClose();
   }
 
   async function confirmClose(): Promise<void> {

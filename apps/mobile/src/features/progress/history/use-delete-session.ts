@@ -1,11 +1,11 @@
 import { getSessionTitle, type Session } from '@fitness/domain/sessions';
 
-import { useAccount } from '@/data/account/account-context';
+import { useStoreWrite } from '@/components/sync';
 import { useServices } from '@/services/services-context';
 
 /** Returns a function that asks, deletes a session with its recording, and resolves to whether it did. */
 export function useDeleteSession(): (session: Session) => Promise<boolean> {
-  const { store } = useAccount();
+  const writeToStore = useStoreWrite();
   const { dialogs } = useServices();
   return async (session) => {
     const isConfirmed = await dialogs.confirm({
@@ -14,12 +14,10 @@ export function useDeleteSession(): (session: Session) => Promise<boolean> {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) {
-      store.runTransaction(() => {
-        store.remove('sessions', session.id);
-        store.remove('recordings', session.id);
-      });
-    }
-    return isConfirmed;
+    if (!isConfirmed) return false;
+    return writeToStore((store) => {
+      store.remove('sessions', session.id);
+      store.remove('recordings', session.id);
+    });
   };
 }

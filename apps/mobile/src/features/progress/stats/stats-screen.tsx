@@ -3,8 +3,10 @@ import { useCallback, useState } from 'react';
 
 import { getWeek, shiftPeriod } from '@fitness/domain/statistics';
 
+import { SyncNotices } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 import { useLocalQuery, useProfile } from '@/data/hooks';
+import { useIsHistoryDownloading } from '@/data/sync/sync-hooks';
 import { LatestAnalysis } from '@/features/progress/analysis/latest-analysis';
 import { NoSessionsState } from '@/features/progress/history/no-sessions-state';
 import { SessionRow } from '@/features/progress/history/session-row';
@@ -14,6 +16,7 @@ import { ListGroup, ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { SegmentedControl } from '@/ui/segmented-control';
+import { Skeleton } from '@/ui/skeleton';
 import { useNow } from '@/utilities/use-now';
 import { createMeasures, type MeasureId } from './measures';
 import { readWeekStatistics } from './read-week-statistics';
@@ -28,6 +31,7 @@ export function StatsScreen() {
   const { sync } = useAccount();
   const profile = useProfile();
   const { firstWeekday } = profile;
+  const isHistoryDownloading = useIsHistoryDownloading();
   const now = useNow();
   const [weekOffset, setWeekOffset] = useState(0);
   const [measureId, setMeasureId] = useState<MeasureId>('reps');
@@ -44,7 +48,8 @@ export function StatsScreen() {
   if (firstSessionStart === null) {
     return (
       <Screen header={<TitleHeader title="Stats" />} onRefresh={sync.syncNow}>
-        <NoSessionsState />
+        <SyncNotices />
+        {isHistoryDownloading ? <Skeleton /> : <NoSessionsState />}
       </Screen>
     );
   }
@@ -62,6 +67,7 @@ export function StatsScreen() {
   );
   return (
     <Screen header={header} onRefresh={sync.syncNow}>
+      <SyncNotices />
       <SegmentedControl
         label="Measure"
         options={MEASURE_IDS.map((value) => ({ value, label: measures[value].label }))}

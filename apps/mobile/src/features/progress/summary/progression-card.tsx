@@ -8,6 +8,7 @@ import {
   suggestLevelScale,
 } from '@fitness/domain/sessions';
 
+import { useStoreWrite } from '@/components/sync';
 import { useLocalQuery } from '@/data/hooks';
 import type { LocalStore } from '@/data/store/local-store';
 import { Button } from '@/ui/button';
@@ -18,7 +19,6 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
-import { useStoreWrite } from './use-store-write';
 
 const OFFERS = {
   raise: {

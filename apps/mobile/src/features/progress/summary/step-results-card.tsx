@@ -9,13 +9,13 @@ import {
   type Session,
 } from '@fitness/domain/sessions';
 
+import { useStoreWrite } from '@/components/sync';
 import { useProfile } from '@/data/hooks';
 import { describeSet, SetSheet } from '@/features/training';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { SectionHeader } from '@/ui/section-header';
 import { StepResultRow } from './step-result-row';
-import { useStoreWrite } from './use-store-write';
 
 /** An AMRAP can have hundreds of steps, so the list grows on request. */
 const PAGE_SIZE = 20;

@@ -1,7 +1,8 @@
+import type { User } from '@fitness/domain/auth';
 import type { LocationFix } from '@fitness/domain/routes';
 
-import { getDatabaseName } from '@/data/account/open-account';
 import { readCredentials } from '@/data/auth/authenticator';
+import { createLocalAccounts } from '@/data/auth/local-accounts';
 import { migrateDatabase } from '@/data/database/migrate-database';
 import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
 import { createLocalStore } from '@/data/store/local-store';
@@ -26,14 +27,15 @@ export function registerHeadlessRecording(services: HeadlessServices): void {
   let previousBatch = Promise.resolve();
 
   // The connection lasts for one batch, so that the app can open or delete the database later.
-  async function recordForUser(userId: string, fixes: LocationFix[]): Promise<boolean> {
-    const database = await databases.open(getDatabaseName(userId));
+  async function recordForUser(user: User, fixes: LocationFix[]): Promise<boolean> {
+    const databaseName = await createLocalAccounts(databases).resolveDatabaseName(user);
+    const database = await databases.open(databaseName);
     try {
       migrateDatabase(database, ACCOUNT_MIGRATIONS);
       const store = createLocalStore(database);
       if (!isRecovered) recoverStoredActivity(store, clock);
       isRecovered = true;
-      return recordFixes({ store, userId, clock, speech, readRoute }, fixes);
+      return recordFixes({ store, userId: user.id, clock, speech, readRoute }, fixes);
     } finally {
       database.close();
     }
@@ -41,7 +43,7 @@ export function registerHeadlessRecording(services: HeadlessServices): void {
 
   async function recordBatch(fixes: LocationFix[]): Promise<void> {
     const credentials = await readCredentials(secureStorage);
-    const isRecording = credentials !== null && (await recordForUser(credentials.user.id, fixes));
+    const isRecording = credentials !== null && (await recordForUser(credentials.user, fixes));
     if (!isRecording) await location.stopRecording();
   }
 

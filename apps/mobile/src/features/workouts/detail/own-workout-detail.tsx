@@ -9,7 +9,7 @@ import { useState } from 'react';
 
 import { createCopyName, type Workout } from '@fitness/domain/workouts';
 
-import { useAccount } from '@/data/account/account-context';
+import { useStoreWrite } from '@/components/sync';
 import { useSaveWorkout } from '@/features/workouts/use-save-workout';
 import { useServices } from '@/services/services-context';
 import { Badge } from '@/ui/badge';
@@ -24,7 +24,7 @@ import { useDuplicateWorkout } from './use-workout-actions';
 import { WorkoutDetail } from './workout-detail';
 
 export function OwnWorkoutDetail({ workout }: { workout: Workout }) {
-  const { store } = useAccount();
+  const writeToStore = useStoreWrite();
   const { dialogs } = useServices();
   const showToast = useShowToast();
   const saveWorkout = useSaveWorkout();
@@ -40,8 +40,7 @@ export function OwnWorkoutDetail({ workout }: { workout: Workout }) {
     });
     if (!isConfirmed) return;
     navigateBack();
-    store.remove('workouts', workout.id);
-    showToast('Workout deleted');
+    if (writeToStore((store) => store.remove('workouts', workout.id))) showToast('Workout deleted');
   }
 
   return (

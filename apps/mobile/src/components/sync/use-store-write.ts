@@ -1,5 +1,6 @@
 import { useAccount } from '@/data/account/account-context';
 import type { LocalStore } from '@/data/store/local-store';
+import { getSaveErrorMessage } from '@/ui/error-message';
 import { useShowToast } from '@/ui/toast';
 
 /** Returns a function that runs `write` atomically, shows a failure and returns whether it succeeded. */
@@ -12,7 +13,7 @@ export function useStoreWrite(): (write: (store: LocalStore) => void) => boolean
       return true;
     } catch (error) {
       console.warn('Store write failed', error);
-      showToast('Could not save, try again', 'error');
+      showToast(getSaveErrorMessage(error, 'Could not save, try again'), 'error');
       return false;
     }
   };

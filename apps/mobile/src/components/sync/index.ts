@@ -1,0 +1,2 @@
+export { SyncNotices, UPDATE_NEEDED_TITLE } from './sync-notices';
+export { useStoreWrite } from './use-store-write';

@@ -1,0 +1,4 @@
+export interface AccountTables {
+  /** Lets a phone tell a deleted account from one that a restored backup lacks. */
+  deletedAccounts: { userIdHash: string };
+}
