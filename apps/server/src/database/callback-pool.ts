@@ -3,7 +3,9 @@ import type pg from 'pg';
 
 function runQuery(client: pg.PoolClient, statement: string, parameters: unknown[]) {
   return new Promise<pg.QueryResult>((resolve, reject) => {
-    client.query(statement, parameters, (error: Error | null, result) => error ? reject(error) : resolve(result));
+    client.query(statement, parameters, (error: Error | null, result) =>
+      error ? reject(error) : resolve(result),
+    );
   });
 }
 
@@ -15,9 +17,13 @@ export function createCallbackPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      const query = (statement: string, parameters: unknown[]) => runQuery(client, statement, parameters);
+      const query = (statement: string, parameters: unknown[]) =>
+        runQuery(client, statement, parameters);
       // Kysely calls the other overload of `query` only if the dialect has a cursor.
-      return { query: query as unknown as PostgresPoolClient['query'], release: client.release.bind(client) };
+      return {
+        query: query as unknown as PostgresPoolClient['query'],
+        release: client.release.bind(client),
+      };
     },
     end: () => pool.end(),
   };
