@@ -59,7 +59,8 @@ export function canLinkWorkout(metric: Metric, workout: WorkoutDefinition): bool
   const steps = expandWorkout(workout, 1);
   const hasFixedDuration = workout.format === 'tabata' || workout.format === 'amrap';
   if (metric === 'time') {
-    return !hasFixedDuration && steps.every((step) => step.targetReps !== null);
+    const isSelfPaced = !hasFixedDuration && workout.format !== 'emom';
+    return isSelfPaced && steps.every((step) => step.targetReps !== null);
   }
   return steps.some(isCameraCounted) && (metric === 'reps' || hasFixedDuration);
 }

@@ -11,6 +11,8 @@ import { exerciseReferenceSchema } from '../exercises/exercise-reference';
 import {
   levelScaleSchema,
   nameSchema,
+  noteSchema,
+  supersetIdSchema,
   weightKgSchema,
   workoutFormatSchema,
 } from '../workouts/workout';
@@ -20,7 +22,6 @@ const MAX_WEIGHT_ENTRY_COUNT = 1000;
 export const MAX_CAMERA_REP_COUNT = 10_000;
 const MAX_DURATION_SEC = 30 * 24 * 3600;
 
-export const NOTE_MAX_LENGTH = 500;
 export const RPE_RANGE = { min: 1, max: 10 };
 export const HEART_RATE_BPM_RANGE = { min: 30, max: 230 };
 export const HEART_RATE_ZONE_COUNT = 5;
@@ -55,8 +56,6 @@ export const enteredSetSchema = plannedSetSchema.extend({
   repCount: createIntegerSchema(ENTERED_REP_COUNT_RANGE),
 });
 
-const noteSchema = createTextSchema(1, NOTE_MAX_LENGTH);
-
 const cameraRepSchema = z.object({
   /** The time from the session's `startedAt` to the rep, pauses included. */
   offsetMs: z.int().min(0),
@@ -86,7 +85,7 @@ export const stepResultSchema = exerciseReferenceSchema.extend({
   /** In order. A correction that lowers `cameraRepCount` removes the last ones. */
   cameraReps: z.array(cameraRepSchema).max(MAX_CAMERA_REP_COUNT).optional(),
   isWarmUp: z.boolean().optional(),
-  supersetId: createTextSchema(1, 40).optional(),
+  supersetId: supersetIdSchema.optional(),
   note: noteSchema.optional(),
   /** The user's rating of perceived exertion. */
   rpe: z.number().min(RPE_RANGE.min).max(RPE_RANGE.max).optional(),

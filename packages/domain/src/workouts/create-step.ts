@@ -8,11 +8,27 @@ import { TARGET_SEC_RANGE, type Step } from './workout';
 
 const MIN_UNCOUNTED_SET_SEC = 30;
 const SEC_PER_UNCOUNTED_REP = 3;
+const OPEN_SET_ESTIMATE_SEC = 45;
 const DEFAULT_TARGET_REPS = 10;
 const DEFAULT_TARGET_SEC = 30;
 const DEFAULT_REST_SEC = 20;
 
-type StepOptions = Partial<Pick<Step, 'bpm' | 'restSec' | 'plannedRepCount' | 'plannedWeightKg'>>;
+type StepAnnotations = Pick<Step, 'isWarmUp' | 'supersetId' | 'note'>;
+type StepOptions = StepAnnotations &
+  Partial<Pick<Step, 'bpm' | 'restSec' | 'plannedRepCount' | 'plannedWeightKg'>>;
+
+/** Returns those of the optional fields that are set, for a step or a step result. */
+export function pickStepAnnotations({
+  isWarmUp,
+  supersetId,
+  note,
+}: StepAnnotations): StepAnnotations {
+  return {
+    ...(isWarmUp && { isWarmUp }),
+    ...(supersetId && { supersetId }),
+    ...(note && { note }),
+  };
+}
 
 /** Returns the time allowed for `repCount` reps that the camera does not count. */
 export function computeUncountedSetSec(repCount: number): number {
@@ -35,6 +51,7 @@ export function createTimedStep(
     restSec: options.restSec ?? 0,
     plannedRepCount: options.plannedRepCount ?? null,
     plannedWeightKg: options.plannedWeightKg ?? null,
+    ...pickStepAnnotations(options),
   };
 }
 
@@ -51,6 +68,12 @@ export function createRepStep(
   return getExercise(reference).poseModelKey === null
     ? { ...timedStep, plannedRepCount: repCount }
     : { ...timedStep, targetReps: repCount, targetSec: null };
+}
+
+/** Creates a set without a rep target, which the user ends by a tap. */
+export function createOpenSet(reference: ExerciseReference, options: StepOptions = {}): Step {
+  const timedStep = createTimedStep(reference, OPEN_SET_ESTIMATE_SEC, options);
+  return { ...timedStep, plannedRepCount: null, isOpen: true };
 }
 
 /** Creates the step that the editor adds for an exercise. */
@@ -71,7 +94,9 @@ export function changeTargetType(step: Step, targetType: 'reps' | 'seconds'): St
 
 /** Returns `step` for another exercise, at that exercise's tempo. It keeps the reps where it can. */
 export function changeExercise(step: Step, reference: ExerciseReference): Step {
-  const options = { restSec: step.restSec, plannedWeightKg: step.plannedWeightKg };
+  const { restSec, plannedWeightKg } = step;
+  const options = { ...pickStepAnnotations(step), restSec, plannedWeightKg };
+  if (step.isOpen) return createOpenSet(reference, options);
   const repCount = step.targetReps ?? step.plannedRepCount;
   return repCount !== null && getExercise(reference).hasReps
     ? createRepStep(reference, repCount, options)

@@ -1,5 +1,6 @@
 import type { PyramidSettings } from './pyramid';
 import {
+  type EmomSettings,
   NAME_LENGTH_RANGE,
   type TabataSettings,
   type Workout,
@@ -8,6 +9,7 @@ import {
 
 export const DEFAULT_TABATA: TabataSettings = { workSec: 20, restSec: 10, roundCount: 8 };
 export const DEFAULT_AMRAP_CAP_SEC = 600;
+export const DEFAULT_EMOM: EmomSettings = { intervalSec: 60, roundCount: 10 };
 export const DEFAULT_PYRAMID: PyramidSettings = { startReps: 2, peakReps: 10, repIncrement: 2 };
 
 const COPY_SUFFIX = ' (copy)';
@@ -28,8 +30,8 @@ export function createWorkoutDefinition(
 
 /** Returns the fields of `WorkoutDefinition` only, without identity or ownership. */
 export function getWorkoutDefinition(workout: WorkoutDefinition): WorkoutDefinition {
-  const { name, format, steps, tabata, amrapCapSec, pyramid, levelScale } = workout;
-  return { name, format, steps, tabata, amrapCapSec, pyramid, levelScale };
+  const { name, format, steps, tabata, amrapCapSec, pyramid, emom, levelScale } = workout;
+  return { name, format, steps, tabata, amrapCapSec, pyramid, ...(emom && { emom }), levelScale };
 }
 
 /** Creates a private workout with the content of `definition`. */

@@ -1,17 +1,34 @@
 import { computeUncountedSetSec } from './create-step';
 import { scaleStep } from './level-scale';
 import { computePyramidLevels, type PyramidSettings } from './pyramid';
-import type { Step, TabataSettings, WorkoutDefinition } from './workout';
+import type { EmomSettings, Step, TabataSettings, WorkoutDefinition } from './workout';
+
+function cycleSteps(steps: readonly Step[], roundCount: number): Step[] {
+  const cycleCount = Math.ceil(roundCount / steps.length);
+  return Array.from({ length: cycleCount }, () => steps)
+    .flat()
+    .slice(0, roundCount);
+}
 
 function expandTabata(
   steps: readonly Step[],
   { workSec, restSec, roundCount }: TabataSettings,
 ): Step[] {
-  const cycleCount = Math.ceil(roundCount / steps.length);
-  return Array.from({ length: cycleCount }, () => steps)
-    .flat()
-    .slice(0, roundCount)
-    .map((step) => ({ ...step, targetReps: null, targetSec: workSec, restSec }));
+  return cycleSteps(steps, roundCount).map(({ isOpen: _isOpen, ...step }) => ({
+    ...step,
+    targetReps: null,
+    targetSec: workSec,
+    restSec,
+  }));
+}
+
+/** A step's rest is what is left of its interval, which only the session can know. */
+function expandEmom(steps: readonly Step[], { intervalSec, roundCount }: EmomSettings): Step[] {
+  return cycleSteps(steps, roundCount).map((step) => ({
+    ...step,
+    targetSec: step.targetSec === null ? null : Math.min(step.targetSec, intervalSec),
+    restSec: 0,
+  }));
 }
 
 /** A timed step without planned reps, such as a plank, is the same at every level. */
@@ -27,9 +44,10 @@ function expandPyramid(steps: readonly Step[], pyramid: PyramidSettings): Step[]
   );
 }
 
-function expandFormat({ steps, tabata, pyramid }: WorkoutDefinition): Step[] {
+function expandFormat({ steps, tabata, pyramid, emom }: WorkoutDefinition): Step[] {
   if (tabata !== null) return expandTabata(steps, tabata);
   if (pyramid !== null) return expandPyramid(steps, pyramid);
+  if (emom !== undefined) return expandEmom(steps, emom);
   return steps;
 }
 

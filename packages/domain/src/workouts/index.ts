@@ -2,6 +2,7 @@ export * from './create-step';
 export * from './create-workout';
 export * from './endpoints';
 export * from './expand-workout';
+export * from './group-steps';
 export * from './level-scale';
 export * from './pyramid';
 export * from './search-workouts';

@@ -2,5 +2,6 @@ import type { WorkoutDefinition } from './workout';
 
 /** Lists the texts that the author of `definition` typed. */
 export function listWorkoutTexts({ name, steps }: WorkoutDefinition): string[] {
-  return [...new Set([name, ...steps.flatMap((step) => step.customName ?? [])])];
+  const stepTexts = steps.flatMap(({ customName, note }) => [customName ?? [], note ?? []].flat());
+  return [...new Set([name, ...stepTexts])];
 }

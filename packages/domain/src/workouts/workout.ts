@@ -15,6 +15,7 @@ import {
 import { computePyramidLevels } from './pyramid';
 
 export const NAME_LENGTH_RANGE = { min: 1, max: 80 };
+export const NOTE_MAX_LENGTH = 500;
 export const STEP_COUNT_RANGE = { min: 1, max: 50 };
 export const TARGET_REPS_RANGE = { min: 1, max: 1000 };
 export const TARGET_SEC_RANGE = { min: 1, max: 14_400 };
@@ -24,6 +25,8 @@ export const WEIGHT_KG_RANGE = { min: 0.5, max: 500 };
 export const TABATA_WORK_SEC_RANGE = { min: 5, max: 600 };
 export const TABATA_REST_SEC_RANGE = { min: 0, max: 600 };
 export const TABATA_ROUND_COUNT_RANGE = { min: 1, max: STEP_COUNT_RANGE.max };
+export const EMOM_INTERVAL_SEC_RANGE = { min: 10, max: 600 };
+export const EMOM_ROUND_COUNT_RANGE = { min: 1, max: STEP_COUNT_RANGE.max };
 export const AMRAP_CAP_SEC_RANGE = { min: 60, max: 3600 };
 export const PYRAMID_REPS_RANGE = { min: 1, max: 100 };
 export const PYRAMID_INCREMENT_RANGE = { min: 1, max: 50 };
@@ -33,6 +36,7 @@ export const LEVEL_SCALE_RANGE = { min: 0.5, max: 1.5 };
 type WorkoutRule =
   | 'one_target_required'
   | 'uncounted_exercise_is_timed'
+  | 'open_set_has_no_reps'
   | 'custom_name_required'
   | 'settings_match_format'
   | 'round_for_each_step'
@@ -48,10 +52,12 @@ function addRuleIssue(
   context.addIssue({ code: 'custom', path, message, params: { rule } });
 }
 
-export const workoutFormatSchema = z.enum(['standard', 'tabata', 'amrap', 'pyramid']);
+export const workoutFormatSchema = z.enum(['standard', 'tabata', 'amrap', 'pyramid', 'emom']);
 export type WorkoutFormat = z.infer<typeof workoutFormatSchema>;
 
 export const nameSchema = createTextSchema(NAME_LENGTH_RANGE.min, NAME_LENGTH_RANGE.max);
+export const noteSchema = createTextSchema(1, NOTE_MAX_LENGTH);
+export const supersetIdSchema = createTextSchema(1, 40);
 export const weightKgSchema = z.number().min(WEIGHT_KG_RANGE.min).max(WEIGHT_KG_RANGE.max);
 export const levelScaleSchema = z.number().min(LEVEL_SCALE_RANGE.min).max(LEVEL_SCALE_RANGE.max);
 
@@ -63,6 +69,12 @@ export const stepSchema = exerciseReferenceSchema
     restSec: createIntegerSchema(REST_SEC_RANGE),
     plannedRepCount: createIntegerSchema(TARGET_REPS_RANGE).nullable(),
     plannedWeightKg: weightKgSchema.nullable(),
+    /** An open set has no rep target and ends by a tap. Its `targetSec` is only an estimate. */
+    isOpen: z.boolean().optional(),
+    isWarmUp: z.boolean().optional(),
+    /** Consecutive steps with the same id form one superset or circuit. */
+    supersetId: supersetIdSchema.optional(),
+    note: noteSchema.optional(),
   })
   .superRefine((step, context) => {
     if ((step.targetReps === null) === (step.targetSec === null)) {
@@ -78,6 +90,14 @@ export const stepSchema = exerciseReferenceSchema
         'uncounted_exercise_is_timed',
         ['targetReps'],
         `exerciseId "${step.exerciseId}" is not camera-counted and requires targetSec`,
+      );
+    }
+    if (step.isOpen && (step.targetReps ?? step.plannedRepCount) !== null) {
+      addRuleIssue(
+        context,
+        'open_set_has_no_reps',
+        ['isOpen'],
+        'targetReps and plannedRepCount must be null if isOpen is true',
       );
     }
     if (step.exerciseId === CUSTOM_EXERCISE_ID && step.customName === null) {
@@ -97,6 +117,13 @@ const tabataSettingsSchema = z.object({
   roundCount: createIntegerSchema(TABATA_ROUND_COUNT_RANGE),
 });
 export type TabataSettings = z.infer<typeof tabataSettingsSchema>;
+
+const emomSettingsSchema = z.object({
+  intervalSec: createIntegerSchema(EMOM_INTERVAL_SEC_RANGE),
+  /** The number of intervals. They cycle through the steps, one step an interval. */
+  roundCount: createIntegerSchema(EMOM_ROUND_COUNT_RANGE),
+});
+export type EmomSettings = z.infer<typeof emomSettingsSchema>;
 
 export const pyramidSettingsSchema = z
   .object({
@@ -122,6 +149,7 @@ const definitionFieldsSchema = z.object({
   tabata: tabataSettingsSchema.nullable(),
   amrapCapSec: createIntegerSchema(AMRAP_CAP_SEC_RANGE).nullable(),
   pyramid: pyramidSettingsSchema.nullable(),
+  emom: emomSettingsSchema.optional(),
   levelScale: levelScaleSchema,
 });
 export type WorkoutDefinition = z.infer<typeof definitionFieldsSchema>;
@@ -130,12 +158,14 @@ const SETTINGS_FIELDS = [
   { field: 'tabata', format: 'tabata' },
   { field: 'amrapCapSec', format: 'amrap' },
   { field: 'pyramid', format: 'pyramid' },
+  { field: 'emom', format: 'emom' },
 ] as const;
 
 function checkFormatRules(definition: WorkoutDefinition, context: z.RefinementCtx) {
-  const { steps, tabata, pyramid } = definition;
+  const { steps, pyramid } = definition;
   for (const { field, format } of SETTINGS_FIELDS) {
-    if ((definition[field] !== null) !== (definition.format === format)) {
+    const hasSettings = (definition[field] ?? null) !== null;
+    if (hasSettings !== (definition.format === format)) {
       addRuleIssue(
         context,
         'settings_match_format',
@@ -144,13 +174,16 @@ function checkFormatRules(definition: WorkoutDefinition, context: z.RefinementCt
       );
     }
   }
-  if (tabata !== null && tabata.roundCount < steps.length) {
-    addRuleIssue(
-      context,
-      'round_for_each_step',
-      ['tabata', 'roundCount'],
-      `roundCount (${tabata.roundCount}) must be at least the step count (${steps.length})`,
-    );
+  for (const field of ['tabata', 'emom'] as const) {
+    const roundCount = definition[field]?.roundCount;
+    if (roundCount !== undefined && roundCount < steps.length) {
+      addRuleIssue(
+        context,
+        'round_for_each_step',
+        [field, 'roundCount'],
+        `roundCount (${roundCount}) must be at least the step count (${steps.length})`,
+      );
+    }
   }
   // Zod also runs this check after a range issue, and out-of-range settings cannot be expanded.
   if (pyramid !== null && pyramidSettingsSchema.safeParse(pyramid).success) {

@@ -36,6 +36,7 @@ export function describeWorkout(definition: WorkoutDefinition, levelScale?: numb
     case 'standard':
       return `${duration} · ${formatCount(stepCount, 'step')}`;
     case 'tabata':
+    case 'emom':
       return `${duration} · ${formatCount(stepCount, 'round')}`;
     case 'amrap':
       return `${formatExactDuration(durationSec)} cap · ${formatCount(stepCount, 'step')}`;

@@ -7,6 +7,7 @@ export const FORMAT_LABELS: Record<WorkoutFormat, string> = {
   tabata: 'Tabata',
   amrap: 'AMRAP',
   pyramid: 'Pyramid',
+  emom: 'EMOM',
 };
 
 export const FORMAT_COLORS: Record<WorkoutFormat, string> = {
@@ -14,6 +15,7 @@ export const FORMAT_COLORS: Record<WorkoutFormat, string> = {
   tabata: colors.heartRate,
   amrap: colors.game,
   pyramid: colors.accent,
+  emom: colors.record,
 };
 
 export const FORMAT_OPTIONS = workoutFormatSchema.options.map((value) => ({

@@ -5,7 +5,9 @@ import { z } from 'zod';
 
 import {
   DEFAULT_AMRAP_CAP_SEC,
+  DEFAULT_EMOM,
   DEFAULT_PYRAMID,
+  type EmomSettings,
   DEFAULT_TABATA,
   getWorkoutDefinition,
   type PyramidSettings,
@@ -19,6 +21,7 @@ export interface EditorValues extends WorkoutDefinition {
   tabata: TabataSettings;
   amrapCapSec: number;
   pyramid: PyramidSettings;
+  emom: EmomSettings;
 }
 
 export type EditorControl = Control<EditorValues, unknown, WorkoutDefinition>;
@@ -29,6 +32,7 @@ function createEditorValues(definition: WorkoutDefinition): EditorValues {
     tabata: definition.tabata ?? DEFAULT_TABATA,
     amrapCapSec: definition.amrapCapSec ?? DEFAULT_AMRAP_CAP_SEC,
     pyramid: definition.pyramid ?? DEFAULT_PYRAMID,
+    emom: definition.emom ?? DEFAULT_EMOM,
   };
 }
 
@@ -38,6 +42,7 @@ function dropUnusedSettings(values: EditorValues): WorkoutDefinition {
     tabata: values.format === 'tabata' ? values.tabata : null,
     amrapCapSec: values.format === 'amrap' ? values.amrapCapSec : null,
     pyramid: values.format === 'pyramid' ? values.pyramid : null,
+    emom: values.format === 'emom' ? values.emom : undefined,
   };
 }
 

@@ -28,6 +28,7 @@ const FORMAT_DESCRIPTIONS: Record<WorkoutFormat, string> = {
   tabata: 'Short bursts against the clock. Rounds cycle through your exercises.',
   amrap: 'As many rounds of your exercises as you can before time is up.',
   pyramid: 'Reps climb to a peak and come back down.',
+  emom: 'Each round starts on the clock. What is left of it is your rest.',
 };
 
 interface FormatFieldsProps {
