@@ -111,7 +111,7 @@ export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: Boo
       footer={footer}
       onClose={() => void confirmClose()}
     >
-      <MarkerSummary kind="bookmark" coordinates={{ lat, lng }} title="Only you see this bookmark">
+      <MarkerSummary kind="bookmark" coordinates={{ lat, lng }} title="Only you see this">
         {isEditing ? (
           <Button label="Move" icon={Move} isCompact onPress={() => setIsPickerOpen(true)} />
         ) : (
