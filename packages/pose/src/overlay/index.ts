@@ -1,9 +1,4 @@
-export {
-  createFrameTransform,
-  createPreviewTransform,
-  getUprightSize,
-  invertTransform,
-} from './frame-transform';
+export { createPreviewTransform, getUprightSize, invertTransform } from './frame-transform';
 export type { Point, Size } from './frame-transform';
 export { SKELETON_BONES, SKELETON_JOINTS } from './skeleton';
 export { createPoseProjector } from './view-pose';
