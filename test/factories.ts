@@ -1,5 +1,6 @@
 import type { Analysis } from '@fitness/domain/analysis';
 import type { Bookmark } from '@fitness/domain/bookmarks';
+import type { SavedExercise } from '@fitness/domain/exercises';
 import type { Profile } from '@fitness/domain/profile';
 import {
   createSession,
@@ -105,6 +106,17 @@ export function buildBookmark(fields: Partial<Bookmark> = {}): Bookmark {
     note: '',
     lat: 48.1521,
     lng: 11.5923,
+    ...fields,
+  };
+}
+
+export function buildSavedExercise(fields: Partial<SavedExercise> = {}): SavedExercise {
+  return {
+    id: crypto.randomUUID(),
+    name: 'Sled drag',
+    type: 'machine',
+    primaryMuscles: ['quads'],
+    secondaryMuscles: ['calves'],
     ...fields,
   };
 }

@@ -110,6 +110,7 @@ describe('the editor', () => {
     await pressControl('Add exercise');
     await fillField('Search exercises', 'Sled drag');
     await pressControl('Add “Sled drag” as your own');
+    await pressControl('Save exercise');
 
     expect((await saveWorkout())?.steps[2]).toMatchObject({
       customName: 'Sled drag',

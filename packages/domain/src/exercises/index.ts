@@ -7,3 +7,4 @@ export * from './exercise-reference';
 export * from './muscles';
 export * from './names/match-exercise-name';
 export * from './names/search-exercises';
+export * from './saved-exercise';

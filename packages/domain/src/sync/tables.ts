@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { analysisSchema } from '../analysis/analysis';
 import { bookmarkSchema } from '../bookmarks/bookmark';
+import { savedExerciseSchema } from '../exercises/saved-exercise';
 import { profileSchema } from '../profile/profile';
 import { recordingSchema } from '../sessions/recording';
 import { sessionSchema } from '../sessions/session';
@@ -32,8 +33,11 @@ function defineTable<Schema extends z.ZodObject>(
 /** In download order: a new phone needs the profile first and the recordings last. */
 const definitionsByTable = {
   profiles: defineTable(profileSchema, { privacyFields: ['shareLocation'] }),
+  exercises: defineTable(savedExerciseSchema, {
+    mergeUnits: [['primaryMuscles', 'secondaryMuscles']],
+  }),
   workouts: defineTable(workoutSchema, {
-    mergeUnits: [['format', 'steps', 'tabata', 'amrapCapSec', 'pyramid']],
+    mergeUnits: [['format', 'steps', 'tabata', 'amrapCapSec', 'pyramid', 'emom']],
     privacyFields: ['isPublic'],
   }),
   bookmarks: defineTable(bookmarkSchema, { mergeUnits: [['lat', 'lng']] }),

@@ -1,8 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
 import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet } from 'react-native';
 
-import { type ExerciseReference, getExercise } from '@fitness/domain/exercises';
+import { countMuscleSets, type ExerciseReference, getExercise } from '@fitness/domain/exercises';
 
 import { Badge } from '@/ui/badge';
 import { Glow } from '@/ui/glow';
@@ -11,30 +12,33 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 import { ExerciseIllustration } from './exercise-illustration';
-import { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS } from './labels';
+import { EQUIPMENT_LABELS, MUSCLE_LABELS } from './labels';
+import { MuscleMap } from './muscle-map';
 import { getPhonePlacement } from './phone-placement';
 
-/** The animation, muscle groups, instructions and phone placement of an exercise. */
+/** The animation, muscles, instructions and phone placement of an exercise. */
 export function ExerciseDetail({ reference }: { reference: ExerciseReference }) {
-  const { muscleGroups, equipment, instructions } = getExercise(reference);
-  const phonePlacement = getPhonePlacement(reference);
+  const exercise = getExercise(reference);
+  const { primaryMuscles, secondaryMuscles, equipment, instructions } = exercise;
   return (
     <Column gap={spacing.lg}>
-      <Glow size={220} color={colors.accent}>
-        <ExerciseIllustration exercise={reference} size={176} color={colors.accent} isAnimated />
-      </Glow>
-      {muscleGroups.length > 0 && (
-        <Row gap={6} justify="center" style={styles.badges}>
-          {muscleGroups.map((muscleGroup) => (
-            <Badge
-              key={muscleGroup}
-              label={MUSCLE_GROUP_LABELS[muscleGroup]}
-              color={colors.accent}
-            />
-          ))}
-          <Badge label={EQUIPMENT_LABELS[equipment]} />
-        </Row>
-      )}
+      <Row justify="center" gap={0}>
+        <Glow size={160} color={colors.accent}>
+          <ExerciseIllustration exercise={reference} size={140} color={colors.accent} isAnimated />
+        </Glow>
+        {primaryMuscles.length > 0 && (
+          <MuscleMap setCounts={countMuscleSets([exercise])} height={140} />
+        )}
+      </Row>
+      <Row gap={6} justify="center" style={styles.badges}>
+        {primaryMuscles.map((muscle) => (
+          <Badge key={muscle} label={MUSCLE_LABELS[muscle]} color={colors.accent} />
+        ))}
+        {secondaryMuscles.map((muscle) => (
+          <Badge key={muscle} label={MUSCLE_LABELS[muscle]} />
+        ))}
+        <Badge label={EQUIPMENT_LABELS[equipment]} color={colors.rest} />
+      </Row>
       <Column gap={10}>
         {instructions.map((instruction, index) => (
           <Row key={instruction} align="flex-start">
@@ -45,21 +49,31 @@ export function ExerciseDetail({ reference }: { reference: ExerciseReference }) 
           </Row>
         ))}
       </Column>
-      {phonePlacement === null ? (
-        <Notice
-          icon={Timer}
-          title="Timed"
-          message="The camera does not count this one, so it runs on a timer."
-        />
-      ) : (
-        <Notice
-          icon={Camera}
-          color={colors.accent}
-          title="Camera counts"
-          message={phonePlacement.instruction}
-        />
-      )}
+      <LoggingNotice reference={reference} />
     </Column>
+  );
+}
+
+function LoggingNotice({ reference }: { reference: ExerciseReference }) {
+  const phonePlacement = getPhonePlacement(reference);
+  if (phonePlacement !== null) {
+    return (
+      <Notice
+        icon={Camera}
+        color={colors.accent}
+        title="Camera counts"
+        message={phonePlacement.instruction}
+      />
+    );
+  }
+  return getExercise(reference).hasReps ? (
+    <Notice
+      icon={Check}
+      title="You count"
+      message="The camera does not count this one. One tap logs each set."
+    />
+  ) : (
+    <Notice icon={Timer} title="Timed" message="This one runs on a timer." />
   );
 }
 

@@ -1,40 +1,45 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  CUSTOM_EXERCISE_ID,
-  EXERCISES,
-  getExerciseKey,
+  createSavedExerciseReference,
   type ExerciseFilter,
   type ExerciseReference,
-  matchExerciseName,
-  getExerciseName,
-  searchExercises,
+  getExerciseKey,
+  getSavedExerciseKey,
+  type SavedExercise,
 } from '@fitness/domain/exercises';
 
-import { Button, IconButton } from '@/ui/button';
+import { useLocalQuery } from '@/data/hooks';
+import type { LocalStore } from '@/data/store/local-store';
+import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ScreenList, ScreenScrollView } from '@/ui/screen';
-import { Row } from '@/ui/stack';
+import { ScreenList } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { sizes, spacing } from '@/ui/tokens';
-import { ExerciseDetail } from './exercise-detail';
 import { ExerciseFilters } from './exercise-filters';
 import { ExerciseRow } from './exercise-row';
+import { createListItems, type ListItem } from './list-items';
+import { SavedExerciseSheet } from './saved-exercise-sheet';
+import { SelectableDetail } from './selectable-detail';
 
 export interface ExerciseListProps {
   onSelect: (reference: ExerciseReference) => void;
   isCameraCountedOnly?: boolean;
-  /** Offers the search text as a custom exercise. */
+  /** Lists the user's own exercises, and lets the user create, edit and delete them. */
   isCustomAllowed?: boolean;
   /** Use it inside a sheet. */
   isOnSurface?: boolean;
-  /** Makes each row a checkbox, and `onSelect` its toggle. */
-  selection?: readonly ExerciseReference[];
+  /** The selection in its order. It makes each row a checkbox, and `onSelect` its toggle. */
+  selectedKeys?: readonly string[];
+  /** `reference` is null after a deletion. */
+  onSavedExerciseChange?: (previousKey: string, reference: ExerciseReference | null) => void;
 }
+
+const listSavedExercises = (store: LocalStore) => store.exercises.listExercises();
+const getItemKey = (item: ListItem) =>
+  typeof item === 'string' ? item : getExerciseKey(item.reference);
 
 /** The searchable catalogue. It fills its parent and sets its own margins. */
 export function ExerciseList({
@@ -42,31 +47,71 @@ export function ExerciseList({
   isCameraCountedOnly = false,
   isCustomAllowed = false,
   isOnSurface,
-  selection,
+  selectedKeys,
+  onSavedExerciseChange,
 }: ExerciseListProps) {
-  const emptyFilter: ExerciseFilter = { query: '', muscleGroup: null, isCameraCountedOnly };
+  const emptyFilter: ExerciseFilter = {
+    query: '',
+    muscleGroup: null,
+    equipment: null,
+    isCameraCountedOnly,
+  };
   const [filter, setFilter] = useState(emptyFilter);
   const [detailReference, setDetailReference] = useState<ExerciseReference | null>(null);
-  const customName = filter.query.trim();
-  const isCustomOffered =
-    isCustomAllowed && customName !== '' && matchExerciseName(customName) === null;
-  const exercises = searchExercises(EXERCISES, filter);
-  const customButton = isCustomOffered ? (
-    <Button
-      label={`Add “${customName}” as your own`}
-      icon={Plus}
-      variant="light"
-      onPress={() => onSelect({ exerciseId: CUSTOM_EXERCISE_ID, customName })}
-    />
-  ) : null;
+  const [isCreating, setIsCreating] = useState(false);
+  const savedExercises = useLocalQuery(['exercises'], listSavedExercises);
+  const items = createListItems(isCustomAllowed ? savedExercises : [], filter);
+  const typedName = filter.query.trim();
+  const isNameListed = items.some(
+    (item) => typeof item !== 'string' && item.name.toLowerCase() === typedName.toLowerCase(),
+  );
+  const createButton =
+    isCustomAllowed && typedName !== '' && !isNameListed ? (
+      <Button
+        label={`Add “${typedName}” as your own`}
+        icon={Plus}
+        variant="light"
+        onPress={() => setIsCreating(true)}
+      />
+    ) : null;
+
+  function selectNewExercise(exercise: SavedExercise): void {
+    setFilter(emptyFilter);
+    onSelect(createSavedExerciseReference(exercise));
+  }
+
+  function handleEdit(original: SavedExercise, edited: SavedExercise | null): void {
+    const reference = edited && createSavedExerciseReference(edited);
+    setDetailReference(reference);
+    onSavedExerciseChange?.(getSavedExerciseKey(original), reference);
+  }
+
+  const renderItem = ({ item }: { item: ListItem }) =>
+    typeof item === 'string' ? (
+      <Text role="heading" variant="label">
+        {item}
+      </Text>
+    ) : (
+      <ExerciseRow
+        exercise={item}
+        selectionIndex={selectedKeys?.indexOf(getItemKey(item))}
+        onSelect={onSelect}
+        onShowDetail={setDetailReference}
+      />
+    );
 
   return (
     <>
       {detailReference !== null && (
         <SelectableDetail
           reference={detailReference}
+          isSelected={selectedKeys?.includes(getExerciseKey(detailReference)) ?? false}
           onBack={() => setDetailReference(null)}
-          onSelect={() => onSelect(detailReference)}
+          onSelect={() => {
+            onSelect(detailReference);
+            if (selectedKeys) setDetailReference(null);
+          }}
+          onEdit={handleEdit}
         />
       )}
       {/* The list stays mounted behind the detail, so that it keeps its scroll offset. */}
@@ -76,65 +121,39 @@ export function ExerciseList({
           onChange={setFilter}
           hasCameraChip={!isCameraCountedOnly}
           isOnSurface={isOnSurface}
+          onCreate={isCustomAllowed ? () => setIsCreating(true) : undefined}
         />
         <ScreenList
-          data={exercises}
-          keyExtractor={(exercise) => exercise.id}
+          data={items}
+          keyExtractor={getItemKey}
           keyboardDismissMode="on-drag"
-          renderItem={({ item }) => (
-            <ExerciseRow
-              exercise={item}
-              selectionIndex={selection?.findIndex(
-                (reference) => getExerciseKey(reference) === item.id,
-              )}
-              onSelect={onSelect}
-              onShowDetail={setDetailReference}
-            />
-          )}
+          windowSize={7}
+          renderItem={renderItem}
           ListEmptyComponent={
             <EmptyState
               icon={SearchX}
               title="No exercise found"
               message="Try another name or muscle group."
             >
-              {customButton}
+              {createButton}
               <Button label="Clear filters" onPress={() => setFilter(emptyFilter)} />
             </EmptyState>
           }
-          ListFooterComponent={exercises.length > 0 ? customButton : null}
+          ListFooterComponent={items.length > 0 ? createButton : null}
         />
       </View>
+      {isCreating && (
+        <SavedExerciseSheet
+          initialName={typedName}
+          onSaved={selectNewExercise}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </>
-  );
-}
-
-interface SelectableDetailProps {
-  reference: ExerciseReference;
-  onBack: () => void;
-  onSelect: () => void;
-}
-
-function SelectableDetail({ reference, onBack, onSelect }: SelectableDetailProps) {
-  return (
-    <View style={styles.flexible}>
-      <Row style={styles.bar}>
-        <IconButton label="Back to exercises" icon={ChevronLeft} onPress={onBack} />
-        <Text role="heading" variant="heading" style={styles.flexible}>
-          {getExerciseName(reference)}
-        </Text>
-      </Row>
-      <ScreenScrollView>
-        <ExerciseDetail reference={reference} />
-      </ScreenScrollView>
-      <View style={styles.bar}>
-        <Button label="Choose this exercise" variant="accent" onPress={onSelect} />
-      </View>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   hidden: { display: 'none' },
-  bar: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
 });

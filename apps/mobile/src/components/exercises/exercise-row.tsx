@@ -1,12 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  createExerciseReference,
-  type Exercise,
-  type ExerciseReference,
-} from '@fitness/domain/exercises';
+import type { ExerciseReference } from '@fitness/domain/exercises';
 
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
@@ -14,11 +10,12 @@ import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { ExerciseTile } from './exercise-tile';
-import { MUSCLE_GROUP_LABELS } from './labels';
+import { EQUIPMENT_LABELS, formatMuscles } from './labels';
+import type { ListedExercise } from './list-items';
 
 interface ExerciseRowProps {
-  exercise: Exercise;
-  /** The row's index in a multiple selection, or -1 if it is not selected. */
+  exercise: ListedExercise;
+  /** The index in a multiple selection, or -1 if the exercise is not in it. */
   selectionIndex?: number;
   onSelect: (reference: ExerciseReference) => void;
   onShowDetail: (reference: ExerciseReference) => void;
@@ -26,40 +23,50 @@ interface ExerciseRowProps {
 
 export function ExerciseRow({
   exercise,
-  selectionIndex = -1,
+  selectionIndex,
   onSelect,
   onShowDetail,
 }: ExerciseRowProps) {
-  const reference = createExerciseReference(exercise.id);
-  const isCounted = exercise.poseModelKey !== null;
-  const muscleGroupText = exercise.muscleGroups
-    .map((group) => MUSCLE_GROUP_LABELS[group])
-    .join(', ');
+  const { reference, name, equipment, primaryMuscles, poseModelKey } = exercise;
+  const isCounted = poseModelKey !== null;
+  const isSelected = selectionIndex === undefined ? undefined : selectionIndex >= 0;
+  const caption = [EQUIPMENT_LABELS[equipment], formatMuscles(primaryMuscles)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Row gap={0}>
       <Touchable
-        label={exercise.name}
-        accessibilityHint={`${muscleGroupText}. ${isCounted ? 'Camera counts' : 'Timed'}.`}
+        label={name}
+        role={isSelected === undefined ? 'button' : 'checkbox'}
+        aria-checked={isSelected}
+        accessibilityHint={isCounted ? `${caption}. Camera counts.` : caption}
         onPress={() => onSelect(reference)}
         style={styles.target}
       >
-        <ExerciseTile
-          exercise={reference}
-          size={64}
-          color={selectionIndex < 0 ? colors.accent : colors.text}
-        />
+        <View>
+          <ExerciseTile exercise={reference} size={64} />
+          {selectionIndex !== undefined && isSelected && (
+            <View style={styles.selectionMark}>
+              <Text variant="numberSmall" color={colors.textOnColor}>
+                {selectionIndex + 1}
+              </Text>
+            </View>
+          )}
+        </View>
         <Column gap={2} isFlexible>
-          <Text variant="heading">{exercise.name}</Text>
+          <Text variant="heading" color={isSelected ? colors.accent : colors.text}>
+            {name}
+          </Text>
           <Row gap={6}>
             {isCounted && <Camera size={14} color={colors.accent} />}
             <Text variant="caption" numberOfLines={1} style={styles.caption}>
-              {muscleGroupText}
+              {caption}
             </Text>
           </Row>
         </Column>
       </Touchable>
       <IconButton
-        label={`About ${exercise.name}`}
+        label={`About ${name}`}
         icon={Info}
         variant="plain"
         onPress={() => onShowDetail(reference)}
@@ -71,4 +78,12 @@ export function ExerciseRow({
 const styles = StyleSheet.create({
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   caption: { flexShrink: 1 },
+  selectionMark: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 16,
+    backgroundColor: colors.accent,
+  },
 });

@@ -6,3 +6,4 @@ export { ExerciseTile } from './exercise-tile';
 export { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS, MUSCLE_LABELS } from './labels';
 export { MuscleMap } from './muscle-map';
 export { getPhonePlacement } from './phone-placement';
+export { SavedExerciseSheet } from './saved-exercise-sheet';

@@ -45,3 +45,7 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   'dip-bars': 'Parallel bars',
   other: 'Other equipment',
 };
+
+export function formatMuscles(muscles: readonly Muscle[]): string {
+  return muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', ');
+}

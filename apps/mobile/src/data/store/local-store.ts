@@ -18,6 +18,7 @@ import { createOutbox } from './outbox';
 import { createQuarantine } from './quarantine';
 import { createRecordWrites } from './record-writes';
 import { replaceUserId } from './replace-user-id';
+import { createSavedExercises } from './saved-exercises';
 import { createServerRecords } from './server-records';
 import { createSessionLog } from './session-log';
 import { createSessionQueries } from './session-queries';
@@ -38,6 +39,7 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
   const { deviceId = null, tableDefinitions = TABLE_DEFINITIONS } = options;
   const connection = createStoreConnection(database, tableDefinitions);
   const outbox = createOutbox(connection, deviceId);
+  const writes = createRecordWrites(connection, outbox);
 
   return {
     runTransaction: connection.runTransaction,
@@ -47,10 +49,11 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
     tables: Object.keys(tableDefinitions) as SyncTable[],
     isSynced: (table: SyncTable, recordId: string) =>
       outbox.listRecordWrites({ table, recordId }).length === 0,
-    ...createRecordWrites(connection, outbox),
+    ...writes,
     replaceUserId: (userId: string) => replaceUserId(connection, userId),
 
     analyses: createAnalysisQueries(connection),
+    exercises: createSavedExercises(connection, writes),
     heartRateSamples: createHeartRateSamples(connection),
     locationFixes: createLocationFixes(connection),
     outbox,

@@ -13,6 +13,7 @@ import { limitsMigration } from './0012-limits';
 import { syncVersionsMigration } from './0013-sync-versions';
 import { eventRegistrationMigration } from './0014-event-registration';
 import { deletedAccountsMigration } from './0015-deleted-accounts';
+import { exercisesMigration } from './0016-exercises';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -31,4 +32,5 @@ export const MIGRATIONS = {
   '0013-sync-versions': syncVersionsMigration,
   '0014-event-registration': eventRegistrationMigration,
   '0015-deleted-accounts': deletedAccountsMigration,
+  '0016-exercises': exercisesMigration,
 };

@@ -1,5 +1,5 @@
 import { EXERCISES, findExercise, type CatalogueExercise } from '../catalogue/exercises';
-import { splitIntoTerms } from './split-name';
+import { convertToSingular, splitIntoTerms, splitIntoWords } from './split-name';
 import { IMPLIED_TERMS_BY_EQUIPMENT, TERMS_BY_EQUIPMENT } from './vocabulary';
 
 const MAX_NAME_LENGTH = 200;
@@ -74,11 +74,18 @@ function findByTerms(terms: readonly string[]): CatalogueExercise | null {
   return pattern?.exercise ?? null;
 }
 
+/** Finds an id that is written as one word, such as "JumpingJacks". */
+function findByJoinedName(name: string): CatalogueExercise | null {
+  const [word, ...otherWords] = splitIntoWords(name);
+  if (otherWords.length > 0) return null;
+  return EXERCISES.find(({ id }) => word === convertToSingular(id.replaceAll('-', ''))) ?? null;
+}
+
 /**
  * Returns the exercise that `name` means, in any word order and with the usual abbreviations.
  * Every word must be accounted for: one that could mean another exercise gives null.
  */
 export function matchExerciseName(name: string): CatalogueExercise | null {
   if (name.length > MAX_NAME_LENGTH) return null;
-  return findExercise(name) ?? findByTerms(splitIntoTerms(name));
+  return findExercise(name) ?? findByTerms(splitIntoTerms(name)) ?? findByJoinedName(name);
 }

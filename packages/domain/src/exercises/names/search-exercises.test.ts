@@ -7,6 +7,7 @@ function searchIds(filter: Partial<ExerciseFilter>): string[] {
   return searchExercises(EXERCISES, {
     query: '',
     muscleGroup: null,
+    equipment: null,
     isCameraCountedOnly: false,
     ...filter,
   }).map((exercise) => exercise.id);
@@ -39,6 +40,10 @@ describe('searchExercises', () => {
 
   it('filters by muscle group', () => {
     expect(searchIds({ query: 'seated curl', muscleGroup: 'legs' })).toEqual(['seated-leg-curl']);
+  });
+
+  it('filters by equipment', () => {
+    expect(searchIds({ query: 'shrug', equipment: 'barbell' })).toEqual(['barbell-shrug']);
   });
 
   it('filters by camera counting', () => {

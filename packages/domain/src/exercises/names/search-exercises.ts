@@ -1,3 +1,4 @@
+import type { Equipment } from '../equipment';
 import type { Exercise } from '../exercise';
 import type { MuscleGroup } from '../muscles';
 import { matchExerciseName } from './match-exercise-name';
@@ -6,6 +7,7 @@ import { splitIntoTerms, splitIntoWords } from './split-name';
 export interface ExerciseFilter {
   query: string;
   muscleGroup: MuscleGroup | null;
+  equipment: Equipment | null;
   isCameraCountedOnly: boolean;
 }
 
@@ -37,11 +39,12 @@ function getSearchKeys(exercise: Exercise): SearchKeys {
 /** Returns the `exercises` that pass `filter`: an exact match, then name matches, then the rest. */
 export function searchExercises<Item extends Exercise>(
   exercises: readonly Item[],
-  { query, muscleGroup, isCameraCountedOnly }: ExerciseFilter,
+  { query, muscleGroup, equipment, isCameraCountedOnly }: ExerciseFilter,
 ): Item[] {
   const candidates = exercises.filter(
     (exercise) =>
       (muscleGroup === null || exercise.muscleGroups.includes(muscleGroup)) &&
+      (equipment === null || exercise.equipment === equipment) &&
       (!isCameraCountedOnly || exercise.poseModelKey !== null),
   );
   if (query.trim() === '') return candidates;

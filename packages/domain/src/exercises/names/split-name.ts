@@ -5,7 +5,7 @@ const MAX_PHRASE_WORD_COUNT = 4;
 /** "/", "+" and "&" join two exercises, so each is a word and not a separator. */
 const WORD_PATTERN = /[/+&]|[^\s\-–—_.,:;()[\]*"/+&]+/g;
 
-function convertToSingular(word: string): string {
+export function convertToSingular(word: string): string {
   return word
     .replace(/^(.{2,})ies$/, '$1y')
     .replace(/(ch|sh|ss|x)es$/, '$1')

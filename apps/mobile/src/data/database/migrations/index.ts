@@ -1,3 +1,4 @@
+import { EXERCISES_MIGRATION } from './exercises';
 import { OUTDOOR_MIGRATION } from './outdoor';
 import { RECORDS_MIGRATION } from './records';
 import { SESSION_PROGRESS_MIGRATION } from './session-progress';
@@ -11,4 +12,5 @@ export const ACCOUNT_MIGRATIONS = [
   OUTDOOR_MIGRATION,
   STATISTICS_MIGRATION,
   SYNC_VERSIONS_MIGRATION,
+  EXERCISES_MIGRATION,
 ];

@@ -15,6 +15,7 @@ import { colors } from '@/ui/tokens';
 
 const TABLE_LABELS: Record<CorruptRow['table'], string> = {
   profiles: 'Profile',
+  exercises: 'Exercise',
   workouts: 'Workout',
   sessions: 'Session',
   recordings: 'Route and heart rate',
@@ -29,7 +30,8 @@ const REJECTION_MESSAGES = {
 };
 
 function findRecordName(store: LocalStore, { table, recordId }: RejectedWrite): string | undefined {
-  if (table === 'workouts' || table === 'bookmarks') return store.get(table, recordId)?.name;
+  if (table === 'exercises' || table === 'workouts' || table === 'bookmarks')
+    return store.get(table, recordId)?.name;
   const session = store.get('sessions', recordId);
   return session ? getSessionTitle(session) : undefined;
 }

@@ -1,0 +1,3 @@
+export const EXERCISES_MIGRATION = `
+  CREATE TABLE exercises (id TEXT PRIMARY KEY, document TEXT NOT NULL);
+`;

@@ -1,0 +1,88 @@
+import {
+  createSavedExerciseReference,
+  CUSTOM_EXERCISE_ID,
+  type ExerciseReference,
+  getSavedExerciseKey,
+  replaceExerciseReferences,
+  type SavedExercise,
+} from '@fitness/domain/exercises';
+import { setStepResults } from '@fitness/domain/sessions';
+
+import type { StoreConnection } from './connection';
+import { findDocument, selectDocuments } from './documents';
+import type { createRecordWrites } from './record-writes';
+
+/** The user's own exercises. Two phones can save one name offline; such records count as one. */
+export function createSavedExercises(
+  { database, runTransaction }: StoreConnection,
+  writes: ReturnType<typeof createRecordWrites>,
+) {
+  const selectExercises = () => selectDocuments(database, 'exercises', 'ORDER BY id');
+  const selectByKey = (exerciseKey: string) =>
+    selectExercises().filter((exercise) => getSavedExerciseKey(exercise) === exerciseKey);
+
+  function selectWithCustomExercise<Table extends 'workouts' | 'sessions'>(table: Table) {
+    return selectDocuments(database, table, 'WHERE instr(document, ?)', [
+      `"exerciseId":"${CUSTOM_EXERCISE_ID}"`,
+    ]);
+  }
+
+  function updateReferences(exerciseKeys: readonly string[], reference: ExerciseReference): void {
+    for (const workout of selectWithCustomExercise('workouts')) {
+      const steps = replaceExerciseReferences(workout.steps, exerciseKeys, reference);
+      if (steps.some((step, index) => step !== workout.steps[index]))
+        writes.save('workouts', { ...workout, steps });
+    }
+    for (const session of selectWithCustomExercise('sessions')) {
+      const stepResults = replaceExerciseReferences(session.stepResults, exerciseKeys, reference);
+      if (stepResults.some((result, index) => result !== session.stepResults[index]))
+        writes.save('sessions', setStepResults(session, stepResults));
+    }
+  }
+
+  function removeByKey(exerciseKey: string, keptId?: string): void {
+    for (const { id } of selectByKey(exerciseKey))
+      if (id !== keptId) writes.remove('exercises', id);
+  }
+
+  return {
+    /** Sorted by name. */
+    listExercises(): SavedExercise[] {
+      const exercisesByKey = new Map(
+        selectExercises()
+          .reverse()
+          .map((exercise) => [getSavedExerciseKey(exercise), exercise]),
+      );
+      return [...exercisesByKey.values()].sort((first, second) =>
+        first.name.localeCompare(second.name),
+      );
+    },
+
+    /** `exerciseKey` is a result of `getExerciseKey`. */
+    findExercise: (exerciseKey: string): SavedExercise | null =>
+      selectByKey(exerciseKey)[0] ?? null,
+
+    /**
+     * Saves `exercise`, and copies it into every workout and session that has its name or the name
+     * of `original`. Returns false, and saves nothing, if `original` has been deleted.
+     */
+    saveExercise(exercise: SavedExercise, original: SavedExercise | null = null): boolean {
+      if (original !== null && findDocument(database, 'exercises', original.id) === null)
+        return false;
+      runTransaction(() => {
+        if (original === null) writes.save('exercises', exercise);
+        else writes.saveEdit('exercises', original, exercise);
+        const saved = findDocument(database, 'exercises', exercise.id) ?? exercise;
+        const exerciseKeys = [original ?? saved, saved].map(getSavedExerciseKey);
+        for (const exerciseKey of exerciseKeys) removeByKey(exerciseKey, saved.id);
+        updateReferences(exerciseKeys, createSavedExerciseReference(saved));
+      });
+      return true;
+    },
+
+    /** Workouts and sessions keep their copies. */
+    removeExercise(exercise: SavedExercise): void {
+      runTransaction(() => removeByKey(getSavedExerciseKey(exercise)));
+    },
+  };
+}
