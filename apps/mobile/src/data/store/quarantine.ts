@@ -1,6 +1,7 @@
 import { isSyncTable, type RecordKey, type SyncTable } from '@fitness/domain/sync';
 
 import { runTransaction } from '@/data/database/run-transaction';
+import { indexSession } from '@/data/statistics/index-session';
 import type { SqlDatabase } from '@/services/databases';
 import type { StoreConnection } from './connection';
 
@@ -23,6 +24,7 @@ export function quarantineCorruptRecords(database: SqlDatabase, table: SyncTable
         [table, id],
       );
       database.run(`DELETE FROM ${table} WHERE id = ?`, [id]);
+      if (table === 'sessions') indexSession(database, id, null);
       // A pending write without its document would be sent as a deletion.
       for (const name of ['outbox', 'record_versions']) {
         database.run(`DELETE FROM ${name} WHERE table_name = ? AND record_id = ?`, [table, id]);

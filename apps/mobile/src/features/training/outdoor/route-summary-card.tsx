@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Share from 'lucide-react-native/icons/share';
 
@@ -7,6 +8,7 @@ import type { Recording, Session } from '@fitness/domain/sessions';
 
 import { RoutePreview } from '@/components/geography';
 import { useProfile, useRecord } from '@/data/hooks';
+import { useIsDownloaded } from '@/data/sync/sync-hooks';
 import { useServices } from '@/services/services-context';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -21,6 +23,7 @@ export function RouteSummaryCard({ session }: { session: Session }) {
   const { files } = useServices();
   const { distanceUnit } = useProfile();
   const recording = useRecord('recordings', session.id);
+  const hasAllRecordings = useIsDownloaded('recordings');
   const showToast = useShowToast();
   const { sport } = session;
   if (session.kind !== 'outdoor' || (sport !== 'running' && sport !== 'cycling')) return null;
@@ -36,7 +39,15 @@ export function RouteSummaryCard({ session }: { session: Session }) {
       />
     );
   }
-  if (recording === null) return null;
+  if (recording === null) {
+    return hasAllRecordings ? null : (
+      <Notice
+        icon={CloudDownload}
+        title="The route is still arriving"
+        message="It shows here once it has synced."
+      />
+    );
+  }
 
   function exportGpx(routeRecording: Recording) {
     const name = `${noun}-${format(session.startedAt, 'yyyy-MM-dd-HHmm')}.gpx`;
