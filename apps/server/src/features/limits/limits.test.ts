@@ -15,7 +15,6 @@ import {
 import { saveTestCompetition } from '../../../../../test/server/competitions';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import type { TestUser } from '../../../../../test/server/test-user';
-import { suspendAuthor } from '../reports/suspension';
 import { findRecord, listRecords, saveRecord } from '../sync';
 
 const DAY_MS = 24 * 3600 * 1000;
@@ -91,7 +90,10 @@ describe('shared workouts', () => {
   });
 
   test("a suspended author's workout is stored as private", async () => {
-    await suspendAuthor(server.context, user.id);
+    await server.database
+      .insertInto('suspensions')
+      .values({ userId: user.id, suspendedAt: server.clock.now() })
+      .execute();
 
     expect(await shareWorkout()).toMatchObject({
       isPublic: false,
