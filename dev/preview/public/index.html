@@ -24,6 +24,10 @@
       [role='dialog'] [style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      /* react-native-web applies thumbColor only to a switch that is off. */
+      div:has(+ input[role='switch']) {
+        background-color: #f5f7f9 !important;
+      }
       #root {
         display: flex;
         height: 100%;

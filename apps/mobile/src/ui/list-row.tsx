@@ -81,7 +81,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
         accessibilityHint={props.subtitle}
         value={value}
         trackColor={{ false: colors.border, true: colors.accent }}
-        thumbColor={value ? colors.textOnColor : colors.text}
+        thumbColor={colors.text}
         ios_backgroundColor={colors.border}
         onValueChange={onChange}
       />

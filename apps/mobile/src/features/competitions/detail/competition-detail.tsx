@@ -7,10 +7,10 @@ import { canInviteFriends, type Competition, isOpenState } from '@fitness/domain
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { describeGoal, describeStatus } from '@/features/competitions/competition-text';
-import { competitionKeys } from '@/features/competitions/queries';
+import { competitionKeys, useCompetition } from '@/features/competitions/queries';
 import { useIsOnline } from '@/services/device-hooks';
 import { Badge } from '@/ui/badge';
-import { ErrorState, OfflineNotice } from '@/ui/error-state';
+import { ErrorState, OfflineNotice, StaleDataNotice } from '@/ui/error-state';
 import { formatNumber } from '@/ui/format';
 import { NavigationHeader, TitleHeader } from '@/ui/header';
 import { Notice } from '@/ui/notice';
@@ -84,6 +84,7 @@ export function CompetitionDetail({
 }) {
   const { queryClient } = useAccount();
   const { id: userId, distanceUnit } = useProfile();
+  const query = useCompetition(loadedCompetition.id);
   const board = useLeaderboard(loadedCompetition.id);
   const {
     state,
@@ -134,7 +135,7 @@ export function CompetitionDetail({
       {hasBoard ? (
         <BoardSection competition={competition} board={board} />
       ) : (
-        <OfflineNotice message="Changes need a connection." />
+        <StaleDataNotice query={query} message="Changes need a connection." />
       )}
       <CompetitionFacts competition={competition} />
       <SecondaryActions competition={competition} />

@@ -89,8 +89,18 @@ export function MonthCalendar(props: MonthCalendarProps) {
         <Text role="heading" variant="numberSmall" style={styles.title}>
           {format(parseCalendarDate(month), 'MMMM yyyy')}
         </Text>
-        <IconButton label="Previous month" icon={ChevronLeft} onPress={() => moveMonth(-1)} />
-        <IconButton label="Next month" icon={ChevronRight} onPress={() => moveMonth(1)} />
+        <IconButton
+          label="Previous month"
+          isRepeatable
+          icon={ChevronLeft}
+          onPress={() => moveMonth(-1)}
+        />
+        <IconButton
+          label="Next month"
+          isRepeatable
+          icon={ChevronRight}
+          onPress={() => moveMonth(1)}
+        />
       </Row>
       <Row gap={0} aria-hidden style={styles.weekdays}>
         {weeks[0]?.map((date) => (

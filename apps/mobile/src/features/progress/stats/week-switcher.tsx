@@ -38,6 +38,7 @@ export function WeekSwitcher({ week, hasPrevious, hasNext, onShift }: WeekSwitch
     <Row gap={0} style={styles.switcher}>
       <IconButton
         label="Previous week"
+        isRepeatable
         icon={ChevronLeft}
         isDisabled={!hasPrevious}
         onPress={() => onShift(-1)}
@@ -52,6 +53,7 @@ export function WeekSwitcher({ week, hasPrevious, hasNext, onShift }: WeekSwitch
       </Text>
       <IconButton
         label="Next week"
+        isRepeatable
         icon={ChevronRight}
         isDisabled={!hasNext}
         onPress={() => onShift(1)}

@@ -48,6 +48,7 @@ export function LevelCard({ levelScale, onChange }: LevelCardProps) {
         </Column>
         <IconButton
           label="Make it easier"
+          isRepeatable
           icon={Minus}
           isDisabled={levelScale <= LEVEL_SCALE_RANGE.min}
           onPress={() => addToScale(-LEVEL_SCALE_INCREMENT)}
@@ -57,6 +58,7 @@ export function LevelCard({ levelScale, onChange }: LevelCardProps) {
         </Text>
         <IconButton
           label="Make it harder"
+          isRepeatable
           icon={Plus}
           isDisabled={levelScale >= LEVEL_SCALE_RANGE.max}
           onPress={() => addToScale(LEVEL_SCALE_INCREMENT)}

@@ -106,6 +106,7 @@ export function RestView({ runner, view, onWeightPress }: WeightedViewProps) {
           )}
           <Button
             label={`+${REST_EXTENSION_SEC} s`}
+            isRepeatable
             accessibilityLabel={`+${REST_EXTENSION_SEC} s of rest`}
             variant="tinted"
             isCompact
