@@ -13,6 +13,21 @@ declare global {
   }
 }
 
+const TAP_SLOP = 10;
+
+/** A phone cancels a press when a drag starts. A browser clicks a control that moved with the pointer. */
+function cancelClicksAfterDrags(): void {
+  let startY = 0;
+  addEventListener('pointerdown', (event) => (startY = event.clientY), { capture: true });
+  addEventListener(
+    'click',
+    (event) => {
+      if (event.detail > 0 && Math.abs(event.clientY - startY) > TAP_SLOP) event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
+
 async function startPreview(): Promise<void> {
   const apiUrl = window.apiUrl ?? process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the API server');
@@ -20,6 +35,7 @@ async function startPreview(): Promise<void> {
   window.fakes = services;
   for (const configure of window.configureFakes ?? []) configure(services);
 
+  cancelClicksAfterDrags();
   const { DialogHost } = services.dialogs;
   registerRootComponent(() => (
     <>

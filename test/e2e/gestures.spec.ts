@@ -85,3 +85,15 @@ test('a dragged sheet returns with its changes on Keep editing', async ({ page, 
   await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('textbox', { name: 'Target reps' })).toHaveValue('6');
 });
+
+test('a sheet that is entering follows a shrinking window, as under a keyboard', async ({
+  page,
+  createUser,
+}) => {
+  await openStepSheet(page, await createUser());
+
+  await page.setViewportSize({ width: 390, height: 400 });
+
+  await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
+});

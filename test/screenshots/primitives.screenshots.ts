@@ -11,7 +11,6 @@ test('a long word beside a chip', async ({ page, createUser }) => {
   await openWorkoutSession(page, await createUser(), buildWorkout({ steps }));
   await beginFirstStep(page);
   await pressButton(page, 'Scan weight');
-  await pressButton(page, 'Allow');
   await page.evaluate(() => window.fakes.camera.showCode('22.5kg'));
   await page.getByLabel('Load: 22.5 kg').waitFor();
   await page.evaluate(() => window.fakes.camera.hideCode());
@@ -21,7 +20,12 @@ test('a long word beside a chip', async ({ page, createUser }) => {
 
 test('a name without spaces', async ({ page, createUser }) => {
   const user = await createUser();
-  const step = buildStep({ exerciseId: 'custom', customName: NAME_WITHOUT_SPACES });
+  const step = buildStep({
+    exerciseId: 'custom',
+    customName: NAME_WITHOUT_SPACES,
+    targetReps: null,
+    targetSec: 30,
+  });
   const workout = buildWorkout({ name: NAME_WITHOUT_SPACES, steps: [step] });
   await user.saveRecord('workouts', workout);
   await openApp(page, user, `/workouts/${workout.id}`);
