@@ -36,7 +36,7 @@ const preparePhoneRestore: MajorFault = async ({ phones, faults }) => {
   };
 };
 
-/** A round has one of these. Restoring a phone and the server together can lose a write by right. */
+/** A round has one of these. Restoring a phone and the server together can destroy both copies of a write. */
 const MAJOR_FAULTS = [prepareServerRestart, prepareServerRestore, preparePhoneRestore];
 
 async function injectMinorFaults({ server, faults, phones }: Simulation): Promise<void> {

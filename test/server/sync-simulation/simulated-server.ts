@@ -61,14 +61,10 @@ export async function startSimulatedServer(databaseUrl: string) {
     return { server, databaseProxy, url };
   }
 
-  /** Cuts every HTTP and database connection, as a crash does. */
-  async function killProcess(): Promise<void> {
-    const { server, databaseProxy } = current;
-    server.app.server.closeAllConnections();
-    await databaseProxy.stop();
-    await databaseProxy.resume();
-    await server.close();
-    await databaseProxy.stop();
+  async function stopProcess(): Promise<void> {
+    current.server.app.server.closeAllConnections();
+    await current.server.close();
+    await current.databaseProxy.stop();
   }
 
   let current = await startProcess(databaseUrl);
@@ -82,21 +78,25 @@ export async function startSimulatedServer(databaseUrl: string) {
     getUrl: () => current.server.url,
     getDatabase,
 
+    /** Cuts every HTTP and database connection, as a crash does, and starts a new server. */
     async restart(): Promise<void> {
-      await killProcess();
+      current.server.app.server.closeAllConnections();
+      await current.databaseProxy.stop();
+      await current.databaseProxy.resume();
+      await stopProcess();
       current = await startProcess(current.url);
     },
 
     /** Copies the database, and returns a function that restarts the server on that copy. */
     async createBackup(): Promise<() => Promise<void>> {
-      await killProcess();
+      await stopProcess();
       const backup = await createThrowawayDatabase(
         getDatabaseName(current.url),
         getDatabaseName(databaseUrl),
       );
       current = await startProcess(current.url);
       return async () => {
-        await killProcess();
+        await stopProcess();
         current = await startProcess(backup.url);
       };
     },
@@ -111,6 +111,6 @@ export async function startSimulatedServer(databaseUrl: string) {
       return rows[0] ?? { appliedCount: 0, duplicateCount: 0 };
     },
 
-    close: killProcess,
+    close: stopProcess,
   };
 }

@@ -12,7 +12,7 @@ import {
   type SyncTable,
   TABLE_DEFINITIONS,
 } from './tables';
-import { authorizeWrite, parseDocument } from './validate-write';
+import { parseDocument, validateWrite } from './validate-write';
 
 export interface StoredRecord extends RecordKey, VersionedRecord {
   revision: number;
@@ -137,11 +137,13 @@ function mergeWrite(records: RecordSet, deviceId: string, write: SyncWrite): Ver
   const { document, fieldVersions } = stored
     ? mergeRecords(TABLE_DEFINITIONS[write.table], stored, incoming)
     : incoming;
-  return { document: document && parseDocument(write, document), fieldVersions };
+  return { document: document && parseDocument(write.table, document), fieldVersions };
 }
 
 function applyWrite(records: RecordSet, { userId, deviceId }: Push, write: SyncWrite) {
-  authorizeWrite(userId, write, records.nextRevision);
+  validateWrite(userId, write, records.nextRevision);
+  // Merged first, so that an invalid document is rejected whatever its sequence number.
+  const merged = mergeWrite(records, deviceId, write);
   const stored = findRecord(records, write);
   // A replay is idempotent, so its sequence number is neither checked nor stored.
   const isReplay = write.fieldVersions !== undefined;
@@ -150,7 +152,7 @@ function applyWrite(records: RecordSet, { userId, deviceId }: Push, write: SyncW
   }
 
   const sequenceNumbers = isReplay ? {} : { [deviceId]: write.sequenceNumber };
-  const record = putRecord(records, write, mergeWrite(records, deviceId, write), sequenceNumbers);
+  const record = putRecord(records, write, merged, sequenceNumbers);
   if (record.document === null) {
     for (const childKey of listChildKeys(write)) {
       if (findRecord(records, childKey)?.document) putRecord(records, childKey, record);

@@ -3,20 +3,23 @@ import { z } from 'zod';
 import { ApiError } from '../api/errors';
 import { describeInvalidField } from './describe-invalid-field';
 import type { SyncWrite } from './endpoints';
-import { type RecordKey, type SyncDocument, TABLE_DEFINITIONS } from './tables';
+import { type SyncDocument, type SyncTable, TABLE_DEFINITIONS } from './tables';
 
 function createForbiddenError(message: string): ApiError {
   return new ApiError(403, 'forbidden', message);
 }
 
 /** Throws an `ApiError` if a device of `userId` may not make `write` at `revision`. */
-export function authorizeWrite(userId: string, write: SyncWrite, revision: number): void {
+export function validateWrite(userId: string, write: SyncWrite, revision: number): void {
   const { table, recordId, document, fieldVersions } = write;
   if (table === 'profiles' && recordId !== userId) {
     throw createForbiddenError(`recordId of a profile must be the user's id ${userId}`);
   }
   if (table === 'profiles' && document === null) {
     throw createForbiddenError('a profile is deleted only with its account');
+  }
+  if (document?.id !== undefined && document.id !== recordId) {
+    throw new ApiError(400, 'invalid_request', `document.id: must equal recordId ${recordId}`);
   }
   if (TABLE_DEFINITIONS[table].isServerWritten && document !== null && !fieldVersions) {
     throw createForbiddenError(`only the server writes ${table}`);
@@ -27,15 +30,11 @@ export function authorizeWrite(userId: string, write: SyncWrite, revision: numbe
 }
 
 /** Returns `document` as its table's schema parses it, or throws an `ApiError`. */
-export function parseDocument({ table, recordId }: RecordKey, document: unknown): SyncDocument {
+export function parseDocument(table: SyncTable, document: unknown): SyncDocument {
   const { schema } = TABLE_DEFINITIONS[table];
   if (!z.validate(schema, document)) {
     const message = describeInvalidField({ schema, value: document, path: 'document' });
     throw new ApiError(400, 'invalid_request', message);
   }
-  const record = schema.parse(document);
-  if (record.id !== recordId) {
-    throw new ApiError(400, 'invalid_request', `document.id: must equal recordId ${recordId}`);
-  }
-  return record;
+  return schema.parse(document);
 }
