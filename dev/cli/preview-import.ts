@@ -1,12 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import { getExerciseName } from '@fitness/domain/exercises';
-import {
-  FILE_TOO_LARGE_MESSAGE,
-  importFile,
-  type ImportResult,
-  MAX_FILE_BYTES,
-} from '@fitness/domain/workout-files';
+import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '@fitness/domain/import-files';
+import { importFile, type ImportResult } from '@fitness/domain/workout-files';
 
 import { resolveCallerPath } from '../caller-path';
 

@@ -1,4 +1,3 @@
 export { exportWorkouts, getExportFileName } from './export-workouts';
 export { importFile, importFileInSteps } from './import-file';
-export type { ImportedWorkout, ImportPreview, ImportResult, SkippedEntry } from './import-result';
-export { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from './limits';
+export type { ImportedWorkout, ImportPreview, ImportResult } from './import-result';

@@ -1,4 +1,4 @@
-import type { SkippedEntry } from '@fitness/domain/workout-files';
+import type { SkippedEntry } from '@fitness/domain/import-files';
 
 import { Card } from '@/ui/card';
 import { ScreenList } from '@/ui/screen';

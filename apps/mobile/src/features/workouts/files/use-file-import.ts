@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '@fitness/domain/import-files';
 import {
-  FILE_TOO_LARGE_MESSAGE,
   importFileInSteps,
   type ImportPreview,
   type ImportResult,
-  MAX_FILE_BYTES,
 } from '@fitness/domain/workout-files';
 
 import type { PickedFile } from '@/services/files';
