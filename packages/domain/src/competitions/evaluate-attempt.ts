@@ -1,6 +1,7 @@
 import { sumBy } from '../common/numbers';
 import { findFastestEffortMs } from '../routes/fastest-effort';
 import { computeRouteDistanceM } from '../routes/route-distance';
+import { splitRecordedSession } from '../sessions/recorded-session';
 import type { RoutePoint } from '../sessions/recording';
 import type { Session, StepResult } from '../sessions/session';
 import { expandWorkout } from '../workouts/expand-workout';
@@ -57,8 +58,8 @@ function hasManualReps(stepResults: readonly StepResult[]): boolean {
   return stepResults.some((result) => result.manualRepCount > 0);
 }
 
-function evaluateRepCount(rules: CompetitionRules, session: Session): Evaluation {
-  const results = session.stepResults.filter(
+function evaluateRepCount(rules: CompetitionRules, stepResults: readonly StepResult[]): Evaluation {
+  const results = stepResults.filter(
     (result) => rules.exerciseId === null || result.exerciseId === rules.exerciseId,
   );
   if (!rules.isCameraOnly) {
@@ -89,7 +90,11 @@ function evaluateWorkoutTime(
   return acceptAttempt(Math.round(getElapsedMs(session) / 1000), needsManualReps);
 }
 
-function evaluateIndoorSession(rules: CompetitionRules, session: Session): Evaluation {
+function evaluateIndoorSession(
+  rules: CompetitionRules,
+  session: Session,
+  addedStepResults: readonly StepResult[],
+): Evaluation {
   const { metric, workout } = rules;
   if (workout === null && metric === 'score') {
     const isFullBodyGame = session.kind === 'bubble' && session.gameMode === 'full-body';
@@ -99,7 +104,7 @@ function evaluateIndoorSession(rules: CompetitionRules, session: Session): Evalu
     return rejectAttempt('workout_mismatch');
   if (workout !== null && metric === 'time') return evaluateWorkoutTime(rules, workout, session);
   // The score of a Tabata or AMRAP is its total of reps.
-  return evaluateRepCount(rules, session);
+  return evaluateRepCount(rules, [...session.stepResults, ...addedStepResults]);
 }
 
 function evaluateRoute(
@@ -128,17 +133,19 @@ export function evaluateAttempt(
   attempt: Attempt,
   nowMs: number,
 ): Evaluation {
-  const { session } = attempt;
+  const { recordedSession: session, addedStepResults } = splitRecordedSession(attempt.session);
   const startMs = Date.parse(session.startedAt);
   if (session.state !== 'finished') return rejectAttempt('session_not_finished');
   if (session.sport !== rules.sport) return rejectAttempt('sport_mismatch');
   if (startMs < Date.parse(rules.startsAt) || startMs >= Date.parse(rules.endsAt)) {
     return rejectAttempt('session_outside_period');
   }
-  if (!isPlausibleSession(session, nowMs)) return rejectAttempt('implausible_session');
+  const stepResults = [...session.stepResults, ...addedStepResults];
+  if (!isPlausibleSession({ ...session, stepResults }, nowMs))
+    return rejectAttempt('implausible_session');
   return isOutdoorSport(rules.sport)
-    ? evaluateRoute(rules.sport, rules.targetDistanceM, attempt)
-    : evaluateIndoorSession(rules, session);
+    ? evaluateRoute(rules.sport, rules.targetDistanceM, { ...attempt, session })
+    : evaluateIndoorSession(rules, session, addedStepResults);
 }
 
 /** Returns the entry for an attempt, or throws the `ApiError` that refuses it. */

@@ -6,13 +6,14 @@ import type { Session } from '../sessions/session';
 /** After this delay, the phone's position no longer tells where a session took place. */
 const MAX_REPORT_DELAY_MS = 5 * 60_000;
 
-/** Returns whether `session` has just been finished, as opposed to discarded or restored. */
+/** Returns whether `session` has just been recorded, and not discarded, restored or typed in. */
 export function isReportableSession(
-  session: Pick<Session, 'state' | 'endedAt'>,
+  session: Pick<Session, 'state' | 'endedAt' | 'source' | 'recordedTimes'>,
   nowMs: number,
 ): boolean {
   const ageMs = Math.abs(nowMs - Date.parse(session.endedAt));
-  return session.state === 'finished' && ageMs <= MAX_REPORT_DELAY_MS;
+  const isAsRecorded = session.source === undefined && session.recordedTimes === undefined;
+  return session.state === 'finished' && isAsRecorded && ageMs <= MAX_REPORT_DELAY_MS;
 }
 
 /** Returns the route point that is closest to half of the route's length. */

@@ -95,8 +95,16 @@ export const stepResultSchema = exerciseReferenceSchema.extend({
   plannedWeightKg: weightKgSchema.optional(),
   /** Present until the user confirms it. It counts toward nothing. */
   unconfirmedSet: plannedSetSchema.optional(),
+  /** The index in the session's `recordedStepResults`. A set that an edit added has none. */
+  recordedIndex: z.int().min(0).max(MAX_STEP_RESULT_COUNT).optional(),
 });
 export type StepResult = z.infer<typeof stepResultSchema>;
+
+const sessionTimesSchema = z.object({
+  startedAt: timestampSchema,
+  endedAt: timestampSchema,
+  activeSec: durationSecSchema,
+});
 
 /** A session that has ended. A session in progress is engine state and stays on the phone. */
 export const sessionSchema = z.object({
@@ -112,10 +120,14 @@ export const sessionSchema = z.object({
   gameMode: gameModeSchema.nullable(),
   /** Set when the session was started as an attempt at that competition. */
   competitionId: idSchema.nullable(),
-  startedAt: timestampSchema,
-  endedAt: timestampSchema,
-  activeSec: durationSecSchema,
+  /** Absent if the app recorded the session. A `manual` one was typed in afterwards. */
+  source: z.enum(['manual', 'imported']).optional(),
+  ...sessionTimesSchema.shape,
+  /** The times before their first edit. */
+  recordedTimes: sessionTimesSchema.optional(),
   stepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT),
+  /** `stepResults` before their first edit, without `cameraReps`. */
+  recordedStepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT).optional(),
   note: noteSchema.optional(),
   /** Completed rounds of a Tabata or AMRAP. */
   roundCount: countSchema.nullable(),

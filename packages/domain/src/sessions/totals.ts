@@ -1,4 +1,5 @@
 import { roundToDecimals, sumBy } from '../common/numbers';
+import { getExercise } from '../exercises/exercise-reference';
 import type { Session, StepResult } from './session';
 
 const DISCARD_THRESHOLD_MS = 10_000;
@@ -12,8 +13,11 @@ export function computeRepCount(stepResults: readonly { repCount: number }[]): n
   return sumBy(stepResults, (stepResult) => stepResult.repCount);
 }
 
+/** Assistance is not load, and adds nothing. */
 export function computeTonnageKg(stepResults: readonly StepResult[]): number {
-  const weightEntries = stepResults.flatMap((stepResult) => stepResult.weightEntries);
+  const weightEntries = stepResults
+    .filter((stepResult) => getExercise(stepResult).loadType !== 'assistance')
+    .flatMap((stepResult) => stepResult.weightEntries);
   return roundToDecimals(
     sumBy(weightEntries, (entry) => entry.weightKg * entry.repCount),
     2,

@@ -44,8 +44,8 @@ const definitionsByTable = {
   analyses: defineTable(analysisSchema, { isServerWritten: true }),
   sessions: defineTable(sessionSchema, {
     mergeUnits: [
-      ['stepResults', 'tonnageKg', 'roundCount', 'roundStepCount', 'score'],
-      ['startedAt', 'endedAt', 'activeSec'],
+      ['stepResults', 'recordedStepResults', 'tonnageKg', 'roundCount', 'roundStepCount', 'score'],
+      ['startedAt', 'endedAt', 'activeSec', 'recordedTimes'],
       ['hrAvg', 'hrMax', 'hrZoneSec'],
     ],
   }),

@@ -37,7 +37,10 @@ function isSameGroup(step: GroupableStep, nextStep: GroupableStep): boolean {
   return step.supersetId !== undefined || getExerciseKey(step) === getExerciseKey(nextStep);
 }
 
-function createGroup<Item extends GroupableStep>(entries: [number, Item][]): StepGroup<Item> {
+/** Collects the sets of each exercise from pairs of a step index and a step, consecutive or not. */
+export function groupByExercise<Item extends GroupableStep>(
+  entries: Iterable<[number, Item]>,
+): ExerciseSets<Item>[] {
   const exercisesByKey = new Map<string, ExerciseSets<Item>>();
   for (const [stepIndex, step] of entries) {
     const key = getExerciseKey(step);
@@ -51,7 +54,11 @@ function createGroup<Item extends GroupableStep>(entries: [number, Item][]): Ste
     const setNumber = step.isWarmUp ? null : exercise.workingSetCount;
     exercise.sets.push({ step, stepIndex, setNumber });
   }
-  const exercises = [...exercisesByKey.values()];
+  return [...exercisesByKey.values()];
+}
+
+function createGroup<Item extends GroupableStep>(entries: [number, Item][]): StepGroup<Item> {
+  const exercises = groupByExercise(entries);
   return {
     kind: getGroupKind(exercises.length),
     exercises,
