@@ -33,6 +33,21 @@ describe('the figure of every exercise', () => {
     );
     expect(motionlessExercises).toEqual([]);
   });
+
+  it('shows the weight, cable or band that it uses', () => {
+    const visibleEquipment = ['dumbbell', 'barbell', 'kettlebell', 'plate', 'cable', 'band'];
+    const emptyHandedExercises = EXERCISES.filter(
+      ({ id, equipment }) =>
+        visibleEquipment.includes(equipment) && createLayers(id, 0).equipment.length === 0,
+    );
+    expect(emptyHandedExercises).toEqual([]);
+  });
+});
+
+test('a variant shares the keyframes of its movement', () => {
+  expect(getAnimation('dumbbell-bench-press').keyframes).toBe(
+    getAnimation('bench-press').keyframes,
+  );
 });
 
 test('limbs keep their length between keyframes', () => {

@@ -1,3 +1,5 @@
+import type { ExerciseId } from '@fitness/domain/exercises';
+
 /** [x, y] in figure units: the figure is about 88 tall, faces +x, and y points up. */
 export type Point = readonly [x: number, y: number];
 
@@ -18,17 +20,21 @@ export interface Keyframe {
   farLeg?: LegAngles;
   /** The position of the animation's `anchor`. Defaults to the origin. */
   offset?: Point;
+  /** How far the shoulders are raised towards the ears. */
+  shoulderLift?: number;
   /** The height of a jump rope's midpoint above the hands. */
   ropeHeight?: number;
 }
 
-type HeldEquipment =
+export type HeldEquipment =
   | 'dumbbell'
   | 'dumbbells'
   | 'kettlebell'
   | 'kettlebell-at-chest'
   | 'kettlebells'
   | 'barbell'
+  | 'landmine'
+  | 'plate'
   | 'bar'
   | 'band'
   | 'rope'
@@ -36,10 +42,24 @@ type HeldEquipment =
   | 'ankle-pad';
 
 /** A static polyline, such as a bench or a pull-up bar. */
-interface SceneryLine {
+export interface SceneryLine {
   radius: number;
   points: readonly Point[];
 }
+
+/** Scenery that is positioned by the joints of the still pose. */
+export type Support =
+  | 'floor'
+  | 'seat'
+  | 'backrest'
+  | 'chest-pad'
+  | 'arm-pad'
+  | 'hand-wall'
+  | 'hand-box'
+  | 'foot-box'
+  | 'hand-rail'
+  | 'barbell-rails'
+  | 'weight-stack';
 
 export interface FigureAnimation {
   /** Defaults to 'side'. */
@@ -53,8 +73,17 @@ export interface FigureAnimation {
   keyframes: readonly [Keyframe, ...Keyframe[]];
   /** The keyframe of the still illustration. Defaults to the last. */
   stillIndex?: number;
+  /** Dumbbells, a barbell and no value are replaced by the equipment of the exercise. */
   equipment?: HeldEquipment;
-  /** The fixed end of a cable whose other end is in the hands. */
-  cableOrigin?: Point;
+  /** The fixed end of a cable, band or lever: one for the near side, or one for each side. */
+  cableOrigins?: readonly Point[];
+  /** The joint at the moving end. Defaults to 'wrist'. */
+  cableJoint?: 'wrist' | 'ankle';
+  cableRadius?: number;
+  /** A machine's pad or a hanging weight, which follows `joint` at a fixed `offset`. */
+  pad?: { joint: 'ankle' | 'knee' | 'hip' | 'shoulder' | 'elbow'; offset: Point };
+  supports?: readonly Support[];
   scenery?: readonly SceneryLine[];
 }
+
+export type ExerciseAnimations = Partial<Record<ExerciseId, FigureAnimation>>;

@@ -13,6 +13,7 @@ import type { Pose } from './pose';
 import type { ArmJoints, Skeleton } from './skeleton';
 
 const CURVE_SEGMENT_COUNT = 16;
+const PAD_RADIUS = 4.2;
 
 function createCrossbar(centre: Point, angle: number, halfLength: number, radius: number): Capsule {
   'worklet';
@@ -107,6 +108,12 @@ function createHeldEquipment(
       return [...createKettlebell(near.wrist, 0), ...createKettlebell(far.wrist, 0)];
     case 'barbell':
       return isFrontView ? createBarbellFromFront(handCentre) : createBarbellPlate(near.wrist);
+    case 'landmine': {
+      const barAngle = computeAngle(near.wrist, animation.cableOrigins?.[0] ?? near.ankle);
+      return [createCrossbar(movePoint(near.wrist, barAngle, 8), barAngle + 90, 6.5, 2)];
+    }
+    case 'plate':
+      return createCurve((fraction) => movePoint(near.wrist, fraction * 360, 3.8), 2.4);
     case 'bar':
       return [createCrossbar(handCentre, 90, 29, 1.3)];
     case 'band':
@@ -129,6 +136,28 @@ function createHeldEquipment(
   }
 }
 
+function createCables(animation: FigureAnimation, { near, far }: Skeleton): Capsule[] {
+  'worklet';
+  const { cableOrigins = [], cableJoint = 'wrist', cableRadius = 0.7 } = animation;
+  const ends =
+    animation.equipment === 'bar'
+      ? [getMidpoint(near.wrist, far.wrist)]
+      : [near[cableJoint], far[cableJoint]];
+  return cableOrigins.flatMap((origin, index) => {
+    const end = ends[index] ?? origin;
+    return [createCapsule(origin, end, cableRadius), createCircle(end, 2)];
+  });
+}
+
+function createPads({ pad, view }: FigureAnimation, { near, far }: Skeleton): Capsule[] {
+  'worklet';
+  if (pad === undefined) return [];
+  const { joint, offset } = pad;
+  const nearPad = createCircle(addPoints(near[joint], offset), PAD_RADIUS);
+  if (view !== 'front') return [nearPad];
+  return [nearPad, createCircle(addPoints(far[joint], [-offset[0], offset[1]]), PAD_RADIUS)];
+}
+
 /** Returns the equipment that moves with the figure. */
 export function createEquipment(
   animation: FigureAnimation,
@@ -136,8 +165,9 @@ export function createEquipment(
   skeleton: Skeleton,
 ): Capsule[] {
   'worklet';
-  const capsules = createHeldEquipment(animation, pose, skeleton);
-  if (animation.cableOrigin === undefined) return capsules;
-  const handCentre = getMidpoint(skeleton.near.wrist, skeleton.far.wrist);
-  return [...capsules, createCapsule(animation.cableOrigin, handCentre, 0.7)];
+  return [
+    ...createHeldEquipment(animation, pose, skeleton),
+    ...createCables(animation, skeleton),
+    ...createPads(animation, skeleton),
+  ];
 }

@@ -3,6 +3,7 @@ import { createEquipment } from './equipment';
 import { createCapsule, createCircle, createPolyline, getMidpoint, type Capsule } from './geometry';
 import type { Pose } from './pose';
 import { computeSkeleton, type Skeleton } from './skeleton';
+import { createSupportLines } from './supports';
 
 /** The layers that move with the pose. */
 export interface FigureLayers {
@@ -46,7 +47,7 @@ function createFrontTorso({ pelvis, waist, chest, near, far }: Skeleton): Capsul
     createCapsule(near.shoulder, far.shoulder, 3.9),
     createCapsule(near.shoulder, waist, 3.7, 7),
     createCapsule(far.shoulder, waist, 3.7, 7),
-    createCircle(sternum, 7),
+    createCapsule(sternum, getMidpoint(near.shoulder, far.shoulder), 7, 3.9),
     createCapsule(waist, pelvis, 7, 7.4),
     createCapsule(waist, near.hip, 7, 5.2),
     createCapsule(waist, far.hip, 7, 5.2),
@@ -68,8 +69,9 @@ export function createFigureLayers(animation: FigureAnimation, pose: Pose): Figu
     : { equipment, farLimbs, body: [...createSideTorso(skeleton), ...headAndNearLimbs] };
 }
 
-export function createScenery({ scenery = [] }: FigureAnimation): Capsule[] {
-  return scenery.flatMap(({ points, radius }) => createPolyline(points, radius));
+export function createScenery(animation: FigureAnimation): Capsule[] {
+  const lines = [...(animation.scenery ?? []), ...createSupportLines(animation)];
+  return lines.flatMap(({ points, radius }) => createPolyline(points, radius));
 }
 
 /** Returns a square SVG viewBox that is centred on the scenery and on the figure in all `poses`. */

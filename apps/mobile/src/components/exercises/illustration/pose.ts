@@ -5,7 +5,14 @@ export type Pose = Required<Keyframe>;
 
 export function createPose(keyframe: Keyframe): Pose {
   'worklet';
-  return { farArm: keyframe.arm, farLeg: keyframe.leg, offset: [0, 0], ropeHeight: 0, ...keyframe };
+  return {
+    farArm: keyframe.arm,
+    farLeg: keyframe.leg,
+    offset: [0, 0],
+    shoulderLift: 0,
+    ropeHeight: 0,
+    ...keyframe,
+  };
 }
 
 function interpolatePoses(from: Pose, to: Pose, fraction: number): Pose {
@@ -29,6 +36,7 @@ function interpolatePoses(from: Pose, to: Pose, fraction: number): Pose {
     leg: mixTriple('leg'),
     farLeg: mixTriple('farLeg'),
     offset: mixPair('offset'),
+    shoulderLift: interpolateValue(from.shoulderLift, to.shoulderLift),
     ropeHeight: interpolateValue(from.ropeHeight, to.ropeHeight),
   };
 }

@@ -59,8 +59,9 @@ function computeJoints(pose: Pose, view: 'side' | 'front', pelvis: Point): Skele
   const [lowerBackLean, upperBackLean, neckLean] = pose.spine;
   const waist = movePoint(pelvis, 180 - lowerBackLean, BACK_SEGMENT_LENGTH);
   const chest = movePoint(waist, 180 - upperBackLean, BACK_SEGMENT_LENGTH);
+  const shoulderCenter = movePoint(chest, 180 - upperBackLean, pose.shoulderLift);
   const locateShoulder = (sideSign: number) =>
-    movePoint(chest, 90 - upperBackLean, sideSign * HALF_SHOULDER_WIDTHS[view]);
+    movePoint(shoulderCenter, 90 - upperBackLean, sideSign * HALF_SHOULDER_WIDTHS[view]);
   const locateHip = (sideSign: number) =>
     movePoint(pelvis, 90 - lowerBackLean, sideSign * HALF_HIP_WIDTHS[view]);
   const farOffset = FAR_LIMB_OFFSETS[view];

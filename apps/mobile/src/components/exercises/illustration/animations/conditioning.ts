@@ -1,6 +1,24 @@
-import type { FigureAnimation } from '@/components/exercises/illustration/animation';
+import type {
+  ExerciseAnimations,
+  FigureAnimation,
+} from '@/components/exercises/illustration/animation';
+import { createLine } from '@/components/exercises/illustration/supports';
 
-export const CARDIO_ANIMATIONS = {
+const BURPEE: FigureAnimation = {
+  anchor: 'hip',
+  durationMs: 1700,
+  stillIndex: 3,
+  keyframes: [
+    { spine: [0, 0, -12], arm: [135, 162], leg: [10, -16, 35] },
+    { spine: [25, 25, 15], arm: [50, 70], leg: [42, -38, 90], offset: [-8, -20] },
+    { spine: [66, 72, 66], arm: [-15, 38], leg: [87, -39, 90], offset: [-8, -35] },
+    { spine: [104, 104, 92], arm: [-22, 20], leg: [-28, -111, -20], offset: [-3, -17] },
+    { spine: [70, 70, 64], arm: [-15, 2], leg: [-66, -74, 5], offset: [1, -31] },
+  ],
+  scenery: [createLine(1, [-43, -56], [42, -56])],
+};
+
+export const CONDITIONING_ANIMATIONS = {
   'jumping-jack': {
     view: 'front',
     anchor: 'ankle',
@@ -11,25 +29,43 @@ export const CARDIO_ANIMATIONS = {
       { spine: [0, 0, 0], arm: [132, 158], leg: [24, 19, 70] },
     ],
   },
-  burpee: {
-    anchor: 'hip',
+  burpee: BURPEE,
+  'incline-burpee': {
+    anchor: 'wrist',
     durationMs: 1700,
-    stillIndex: 3,
+    stillIndex: 2,
+    supports: ['hand-box', 'floor'],
     keyframes: [
-      { spine: [0, 0, -12], arm: [135, 162], leg: [10, -16, 35] },
-      { spine: [25, 25, 15], arm: [50, 70], leg: [42, -38, 90], offset: [-8, -20] },
+      { spine: [0, 0, -12], arm: [150, 165], leg: [4, -4, 90], offset: [-12, 71] },
+      { spine: [62, 62, 52], arm: [25, 25], leg: [30, 0, 90] },
+      { spine: [48, 48, 42], arm: [8, 27], leg: [-44, -52, 27], farLeg: [8, -38, 70] },
+      { spine: [48, 48, 42], arm: [8, 27], leg: [-44, -52, 27] },
+    ],
+  },
+  'step-back-burpee': {
+    ...BURPEE,
+    durationMs: 2200,
+    stillIndex: 2,
+    keyframes: [
+      { spine: [0, 0, -6], arm: [135, 162], leg: [4, -4, 90], offset: [0, -11] },
       { spine: [66, 72, 66], arm: [-15, 38], leg: [87, -39, 90], offset: [-8, -35] },
-      { spine: [104, 104, 92], arm: [-22, 20], leg: [-28, -111, -20], offset: [-3, -17] },
+      {
+        spine: [70, 70, 64],
+        arm: [-15, 2],
+        leg: [-66, -74, 5],
+        farLeg: [88, -28, 90],
+        offset: [1, -31],
+      },
       { spine: [70, 70, 64], arm: [-15, 2], leg: [-66, -74, 5], offset: [1, -31] },
     ],
-    scenery: [
-      {
-        radius: 1,
-        points: [
-          [-43, -56],
-          [42, -56],
-        ],
-      },
+  },
+  'push-up-burpee': {
+    ...BURPEE,
+    durationMs: 2100,
+    stillIndex: 5,
+    keyframes: [
+      ...BURPEE.keyframes,
+      { spine: [83, 83, 77], arm: [-81, 35], leg: [-79, -87, 5], offset: [3, -41] },
     ],
   },
   'high-knees': {
@@ -61,6 +97,27 @@ export const CARDIO_ANIMATIONS = {
       },
     ],
   },
+  'butt-kicks': {
+    anchor: 'hip',
+    durationMs: 420,
+    stillIndex: 0,
+    keyframes: [
+      {
+        spine: [6, 6, 4],
+        arm: [30, 120],
+        leg: [-6, -140, -70],
+        farArm: [-50, 30],
+        farLeg: [2, -4, 55],
+      },
+      {
+        spine: [6, 6, 4],
+        arm: [-50, 30],
+        leg: [2, -4, 55],
+        farArm: [30, 120],
+        farLeg: [-6, -140, -70],
+      },
+    ],
+  },
   'mountain-climber': {
     anchor: 'wrist',
     durationMs: 500,
@@ -69,31 +126,6 @@ export const CARDIO_ANIMATIONS = {
       { spine: [79, 79, 72], arm: [-10, 8], leg: [52, -78, -5], farLeg: [-62, -65, 5] },
       { spine: [85, 85, 78], arm: [-7, 4], leg: [-10, -85, 0], farLeg: [-10, -85, 0] },
       { spine: [79, 79, 72], arm: [-10, 8], leg: [-62, -65, 5], farLeg: [52, -78, -5] },
-    ],
-  },
-  'jump-squat': {
-    anchor: 'ankle',
-    durationMs: 800,
-    keyframes: [
-      { spine: [42, 42, 25], arm: [-62, -40], leg: [83, -26, 90] },
-      { spine: [10, 10, 6], arm: [20, 50], leg: [10, -8, 90] },
-      {
-        spine: [0, 0, 0],
-        arm: [105, 150],
-        leg: [22, -32, 20],
-        farArm: [120, 160],
-        farLeg: [4, -20, 25],
-        offset: [-3, 18],
-      },
-    ],
-    scenery: [
-      {
-        radius: 1,
-        points: [
-          [-18, -4],
-          [22, -4],
-        ],
-      },
     ],
   },
   'box-jump': {
@@ -107,23 +139,8 @@ export const CARDIO_ANIMATIONS = {
       { spine: [34, 34, 20], arm: [65, 100], leg: [72, -26, 90], offset: [37, 22] },
     ],
     scenery: [
-      {
-        radius: 1.6,
-        points: [
-          [27, -1],
-          [27, 18],
-          [53, 18],
-          [53, -1],
-          [27, -1],
-        ],
-      },
-      {
-        radius: 1,
-        points: [
-          [-14, -4],
-          [53, -4],
-        ],
-      },
+      createLine(1.6, [27, -1], [27, 18], [53, 18], [53, -1], [27, -1]),
+      createLine(1, [-14, -4], [53, -4]),
     ],
   },
   'jump-rope': {
@@ -163,6 +180,15 @@ export const CARDIO_ANIMATIONS = {
       },
     ],
   },
+  'arm-circles': {
+    view: 'front',
+    anchor: 'ankle',
+    durationMs: 500,
+    keyframes: [
+      { spine: [0, 0, 0], arm: [76, 76], leg: [7, 5, 65] },
+      { spine: [0, 0, 0], arm: [102, 102], leg: [7, 5, 65] },
+    ],
+  },
   stretch: {
     view: 'front',
     anchor: 'ankle',
@@ -193,4 +219,4 @@ export const CARDIO_ANIMATIONS = {
       },
     ],
   },
-} satisfies Record<string, FigureAnimation>;
+} satisfies ExerciseAnimations;
