@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createExerciseReference,
   CUSTOM_EXERCISE_ID,
+  getExercise,
   getExerciseKey,
   getExerciseName,
   isCameraCounted,
@@ -24,6 +25,16 @@ describe('getExerciseName', () => {
 
   it('does not expose an id from a newer catalogue', () => {
     expect(getExerciseName(createExerciseReference('sled-push'))).toBe('Exercise');
+  });
+});
+
+describe('getExercise', () => {
+  it('resolves a custom exercise from the reference alone', () => {
+    const exercise = getExercise({
+      ...createCustomReference('Assisted ring dip'),
+      customTraits: { type: 'assisted', primaryMuscles: ['triceps'], secondaryMuscles: ['chest'] },
+    });
+    expect(exercise).toMatchObject({ loadType: 'assistance', muscleGroups: ['arms', 'chest'] });
   });
 });
 

@@ -1,0 +1,33 @@
+import { openApp, pressButton, test } from '../e2e/fixtures';
+import { buildSavedExercise } from '../factories';
+import { captureState } from './capture';
+
+test.beforeEach(async ({ page, createUser }) => {
+  const user = await createUser();
+  await user.saveRecord('exercises', buildSavedExercise());
+  await openApp(page, user, '/workouts/edit');
+  await page.getByRole('button', { name: /^Add exercises?$/ }).click();
+  await page.getByLabel('Push-up', { exact: true }).waitFor();
+});
+
+test('new own exercise', async ({ page }) => {
+  await captureState(page, 'exercise-picker--own', ['small']);
+
+  await pressButton(page, 'New exercise');
+  await captureState(page, 'own-exercise--empty', ['small']);
+  await page.getByLabel('Exercise name').fill('Sled drag');
+  await page.getByLabel('Main muscles: Glutes').click();
+  await page.getByLabel('Also works: Hamstrings').click();
+  await pressButton(page, 'Save exercise');
+  await captureState(page, 'own-exercise--invalid');
+  await page.getByLabel('Exercise name').fill('Backwards sled drag with a belt, uphill');
+  await pressButton(page, 'Save exercise');
+  await captureState(page, 'exercise-picker--selected');
+});
+
+test('saved own exercise', async ({ page }) => {
+  await pressButton(page, 'About Sled drag');
+  await captureState(page, 'exercise-picker--own-detail', ['small']);
+  await pressButton(page, 'Edit exercise');
+  await captureState(page, 'own-exercise--edit');
+});
