@@ -28,7 +28,10 @@ async function openPicker(savedExercises = []) {
       <fakes.dialogs.DialogHost />
     </ServicesContext>
   );
-  renderRouter({ _layout: Layout, index: () => <MultiExercisePicker onSelect={onSelect} onClose={jest.fn()} /> });
+  renderRouter({
+    _layout: Layout,
+    index: () => <MultiExercisePicker onSelect={onSelect} onClose={jest.fn()} />,
+  });
   await advanceTime();
 
   async function confirmSelection() {

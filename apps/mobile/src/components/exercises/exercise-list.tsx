@@ -105,7 +105,7 @@ export function ExerciseList({
       {detailReference !== null && (
         <SelectableDetail
           reference={detailReference}
-          isSelected={selectedKeys?.includes(getExerciseKey(detailReference)) ?? false}
+          isSelected={selectedKeys?.includes(getExerciseKey(detailReference))}
           onBack={() => setDetailReference(null)}
           onSelect={() => {
             onSelect(detailReference);

@@ -58,7 +58,7 @@ export function ExerciseRow({
             {name}
           </Text>
           <Row gap={6}>
-            {isCounted && <Camera size={14} color={colors.accent} />}
+            {isCounted && <Camera size={14} color={colors.accent} style={styles.icon} />}
             <Text variant="caption" numberOfLines={1} style={styles.caption}>
               {caption}
             </Text>
@@ -77,6 +77,7 @@ export function ExerciseRow({
 
 const styles = StyleSheet.create({
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  icon: { flexShrink: 0 },
   caption: { flexShrink: 1 },
   selectionMark: {
     position: 'absolute',

@@ -29,12 +29,15 @@ const TYPE_TEXTS: Record<CustomExerciseType, { label: string; hint: string }> = 
 };
 
 export function SavedExerciseFields({ control }: { control: Control<SavedExercise> }) {
-  const name = useController({ control, name: 'name' });
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState: { error },
+  } = useController({ control, name: 'name' });
   const { field: type } = useController({ control, name: 'type' });
   const { field: primary } = useController({ control, name: 'primaryMuscles' });
   const { field: secondary } = useController({ control, name: 'secondaryMuscles' });
   const nameError =
-    name.fieldState.error?.type === 'duplicate'
+    error?.type === 'duplicate'
       ? 'You already have an exercise with this name.'
       : `Enter a name of 1 to ${CUSTOM_NAME_MAX_LENGTH} characters.`;
 
@@ -48,13 +51,14 @@ export function SavedExerciseFields({ control }: { control: Control<SavedExercis
       <Row>
         <Column isFlexible>
           <TextField
+            ref={nameRef}
             label="Exercise name"
             placeholder="Sled drag"
             isOnSurface
             maxLength={CUSTOM_NAME_MAX_LENGTH}
-            value={name.field.value}
-            error={name.fieldState.error && nameError}
-            onChangeText={name.field.onChange}
+            value={name.value}
+            error={error && nameError}
+            onChangeText={name.onChange}
           />
         </Column>
         <MuscleMap

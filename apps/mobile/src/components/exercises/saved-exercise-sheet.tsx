@@ -62,7 +62,7 @@ export function SavedExerciseSheet({
   const saveExercise = handleSubmit((exercise) => {
     const namesake = store.exercises.findExercise(getSavedExerciseKey(exercise));
     if (namesake !== null && namesake.id !== exercise.id) {
-      return setError('name', { type: 'duplicate' });
+      return setError('name', { type: 'duplicate' }, { shouldFocus: true });
     }
     try {
       if (!store.exercises.saveExercise(exercise, original)) {

@@ -21,7 +21,8 @@ import { SavedExerciseSheet } from './saved-exercise-sheet';
 
 interface SelectableDetailProps {
   reference: ExerciseReference;
-  isSelected: boolean;
+  /** Omit it outside a multiple selection, whose main action is its own button. */
+  isSelected?: boolean;
   onBack: () => void;
   onSelect: () => void;
   /** `edited` is null after a deletion. */
@@ -63,7 +64,7 @@ export function SelectableDetail({
       <View style={styles.bar}>
         <Button
           label={isSelected ? 'Leave this one out' : 'Choose this exercise'}
-          variant={isSelected ? 'secondary' : 'accent'}
+          variant={isSelected === undefined ? 'accent' : 'secondary'}
           onPress={onSelect}
         />
       </View>

@@ -1,4 +1,5 @@
 import type { EndpointInput } from '@fitness/domain/api';
+import { createSavedExerciseReference, getExercise } from '@fitness/domain/exercises';
 import { blockUserEndpoint } from '@fitness/domain/friends';
 import {
   getSharedWorkoutEndpoint,
@@ -9,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { buildStep, buildWorkout } from '../../../../../test/factories';
+import { buildSavedExercise, buildStep, buildWorkout } from '../../../../../test/factories';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import type { TestUser } from '../../../../../test/server/test-user';
 import { RECENT_SCAN_ROW_COUNT } from './repository';
@@ -168,4 +169,13 @@ it("returns the author's workout when another user shares one with the same id",
   const workout = await shareWorkout('Original');
   await viewer.saveRecord('workouts', { ...workout, name: 'Imitation' });
   expect((await getWorkout(workout)).workout.name).toBe('Original');
+});
+
+it("gives another user the name and muscles of the author's own exercise", async () => {
+  const reference = createSavedExerciseReference(buildSavedExercise());
+  const steps = [buildStep({ ...reference, targetReps: null, targetSec: 30 })];
+  const { workout } = await getWorkout(await shareWorkout('Sled day', { steps }));
+  expect(workout.steps.map(getExercise)).toMatchObject([
+    { name: 'Sled drag', primaryMuscles: ['quads'] },
+  ]);
 });

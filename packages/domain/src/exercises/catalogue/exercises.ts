@@ -49,8 +49,3 @@ const EXERCISES_BY_ID = new Map<string, CatalogueExercise>(
 export function findExercise(exerciseId: string): CatalogueExercise | null {
   return EXERCISES_BY_ID.get(exerciseId) ?? null;
 }
-
-/** Returns the exercises that share the counter and animation of `movementId`. */
-export function listMovementExercises(movementId: string): CatalogueExercise[] {
-  return EXERCISES.filter((exercise) => exercise.movementId === movementId);
-}
