@@ -1,0 +1,79 @@
+import type { FormCue, FramingStatus } from '../counting/types';
+import type { PoseFrame } from '../landmarks/pose-frame';
+import { areJointsVisible } from '../standards/frame-measures';
+import { HOLD_POSES, type HoldId } from './hold-poses';
+
+/** The start and the end of a hold are both reported this late, so its duration is unchanged. */
+const HOLD_DELAY_MS = 600;
+const SAG_DELAY_MS = 1000;
+const FRAMING_DELAY_MS = 500;
+const MIN_CUE_INTERVAL_MS = 8000;
+
+interface HoldUpdate {
+  isHeld: boolean;
+  framing: FramingStatus;
+  /** Set on a single frame, and rate-limited. */
+  cue: FormCue | null;
+}
+
+export interface HoldDetector {
+  update(frame: PoseFrame): HoldUpdate;
+}
+
+/**
+ * Returns a filter whose output starts as false, and changes once the input has differed from it
+ * for `delayMs` longer than it has agreed. A wrong frame therefore neither causes nor cancels a change.
+ */
+function createDebouncer(delayMs: number) {
+  let output = false;
+  let disagreementMs = 0;
+  let previousMs = Infinity;
+
+  return function debounce(input: boolean, timestampMs: number): boolean {
+    const elapsedMs = Math.max(0, timestampMs - previousMs);
+    previousMs = timestampMs;
+    disagreementMs = Math.max(0, disagreementMs + (input === output ? -elapsedMs : elapsedMs));
+    if (disagreementMs >= delayMs) {
+      output = input;
+      disagreementMs = 0;
+    }
+    return output;
+  };
+}
+
+export function createHoldDetector(holdId: HoldId): HoldDetector {
+  const pose = HOLD_POSES[holdId];
+  const debounceHold = createDebouncer(HOLD_DELAY_MS);
+  const debounceSag = createDebouncer(SAG_DELAY_MS);
+  const debounceVisibility = createDebouncer(FRAMING_DELAY_MS);
+  let lastCueMs = -Infinity;
+
+  return {
+    update(frame) {
+      const { timestampMs } = frame;
+      const isVisible = areJointsVisible(frame, pose.requiredJoints);
+      const isInPose = isVisible && pose.isHeld(frame);
+      const isSagging = debounceSag(isInPose && (pose.isSagging?.(frame) ?? false), timestampMs);
+      const isCueDue = isSagging && timestampMs - lastCueMs >= MIN_CUE_INTERVAL_MS;
+      if (isCueDue) lastCueMs = timestampMs;
+      return {
+        isHeld: debounceHold(isInPose, timestampMs),
+        framing: debounceVisibility(isVisible, timestampMs) ? 'ok' : 'step-into-view',
+        cue: isCueDue ? 'lift-hips' : null,
+      };
+    },
+  };
+}
+
+/** Returns the total time for which `frames` show the hold. */
+export function measureHoldMs(holdId: HoldId, frames: readonly PoseFrame[]): number {
+  const detector = createHoldDetector(holdId);
+  let holdMs = 0;
+  let heldSinceMs: number | null = null;
+  for (const frame of frames) {
+    if (heldSinceMs !== null) holdMs += frame.timestampMs - heldSinceMs;
+    heldSinceMs = detector.update(frame).isHeld ? frame.timestampMs : null;
+  }
+  // A hold that lasts to the last frame had its start delayed, but not its end.
+  return heldSinceMs === null ? holdMs : holdMs + HOLD_DELAY_MS;
+}

@@ -1,0 +1,4 @@
+export { createRepJudge, judgeReps } from './rep-judge';
+export { findStandardId } from './standard-exercises';
+export type { StandardId } from './standards';
+export type { InvalidReason, JudgedRep } from './types';

@@ -1,0 +1,62 @@
+import type { Rep } from '../counting/types';
+import type { PoseFrame } from '../landmarks/pose-frame';
+import { areJointsVisible } from './frame-measures';
+import { removeSpikes } from './series';
+import type { InvalidReason, Standard } from './types';
+
+/** The time after the counter's report in which the end pose must appear. */
+const END_POSE_TIMEOUT_MS = 2000;
+/** A fall by this fraction of the rep's range is the beginning of the next rep. */
+const REVERSAL_FRACTION = 0.25;
+
+type EndPoseStatus = 'reached' | 'missed' | 'pending';
+
+function findReversalIndex(returnValues: readonly number[], range: number): number {
+  let highestValue = -Infinity;
+  return removeSpikes(returnValues).findIndex((value) => {
+    highestValue = Math.max(highestValue, value);
+    return highestValue - value > REVERSAL_FRACTION * range;
+  });
+}
+
+function getEndPoseStatus(
+  { endPose }: Standard,
+  repFrames: readonly PoseFrame[],
+  returnFrames: readonly PoseFrame[],
+): EndPoseStatus {
+  const repValues = repFrames.map(endPose.measureReturn);
+  const range = Math.max(...repValues) - Math.min(...repValues);
+  const reversalIndex = findReversalIndex(returnFrames.map(endPose.measureReturn), range);
+  const candidateFrames = reversalIndex < 0 ? returnFrames : returnFrames.slice(0, reversalIndex);
+  if (candidateFrames.some((frame) => endPose.isReached(frame, repFrames))) return 'reached';
+  return reversalIndex < 0 ? 'pending' : 'missed';
+}
+
+/**
+ * Judges `rep` from `frames`, which cover it and the time since. The verdict `isFinal` once later
+ * frames cannot change it. Until then, `invalidReason` names only a fault that is already certain.
+ */
+export function judgeRep(
+  standard: Standard,
+  rep: Rep,
+  frames: readonly PoseFrame[],
+): { invalidReason: InvalidReason | null; isFinal: boolean } {
+  const selectFrames = (startMs: number, endMs: number) =>
+    frames.filter(
+      (frame) =>
+        frame.timestampMs >= startMs &&
+        frame.timestampMs <= endMs &&
+        areJointsVisible(frame, standard.requiredJoints),
+    );
+  const deadlineMs = rep.timestampMs + END_POSE_TIMEOUT_MS;
+  const repFrames = selectFrames(rep.timestampMs - rep.durationMs, rep.timestampMs);
+  const status = getEndPoseStatus(standard, repFrames, selectFrames(rep.timestampMs, deadlineMs));
+  const isExpired = frames.some((frame) => frame.timestampMs >= deadlineMs);
+  const isEndPoseMissed = status === 'missed' || (status === 'pending' && isExpired);
+
+  const failedRequirement = standard.requirements.find(({ isMet }) => !isMet(repFrames));
+  return {
+    invalidReason: failedRequirement?.reason ?? (isEndPoseMissed ? standard.endPose.reason : null),
+    isFinal: failedRequirement !== undefined || isEndPoseMissed || status === 'reached',
+  };
+}
