@@ -38,4 +38,10 @@ describe('isReportableSession', () => {
 
     expect(isReportableSession({ state, endedAt }, nowMs)).toBe(expected);
   });
+
+  it('rejects a session that was typed in', () => {
+    const session = { state: 'finished', source: 'manual', endedAt };
+
+    expect(isReportableSession(session, Date.parse(endedAt))).toBe(false);
+  });
 });

@@ -1,5 +1,6 @@
 export * from './activity';
 export * from './create-session';
+export * from './derive-workout';
 export * from './form';
 export * from './heart-rate-series';
 export * from './progression';

@@ -36,3 +36,42 @@ test('measures a timed step without reps by its duration', () => {
 test('lists nothing for a discarded session', () => {
   expect(listPerformances(buildSession({ state: 'discarded' }))).toEqual([]);
 });
+
+function findValue(metric, ...stepResults) {
+  return listPerformances(buildSession({ stepResults })).find((item) => item.metric === metric)
+    ?.value;
+}
+
+function buildLift(exerciseId, repCount, weightKg, fields = {}) {
+  const weightEntries = [{ weightKg, repCount, scannedCode: null }];
+  return buildStepResult({ exerciseId, repCount, weightEntries, ...fields });
+}
+
+test('ignores a warm-up set', () => {
+  const warmUp = buildLift('bench-press', 20, 40, { isWarmUp: true });
+
+  expect(findValue('setRepCount', warmUp, buildLift('bench-press', 5, 80))).toBe(5);
+});
+
+test('keeps the least assistance', () => {
+  const sets = [30, 20, 25].map((weightKg) => buildLift('assisted-pull-up', 8, weightKg));
+
+  expect(findValue('assistanceKg', ...sets)).toBe(20);
+});
+
+test('does not take assistance for a lifted weight', () => {
+  expect(findValue('weightKg', buildLift('assisted-pull-up', 8, 30))).toBeUndefined();
+});
+
+test.each([
+  [1, 100],
+  [6, 120],
+  [12, 140],
+  [30, 140],
+])('estimates the one-rep max of %i reps at 100 kg as %i kg', (repCount, expectedKg) => {
+  expect(findValue('oneRepMaxKg', buildLift('bench-press', repCount, 100))).toBe(expectedKg);
+});
+
+test('estimates no one-rep max from weight added to a bodyweight exercise', () => {
+  expect(findValue('oneRepMaxKg', buildLift('pull-up', 5, 10))).toBeUndefined();
+});

@@ -2,12 +2,22 @@ import {
   type ExerciseReference,
   getExercise,
   getExerciseKey,
+  pickExerciseReference,
 } from '../exercises/exercise-reference';
-import type { Session } from '../sessions/session';
+import { hasActivity, listWorkingSets } from '../sessions/activity';
+import type { Session, StepResult } from '../sessions/session';
+import { estimateOneRepMaxKg } from './one-rep-max';
 
-/** A measure in which a higher value is a personal record. */
-export type PerformanceMetric =
-  'setRepCount' | 'weightKg' | 'setDurationSec' | 'distanceM' | 'bubbleScore';
+/** The measures of an exercise's records, the most telling one first. */
+export const EXERCISE_METRICS = [
+  'oneRepMaxKg',
+  'assistanceKg',
+  'weightKg',
+  'setRepCount',
+  'setDurationSec',
+] as const;
+export type ExerciseMetric = (typeof EXERCISE_METRICS)[number];
+export type PerformanceMetric = ExerciseMetric | 'distanceM' | 'bubbleScore';
 
 /** The best value of one metric and one subject within a session. */
 export interface Performance {
@@ -19,50 +29,52 @@ export interface Performance {
   value: number;
 }
 
+/**
+ * Orders the performances of one metric: the higher the merit, the better. It is in whole
+ * hundredths, so that the rounding error of a unit conversion sets no record.
+ */
+export function getMerit({ metric, value }: Pick<Performance, 'metric' | 'value'>): number {
+  return Math.round(value * 100) * (metric === 'assistanceKg' ? -1 : 1);
+}
+
+function listSetValues(result: StepResult): [ExerciseMetric, number][] {
+  if (result.repCount === 0) return [['setDurationSec', result.durationSec]];
+  const { loadType } = getExercise(result);
+  const values: [ExerciseMetric, number][] = [['setRepCount', result.repCount]];
+  for (const { weightKg, repCount } of result.weightEntries) {
+    if (repCount === 0) continue;
+    values.push([loadType === 'assistance' ? 'assistanceKg' : 'weightKg', weightKg]);
+    // The weight that is added to a bodyweight exercise is only a part of its load.
+    if (loadType === 'external')
+      values.push(['oneRepMaxKg', estimateOneRepMaxKg(weightKg, repCount)]);
+  }
+  return values;
+}
+
 function listCandidates(session: Session): Performance[] {
   if (session.kind === 'outdoor') {
-    return [
-      {
-        metric: 'distanceM',
-        subject: session.sport,
-        exercise: null,
-        value: session.distanceM ?? 0,
-      },
-    ];
+    const value = session.distanceM ?? 0;
+    return [{ metric: 'distanceM', subject: session.sport, exercise: null, value }];
   }
   if (session.kind === 'bubble') {
-    return [
-      {
-        metric: 'bubbleScore',
-        subject: session.gameMode ?? 'full-body',
-        exercise: null,
-        value: session.score ?? 0,
-      },
-    ];
+    const subject = session.gameMode ?? 'full-body';
+    return [{ metric: 'bubbleScore', subject, exercise: null, value: session.score ?? 0 }];
   }
-  return session.stepResults.flatMap((stepResult): Performance[] => {
-    const { exerciseId, customName, repCount, durationSec, targetSec, isSkipped, weightEntries } =
-      stepResult;
-    const identity = { subject: getExerciseKey(stepResult), exercise: { exerciseId, customName } };
-    const isTimed = targetSec !== null && !isSkipped && repCount === 0;
-    return [
-      isTimed
-        ? { ...identity, metric: 'setDurationSec', value: durationSec }
-        : { ...identity, metric: 'setRepCount', value: repCount },
-      ...weightEntries
-        .filter((entry) => entry.repCount > 0)
-        .map((entry): Performance => ({ ...identity, metric: 'weightKg', value: entry.weightKg })),
-    ];
+  return listWorkingSets(session.stepResults).flatMap((result) => {
+    const subject = getExerciseKey(result);
+    const exercise = pickExerciseReference(result);
+    return listSetValues(result).map(([metric, value]) => ({ metric, subject, exercise, value }));
   });
 }
 
-/** Lists the best value above zero of each metric and subject. A discarded session has none. */
+/** Lists the best value above zero of each metric and subject. Warm-up sets have none. */
 export function listPerformances(session: Session): Performance[] {
-  if (session.state !== 'finished') return [];
+  if (!hasActivity(session)) return [];
   const performancesByKey = new Map<string, Performance>();
   for (const candidate of listCandidates(session)) {
     const key = `${candidate.metric}/${candidate.subject}`;
-    if (candidate.value > (performancesByKey.get(key)?.value ?? 0))
+    const best = performancesByKey.get(key);
+    if (candidate.value > 0 && (best === undefined || getMerit(candidate) > getMerit(best)))
       performancesByKey.set(key, candidate);
   }
   return [...performancesByKey.values()];

@@ -36,6 +36,7 @@ export async function openAccount(
   const store = createLocalStore(database, { deviceId });
   adoptStore(store, user.id);
   store.serverRecords.restoreSupportedRecords();
+  await store.indexPendingSessions();
   const { queryClient, closeQueryClient } = await openQueryClient(store);
 
   const api = createApiClient(transport, tokenStore);

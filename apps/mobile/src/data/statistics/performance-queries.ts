@@ -1,5 +1,11 @@
+import type { CustomTraits } from '@fitness/domain/exercises';
 import type { Session } from '@fitness/domain/sessions';
-import { isRecordEligible, listPerformances, type Performance } from '@fitness/domain/statistics';
+import {
+  getMerit,
+  isRecordEligible,
+  listPerformances,
+  type Performance,
+} from '@fitness/domain/statistics';
 
 import type { SqlValue } from '@/services/databases';
 import type { StoreConnection } from '@/data/store/connection';
@@ -9,41 +15,55 @@ export type DatedPerformance = Performance & { sessionId: string; startedAtMs: n
 type PerformanceRow = Omit<DatedPerformance, 'exercise'> & {
   exerciseId: string | null;
   customName: string | null;
+  customTraitsJson: string | null;
 };
+
+function parsePerformanceRow(row: PerformanceRow): DatedPerformance {
+  const { exerciseId, customName, customTraitsJson, ...fields } = row;
+  if (exerciseId === null) return { ...fields, exercise: null };
+  const traits = customTraitsJson && { customTraits: JSON.parse(customTraitsJson) as CustomTraits };
+  return { ...fields, exercise: { exerciseId, customName, ...traits } };
+}
 
 export function createPerformanceQueries({ database }: StoreConnection) {
   function selectPerformances(clauses: string, parameters: SqlValue[] = []): DatedPerformance[] {
     const rows = database.select<PerformanceRow>(
       `SELECT session_id AS sessionId, metric, subject, exercise_id AS exerciseId, custom_name AS customName,
-       value, started_at_ms AS startedAtMs
+       custom_traits AS customTraitsJson, value, started_at_ms AS startedAtMs
      FROM performances ${clauses}`,
       parameters,
     );
-    return rows.map(({ exerciseId, customName, ...row }) => ({
-      ...row,
-      exercise: exerciseId === null ? null : { exerciseId, customName },
-    }));
+    return rows.map(parsePerformanceRow);
+  }
+
+  /** `condition` is constant SQL that selects rows of `performance_subjects`. */
+  function selectRecords(condition: string, parameters: SqlValue[] = []): DatedPerformance[] {
+    return selectPerformances(
+      `WHERE rowid IN (
+       SELECT (SELECT rowid FROM performances AS best WHERE best.metric = pair.metric AND best.subject = pair.subject
+               ORDER BY merit DESC, started_at_ms LIMIT 1)
+       FROM performance_subjects AS pair WHERE ${condition})
+     ORDER BY started_at_ms DESC`,
+      parameters,
+    ).filter(isRecordEligible);
   }
 
   /** Lists the best performance of each metric and subject, the most recent record first. */
-  function listPersonalRecords(): DatedPerformance[] {
-    return selectPerformances(`WHERE rowid IN (
-       SELECT (SELECT rowid FROM performances AS best WHERE best.metric = pair.metric AND best.subject = pair.subject
-               ORDER BY value DESC, started_at_ms LIMIT 1)
-       FROM performance_subjects AS pair)
-     ORDER BY started_at_ms DESC`).filter(isRecordEligible);
-  }
+  const listPersonalRecords = () => selectRecords('TRUE');
+
+  /** Lists the best performance of each metric of one exercise key, sport or game mode. */
+  const listSubjectRecords = (subject: string) => selectRecords('pair.subject = ?', [subject]);
 
   /** Lists the performances of `session` that beat every earlier one. A first attempt is no record. */
   function listNewRecords(session: Session): Performance[] {
     return listPerformances(session)
       .filter(isRecordEligible)
-      .filter(({ metric, subject, value }) => {
+      .filter((performance) => {
         const [previousBest] = selectPerformances(
-          'INDEXED BY performances_by_value WHERE metric = ? AND subject = ? AND started_at_ms < ? ORDER BY value DESC LIMIT 1',
-          [metric, subject, Date.parse(session.startedAt)],
+          'INDEXED BY performances_by_merit WHERE metric = ? AND subject = ? AND started_at_ms < ? ORDER BY merit DESC LIMIT 1',
+          [performance.metric, performance.subject, Date.parse(session.startedAt)],
         );
-        return previousBest !== undefined && value > previousBest.value;
+        return previousBest !== undefined && getMerit(performance) > getMerit(previousBest);
       });
   }
 
@@ -59,5 +79,5 @@ export function createPerformanceQueries({ database }: StoreConnection) {
     );
   }
 
-  return { listPersonalRecords, listNewRecords, listRecentPerformances };
+  return { listPersonalRecords, listSubjectRecords, listNewRecords, listRecentPerformances };
 }

@@ -4,6 +4,7 @@ import { getWeek, listDays, shiftPeriod } from '@fitness/domain/statistics';
 
 import { migrateDatabase } from '@/data/database/migrate-database';
 import { ACCOUNT_MIGRATIONS } from '@/data/database/migrations';
+import { EXERCISE_STATISTICS_MIGRATION } from '@/data/database/migrations/exercise-statistics';
 import { createLocalStore } from '@/data/store/local-store';
 import { buildSession, buildStepResult } from '../../../../../test/factories';
 import { openSqliteDatabase } from '../../../../../test/support/sqlite-databases';
@@ -121,4 +122,70 @@ test('marks only a result above every earlier one as a new record', () => {
   expect(sessions.map((session) => store.performances.listNewRecords(session).length)).toEqual([
     0, 1, 0, 0, 1,
   ]);
+});
+
+function buildAssistedSession(day, weightKg) {
+  const weightEntries = [{ weightKg, repCount: 10, scannedCode: null }];
+  return buildSession({
+    startedAt: `2026-03-0${day}T10:00:00.000Z`,
+    stepResults: [buildStepResult({ exerciseId: 'assisted-pull-up', weightEntries })],
+  });
+}
+
+test('keeps the least assistance as the record', () => {
+  const store = createStoreWith([30, 20, 25].map((kg, day) => buildAssistedSession(day + 1, kg)));
+
+  expect(store.performances.listSubjectRecords('assisted-pull-up')).toContainEqual(
+    expect.objectContaining({ metric: 'assistanceKg', value: 20 }),
+  );
+});
+
+test('marks less assistance as a new record', () => {
+  const session = buildAssistedSession(2, 20);
+  const store = createStoreWith([buildAssistedSession(1, 30), session]);
+
+  expect(store.performances.listNewRecords(session)).toMatchObject([{ metric: 'assistanceKg' }]);
+});
+
+test('keeps the longest hold of an own timed exercise as a record', () => {
+  const customTraits = { type: 'timed', primaryMuscles: ['abs'], secondaryMuscles: [] };
+  const exercise = { exerciseId: 'custom', customName: 'Flag', customTraits };
+  const store = createStoreWith([
+    buildSession({ stepResults: [buildStepResult({ ...exercise, repCount: 0, durationSec: 9 })] }),
+  ]);
+
+  expect(store.performances.listPersonalRecords()).toMatchObject([{ exercise, value: 9 }]);
+});
+
+test('starts no streak with a session in which nothing was done', () => {
+  const store = createStoreWith([buildSquatSession('2026-03-03T10:00:00.000Z', 0)]);
+
+  expect(store.totals.countStreakWeeks(WEEK)).toBe(0);
+});
+
+test('counts the working sets of a week for each muscle', () => {
+  const stepResults = [true, false, false].map((isWarmUp) =>
+    buildStepResult({ exerciseId: 'bench-press', isWarmUp }),
+  );
+  const store = createStoreWith([
+    buildSession({ stepResults }),
+    buildSession({ stepResults }),
+    buildSession({ stepResults, startedAt: '2026-02-20T10:00:00.000Z' }),
+  ]);
+
+  expect(store.totals.countMuscleSets(WEEK)).toMatchObject({ chest: 4, triceps: 2 });
+});
+
+test('indexes the sessions that were stored before the migration', async () => {
+  const database = openSqliteDatabase();
+  const migrationIndex = ACCOUNT_MIGRATIONS.indexOf(EXERCISE_STATISTICS_MIGRATION);
+  migrateDatabase(database, ACCOUNT_MIGRATIONS.slice(0, migrationIndex));
+  const session = buildSession();
+  database.run('INSERT INTO sessions VALUES (?, ?)', [session.id, JSON.stringify(session)]);
+
+  migrateDatabase(database, ACCOUNT_MIGRATIONS);
+  const store = createLocalStore(database);
+  await store.indexPendingSessions();
+
+  expect(store.totals.countMuscleSets(WEEK)).toMatchObject({ quads: 1 });
 });

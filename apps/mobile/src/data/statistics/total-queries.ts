@@ -1,3 +1,4 @@
+import type { Muscle, MuscleSetCounts } from '@fitness/domain/exercises';
 import { listWeeks, type Period, shiftPeriod, type Totals } from '@fitness/domain/statistics';
 
 import type { StoreConnection } from '@/data/store/connection';
@@ -46,6 +47,17 @@ export function createTotalQueries({ database }: StoreConnection) {
     );
   }
 
+  /** Counts the working sets of `period` for each muscle. */
+  function countMuscleSets(period: Period): MuscleSetCounts {
+    const rows = database.select<{ muscle: Muscle; setCount: number }>(
+      `SELECT muscle.key AS muscle, total(muscle.value) AS setCount
+     FROM json_each(?) AS period CROSS JOIN session_totals ON ${IS_IN_PERIOD}
+     CROSS JOIN json_each(muscle_set_counts) AS muscle GROUP BY muscle.key`,
+      [serializePeriods([period])],
+    );
+    return Object.fromEntries(rows.map(({ muscle, setCount }) => [muscle, setCount]));
+  }
+
   /** Returns when the earliest finished session started, or null without one. */
   function findFirstSessionStart(): Date | null {
     const statement = 'SELECT min(started_at_ms) AS startedAtMs FROM session_totals';
@@ -82,6 +94,7 @@ export function createTotalQueries({ database }: StoreConnection) {
     listTotals,
     readTotals,
     countSessionsByExercise,
+    countMuscleSets,
     findFirstSessionStart,
     countFinishedSessions,
     countStreakWeeks,

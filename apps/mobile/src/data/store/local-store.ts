@@ -6,6 +6,7 @@ import {
   type TableDefinition,
 } from '@fitness/domain/sync';
 
+import { indexPendingSessions } from '@/data/statistics/index-pending-sessions';
 import { createPerformanceQueries } from '@/data/statistics/performance-queries';
 import { createTotalQueries } from '@/data/statistics/total-queries';
 import type { SqlDatabase } from '@/services/databases';
@@ -50,6 +51,7 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
     isSynced: (table: SyncTable, recordId: string) =>
       outbox.listRecordWrites({ table, recordId }).length === 0,
     ...writes,
+    indexPendingSessions: () => indexPendingSessions(connection),
     replaceUserId: (userId: string) => replaceUserId(connection, userId),
 
     analyses: createAnalysisQueries(connection),

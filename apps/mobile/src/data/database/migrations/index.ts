@@ -1,3 +1,4 @@
+import { EXERCISE_STATISTICS_MIGRATION } from './exercise-statistics';
 import { EXERCISES_MIGRATION } from './exercises';
 import { OUTDOOR_MIGRATION } from './outdoor';
 import { RECORDS_MIGRATION } from './records';
@@ -13,4 +14,5 @@ export const ACCOUNT_MIGRATIONS = [
   STATISTICS_MIGRATION,
   SYNC_VERSIONS_MIGRATION,
   EXERCISES_MIGRATION,
+  EXERCISE_STATISTICS_MIGRATION,
 ];

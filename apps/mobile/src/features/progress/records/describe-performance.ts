@@ -1,3 +1,4 @@
+import { convertFromKilograms } from '@fitness/domain/common';
 import { getExerciseName } from '@fitness/domain/exercises';
 import type { Profile } from '@fitness/domain/profile';
 import type { Performance, PerformanceMetric } from '@fitness/domain/statistics';
@@ -11,6 +12,8 @@ import {
 } from '@/ui/format';
 
 const METRIC_LABELS: Record<PerformanceMetric, string> = {
+  oneRepMaxKg: 'Estimated one-rep max',
+  assistanceKg: 'Least assistance',
   setRepCount: 'Most reps in a set',
   weightKg: 'Heaviest weight',
   setDurationSec: 'Longest set',
@@ -35,6 +38,12 @@ function getQuantity({ metric, value }: Performance, profile: Profile): Quantity
   switch (metric) {
     case 'setRepCount':
       return { value: formatNumber(value), unit: value === 1 ? 'rep' : 'reps' };
+    case 'oneRepMaxKg':
+      return {
+        value: formatNumber(convertFromKilograms(value, profile.weightUnit), 1),
+        unit: profile.weightUnit,
+      };
+    case 'assistanceKg':
     case 'weightKg':
       return getWeightQuantity(value, profile.weightUnit);
     case 'setDurationSec':
