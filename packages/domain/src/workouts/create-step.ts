@@ -84,12 +84,43 @@ export function createDefaultStep(reference: ExerciseReference): Step {
     : createTimedStep(reference, DEFAULT_TARGET_SEC, options);
 }
 
+export type TargetType = 'reps' | 'seconds' | 'open';
+
+/** Returns the reps that `step` prescribes, whether or not the camera counts them. */
+export function getPrescribedRepCount(step: Step): number | null {
+  return step.targetReps ?? step.plannedRepCount;
+}
+
+export function getTargetType(step: Step): TargetType {
+  if (step.isOpen) return 'open';
+  return getPrescribedRepCount(step) === null ? 'seconds' : 'reps';
+}
+
+/** Returns `step` with the target of `source`, and with all its other fields. */
+function copyTarget({ isOpen: _isOpen, ...step }: Step, source: Step): Step {
+  const { targetReps, targetSec, plannedRepCount, isOpen } = source;
+  return { ...step, targetReps, targetSec, plannedRepCount, ...(isOpen && { isOpen }) };
+}
+
+export function changeRepCount(step: Step, repCount: number): Step {
+  return copyTarget(step, createRepStep(step, repCount));
+}
+
+export function changeTargetSec(step: Step, targetSec: number): Step {
+  return copyTarget(step, createTimedStep(step, targetSec));
+}
+
 /** Returns `step` with the default target of `targetType`, unless it has such a target already. */
-export function changeTargetType(step: Step, targetType: 'reps' | 'seconds'): Step {
-  if (targetType === 'seconds')
-    return { ...step, targetReps: null, targetSec: step.targetSec ?? DEFAULT_TARGET_SEC };
-  const targetReps = step.targetReps ?? step.plannedRepCount ?? DEFAULT_TARGET_REPS;
-  return { ...step, targetReps, targetSec: null, plannedRepCount: null };
+export function changeTargetType(step: Step, targetType: TargetType): Step {
+  if (targetType === getTargetType(step)) return step;
+  switch (targetType) {
+    case 'reps':
+      return changeRepCount(step, DEFAULT_TARGET_REPS);
+    case 'seconds':
+      return changeTargetSec(step, DEFAULT_TARGET_SEC);
+    case 'open':
+      return copyTarget(step, createOpenSet(step));
+  }
 }
 
 /** Returns `step` for another exercise, at that exercise's tempo. It keeps the reps where it can. */
@@ -97,7 +128,7 @@ export function changeExercise(step: Step, reference: ExerciseReference): Step {
   const { restSec, plannedWeightKg } = step;
   const options = { ...pickStepAnnotations(step), restSec, plannedWeightKg };
   if (step.isOpen) return createOpenSet(reference, options);
-  const repCount = step.targetReps ?? step.plannedRepCount;
+  const repCount = getPrescribedRepCount(step);
   return repCount !== null && getExercise(reference).hasReps
     ? createRepStep(reference, repCount, options)
     : createTimedStep(reference, step.targetSec ?? DEFAULT_TARGET_SEC, options);

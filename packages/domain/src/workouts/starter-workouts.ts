@@ -3,6 +3,7 @@ import { createExerciseReference } from '../exercises/exercise-reference';
 import type { FitnessLevel } from '../profile/profile';
 import { createRepStep, createTimedStep } from './create-step';
 import { createWorkoutDefinition, DEFAULT_TABATA } from './create-workout';
+import { getDefaultLevelScale } from './level-scale';
 import type { Step, Workout } from './workout';
 
 /** A workout that ships with the app. Its id is fixed, because sessions refer to it. */
@@ -38,8 +39,9 @@ function createTabataSteps(exerciseIds: ExerciseId[]): Step[] {
   );
 }
 
-function repeatSteps(roundCount: number, steps: Step[]): Step[] {
-  return Array.from({ length: roundCount }, () => steps).flat();
+function createCircuit(roundCount: number, steps: Step[]): Step[] {
+  const round = steps.map((step) => ({ ...step, supersetId: '1' }));
+  return Array.from({ length: roundCount }, () => round).flat();
 }
 
 export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
@@ -48,7 +50,7 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     name: 'Morning basics',
     level: 'beginner',
     description: 'A gentle full-body start that needs no equipment.',
-    steps: repeatSteps(2, [
+    steps: createCircuit(2, [
       createInterval('jumping-jack', 30, 20),
       createSet('squat', 12, 30),
       createSet('push-up', 6, 30),
@@ -91,7 +93,7 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     name: 'Core foundations',
     level: 'beginner',
     description: 'Slow, controlled work for your abs and lower back.',
-    steps: repeatSteps(2, [
+    steps: createCircuit(2, [
       createSet('sit-up', 10, 20),
       createSet('glute-bridge', 12, 20),
       createSet('bird-dog', 10, 20),
@@ -103,7 +105,7 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     name: 'Leg day strength',
     level: 'intermediate',
     description: 'Three rounds for your thighs and glutes.',
-    steps: repeatSteps(3, [
+    steps: createCircuit(3, [
       createSet('squat', 15, 30),
       createSet('lunge', 16, 30),
       createInterval('wall-sit', 30, 60),
@@ -114,7 +116,7 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     name: 'Dumbbell upper body',
     level: 'intermediate',
     description: 'Shoulders, back and arms with one pair of dumbbells.',
-    steps: repeatSteps(3, [
+    steps: createCircuit(3, [
       createSet('shoulder-press', 10, 30),
       createSet('dumbbell-row', 12, 30),
       createSet('bicep-curl', 12, 30),
@@ -158,7 +160,7 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     name: 'Full-body grind',
     level: 'advanced',
     description: 'Four hard rounds of pulling, pushing and jumping.',
-    steps: repeatSteps(4, [
+    steps: createCircuit(4, [
       createSet('pull-up', 6, 30),
       createSet('push-up', 15, 30),
       createSet('lunge', 20, 30),
@@ -192,7 +194,47 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
     pyramid: { startReps: 2, peakReps: 10, repIncrement: 2 },
     steps: [createSet('burpee', 2, 10), createSet('sit-up', 2, 20)],
   }),
+  defineStarter({
+    id: '3d0f6c1e-7b54-4a8e-9f21-5c8a2e6d4b97',
+    name: 'Easy minutes',
+    level: 'beginner',
+    description: 'A short set at the top of each minute, then rest until the next.',
+    format: 'emom',
+    emom: { intervalSec: 60, roundCount: 9 },
+    steps: [createSet('squat', 10, 0), createSet('push-up', 5, 0), createSet('sit-up', 8, 0)],
+  }),
+  defineStarter({
+    id: 'b6e2a9d4-1c37-4f05-8a6b-e47d90c3f218',
+    name: 'On the minute',
+    level: 'intermediate',
+    description: 'The faster you finish, the longer you rest.',
+    format: 'emom',
+    emom: { intervalSec: 60, roundCount: 12 },
+    steps: [createSet('burpee', 8, 0), createSet('lunge', 16, 0), createSet('push-up', 12, 0)],
+  }),
+  defineStarter({
+    id: '7c94f0b2-58ad-4e63-b1d7-2a6f83e5c049',
+    name: 'Twenty hard minutes',
+    level: 'advanced',
+    description: 'Four moves, five times each, with the clock always running.',
+    format: 'emom',
+    emom: { intervalSec: 60, roundCount: 20 },
+    steps: [
+      createSet('pull-up', 8, 0),
+      createSet('squat', 20, 0),
+      createSet('push-up', 18, 0),
+      createSet('burpee', 12, 0),
+    ],
+  }),
 ];
+
+/** Returns the scale at which `starter` starts. One written for `fitnessLevel` is not scaled again. */
+export function getStarterLevelScale(
+  starter: Pick<StarterWorkout, 'level'>,
+  fitnessLevel: FitnessLevel,
+): number {
+  return starter.level === fitnessLevel ? 1 : getDefaultLevelScale(fitnessLevel);
+}
 
 export function findStarterWorkout(workoutId: string): StarterWorkout | null {
   return STARTER_WORKOUTS.find((workout) => workout.id === workoutId) ?? null;

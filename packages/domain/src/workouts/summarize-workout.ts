@@ -1,6 +1,7 @@
 import { sumBy } from '../common/numbers';
 import type { MuscleGroup } from '../exercises/muscles';
 import { getExercise, getExerciseKey } from '../exercises/exercise-reference';
+import { getPrescribedRepCount } from './create-step';
 import { expandWorkout } from './expand-workout';
 import type { Step, WorkoutDefinition, WorkoutFormat } from './workout';
 
@@ -48,7 +49,7 @@ export function summarizeWorkout(
   return {
     durationSec: estimateDurationSec(definition, steps),
     stepCount: steps.length,
-    repCount: sumBy(steps, (step) => step.targetReps ?? step.plannedRepCount ?? 0),
+    repCount: sumBy(steps, (step) => getPrescribedRepCount(step) ?? 0),
   };
 }
 
