@@ -29,16 +29,16 @@ async function tapRapidly(page: Page, buttonName: string, tapCount: number): Pro
   await page.clock.resume();
 }
 
-async function openStepSheet(page: Page, user: TestUser): Promise<void> {
+async function openOptionsSheet(page: Page, user: TestUser): Promise<void> {
   await user.saveRecord('workouts', WORKOUT);
   await openApp(page, user, `/workouts/${WORKOUT.id}`);
   await pressButton(page, 'Edit');
-  await pressButton(page, /^Edit step 1/);
+  await pressButton(page, /^Edit Squat/);
+  await pressButton(page, 'Options for Squat');
 }
 
-async function dragSheetDown(page: Page): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: 'Done' }).hover();
-  await page.getByRole('dialog').getByText('Camera counts').hover();
+async function dragSheetDown(page: Page, contentText: string): Promise<void> {
+  await page.getByRole('dialog').getByText(contentText, { exact: true }).hover();
   await page.mouse.down();
   await page.mouse.move(200, 840, { steps: 12 });
   await page.mouse.up();
@@ -46,15 +46,16 @@ async function dragSheetDown(page: Page): Promise<void> {
 
 test.beforeEach(({ page }) => prepareSession(page));
 
-test('a double tap on Duplicate step adds one step and stays in the editor', async ({
+test('a double tap on Remove exercise removes one and opens nothing', async ({
   page,
   createUser,
 }) => {
-  await openStepSheet(page, await createUser());
+  await openOptionsSheet(page, await createUser());
 
-  await tapRapidly(page, 'Duplicate step', 2);
+  await tapRapidly(page, 'Remove exercise', 2);
 
-  await expect(page.getByRole('button', { name: /^Edit step/ })).toHaveCount(3);
+  await expect(page.getByRole('button', { name: /^Edit .+:/ })).toHaveText([/^Lunge/]);
+  await expect(page.getByTestId('confirmation')).toHaveCount(0);
 });
 
 test('seven fast taps on +1 of a 5-rep step count five', async ({ page, createUser }) => {
@@ -68,29 +69,33 @@ test('seven fast taps on +1 of a 5-rep step count five', async ({ page, createUs
 });
 
 test('a drag on its content closes a sheet', async ({ page, createUser }) => {
-  await openStepSheet(page, await createUser());
+  await openOptionsSheet(page, await createUser());
 
-  await dragSheetDown(page);
+  await dragSheetDown(page, 'Camera counts');
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a dragged sheet returns with its changes on Keep editing', async ({ page, createUser }) => {
-  await openStepSheet(page, await createUser());
-  await pressButton(page, 'Increase Target reps');
+  await openApp(page, await createUser(), '/workouts/edit');
+  await pressButton(page, 'Add exercises');
+  await page.getByLabel('Search exercises').fill('Tire drag');
+  await pressButton(page, 'Add “Tire drag” as your own');
+  const nameField = page.getByRole('dialog').getByRole('textbox', { name: 'Exercise name' });
+  await nameField.fill('Tire pull');
 
-  await dragSheetDown(page);
+  await dragSheetDown(page, 'New exercise');
   await answerConfirmation(page, 'Keep editing');
 
-  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole('textbox', { name: 'Target reps' })).toHaveValue('6');
+  await expect(page.getByRole('button', { name: 'Save exercise' })).toBeInViewport({ ratio: 1 });
+  await expect(nameField).toHaveValue('Tire pull');
 });
 
 test('a sheet that is entering follows a shrinking window, as under a keyboard', async ({
   page,
   createUser,
 }) => {
-  await openStepSheet(page, await createUser());
+  await openOptionsSheet(page, await createUser());
 
   await page.setViewportSize({ width: 390, height: 400 });
 

@@ -8,8 +8,9 @@ const fillField = (page: Page, label: string, text: string) =>
 
 async function enterSquatWorkout(page: Page, name: string, formatLabel: string): Promise<void> {
   await fillField(page, 'Name', name);
-  await pressButton(page, 'Add exercise');
-  await pressButton(page, 'Squat');
+  await pressButton(page, 'Add exercises');
+  await page.getByRole('checkbox', { name: 'Squat', exact: true }).click();
+  await pressButton(page, 'Add 1 exercise');
   await selectOption(page, formatLabel);
 }
 
@@ -56,6 +57,7 @@ test('a second account finds and duplicates a shared workout', async ({
   await openApp(page, author, '/workouts/edit');
   await enterSquatWorkout(page, 'Rooftop intervals', 'Tabata');
   await pressButton(page, 'Save & Share');
+  await answerConfirmation(page, 'Share');
   await expect.poll(() => author.listRecords('workouts')).toHaveLength(1);
 
   const viewer = await createUser({ displayName: 'Athlete B' });
@@ -87,7 +89,7 @@ test('scrolling Community loads the next page', async ({ page, createUser }) => 
   }).toPass({ intervals: [100] });
 });
 
-test('dragging a step by its handle reorders the workout', async ({ page, createUser }) => {
+test('dragging an exercise by its handle reorders the workout', async ({ page, createUser }) => {
   const user = await createUser();
   await user.saveRecord(
     'workouts',
@@ -104,5 +106,5 @@ test('dragging a step by its handle reorders the workout', async ({ page, create
   await page.mouse.move(target?.x ?? 0, (target?.y ?? 0) + 60, { steps: 20 });
   await page.mouse.up();
 
-  await expect(page.getByRole('button', { name: /^Edit step/ })).toHaveText([/^Push-up/, /^Squat/]);
+  await expect(page.getByRole('button', { name: /^Edit .+:/ })).toHaveText([/^Push-up/, /^Squat/]);
 });

@@ -21,10 +21,11 @@ async function openWorkout(): Promise<void> {
   await phone.launchApp(`/workouts/${WORKOUT.id}`);
 }
 
-async function openStepSheet(): Promise<void> {
+async function openOptionsSheet(): Promise<void> {
   await openWorkout();
   await pressControl('Edit');
-  await pressControl(/^Edit step 1/);
+  await pressControl(/^Edit Squat/);
+  await pressControl('Options for Squat');
 }
 
 async function startWithoutCamera(): Promise<void> {
@@ -33,13 +34,16 @@ async function startWithoutCamera(): Promise<void> {
 }
 
 describe('a double tap', () => {
-  test.each(['Duplicate step', 'Remove step'])('on %s does not share the workout', async (name) => {
-    await openStepSheet();
+  test.each(['Move down', 'Remove exercise'])(
+    'on %s does not offer to share the workout',
+    async (name) => {
+      await openOptionsSheet();
 
-    await tapRapidly(name, 'Save & Share');
+      await tapRapidly(name, 'Save & Share');
 
-    expect(phone.store.get('workouts', WORKOUT.id)).toMatchObject({ isPublic: false });
-  });
+      expect(screen.queryByTestId('confirmation')).toBeNull();
+    },
+  );
 
   test('on Save does not start the workout', async () => {
     await openWorkout();
@@ -97,11 +101,11 @@ describe('fast taps', () => {
   });
 
   test('on a stepper all count', async () => {
-    await openStepSheet();
+    await openOptionsSheet();
 
-    await tapRapidly(...Array(3).fill('Increase Target reps'));
+    await tapRapidly(...Array(3).fill('Increase Metronome'));
 
-    expect(screen.getByLabelText('Target reps')).toHaveDisplayValue('8');
+    expect(screen.getByLabelText('Metronome')).toHaveDisplayValue('75');
   });
 });
 

@@ -80,6 +80,13 @@ describe('the library', () => {
     expect(await screen.findByRole('radio', { name: 'Mine' })).toBeChecked();
   });
 
+  it("does not scale a starter that was written for the user's level", async () => {
+    await openCommunity([]);
+    await pressControl(/^Morning basics/);
+
+    expect(screen.getByText('As written')).toBeOnTheScreen();
+  });
+
   it('offers the starter workouts offline', async () => {
     const phone = await createSignedInPhone({ fitnessLevel: 'beginner' });
     phone.fakes.network.setOnline(false);
@@ -96,7 +103,7 @@ describe("the detail of the user's own workout", () => {
     await openOwnWorkout();
     await pressControl('Make it harder');
 
-    expect(screen.getByLabelText('Step 1: Squat, 10 reps, adapted to 11 reps')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Squat: 10 reps, adapted to 11 reps/)).toBeOnTheScreen();
   });
 
   it('shows the planned reps as the target of a timed lift', async () => {
@@ -108,7 +115,28 @@ describe("the detail of the user's own workout", () => {
     });
     await openOwnWorkout({ steps: [step] });
 
-    expect(screen.getByLabelText('Step 1: Deadlift, 5 reps')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Deadlift: 5 reps/)).toBeOnTheScreen();
+  });
+
+  it('shows the sets of an exercise as one card', async () => {
+    await openOwnWorkout({ steps: [12, 10, 8].map((targetReps) => buildStep({ targetReps })) });
+
+    expect(screen.getByLabelText('Squat: 3 × 8–12, 30 s rest')).toBeOnTheScreen();
+  });
+
+  it('shows a superset with its rounds', async () => {
+    const round = ['squat', 'lunge'].map((exerciseId) =>
+      buildStep({ exerciseId, supersetId: 'a' }),
+    );
+    await openOwnWorkout({ steps: [...round, ...round] });
+
+    expect(screen.getByText('Superset · 2 rounds')).toBeOnTheScreen();
+  });
+
+  it('shows a time cap without rounding it', async () => {
+    await openOwnWorkout({ format: 'amrap', amrapCapSec: 90 });
+
+    expect(screen.getByLabelText(/^Time cap\W+90 s$/)).toBeOnTheScreen();
   });
 
   it('starts a session of the workout', async () => {
@@ -166,7 +194,14 @@ describe("the detail of the user's own workout", () => {
 describe("the detail of another user's workout", () => {
   it("starts at the viewer's level", async () => {
     await openSharedWorkout();
-    expect(screen.getByLabelText('Step 1: Squat, 10 reps, adapted to 7 reps')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Squat: 10 reps, adapted to 7 reps/)).toBeOnTheScreen();
+  });
+
+  it('marks the cached workout while offline', async () => {
+    const { fakes } = await openSharedWorkout();
+    await act(async () => fakes.network.setOnline(false));
+
+    expect(screen.getByText('Its author may have changed this workout.')).toBeOnTheScreen();
   });
 
   it('offers neither Edit nor Delete', async () => {

@@ -6,7 +6,7 @@ test.beforeEach(async ({ page, createUser }) => {
   const user = await createUser();
   await user.saveRecord('exercises', buildSavedExercise());
   await openApp(page, user, '/workouts/edit');
-  await page.getByRole('button', { name: /^Add exercises?$/ }).click();
+  await pressButton(page, 'Add exercises');
   await page.getByLabel('Push-up', { exact: true }).waitFor();
 });
 
@@ -23,6 +23,14 @@ test('new own exercise', async ({ page }) => {
   await page.getByLabel('Exercise name').fill('Backwards sled drag with a belt, uphill');
   await pressButton(page, 'Save exercise');
   await captureState(page, 'exercise-picker--selected');
+});
+
+test('catalogue', async ({ page }) => {
+  await page.getByLabel('Search exercises').fill('Tire drag');
+  await captureState(page, 'exercise-picker--no-match');
+  await page.getByLabel('Search exercises').fill('Squat');
+  await pressButton(page, 'About Squat');
+  await captureState(page, 'exercise-picker--detail');
 });
 
 test('saved own exercise', async ({ page }) => {

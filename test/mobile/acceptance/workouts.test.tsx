@@ -7,8 +7,9 @@ async function openEditorWithSquat(formatLabel: string) {
   const phone = await createSignedInPhone();
   await phone.launchApp('/workouts/edit');
   await fillField('Name', 'Squat ladder');
-  await pressControl('Add exercise');
-  await pressControl('Squat');
+  await pressControl('Add exercises');
+  await pressControl('Squat', 'checkbox');
+  await pressControl('Add 1 exercise');
   await pressControl(formatLabel, 'radio');
   return phone;
 }

@@ -5,6 +5,9 @@ import { Text } from './text';
 import { colors, radii, sizes, spacing } from './tokens';
 import { Touchable } from './touchable';
 
+/** With more options than this, a segment's width follows its label, so that every label fits. */
+const MAX_EQUAL_WIDTH_COUNT = 4;
+
 export interface Option<Value extends string> {
   value: Value;
   label: string;
@@ -42,7 +45,7 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             role="radio"
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, options.length > MAX_EQUAL_WIDTH_COUNT && styles.fittedTarget]}
             onPress={() => {
               haptics.play('selection');
               onChange(option.value);
@@ -73,7 +76,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   raisedTrack: { backgroundColor: colors.surfaceRaised },
-  target: { flex: 1, minHeight: sizes.touchTarget + spacing.xs, paddingVertical: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: sizes.touchTarget + spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  fittedTarget: { flexBasis: 'auto' },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -3,8 +3,11 @@ import type { MuscleGroup } from '../exercises/muscles';
 import { getExercise } from '../exercises/exercise-reference';
 import type { FitnessLevel } from '../profile/profile';
 import type { Session } from '../sessions/session';
-import { getDefaultLevelScale } from '../workouts/level-scale';
-import { STARTER_WORKOUTS } from '../workouts/starter-workouts';
+import {
+  findStarterWorkout,
+  getStarterLevelScale,
+  STARTER_WORKOUTS,
+} from '../workouts/starter-workouts';
 import { listMuscleGroups } from '../workouts/summarize-workout';
 import type { Workout } from '../workouts/workout';
 
@@ -117,10 +120,11 @@ export function suggestWorkout(input: SuggestionInput): Suggestion | null {
   const practice = findCompetitionPractice(candidates, input);
   const candidate = practice?.candidate ?? candidates[0];
   if (candidate === undefined) return null;
-  const { workout, isStarter } = candidate;
+  const { workout } = candidate;
+  const starter = findStarterWorkout(workout.id);
   return {
     workout,
-    levelScale: isStarter ? getDefaultLevelScale(input.fitnessLevel) : workout.levelScale,
+    levelScale: starter ? getStarterLevelScale(starter, input.fitnessLevel) : workout.levelScale,
     reason: practice?.reason ?? explainChoice(candidate, restingGroups, input.fitnessLevel),
   };
 }

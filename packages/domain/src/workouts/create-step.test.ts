@@ -53,13 +53,23 @@ describe('changeTargetType', () => {
     ).toMatchObject({ targetReps: null, targetSec: 30 });
   });
 
-  it('makes the planned reps of a timed step its target', () => {
-    const step = createTimedStep(createExerciseReference('squat'), 45, { plannedRepCount: 15 });
-    expect(changeTargetType(step, 'reps')).toMatchObject({
-      targetReps: 15,
-      targetSec: null,
-      plannedRepCount: null,
+  it('gives an uncounted lift planned reps', () => {
+    const step = createTimedStep({ exerciseId: 'custom', customName: 'Tire flip' }, 45);
+    expect(changeTargetType(step, 'reps')).toMatchObject({ targetReps: null, plannedRepCount: 10 });
+  });
+
+  it('gives an open set an estimated time and no reps', () => {
+    const step = createRepStep(createExerciseReference('squat'), 12);
+    expect(changeTargetType(step, 'open')).toMatchObject({
+      isOpen: true,
+      targetReps: null,
+      targetSec: 45,
     });
+  });
+
+  it('restores a rep step from an open set', () => {
+    const step = createRepStep(createExerciseReference('squat'), 10, { note: 'Deep' });
+    expect(changeTargetType(changeTargetType(step, 'open'), 'reps')).toStrictEqual(step);
   });
 });
 
@@ -76,6 +86,14 @@ describe('changeExercise', () => {
       restSec: 90,
       plannedWeightKg: 40,
     });
+  });
+
+  it('drops the traits of a custom exercise', () => {
+    const customTraits = { type: 'barbell', primaryMuscles: [], secondaryMuscles: [] };
+    const step = createRepStep({ exerciseId: 'custom', customName: 'Tire flip', customTraits }, 5);
+    expect(changeExercise(step, createExerciseReference('squat'))).not.toHaveProperty(
+      'customTraits',
+    );
   });
 
   it('drops the reps for a hold', () => {

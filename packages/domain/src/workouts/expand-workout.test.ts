@@ -87,6 +87,19 @@ describe('expandWorkout', () => {
     ]);
   });
 
+  it('cycles through the exercises in the intervals of an EMOM, without their rests', () => {
+    expect(expandFields({ format: 'emom', emom: { intervalSec: 60, roundCount: 3 } })).toEqual(
+      [SQUAT_STEP, PUSH_UP_STEP, SQUAT_STEP].map((step) => ({ ...step, restSec: 0 })),
+    );
+  });
+
+  it('shortens a timed step to the interval of an EMOM', () => {
+    const steps = [createTimedStep(createExerciseReference('plank'), 90)];
+    expect(
+      expandFields({ format: 'emom', emom: { intervalSec: 60, roundCount: 1 }, steps }),
+    ).toMatchObject([{ targetSec: 60 }]);
+  });
+
   it('runs all exercises at each level of a pyramid', () => {
     expect(
       expandPyramid([SQUAT_STEP, PUSH_UP_STEP]).map(

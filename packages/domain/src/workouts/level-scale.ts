@@ -20,9 +20,12 @@ export function isScalableStep(step: Step): step is Step & { targetReps: number 
   return step.targetReps !== null && step.plannedWeightKg === null;
 }
 
+export function scaleRepCount(repCount: number, levelScale: number): number {
+  // 45 * 0.7 is 31.499999999999996 in floating point and must round to 32.
+  return Math.max(1, Math.round(roundToDecimals(repCount * levelScale, 6)));
+}
+
 export function scaleStep(step: Step, levelScale: number): Step {
   if (!isScalableStep(step)) return step;
-  // 45 * 0.7 is 31.499999999999996 in floating point and must round to 32.
-  const scaledReps = Math.round(roundToDecimals(step.targetReps * levelScale, 6));
-  return { ...step, targetReps: Math.max(1, scaledReps) };
+  return { ...step, targetReps: scaleRepCount(step.targetReps, levelScale) };
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { STARTER_WORKOUTS } from './starter-workouts';
+import { getStarterLevelScale, STARTER_WORKOUTS } from './starter-workouts';
 import { workoutSchema } from './workout';
 
 describe('STARTER_WORKOUTS', () => {
@@ -8,13 +8,23 @@ describe('STARTER_WORKOUTS', () => {
     expect(workoutSchema.safeParse(workout).error).toBeUndefined();
   });
 
-  it('covers all four formats at all three levels', () => {
+  it('covers all five formats at all three levels', () => {
     expect(new Set(STARTER_WORKOUTS.map(({ format, level }) => `${format} ${level}`)).size).toBe(
-      12,
+      15,
     );
   });
 
   it('has distinct ids', () => {
     expect(new Set(STARTER_WORKOUTS.map(({ id }) => id)).size).toBe(STARTER_WORKOUTS.length);
+  });
+});
+
+describe('getStarterLevelScale', () => {
+  it("does not scale a starter of the user's own level", () => {
+    expect(getStarterLevelScale({ level: 'beginner' }, 'beginner')).toBe(1);
+  });
+
+  it("scales a starter of another level to the user's", () => {
+    expect(getStarterLevelScale({ level: 'advanced' }, 'beginner')).toBe(0.7);
   });
 });

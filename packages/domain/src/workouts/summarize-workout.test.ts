@@ -23,6 +23,19 @@ describe('summarizeWorkout', () => {
     ).toBe(230);
   });
 
+  it('adds a transition for a change of exercise without rest', () => {
+    const steps = [{ ...SQUAT_STEP, exerciseId: 'lunge', restSec: 0 }, SQUAT_STEP];
+    const restingSteps = [{ ...SQUAT_STEP, exerciseId: 'lunge', restSec: 3 }, SQUAT_STEP];
+    expect(summarizeWorkout({ ...DEFINITION, steps }).durationSec).toBe(
+      summarizeWorkout({ ...DEFINITION, steps: restingSteps }).durationSec,
+    );
+  });
+
+  it('gives an EMOM the duration of its intervals', () => {
+    const emom = { intervalSec: 90, roundCount: 4 };
+    expect(summarizeWorkout({ ...DEFINITION, format: 'emom', emom }).durationSec).toBe(360);
+  });
+
   it('gives an AMRAP the duration of its cap', () => {
     expect(summarizeWorkout({ ...DEFINITION, format: 'amrap', amrapCapSec: 600 }).durationSec).toBe(
       600,

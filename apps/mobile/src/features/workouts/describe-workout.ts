@@ -11,7 +11,14 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { formatClock, formatCount, formatDuration, formatWeight } from '@/ui/format';
+import {
+  formatClock,
+  formatCount,
+  formatDuration,
+  formatQuantity,
+  formatWeight,
+  type Quantity,
+} from '@/ui/format';
 
 /** Joins the parts that are strings: "60 BPM · 20 s rest". A line breaks only between parts. */
 export function joinDetails(parts: readonly (string | false | null)[]): string {
@@ -21,32 +28,50 @@ export function joinDetails(parts: readonly (string | false | null)[]): string {
     .join(' · ');
 }
 
-/** "90 s", "5 min", "2:30 min". Unlike `formatDuration`, it does not round. */
-function formatExactDuration(durationSec: number): string {
-  if (durationSec < 120) return `${durationSec} s`;
-  if (durationSec % 60 === 0) return formatDuration(durationSec);
-  return `${formatClock(durationSec)} ${durationSec < 3600 ? 'min' : 'h'}`;
+/** 90 s, 5 min or 2:30 min. Unlike `formatDuration`, it does not round. */
+export function getExactDurationQuantity(durationSec: number): Quantity {
+  if (durationSec < 120) return { value: String(durationSec), unit: 's' };
+  if (durationSec % 60 === 0) return { value: String(durationSec / 60), unit: 'min' };
+  return { value: formatClock(durationSec), unit: durationSec < 3600 ? 'min' : 'h' };
+}
+
+export function formatExactDuration(durationSec: number): string {
+  return formatQuantity(getExactDurationQuantity(durationSec));
+}
+
+/** "14 min" for an estimate, and the exact time for a format that runs against a clock. */
+export function describeDuration(format: WorkoutFormat, durationSec: number): string {
+  if (format === 'standard' || format === 'pyramid') return formatDuration(durationSec);
+  return formatExactDuration(durationSec) + (format === 'amrap' ? ' cap' : '');
+}
+
+const STEP_NOUNS: Record<WorkoutFormat, string> = {
+  standard: 'set',
+  tabata: 'round',
+  amrap: 'step',
+  pyramid: 'step',
+  emom: 'round',
+};
+
+/** "17 sets", "8 rounds". */
+export function describeStepCount(format: WorkoutFormat, stepCount: number): string {
+  return formatCount(stepCount, STEP_NOUNS[format]);
 }
 
 /** "14 min · 90 reps", "4 min · 8 rounds", "12 min cap · 3 steps". */
 export function describeWorkout(definition: WorkoutDefinition, levelScale?: number): string {
+  const { format } = definition;
   const { durationSec, stepCount, repCount } = summarizeWorkout(definition, levelScale);
-  const duration = formatDuration(durationSec);
-  switch (definition.format) {
-    case 'standard':
-      return `${duration} · ${formatCount(stepCount, 'step')}`;
-    case 'tabata':
-    case 'emom':
-      return `${duration} · ${formatCount(stepCount, 'round')}`;
-    case 'amrap':
-      return `${formatExactDuration(durationSec)} cap · ${formatCount(stepCount, 'step')}`;
-    case 'pyramid':
-      return repCount === 0 ? duration : `${duration} · ${formatCount(repCount, 'rep')}`;
-  }
+  const size =
+    format === 'pyramid' && repCount > 0
+      ? formatCount(repCount, 'rep')
+      : describeStepCount(format, stepCount);
+  return `${describeDuration(format, durationSec)} · ${size}`;
 }
 
-/** "10 reps" or "30 s". */
-export function describeTarget({ targetReps, targetSec }: Step): string {
+/** "10 reps", "30 s" or "Open". */
+export function describeTarget({ targetReps, targetSec, isOpen }: Step): string {
+  if (isOpen) return 'Open';
   return targetReps === null ? formatExactDuration(targetSec ?? 0) : formatCount(targetReps, 'rep');
 }
 
@@ -74,7 +99,7 @@ export function describeStep(step: Step, format: WorkoutFormat, weightUnit: Weig
     return { target: describeTarget(step), details };
   }
   const weight = plannedWeightKg !== null && formatWeight(plannedWeightKg, weightUnit);
-  const details = joinDetails([weight, describeTarget(step), ...pacing]);
+  const details = joinDetails([weight, ...pacing]);
   return { target: formatCount(plannedRepCount, 'rep'), details };
 }
 

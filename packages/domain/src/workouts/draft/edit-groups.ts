@@ -35,7 +35,9 @@ export function addExercises(
 ): Draft {
   const firstId = getNextExerciseId(draft);
   const groups = references.map((reference, index) => {
-    const sets = Array.from({ length: DEFAULT_SET_COUNT }, () => createDefaultSet(reference, format));
+    const sets = Array.from({ length: DEFAULT_SET_COUNT }, () =>
+      createDefaultSet(reference, format),
+    );
     return [{ id: firstId + index, sets }];
   });
   return [...draft, ...groups];

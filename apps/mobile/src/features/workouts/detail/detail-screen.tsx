@@ -7,7 +7,7 @@ import { useAccount } from '@/data/account/account-context';
 import { useRecord } from '@/data/hooks';
 import { MissingWorkoutScreen } from '@/features/workouts/missing-workout-screen';
 import { useSharedWorkout } from '@/features/workouts/shared-workout-queries';
-import { ErrorState } from '@/ui/error-state';
+import { ErrorState, StaleDataNotice } from '@/ui/error-state';
 import { NavigationHeader } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Skeleton } from '@/ui/skeleton';
@@ -28,9 +28,15 @@ export function WorkoutDetailScreen() {
 }
 
 function SharedWorkoutLoader({ authorId, workoutId }: { authorId: string; workoutId: string }) {
-  const { data, error, refetch } = useSharedWorkout(authorId, workoutId);
+  const query = useSharedWorkout(authorId, workoutId);
+  const { data, error, refetch } = query;
   if (error instanceof ApiError && error.errorCode === 'not_found') return <MissingWorkoutScreen />;
-  if (data !== undefined) return <SharedWorkoutDetail sharedWorkout={data} />;
+  if (data !== undefined) {
+    const notice = (
+      <StaleDataNotice query={query} message="Its author may have changed this workout." />
+    );
+    return <SharedWorkoutDetail sharedWorkout={data} notice={notice} />;
+  }
   return (
     <Screen header={<NavigationHeader />}>
       {error === null ? (

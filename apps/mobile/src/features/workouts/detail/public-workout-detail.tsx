@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 
 import {
   getDefaultLevelScale,
+  getStarterLevelScale,
   type SharedWorkout,
   type StarterWorkout,
   type Workout,
@@ -22,24 +23,34 @@ import { useDuplicateWorkout, useSendWorkoutLink } from './use-workout-actions';
 import { WorkoutDetail } from './workout-detail';
 
 export function StarterWorkoutDetail({ starter }: { starter: StarterWorkout }) {
+  const { fitnessLevel } = useProfile();
   return (
     <PublicWorkoutDetail
       workout={starter}
+      initialLevelScale={getStarterLevelScale(starter, fitnessLevel)}
       description={starter.description}
       badge={<Badge label={FITNESS_LEVEL_LABELS[starter.level]} />}
     />
   );
 }
 
-export function SharedWorkoutDetail({ sharedWorkout }: { sharedWorkout: SharedWorkout }) {
+interface SharedWorkoutDetailProps {
+  sharedWorkout: SharedWorkout;
+  notice: ReactNode;
+}
+
+export function SharedWorkoutDetail({ sharedWorkout, notice }: SharedWorkoutDetailProps) {
   const { workout, authorId, authorName } = sharedWorkout;
+  const { fitnessLevel } = useProfile();
   const [isReporting, setIsReporting] = useState(false);
   return (
     <>
       <PublicWorkoutDetail
         workout={workout}
+        initialLevelScale={getDefaultLevelScale(fitnessLevel)}
         authorId={authorId}
         badge={<Badge label={authorName} icon={User} />}
+        notice={notice}
         onReport={() => setIsReporting(true)}
       />
       <ReportSheet
@@ -57,22 +68,25 @@ export function SharedWorkoutDetail({ sharedWorkout }: { sharedWorkout: SharedWo
 
 interface PublicWorkoutDetailProps {
   workout: Workout;
+  initialLevelScale: number;
   authorId?: string;
   description?: string;
   badge: ReactNode;
+  notice?: ReactNode;
   onReport?: () => void;
 }
 
 /** A workout that the user does not own. It starts at the user's level, not at the author's. */
 function PublicWorkoutDetail({
   workout,
+  initialLevelScale,
   authorId,
   description,
   badge,
+  notice,
   onReport,
 }: PublicWorkoutDetailProps) {
-  const { fitnessLevel } = useProfile();
-  const [levelScale, setLevelScale] = useState(getDefaultLevelScale(fitnessLevel));
+  const [levelScale, setLevelScale] = useState(initialLevelScale);
   const duplicateWorkout = useDuplicateWorkout();
   const sendWorkoutLink = useSendWorkoutLink();
   return (
@@ -82,6 +96,7 @@ function PublicWorkoutDetail({
       onLevelScaleChange={setLevelScale}
       description={description}
       badges={badge}
+      notice={notice}
       headerActions={
         onReport && <IconButton label="Report" icon={MessageSquareWarning} onPress={onReport} />
       }

@@ -59,7 +59,7 @@ export function ShareSheet({ workout, onClose }: { workout: Workout; onClose: ()
       <Text color={colors.textMuted}>
         {workout.isPublic
           ? 'Everyone can find this workout under Community. If you stop sharing, people keep the copies they made.'
-          : 'Everyone will be able to find it under Community, with your display name, and make a copy. Your sessions stay private.'}
+          : 'Everyone will be able to find it under Community, with its notes and your display name, and make a copy. Your sessions stay private.'}
       </Text>
       <ShareRejectionNotice workout={workout} />
       <OfflineNotice message="A change takes effect when you are back online." />

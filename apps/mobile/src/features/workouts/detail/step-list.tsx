@@ -16,6 +16,7 @@ import { ExerciseDetail, ExerciseTile } from '@/components/exercises';
 import { useProfile } from '@/data/hooks';
 import { describeStep, describeTarget } from '@/features/workouts/describe-workout';
 import { FORMAT_COLORS } from '@/features/workouts/formats';
+import { SetNotes } from '@/features/workouts/set-summary';
 import { formatNumber } from '@/ui/format';
 import { ListGroup } from '@/ui/list-row';
 import { SectionHeader } from '@/ui/section-header';
@@ -24,33 +25,51 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { ExerciseGroups } from './exercise-groups';
 
 interface StepListProps {
   definition: WorkoutDefinition;
   levelScale: number;
 }
 
-/** The expanded steps with their authored targets, and the adapted targets beside them. */
+const FORMAT_HINTS: Partial<Record<WorkoutFormat, string>> = {
+  amrap: 'Repeat until time is up',
+  emom: 'Rest for what is left of each round',
+};
+
+/**
+ * A standard workout's exercise cards, or the steps that another format expands to. Both show the
+ * authored targets, and the adapted targets beside them.
+ */
 export function StepList({ definition, levelScale }: StepListProps) {
+  const { weightUnit } = useProfile();
   const [openReference, setOpenReference] = useState<ExerciseReference | null>(null);
+  const { format } = definition;
+  const isStandard = format === 'standard';
   return (
     <>
-      <SectionHeader
-        title="Steps"
-        detail={definition.format === 'amrap' ? 'Repeat until time is up' : undefined}
-      />
-      <ListGroup>
-        {expandWorkout(definition, 1).map((step, index) => (
-          <StepRow
-            key={index}
-            step={step}
-            stepNumber={index + 1}
-            levelScale={levelScale}
-            format={definition.format}
-            onPress={() => setOpenReference(step)}
-          />
-        ))}
-      </ListGroup>
+      <SectionHeader title={isStandard ? 'Exercises' : 'Steps'} detail={FORMAT_HINTS[format]} />
+      {isStandard ? (
+        <ExerciseGroups
+          steps={definition.steps}
+          context={{ format, levelScale, weightUnit }}
+          onShowExercise={setOpenReference}
+        />
+      ) : (
+        <ListGroup>
+          {expandWorkout(definition, 1).map((step, index) => (
+            <StepRow
+              key={index}
+              step={step}
+              stepNumber={index + 1}
+              levelScale={levelScale}
+              format={format}
+              hasNote={index < definition.steps.length}
+              onPress={() => setOpenReference(step)}
+            />
+          ))}
+        </ListGroup>
+      )}
       {openReference !== null && (
         <Sheet title={getExerciseName(openReference)} onClose={() => setOpenReference(null)}>
           <ExerciseDetail reference={openReference} />
@@ -65,10 +84,12 @@ interface StepRowProps {
   stepNumber: number;
   levelScale: number;
   format: WorkoutFormat;
+  /** A note is shown at its step's first occurrence only. */
+  hasNote: boolean;
   onPress: () => void;
 }
 
-function StepRow({ step, stepNumber, levelScale, format, onPress }: StepRowProps) {
+function StepRow({ step, stepNumber, levelScale, format, hasNote, onPress }: StepRowProps) {
   const { weightUnit } = useProfile();
   const name = getExerciseName(step);
   const isAdapted = levelScale !== 1 && isScalableStep(step);
@@ -86,6 +107,7 @@ function StepRow({ step, stepNumber, levelScale, format, onPress }: StepRowProps
       <Column gap={0} isFlexible>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption">{details}</Text>
+        {hasNote && <SetNotes sets={[step]} />}
       </Column>
       {isAdapted && (
         <Row gap={spacing.xs} style={styles.authoredTarget}>

@@ -6,13 +6,13 @@ import { expandWorkout, isScalableStep, type Workout } from '@fitness/domain/wor
 
 import { useStartSession } from '@/features/training';
 import { useExportWorkout } from '@/features/workouts/files/use-export-workout';
+import { LevelCard } from '@/features/workouts/level-card';
 import { Button } from '@/ui/button';
 import { NavigationHeader } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { spacing } from '@/ui/tokens';
 import { ActionTile } from './action-tile';
-import { LevelCard } from './level-card';
 import { ShareRejectionNotice } from './share-rejection-notice';
 import { StepList } from './step-list';
 import { WorkoutHero } from './workout-hero';
@@ -23,6 +23,8 @@ interface WorkoutDetailProps {
   onLevelScaleChange: (levelScale: number) => void;
   description?: string;
   badges: ReactNode;
+  /** Shown above the workout. */
+  notice?: ReactNode;
   /** The buttons at the right of the header. */
   headerActions?: ReactNode;
   /** The `ActionTile`s before Export. */
@@ -36,6 +38,7 @@ export function WorkoutDetail({
   onLevelScaleChange,
   description,
   badges,
+  notice,
   headerActions,
   actions,
 }: WorkoutDetailProps) {
@@ -53,6 +56,7 @@ export function WorkoutDetail({
         />
       }
     >
+      {notice}
       <WorkoutHero
         workout={workout}
         levelScale={levelScale}

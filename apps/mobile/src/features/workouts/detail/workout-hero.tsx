@@ -6,14 +6,15 @@ import {
   listMuscleGroups,
   summarizeWorkout,
   type WorkoutDefinition,
+  type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
 import { ExerciseIllustration, MUSCLE_GROUP_LABELS } from '@/components/exercises';
-import { getCoverExercise } from '@/features/workouts/describe-workout';
+import { getCoverExercise, getExactDurationQuantity } from '@/features/workouts/describe-workout';
 import { FORMAT_COLORS, FORMAT_LABELS } from '@/features/workouts/formats';
 import { WorkoutChart } from '@/features/workouts/workout-chart';
 import { Card } from '@/ui/card';
-import { formatNumber } from '@/ui/format';
+import { formatClock, formatNumber } from '@/ui/format';
 import { Glow } from '@/ui/glow';
 import { Metric, type MetricProps } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
@@ -31,16 +32,25 @@ interface WorkoutHeroProps {
   badges: ReactNode;
 }
 
-function getDurationMetric(label: string, durationSec: number): MetricProps {
-  return durationSec < 60
-    ? { label, value: formatNumber(durationSec), unit: 's' }
-    : { label, value: formatNumber(durationSec / 60), unit: 'min' };
+function getDurationMetric(format: WorkoutFormat, durationSec: number): MetricProps {
+  const label = format === 'amrap' ? 'Time cap' : 'Duration';
+  const isEstimate = format === 'standard' || format === 'pyramid';
+  if (isEstimate && durationSec >= 60)
+    return { label, value: formatNumber(durationSec / 60), unit: 'min' };
+  return { label, ...getExactDurationQuantity(durationSec) };
 }
 
 function listMetrics(workout: WorkoutDefinition, levelScale: number): MetricProps[] {
   const { durationSec, stepCount, repCount } = summarizeWorkout(workout, levelScale);
   const isAmrap = workout.format === 'amrap';
-  const duration = getDurationMetric(isAmrap ? 'Time cap' : 'Duration', durationSec);
+  const duration = getDurationMetric(workout.format, durationSec);
+  if (workout.emom !== undefined) {
+    return [
+      duration,
+      { label: 'Rounds', value: formatNumber(stepCount) },
+      { label: 'Every', value: formatClock(workout.emom.intervalSec) },
+    ];
+  }
   if (workout.tabata !== null) {
     const { workSec, restSec } = workout.tabata;
     return [
@@ -49,7 +59,8 @@ function listMetrics(workout: WorkoutDefinition, levelScale: number): MetricProp
       { label: 'On / off', value: `${workSec}/${restSec}`, unit: 's' },
     ];
   }
-  const metrics = [duration, { label: 'Steps', value: formatNumber(stepCount) }];
+  const countLabel = workout.format === 'standard' ? 'Sets' : 'Steps';
+  const metrics = [duration, { label: countLabel, value: formatNumber(stepCount) }];
   return repCount === 0
     ? metrics
     : [

@@ -3,112 +3,108 @@ import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
-  NAME_LENGTH_RANGE,
+  computePyramidLevels,
+  isScalableStep,
+  pyramidSettingsSchema,
   STEP_COUNT_RANGE,
-  summarizeWorkout,
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
 import { FORMAT_OPTIONS } from '@/features/workouts/formats';
+import { LevelCard } from '@/features/workouts/level-card';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';
-import { formatCount, formatDuration } from '@/ui/format';
-import { SectionHeader } from '@/ui/section-header';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Column } from '@/ui/stack';
-import { TextField } from '@/ui/text-field';
 import { colors, spacing, withOpacity } from '@/ui/tokens';
 import type { EditorControl, EditorValues } from './editor-form';
+import { EditorHero } from './editor-hero';
 import { FormatCard } from './format-card';
+import type { DraftEditor } from './use-draft-editor';
 
-interface EditorFieldsProps {
+interface FieldsProps {
   control: EditorControl;
+  editor: DraftEditor;
+}
+
+interface HeaderFieldsProps extends FieldsProps {
   values: EditorValues;
   previewDefinition: WorkoutDefinition | null;
 }
 
-function describeSize(definition: WorkoutDefinition): string {
-  const { stepCount, durationSec } = summarizeWorkout(definition);
-  const steps = formatCount(stepCount, 'step');
-  const duration = formatDuration(durationSec);
-  return definition.format === 'amrap'
-    ? `${steps} a round · ${duration}`
-    : `${steps} · about ${duration}`;
-}
-
-/** Everything above the steps. An empty name is an error only after the first attempt to save. */
-export function EditorFields({ control, values, previewDefinition }: EditorFieldsProps) {
-  const name = useController({ control, name: 'name' });
+/** Everything above the exercises. */
+export function HeaderFields({ control, editor, values, previewDefinition }: HeaderFieldsProps) {
   const format = useController({ control, name: 'format' });
-  const isNameErrorShown =
-    name.fieldState.invalid && (name.formState.isSubmitted || values.name.trim() !== '');
   return (
-    <Column style={styles.fields}>
-      <TextField
-        label="Name"
-        placeholder="Name your workout"
-        enterKeyHint="done"
-        value={name.field.value}
-        error={
-          isNameErrorShown
-            ? `Enter a name of ${NAME_LENGTH_RANGE.min} to ${NAME_LENGTH_RANGE.max} characters.`
-            : undefined
-        }
-        onChangeText={name.field.onChange}
-      />
+    <Column style={styles.header}>
+      <EditorHero control={control} editor={editor} previewDefinition={previewDefinition} />
       <SegmentedControl
         label="Format"
         options={FORMAT_OPTIONS}
         value={format.field.value}
         onChange={format.field.onChange}
       />
-      <FormatCard control={control} values={values} previewDefinition={previewDefinition} />
-      <SectionHeader
-        title="Exercises"
-        detail={previewDefinition === null ? undefined : describeSize(previewDefinition)}
-      />
-      <StepCountError control={control} values={values} />
+      {(values.format !== 'standard' || editor.steps.length === 0) && (
+        <FormatCard
+          control={control}
+          values={values}
+          steps={editor.steps}
+          previewDefinition={previewDefinition}
+        />
+      )}
     </Column>
   );
 }
 
-function StepCountError({
+/** Everything below the exercises. */
+export function FooterFields({
   control,
-  values: { steps },
-}: Omit<EditorFieldsProps, 'previewDefinition'>) {
-  const { errors, isSubmitted } = useFormState({ control, name: 'steps' });
-  const error = errors.steps?.root ?? errors.steps;
-  if (error === undefined || (steps.length === 0 && !isSubmitted)) return null;
-  const limit = `A workout has ${STEP_COUNT_RANGE.min} to ${STEP_COUNT_RANGE.max} steps.`;
-  if (steps.length === 0) return <FieldError message={`Add an exercise. ${limit}`} />;
-  if (error.type !== 'custom') return <FieldError message={`Remove an exercise. ${limit}`} />;
+  editor: { steps, context },
+  onAddExercises,
+}: FieldsProps & { onAddExercises: () => void }) {
+  const levelScale = useController({ control, name: 'levelScale' });
+  const isFull = steps.length >= STEP_COUNT_RANGE.max;
   return (
+    <Column>
+      <Button
+        label={isFull ? `Limit of ${STEP_COUNT_RANGE.max} sets reached` : 'Add exercises'}
+        icon={Plus}
+        isDisabled={isFull}
+        onPress={onAddExercises}
+        style={styles.addButton}
+      />
+      {context.format !== 'tabata' && steps.some(isScalableStep) && (
+        <LevelCard levelScale={levelScale.field.value} onChange={levelScale.field.onChange} />
+      )}
+    </Column>
+  );
+}
+
+interface StepCountErrorProps {
+  control: EditorControl;
+  values: EditorValues;
+  stepCount: number;
+}
+
+/** A workout without steps is an error only after Save. */
+export function StepCountError({ control, values, stepCount }: StepCountErrorProps) {
+  const { isSubmitted } = useFormState({ control });
+  const { min, max } = STEP_COUNT_RANGE;
+  const limit = `A workout has ${min} to ${max} sets.`;
+  if (stepCount === 0)
+    return <FieldError message={isSubmitted ? `Add an exercise. ${limit}` : undefined} />;
+  if (stepCount > max) return <FieldError message={`${limit} This one has ${stepCount}.`} />;
+  const pyramid = pyramidSettingsSchema.safeParse(values.pyramid).data;
+  if (values.format !== 'pyramid' || pyramid === undefined) return null;
+  return computePyramidLevels(pyramid).length * stepCount > max ? (
     <FieldError
       message={`This pyramid is too long. ${limit} Lower the peak, raise the step size or remove an exercise.`}
     />
-  );
-}
-
-export function AddExerciseButton({
-  isDisabled,
-  onPress,
-}: {
-  isDisabled: boolean;
-  onPress: () => void;
-}) {
-  return (
-    <Button
-      label={isDisabled ? `Limit of ${STEP_COUNT_RANGE.max} steps reached` : 'Add exercise'}
-      icon={Plus}
-      isDisabled={isDisabled}
-      onPress={onPress}
-      style={styles.addButton}
-    />
-  );
+  ) : null;
 }
 
 const styles = StyleSheet.create({
-  fields: { marginBottom: spacing.md },
+  header: { marginBottom: spacing.md },
   addButton: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -1,11 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { createWorkoutDefinition, getDefaultLevelScale } from '@fitness/domain/workouts';
+import {
+  createWorkout,
+  createWorkoutDefinition,
+  getDefaultLevelScale,
+} from '@fitness/domain/workouts';
 
-import { useProfile, useRecord } from '@/data/hooks';
+import { useProfile, useRecord, useSetting } from '@/data/hooks';
 import { MissingWorkoutScreen } from '@/features/workouts/missing-workout-screen';
 import { useServices } from '@/services/services-context';
+import { LEVEL_SCALE_SETTING } from './level-scale-setting';
 import { WorkoutEditor } from './workout-editor';
 
 /** Edits the user's workout with the route's `id`, or a new workout without one. */
@@ -17,21 +22,16 @@ export function WorkoutEditorScreen() {
 function NewWorkoutEditor() {
   const { device } = useServices();
   const { fitnessLevel } = useProfile();
-  const [identity] = useState(() => ({
-    id: device.generateId(),
-    updatedAt: new Date().toISOString(),
-  }));
-  const definition = createWorkoutDefinition({
-    name: '',
-    steps: [],
-    levelScale: getDefaultLevelScale(fitnessLevel),
+  const [chosenLevelScale] = useSetting(LEVEL_SCALE_SETTING);
+  const [workout] = useState(() => {
+    const levelScale = chosenLevelScale ?? getDefaultLevelScale(fitnessLevel);
+    return createWorkout(createWorkoutDefinition({ name: '', steps: [], levelScale }), {
+      id: device.generateId(),
+      source: 'created',
+      updatedAt: new Date().toISOString(),
+    });
   });
-  return (
-    <WorkoutEditor
-      isNew
-      initialWorkout={{ ...definition, ...identity, isPublic: false, source: 'created' }}
-    />
-  );
+  return <WorkoutEditor isNew initialWorkout={workout} />;
 }
 
 function StoredWorkoutEditor({ workoutId }: { workoutId: string }) {

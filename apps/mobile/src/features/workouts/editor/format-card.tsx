@@ -2,10 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AMRAP_CAP_SEC_RANGE,
+  computePyramidLevels,
+  EMOM_INTERVAL_SEC_RANGE,
+  EMOM_ROUND_COUNT_RANGE,
+  isScalableStep,
   PYRAMID_INCREMENT_RANGE,
   PYRAMID_REPS_RANGE,
   pyramidSettingsSchema,
+  scaleRepCount,
   STARTER_WORKOUTS,
+  type Step,
   TABATA_REST_SEC_RANGE,
   TABATA_ROUND_COUNT_RANGE,
   TABATA_WORK_SEC_RANGE,
@@ -18,13 +24,13 @@ import { Card } from '@/ui/card';
 import { formatClock } from '@/ui/format';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { colors, spacing } from '@/ui/tokens';
 import type { EditorControl, EditorValues } from './editor-form';
 import { PREVIEW_HEIGHT, PyramidChart } from './pyramid-chart';
 import { RangeStepper } from './range-stepper';
 
 const FORMAT_DESCRIPTIONS: Record<WorkoutFormat, string> = {
-  standard: 'Steps in order, each with a target and rest.',
+  standard: 'Exercises in order, each with sets, reps and rest.',
   tabata: 'Short bursts against the clock. Rounds cycle through your exercises.',
   amrap: 'As many rounds of your exercises as you can before time is up.',
   pyramid: 'Reps climb to a peak and come back down.',
@@ -34,26 +40,37 @@ const FORMAT_DESCRIPTIONS: Record<WorkoutFormat, string> = {
 interface FormatFieldsProps {
   control: EditorControl;
   values: EditorValues;
+  steps: readonly Step[];
 }
 
 interface FormatCardProps extends FormatFieldsProps {
   previewDefinition: WorkoutDefinition | null;
 }
 
+function describeSeconds(durationSec: number): string {
+  return durationSec > 0 ? `seconds (${formatClock(durationSec)})` : 'seconds';
+}
+
+function describeRoundRule(steps: readonly Step[]): string {
+  return `Use at least ${steps.length} rounds, one for each exercise.`;
+}
+
 /** The live picture of the expanded workout, and the settings of its format. */
-export function FormatCard({ control, values, previewDefinition }: FormatCardProps) {
+export function FormatCard({ previewDefinition, ...fieldsProps }: FormatCardProps) {
+  const { values } = fieldsProps;
   return (
     <Card>
       <Preview values={values} previewDefinition={previewDefinition} />
-      {values.format === 'tabata' && <TabataFields control={control} values={values} />}
-      {values.format === 'amrap' && <AmrapFields control={control} values={values} />}
-      {values.format === 'pyramid' && <PyramidFields control={control} values={values} />}
+      {values.format === 'tabata' && <TabataFields {...fieldsProps} />}
+      {values.format === 'amrap' && <AmrapFields {...fieldsProps} />}
+      {values.format === 'pyramid' && <PyramidFields {...fieldsProps} />}
+      {values.format === 'emom' && <EmomFields {...fieldsProps} />}
     </Card>
   );
 }
 
 /** Every variant has the same height, so that the fields below stay in place while they change. */
-function Preview({ values, previewDefinition }: Omit<FormatCardProps, 'control'>) {
+function Preview({ values, previewDefinition }: Omit<FormatCardProps, 'control' | 'steps'>) {
   if (values.format === 'pyramid' && pyramidSettingsSchema.safeParse(values.pyramid).success) {
     return <PyramidChart pyramid={values.pyramid} />;
   }
@@ -72,7 +89,7 @@ function Preview({ values, previewDefinition }: Omit<FormatCardProps, 'control'>
   );
 }
 
-function TabataFields({ control, values }: FormatFieldsProps) {
+function TabataFields({ control, steps }: FormatFieldsProps) {
   return (
     <Column gap={spacing.sm}>
       <RangeStepper
@@ -99,7 +116,7 @@ function TabataFields({ control, values }: FormatFieldsProps) {
         label="Rounds"
         unit="rounds"
         range={TABATA_ROUND_COUNT_RANGE}
-        ruleMessage={`Use at least ${values.steps.length} rounds, one for each exercise.`}
+        ruleMessage={describeRoundRule(steps)}
       />
     </Column>
   );
@@ -114,12 +131,51 @@ function AmrapFields({ control, values: { amrapCapSec } }: FormatFieldsProps) {
       unit="seconds"
       range={AMRAP_CAP_SEC_RANGE}
       increment={60}
-      caption={amrapCapSec > 0 ? `seconds (${formatClock(amrapCapSec)})` : 'seconds'}
+      caption={describeSeconds(amrapCapSec)}
     />
   );
 }
 
-function PyramidFields({ control, values }: FormatFieldsProps) {
+function EmomFields({ control, values: { emom }, steps }: FormatFieldsProps) {
+  return (
+    <Column gap={spacing.sm}>
+      <RangeStepper
+        control={control}
+        name="emom.intervalSec"
+        label="Every"
+        caption={describeSeconds(emom.intervalSec)}
+        unit="seconds"
+        range={EMOM_INTERVAL_SEC_RANGE}
+        increment={10}
+      />
+      <RangeStepper
+        control={control}
+        name="emom.roundCount"
+        label="Rounds"
+        caption="one exercise each"
+        unit="rounds"
+        range={EMOM_ROUND_COUNT_RANGE}
+        ruleMessage={describeRoundRule(steps)}
+      />
+    </Column>
+  );
+}
+
+/** The pyramid's levels at the workout's level scale, if that changes them. */
+function AdaptedLevels({ values, steps }: Omit<FormatFieldsProps, 'control'>) {
+  const pyramid = pyramidSettingsSchema.safeParse(values.pyramid).data;
+  if (pyramid === undefined || values.levelScale === 1 || !steps.some(isScalableStep)) return null;
+  const levels = computePyramidLevels(pyramid).map((repCount) =>
+    scaleRepCount(repCount, values.levelScale),
+  );
+  return (
+    <Text aria-live="polite" variant="captionStrong" color={colors.accent}>
+      {`Adapted to your level: ${levels.join(', ')}`}
+    </Text>
+  );
+}
+
+function PyramidFields({ control, values, steps }: FormatFieldsProps) {
   return (
     <Column gap={spacing.sm}>
       <RangeStepper
@@ -144,6 +200,7 @@ function PyramidFields({ control, values }: FormatFieldsProps) {
         unit="reps"
         range={PYRAMID_INCREMENT_RANGE}
       />
+      <AdaptedLevels values={values} steps={steps} />
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
-  getDefaultLevelScale,
+  getStarterLevelScale,
   type StarterWorkout,
   summarizeWorkout,
 } from '@fitness/domain/workouts';
@@ -21,7 +21,6 @@ import { radii, sizes, spacing, withOpacity } from '@/ui/tokens';
 /** A horizontal list of `starters`, those of the user's level first. */
 export function StarterCarousel({ starters }: { starters: readonly StarterWorkout[] }) {
   const { fitnessLevel } = useProfile();
-  const levelScale = getDefaultLevelScale(fitnessLevel);
   return (
     <FlatList
       horizontal
@@ -35,7 +34,9 @@ export function StarterCarousel({ starters }: { starters: readonly StarterWorkou
         ...starters.filter(({ level }) => level !== fitnessLevel),
       ]}
       keyExtractor={(starter) => starter.id}
-      renderItem={({ item }) => <StarterCard starter={item} levelScale={levelScale} />}
+      renderItem={({ item }) => (
+        <StarterCard starter={item} levelScale={getStarterLevelScale(item, fitnessLevel)} />
+      )}
     />
   );
 }
