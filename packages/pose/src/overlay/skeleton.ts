@@ -1,25 +1,30 @@
 import { LANDMARK_INDEX, type LandmarkName } from '../landmarks/pose-frame';
 
-const BONE_ENDS: readonly (readonly [LandmarkName, LandmarkName])[] = [
-  ['leftShoulder', 'rightShoulder'],
-  ['leftHip', 'rightHip'],
-  ['leftShoulder', 'leftElbow'],
-  ['leftElbow', 'leftWrist'],
-  ['leftShoulder', 'leftHip'],
-  ['leftHip', 'leftKnee'],
-  ['leftKnee', 'leftAnkle'],
-  ['rightShoulder', 'rightElbow'],
-  ['rightElbow', 'rightWrist'],
-  ['rightShoulder', 'rightHip'],
-  ['rightHip', 'rightKnee'],
-  ['rightKnee', 'rightAnkle'],
+export type BodyPart = 'torso' | 'arm' | 'thigh' | 'shin';
+
+const BONES: readonly (readonly [start: LandmarkName, end: LandmarkName, bodyPart: BodyPart])[] = [
+  ['leftShoulder', 'rightShoulder', 'torso'],
+  ['leftHip', 'rightHip', 'torso'],
+  ['leftShoulder', 'leftElbow', 'arm'],
+  ['leftElbow', 'leftWrist', 'arm'],
+  ['leftShoulder', 'leftHip', 'torso'],
+  ['leftHip', 'leftKnee', 'thigh'],
+  ['leftKnee', 'leftAnkle', 'shin'],
+  ['rightShoulder', 'rightElbow', 'arm'],
+  ['rightElbow', 'rightWrist', 'arm'],
+  ['rightShoulder', 'rightHip', 'torso'],
+  ['rightHip', 'rightKnee', 'thigh'],
+  ['rightKnee', 'rightAnkle', 'shin'],
 ];
 
 /** The landmark indices at the ends of each bone that the overlay draws. */
-export const SKELETON_BONES = BONE_ENDS.map(([startName, endName]) => ({
+export const SKELETON_BONES = BONES.map(([startName, endName, bodyPart]) => ({
+  bodyPart,
   startIndex: LANDMARK_INDEX[startName],
   endIndex: LANDMARK_INDEX[endName],
 }));
 
 /** The landmark index of each joint that the overlay draws. */
-export const SKELETON_JOINTS = [...new Set(BONE_ENDS.flat())].map((name) => LANDMARK_INDEX[name]);
+export const SKELETON_JOINTS = [
+  ...new Set(SKELETON_BONES.flatMap(({ startIndex, endIndex }) => [startIndex, endIndex])),
+];

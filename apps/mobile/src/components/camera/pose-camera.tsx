@@ -10,7 +10,7 @@ import { useServices } from '@/services/services-context';
 import { CameraErrorBoundary } from './camera-error-boundary';
 import { CameraScrim } from './camera-scrim';
 import { ScreenOrientation } from './screen-orientation';
-import { SkeletonOverlay } from './skeleton-overlay';
+import { type SkeletonHighlight, SkeletonOverlay } from './skeleton-overlay';
 import type { CameraState } from './use-camera';
 import { useFrameTimeout } from './use-frame-timeout';
 
@@ -24,6 +24,7 @@ interface PoseCameraProps {
   movementId: string | null;
   /** `viewPose` is the smoothed pose that the overlay draws, in this view's coordinates. */
   onPoseFrame: (frame: PoseFrame, viewPose: ViewPose) => void;
+  highlight?: SkeletonHighlight;
   isScanning?: boolean;
   /** The back camera only scans. */
   facing?: CameraFacing;
@@ -87,7 +88,7 @@ function GrantedPoseCamera(props: PoseCameraProps) {
         />
       </CameraErrorBoundary>
       <CameraScrim />
-      <SkeletonOverlay pose={skeletonPose} />
+      <SkeletonOverlay pose={skeletonPose} highlight={props.highlight} />
       {orientation !== null && <ScreenOrientation orientation={orientation} />}
     </View>
   );

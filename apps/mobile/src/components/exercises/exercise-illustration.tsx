@@ -42,12 +42,16 @@ function getLayerFill(layer: keyof FigureLayers | 'scenery', figureColor: string
   }[layer];
 }
 
+type RepEnd = 'start' | 'peak';
+
 interface ExerciseIllustrationProps {
   exercise: ExerciseReference;
   size: number;
   color: string;
   /** Has no effect while the system's reduced-motion setting is on. */
   isAnimated?: boolean;
+  /** Draws one end of the movement. Both ends have the same scale and position. */
+  repEnd?: RepEnd;
 }
 
 /** Draws the figure of an exercise. It is hidden from screen readers: show the name beside it. */
@@ -56,6 +60,7 @@ export function ExerciseIllustration({
   size,
   color,
   isAnimated = false,
+  repEnd,
 }: ExerciseIllustrationProps) {
   const isMotionReduced = useReducedMotion();
   const Figure = isAnimated && !isMotionReduced ? AnimatedFigure : StillFigure;
@@ -66,6 +71,7 @@ export function ExerciseIllustration({
         animation={getAnimation(exercise.exerciseId)}
         size={size}
         color={color}
+        repEnd={repEnd}
       />
     </View>
   );
@@ -75,13 +81,17 @@ interface FigureProps {
   animation: FigureAnimation;
   size: number;
   color: string;
+  repEnd?: RepEnd;
 }
 
-const StillFigure = memo(function StillFigure({ animation, size, color }: FigureProps) {
-  const pose = getStillPose(animation);
+const StillFigure = memo(function StillFigure({ animation, size, color, repEnd }: FigureProps) {
+  const { keyframes } = animation;
+  const endIndices = { start: 0, peak: keyframes.length - 1 };
+  const pose = getStillPose(repEnd ? { ...animation, stillIndex: endIndices[repEnd] } : animation);
+  const viewBox = computeViewBox(animation, repEnd ? keyframes.map(createPose) : [pose]);
   const layers = createFigureLayers(animation, pose);
   return (
-    <Svg width={size} height={size} viewBox={computeViewBox(animation, [pose])}>
+    <Svg width={size} height={size} viewBox={viewBox}>
       <Path d={formatPath(createScenery(animation))} {...getLayerFill('scenery', color)} />
       {MOVING_LAYERS.map((layer) => (
         <Path key={layer} d={formatPath(layers[layer])} {...getLayerFill(layer, color)} />

@@ -6,4 +6,5 @@ export { ExerciseTile } from './exercise-tile';
 export { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS, MUSCLE_LABELS } from './labels';
 export { MuscleMap } from './muscle-map';
 export { getPhonePlacement } from './phone-placement';
+export { RepStandardCard } from './rep-standard-card';
 export { SavedExerciseSheet } from './saved-exercise-sheet';

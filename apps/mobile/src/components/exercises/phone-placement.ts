@@ -1,5 +1,6 @@
 import { type CameraFraming, type ExerciseReference, getExercise } from '@fitness/domain/exercises';
 import { getBestCameraView } from '@fitness/pose/counting';
+import { isHoldId } from '@fitness/pose/holds';
 
 const POSITION_TEXTS: Record<CameraFraming, string> = {
   standing: 'at hip height, 2 to 3 m away',
@@ -10,13 +11,24 @@ const POSITION_TEXTS: Record<CameraFraming, string> = {
 
 const VIEW_TEXTS = { front: 'face it', side: 'turn side-on to it' };
 
-/** Returns where to put the phone, or null for an exercise that the camera does not count. */
-export function getPhonePlacement(reference: ExerciseReference) {
-  const { poseModelKey, cameraFraming } = getExercise(reference);
-  if (poseModelKey === null || cameraFraming === null) return null;
-  const view = getBestCameraView(poseModelKey);
+function describePlacement(framing: CameraFraming, view: keyof typeof VIEW_TEXTS) {
   return {
     view,
-    instruction: `Prop the phone ${POSITION_TEXTS[cameraFraming]}, and ${VIEW_TEXTS[view]}.`,
+    instruction: `Prop the phone ${POSITION_TEXTS[framing]}, and ${VIEW_TEXTS[view]}.`,
   };
+}
+
+const HOLD_PLACEMENTS = {
+  plank: describePlacement('floor', 'side'),
+  'high-plank': describePlacement('floor', 'side'),
+  'side-plank': describePlacement('floor', 'front'),
+  'wall-sit': describePlacement('standing', 'side'),
+};
+
+/** Returns where to put the phone, or null for an exercise that the camera neither counts nor times. */
+export function getPhonePlacement(reference: ExerciseReference) {
+  if (isHoldId(reference.exerciseId)) return HOLD_PLACEMENTS[reference.exerciseId];
+  const { poseModelKey, cameraFraming } = getExercise(reference);
+  if (poseModelKey === null || cameraFraming === null) return null;
+  return describePlacement(cameraFraming, getBestCameraView(poseModelKey));
 }
