@@ -15,6 +15,8 @@ interface LimbPose {
 export interface BodyPose {
   /** Degrees from upright: 90 is prone and -90 is supine. */
   torsoPitch: number;
+  /** Degrees by which the shoulders turn around the spine. The left one goes forward. */
+  torsoTwist: number;
   left: LimbPose;
   right: LimbPose;
   /** The height of the body's lowest point above the floor. */
@@ -45,6 +47,7 @@ type PoseChanges = Partial<Omit<BodyPose, 'left' | 'right'>> & {
 
 export const STANDING_POSE: BodyPose = {
   torsoPitch: 0,
+  torsoTwist: 0,
   left: STANDING_LIMBS,
   right: STANDING_LIMBS,
   liftM: 0,
@@ -61,7 +64,7 @@ export function derivePose(base: BodyPose, { both, left, right, ...rest }: PoseC
 }
 
 export function swapSides(pose: BodyPose): BodyPose {
-  return { ...pose, left: pose.right, right: pose.left };
+  return { ...pose, torsoTwist: -pose.torsoTwist, left: pose.right, right: pose.left };
 }
 
 /** Interpolates angles instead of positions, so that limbs keep their length. */
@@ -80,6 +83,7 @@ export function interpolatePose(from: BodyPose, to: BodyPose, fraction: number):
   });
   return {
     torsoPitch: mixNumbers(from.torsoPitch, to.torsoPitch),
+    torsoTwist: mixNumbers(from.torsoTwist, to.torsoTwist),
     left: mixLimbs(from.left, to.left),
     right: mixLimbs(from.right, to.right),
     liftM: mixNumbers(from.liftM, to.liftM),

@@ -26,6 +26,8 @@ export interface RenderOptions {
   noiseM?: number;
   /** 0 faces the camera and 90 is a side view. */
   viewAngleDeg?: number;
+  /** The degrees by which the camera looks up. */
+  tiltDeg?: number;
   /** Values above 1 magnify the image. At 1 the whole motion fits the frame. */
   zoom?: number;
   isMirrored?: boolean;
@@ -44,6 +46,13 @@ function rotateToCamera([x, y, z]: Point, viewAngleDeg: number): Point {
   const sine = Math.sin((viewAngleDeg * Math.PI) / 180);
   const cosine = Math.cos((viewAngleDeg * Math.PI) / 180);
   return [x * cosine + z * sine, -y, x * sine - z * cosine];
+}
+
+/** For a camera that looks up, higher points are further away. */
+function tiltPoint([x, y, z]: Point, tiltDeg: number): Point {
+  const sine = Math.sin((tiltDeg * Math.PI) / 180);
+  const cosine = Math.cos((tiltDeg * Math.PI) / 180);
+  return [x, y * cosine + z * sine, z * cosine - y * sine];
 }
 
 /** Returns a pinhole projection to image fractions that centres `points` and fits them. */
@@ -70,17 +79,19 @@ function createProjection(points: readonly Point[], zoom: number): (point: Point
   };
 }
 
-/** Films `keyframes` with a level, fixed camera in portrait orientation. */
+/** Films `keyframes` with a fixed camera in portrait orientation. */
 export function renderTrace(
   keyframes: readonly Keyframe[],
   anchor: Anchor,
   options: RenderOptions = {},
 ): PoseFrame[] {
   const { seed = 1, fps = 30, startTimestampMs = 0, noiseM = 0.003, occlusions = [] } = options;
-  const { viewAngleDeg = 0, zoom = 1, isMirrored = false } = options;
+  const { viewAngleDeg = 0, tiltDeg = 0, zoom = 1, isMirrored = false } = options;
   const getRandom = createRandomSource(seed);
   const createPoints = (pose: Keyframe['pose']) =>
-    createSkeleton(pose, anchor).map((point) => rotateToCamera(point, viewAngleDeg));
+    createSkeleton(pose, anchor).map((point) =>
+      tiltPoint(rotateToCamera(point, viewAngleDeg), tiltDeg),
+    );
   const projectPoint = createProjection(
     keyframes.flatMap(({ pose }) => createPoints(pose)),
     zoom,

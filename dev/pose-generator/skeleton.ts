@@ -16,6 +16,7 @@ const SEGMENT_LENGTH_M = {
   shin: 0.41,
   foot: 0.17,
 };
+const SHOULDER_OFFSET_M = 0.18;
 const BAR_HEIGHT_M = 2.15;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -35,7 +36,12 @@ function createLimbs(pose: BodyPose, side: BodySide, points: Point[]): void {
     return extendPoint(spinePoint, [90 - pose.torsoPitch, 0], forwardM);
   };
 
-  const shoulder = createTorsoPoint(0.18, SEGMENT_LENGTH_M.torso, 0);
+  const twistRadians = pose.torsoTwist * RADIANS_PER_DEGREE;
+  const shoulder = createTorsoPoint(
+    SHOULDER_OFFSET_M * Math.cos(twistRadians),
+    SEGMENT_LENGTH_M.torso,
+    sign * SHOULDER_OFFSET_M * Math.sin(twistRadians),
+  );
   const elbow = extendPoint(shoulder, upperArm, SEGMENT_LENGTH_M.upperArm);
   const wrist = extendPoint(elbow, forearm, SEGMENT_LENGTH_M.forearm);
   const hip = createTorsoPoint(0.1, 0, 0);

@@ -1,8 +1,13 @@
-import { MIN_VISIBILITY } from '../landmarks/pose-frame';
-import type { Cycle, Sample } from './cycle-detector';
-import type { Condition, ExerciseDefinition } from './definitions/exercise-definition';
-import { computeHipRiseM } from './image-geometry';
-import { evaluateSignal, meetsConditions, type SideSelection } from './observation';
+import type { Cycle, CycleEvent, Sample } from './cycle-detector';
+import type { Condition, ExerciseDefinition, Posture } from './definitions/exercise-definition';
+import {
+  evaluateMeasure,
+  evaluateSignal,
+  isWithinBounds,
+  meetsConditions,
+  observeBody,
+  type SideSelection,
+} from './observation';
 import { computeMedian } from './signal-filter';
 
 export interface Interval {
@@ -14,10 +19,10 @@ export interface Interval {
 const LEVEL = { start: 0.25, half: 0.5, peak: 0.75 };
 /** Landmarks are noisy, so a condition holds if this fraction of the samples meets it. */
 const MIN_CONFORMING_FRACTION = 0.4;
-/** The model guesses a hidden limb, so only a large movement of one is believed. */
-const MIN_HIDDEN_SIDE_RANGE = 0.7;
 /** Of a smooth rep's time below half its range, about a third is the observed rise. */
 const RISE_EXTRAPOLATION_FACTOR = 3;
+/** Relative to the time beyond half the range. A longer rise includes a rest. */
+const MAX_RISE_FRACTION = 0.44;
 
 function getSamplesAbove({ samples, startValue, range }: Cycle, level: number): Sample[] {
   return samples.filter(({ value }) => value >= startValue + level * range);
@@ -34,50 +39,35 @@ function isConforming(
   return conforming.length >= MIN_CONFORMING_FRACTION * samples.length;
 }
 
-export function conformsAtStart(
-  cycle: Cycle,
-  conditions: readonly Condition[],
-  side: SideSelection,
-): boolean {
-  const maxValue = cycle.startValue + LEVEL.start * cycle.range;
-  return isConforming(
-    cycle.samples.filter(({ value }) => value <= maxValue),
-    conditions,
-    side,
+function isWaived({ samples }: Cycle, { ifVisible }: Condition): boolean {
+  if (ifVisible === undefined) return false;
+  const hidden = samples.filter(
+    ({ observation }) => observeBody(observation.body, [ifVisible]) === null,
   );
+  return hidden.length > MIN_CONFORMING_FRACTION * samples.length;
 }
 
-export function conformsAtPeak(
-  cycle: Cycle,
-  conditions: readonly Condition[],
-  side: SideSelection,
-): boolean {
-  return isConforming(getSamplesAbove(cycle, LEVEL.peak), conditions, side);
-}
-
-export function isSideCredible(cycle: Cycle, side: SideSelection): boolean {
-  if (side === 'both' || cycle.range >= MIN_HIDDEN_SIDE_RANGE) return true;
+export function hasPosture(cycle: Cycle, posture: Posture, side: SideSelection): boolean {
+  const { atStart = [], atPeak = [], change = [] } = posture;
+  const maxStartValue = cycle.startValue + LEVEL.start * cycle.range;
+  const startSamples = cycle.samples.filter(({ value }) => value <= maxStartValue);
   const peakSamples = getSamplesAbove(cycle, LEVEL.peak);
-  return (
-    computeMedian(peakSamples.map(({ observation }) => observation.visibility[side])) >=
-    MIN_VISIBILITY
-  );
-}
+  const computeTypicalValue = (samples: readonly Sample[], { measure }: Condition) =>
+    computeMedian(samples.map(({ observation }) => evaluateMeasure(measure, observation, side)));
 
-export function hasHipTravel(
-  cycle: Cycle,
-  direction: ExerciseDefinition['hipTravel'],
-  minTravelM: number,
-): boolean {
-  const [firstSample] = cycle.samples;
-  if (direction === undefined || firstSample === undefined) return true;
-  const riseM = computeMedian(
-    getSamplesAbove(cycle, LEVEL.peak).map(({ observation }) =>
-      computeHipRiseM(firstSample.observation.frame, observation.frame),
-    ),
+  return (
+    isConforming(startSamples, atStart, side) &&
+    isConforming(peakSamples, atPeak, side) &&
+    change.every(
+      (condition) =>
+        isWaived(cycle, condition) ||
+        isWithinBounds(
+          computeTypicalValue(peakSamples, condition) -
+            computeTypicalValue(startSamples, condition),
+          condition,
+        ),
+    )
   );
-  const travelM = direction === 'up' ? riseM : -riseM;
-  return travelM >= minTravelM;
 }
 
 /** Returns `both` if the opposite side was also beyond half the range at the peak. */
@@ -103,13 +93,14 @@ export function findActiveInterval(cycle: Cycle): Interval {
 
 /**
  * A cycle completes before the body is back, and its slow beginning hides in the noise. Both ends
- * are extrapolated from the time that it took to reach half its range.
+ * are extrapolated from the time that it took to reach half its range. At the peak, the return is
+ * taken to mirror the way out.
  */
-export function estimateDurationMs(cycle: Cycle): number {
+export function estimateDurationMs(cycle: Cycle, eventType: CycleEvent['type']): number {
   const { startMs, endMs } = findActiveInterval(cycle);
-  const activeMs = endMs - startMs;
+  const activeMs = (eventType === 'peak' ? 2 : 1) * (endMs - startMs);
   const riseMs = startMs - (cycle.samples[0]?.timestampMs ?? startMs);
-  return activeMs + RISE_EXTRAPOLATION_FACTOR * Math.min(riseMs, activeMs / 2);
+  return activeMs + RISE_EXTRAPOLATION_FACTOR * Math.min(riseMs, MAX_RISE_FRACTION * activeMs);
 }
 
 /** True if the intervals share at least half of the shorter one. */

@@ -1,24 +1,19 @@
-import type { StartAtPeak } from './definitions/exercise-definition';
 import type { Observation } from './observation';
 
 export interface Sample {
   timestampMs: number;
   /** The filtered signal. */
   value: number;
-  /** The signal with less filtering and less delay, which detects the return. */
-  fastValue: number;
   observation: Observation;
 }
 
 /** A movement away from the start pose and back. */
 export interface Cycle {
-  /** From the last sample in the start pose to the one that completed the cycle. */
-  samples: readonly Sample[];
+  /** From the last sample in the start pose to the latest one. */
+  samples: Sample[];
   startValue: number;
   /** The peak's value minus `startValue`. */
   range: number;
-  /** True if `range` is below the far threshold. */
-  isPartial: boolean;
 }
 
 export interface Thresholds {
@@ -28,96 +23,126 @@ export interface Thresholds {
   returnFraction: number;
 }
 
+/**
+ * | Phase       | Condition                 | Next phase  | Event     |
+ * | ----------- | ------------------------- | ----------- | --------- |
+ * | `start`     | leaves the start pose     | `outbound`  |           |
+ * | `outbound`  | returns                   | `start`     | `partial` |
+ * | `outbound`  | reaches the far threshold | `far`       | `far`     |
+ * | `far`       | stops rising              | `returning` | `peak`    |
+ * | `returning` | passes its peak           | `far`       |           |
+ * | `returning` | returns                   | `start`     | `full`    |
+ * | `returning` | times out                 | `start`     |           |
+ */
+export interface CycleState {
+  phase: 'start' | 'outbound' | 'far' | 'returning';
+  cycle: Cycle;
+}
+
+export interface CycleEvent {
+  type: 'far' | 'peak' | 'partial' | 'full';
+  cycle: Cycle;
+}
+
+export interface Transition {
+  state: CycleState;
+  event?: CycleEvent;
+}
+
 /** Samples this close to the lowest value are in the start pose. */
 const START_TOLERANCE = 0.05;
-/** A smaller movement is noise or a bob. */
-const MIN_PARTIAL_RANGE = 0.17;
+/** The signal is at its peak once it rises by no more than `START_TOLERANCE` in this time. */
+const PEAK_WINDOW_MS = 200;
 /** Higher than for a rep, so that a hesitation on the way out does not end the cycle. */
 const PARTIAL_RETURN_FRACTION = 0.8;
-const MIN_CYCLE_DURATION_MS = 190;
-/** Long enough for a hold or a rest at the peak. */
+/** An outbound cycle forgets older samples, so its start follows a user who rests in another pose. */
+const MAX_OUTBOUND_DURATION_MS = 5000;
+/** Allows a hold at the peak. A longer one is a rest, such as on a chair. */
 const MAX_CYCLE_DURATION_MS = 20_000;
-/** Below the far threshold, older samples are forgotten, so the trough follows a resting user. */
-const MAX_RISE_DURATION_MS = 5000;
 
-/** A rep that began before the first sample is taken to have begun at this value. */
-const ASSUMED_START_VALUE = 0.1;
-/** For `if-moving`, that expires after `timeoutMs`, or if the signal has not moved after `holdMs`. */
-const ASSUMED_START_LIMITS = { timeoutMs: 2000, holdMs: 800, minMovement: 0.05 };
+export function createCycleState(sample: Sample, startValue = sample.value): CycleState {
+  return { phase: 'start', cycle: { samples: [sample], startValue, range: 0 } };
+}
 
-/** Finds cycles between a trough and a peak that both follow the signal. */
-export class CycleDetector {
-  private samples: Sample[] = [];
-  private troughValue = Infinity;
-  private peakValue = -Infinity;
-  private isStartAssumed: boolean;
+function getDurationMs({ samples }: Cycle): number {
+  return (samples.at(-1)?.timestampMs ?? 0) - (samples[0]?.timestampMs ?? 0);
+}
 
-  constructor(private readonly startAtPeak: StartAtPeak) {
-    this.isStartAssumed = startAtPeak !== 'never';
+function extendCycle(cycle: Cycle, sample: Sample): void {
+  cycle.samples.push(sample);
+  cycle.range = Math.max(cycle.range, sample.value - cycle.startValue);
+}
+
+function hasReturned({ startValue, range }: Cycle, sample: Sample, fraction: number): boolean {
+  return sample.value <= startValue + (1 - fraction) * range;
+}
+
+/** Keeps the movement since the lowest sample of the later half of `cycle`. */
+function dropOldSamples(cycle: Cycle): Cycle {
+  const samples = cycle.samples.slice(Math.floor(cycle.samples.length / 2));
+  const values = samples.map(({ value }) => value);
+  const startValue = Math.min(...values);
+  const startIndex = values.indexOf(startValue);
+  return {
+    samples: samples.slice(startIndex),
+    startValue,
+    range: Math.max(...values.slice(startIndex)) - startValue,
+  };
+}
+
+function advanceStart(cycle: Cycle, sample: Sample, thresholds: Thresholds): Transition {
+  return sample.value > cycle.startValue + START_TOLERANCE
+    ? advanceOutbound(cycle, sample, thresholds)
+    : { state: createCycleState(sample, Math.min(cycle.startValue, sample.value)) };
+}
+
+function advanceOutbound(cycle: Cycle, sample: Sample, { far }: Thresholds): Transition {
+  extendCycle(cycle, sample);
+  if (cycle.range >= far) return { state: { phase: 'far', cycle }, event: { type: 'far', cycle } };
+  if (hasReturned(cycle, sample, PARTIAL_RETURN_FRACTION)) {
+    return { state: createCycleState(sample), event: { type: 'partial', cycle } };
   }
+  const isStale = getDurationMs(cycle) > MAX_OUTBOUND_DURATION_MS;
+  return { state: { phase: 'outbound', cycle: isStale ? dropOldSamples(cycle) : cycle } };
+}
 
-  addSample(sample: Sample, thresholds: Thresholds): Cycle | null {
-    this.samples.push(sample);
-    this.peakValue = Math.max(this.peakValue, sample.value);
-    if (this.hasStartExpired(thresholds)) this.restartAtRecentTrough(sample);
+function advanceFar(cycle: Cycle, sample: Sample, thresholds: Thresholds): Transition {
+  const earlierSample = cycle.samples.findLast(
+    ({ timestampMs }) => sample.timestampMs - timestampMs >= PEAK_WINDOW_MS,
+  );
+  const isRising = sample.value - (earlierSample?.value ?? -Infinity) > START_TOLERANCE;
+  const transition = advanceReturning(cycle, sample, thresholds);
+  if (transition.state.phase === 'start') return transition;
+  return isRising
+    ? { state: { phase: 'far', cycle } }
+    : { state: { phase: 'returning', cycle }, event: { type: 'peak', cycle } };
+}
 
-    const elapsedMs = this.getElapsedMs();
-    const cycle = this.findCompletedCycle(sample, thresholds);
-    if (cycle !== null || elapsedMs > MAX_CYCLE_DURATION_MS) {
-      this.troughValue = sample.value;
-      this.restartAt(sample);
-      return elapsedMs >= MIN_CYCLE_DURATION_MS ? cycle : null;
-    }
-    this.troughValue = Math.min(this.troughValue, sample.value);
-    if (sample.value <= this.getStartValue() + START_TOLERANCE) this.restartAt(sample);
-    return null;
-  }
+function advanceReturning(
+  cycle: Cycle,
+  sample: Sample,
+  { returnFraction }: Thresholds,
+): Transition {
+  const isPastPeak = sample.value > cycle.startValue + cycle.range;
+  extendCycle(cycle, sample);
+  if (getDurationMs(cycle) > MAX_CYCLE_DURATION_MS) return { state: createCycleState(sample) };
+  return hasReturned(cycle, sample, returnFraction)
+    ? { state: createCycleState(sample), event: { type: 'full', cycle } }
+    : { state: { phase: isPastPeak ? 'far' : 'returning', cycle } };
+}
 
-  getStartValue(): number {
-    return this.isStartAssumed ? Math.min(ASSUMED_START_VALUE, this.troughValue) : this.troughValue;
-  }
+const TRANSITIONS = {
+  start: advanceStart,
+  outbound: advanceOutbound,
+  far: advanceFar,
+  returning: advanceReturning,
+};
 
-  private getElapsedMs(): number {
-    return (this.samples.at(-1)?.timestampMs ?? 0) - (this.samples[0]?.timestampMs ?? 0);
-  }
-
-  private hasStartExpired({ far }: Thresholds): boolean {
-    const elapsedMs = this.getElapsedMs();
-    const movement = this.peakValue - this.troughValue;
-    if (!this.isStartAssumed) return elapsedMs > MAX_RISE_DURATION_MS && movement < far;
-
-    const { timeoutMs, holdMs, minMovement } = ASSUMED_START_LIMITS;
-    const isHeld = elapsedMs >= holdMs && movement < minMovement;
-    return this.startAtPeak === 'if-moving' && (isHeld || elapsedMs > timeoutMs);
-  }
-
-  /** Keeps only the movement since the lowest sample of the last `MAX_RISE_DURATION_MS`. */
-  private restartAtRecentTrough({ timestampMs }: Sample): void {
-    const recentSamples = this.samples.filter(
-      (sample) => timestampMs - sample.timestampMs <= MAX_RISE_DURATION_MS,
-    );
-    const values = recentSamples.map(({ value }) => value);
-    this.troughValue = Math.min(...values);
-    const troughIndex = values.indexOf(this.troughValue);
-    this.samples = recentSamples.slice(troughIndex);
-    this.peakValue = Math.max(...values.slice(troughIndex));
-    this.isStartAssumed = false;
-  }
-
-  private findCompletedCycle(sample: Sample, { far, returnFraction }: Thresholds): Cycle | null {
-    const startValue = this.getStartValue();
-    const range = this.peakValue - startValue;
-    if (range < MIN_PARTIAL_RANGE) return null;
-    const isPartial = range < far;
-    const hasReturned = isPartial
-      ? this.peakValue - sample.value >= PARTIAL_RETURN_FRACTION * range
-      : this.peakValue - Math.min(sample.value, sample.fastValue) >= returnFraction * range;
-    return hasReturned ? { samples: this.samples, startValue, range, isPartial } : null;
-  }
-
-  private restartAt(sample: Sample): void {
-    this.samples = [sample];
-    this.peakValue = sample.value;
-    this.isStartAssumed = false;
-  }
+/** Returns the state after `sample`. It extends the cycle of `state` in place. */
+export function advanceCycle(
+  state: CycleState,
+  sample: Sample,
+  thresholds: Thresholds,
+): Transition {
+  return TRANSITIONS[state.phase](state.cycle, sample, thresholds);
 }

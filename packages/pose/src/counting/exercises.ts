@@ -1,10 +1,22 @@
 import { ARM_EXERCISES } from './definitions/arm-exercises';
+import { CARDIO_EXERCISES } from './definitions/cardio-exercises';
+import { CORE_EXERCISES } from './definitions/core-exercises';
 import type { ExerciseDefinition } from './definitions/exercise-definition';
-import { FLOOR_EXERCISES } from './definitions/floor-exercises';
+import { HINGE_EXERCISES } from './definitions/hinge-exercises';
 import { LEG_EXERCISES } from './definitions/leg-exercises';
+import { PULL_EXERCISES } from './definitions/pull-exercises';
+import { PUSH_EXERCISES } from './definitions/push-exercises';
 import type { CameraView } from './types';
 
-const EXERCISE_DEFINITIONS = { ...LEG_EXERCISES, ...FLOOR_EXERCISES, ...ARM_EXERCISES };
+const EXERCISE_DEFINITIONS = {
+  ...LEG_EXERCISES,
+  ...HINGE_EXERCISES,
+  ...PUSH_EXERCISES,
+  ...PULL_EXERCISES,
+  ...ARM_EXERCISES,
+  ...CORE_EXERCISES,
+  ...CARDIO_EXERCISES,
+};
 
 export type CountedExerciseId = keyof typeof EXERCISE_DEFINITIONS;
 

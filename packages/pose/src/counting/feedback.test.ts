@@ -10,7 +10,8 @@ import {
 } from '../../../../dev/pose-generator/generate-trace';
 import { renderTrace, type RenderOptions } from '../../../../dev/pose-generator/render-trace';
 import { LANDMARK_INDEX, type PoseFrame } from '../landmarks/pose-frame';
-import { COUNTED_EXERCISE_IDS, type CountedExerciseId } from './exercises';
+import { createBodyTracker } from './body';
+import { COUNTED_EXERCISE_IDS, getExerciseDefinition, type CountedExerciseId } from './exercises';
 import { findReps } from './find-reps';
 import { checkFraming } from './framing';
 import { createRepCounter } from './rep-counter';
@@ -122,7 +123,11 @@ describe('form cues', () => {
 
 describe('framing', () => {
   const checkFrames = (exerciseId: CountedExerciseId, frames: readonly PoseFrame[]) => [
-    ...new Set(frames.map((frame) => checkFraming(exerciseId, frame))),
+    ...new Set(
+      frames.map((frame) =>
+        checkFraming(getExerciseDefinition(exerciseId), frame, createBodyTracker()(frame)),
+      ),
+    ),
   ];
 
   test.each(COUNTED_EXERCISE_IDS)('is ok throughout a well-framed %s', (exerciseId) => {

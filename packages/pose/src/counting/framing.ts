@@ -1,7 +1,7 @@
 import type { PoseFrame } from '../landmarks/pose-frame';
+import type { Body } from './body';
 import type { ExerciseDefinition } from './definitions/exercise-definition';
 import { STANDING } from './definitions/common';
-import { getExerciseDefinition, type CountedExerciseId } from './exercises';
 import { estimatePixelsPerMetre } from './image-geometry';
 import { getLandmark, type Joint } from './measures';
 import { meetsConditions, observeBody } from './observation';
@@ -39,11 +39,14 @@ function findCroppingProblem(
   return areHandsCropped ? 'hands-out-of-view' : 'step-into-view';
 }
 
-/** Names what the user should change in `frame` for `exerciseId`. It holds no state. */
-export function checkFraming(exerciseId: CountedExerciseId, frame: PoseFrame): FramingStatus {
-  if (frame.landmarks === null) return 'step-into-view';
-  const definition = getExerciseDefinition(exerciseId);
-  const observation = observeBody(frame, definition.requiredJoints);
+/** Names what the user should change in `frame` for `definition`. It holds no state. */
+export function checkFraming(
+  definition: ExerciseDefinition,
+  frame: PoseFrame,
+  body: Body | null,
+): FramingStatus {
+  if (body === null) return 'step-into-view';
+  const observation = observeBody(body, definition.requiredJoints);
   if (
     definition.isOnFloor &&
     observation !== null &&

@@ -34,8 +34,3 @@ export function estimatePixelsPerMetre(frame: PoseFrame): number {
   }
   return spreadPixels / spreadM;
 }
-
-/** World landmarks are relative to the hips, so only the image shows that the hips moved. */
-export function computeHipRiseM(from: PoseFrame, to: PoseFrame): number {
-  return (getHipCentrePixel(from).y - getHipCentrePixel(to).y) / estimatePixelsPerMetre(from);
-}

@@ -5,7 +5,7 @@ import {
   type WorldLandmark,
 } from '../landmarks/pose-frame';
 
-export type Joint = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle';
+export type Joint = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle' | 'heel' | 'toe';
 
 /** A property of one side of the body that does not depend on which way the body faces. */
 export type Measure = (points: readonly WorldLandmark[], side: BodySide) => number;
@@ -17,6 +17,8 @@ const JOINT_INDEX: Record<Joint, Record<BodySide, number>> = {
   hip: { left: LANDMARK_INDEX.leftHip, right: LANDMARK_INDEX.rightHip },
   knee: { left: LANDMARK_INDEX.leftKnee, right: LANDMARK_INDEX.rightKnee },
   ankle: { left: LANDMARK_INDEX.leftAnkle, right: LANDMARK_INDEX.rightAnkle },
+  heel: { left: LANDMARK_INDEX.leftHeel, right: LANDMARK_INDEX.rightHeel },
+  toe: { left: LANDMARK_INDEX.leftToe, right: LANDMARK_INDEX.rightToe },
 };
 const MISSING_LANDMARK: Landmark = [NaN, NaN, NaN, 0];
 const MISSING_POINT: WorldLandmark = [NaN, NaN, NaN];
@@ -27,6 +29,10 @@ export function getLandmark(
   side: BodySide,
 ): Landmark {
   return landmarks[JOINT_INDEX[joint][side]] ?? MISSING_LANDMARK;
+}
+
+function getOppositeSide(side: BodySide): BodySide {
+  return side === 'left' ? 'right' : 'left';
 }
 
 function getPoint(points: readonly WorldLandmark[], joint: Joint, side: BodySide): WorldLandmark {
@@ -40,6 +46,11 @@ function computeDistance(first: WorldLandmark, second: WorldLandmark): number {
 /** Metres of `joint` above `base`. The model scales every body to an average size. */
 export function measureHeight(joint: Joint, base: Joint): Measure {
   return (points, side) => getPoint(points, base, side)[1] - getPoint(points, joint, side)[1];
+}
+
+/** Metres of `joint` above an arbitrary level. Only its changes have a meaning. */
+export function measureAltitude(joint: Joint): Measure {
+  return (points, side) => -getPoint(points, joint, side)[1];
 }
 
 /** The sine of the elevation angle from `base` to `joint`: 1 is straight up and -1 straight down. */
@@ -71,6 +82,18 @@ export function measureDistance(first: Joint, second: Joint): Measure {
     computeDistance(getPoint(points, first, side), getPoint(points, second, side));
 }
 
+/** Metres from `joint` to the point between the left and the right `target`. */
+export function measureDistanceToCenter(joint: Joint, target: Joint): Measure {
+  return (points, side) => {
+    const [left, right] = [getPoint(points, target, 'left'), getPoint(points, target, 'right')];
+    return computeDistance(getPoint(points, joint, side), [
+      (left[0] + right[0]) / 2,
+      (left[1] + right[1]) / 2,
+      (left[2] + right[2]) / 2,
+    ]);
+  };
+}
+
 /** Metres between the left and the right `joint`. */
 export function measureSeparation(joint: Joint): Measure {
   return (points) =>
@@ -80,6 +103,17 @@ export function measureSeparation(joint: Joint): Measure {
 /** The larger of `measure`'s values on the two sides. */
 export function measureLargerSide(measure: Measure): Measure {
   return (points) => Math.max(measure(points, 'left'), measure(points, 'right'));
+}
+
+/** The smaller of `measure`'s values on the two sides. */
+export function measureSmallerSide(measure: Measure): Measure {
+  return (points) => Math.min(measure(points, 'left'), measure(points, 'right'));
+}
+
+/** `measure`'s value on one side minus that on the other, but at least `min`. */
+export function measureLead(measure: Measure, min = -Infinity): Measure {
+  return (points, side) =>
+    Math.max(min, measure(points, side) - measure(points, getOppositeSide(side)));
 }
 
 export function measureSmaller(first: Measure, second: Measure): Measure {

@@ -1,54 +1,48 @@
-import {
-  MIN_VISIBILITY,
-  type BodySide,
-  type Landmark,
-  type PoseFrame,
-  type WorldLandmark,
-} from '../landmarks/pose-frame';
+import { MIN_VISIBILITY, type BodySide } from '../landmarks/pose-frame';
+import type { Body } from './body';
 import type { Condition, SignalTerm } from './definitions/exercise-definition';
 import { getLandmark, type Joint, type Measure } from './measures';
 
-/** A frame in which an exercise's required joints are visible on at least one side. */
+/** A body whose required joints are visible on at least one side. */
 export interface Observation {
-  frame: PoseFrame;
-  points: readonly WorldLandmark[];
-  /** The lowest visibility among the required joints of each side. */
-  visibility: Record<BodySide, number>;
+  body: Body;
+  /** The left side's share of the visibility, from 0 to 1. */
+  leftWeight: number;
 }
 
 export type SideSelection = BodySide | 'both';
 
 function getLowestVisibility(
-  landmarks: readonly Landmark[],
+  { landmarks }: Body,
   joints: readonly Joint[],
   side: BodySide,
 ): number {
-  return Math.min(...joints.map((joint) => getLandmark(landmarks, joint, side)[3]));
+  let visibility = 1;
+  for (const joint of joints) {
+    visibility = Math.min(visibility, getLandmark(landmarks, joint, side)[3]);
+  }
+  return visibility;
 }
 
-/** Returns null if `requiredJoints` fail the confidence rule on both sides. */
-export function observeBody(
-  frame: PoseFrame,
-  requiredJoints: readonly Joint[],
-): Observation | null {
-  const { landmarks, worldLandmarks } = frame;
-  if (landmarks === null || worldLandmarks === null) return null;
-  const left = getLowestVisibility(landmarks, requiredJoints, 'left');
-  const right = getLowestVisibility(landmarks, requiredJoints, 'right');
+/** Returns null if one of `requiredJoints` is hidden on each side. */
+export function observeBody(body: Body, requiredJoints: readonly Joint[]): Observation | null {
+  const left = getLowestVisibility(body, requiredJoints, 'left');
+  const right = getLowestVisibility(body, requiredJoints, 'right');
   return Math.max(left, right) >= MIN_VISIBILITY
-    ? { frame, points: worldLandmarks, visibility: { left, right } }
+    ? { body, leftWeight: left / (left + right) }
     : null;
 }
 
 /** For `both`, returns the mean of the two sides weighted by their visibility. */
-function evaluateMeasure(
+export function evaluateMeasure(
   measure: Measure,
-  { points, visibility }: Observation,
+  { body, leftWeight }: Observation,
   side: SideSelection,
 ): number {
-  if (side !== 'both') return measure(points, side);
-  const leftWeight = visibility.left / (visibility.left + visibility.right);
-  return leftWeight * measure(points, 'left') + (1 - leftWeight) * measure(points, 'right');
+  if (side !== 'both') return body.getValue(measure, side);
+  return (
+    leftWeight * body.getValue(measure, 'left') + (1 - leftWeight) * body.getValue(measure, 'right')
+  );
 }
 
 export function evaluateSignal(
@@ -63,13 +57,16 @@ export function evaluateSignal(
   return sum / signal.length;
 }
 
+export function isWithinBounds(value: number, condition: Condition): boolean {
+  return value >= (condition.min ?? -Infinity) && value <= (condition.max ?? Infinity);
+}
+
 export function meetsConditions(
   conditions: readonly Condition[],
   observation: Observation,
   side: SideSelection,
 ): boolean {
-  return conditions.every(({ measure, min = -Infinity, max = Infinity }) => {
-    const value = evaluateMeasure(measure, observation, side);
-    return value >= min && value <= max;
-  });
+  return conditions.every((condition) =>
+    isWithinBounds(evaluateMeasure(condition.measure, observation, side), condition),
+  );
 }

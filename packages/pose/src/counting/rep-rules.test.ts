@@ -90,11 +90,11 @@ describe('the cycle', () => {
 
   test('a rep that is under way counts if the model needs 0.5 s to find the body', () => {
     const frames = generateExerciseTrace('squat', {
-      repCount: 1,
+      repCount: 2,
       holdMs: 0,
       occlusions: [{ startMs: 0, endMs: 900 }],
     }).filter(({ timestampMs }) => timestampMs >= 400);
-    expect(findReps('squat', frames)).toHaveLength(1);
+    expect(findReps('squat', frames)).toHaveLength(2);
   });
 
   test('strict mode counts only reps whose start it saw', () => {
@@ -103,8 +103,12 @@ describe('the cycle', () => {
 
   test('a triceps extension may begin with the weight held behind the head', () => {
     const extend = moveTo(EXERCISE_MOTIONS['triceps-extension'].startPose);
-    const frames = renderKeyframes([moveTo(getPeakPose('triceps-extension'), 3000), extend]);
-    expect(findReps('triceps-extension', frames)).toHaveLength(1);
+    const frames = renderKeyframes([
+      moveTo(getPeakPose('triceps-extension'), 4000),
+      extend,
+      ...createRepKeyframes('triceps-extension', { repCount: 1 }),
+    ]);
+    expect(findReps('triceps-extension', frames)).toHaveLength(2);
   });
 
   test('a squat without a return does not count', () => {

@@ -12,6 +12,16 @@ export interface Condition {
   measure: Measure;
   min?: number;
   max?: number;
+  /** Waives a `change` condition while this joint is hidden, as the model then guesses it. */
+  ifVisible?: Joint;
+}
+
+/** Conditions on a whole cycle. */
+export interface Posture {
+  atStart?: readonly Condition[];
+  atPeak?: readonly Condition[];
+  /** Bounds on a measure's value at the peak minus its value at the start. */
+  change?: readonly Condition[];
 }
 
 /**
@@ -30,25 +40,26 @@ export interface ExerciseDefinition {
   minRange: number;
   /** The fraction of its range by which a rep must come back to count. Defaults to 0.55. */
   returnFraction?: number;
+  /** The rep ends at its peak, as a press does at lockout. */
+  isCountedAtPeak?: boolean;
   /** `together` merges both sides into one signal; `separate` counts each side by itself. */
   sides: 'together' | 'separate';
   /** What tells this exercise from other movements that drive the same signal. */
-  posture: {
+  posture: Posture & {
     /** A frame that violates these is ignored. */
     always: readonly Condition[];
-    atStart?: readonly Condition[];
-    atPeak?: readonly Condition[];
   };
-  /** The direction in which the hips cross the image on the way to the peak. */
-  hipTravel?: 'up' | 'down';
   /** Shortens the filters, for an exercise with more than one cycle a second. */
   isFast?: boolean;
+  /** Between two reps of one side. Defaults to 400. */
+  minRepIntervalMs?: number;
   /** A user who stands is asked to get on the floor. */
   isOnFloor?: boolean;
   /** Defaults to `if-moving`. */
   startAtPeak?: StartAtPeak;
   bestCameraView: CameraView;
-  partialRepCue: FormCue;
+  /** Follows a movement that is too short to count. */
+  partialRepCue?: FormCue;
   /** `cue` is given after a rep that mostly violated `condition`. */
   formRule?: { condition: Condition; cue: FormCue };
 }

@@ -1,54 +1,56 @@
+import { measureElevation, measureHeight, measureLargerSide, measureSmaller } from '../measures';
 import {
-  measureAngle,
-  measureAsymmetry,
-  measureHeight,
-  measureLargerSide,
-  measureSeparation,
-  measureSmaller,
-} from '../measures';
-import {
-  armElevation,
-  bodyElevation,
+  ankleSeparation,
+  bentKneeAngle,
+  FEET_LEVEL,
+  hipAltitude,
   hipAngle,
+  hipHeight,
+  HIPS_NOT_RISING,
+  kneeAngle,
+  ON_FEET,
   SHOULDERS_ABOVE_HIPS,
+  straighterKneeAngle,
   thighElevation,
-  torsoElevation,
   UPRIGHT,
 } from './common';
 import type { Condition, ExerciseDefinition } from './exercise-definition';
 
-const hipHeight = measureHeight('hip', 'ankle');
-const kneeAngle = measureAngle('hip', 'knee', 'ankle');
+const higherHipHeight = measureLargerSide(hipHeight);
 
-const BOTH_LEGS_BENT: Condition = { measure: measureLargerSide(hipHeight), max: 0.7 };
-const ONE_LEG_STRAIGHT: Condition = { measure: measureLargerSide(hipHeight), min: 0.6 };
-const NOT_IN_PLANK: Condition = { measure: bodyElevation, min: 0.4 };
-const CHEST_UP: Condition = { measure: torsoElevation, min: 0.45 };
 const HANDS_OFF_FLOOR: Condition = { measure: measureHeight('wrist', 'knee'), min: -0.25 };
 
-export const LEG_EXERCISES = {
-  squat: {
-    signal: [
-      { measure: measureHeight('hip', 'knee'), start: 0.4, full: 0.04 },
-      // A tilted camera shortens heights but keeps angles.
-      { measure: hipAngle, start: 170, full: 70 },
+const SQUAT = {
+  signal: [
+    { measure: measureHeight('hip', 'knee'), start: 0.4, full: 0.04 },
+    // A tilted camera shortens heights but keeps angles.
+    { measure: hipAngle, start: 170, full: 70 },
+  ],
+  requiredJoints: ['hip', 'knee'],
+  minRange: 0.32,
+  returnFraction: 0.6,
+  sides: 'together',
+  posture: {
+    always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
+    atStart: [UPRIGHT],
+    atPeak: [
+      { measure: higherHipHeight, max: 0.7 },
+      HANDS_OFF_FLOOR,
+      { measure: measureSmaller(kneeAngle, hipAngle), max: 130 },
     ],
-    requiredJoints: ['hip', 'knee'],
-    minRange: 0.32,
-    returnFraction: 0.65,
-    sides: 'together',
-    posture: {
-      always: [SHOULDERS_ABOVE_HIPS, NOT_IN_PLANK],
-      atStart: [CHEST_UP],
-      atPeak: [
-        BOTH_LEGS_BENT,
-        HANDS_OFF_FLOOR,
-        { measure: measureSmaller(kneeAngle, hipAngle), max: 130 },
-      ],
-    },
-    hipTravel: 'down',
-    bestCameraView: 'front',
-    partialRepCue: 'go-lower',
+    change: [HIPS_NOT_RISING],
+  },
+  bestCameraView: 'front',
+  partialRepCue: 'go-lower',
+} satisfies ExerciseDefinition;
+
+export const LEG_EXERCISES = {
+  squat: SQUAT,
+  'jump-squat': {
+    ...SQUAT,
+    // The hands may touch the floor, and the landing must not count as a second squat.
+    minRange: 0.45,
+    posture: { ...SQUAT.posture, atPeak: [{ measure: straighterKneeAngle, max: 135 }, FEET_LEVEL] },
   },
   lunge: {
     signal: [
@@ -57,48 +59,82 @@ export const LEG_EXERCISES = {
     ],
     requiredJoints: ['hip', 'knee'],
     minRange: 0.4,
-    returnFraction: 0.65,
+    returnFraction: 0.6,
     sides: 'separate',
     posture: {
-      always: [SHOULDERS_ABOVE_HIPS, NOT_IN_PLANK],
-      atStart: [CHEST_UP],
+      always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
+      atStart: [UPRIGHT],
       atPeak: [
-        BOTH_LEGS_BENT,
+        { measure: higherHipHeight, max: 0.7 },
         HANDS_OFF_FLOOR,
-        { measure: measureLargerSide(thighElevation), min: -0.72 },
+        { measure: measureLargerSide(thighElevation), min: -0.8 },
       ],
+      change: [HIPS_NOT_RISING],
     },
-    hipTravel: 'down',
     bestCameraView: 'side',
     partialRepCue: 'go-lower',
   },
-  'jumping-jack': {
-    signal: [{ measure: armElevation, start: -0.95, full: 0.9 }],
-    requiredJoints: ['shoulder', 'elbow', 'knee'],
-    minRange: 0.55,
+  'side-lunge': {
+    signal: [
+      { measure: bentKneeAngle, start: 165, full: 85 },
+      { measure: hipHeight, start: 0.78, full: 0.5 },
+    ],
+    requiredJoints: ['hip', 'knee'],
+    minRange: 0.4,
     sides: 'together',
     posture: {
-      always: [UPRIGHT],
+      always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
       atPeak: [
-        { measure: measureSeparation('ankle'), min: 0.35 },
-        { measure: thighElevation, max: -0.7 },
+        { measure: ankleSeparation, min: 0.5 },
+        { measure: straighterKneeAngle, min: 120 },
+        { measure: higherHipHeight, max: 0.72 },
+      ],
+      change: [HIPS_NOT_RISING],
+    },
+    bestCameraView: 'front',
+    partialRepCue: 'go-lower',
+  },
+  'step-up': {
+    signal: [{ measure: hipAltitude, start: 0, full: 0.35 }],
+    requiredJoints: ['hip', 'knee'],
+    minRange: 0.45,
+    sides: 'together',
+    posture: {
+      always: [SHOULDERS_ABOVE_HIPS],
+      atStart: [{ measure: higherHipHeight, min: 0.6 }],
+      atPeak: [{ measure: straighterKneeAngle, min: 140 }],
+    },
+    bestCameraView: 'side',
+  },
+  'leg-press': {
+    signal: [{ measure: kneeAngle, start: 160, full: 80 }],
+    requiredJoints: ['hip', 'knee'],
+    minRange: 0.35,
+    sides: 'together',
+    posture: {
+      always: [{ measure: thighElevation, min: -0.35 }],
+      atStart: [
+        { measure: hipHeight, max: 0.3 },
+        { measure: hipAngle, max: 150 },
       ],
     },
-    isFast: true,
-    bestCameraView: 'front',
-    partialRepCue: 'go-higher',
+    startAtPeak: 'always',
+    bestCameraView: 'side',
   },
-  'high-knees': {
-    signal: [{ measure: thighElevation, start: -0.95, full: -0.05 }],
+  'calf-raise': {
+    signal: [{ measure: hipAltitude, start: 0, full: 0.08 }],
     requiredJoints: ['hip', 'knee'],
-    minRange: 0.47,
-    sides: 'separate',
+    minRange: 0.45,
+    sides: 'together',
     posture: {
-      always: [UPRIGHT],
-      atPeak: [ONE_LEG_STRAIGHT, { measure: measureAsymmetry(thighElevation), min: 0.3 }],
+      always: [UPRIGHT, { measure: straighterKneeAngle, min: 135 }],
+      change: [
+        { measure: hipAltitude, max: 0.2 },
+        { measure: ankleSeparation, min: -0.08, max: 0.08 },
+        { measure: hipAngle, min: -12, max: 12 },
+        { measure: measureElevation('heel', 'toe'), min: -0.05 },
+      ],
     },
-    isFast: true,
-    bestCameraView: 'front',
-    partialRepCue: 'go-higher',
+    bestCameraView: 'side',
   },
 } satisfies Record<string, ExerciseDefinition>;

@@ -1,0 +1,105 @@
+import {
+  measureDistanceToCenter,
+  measureLargerSide,
+  measureLead,
+  measureSmallerSide,
+} from '../measures';
+import {
+  hipAngle,
+  hipHeight,
+  HIPS_NOT_SINKING,
+  SHOULDERS_ABOVE_HIPS,
+  thighElevation,
+  torsoElevation,
+  UPRIGHT,
+} from './common';
+import type { Condition, ExerciseDefinition } from './exercise-definition';
+
+const LYING: Condition = { measure: torsoElevation, max: 0.7 };
+const KNEES_UP: Condition = { measure: measureLargerSide(thighElevation), min: -0.1 };
+
+const HANGING_RAISE = {
+  signal: [{ measure: thighElevation, start: -0.95, full: 0.1 }],
+  requiredJoints: ['hip', 'knee'],
+  minRange: 0.5,
+  sides: 'together',
+  posture: {
+    always: [UPRIGHT],
+    atPeak: [{ measure: measureSmallerSide(thighElevation), min: -0.6 }],
+    change: [HIPS_NOT_SINKING],
+  },
+  bestCameraView: 'side',
+  partialRepCue: 'go-higher',
+} satisfies ExerciseDefinition;
+
+export const CORE_EXERCISES = {
+  'sit-up': {
+    signal: [{ measure: torsoElevation, start: 0, full: 0.9 }],
+    requiredJoints: ['shoulder', 'hip'],
+    minRange: 0.4,
+    sides: 'together',
+    posture: {
+      always: [{ measure: hipHeight, max: 0.6 }],
+      atStart: [LYING],
+      atPeak: [{ measure: thighElevation, min: -0.65 }],
+    },
+    isOnFloor: true,
+    startAtPeak: 'never',
+    bestCameraView: 'side',
+    partialRepCue: 'go-higher',
+  },
+  crunch: {
+    signal: [{ measure: torsoElevation, start: 0, full: 0.35 }],
+    requiredJoints: ['shoulder', 'hip'],
+    minRange: 0.3,
+    sides: 'together',
+    posture: { always: [KNEES_UP], atStart: [LYING], atPeak: [{ measure: hipAngle, max: 150 }] },
+    isOnFloor: true,
+    bestCameraView: 'side',
+    partialRepCue: 'go-higher',
+  },
+  'bicycle-crunch': {
+    signal: [{ measure: measureLead(hipAngle, 0), start: 0, full: 60 }],
+    requiredJoints: ['shoulder', 'hip'],
+    minRange: 0.3,
+    sides: 'separate',
+    posture: { always: [LYING, KNEES_UP] },
+    startAtPeak: 'never',
+    isOnFloor: true,
+    isCountedAtPeak: true,
+    bestCameraView: 'side',
+  },
+  'russian-twist': {
+    signal: [
+      {
+        measure: measureLead(measureDistanceToCenter('shoulder', 'knee')),
+        start: -0.12,
+        full: 0.12,
+      },
+    ],
+    requiredJoints: ['shoulder', 'hip'],
+    minRange: 0.45,
+    sides: 'separate',
+    posture: { always: [SHOULDERS_ABOVE_HIPS, KNEES_UP, { measure: hipHeight, max: 0.35 }] },
+    startAtPeak: 'never',
+    isOnFloor: true,
+    isCountedAtPeak: true,
+    bestCameraView: 'front',
+  },
+  'leg-raise': {
+    signal: [{ measure: hipAngle, start: 170, full: 95 }],
+    requiredJoints: ['hip', 'knee'],
+    minRange: 0.4,
+    sides: 'together',
+    posture: {
+      always: [LYING],
+      atPeak: [{ measure: thighElevation, min: 0.4 }],
+      change: [{ measure: hipHeight, max: -0.15 }],
+    },
+    isOnFloor: true,
+    bestCameraView: 'side',
+    partialRepCue: 'go-higher',
+  },
+  'hanging-knee-raise': HANGING_RAISE,
+  'hanging-leg-raise': HANGING_RAISE,
+} satisfies Record<string, ExerciseDefinition>;

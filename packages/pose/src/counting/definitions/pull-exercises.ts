@@ -1,0 +1,59 @@
+import {
+  armElevation,
+  bodyElevation,
+  forearmElevation,
+  FOREARMS_UP,
+  hipAngle,
+  HIPS_NOT_SINKING,
+  shoulderAltitude,
+  SHOULDERS_ABOVE_HIPS,
+  TORSO_STILL,
+  upperArmElevation,
+  wristHeight,
+} from './common';
+import type { ExerciseDefinition } from './exercise-definition';
+
+const VERTICAL_PULL = {
+  signal: [
+    { measure: upperArmElevation, start: 0.95, full: -0.4 },
+    { measure: wristHeight, start: 0.48, full: 0.08 },
+  ],
+  requiredJoints: ['shoulder', 'elbow'],
+  minRange: 0.3,
+  sides: 'together',
+  posture: {
+    always: [SHOULDERS_ABOVE_HIPS],
+    atStart: [{ measure: armElevation, min: 0.3 }],
+    atPeak: [{ measure: upperArmElevation, max: 0.7 }, FOREARMS_UP],
+  },
+  bestCameraView: 'front',
+} satisfies ExerciseDefinition;
+
+export const PULL_EXERCISES = {
+  'pull-up': {
+    ...VERTICAL_PULL,
+    posture: { ...VERTICAL_PULL.posture, change: [HIPS_NOT_SINKING] },
+    partialRepCue: 'go-higher',
+  },
+  'lat-pulldown': { ...VERTICAL_PULL, partialRepCue: 'go-lower' },
+  'dumbbell-row': {
+    signal: [
+      { measure: upperArmElevation, start: -0.95, full: -0.1 },
+      { measure: wristHeight, start: -0.5, full: -0.22 },
+    ],
+    requiredJoints: ['shoulder', 'elbow'],
+    minRange: 0.18,
+    sides: 'together',
+    posture: {
+      always: [{ measure: bodyElevation, min: 0.15 }],
+      atStart: [{ measure: hipAngle, max: 168 }],
+      atPeak: [
+        { measure: armElevation, max: -0.15 },
+        { measure: forearmElevation, max: 0.1 },
+      ],
+      change: [TORSO_STILL, { measure: shoulderAltitude, min: -0.12, max: 0.2 }],
+    },
+    bestCameraView: 'side',
+    partialRepCue: 'go-higher',
+  },
+} satisfies Record<string, ExerciseDefinition>;

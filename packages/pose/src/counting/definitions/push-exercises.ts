@@ -1,0 +1,139 @@
+import { measureHipSag } from '../measures';
+import {
+  armElevation,
+  armReach,
+  elbowAngle,
+  forearmElevation,
+  FOREARMS_UP,
+  HANDS_DOWN,
+  higherArmElevation,
+  hipAngle,
+  HORIZONTAL,
+  shoulderAltitude,
+  torsoElevation,
+  upperArmElevation,
+  UPRIGHT,
+  wristHeight,
+} from './common';
+import type { ExerciseDefinition } from './exercise-definition';
+
+const PUSH_UP_SIGNAL = [
+  { measure: wristHeight, start: -0.48, full: -0.2 },
+  { measure: elbowAngle, start: 165, full: 85 },
+];
+
+export const PUSH_EXERCISES = {
+  'push-up': {
+    signal: PUSH_UP_SIGNAL,
+    requiredJoints: ['shoulder', 'elbow'],
+    minRange: 0.27,
+    sides: 'together',
+    posture: {
+      always: [HORIZONTAL],
+      atStart: [HANDS_DOWN],
+      atPeak: [{ measure: higherArmElevation, max: 0.6 }],
+    },
+    isOnFloor: true,
+    bestCameraView: 'side',
+    partialRepCue: 'go-lower',
+    formRule: { condition: { measure: measureHipSag, max: 0.08 }, cue: 'lift-hips' },
+  },
+  'pike-push-up': {
+    signal: [
+      { measure: shoulderAltitude, start: 0, full: -0.2 },
+      { measure: elbowAngle, start: 165, full: 95 },
+    ],
+    requiredJoints: ['shoulder', 'elbow'],
+    minRange: 0.3,
+    sides: 'together',
+    posture: {
+      always: [
+        { measure: torsoElevation, max: 0 },
+        { measure: hipAngle, max: 140 },
+        HORIZONTAL,
+        HANDS_DOWN,
+      ],
+    },
+    isOnFloor: true,
+    bestCameraView: 'side',
+    partialRepCue: 'go-lower',
+  },
+  'wall-push-up': {
+    signal: [{ measure: armReach, start: 0.5, full: 0.28 }],
+    requiredJoints: ['shoulder', 'elbow'],
+    minRange: 0.35,
+    sides: 'together',
+    posture: {
+      always: [UPRIGHT, { measure: forearmElevation, min: -0.3 }],
+      atStart: [{ measure: armElevation, min: -0.6, max: 0.7 }],
+      atPeak: [{ measure: armElevation, min: -0.6 }],
+      change: [{ measure: wristHeight, min: -0.15, max: 0.15 }],
+    },
+    bestCameraView: 'side',
+  },
+  dip: {
+    signal: [
+      { measure: shoulderAltitude, start: 0, full: -0.25 },
+      { measure: wristHeight, start: -0.48, full: -0.2 },
+    ],
+    requiredJoints: ['shoulder', 'elbow'],
+    minRange: 0.35,
+    sides: 'together',
+    posture: {
+      always: [UPRIGHT],
+      atStart: [{ measure: armElevation, max: -0.6 }],
+      change: [
+        { measure: elbowAngle, max: -12 },
+        { measure: shoulderAltitude, max: -0.05 },
+      ],
+    },
+    bestCameraView: 'side',
+    partialRepCue: 'go-lower',
+  },
+  'bench-press': {
+    signal: [
+      { measure: wristHeight, start: 0.48, full: 0.15 },
+      { measure: upperArmElevation, start: 0.9, full: -0.3 },
+    ],
+    requiredJoints: ['shoulder', 'elbow'],
+    minRange: 0.3,
+    sides: 'together',
+    posture: {
+      always: [{ measure: torsoElevation, max: 0.95 }],
+      atStart: [{ measure: armElevation, min: 0.3 }],
+    },
+    bestCameraView: 'side',
+    partialRepCue: 'go-lower',
+  },
+  'shoulder-press': {
+    signal: [{ measure: upperArmElevation, start: -0.3, full: 0.9 }],
+    requiredJoints: ['shoulder', 'elbow'],
+    minRange: 0.4,
+    sides: 'together',
+    posture: {
+      always: [UPRIGHT, FOREARMS_UP],
+      atPeak: [{ measure: higherArmElevation, min: 0.7 }],
+    },
+    startAtPeak: 'never',
+    isCountedAtPeak: true,
+    bestCameraView: 'front',
+    partialRepCue: 'go-higher',
+  },
+  thruster: {
+    signal: [
+      { measure: upperArmElevation, start: -0.7, full: 0.9 },
+      { measure: hipAngle, start: 75, full: 170 },
+    ],
+    requiredJoints: ['shoulder', 'elbow', 'knee'],
+    minRange: 0.55,
+    sides: 'together',
+    posture: {
+      always: [UPRIGHT],
+      atPeak: [{ measure: armElevation, min: 0.6 }],
+      change: [{ measure: hipAngle, min: 25 }],
+    },
+    isCountedAtPeak: true,
+    startAtPeak: 'never',
+    bestCameraView: 'front',
+  },
+} satisfies Record<string, ExerciseDefinition>;

@@ -1,0 +1,27 @@
+import type { Attempt } from './attempt';
+import { findActiveInterval, hasPosture } from './cycle-analysis';
+import type { ExerciseDefinition } from './definitions/exercise-definition';
+import type { FormCue } from './types';
+
+/** Multiples of `minRange`. A smaller cycle is a bob, and a larger one is another movement. */
+const SHALLOW_RANGE = { min: 0.55, max: 1.5 };
+/** A shorter cycle is more likely a tracking error than an attempt. */
+const MIN_ACTIVE_DURATION_MS = 250;
+
+/** Returns the advice that `attempt` calls for, if any. */
+export function findFormCue(definition: ExerciseDefinition, attempt: Attempt): FormCue | null {
+  const { minRange, posture, formRule, partialRepCue = null } = definition;
+  const { cycle, side, rep } = attempt;
+  if (rep !== null) {
+    return formRule && !hasPosture(cycle, { atPeak: [formRule.condition] }, side)
+      ? formRule.cue
+      : null;
+  }
+  const { startMs, endMs } = findActiveInterval(cycle);
+  const isShallowRep =
+    cycle.range >= SHALLOW_RANGE.min * minRange &&
+    cycle.range < SHALLOW_RANGE.max * minRange &&
+    endMs - startMs >= MIN_ACTIVE_DURATION_MS &&
+    hasPosture(cycle, { atStart: posture.atStart }, side);
+  return isShallowRep ? partialRepCue : null;
+}

@@ -1,0 +1,68 @@
+import { createBodyTracker } from '../counting/body';
+import type { CountedExerciseId } from '../counting/exercises';
+import type { Rep } from '../counting/types';
+import type { PoseFrame } from '../landmarks/pose-frame';
+import { Candidate } from './candidate';
+import { RECOGNIZED_EXERCISE_IDS } from './recognized-exercises';
+
+export interface RecognizedSet {
+  /** Counts the recognizer's sets from 0. */
+  index: number;
+  exerciseId: CountedExerciseId;
+  /** At least two. Later updates of the set only append to them. */
+  reps: readonly Rep[];
+}
+
+export interface ExerciseRecognizer {
+  /** `set` is the set in progress, or null. It is the same object until it changes. */
+  update(frame: PoseFrame): { set: RecognizedSet | null };
+}
+
+const MIN_REP_COUNT = 2;
+/** A set ends when no rep completes for this long. */
+const SET_TIMEOUT_MS = 10_000;
+
+/** Runs a counter for each exercise, and starts a set with the first that counts two typical reps. */
+export function createExerciseRecognizer(): ExerciseRecognizer {
+  const trackBody = createBodyTracker();
+  const candidates = RECOGNIZED_EXERCISE_IDS.map((exerciseId) => new Candidate(exerciseId));
+  let set: RecognizedSet | null = null;
+  let setCount = 0;
+  let lastRepMs = -Infinity;
+
+  function creditReps(candidate: Candidate, previousSet: RecognizedSet, timestampMs: number): void {
+    set = { ...previousSet, reps: [...previousSet.reps, ...candidate.takeReps()] };
+    lastRepMs = timestampMs;
+    for (const other of candidates) other.discardRepsBefore(timestampMs);
+  }
+
+  return {
+    update(frame) {
+      const { timestampMs } = frame;
+      if (Math.abs(timestampMs - lastRepMs) > SET_TIMEOUT_MS) set = null;
+      const body = trackBody(frame);
+      const matches = candidates.filter((candidate) => candidate.addFrame(body, timestampMs));
+
+      const current = matches.find(({ exerciseId }) => exerciseId === set?.exerciseId);
+      const next = matches.find((candidate) => candidate.countTypicalReps() >= MIN_REP_COUNT);
+      if (set !== null && current !== undefined) {
+        creditReps(current, set, timestampMs);
+      } else if (next !== undefined) {
+        creditReps(next, { index: setCount, exerciseId: next.exerciseId, reps: [] }, timestampMs);
+        setCount += 1;
+      }
+      return { set };
+    },
+  };
+}
+
+/** Runs a new recognizer over `frames` and returns its sets. */
+export function findSets(frames: readonly PoseFrame[]): RecognizedSet[] {
+  const recognizer = createExerciseRecognizer();
+  const sets: RecognizedSet[] = [];
+  for (const frame of frames) {
+    const { set } = recognizer.update(frame);
+    if (set !== null) sets[set.index] = set;
+  }
+  return sets;
+}
