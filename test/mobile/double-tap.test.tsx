@@ -4,7 +4,7 @@ import { buildStep, buildWorkout } from '../factories';
 import { pressControl, tapRapidly } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import { createPhoneInSplit } from './map-actions';
-import { type SignedInPhone, skipTime, startWorkout } from './session-actions';
+import { type SignedInPhone, skipTime, startQuickSquats, startWorkout } from './session-actions';
 
 const WORKOUT = buildWorkout({
   steps: [buildStep({ targetReps: 5, restSec: 60 }), buildStep({ exerciseId: 'lunge' })],
@@ -71,7 +71,8 @@ describe('a double tap', () => {
   });
 
   test('on End does not close the summary', async () => {
-    await startWithoutCamera();
+    phone.fakes.camera.setPermission('denied');
+    await startQuickSquats(phone);
     await pressControl('+1 rep');
     await skipTime(15_000);
 

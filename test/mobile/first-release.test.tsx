@@ -7,7 +7,7 @@ import { createLocalStore } from '@/data/store/local-store';
 import { restoreReleasedPhone, UPGRADE_TIME } from '../fixtures/first-release';
 import { answerConfirmation, pressControl } from './actions';
 import { advanceTime, createPhone } from './create-phone';
-import { performReps, skipTime } from './session-actions';
+import { endWorkout, performReps, skipTime } from './session-actions';
 
 const TABLES = ['profiles', 'workouts', 'sessions', 'recordings', 'bookmarks', 'analyses'];
 const WORKOUT_SESSION_ID = 'bfafdfa9-8eed-4edf-ba0c-f720b6ca9f78';
@@ -55,7 +55,7 @@ test('a workout in progress resumes with its reps, weight, time and heart rate',
   await pressControl('Resume');
   await skipTime(3000);
   await performReps(phone, 'push-up', 2);
-  await pressControl('End');
+  await endWorkout();
 
   expect(phone.store.get('sessions', WORKOUT_SESSION_ID)).toMatchObject({
     workoutName: 'Leg day',

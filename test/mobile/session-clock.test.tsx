@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildStep, buildWorkout } from '../factories';
 import { pressControl } from './actions';
 import { createSignedInPhone } from './create-phone';
-import { type SignedInPhone, skipTime, startWorkout } from './session-actions';
+import { endWorkout, type SignedInPhone, skipTime, startWorkout } from './session-actions';
 import { changePhoneClock, sleepPhone } from './time';
 
 const HOUR_MS = 3_600_000;
@@ -29,7 +29,7 @@ async function finishPlank() {
 test('credits no plank time when the clock is set forward', async () => {
   changePhoneClock(HOUR_MS);
   await skipTime(1000);
-  await pressControl('End');
+  await endWorkout();
 
   expect(phone.store.list('sessions')).toMatchObject([{ stepResults: [{ durationSec: 21 }] }]);
 });

@@ -5,12 +5,15 @@ import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler, type ReactNode } from 'react';
 
+import { createRepStep } from '@fitness/domain/workouts';
+
 import { ServicesContext } from '@/services/services-context';
 import { buildStep, buildWorkout } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import {
   beginFirstStep,
+  endWorkout,
   performReps,
   scanCode,
   type SignedInPhone,
@@ -63,6 +66,15 @@ describe('hands-free flow', () => {
     await performReps(phone, 'push-up', 5);
 
     expect(screen.getByLabelText('3 of 10 reps')).toBeOnTheScreen();
+  });
+
+  test('does not show an AMRAP round that a skipped step left incomplete as done', async () => {
+    const steps = [buildStep({ targetReps: 2, restSec: 0 })];
+    await startWorkout(phone, buildWorkout({ format: 'amrap', amrapCapSec: 60, steps }));
+    await pressControl('Skip step');
+    await performReps(phone, 'squat', 2);
+
+    expect(screen.getByText('Round 2')).toBeOnTheScreen();
   });
 
   test('asks the user to step into view', async () => {
@@ -178,6 +190,27 @@ describe('interruptions', () => {
     expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
   });
 
+  test('continues a rest with the screen locked, and notifies at its end', async () => {
+    await startLegs();
+    await performReps(phone, 'squat', 3);
+    await skipTime(5000);
+    await act(async () => phone.fakes.lifecycle.setForeground(false));
+    await skipTime(5000);
+
+    expect(screen.getByLabelText('10 seconds of rest left')).toBeOnTheScreen();
+    expect(phone.fakes.notifications.listScheduled()).toMatchObject([
+      { title: 'Rest is over', body: 'Next: Lunge · 10 reps', trigger: { delaySec: 15 } },
+    ]);
+  });
+
+  test('cancels the notification of a skipped rest', async () => {
+    await startLegs();
+    await performReps(phone, 'squat', 3);
+    await pressControl('Skip rest');
+
+    expect(phone.fakes.notifications.listScheduled()).toEqual([]);
+  });
+
   test('asks before the back action ends the session', async () => {
     await startLegs();
     await act(async () => router.back());
@@ -202,6 +235,7 @@ describe('interruptions', () => {
 
   test('saves an interrupted session before it starts another', async () => {
     await startQuickSquats(phone);
+    await performReps(phone, 'squat', 1);
     await skipTime(15_000);
     await phone.launchApp('/quick-session');
     await pressControl('Push-up');
@@ -212,6 +246,7 @@ describe('interruptions', () => {
 
   test('discards a session that ends within 10 seconds', async () => {
     await startQuickSquats(phone);
+    await performReps(phone, 'squat', 1);
     await pressControl('End');
 
     expect(await screen.findByText('Session discarded')).toBeOnTheScreen();
@@ -244,20 +279,73 @@ describe('weights', () => {
     expect(screen.getByLabelText('Load: 30 kg')).toBeOnTheScreen();
   });
 
-  test('logs a planned lift with one tap during the rest', async () => {
-    const lift = buildStep({
-      exerciseId: 'bench-press',
-      targetReps: null,
-      targetSec: 30,
-      plannedRepCount: 5,
+  test('keeps a pair when its label is read again', async () => {
+    await startQuickSquats(phone);
+    await pressControl('Scan weight');
+    await scanCode(phone, '10');
+    await pressControl('It’s a pair');
+    await act(async () => phone.fakes.camera.hideCode());
+    await advanceTime(2000);
+    await scanCode(phone, '10');
+
+    expect(screen.getByLabelText('Load: 20 kg')).toBeOnTheScreen();
+  });
+
+  test('closes the scanner when the next step begins', async () => {
+    await startLegs();
+    await performReps(phone, 'squat', 3);
+    await pressControl('Set weight');
+    await skipTime(20_000);
+
+    expect(screen.getByLabelText('0 of 10 reps')).toBeOnTheScreen();
+  });
+
+  test('takes a typed weight in another unit, with two decimals', async () => {
+    phone.store.save('profiles', { ...phone.store.list('profiles')[0], weightUnit: 'lb' });
+    await startQuickSquats(phone);
+    await pressControl('Scan weight');
+    await pressControl('Enter weight');
+    await fillField('Weight', '20');
+    await pressControl('kg', 'radio');
+    await pressControl('Save');
+
+    expect(screen.getByLabelText('Load: 44.09 lb')).toBeOnTheScreen();
+  });
+
+  test('gives a weight that is typed while the step ends to that step', async () => {
+    await startLegs();
+    await pressControl('Scan weight');
+    await pressControl('Enter weight');
+    await performReps(phone, 'squat', 3);
+    await fillField('Weight', '20');
+    await pressControl('Save');
+    await skipTime(20_000);
+    await endWorkout();
+
+    expect(phone.store.list('sessions')).toMatchObject([{ tonnageKg: 60 }]);
+  });
+
+  test('keeps the set’s sheet open after the rest', async () => {
+    await startLegs();
+    await performReps(phone, 'squat', 3);
+    await pressControl('Edit reps and weight');
+    await fillField('Weight', '45 lb');
+    await skipTime(20_000);
+    await pressControl('Save');
+    await endWorkout();
+
+    expect(phone.store.list('sessions')).toMatchObject([{ tonnageKg: 61.24 }]);
+  });
+
+  test('logs an uncounted lift with one tap, and names the next set', async () => {
+    const lift = createRepStep({ exerciseId: 'custom', customName: 'Sled push' }, 5, {
       plannedWeightKg: 100,
     });
-    await startWorkout(phone, buildWorkout({ steps: [lift, lift] }));
-    await skipTime(30_000);
-    await pressControl('Log 5 × 100 kg');
-    await pressControl('End');
+    await startWorkout(phone, buildWorkout({ steps: [lift, lift, ...STEPS] }));
+    await skipTime(90_000);
+    await pressControl('Log 100 kg × 5');
 
-    expect(await screen.findByLabelText('Tonnage: 500 kg')).toBeOnTheScreen();
+    expect(screen.getByText('Set 2 of 2 · 1:30')).toBeOnTheScreen();
   });
 
   test('prints labels for the chosen weights', async () => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { configureFakes, expect, openApp, pressButton, test } from '../e2e/fixtures';
+import { answerConfirmation } from '../e2e/support/app';
 import {
   beginFirstStep,
   finishCountdown,
@@ -119,20 +120,21 @@ test('lifts', async ({ page, createUser }) => {
     plannedWeightKg: 102.5,
   };
   const steps = [
-    buildStep({ ...lift, exerciseId: 'bench-press' }),
+    buildStep({ ...lift, exerciseId: 'custom', customName: 'Sled push' }),
     buildStep({
       ...lift,
       exerciseId: 'custom',
       customName: 'Single-arm landmine press with a pause at the top',
     }),
+    buildStep(),
   ];
   await openWorkoutSession(page, await createUser(), buildWorkout({ name: 'Push day', steps }));
-  await expect(page.getByText('Timed step')).toBeVisible();
-  await captureState(page, 'session--get-ready-timed');
+  await expect(page.getByText('Log by hand')).toBeVisible();
+  await captureState(page, 'session--get-ready-uncounted');
   await beginFirstStep(page);
-  await captureState(page, 'session--timed-step', OTHER_PHONES);
-  await pressButton(page, 'Skip step');
-  await captureState(page, 'session--confirm-set', ['small']);
+  await captureState(page, 'session--uncounted-set', OTHER_PHONES);
+  await pressButton(page, 'Log 102.5 kg × 5');
+  await captureState(page, 'session--rest-after-lift', ['small']);
   await pressButton(page, 'Skip rest');
   await captureState(page, 'session--long-name', ['small']);
 });
@@ -146,12 +148,21 @@ test('clock formats', async ({ page, createUser }) => {
   await page.clock.fastForward(3000);
   await captureFrozenState(page, 'session--amrap', OTHER_PHONES);
   await pressButton(page, 'End');
+  await answerConfirmation(page, 'End session');
 
   const tabata = { workSec: 20, restSec: 10, roundCount: 8 };
   await openWorkoutSession(page, user, buildWorkout({ format: 'tabata', tabata }));
   await beginFirstStep(page);
   await performReps(page, 'squat', 2);
   await captureFrozenState(page, 'session--tabata', ['small']);
+  await pressButton(page, 'End');
+  await answerConfirmation(page, 'End session');
+
+  const emom = { intervalSec: 60, roundCount: 10 };
+  await openWorkoutSession(page, user, buildWorkout({ format: 'emom', emom }));
+  await beginFirstStep(page);
+  await performReps(page, 'squat', 4);
+  await captureFrozenState(page, 'session--emom');
 });
 
 test('timer mode', async ({ page, createUser }) => {

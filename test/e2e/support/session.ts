@@ -53,3 +53,11 @@ export async function performReps(
     repCount,
   });
 }
+
+/** Taps the set table's Log button `setCount` times, a minute apart. */
+export async function logSets(page: Page, setCount: number): Promise<void> {
+  for (let index = 0; index < setCount; index += 1) {
+    await page.clock.fastForward(60_000);
+    await pressButton(page, /^Log /);
+  }
+}

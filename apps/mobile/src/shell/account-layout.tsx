@@ -10,6 +10,7 @@ import { TrainingProvider, useIsRecordingActivity } from '@/features/training';
 import { ActionSheetProvider } from '@/ui/action-sheet';
 import { SheetHost } from '@/ui/sheet';
 import { AccountProvider } from './account-provider';
+import { NotificationRouter } from './notification-router';
 
 const CAMERA_ROUTE_NAMES = ['session', 'bubble'];
 const RECORDER_ROUTE_NAMES = [...CAMERA_ROUTE_NAMES, 'outdoor'];
@@ -45,6 +46,7 @@ function AccountStack() {
     <>
       <PresenceReporter />
       <Stack screenOptions={getScreenOptions} />
+      <NotificationRouter />
     </>
   );
 }

@@ -57,7 +57,7 @@ export function formatQuantity({ value, unit }: Quantity): string {
 
 export function getWeightQuantity(weightKg: number, unit: WeightUnit): Quantity {
   const weight = convertFromKilograms(weightKg, unit);
-  return { value: formatNumber(weight, weight >= 1000 ? 0 : unit === 'kg' ? 2 : 1), unit };
+  return { value: formatNumber(weight, weight >= 1000 ? 0 : 2), unit };
 }
 
 export function getDistanceQuantity(
@@ -68,7 +68,7 @@ export function getDistanceQuantity(
   return { value: formatNumber(convertFromMetres(distanceM, unit), maxDecimalCount), unit };
 }
 
-/** "20 kg", "44.1 lb". */
+/** "20 kg", "46.25 lb". */
 export function formatWeight(weightKg: number, unit: WeightUnit): string {
   return formatQuantity(getWeightQuantity(weightKg, unit));
 }

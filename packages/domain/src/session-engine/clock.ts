@@ -1,25 +1,42 @@
-import { getStep, hasEnded } from './state';
-import { completeStep, endSession, enterStep } from './transitions';
+import { getStepKind, hasEnded, isMeasuredByTime, isResting, isSetTable } from './rules';
+import { getSet } from './state';
+import { abandonSet, beginWork, completeSet, endSession } from './transitions';
 import type { SessionState } from './types';
 
 const IDLE_TIMEOUT_MS = 20_000;
 export const AUTO_ADVANCE_COUNTDOWN_MS = 10_000;
+/** A set table without a tap for this long was left open. It pauses, and drops that time. */
+const SET_TABLE_TIMEOUT_MS = 30 * 60_000;
 
-/** Returns the time until an idle rep step ends by itself, or Infinity if it never does. */
+/** Returns the time until an idle rep set ends by itself, or Infinity if it never does. */
 export function getAutoAdvanceRemainingMs(state: SessionState): number {
-  const isRepStep =
-    state.phase === 'work' && getStep(state.plan, state.stepIndex).targetReps !== null;
-  return isRepStep && !state.isTimerMode && state.plan.competitionId === null
-    ? IDLE_TIMEOUT_MS + AUTO_ADVANCE_COUNTDOWN_MS - state.idleMs
-    : Infinity;
+  const { plan } = state;
+  if (state.phase !== 'work' || state.isTimerMode || state.isCameraOff) return Infinity;
+  const { step, load } = getSet(state, state.setIndex);
+  const isOwnPace = load !== null || plan.capSec !== null || plan.intervalSec !== undefined;
+  const isExempt = plan.competitionId !== null || (plan.isSelfPaced === true && isOwnPace);
+  return step.targetReps === null || isExempt
+    ? Infinity
+    : IDLE_TIMEOUT_MS + AUTO_ADVANCE_COUNTDOWN_MS - state.idleMs;
 }
 
-/** Returns the time left in a rest or a timed step, or Infinity in any other step. */
+/** Returns whether the upcoming set is in the set table and its clock has not been started. */
+export function isTimerWaiting(state: SessionState): boolean {
+  return (
+    state.phase !== 'idle' &&
+    isSetTable(state) &&
+    !state.isTimerStarted &&
+    isMeasuredByTime(state.plan, getSet(state, state.setIndex).step)
+  );
+}
+
+/** Returns the time left in a rest or a running timed set, and otherwise Infinity. */
 export function getPhaseRemainingMs(state: SessionState): number {
-  if (state.phase !== 'work') return state.restRemainingMs;
-  const { targetReps, targetSec } = getStep(state.plan, state.stepIndex);
-  if (targetReps !== null || targetSec === null) return Infinity;
-  return targetSec * 1000 - (state.progress.activeMs - state.progress.passStartMs);
+  if (isResting(state)) return state.restRemainingMs;
+  if (state.phase === 'idle' || isTimerWaiting(state)) return Infinity;
+  const { step } = getSet(state, state.setIndex);
+  if (step.targetSec === null || getStepKind(state.plan, step) !== 'timed') return Infinity;
+  return Math.max(0, step.targetSec * 1000 - state.workMs);
 }
 
 /** Returns the time left until an AMRAP's cap, or Infinity in any other format. */
@@ -27,23 +44,60 @@ export function getCapRemainingMs({ plan, activeMs }: SessionState): number {
   return plan.capSec === null ? Infinity : plan.capSec * 1000 - activeMs;
 }
 
+/** Returns the time left for the work of an EMOM's interval, and otherwise Infinity. */
+export function getIntervalRemainingMs({ plan, phase, workMs }: SessionState): number {
+  if (plan.intervalSec === undefined || phase !== 'work') return Infinity;
+  return plan.intervalSec * 1000 - workMs;
+}
+
+function getSetTableRemainingMs(state: SessionState): number {
+  const isWaiting = isSetTable(state) && getPhaseRemainingMs(state) === Infinity;
+  return isWaiting ? Math.max(0, SET_TABLE_TIMEOUT_MS - state.idleMs) : Infinity;
+}
+
+function pauseIdleSetTable(state: SessionState): SessionState {
+  const { activeMs, workMs, idleMs } = state;
+  return {
+    ...state,
+    status: 'paused',
+    activeMs: activeMs - idleMs,
+    workMs: Math.max(0, workMs - idleMs),
+    idleMs: 0,
+  };
+}
+
+interface Deadline {
+  getRemainingMs: (state: SessionState) => number;
+  apply: (state: SessionState) => SessionState;
+}
+
+/** The deadlines of a running session. Of those that are due together, the first applies. */
+const DEADLINES: Deadline[] = [
+  { getRemainingMs: getCapRemainingMs, apply: endSession },
+  {
+    getRemainingMs: getPhaseRemainingMs,
+    apply: (state) => (state.phase === 'work' ? completeSet(state) : beginWork(state)),
+  },
+  { getRemainingMs: getIntervalRemainingMs, apply: completeSet },
+  { getRemainingMs: getAutoAdvanceRemainingMs, apply: (state) => abandonSet(state, 'done') },
+  { getRemainingMs: getSetTableRemainingMs, apply: pauseIdleSetTable },
+];
+
 function getTimeToDeadlineMs(state: SessionState): number {
   if (state.countdownMs > 0) return state.countdownMs;
   if (state.status !== 'running') return Infinity;
-  return Math.min(
-    getPhaseRemainingMs(state),
-    getAutoAdvanceRemainingMs(state),
-    getCapRemainingMs(state),
-  );
+  return Math.min(...DEADLINES.map(({ getRemainingMs }) => getRemainingMs(state)));
 }
 
 function addActiveTime(state: SessionState, durationMs: number): SessionState {
-  const activeMs = state.activeMs + durationMs;
-  if (state.phase !== 'work') {
-    return { ...state, activeMs, restRemainingMs: state.restRemainingMs - durationMs };
-  }
-  const progress = { ...state.progress, activeMs: state.progress.activeMs + durationMs };
-  return { ...state, activeMs, progress, idleMs: state.idleMs + durationMs };
+  const isWorking = state.phase === 'work' && !isTimerWaiting(state);
+  return {
+    ...state,
+    activeMs: state.activeMs + durationMs,
+    workMs: state.workMs + (isWorking ? durationMs : 0),
+    restRemainingMs: Math.max(0, state.restRemainingMs - durationMs),
+    idleMs: state.idleMs + durationMs,
+  };
 }
 
 /** `durationMs` must not reach past the next deadline. */
@@ -57,11 +111,13 @@ function addTime(state: SessionState, durationMs: number): SessionState {
   return state.status === 'running' ? addActiveTime(nextState, durationMs) : nextState;
 }
 
+export function startClock(state: SessionState): SessionState {
+  return { ...state, status: 'running', startedAtMs: state.clockMs, countdownMs: 0 };
+}
+
 function applyDeadline(state: SessionState): SessionState {
-  if (state.status === 'ready') return { ...state, status: 'running', startedAtMs: state.clockMs };
-  if (getCapRemainingMs(state) <= 0) return endSession(state);
-  if (getPhaseRemainingMs(state) > 0 && getAutoAdvanceRemainingMs(state) > 0) return state;
-  return state.phase === 'work' ? completeStep(state) : enterStep(state, state.stepIndex + 1);
+  if (state.status === 'ready') return startClock(state);
+  return DEADLINES.find(({ getRemainingMs }) => getRemainingMs(state) <= 0)?.apply(state) ?? state;
 }
 
 /**

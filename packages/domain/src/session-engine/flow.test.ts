@@ -1,25 +1,23 @@
 import { describe, expect, it } from 'vitest';
 
-import { createRepStep, createTimedStep } from '../workouts/create-step';
+import { createOpenSet, createRepStep, createTimedStep } from '../workouts/create-step';
 import { createSessionPlan } from './plan';
 import { reduceSession } from './reducer';
 import { getEndedSession } from './result';
 import { createSessionState } from './state';
 import {
-  COMPETITION_ID,
+  ATTEMPT,
   createRequest,
   LUNGE,
   SESSION_ID,
+  SLED_PUSH,
   SQUAT,
   START_TIME_MS,
   startSession,
 } from './test-support';
 
 const LEGS = createRequest([createRepStep(SQUAT, 5, { restSec: 30 }), createRepStep(LUNGE, 4)]);
-const LEGS_ATTEMPT = {
-  ...LEGS,
-  attempt: { competitionId: COMPETITION_ID, sport: 'hiit' },
-} as const;
+const LEGS_ATTEMPT = { ...LEGS, attempt: ATTEMPT };
 
 describe('steps and rests', () => {
   it('starts the rest when the target is reached', () => {
@@ -34,7 +32,7 @@ describe('steps and rests', () => {
     driver.performReps(5);
     driver.advanceTime(30);
 
-    expect(driver.getView()).toMatchObject({ phase: 'work', step: LUNGE, repCount: 0 });
+    expect(driver.getView()).toMatchObject({ phase: 'work', upcomingStep: LUNGE, repCount: 0 });
   });
 
   it('ignores camera reps during a rest', () => {
@@ -64,7 +62,7 @@ describe('steps and rests', () => {
     const driver = startSession(createRequest([createRepStep(SQUAT, 1), createRepStep(SQUAT, 2)]));
     driver.performReps(1);
 
-    expect(driver.getView()).toMatchObject({ phase: 'work', stepIndex: 1 });
+    expect(driver.getView()).toMatchObject({ phase: 'work', upcomingSetIndex: 1 });
   });
 
   it('adds 15 s for more rest', () => {
@@ -89,16 +87,33 @@ describe('steps and rests', () => {
     driver.dispatch({ type: 'skip' });
     driver.dispatch({ type: 'previous' });
 
-    expect(driver.getView()).toMatchObject({ phase: 'work', stepIndex: 0, repCount: 2 });
+    expect(driver.getView()).toMatchObject({ phase: 'work', upcomingSetIndex: 0, repCount: 2 });
   });
 
-  it('adds the reps of a repeated step to its result', () => {
+  it('replaces the result of a repeated set', () => {
     const driver = startSession(LEGS);
     driver.performReps(5);
     driver.dispatch({ type: 'previous' });
     driver.performReps(5);
 
-    expect(driver.endSession().stepResults).toMatchObject([{ repCount: 10 }]);
+    expect(driver.endSession().stepResults).toMatchObject([{ repCount: 5, durationSec: 10 }]);
+  });
+
+  it('keeps the result of a set that is left without being repeated', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+    driver.dispatch({ type: 'previous' });
+
+    expect(driver.endSession().stepResults).toMatchObject([{ repCount: 5, durationSec: 10 }]);
+  });
+
+  it('stores the time, range and validity of each camera rep', () => {
+    const rep = { depth: 0.5, durationMs: 900, isValid: false, invalidReason: 'too-shallow' };
+    const driver = startSession(LEGS);
+    driver.advanceTime(12);
+    driver.dispatch({ type: 'cameraRep', ...rep });
+
+    expect(driver.endSession().stepResults[0].cameraReps).toEqual([{ ...rep, offsetMs: 12_000 }]);
   });
 
   it('records the mean depth and tempo of a step', () => {
@@ -146,17 +161,23 @@ describe('auto-advance', () => {
     driver.dispatch({ type: 'setTimerMode', isTimerMode: true });
     driver.advanceTime(600);
 
-    expect(driver.getView()).toMatchObject({ phase: 'work', stepIndex: 0 });
+    expect(driver.getView()).toMatchObject({ phase: 'work', upcomingSetIndex: 0 });
   });
 
   it.each([
     ['a competition attempt', LEGS_ATTEMPT],
     ['a quick session', { exerciseId: 'squat' }],
+    ['an AMRAP', createRequest(LEGS.workout.steps, { format: 'amrap', amrapCapSec: 900 })],
+    ['a set with a weight', createRequest([createRepStep(SQUAT, 5, { plannedWeightKg: 60 })])],
   ])('does not apply in %s', (_, request) => {
     const driver = startSession(request);
     driver.advanceTime(600);
 
-    expect(driver.getView()).toMatchObject({ status: 'running', phase: 'work', stepIndex: 0 });
+    expect(driver.getView()).toMatchObject({
+      status: 'running',
+      phase: 'work',
+      upcomingSetIndex: 0,
+    });
   });
 });
 
@@ -197,9 +218,17 @@ describe('time', () => {
     [10, 'finished'],
   ])('ends after %d s as %s', (durationSec, expectedState) => {
     const driver = startSession(LEGS);
+    driver.dispatch({ type: 'manualRep' });
     driver.advanceTime(durationSec);
 
     expect(driver.endSession().state).toBe(expectedState);
+  });
+
+  it('discards a session without any set', () => {
+    const driver = startSession({ exerciseId: 'squat' });
+    driver.advanceTime(60);
+
+    expect(driver.endSession().state).toBe('discarded');
   });
 
   it('leaves no record when it ends before the start', () => {
@@ -209,11 +238,120 @@ describe('time', () => {
   });
 });
 
-describe('a competition attempt', () => {
-  it('takes the sport of the competition and ignores the level scale', () => {
-    const session = startSession({ ...LEGS_ATTEMPT, levelScale: 0.5 }).endSession();
+describe('sets that the camera does not count', () => {
+  const request = createRequest([
+    createRepStep(SLED_PUSH, 8, { restSec: 60 }),
+    createRepStep(SQUAT, 5),
+  ]);
 
-    expect(session).toMatchObject({
+  it('counts up past the estimate', () => {
+    const driver = startSession(request);
+    driver.advanceTime(100);
+
+    expect(driver.getView()).toMatchObject({ phase: 'work', workSec: 100, remainingSec: null });
+  });
+
+  it('logs the planned reps and begins the rest with one tap', () => {
+    const driver = startSession(request);
+    driver.logSets(1);
+
+    expect(driver.getView()).toMatchObject({ phase: 'rest', repCount: 8 });
+  });
+
+  it('counts an open set until a tap ends it', () => {
+    const driver = startSession(createRequest([createOpenSet(SQUAT)]));
+    driver.performReps(40);
+    driver.dispatch({ type: 'skip' });
+
+    expect(driver.endSession().stepResults).toMatchObject([{ repCount: 40, isSkipped: false }]);
+  });
+
+  it('runs planned reps as a rep step once the exercise is counted', () => {
+    const storedStep = createTimedStep(SQUAT, 30, { plannedRepCount: 5 });
+    const driver = startSession(createRequest([storedStep]));
+    driver.performReps(5);
+
+    expect(driver.getView().status).toBe('finished');
+  });
+
+  it('replays a log of the first release, in which their time ran out', () => {
+    const driver = startSession(request, { isSelfPaced: undefined });
+    driver.advanceTime(30);
+    driver.dispatch({ type: 'confirmSet', set: { repCount: 8, weightKg: 100 } });
+    driver.advanceTime(60);
+    driver.performReps(2);
+
+    expect(driver.endSession()).toMatchObject({
+      tonnageKg: 800,
+      stepResults: [{ repCount: 8 }, { repCount: 2 }],
+    });
+  });
+});
+
+describe('in the background', () => {
+  const LEAVE_APP = { type: 'setForeground', isForeground: false } as const;
+
+  it('pauses a camera set', () => {
+    const driver = startSession(LEGS);
+    driver.dispatch(LEAVE_APP);
+
+    expect(driver.getView().status).toBe('paused');
+  });
+
+  it('continues a rest', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+    driver.dispatch(LEAVE_APP);
+    driver.advanceTime(20);
+
+    expect(driver.getView()).toMatchObject({ status: 'running', remainingSec: 10 });
+  });
+
+  it('pauses at the start of the camera set after a rest', () => {
+    const driver = startSession(LEGS);
+    driver.performReps(5);
+    driver.dispatch(LEAVE_APP);
+    driver.advanceTime(600);
+
+    expect(driver.getView()).toMatchObject({
+      status: 'paused',
+      upcomingStep: LUNGE,
+      activeSec: 40,
+    });
+  });
+});
+
+describe('a competition attempt', () => {
+  it.each([
+    { type: 'swapExercise', setIds: [0], exercise: LUNGE, history: {} },
+    { type: 'removeSets', setIds: [0] },
+    { type: 'selectSet', setId: 1 },
+    { type: 'logSet', setId: 0 },
+    { type: 'setCameraOff', isCameraOff: true },
+  ])('ignores $type', (action) => {
+    const driver = startSession(LEGS_ATTEMPT);
+    const view = driver.getView();
+    driver.dispatch(action);
+
+    expect(driver.getView()).toEqual(view);
+  });
+
+  it('runs an uncounted step for its full time', () => {
+    const driver = startSession({
+      ...createRequest([createRepStep(SLED_PUSH, 8)]),
+      attempt: ATTEMPT,
+    });
+    driver.dispatch({ type: 'skip' });
+    driver.advanceTime(60);
+
+    expect(driver.endSession().stepResults).toMatchObject([{ durationSec: 30, isSkipped: false }]);
+  });
+
+  it('takes the sport of the competition and ignores the level scale', () => {
+    const driver = startSession({ ...LEGS_ATTEMPT, levelScale: 0.5 });
+    driver.performReps(1);
+
+    expect(driver.endSession()).toMatchObject({
       sport: 'hiit',
       levelScale: 1,
       stepResults: [{ targetReps: 5 }],

@@ -1,6 +1,28 @@
+export { getPhaseRemainingMs } from './clock';
+export { MAX_SESSION_SET_COUNT } from './editing';
 export { createSessionPlan, type SessionRequest } from './plan';
 export { reduceSession, REST_EXTENSION_SEC } from './reducer';
-export { getEndedSession } from './result';
-export { createSessionState, hasEnded, listStepProgress } from './state';
-export type { SessionAction, SessionEvent, SessionPlan, SessionState } from './types';
-export { getSessionView, type SessionView } from './view';
+export { getEndedSession, listStepResults } from './result';
+export {
+  canEditSets,
+  canPause,
+  getStepKind,
+  hasEnded,
+  hasWorkoutClock,
+  isAttempt,
+  isMeasuredByTime,
+  isResting,
+} from './rules';
+export { getShownSet, getUnconfirmedSet, isSetStarted } from './sets';
+export { createSessionState } from './state';
+export { hasLoggedWork } from './transitions';
+export type {
+  SessionAction,
+  SessionEvent,
+  SessionHistory,
+  SessionPlan,
+  SessionSet,
+  SessionState,
+} from './types';
+export { getUpdatedWorkout } from './update-workout';
+export { getSessionView, type SessionView, type SetView } from './view';

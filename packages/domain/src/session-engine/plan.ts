@@ -1,48 +1,61 @@
 import type { Sport } from '../common/schemas';
-import { createExerciseReference, getExercise } from '../exercises/exercise-reference';
+import { createExerciseReference, isCameraCounted } from '../exercises/exercise-reference';
+import { createOpenSet } from '../workouts/create-step';
 import { expandWorkout } from '../workouts/expand-workout';
-import type { Step, WorkoutDefinition, WorkoutFormat } from '../workouts/workout';
+import type { Step, WorkoutDefinition } from '../workouts/workout';
+import { isScoredFormat } from './rules';
 import type { SessionPlan } from './types';
 
+type Workout = WorkoutDefinition & { id: string };
+
 export type SessionRequest = (
-  { workout: WorkoutDefinition & { id: string }; levelScale: number } | { exerciseId: string }
+  { workout: Workout; levelScale: number } | { exerciseId: string } | { isEmpty: true }
 ) & { attempt?: { competitionId: string; sport: Sport } };
 
-/** Tabata and AMRAP run against a clock: they are HIIT, have a score and have no transitions. */
-export function isClockFormat(format: WorkoutFormat | undefined): boolean {
-  return format === 'tabata' || format === 'amrap';
+/** A step that was stored while the camera could not count its exercise runs as a rep step. */
+function convertToRepStep(step: Step): Step {
+  return step.targetReps === null && step.plannedRepCount !== null && isCameraCounted(step)
+    ? { ...step, targetReps: step.plannedRepCount, targetSec: null, plannedRepCount: null }
+    : step;
 }
 
-function createOpenStep(exerciseId: string): Step {
-  const exercise = createExerciseReference(exerciseId);
-  return {
-    ...exercise,
-    targetReps: null,
-    targetSec: null,
-    bpm: getExercise(exercise).defaultBpm,
-    restSec: 0,
-    plannedRepCount: null,
-    plannedWeightKg: null,
-  };
+/** The last step keeps its authored rest, because the user can add or move a set after it. */
+function listSelfPacedSteps(workout: Workout, levelScale: number): Step[] {
+  const steps = expandWorkout(workout, levelScale);
+  if (workout.format === 'tabata') return steps;
+  const restSec = workout.steps.at(-1)?.restSec ?? 0;
+  return steps
+    .map(convertToRepStep)
+    .map((step, index) => (index === steps.length - 1 ? { ...step, restSec } : step));
 }
 
 export function createSessionPlan(sessionId: string, request: SessionRequest): SessionPlan {
   const { attempt } = request;
-  const competitionId = attempt?.competitionId ?? null;
+  const plan: SessionPlan = {
+    sessionId,
+    sport: attempt?.sport ?? 'bodyweight',
+    competitionId: attempt?.competitionId ?? null,
+    workout: null,
+    steps: [],
+    capSec: null,
+    isSelfPaced: attempt === undefined,
+  };
+  if ('isEmpty' in request) return { ...plan, isCameraOff: true };
   if ('exerciseId' in request) {
-    const sport = attempt?.sport ?? 'bodyweight';
-    const steps = [createOpenStep(request.exerciseId)];
-    return { sessionId, sport, competitionId, workout: null, steps, capSec: null };
+    const step = createOpenSet(createExerciseReference(request.exerciseId));
+    return { ...plan, steps: [{ ...step, targetSec: null }] };
   }
 
-  const { id, name, format, amrapCapSec } = request.workout;
+  const { workout } = request;
+  const { id, name, format } = workout;
   const levelScale = attempt ? 1 : request.levelScale;
   return {
-    sessionId,
-    sport: attempt?.sport ?? (isClockFormat(format) ? 'hiit' : 'bodyweight'),
-    competitionId,
+    ...plan,
+    sport: attempt?.sport ?? (isScoredFormat(format) ? 'hiit' : 'bodyweight'),
     workout: { id, name, format, levelScale },
-    steps: expandWorkout(request.workout, levelScale),
-    capSec: amrapCapSec,
+    steps: attempt ? expandWorkout(workout, levelScale) : listSelfPacedSteps(workout, levelScale),
+    capSec: workout.amrapCapSec,
+    ...(format === 'standard' && { authoredSteps: workout.steps }),
+    ...(workout.emom && { intervalSec: workout.emom.intervalSec }),
   };
 }

@@ -1,100 +1,84 @@
-import { roundToDecimals } from '../common/numbers';
-import { getExerciseKey } from '../exercises/exercise-reference';
-import { addRep, applySet, removeRep, type RepSource } from '../sessions/rep-tally';
-import type { Load } from '../weights/load';
-import { advanceClock } from './clock';
-import { getLoad, getStep, getUpcomingStepIndex, hasEnded } from './state';
-import { completeStep, endSession, enterStep, isPassComplete } from './transitions';
-import type { SessionAction, SessionEvent, SessionState, StepProgress } from './types';
+import { advanceClock, isTimerWaiting, startClock } from './clock';
+import { applyEditAction } from './editing';
+import { applyLogAction } from './logging';
+import {
+  canChangeRest,
+  canEditSets,
+  canSkipSet,
+  getPreviousSetIndex,
+  getStepKind,
+  hasEnded,
+  isAttempt,
+  isResting,
+  isSetTable,
+} from './rules';
+import { findSetIndex, getSet } from './state';
+import {
+  abandonSet,
+  beginWork,
+  endSession,
+  jumpToSet,
+  pauseSession,
+  pauseUnattendedSet,
+  repeatSet,
+} from './transitions';
+import type { SessionAction, SessionEvent, SessionState } from './types';
 
 const COUNTDOWN_DURATION_MS = 3000;
 export const REST_EXTENSION_SEC = 15;
 
-/** Returns whether a rep that the camera sees now belongs to the current step. */
-export function isCountingReps(state: SessionState): boolean {
-  return state.status === 'running' && state.phase === 'work' && state.countdownMs === 0;
+/** The countdown lets the user walk back from the phone, which the set table does not need. */
+function getCountdownMs(state: SessionState): number {
+  return state.phase === 'work' && !isSetTable(state) ? COUNTDOWN_DURATION_MS : 0;
 }
 
-/** A competition attempt cannot go back, which would add work time. */
-export function canGoBack(state: SessionState): boolean {
-  return state.plan.competitionId === null && getUpcomingStepIndex(state) > 0;
+function startSession(state: SessionState): SessionState {
+  if (state.status !== 'ready' || state.countdownMs > 0) return state;
+  const countdownMs = getCountdownMs(state);
+  return countdownMs === 0 ? startClock(state) : { ...state, countdownMs };
 }
 
-function updateProgress(state: SessionState, progress: StepProgress): SessionState {
-  const passStartRepCount = Math.min(progress.passStartRepCount, progress.repCount);
-  const nextState = { ...state, idleMs: 0, progress: { ...progress, passStartRepCount } };
-  const step = getStep(state.plan, state.stepIndex);
-  return state.phase === 'work' && isPassComplete(step, nextState.progress)
-    ? completeStep(nextState)
-    : nextState;
+function setCameraOff(state: SessionState, isCameraOff: boolean): SessionState {
+  if (isAttempt(state.plan) || isCameraOff === state.isCameraOff) return state;
+  const nextState = { ...state, isCameraOff, idleMs: 0, isTimerStarted: state.workMs > 0 };
+  return { ...nextState, countdownMs: state.status === 'running' ? getCountdownMs(nextState) : 0 };
 }
 
-/** A correction during a rest uses the step's own weight, because a new load is for the next step. */
-function getRepLoad(state: SessionState): Load | null {
-  return state.phase === 'work'
-    ? getLoad(state, state.stepIndex)
-    : (state.progress.weightEntries.at(-1) ?? null);
+function skipPhase(state: SessionState): SessionState {
+  if (isResting(state)) return canChangeRest(state) ? beginWork(state) : state;
+  if (!canSkipSet(state)) return state;
+  const { step, repCount } = getSet(state, state.setIndex);
+  const isFinishedOpenSet = getStepKind(state.plan, step) === 'open' && repCount > 0;
+  return abandonSet(state, isFinishedOpenSet ? 'done' : 'skipped');
 }
 
-function countRep(state: SessionState, progress: StepProgress, source: RepSource): SessionState {
-  return updateProgress(state, addRep(progress, source, getRepLoad(state)));
+function extendRest(state: SessionState): SessionState {
+  if (!isResting(state) || !canChangeRest(state)) return state;
+  return {
+    ...state,
+    phase: 'rest',
+    restDurationMs: state.restDurationMs + REST_EXTENSION_SEC * 1000,
+    restRemainingMs: state.restRemainingMs + REST_EXTENSION_SEC * 1000,
+  };
 }
 
-function setLoad(state: SessionState, load: Load | null): SessionState {
-  const stepIndex = getUpcomingStepIndex(state);
-  const exerciseKey = getExerciseKey(getStep(state.plan, stepIndex));
-  const progress =
-    state.phase === 'work'
-      ? { ...state.progress, expectedWeightKg: load?.weightKg ?? null }
-      : state.progress;
-  const loads = { ...state.loads, [exerciseKey]: { load, stepIndex } };
-  return { ...state, idleMs: 0, progress, loads };
-}
-
-/** Applies the actions that need a running or paused session. */
-function applyStepAction(state: SessionState, action: SessionAction): SessionState {
-  const { progress } = state;
+/** Applies the actions that move between the sets of a running or paused session. */
+function applyNavigationAction(state: SessionState, action: SessionAction): SessionState {
   switch (action.type) {
-    case 'cameraRep': {
-      if (!isCountingReps(state)) return state;
-      const { depth, isValid, invalidReason } = action;
-      const cameraRep = {
-        offsetMs: Math.round(state.elapsedMs),
-        durationMs: Math.round(action.durationMs),
-        depth: roundToDecimals(depth, 2),
-        ...(isValid !== undefined && { isValid }),
-        ...(invalidReason !== undefined && { invalidReason }),
-      };
-      const measuredProgress = {
-        ...progress,
-        cameraReps: [...(progress.cameraReps ?? []), cameraRep],
-        measuredRepCount: progress.measuredRepCount + 1,
-        depthSum: progress.depthSum + action.depth,
-        repDurationSumMs: progress.repDurationSumMs + action.durationMs,
-      };
-      return countRep(state, measuredProgress, 'camera');
-    }
-    case 'manualRep':
-      return countRep(state, progress, 'manual');
-    case 'removeRep':
-      return updateProgress(state, removeRep(progress, getRepLoad(state)));
-    case 'confirmSet':
-      if (state.phase === 'work') return state;
-      return updateProgress(state, { ...applySet(progress, action.set), isSetConfirmed: true });
     case 'skip':
-      return state.phase === 'work'
-        ? completeStep({ ...state, progress: { ...progress, isSkipped: true } })
-        : enterStep(state, state.stepIndex + 1);
-    case 'previous':
-      return canGoBack(state) ? enterStep(state, getUpcomingStepIndex(state) - 1) : state;
+      return skipPhase(state);
+    case 'previous': {
+      const setIndex = getPreviousSetIndex(state);
+      return setIndex === -1 ? state : repeatSet(state, setIndex);
+    }
+    case 'selectSet': {
+      const setIndex = findSetIndex(state.sets, action.setId);
+      return setIndex === -1 || !canEditSets(state.plan) ? state : jumpToSet(state, setIndex);
+    }
     case 'extendRest':
-      if (state.phase === 'work') return state;
-      return {
-        ...state,
-        phase: 'rest',
-        restDurationMs: state.restDurationMs + REST_EXTENSION_SEC * 1000,
-        restRemainingMs: state.restRemainingMs + REST_EXTENSION_SEC * 1000,
-      };
+      return extendRest(state);
+    case 'startTimer':
+      return isTimerWaiting(state) ? { ...beginWork(state), isTimerStarted: true } : state;
     default:
       return state;
   }
@@ -103,27 +87,40 @@ function applyStepAction(state: SessionState, action: SessionAction): SessionSta
 function applyAction(state: SessionState, action: SessionAction): SessionState {
   switch (action.type) {
     case 'start':
-      return state.status === 'ready' && state.countdownMs === 0
-        ? { ...state, countdownMs: COUNTDOWN_DURATION_MS }
-        : state;
+      return startSession(state);
     case 'pause':
-      return { ...state, status: state.status === 'ready' ? 'ready' : 'paused', countdownMs: 0 };
-    case 'resume': {
+      return pauseSession(state);
+    case 'resume':
       if (state.status !== 'paused') return state;
-      // The countdown lets the user walk back from the phone.
-      const countdownMs = state.phase === 'work' ? COUNTDOWN_DURATION_MS : 0;
-      return { ...state, status: 'running', countdownMs, idleMs: 0 };
-    }
+      return { ...state, status: 'running', countdownMs: getCountdownMs(state), idleMs: 0 };
     case 'end':
       return endSession(state);
     case 'cancelAutoAdvance':
       return { ...state, idleMs: 0 };
     case 'setTimerMode':
       return { ...state, isTimerMode: action.isTimerMode, idleMs: 0 };
+    case 'setCameraOff':
+      return setCameraOff(state, action.isCameraOff);
+    case 'setForeground':
+      return pauseUnattendedSet({ ...state, isForeground: action.isForeground });
+    case 'cameraRep':
+    case 'manualRep':
+    case 'removeRep':
     case 'setLoad':
-      return setLoad(state, action.load);
+    case 'logSet':
+    case 'confirmSet':
+    case 'setRpe':
+      return applyLogAction(state, action);
+    case 'copySets':
+    case 'addSteps':
+    case 'removeSets':
+    case 'moveSets':
+    case 'swapExercise':
+    case 'setWarmUp':
+    case 'setNote':
+      return applyEditAction(state, action);
     default:
-      return state.status === 'ready' ? state : applyStepAction(state, action);
+      return state.status === 'ready' ? state : applyNavigationAction(state, action);
   }
 }
 

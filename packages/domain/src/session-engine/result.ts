@@ -1,43 +1,66 @@
-import { roundToDecimals } from '../common/numbers';
+import { roundToDecimals, sumBy } from '../common/numbers';
+import { pickExerciseReference } from '../exercises/exercise-reference';
 import { createSession } from '../sessions/create-session';
-import type { Session, StepResult } from '../sessions/session';
+import type { CameraRep, Session, StepResult } from '../sessions/session';
 import { setStepResults } from '../sessions/update-session';
-import type { Step } from '../workouts/workout';
-import { isClockFormat } from './plan';
-import { getStep, getUnconfirmedSet, listStepProgress } from './state';
-import type { SessionState, StepProgress } from './types';
+import { pickStepAnnotations } from '../workouts/create-step';
+import { STEP_COUNT_RANGE } from '../workouts/workout';
+import { getStepKind, isScoredFormat } from './rules';
+import { getUnconfirmedSet, hasResult } from './sets';
+import type { SessionPlan, SessionSet, SessionState } from './types';
 
-function createStepResult(step: Step, progress: StepProgress): StepResult {
-  const { measuredRepCount } = progress;
-  const isMeasured = measuredRepCount > 0;
-  const unconfirmedSet = getUnconfirmedSet(step, progress);
+function summarizeCameraReps(cameraReps: CameraRep[]) {
+  const { length } = cameraReps;
+  if (length === 0) return { meanDepth: null, meanRepDurationMs: null };
   return {
-    exerciseId: step.exerciseId,
-    customName: step.customName,
+    meanDepth: roundToDecimals(sumBy(cameraReps, (rep) => rep.depth) / length, 2),
+    meanRepDurationMs: Math.round(sumBy(cameraReps, (rep) => rep.durationMs) / length),
+    cameraReps,
+  };
+}
+
+function createStepResult(plan: SessionPlan, set: SessionSet): StepResult {
+  const { step, rpe } = set;
+  const { plannedRepCount, plannedWeightKg } = step;
+  const kind = getStepKind(plan, step);
+  const unconfirmedSet = getUnconfirmedSet(set);
+  return {
+    ...pickExerciseReference(step),
     targetReps: step.targetReps,
     targetSec: step.targetSec,
-    repCount: progress.repCount,
-    cameraRepCount: progress.cameraRepCount,
-    manualRepCount: progress.manualRepCount,
-    durationSec: Math.round(progress.activeMs / 1000),
-    isSkipped: progress.isSkipped,
-    weightEntries: progress.weightEntries,
-    meanDepth: isMeasured ? roundToDecimals(progress.depthSum / measuredRepCount, 2) : null,
-    meanRepDurationMs: isMeasured ? Math.round(progress.repDurationSumMs / measuredRepCount) : null,
-    ...(progress.cameraReps && { cameraReps: progress.cameraReps }),
+    repCount: set.repCount,
+    cameraRepCount: set.cameraRepCount,
+    manualRepCount: set.manualRepCount,
+    durationSec: Math.round(set.durationMs / 1000),
+    isSkipped: set.status === 'skipped',
+    weightEntries: set.weightEntries,
+    ...summarizeCameraReps(set.cameraReps ?? []),
+    ...pickStepAnnotations({ ...step, note: set.note ?? step.note }),
+    ...(kind === 'planned' && plannedRepCount !== null && { plannedRepCount }),
+    ...(kind === 'open' && step.targetSec !== null && { isOpen: true }),
+    ...(plannedWeightKg !== null && { plannedWeightKg }),
+    ...(rpe !== undefined && { rpe }),
     ...(unconfirmedSet && { unconfirmedSet }),
   };
 }
 
-/**
- * Returns the record of a session that has ended, with one result for each step that was reached.
- * Returns null while it is in progress, and if it ended before it started.
- */
+export function listStepResults(plan: SessionPlan, sets: readonly SessionSet[]): StepResult[] {
+  return sets.filter((set) => hasResult(plan, set)).map((set) => createStepResult(plan, set));
+}
+
+/** Returns the steps to offer as the workout's new ones, or null if there are none to offer. */
+function getEditedSteps({ plan, sets, isEdited }: SessionState) {
+  const fitsWorkout = sets.length >= STEP_COUNT_RANGE.min && sets.length <= STEP_COUNT_RANGE.max;
+  return isEdited && plan.authoredSteps && fitsWorkout ? sets.map((set) => set.authoredStep) : null;
+}
+
+/** Returns the record of a session that has ended, or null if it is in progress or never started. */
 export function getEndedSession(state: SessionState): Session | null {
-  const { plan, status, startedAtMs } = state;
+  const { plan, status, startedAtMs, note } = state;
   if (startedAtMs === null || (status !== 'finished' && status !== 'discarded')) return null;
 
   const roundStepCount = plan.workout?.format === 'amrap' ? plan.steps.length : 1;
+  const editedSteps = getEditedSteps(state);
   const session = createSession({
     id: plan.sessionId,
     kind: 'workout',
@@ -51,10 +74,9 @@ export function getEndedSession(state: SessionState): Session | null {
     startedAt: new Date(startedAtMs).toISOString(),
     endedAt: new Date(startedAtMs + state.elapsedMs).toISOString(),
     activeSec: Math.round(state.activeMs / 1000),
-    ...(isClockFormat(plan.workout?.format) && { roundStepCount }),
+    ...(isScoredFormat(plan.workout?.format) && { roundStepCount }),
+    ...(note && { note }),
+    ...(editedSteps && { editedSteps }),
   });
-  const stepResults = listStepProgress(state).map((progress, stepIndex) =>
-    createStepResult(getStep(plan, stepIndex), progress),
-  );
-  return setStepResults(session, stepResults);
+  return setStepResults(session, listStepResults(plan, state.sets));
 }

@@ -4,8 +4,9 @@ import type { Step, WorkoutDefinition } from '../workouts/workout';
 import { createSessionPlan, type SessionRequest } from './plan';
 import { reduceSession } from './reducer';
 import { getEndedSession } from './result';
-import { createSessionState } from './state';
-import type { SessionAction } from './types';
+import { getShownSet } from './sets';
+import { createSessionState, getSet } from './state';
+import type { SessionAction, SessionPlan } from './types';
 import { getSessionView } from './view';
 
 export const SESSION_ID = '0b0e3d0c-6f0b-4c5e-9a55-0d6c1f1f0001';
@@ -14,7 +15,11 @@ export const COMPETITION_ID = '0b0e3d0c-6f0b-4c5e-9a55-0d6c1f1f0003';
 export const START_TIME_MS = Date.UTC(2026, 0, 10, 18);
 export const SQUAT = createExerciseReference('squat');
 export const LUNGE = createExerciseReference('lunge');
+export const PLANK = createExerciseReference('plank');
 export const BENCH_PRESS = createExerciseReference('bench-press');
+/** The camera never counts a user's own exercise. */
+export const SLED_PUSH = { exerciseId: 'custom', customName: 'Sled push' };
+export const ATTEMPT = { competitionId: COMPETITION_ID, sport: 'hiit' } as const;
 
 export function createRequest(steps: Step[], fields: Partial<WorkoutDefinition> = {}) {
   const workout = {
@@ -25,8 +30,8 @@ export function createRequest(steps: Step[], fields: Partial<WorkoutDefinition> 
 }
 
 /** Returns a driver for a session whose countdown has ended at `START_TIME_MS`. */
-export function startSession(request: SessionRequest) {
-  let state = createSessionState(createSessionPlan(SESSION_ID, request));
+export function startSession(request: SessionRequest, planFields: Partial<SessionPlan> = {}) {
+  let state = createSessionState({ ...createSessionPlan(SESSION_ID, request), ...planFields });
   let timestampMs = START_TIME_MS - 3000;
 
   function dispatchAction(action: SessionAction) {
@@ -45,6 +50,14 @@ export function startSession(request: SessionRequest) {
     dispatch: dispatchAction,
     advanceTime,
     getView: () => getSessionView(state),
+    listShownSets: () => state.sets.map(getShownSet),
+    /** Taps Log `setCount` times, a minute apart. */
+    logSets(setCount: number) {
+      for (let index = 0; index < setCount; index += 1) {
+        advanceTime(60);
+        dispatchAction({ type: 'logSet', setId: getSet(state, state.setIndex).id });
+      }
+    },
     /** Each rep takes 2 s. */
     performReps(repCount: number, depth = 1) {
       for (let repIndex = 0; repIndex < repCount; repIndex += 1) {
@@ -60,4 +73,9 @@ export function startSession(request: SessionRequest) {
       return session;
     },
   };
+}
+
+/** Returns a driver for a session with the camera off. */
+export function startSetTable(request: SessionRequest, planFields: Partial<SessionPlan> = {}) {
+  return startSession(request, { isCameraOff: true, ...planFields });
 }

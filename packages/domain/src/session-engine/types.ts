@@ -1,59 +1,120 @@
 import type { Sport } from '../common/schemas';
+import type { ExerciseReference } from '../exercises/exercise-reference';
 import type { RepTally } from '../sessions/rep-tally';
 import type { CameraRep, PlannedSet } from '../sessions/session';
+import type { ExerciseHistory, PastSet } from '../weights/exercise-history';
 import type { Load } from '../weights/load';
 import type { Step, WorkoutFormat } from '../workouts/workout';
 
-/** What a session runs. It is plain JSON and does not change after the session is created. */
+/** By exercise key. */
+export type SessionHistory = Readonly<Record<string, ExerciseHistory>>;
+
+/** What a session starts from. It is stored as JSON, so a new field must be optional. */
 export interface SessionPlan {
   sessionId: string;
   sport: Sport;
   /** Set for a competition attempt. */
   competitionId: string | null;
-  /** Null for a quick session. */
+  /** Null for a quick session and for one that starts empty. */
   workout: { id: string; name: string; format: WorkoutFormat; levelScale: number } | null;
-  /** Expanded and scaled. The single step of a quick session has no target. */
+  /** Expanded and scaled. */
   steps: Step[];
+  /** The steps as a standard workout stores them, in the order of `steps`. */
+  authoredSteps?: Step[];
   /** Set for an AMRAP, which repeats `steps` until this much active time has passed. */
   capSec: number | null;
+  /** Set for an EMOM. */
+  intervalSec?: number;
+  /** Without it, an uncounted set runs its full `targetSec`, as it does in an attempt. */
+  isSelfPaced?: boolean;
+  isCameraOff?: boolean;
+  history?: SessionHistory;
 }
 
-export type SessionAction =
-  | { type: 'start' | 'tick' | 'pause' | 'resume' | 'end' }
-  | { type: 'skip' | 'previous' | 'extendRest' | 'cancelAutoAdvance' }
+/** Actions that change what a set has logged or will log. */
+export type LogAction =
   | ({ type: 'cameraRep' } & Omit<CameraRep, 'offsetMs'>)
+  /** Corrects the set in progress, or the last set during a rest. */
   | { type: 'manualRep' | 'removeRep' }
-  | { type: 'setLoad'; load: Load | null }
-  | { type: 'confirmSet'; set: PlannedSet }
-  | { type: 'setTimerMode'; isTimerMode: boolean };
+  /** `setId` defaults to the upcoming set. */
+  | { type: 'setLoad'; load: Load | null; setId?: number }
+  /** Logs the set with the reps and the weight that it shows, and ends it. */
+  | { type: 'logSet'; setId: number }
+  /** Replaces the reps and the weight that a set shows. `setId` defaults to the last set. */
+  | { type: 'confirmSet'; set: PlannedSet; setId?: number }
+  | { type: 'setRpe'; setId: number; rpe: number | null };
+
+/** Actions that change the list of sets. */
+export type EditAction =
+  /** Inserts copies of `setIds` after the set `afterSetId`. */
+  | { type: 'copySets'; setIds: number[]; afterSetId: number }
+  | { type: 'addSteps'; steps: Step[]; history: SessionHistory }
+  | { type: 'removeSets'; setIds: number[] }
+  /** A `beforeSetId` of null is the end of the list. */
+  | { type: 'moveSets'; setIds: number[]; beforeSetId: number | null }
+  /** Sets that have been started keep their exercise. */
+  | { type: 'swapExercise'; setIds: number[]; exercise: ExerciseReference; history: SessionHistory }
+  | { type: 'setWarmUp'; setId: number; isWarmUp: boolean }
+  /** A `setId` of null is the session. Blank text removes the note. */
+  | { type: 'setNote'; setId: number | null; note: string };
+
+export type SessionAction =
+  | LogAction
+  | EditAction
+  | { type: 'start' | 'tick' | 'pause' | 'resume' | 'end' }
+  | { type: 'skip' | 'previous' | 'extendRest' | 'cancelAutoAdvance' | 'startTimer' }
+  /** Makes a set the upcoming one. A logged set is cleared and can be logged again. */
+  | { type: 'selectSet'; setId: number }
+  | { type: 'setTimerMode'; isTimerMode: boolean }
+  | { type: 'setCameraOff'; isCameraOff: boolean }
+  | { type: 'setForeground'; isForeground: boolean };
 
 export type SessionEvent = SessionAction & { timestampMs: number };
 
-export interface StepProgress extends RepTally {
-  activeMs: number;
-  isSkipped: boolean;
-  /** The values at which the current pass began. They are 0 unless a completed step is repeated. */
-  passStartRepCount: number;
-  passStartMs: number;
-  /** Sums over the reps that the camera measured, including any that the user removed. */
-  measuredRepCount: number;
-  depthSum: number;
-  repDurationSumMs: number;
-  /** The weight that confirming the step would log: planned, or set by the user for this step. */
-  expectedWeightKg: number | null;
-  isSetConfirmed: boolean;
+export interface SetResult extends RepTally {
+  status: 'pending' | 'done' | 'skipped';
+  /** As of when the set was last left. `SessionState.workMs` has the time of the upcoming set. */
+  durationMs: number;
+  /** True once the user has stated the reps, so that none are offered for confirmation. */
+  isConfirmed: boolean;
+}
+
+export interface SessionSet extends SetResult {
+  /** Unique in the session, and unchanged by edits. */
+  id: number;
+  step: Step;
+  /** The step that updating the workout would store. */
+  authoredStep: Step;
+  /** The one weight of the set, which is shown and logged. */
+  load: Load | null;
+  /** True if `load` comes from the exercise's progression. */
+  isLoadSuggested: boolean;
+  /** What the user entered or scanned for this set. A `load` of null is "No weight". */
+  entry?: { load: Load | null };
+  /** The reps that the user typed before logging the set. */
+  enteredRepCount?: number;
+  lastTime: PastSet | null;
+  rpe?: number;
+  note?: string;
+  /** The session's `activeMs` when work on the set began. */
+  startActiveMs: number;
+  /** The result that Previous cleared. It is restored if the set is left without a new one. */
+  replacedResult?: SetResult;
 }
 
 export type SessionStatus = 'ready' | 'running' | 'paused' | 'finished' | 'discarded';
 
-/** A rest or a transition belongs to the step before it. */
-export type SessionPhase = 'work' | 'rest' | 'transition';
+/** In `idle` no set is pending, and the session waits for another set or for its end. */
+export type SessionPhase = 'work' | 'rest' | 'transition' | 'idle';
 
 export interface SessionState {
   plan: SessionPlan;
   status: SessionStatus;
   phase: SessionPhase;
+  /** True while the camera is denied or has failed. */
   isTimerMode: boolean;
+  isCameraOff: boolean;
+  isForeground: boolean;
 
   /** The timestamp of the last event. */
   clockMs: number;
@@ -61,20 +122,30 @@ export interface SessionState {
   startedAtMs: number | null;
   /** Time since `startedAtMs`, pauses included. */
   elapsedMs: number;
-  /** Time in steps and rests, without pauses and countdowns. */
+  /** Time in sets and rests, without pauses and countdowns. */
   activeMs: number;
   /** Time left in the countdown before the start or after a pause, or 0. */
   countdownMs: number;
+  /** Time of work on the upcoming set. */
+  workMs: number;
+  /** In the set table, the clock of a timed set waits for `startTimer`. */
+  isTimerStarted: boolean;
   restDurationMs: number;
   restRemainingMs: number;
-  /** Time since the step began, or since its last rep or tap. */
+  /** Time since the set began, or since its last rep or tap. */
   idleMs: number;
 
-  /** In an AMRAP it keeps increasing across rounds. */
-  stepIndex: number;
-  progress: StepProgress;
-  /** The progress of each step when it was left, by index. `progress` supersedes its entry. */
-  storedProgress: readonly StepProgress[];
-  /** The current load of each exercise, and the step for which the user set it. */
-  loads: Readonly<Record<string, { load: Load | null; stepIndex: number }>>;
+  /** An AMRAP appends one round at a time. */
+  sets: readonly SessionSet[];
+  /** The upcoming set: the one in progress, or the next one during a rest. -1 in `idle`. */
+  setIndex: number;
+  /** The set that ended last, or -1. */
+  lastSetIndex: number;
+  nextSetId: number;
+  /** The steps of an AMRAP's next round. */
+  roundSteps: readonly Step[];
+  history: SessionHistory;
+  /** True once the list of sets differs from the plan. */
+  isEdited: boolean;
+  note?: string;
 }

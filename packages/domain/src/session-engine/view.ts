@@ -1,73 +1,112 @@
-import type { PlannedSet } from '../sessions/session';
 import type { Load } from '../weights/load';
 import type { Step } from '../workouts/workout';
 import {
   AUTO_ADVANCE_COUNTDOWN_MS,
   getAutoAdvanceRemainingMs,
   getCapRemainingMs,
+  getIntervalRemainingMs,
   getPhaseRemainingMs,
+  isTimerWaiting,
 } from './clock';
-import { canGoBack, isCountingReps } from './reducer';
-import { getLoad, getStep, getUnconfirmedSet, getUpcomingStepIndex } from './state';
-import type { SessionState } from './types';
+import {
+  canChangeRest,
+  canSkipSet,
+  getPreviousSetIndex,
+  isCountingReps,
+  isResting,
+  isSetTable,
+} from './rules';
+import { getSet } from './state';
+import type { SessionPhase, SessionSet, SessionState } from './types';
 
-/** What the user sees and hears. Times are whole seconds, so it changes only a few times a second. */
-export interface SessionView extends Pick<
+interface BaseView extends Pick<
   SessionState,
-  'status' | 'phase' | 'isTimerMode' | 'startedAtMs' | 'stepIndex'
+  'status' | 'isCameraOff' | 'startedAtMs' | 'sets' | 'note'
 > {
-  step: Step;
-  /** The step in progress, or the next step during a rest. */
-  upcomingStep: Step;
-  upcomingStepIndex: number;
-  /** The load of `upcomingStep`. */
-  load: Load | null;
-  isCountingReps: boolean;
-  canGoBack: boolean;
-  /** Reps in the current pass through the step. */
-  repCount: number;
+  isSetTable: boolean;
+  /** The set that ended last. */
+  lastSet: SessionSet | null;
   activeSec: number;
+}
+
+/** The view of a session that has a pending set. */
+export interface SetView extends BaseView {
+  phase: Exclude<SessionPhase, 'idle'>;
+  /** True while reps are counted by hand, because the camera is off or unavailable. */
+  isTimerMode: boolean;
+  /** The set in progress, or the next set during a rest. */
+  upcomingSet: SessionSet;
+  upcomingSetIndex: number;
+  /** The step and the weight of `upcomingSet`. */
+  upcomingStep: Step;
+  load: Load | null;
+  /** The reps of the set in progress, or of the last set during a rest. */
+  repCount: number;
+  isCountingReps: boolean;
+  isTimerWaiting: boolean;
+  canGoBack: boolean;
+  /** Whether `skip` applies to the current set or rest. */
+  canSkip: boolean;
+  workSec: number;
   /** 0 outside a countdown. */
   countdownSec: number;
   restDurationSec: number;
-  /** Null outside rests and timed steps. */
+  /** Null outside rests and running timed sets. */
   remainingSec: number | null;
-  /** Null outside an AMRAP. */
+  /** The time left to an AMRAP's cap or for the work of an EMOM's interval, and otherwise null. */
   capRemainingSec: number | null;
-  /** Null outside the countdown that ends an idle step. */
+  /** Null outside the countdown that ends an idle set. */
   autoAdvanceSec: number | null;
-  unconfirmedSet: PlannedSet | null;
 }
+
+/**
+ * What the user sees and hears. Times are whole seconds and objects keep their identity until they
+ * change, so a shallow comparison of two views tells whether anything visible has changed.
+ */
+export type SessionView = SetView | (BaseView & { phase: 'idle' });
 
 function convertToRemainingSec(remainingMs: number): number | null {
   return remainingMs === Infinity ? null : Math.ceil(remainingMs / 1000);
 }
 
 export function getSessionView(state: SessionState): SessionView {
-  const { plan, status, phase, isTimerMode, startedAtMs, stepIndex, progress } = state;
-  const step = getStep(plan, stepIndex);
-  const upcomingStepIndex = getUpcomingStepIndex(state);
+  const { status, phase, isCameraOff, startedAtMs, sets, note } = state;
+  const lastSet = sets[state.lastSetIndex] ?? null;
+  const baseView = {
+    status,
+    isCameraOff,
+    startedAtMs,
+    sets,
+    note,
+    isSetTable: isSetTable(state),
+    lastSet,
+    activeSec: Math.floor(state.activeMs / 1000),
+  };
+  if (phase === 'idle') return { ...baseView, phase };
+
+  const upcomingSet = getSet(state, state.setIndex);
   const autoAdvanceMs = getAutoAdvanceRemainingMs(state);
   return {
-    status,
+    ...baseView,
     phase,
-    isTimerMode,
-    startedAtMs,
-    stepIndex,
-    step,
-    upcomingStep: getStep(plan, upcomingStepIndex),
-    upcomingStepIndex,
-    load: getLoad(state, upcomingStepIndex),
+    isTimerMode: state.isTimerMode || isCameraOff,
+    upcomingSet,
+    upcomingSetIndex: state.setIndex,
+    upcomingStep: upcomingSet.step,
+    load: upcomingSet.load,
+    repCount: (phase === 'work' ? upcomingSet : lastSet)?.repCount ?? 0,
     isCountingReps: isCountingReps(state),
-    canGoBack: canGoBack(state),
-    repCount: progress.repCount - progress.passStartRepCount,
-    activeSec: Math.floor(state.activeMs / 1000),
+    isTimerWaiting: isTimerWaiting(state),
+    canGoBack: getPreviousSetIndex(state) !== -1,
+    canSkip: isResting(state) ? canChangeRest(state) : canSkipSet(state),
+    workSec: Math.floor(state.workMs / 1000),
     countdownSec: Math.ceil(state.countdownMs / 1000),
-    restDurationSec: state.restDurationMs / 1000,
+    restDurationSec: Math.ceil(state.restDurationMs / 1000),
     remainingSec: convertToRemainingSec(getPhaseRemainingMs(state)),
-    capRemainingSec: convertToRemainingSec(getCapRemainingMs(state)),
+    capRemainingSec: convertToRemainingSec(
+      Math.min(getCapRemainingMs(state), getIntervalRemainingMs(state)),
+    ),
     autoAdvanceSec:
       autoAdvanceMs <= AUTO_ADVANCE_COUNTDOWN_MS ? convertToRemainingSec(autoAdvanceMs) : null,
-    unconfirmedSet: phase === 'work' ? null : getUnconfirmedSet(step, progress),
   };
 }

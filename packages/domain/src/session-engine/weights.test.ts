@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createRepStep } from '../workouts/create-step';
-import { BENCH_PRESS, createRequest, LUNGE, SQUAT, startSession } from './test-support';
+import { createRepStep, createTimedStep } from '../workouts/create-step';
+import { DEFAULT_TABATA } from '../workouts/create-workout';
+import { createRequest, LUNGE, SLED_PUSH, SQUAT, startSession } from './test-support';
 
 const createLoadAction = (weightKg: number) =>
   ({ type: 'setLoad', load: { weightKg, scannedCode: `${weightKg}kg` } }) as const;
@@ -67,46 +68,93 @@ describe('corrections', () => {
   });
 });
 
-describe('planned sets', () => {
-  const lift = createRepStep(BENCH_PRESS, 5, { plannedWeightKg: 100, restSec: 60 });
-  const request = createRequest([lift, lift]);
+describe('one weight a set', () => {
+  const createSquats = (...weightsKg) =>
+    createRequest(weightsKg.map((plannedWeightKg) => createRepStep(SQUAT, 5, { plannedWeightKg })));
+  const listLoggedWeights = (driver) =>
+    driver
+      .endSession()
+      .stepResults.map((result) => result.weightEntries.map((entry) => entry.weightKg));
 
-  it('offers the planned reps and weight during the following rest', () => {
-    const driver = startSession(request);
-    driver.advanceTime(30);
+  it('logs the planned weight without a confirmation', () => {
+    const driver = startSession(createSquats(60));
+    driver.performReps(5);
 
-    expect(driver.getView().unconfirmedSet).toEqual({ repCount: 5, weightKg: 100 });
+    expect(driver.endSession().tonnageKg).toBe(300);
   });
 
-  it('offers the weight that the user set for the step instead of the planned one', () => {
-    const driver = startSession(request);
-    driver.dispatch(createLoadAction(90));
-    driver.advanceTime(30);
+  it('carries a scan to later sets with the same planned weight', () => {
+    const driver = startSession(createSquats(60, 60, 60));
+    driver.dispatch(createLoadAction(70));
+    driver.performReps(15);
 
-    expect(driver.getView().unconfirmedSet).toEqual({ repCount: 5, weightKg: 90 });
+    expect(listLoggedWeights(driver)).toEqual([[70], [70], [70]]);
   });
 
-  it('offers the planned weight for the reps that the camera counted', () => {
-    const squat = createRepStep(SQUAT, 5, { plannedWeightKg: 60, restSec: 60 });
-    const driver = startSession(createRequest([squat, squat]));
+  it('keeps the planned weights of a ramp after a scan', () => {
+    const driver = startSession(createSquats(20, 40, 60));
+    driver.dispatch(createLoadAction(20));
+    driver.performReps(15);
+
+    expect(listLoggedWeights(driver)).toEqual([[20], [40], [60]]);
+  });
+
+  it('does not carry the weight of a warm-up to a working set', () => {
+    const driver = startSession(
+      createRequest([createRepStep(SQUAT, 5, { isWarmUp: true }), createRepStep(SQUAT, 5)]),
+    );
+    driver.dispatch(createLoadAction(20));
+    driver.performReps(10);
+
+    expect(listLoggedWeights(driver)).toEqual([[20], []]);
+  });
+
+  it('carries "No weight" like any other entry', () => {
+    const driver = startSession(createSquats(60, 60));
+    driver.dispatch({ type: 'setLoad', load: null });
+    driver.performReps(10);
+
+    expect(listLoggedWeights(driver)).toEqual([[], []]);
+  });
+
+  it('logs reps that are added in the rest at the weight of their timed step', () => {
+    const step = createTimedStep(SLED_PUSH, 30, { restSec: 30 });
+    const driver = startSession(createRequest([step, step]));
+    driver.dispatch(createLoadAction(16));
+    driver.advanceTime(30);
+    for (let index = 0; index < 10; index += 1) driver.dispatch({ type: 'manualRep' });
+
+    expect(driver.endSession().tonnageKg).toBe(160);
+  });
+
+  it('gives a weight to the set for which it was typed, after that set has ended', () => {
+    const driver = startSession(CIRCUIT);
+    driver.performReps(5);
+    driver.dispatch({ ...createLoadAction(20), setId: 0 });
+    driver.advanceTime(10);
+    driver.performReps(5);
+
+    expect(listLoggedWeights(driver)).toEqual([[20], []]);
+  });
+
+  it('keeps the first weight of a set when its second is corrected', () => {
+    const driver = startSession(CIRCUIT);
+    driver.dispatch(createLoadAction(20));
+    driver.performReps(2);
+    driver.dispatch(createLoadAction(25));
     driver.performReps(3);
-    driver.dispatch({ type: 'skip' });
+    driver.dispatch({ type: 'confirmSet', setId: 0, set: { repCount: 5, weightKg: 30 } });
 
-    expect(driver.getView().unconfirmedSet).toEqual({ repCount: 3, weightKg: 60 });
+    expect(listLoggedWeights(driver)).toEqual([[20, 30]]);
   });
 
-  it('logs a confirmed set and leaves an unconfirmed one for the summary', () => {
-    const driver = startSession(request);
-    driver.advanceTime(30);
-    driver.dispatch({ type: 'confirmSet', set: { repCount: 5, weightKg: 100 } });
-    driver.advanceTime(90);
+  it('leaves the planned set of a Tabata interval for confirmation', () => {
+    const steps = [createRepStep(SLED_PUSH, 5, { plannedWeightKg: 100 })];
+    const driver = startSession(createRequest(steps, { format: 'tabata', tabata: DEFAULT_TABATA }));
+    driver.advanceTime(25);
 
-    expect(driver.endSession()).toMatchObject({
-      tonnageKg: 500,
-      stepResults: [
-        { manualRepCount: 5 },
-        { repCount: 0, unconfirmedSet: { repCount: 5, weightKg: 100 } },
-      ],
-    });
+    expect(driver.endSession().stepResults).toMatchObject([
+      { repCount: 0, unconfirmedSet: { repCount: 5, weightKg: 100 } },
+    ]);
   });
 });

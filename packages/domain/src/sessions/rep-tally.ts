@@ -61,6 +61,35 @@ export function removeRep<Tally extends RepTally>(tally: Tally, load: Load | nul
   };
 }
 
+/** Adds manual reps at `load`, or removes the last reps. The weights of the others stay. */
+export function setRepCount<Tally extends RepTally>(
+  tally: Tally,
+  repCount: number,
+  load: Load | null,
+): Tally {
+  let result = tally;
+  while (result.repCount < repCount) result = addRep(result, 'manual', load);
+  while (result.repCount > repCount) result = removeRep(result, load);
+  return result;
+}
+
+/** Gives `load` to the last reps, which were done at `oldLoad`. Earlier weights stay. */
+export function changeLastLoad<Tally extends RepTally>(
+  tally: Tally,
+  oldLoad: Load | null,
+  load: Load | null,
+): Tally {
+  const { weightEntries } = tally;
+  const lastEntry = weightEntries.at(-1);
+  const isReplaced = lastEntry !== undefined && lastEntry.weightKg === oldLoad?.weightKg;
+  const keptEntries = isReplaced ? weightEntries.slice(0, -1) : weightEntries;
+  const repCount = isReplaced
+    ? lastEntry.repCount
+    : tally.repCount - sumBy(weightEntries, (entry) => entry.repCount);
+  const newEntries = load && repCount > 0 ? [{ ...load, repCount }] : [];
+  return { ...tally, weightEntries: [...keptEntries, ...newEntries] };
+}
+
 /** Replaces the counts with `set`. Reps beyond those that the camera counted are manual. */
 export function applySet<Tally extends RepTally>(tally: Tally, set: PlannedSet): Tally {
   const { repCount, weightKg } = set;

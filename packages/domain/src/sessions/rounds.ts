@@ -1,8 +1,10 @@
 import type { StepResult } from './session';
 import { computeRepCount } from './totals';
 
-export function isTargetMet({ targetReps, targetSec, repCount, durationSec }: StepResult): boolean {
-  return targetReps === null ? durationSec >= (targetSec ?? 0) : repCount >= targetReps;
+export function isTargetMet(result: StepResult): boolean {
+  const targetReps = result.targetReps ?? result.plannedRepCount;
+  if (targetReps !== undefined) return result.repCount >= targetReps;
+  return result.isOpen ? !result.isSkipped : result.durationSec >= (result.targetSec ?? 0);
 }
 
 /** Counts the rounds in which every step met its target, and the reps outside those rounds. */

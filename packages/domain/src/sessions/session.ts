@@ -12,6 +12,8 @@ import {
   levelScaleSchema,
   nameSchema,
   noteSchema,
+  STEP_COUNT_RANGE,
+  stepSchema,
   supersetIdSchema,
   weightKgSchema,
   workoutFormatSchema,
@@ -91,6 +93,8 @@ export const stepResultSchema = exerciseReferenceSchema.extend({
   rpe: z.number().min(RPE_RANGE.min).max(RPE_RANGE.max).optional(),
   /** The reps that the workout prescribed for an exercise that the camera did not count. */
   plannedRepCount: countSchema.optional(),
+  /** The set had no target, and `targetSec` was only an estimate. */
+  isOpen: z.boolean().optional(),
   /** The workout's weight for the step. `weightEntries` has what was lifted. */
   plannedWeightKg: weightKgSchema.optional(),
   /** Present until the user confirms it. It counts toward nothing. */
@@ -129,6 +133,8 @@ export const sessionSchema = z.object({
   /** `stepResults` before their first edit, without `cameraReps`. */
   recordedStepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT).optional(),
   note: noteSchema.optional(),
+  /** The workout's steps with the changes that the user made during the session. */
+  editedSteps: z.array(stepSchema).max(STEP_COUNT_RANGE.max).optional(),
   /** Completed rounds of a Tabata or AMRAP. */
   roundCount: countSchema.nullable(),
   /** The number of steps in one round of a Tabata or AMRAP. */

@@ -4,6 +4,7 @@ import type { Session } from './session';
 export function getSessionTitle(session: Session): string {
   if (session.kind === 'bubble') return 'Bubble game';
   if (session.kind === 'outdoor') return session.sport === 'cycling' ? 'Ride' : 'Run';
-  const [firstStepResult] = session.stepResults;
-  return session.workoutName ?? (firstStepResult ? getExerciseName(firstStepResult) : 'Workout');
+  if (session.workoutName !== null) return session.workoutName;
+  const [firstName, secondName] = new Set(session.stepResults.map(getExerciseName));
+  return firstName === undefined || secondName !== undefined ? 'Workout' : firstName;
 }

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { BENCH_PRESS, createRequest, SQUAT, startSession } from '../session-engine/test-support';
+import {
+  ATTEMPT,
+  createRequest,
+  SLED_PUSH,
+  SQUAT,
+  startSession,
+} from '../session-engine/test-support';
 import { createRepStep } from '../workouts/create-step';
 import { computeMeanForm } from './form';
 import { correctSet } from './update-session';
@@ -44,9 +50,8 @@ describe('correctSet', () => {
   });
 
   it('logs a planned set and withdraws the offer', () => {
-    const driver = startSession(
-      createRequest([createRepStep(BENCH_PRESS, 5, { plannedWeightKg: 100 })]),
-    );
+    const request = createRequest([createRepStep(SLED_PUSH, 5, { plannedWeightKg: 100 })]);
+    const driver = startSession({ ...request, attempt: ATTEMPT });
     driver.advanceTime(30);
 
     const session = correctSet(driver.endSession(), 0, { repCount: 5, weightKg: 100 });

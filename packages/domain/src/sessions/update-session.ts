@@ -1,5 +1,5 @@
 import { alignWithRecordedSteps } from './recorded-session';
-import { addRep, applySet, removeRep } from './rep-tally';
+import { applySet, setRepCount } from './rep-tally';
 import { computeRounds } from './rounds';
 import type { PlannedSet, Session, StepResult } from './session';
 import { computeRepCount, computeTonnageKg } from './totals';
@@ -32,11 +32,7 @@ function correctStepResult(stepResult: StepResult, set: PlannedSet): StepResult 
   const { unconfirmedSet, ...confirmedResult } = stepResult;
   const load = stepResult.weightEntries.at(-1) ?? null;
   if (set.weightKg !== (load?.weightKg ?? null)) return applySet(confirmedResult, set);
-
-  let corrected = confirmedResult;
-  while (corrected.repCount < set.repCount) corrected = addRep(corrected, 'manual', load);
-  while (corrected.repCount > set.repCount) corrected = removeRep(corrected, load);
-  return corrected;
+  return setRepCount(confirmedResult, set.repCount, load);
 }
 
 /**

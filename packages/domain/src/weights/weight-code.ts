@@ -11,9 +11,9 @@ export function convertToValidWeightKg(weight: number, unit: WeightUnit): number
   return weightKgSchema.safeParse(weightKg).success ? weightKg : null;
 }
 
-/** Returns the kilograms that a scanned `code` encodes, or null. The default unit is kg. */
-export function parseWeightCode(code: string): number | null {
-  const [, numberText = '', unitText = 'kg'] = WEIGHT_CODE_PATTERN.exec(code.trim()) ?? [];
+/** Returns the kilograms that a scanned or typed `code` states, or null. */
+export function parseWeightCode(code: string, defaultUnit: WeightUnit = 'kg'): number | null {
+  const [, numberText = '', unitText = defaultUnit] = WEIGHT_CODE_PATTERN.exec(code.trim()) ?? [];
   const weight = parseDecimal(numberText);
   const unit = unitText.toLowerCase().startsWith('lb') ? 'lb' : 'kg';
   return weight === null ? null : convertToValidWeightKg(weight, unit);

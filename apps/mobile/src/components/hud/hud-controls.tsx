@@ -8,8 +8,6 @@ import { Row } from '@/ui/stack';
 import { sizes } from '@/ui/tokens';
 import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 
-/** Below this window width, a button has room for its label or its icon but not for both. */
-
 /** 'rest' is for the bright background of a rest. */
 type HudTone = 'dark' | 'rest';
 
@@ -36,7 +34,8 @@ export function HudButton({ tone, icon, ...props }: HudButtonProps) {
 interface HudControlsProps {
   isPaused?: boolean;
   tone?: HudTone;
-  onTogglePause: () => void;
+  /** Omit it where the clock cannot be paused. */
+  onTogglePause?: () => void;
   onEnd: () => void;
   /** An optional `HudButton`. */
   children?: ReactNode;
@@ -46,13 +45,15 @@ export function HudControls({ isPaused, tone, onTogglePause, onEnd, children }: 
   return (
     <Row gap={10} justify="flex-end">
       {children}
-      <IconButton
-        label={isPaused ? 'Resume' : 'Pause'}
-        icon={isPaused ? Play : Pause}
-        size={sizes.button}
-        variant={tone === 'rest' ? 'dark' : 'light'}
-        onPress={onTogglePause}
-      />
+      {onTogglePause && (
+        <IconButton
+          label={isPaused ? 'Resume' : 'Pause'}
+          icon={isPaused ? Play : Pause}
+          size={sizes.button}
+          variant={tone === 'rest' ? 'dark' : 'light'}
+          onPress={onTogglePause}
+        />
+      )}
       <Button label="End" variant={tone === 'rest' ? 'tinted' : 'secondary'} onPress={onEnd} />
     </Row>
   );

@@ -105,7 +105,8 @@ export function SummaryScreen() {
     ? {
         icon: TimerOff,
         title: 'Session discarded',
-        message: 'It ended within 10 seconds, so it does not count toward your stats.',
+        message:
+          'It had no sets or ended within 10 seconds, so it does not count toward your stats.',
       }
     : { icon: SearchX, title: 'Session not found', message: 'It may have been deleted.' };
   return (

@@ -1,9 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 
 import { idSchema, sportSchema } from '@fitness/domain/common';
 import { z } from 'zod';
 
 import { ExerciseList } from '@/components/exercises';
+import { Button } from '@/ui/button';
 import { NavigationHeader } from '@/ui/header';
 import { ScreenFrame } from '@/ui/screen';
 import { useStartSession } from './use-start-session';
@@ -16,6 +18,15 @@ export function QuickSessionScreen() {
   return (
     <ScreenFrame
       header={<NavigationHeader title={attempt ? 'Choose an exercise' : 'Quick session'} />}
+      footer={
+        !attempt && (
+          <Button
+            label="Start an empty workout"
+            icon={ListPlus}
+            onPress={() => startSession({ isEmpty: true })}
+          />
+        )
+      }
     >
       <ExerciseList
         isCameraCountedOnly

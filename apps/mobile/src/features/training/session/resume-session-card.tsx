@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getSessionView, listStepProgress } from '@fitness/domain/session-engine';
+import { getSessionView } from '@fitness/domain/session-engine';
 import { computeRepCount } from '@fitness/domain/sessions';
 
 import { ExerciseTile } from '@/components/exercises';
@@ -22,14 +22,15 @@ export function ResumeSessionCard() {
   if (state === null || state.startedAtMs === null) return null;
 
   const view = getSessionView(state);
+  const exercise = view.phase === 'idle' ? view.lastSet?.step : view.upcomingStep;
   const details = [
-    describePosition(state.plan, view.stepIndex),
-    formatCount(computeRepCount(listStepProgress(state)), 'rep'),
+    describePosition(state.plan, view),
+    formatCount(computeRepCount(view.sets), 'rep'),
     formatClock(view.activeSec),
   ];
   return (
     <InterruptedCard
-      tile={<ExerciseTile exercise={view.step} size={60} color={colors.warning} />}
+      tile={exercise && <ExerciseTile exercise={exercise} size={60} color={colors.warning} />}
       label="Session in progress"
       color={colors.warning}
       title={getPlanTitle(state.plan)}

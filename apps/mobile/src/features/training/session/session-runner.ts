@@ -13,16 +13,21 @@ import { createEmitter } from '@/utilities/emitter';
 
 export const TICK_INTERVAL_MS = 100;
 
-export interface ViewChange {
-  previousView: SessionView;
-  view: SessionView;
+export interface ViewChange<View = SessionView> {
+  previousView: View;
+  view: View;
+}
+
+function isSameView(first: SessionView, second: SessionView): boolean {
+  const fields = Object.keys(first) as (keyof SessionView)[];
+  return fields.every((field) => first[field] === second[field]);
 }
 
 export type SessionRunner = NonNullable<ReturnType<typeof openSessionRunner>>;
 
 /**
  * Connects the session in progress to the clock and the database, or returns null if there is none.
- * A session that was interrupted opens paused as of its last event, so the gap is not active time.
+ * The time since its last event passed in the background, which pauses a camera set.
  */
 export function openSessionRunner(store: LocalStore, clock: Clock) {
   const storedState = store.sessionLog.replaySessionLog();
@@ -33,12 +38,15 @@ export function openSessionRunner(store: LocalStore, clock: Clock) {
     sessionId: storedState.plan.sessionId,
     latestTimestampMs: storedState.clockMs,
   });
-  const pauseEvent: SessionEvent = { type: 'pause', timestampMs: storedState.clockMs };
+  const openingEvents: SessionEvent[] = [
+    { type: 'setForeground', isForeground: false, timestampMs: storedState.clockMs },
+    { type: 'setForeground', isForeground: true, timestampMs: getTimestampMs() },
+  ];
   const viewChanges = createEmitter<ViewChange>();
   const saveFailures = createEmitter<unknown>();
-  let state = reduceSession(storedState, pauseEvent);
+  let state = openingEvents.reduce(reduceSession, storedState);
   let view = getSessionView(state);
-  let unsavedEvents: SessionEvent[] = [pauseEvent];
+  let unsavedEvents = [...openingEvents];
   let isSaveFailing = false;
 
   /** A failed write does not stop the workout: its events are written with the next one. */
@@ -61,7 +69,7 @@ export function openSessionRunner(store: LocalStore, clock: Clock) {
     const event = { ...action, timestampMs: getTimestampMs() };
     state = reduceSession(state, event);
     const nextView = getSessionView(state);
-    const hasViewChanged = JSON.stringify(nextView) !== JSON.stringify(view);
+    const hasViewChanged = !isSameView(nextView, view);
     if (action.type !== 'tick' || hasViewChanged) saveEvent(event);
     if (!hasViewChanged) return;
     const previousView = view;

@@ -30,6 +30,8 @@ export function usePoseCounting(runner: SessionRunner, onFormCue: (cue: FormCue)
       runner.subscribe(({ previousView, view }) => {
         // A rep registers before it ends, so a new counter could count the rest of it again.
         const isSameMovement =
+          view.phase !== 'idle' &&
+          previousView.phase !== 'idle' &&
           view.upcomingStep.exerciseId === previousView.upcomingStep.exerciseId &&
           view.isCountingReps === previousView.isCountingReps;
         if (isSameMovement) return;
@@ -41,7 +43,9 @@ export function usePoseCounting(runner: SessionRunner, onFormCue: (cue: FormCue)
   );
 
   function handlePoseFrame(frame: PoseFrame): void {
-    const { upcomingStep, isCountingReps } = runner.getView();
+    const view = runner.getView();
+    if (view.phase === 'idle') return;
+    const { upcomingStep, isCountingReps } = view;
     const { poseModelKey } = getExercise(upcomingStep);
     if (poseModelKey === null) return;
 

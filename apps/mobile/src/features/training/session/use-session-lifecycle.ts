@@ -3,16 +3,33 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { hasEnded, type SessionView } from '@fitness/domain/session-engine';
 
 import { useRecordHeartRate } from '@/components/heart-rate';
-import {
-  SAVE_FAILURE_MESSAGE,
-  useActiveAudio,
-  useLeaveGuard,
-  usePauseOnInterruption,
-} from '@/components/hud';
+import { SAVE_FAILURE_MESSAGE, useActiveAudio, useLeaveGuard } from '@/components/hud';
 import { useAccount } from '@/data/account/account-context';
 import { useKeepScreenAwake } from '@/services/device-hooks';
+import { useServices } from '@/services/services-context';
 import { useShowToast } from '@/ui/toast';
 import { type SessionRunner, TICK_INTERVAL_MS } from './session-runner';
+import { useRestNotification } from './use-rest-notification';
+
+/** The engine decides what continues in the background. A call pauses a camera set. */
+function useInterruptions(runner: SessionRunner): void {
+  const { audio, lifecycle } = useServices();
+  useEffect(
+    () =>
+      lifecycle.subscribe((isForeground) =>
+        runner.dispatch({ type: 'setForeground', isForeground }),
+      ),
+    [lifecycle, runner],
+  );
+  useEffect(
+    () =>
+      audio.subscribeToInterruptions(() => {
+        const { phase, isCameraOff } = runner.getView();
+        if (phase === 'work' && !isCameraOff) runner.dispatch({ type: 'pause' });
+      }),
+    [audio, runner],
+  );
+}
 
 /** Ties a session to the clock and the device while its screen is open, and returns its view. */
 export function useSessionLifecycle(runner: SessionRunner): SessionView {
@@ -23,7 +40,8 @@ export function useSessionLifecycle(runner: SessionRunner): SessionView {
 
   useKeepScreenAwake();
   useActiveAudio();
-  usePauseOnInterruption(() => runner.dispatch({ type: 'pause' }));
+  useInterruptions(runner);
+  useRestNotification(runner, view);
   useRecordHeartRate(
     status === 'running' && startedAtMs !== null
       ? { sessionId: runner.plan.sessionId, startedAtMs, getTimestampMs: runner.getTimestampMs }

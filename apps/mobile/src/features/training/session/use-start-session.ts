@@ -1,11 +1,19 @@
 import { router } from 'expo-router';
 
-import { createSessionPlan, hasEnded, type SessionRequest } from '@fitness/domain/session-engine';
+import {
+  canEditSets,
+  createSessionPlan,
+  hasEnded,
+  type SessionRequest,
+} from '@fitness/domain/session-engine';
 
 import { SAVE_FAILURE_MESSAGE } from '@/components/hud';
 import { useAccount } from '@/data/account/account-context';
+import { useProfile } from '@/data/hooks';
 import { useServices } from '@/services/services-context';
 import { useShowToast } from '@/ui/toast';
+import { readIsCameraOff } from './camera-choice';
+import { readSessionHistory } from './read-session-history';
 import { getPlanTitle } from './session-text';
 import { useFinishSession } from './use-finish-session';
 
@@ -18,6 +26,7 @@ export function useStartSession(
 ): (request: SessionRequest) => void {
   const { store } = useAccount();
   const { device, dialogs } = useServices();
+  const { weightUnit } = useProfile();
   const finishSession = useFinishSession();
   const showToast = useShowToast();
 
@@ -34,7 +43,14 @@ export function useStartSession(
       if (!isConfirmed) return;
       finishSession(currentState);
     }
-    store.sessionLog.startSessionLog(createSessionPlan(device.generateId(), request));
+    const plan = createSessionPlan(device.generateId(), request);
+    // Against a clock, meeting the targets says nothing about the weight.
+    const progressionWorkoutId = canEditSets(plan) ? (plan.workout?.id ?? null) : null;
+    store.sessionLog.startSessionLog({
+      ...plan,
+      isCameraOff: readIsCameraOff(store, plan),
+      history: readSessionHistory(store, plan.steps, progressionWorkoutId, weightUnit),
+    });
     router[navigation]('/session');
   }
 

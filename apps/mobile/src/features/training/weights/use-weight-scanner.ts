@@ -60,6 +60,8 @@ export function useWeightScanner(load: Load | null, onLoadChange: (load: Load) =
 
     handleCode(code: string) {
       if (state.status === 'closed' || !acceptCode(code, performance.now())) return;
+      // Reading the label again must not undo a pair or a sum.
+      if (state.status === 'scanned' && state.scannedLoad.scannedCode === code.trim()) return;
       const weightKg = parseWeightCode(code);
       haptics.play(weightKg === null ? 'warning' : 'success');
       if (weightKg === null) return setState({ status: 'invalid' });

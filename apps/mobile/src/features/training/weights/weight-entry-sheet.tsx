@@ -44,13 +44,12 @@ export function WeightEntrySheet({ load, exerciseName, onSubmit, onClose }: Weig
         name="weightKg"
         render={({ field, fieldState }) => (
           <LoadField
-            weightKg={field.value}
+            initialWeightKg={load?.weightKg ?? null}
             onChange={field.onChange}
             onSubmitEditing={submitForm}
             hint={`The total you lift in each rep of ${exerciseName}.`}
             isInvalid={fieldState.invalid}
             autoFocus
-            selectTextOnFocus
           />
         )}
       />

@@ -1,14 +1,16 @@
+import type { WeightUnit } from '@fitness/domain/common';
 import { getExerciseName } from '@fitness/domain/exercises';
+import type { SetView } from '@fitness/domain/session-engine';
 import type { SoundName } from '@fitness/domain/sounds';
-import type { Step } from '@fitness/domain/workouts';
 
 import type { ViewChange } from '@/features/training/session/session-runner';
 import type { HapticEffect } from '@/services/haptics';
-import { formatCount } from '@/ui/format';
+import { formatCount, getWeightQuantity } from '@/ui/format';
 import type { SpokenCue } from './speaker';
 
 const FINAL_SECOND_COUNT = 3;
 const WARNING_SEC = 10;
+const SPOKEN_UNITS: Record<WeightUnit, string> = { kg: 'kilos', lb: 'pounds' };
 
 interface Cue {
   speech?: SpokenCue;
@@ -25,37 +27,39 @@ function describeDuration(durationSec: number): string {
   return parts.filter(Boolean).join(' ');
 }
 
-function describeStep(step: Step): string {
-  const name = getExerciseName(step);
+function describeUpcomingSet({ upcomingStep: step, load }: SetView, unit: WeightUnit): string {
   const repCount = step.targetReps ?? step.plannedRepCount;
-  if (repCount !== null) return `${name}, ${formatCount(repCount, 'rep')}`;
-  return step.targetSec === null ? name : `${name}, ${describeDuration(step.targetSec)}`;
+  const parts = [getExerciseName(step)];
+  if (repCount !== null) parts.push(formatCount(repCount, 'rep'));
+  else if (step.targetSec !== null && !step.isOpen) parts.push(describeDuration(step.targetSec));
+  if (load) parts.push(`${getWeightQuantity(load.weightKg, unit).value} ${SPOKEN_UNITS[unit]}`);
+  return parts.join(', ');
 }
 
 function createInstruction(text: string): SpokenCue {
   return { text, kind: 'instruction' };
 }
 
-function getPhaseCue({ previousView, view }: ViewChange): Cue | null {
-  const isNewStep = view.stepIndex !== previousView.stepIndex;
-  if (view.phase !== 'work' && (previousView.phase === 'work' || isNewStep)) {
+function getPhaseCue({ previousView, view }: ViewChange<SetView>, unit: WeightUnit): Cue | null {
+  const isNewSet = view.upcomingSet.id !== previousView.upcomingSet.id;
+  if (view.phase !== 'work' && (previousView.phase === 'work' || isNewSet)) {
     const lastCount = view.repCount > previousView.repCount ? `${view.repCount}. ` : '';
     const rest = view.phase === 'rest' ? `Rest ${describeDuration(view.restDurationSec)}. ` : '';
-    const text = `${lastCount}${rest}Next: ${describeStep(view.upcomingStep)}`;
+    const text = `${lastCount}${rest}Next: ${describeUpcomingSet(view, unit)}`;
     return { speech: createInstruction(text), haptic: 'success' };
   }
   if (view.countdownSec > 0 && previousView.countdownSec === 0) {
-    return { speech: createInstruction(describeStep(view.step)) };
+    return { speech: createInstruction(describeUpcomingSet(view, unit)) };
   }
-  if (view.isCountingReps && (!previousView.isCountingReps || isNewStep)) {
-    // Without a countdown or a rest before it, the step has not been announced yet.
-    const text = previousView.isCountingReps ? describeStep(view.step) : 'Go';
+  if (view.isCountingReps && (!previousView.isCountingReps || isNewSet)) {
+    // Without a countdown or a rest before it, the set has not been announced yet.
+    const text = previousView.isCountingReps ? describeUpcomingSet(view, unit) : 'Go';
     return { speech: createInstruction(text), sound: 'start', haptic: 'heavy' };
   }
   return null;
 }
 
-function getAutoAdvanceCue({ previousView, view }: ViewChange): Cue | null {
+function getAutoAdvanceCue({ previousView, view }: ViewChange<SetView>): Cue | null {
   const { autoAdvanceSec } = view;
   if (autoAdvanceSec === null || autoAdvanceSec === previousView.autoAdvanceSec) return null;
   return previousView.autoAdvanceSec === null
@@ -71,22 +75,36 @@ function getTimerCue(previousSec: number | null, remainingSec: number | null): C
   return { speech: { text: String(remainingSec), kind: 'timer' }, sound: 'countdown' };
 }
 
-function getCountCue({ previousView, view }: ViewChange): Cue | null {
+function getCountCue({ previousView, view }: ViewChange<SetView>): Cue | null {
   if (!view.isCountingReps || view.repCount <= previousView.repCount) return null;
   return { speech: { text: String(view.repCount), kind: 'count' }, haptic: 'light' };
 }
 
+/** The set table does not speak, because its user looks at the phone between sets. */
+function getSetTableCue({ previousView, view }: ViewChange): Cue | null {
+  if (view.status !== 'running') return null;
+  const wasLastSecond = previousView.phase !== 'idle' && previousView.remainingSec === 1;
+  if (wasLastSecond && view.phase !== previousView.phase)
+    return { sound: 'start', haptic: 'heavy' };
+  return view.lastSet && view.lastSet.id !== previousView.lastSet?.id
+    ? { haptic: 'success' }
+    : null;
+}
+
 /** Returns what the user should hear and feel after a change, choosing the most important event. */
-export function getCue(change: ViewChange): Cue | null {
-  const { previousView, view } = change;
+export function getCue({ previousView, view }: ViewChange, unit: WeightUnit): Cue | null {
+  if (previousView.isSetTable && view.isSetTable) return getSetTableCue({ previousView, view });
   if (view.status === 'finished')
     return { speech: createInstruction('Session complete'), haptic: 'success' };
-  if (view.status === 'discarded') return null;
+  if (view.status === 'discarded' || view.phase === 'idle' || previousView.phase === 'idle')
+    return null;
   if (view.status === 'paused') {
     return previousView.status === 'paused' ? null : { speech: createInstruction('Paused') };
   }
+  if (view.isSetTable) return null;
+  const change = { previousView, view };
   return (
-    getPhaseCue(change) ??
+    getPhaseCue(change, unit) ??
     getAutoAdvanceCue(change) ??
     getTimerCue(previousView.capRemainingSec, view.capRemainingSec) ??
     getTimerCue(previousView.remainingSec, view.remainingSec) ??

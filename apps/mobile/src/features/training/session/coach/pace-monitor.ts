@@ -25,7 +25,9 @@ export function createPaceMonitor(): (
   let lastHintTimeMs = -Infinity;
 
   return ({ previousView, view }, timestampMs) => {
-    if (!view.isCountingReps || view.isTimerMode || view.stepIndex !== previousView.stepIndex) {
+    if (view.phase === 'idle' || previousView.phase === 'idle') return null;
+    const isNewSet = view.upcomingSet.id !== previousView.upcomingSet.id;
+    if (!view.isCountingReps || view.isTimerMode || isNewSet) {
       repTimesMs = [];
       return null;
     }
@@ -36,7 +38,7 @@ export function createPaceMonitor(): (
     const intervalsMs = repTimesMs
       .slice(1)
       .map((timeMs, index) => timeMs - (repTimesMs[index] ?? timeMs));
-    const deviation = getPaceDeviation(intervalsMs, getTempo(view.step));
+    const deviation = getPaceDeviation(intervalsMs, getTempo(view.upcomingStep));
     if (deviation !== null) lastHintTimeMs = timestampMs;
     return deviation;
   };

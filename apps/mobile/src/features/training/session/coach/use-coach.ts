@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import { FRAMING_TEXTS, useSoundSettings } from '@/components/hud';
+import { useProfile } from '@/data/hooks';
 import type { SessionRunner, ViewChange } from '@/features/training/session/session-runner';
 import { HINT_TEXTS } from '@/features/training/session/session-text';
 import { useServices } from '@/services/services-context';
@@ -14,10 +15,13 @@ const HINT_DURATION_MS = 2500;
 /** A framing problem is spoken once it has lasted this long. */
 const FRAMING_SPEECH_DELAY_MS = 2500;
 
+export type Coach = ReturnType<typeof useCoach>;
+
 /** Speaks, beeps and vibrates as the session changes, and holds the hint that is on screen. */
 export function useCoach(runner: SessionRunner) {
   const { audio, haptics, speech } = useServices();
   const { isVoiceEnabled, isMetronomeEnabled } = useSoundSettings();
+  const { weightUnit } = useProfile();
   const [speakCue] = useState(() => createSpeaker(speech));
   const [checkPace] = useState(createPaceMonitor);
   const [hint, setHint] = useState<{ text: string } | null>(null);
@@ -32,7 +36,7 @@ export function useCoach(runner: SessionRunner) {
   }
 
   const handleViewChange = useEffectEvent((change: ViewChange) => {
-    const cue = getCue(change);
+    const cue = getCue(change, weightUnit);
     if (cue?.speech) offerCue(cue.speech);
     if (cue?.sound) audio.playSound(cue.sound);
     if (cue?.haptic) haptics.play(cue.haptic);

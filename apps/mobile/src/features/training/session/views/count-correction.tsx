@@ -1,4 +1,5 @@
 import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { getExercise } from '@fitness/domain/exercises';
@@ -8,14 +9,17 @@ import { formatCount } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
-import type { SessionViewProps } from './view-props';
+import type { SetViewProps } from './view-props';
 
 /** The count of the current step, or of the step just done, with buttons to correct it. */
 export function CountCorrection({
   runner,
   view,
   isOnColor,
-}: SessionViewProps & { isOnColor?: boolean }) {
+  onEdit,
+}: SetViewProps & { isOnColor?: boolean; onEdit?: () => void }) {
+  const set = view.phase === 'work' ? view.upcomingSet : view.lastSet;
+  if (set === null || !getExercise(set.step).hasReps) return null;
   const variant = isOnColor ? 'tinted' : 'secondary';
   return (
     <Row gap={spacing.sm}>
@@ -25,9 +29,12 @@ export function CountCorrection({
           numberOfLines={2}
           color={isOnColor ? colors.textOnColor : colors.text}
         >
-          {getExercise(view.step).name}: {formatCount(view.repCount, 'rep')}
+          {getExercise(set.step).name}: {formatCount(view.repCount, 'rep')}
         </Text>
       </Column>
+      {onEdit && (
+        <IconButton label="Edit reps and weight" icon={Pencil} variant={variant} onPress={onEdit} />
+      )}
       <IconButton
         label="−1 rep"
         icon={Minus}

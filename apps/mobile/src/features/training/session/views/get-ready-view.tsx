@@ -3,6 +3,7 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { getExercise } from '@fitness/domain/exercises';
+import { isMeasuredByTime } from '@fitness/domain/session-engine';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import type { CameraState } from '@/components/camera';
@@ -13,7 +14,8 @@ import { Button } from '@/ui/button';
 import { Glow } from '@/ui/glow';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, spacing } from '@/ui/tokens';
+import { colors, sizes, spacing } from '@/ui/tokens';
+import { CameraToggle } from './camera-toggle';
 import { TimerModeNotice } from './timer-mode-notice';
 import { UpNextCard } from './up-next-card';
 import type { WeightedViewProps } from './view-props';
@@ -41,14 +43,18 @@ function NoCameraStatus({ title, message }: { title: string; message: string }) 
 }
 
 export function GetReadyView({ runner, view, camera, framing, onWeightPress }: GetReadyViewProps) {
-  const exercise = getExercise(view.step);
+  const exercise = getExercise(view.upcomingStep);
   const isCounted = exercise.poseModelKey !== null;
   const startCountdown = () => runner.dispatch({ type: 'start' });
   useAutoStart(framing === 'ok', startCountdown);
 
   function renderStatus() {
     if (!isCounted) {
-      return <NoCameraStatus title="Timed step" message="Start when you are ready." />;
+      return isMeasuredByTime(runner.plan, view.upcomingStep) ? (
+        <NoCameraStatus title="Timed step" message="Start when you are ready." />
+      ) : (
+        <NoCameraStatus title="Log by hand" message="One tap logs the set when you are done." />
+      );
     }
     if (view.isTimerMode) {
       return <NoCameraStatus title="Count by hand" message="Tap +1 after each rep." />;
@@ -65,18 +71,20 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
       isOpaque={!isCounted}
       onClose={() => runner.dispatch({ type: 'end' })}
     >
-      {view.isTimerMode && <TimerModeNotice camera={camera} />}
+      {view.isTimerMode && !view.isCameraOff && <TimerModeNotice camera={camera} />}
       <UpNextCard
         overline="First up"
         view={view}
+        history={runner.getState().history}
         color={colors.accent}
         note={
           view.isTimerMode
             ? undefined
-            : (getPhonePlacement(view.step)?.instruction ?? exercise.instructions[0])
+            : (getPhonePlacement(view.upcomingStep)?.instruction ?? exercise.instructions[0])
         }
       />
       <Row gap={10}>
+        <CameraToggle runner={runner} view={view} size={sizes.button} />
         <Button
           label="Weight"
           accessibilityLabel="Set weight"

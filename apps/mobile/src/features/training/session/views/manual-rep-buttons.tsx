@@ -4,9 +4,9 @@ import { Row } from '@/ui/stack';
 import { createDisplayStyle, Text } from '@/ui/text';
 import { colors, radii } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import type { SessionViewProps } from './view-props';
+import type { SetViewProps } from './view-props';
 
-export function ManualRepButtons({ runner, view }: SessionViewProps) {
+export function ManualRepButtons({ runner, view }: SetViewProps) {
   const isRemovable = view.repCount > 0;
   return (
     <Row align="stretch" gap={10} style={styles.row}>

@@ -17,7 +17,7 @@ import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 /** Plays the beats, and returns a value that jumps on each of them and decays to 0. */
-function useMetronome({ bpm, beatsPerRep }: Tempo, isAudible: boolean) {
+export function useMetronome({ bpm, beatsPerRep }: Tempo, isAudible: boolean) {
   const { audio } = useServices();
   const intensity = useSharedValue(0);
 

@@ -1,54 +1,89 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
+import { canEditSets, isAttempt } from '@fitness/domain/session-engine';
+
 import { MetronomeToggle, PauseOverlay, VoiceToggle } from '@/components/hud';
 import { describePosition } from '@/features/training/session/session-text';
+import { hasSeveralSteps } from '@/features/training/session/set-groups';
+import { useEndSession } from '@/features/training/session/use-end-session';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatClock } from '@/ui/format';
-import { ListGroup } from '@/ui/list-row';
+import { ListGroup, ListRow } from '@/ui/list-row';
 import { Row } from '@/ui/stack';
+import { CameraSwitchRow } from './camera-toggle';
 import { CountCorrection } from './count-correction';
-import type { SessionViewProps } from './view-props';
+import { RestAlertRow } from './rest-alert-row';
+import type { SessionViewProps, SetViewProps, SheetOpener } from './view-props';
 
-export function PausedView({ runner, view }: SessionViewProps) {
+function SetControls({ runner, view }: SetViewProps) {
   function resumeAfter(type: 'previous' | 'skip'): void {
     runner.dispatch({ type });
     runner.dispatch({ type: 'resume' });
   }
 
   return (
+    <Card>
+      <CountCorrection runner={runner} view={view} />
+      {hasSeveralSteps(runner.plan, view) && (
+        <Row gap={10}>
+          <Button
+            label="Previous"
+            icon={SkipBack}
+            isCompact
+            isFlexible
+            isDisabled={!view.canGoBack}
+            onPress={() => resumeAfter('previous')}
+          />
+          <Button
+            label="Skip"
+            icon={SkipForward}
+            isCompact
+            isFlexible
+            isDisabled={!view.canSkip}
+            onPress={() => resumeAfter('skip')}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function PausedView({ runner, view, openSheet }: SessionViewProps & SheetOpener) {
+  const { plan } = runner;
+  const endSession = useEndSession(runner);
+  const setView = view.phase === 'idle' || view.isSetTable ? null : view;
+
+  return (
     <PauseOverlay
-      caption={`${describePosition(runner.plan, view.stepIndex)} · ${formatClock(view.activeSec)}`}
+      caption={`${describePosition(plan, view)} · ${formatClock(view.activeSec)}`}
       onResume={() => runner.dispatch({ type: 'resume' })}
-      onEnd={() => runner.dispatch({ type: 'end' })}
+      onEnd={endSession}
     >
-      <Card>
-        <CountCorrection runner={runner} view={view} />
-        {runner.plan.workout !== null && (
-          <Row gap={10}>
-            <Button
-              label="Previous"
-              icon={SkipBack}
-              isCompact
-              isFlexible
-              isDisabled={!view.canGoBack}
-              onPress={() => resumeAfter('previous')}
-            />
-            <Button
-              label="Skip"
-              icon={SkipForward}
-              isCompact
-              isFlexible
-              onPress={() => resumeAfter('skip')}
-            />
-          </Row>
-        )}
-      </Card>
+      {setView && <SetControls runner={runner} view={setView} />}
       <ListGroup>
-        <VoiceToggle />
-        <MetronomeToggle />
+        {setView && canEditSets(plan) && (
+          <ListRow
+            title="Exercises and notes"
+            icon={ListOrdered}
+            onPress={() => openSheet({ kind: 'overview' })}
+          />
+        )}
+        {setView && !canEditSets(plan) && !isAttempt(plan) && (
+          <ListRow
+            title="Swap exercise"
+            icon={ArrowLeftRight}
+            onPress={() => openSheet({ kind: 'swap', setId: setView.upcomingSet.id })}
+          />
+        )}
+        {!isAttempt(plan) && <CameraSwitchRow runner={runner} view={view} />}
+        {setView && <VoiceToggle />}
+        {setView && <MetronomeToggle />}
       </ListGroup>
+      {view.sets.some((set) => set.step.restSec > 0) && <RestAlertRow />}
     </PauseOverlay>
   );
 }

@@ -1,32 +1,43 @@
 import { StyleSheet, View } from 'react-native';
 
-import { clampToRange } from '@fitness/domain/common';
-import type { SessionPlan, SessionView } from '@fitness/domain/session-engine';
+import { sumBy } from '@fitness/domain/common';
+import {
+  hasWorkoutClock,
+  isResting,
+  type SessionPlan,
+  type SessionSet,
+  type SessionView,
+} from '@fitness/domain/session-engine';
 
+import { groupSets, hasSeveralSteps } from '@/features/training/session/set-groups';
 import { colors, radii, withOpacity } from '@/ui/tokens';
 import type { SessionViewProps } from './view-props';
 
 /** With more steps than this, the segments would be too narrow to read. */
 const MAX_SEGMENT_COUNT = 16;
-const FRACTION_RANGE = { min: 0, max: 1 };
 
-function getStepFraction({ phase, step, repCount, remainingSec }: SessionView): number {
-  if (phase !== 'work') return 1;
-  if (step.targetReps !== null) return repCount / step.targetReps;
-  return step.targetSec === null || remainingSec === null ? 0 : 1 - remainingSec / step.targetSec;
+function getSetFraction(view: SessionView, set: SessionSet): number {
+  if (set.status !== 'pending') return 1;
+  const { targetReps, targetSec } = set.step;
+  if (targetReps !== null) return Math.min(1, set.repCount / targetReps);
+  const isInProgress = view.phase === 'work' && view.upcomingSet.id === set.id;
+  if (!isInProgress || targetSec === null || view.remainingSec === null) return 0;
+  return 1 - view.remainingSec / targetSec;
 }
 
-/** Returns how full each segment is: one for each step, or a single one for the whole session. */
-function getSegmentFractions({ steps, capSec }: SessionPlan, view: SessionView): number[] {
-  if (capSec !== null) return [view.activeSec / capSec];
-  const position = view.stepIndex + getStepFraction(view);
-  if (steps.length > MAX_SEGMENT_COUNT) return [position / steps.length];
-  return steps.map((_, stepIndex) => clampToRange(position - stepIndex, FRACTION_RANGE));
+/** Returns how full each segment is: one for each exercise or interval, or one for the session. */
+function getSegmentFractions(plan: SessionPlan, view: SessionView): number[] {
+  if (plan.capSec !== null) return [view.activeSec / plan.capSec];
+  const groups = hasWorkoutClock(plan)
+    ? view.sets.map((set) => [set])
+    : groupSets(view.sets).map((group) => group.sets);
+  const segments = groups.length > MAX_SEGMENT_COUNT ? [view.sets] : groups;
+  return segments.map((sets) => sumBy(sets, (set) => getSetFraction(view, set)) / sets.length);
 }
 
 export function ProgressBar({ runner, view }: SessionViewProps) {
-  if (runner.plan.workout === null) return null;
-  const isRest = view.phase !== 'work';
+  if (!hasSeveralSteps(runner.plan, view)) return null;
+  const isRest = isResting(view) && !view.isSetTable;
   const trackColor = isRest ? withOpacity(colors.background, 0.16) : withOpacity(colors.text, 0.25);
   const fillColor = isRest ? colors.background : colors.accent;
   return (

@@ -2,16 +2,13 @@ import { StatusBar } from 'expo-status-bar';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Weight from 'lucide-react-native/icons/weight';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getExercise } from '@fitness/domain/exercises';
-import { REST_EXTENSION_SEC } from '@fitness/domain/session-engine';
-import type { PlannedSet } from '@fitness/domain/sessions';
+import { getUnconfirmedSet, REST_EXTENSION_SEC } from '@fitness/domain/session-engine';
 
 import { HeartRateChip } from '@/components/heart-rate';
 import { HudButton, HudFrame, useHudLayout } from '@/components/hud';
-import { SetSheet } from '@/features/training/weights/set-sheet';
+import { describeSetNumber } from '@/features/training/session/session-text';
 import { Button, IconButton } from '@/ui/button';
 import { formatClock } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
@@ -25,40 +22,29 @@ import { RestRing } from './rest-ring';
 import { SessionControls } from './session-controls';
 import { SetConfirmation } from './set-confirmation';
 import { UpNextCard } from './up-next-card';
-import type { SessionViewProps, WeightedViewProps } from './view-props';
+import type { WeightedViewProps } from './view-props';
 
-/** The step just done: its planned set to confirm, or its count to correct. */
-function LastStepRow({ runner, view }: SessionViewProps) {
-  const [isEditing, setIsEditing] = useState(false);
-  const exercise = getExercise(view.step);
-  const set = view.unconfirmedSet;
-  const confirmSet = (confirmedSet: PlannedSet) =>
-    runner.dispatch({ type: 'confirmSet', set: confirmedSet });
-
-  if (set === null) {
-    const isCountable = exercise.hasReps || exercise.poseModelKey !== null;
-    return isCountable && <CountCorrection runner={runner} view={view} isOnColor />;
-  }
-  return (
-    <>
-      <SetConfirmation
-        set={set}
-        onConfirm={() => confirmSet(set)}
-        onEdit={() => setIsEditing(true)}
-      />
-      {isEditing && (
-        <SetSheet
-          exerciseName={exercise.name}
-          set={set}
-          onSubmit={confirmSet}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
-    </>
+/** The set just done: its planned reps to confirm, or its count to correct. */
+function LastSetRow({ runner, view, openSheet }: WeightedViewProps) {
+  const { lastSet } = view;
+  if (lastSet === null) return null;
+  const set = getUnconfirmedSet(lastSet);
+  const editSet = () => openSheet({ kind: 'set', setId: lastSet.id });
+  return set === null ? (
+    <CountCorrection runner={runner} view={view} isOnColor onEdit={editSet} />
+  ) : (
+    <SetConfirmation
+      set={set}
+      variant="light"
+      onConfirm={() => runner.dispatch({ type: 'confirmSet', set, setId: lastSet.id })}
+      onEdit={editSet}
+    />
   );
 }
 
-export function RestView({ runner, view, onWeightPress }: WeightedViewProps) {
+export function RestView(props: WeightedViewProps) {
+  const { runner, view, onWeightPress } = props;
+  const setNumber = describeSetNumber(runner.plan, view);
   const { isLandscape, isCompact } = useHudLayout();
   const isTransition = view.phase === 'transition';
 
@@ -104,27 +90,36 @@ export function RestView({ runner, view, onWeightPress }: WeightedViewProps) {
               style={styles.previousButton}
             />
           )}
-          <Button
-            label={`+${REST_EXTENSION_SEC} s`}
-            isRepeatable
-            accessibilityLabel={`+${REST_EXTENSION_SEC} s of rest`}
-            variant="tinted"
-            isCompact
-            onPress={() => runner.dispatch({ type: 'extendRest' })}
-            style={styles.extendButton}
-          />
+          {view.canSkip && (
+            <Button
+              label={`+${REST_EXTENSION_SEC} s`}
+              isRepeatable
+              accessibilityLabel={`+${REST_EXTENSION_SEC} s of rest`}
+              variant="tinted"
+              isCompact
+              onPress={() => runner.dispatch({ type: 'extendRest' })}
+              style={styles.extendButton}
+            />
+          )}
         </Column>
         <Column isFlexible={isLandscape} justify="space-between">
           {isLandscape && header}
-          <LastStepRow runner={runner} view={view} />
-          <UpNextCard overline="Up next" view={view} color={colors.rest} />
+          <LastSetRow {...props} />
+          <UpNextCard
+            overline={setNumber === null ? 'Up next' : `Up next · ${setNumber}`}
+            view={view}
+            history={runner.getState().history}
+            color={colors.rest}
+          />
           <SessionControls runner={runner} tone="rest">
-            <HudButton
-              label="Skip rest"
-              icon={SkipForward}
-              tone="rest"
-              onPress={() => runner.dispatch({ type: 'skip' })}
-            />
+            {view.canSkip && (
+              <HudButton
+                label="Skip rest"
+                icon={SkipForward}
+                tone="rest"
+                onPress={() => runner.dispatch({ type: 'skip' })}
+              />
+            )}
           </SessionControls>
         </Column>
       </View>

@@ -1,7 +1,10 @@
 import type { ComponentProps } from 'react';
 
+import { canPause } from '@fitness/domain/session-engine';
+
 import { HudControls } from '@/components/hud';
 import type { SessionRunner } from '@/features/training/session/session-runner';
+import { useEndSession } from '@/features/training/session/use-end-session';
 
 type SessionControlsProps = { runner: SessionRunner } & Pick<
   ComponentProps<typeof HudControls>,
@@ -9,11 +12,13 @@ type SessionControlsProps = { runner: SessionRunner } & Pick<
 >;
 
 export function SessionControls({ runner, ...props }: SessionControlsProps) {
+  const endSession = useEndSession(runner);
+  const pauseSession = () => runner.dispatch({ type: 'pause' });
   return (
     <HudControls
       {...props}
-      onTogglePause={() => runner.dispatch({ type: 'pause' })}
-      onEnd={() => runner.dispatch({ type: 'end' })}
+      onTogglePause={canPause(runner.plan) ? pauseSession : undefined}
+      onEnd={endSession}
     />
   );
 }

@@ -7,27 +7,36 @@ import { useProfile } from '@/data/hooks';
 import { describeSet } from '@/features/training/weights/describe-set';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/stack';
-import { spacing } from '@/ui/tokens';
+import { sizes, spacing } from '@/ui/tokens';
 
 interface SetConfirmationProps {
   set: PlannedSet;
+  /** `light` is for the bright background of a rest. */
+  variant: 'accent' | 'light';
   onConfirm: () => void;
   onEdit: () => void;
 }
 
-export function SetConfirmation({ set, onConfirm, onEdit }: SetConfirmationProps) {
+export function SetConfirmation({ set, variant, onConfirm, onEdit }: SetConfirmationProps) {
   const { weightUnit } = useProfile();
+  const isOnColor = variant === 'light';
   return (
     <Row gap={spacing.sm}>
       <Button
-        label={`Log ${describeSet(set, weightUnit)}`}
+        label={set.repCount === 0 ? 'Enter reps' : `Log ${describeSet(set, weightUnit)}`}
         icon={Check}
-        variant="light"
-        isCompact
+        variant={variant}
+        isCompact={isOnColor}
         isFlexible
-        onPress={onConfirm}
+        onPress={set.repCount === 0 ? onEdit : onConfirm}
       />
-      <IconButton label="Edit reps and weight" icon={Pencil} variant="tinted" onPress={onEdit} />
+      <IconButton
+        label="Edit reps and weight"
+        icon={Pencil}
+        variant={isOnColor ? 'tinted' : 'secondary'}
+        size={isOnColor ? undefined : sizes.button}
+        onPress={onEdit}
+      />
     </Row>
   );
 }

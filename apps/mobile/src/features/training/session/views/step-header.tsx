@@ -5,7 +5,9 @@ import { getExerciseName } from '@fitness/domain/exercises';
 
 import { HeartRateChip } from '@/components/heart-rate';
 import { useHudLayout } from '@/components/hud';
-import { describePosition } from '@/features/training/session/session-text';
+import { useProfile } from '@/data/hooks';
+import { describeLastTime, describePosition } from '@/features/training/session/session-text';
+import { hasSeveralSteps } from '@/features/training/session/set-groups';
 import { IconButton } from '@/ui/button';
 import { formatClock } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
@@ -14,14 +16,15 @@ import { Title } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
 import { LoadChip } from './load-chip';
 import { ProgressBar } from './progress-bar';
-import type { SessionViewProps } from './view-props';
+import type { SetViewProps } from './view-props';
 
 const MAX_SHORT_NAME_LENGTH = 18;
 
-export function StepHeader({ runner, view }: SessionViewProps) {
+export function StepHeader({ runner, view }: SetViewProps) {
   const { isLandscape, isCompact } = useHudLayout();
-  const name = getExerciseName(view.step);
-  const position = describePosition(runner.plan, view.stepIndex);
+  const name = getExerciseName(view.upcomingStep);
+  const position = describePosition(runner.plan, view);
+  const lastTime = describeLastTime(view.upcomingSet, useProfile().weightUnit);
   const fontSize = name.length > MAX_SHORT_NAME_LENGTH ? 36 : isCompact ? 44 : 56;
   const Accessories = isLandscape ? Row : Column;
 
@@ -38,6 +41,7 @@ export function StepHeader({ runner, view }: SessionViewProps) {
               ? `${position} · ${formatClock(view.activeSec)}`
               : position}
           </Text>
+          {lastTime !== null && <Text variant="bodyStrong">{lastTime}</Text>}
           {view.capRemainingSec !== null && (
             <Text variant={isCompact ? 'number' : 'numberLarge'} color={colors.accent}>
               {formatClock(view.capRemainingSec)} left
@@ -47,7 +51,7 @@ export function StepHeader({ runner, view }: SessionViewProps) {
         <Accessories gap={spacing.sm} align={isLandscape ? 'center' : 'flex-end'}>
           <HeartRateChip />
           {view.load && <LoadChip load={view.load} />}
-          {runner.plan.workout !== null && (
+          {hasSeveralSteps(runner.plan, view) && (
             <Row gap={spacing.sm}>
               {view.canGoBack && (
                 <IconButton
@@ -56,11 +60,13 @@ export function StepHeader({ runner, view }: SessionViewProps) {
                   onPress={() => runner.dispatch({ type: 'previous' })}
                 />
               )}
-              <IconButton
-                label="Skip step"
-                icon={SkipForward}
-                onPress={() => runner.dispatch({ type: 'skip' })}
-              />
+              {view.canSkip && (
+                <IconButton
+                  label="Skip step"
+                  icon={SkipForward}
+                  onPress={() => runner.dispatch({ type: 'skip' })}
+                />
+              )}
             </Row>
           )}
         </Accessories>

@@ -8,11 +8,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { SessionView } from '@fitness/domain/session-engine';
+import type { SetView } from '@fitness/domain/session-engine';
 
 import { useHudLayout } from '@/components/hud';
 import { formatTimer } from '@/features/training/session/session-text';
-import { formatCount } from '@/ui/format';
+import { formatClock, formatCount } from '@/ui/format';
 import { Row } from '@/ui/stack';
 import { createDisplayStyle, Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
@@ -34,7 +34,7 @@ interface Readout {
 }
 
 function getReadout(
-  { step, repCount, remainingSec }: SessionView,
+  { upcomingStep: step, repCount, remainingSec, workSec }: SetView,
   isShowingReps: boolean,
 ): Readout {
   const reps = formatCount(repCount, 'rep');
@@ -46,6 +46,13 @@ function getReadout(
       ? { ...time, repsText: reps, label: `${timeLabel}, ${reps}` }
       : { ...time, label: timeLabel };
   }
+  if (!isShowingReps && step.targetReps === null) {
+    return {
+      value: formatClock(workSec),
+      unit: '',
+      label: `${formatCount(workSec, 'second')} so far`,
+    };
+  }
   return step.targetReps === null
     ? { value: String(repCount), unit: repCount === 1 ? 'rep' : 'reps', label: reps }
     : {
@@ -56,13 +63,7 @@ function getReadout(
 }
 
 /** The count, or the time left in a timed step, as large as the screen allows. */
-export function StepReadout({
-  view,
-  isShowingReps,
-}: {
-  view: SessionView;
-  isShowingReps: boolean;
-}) {
+export function StepReadout({ view, isShowingReps }: { view: SetView; isShowingReps: boolean }) {
   const { width, height } = useWindowDimensions();
   const { isLandscape } = useHudLayout();
   const { value, unit, repsText, label } = getReadout(view, isShowingReps);

@@ -1,8 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getExercise } from '@fitness/domain/exercises';
+import { getShownSet, getStepKind } from '@fitness/domain/session-engine';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import type { CameraState } from '@/components/camera';
@@ -11,15 +13,18 @@ import { FRAMING_TEXTS, HudButton, HudFrame, Instruction, useHudLayout } from '@
 import { useProfile } from '@/data/hooks';
 import { getTempo } from '@/features/training/session/coach/pace-monitor';
 import { describeTarget } from '@/features/training/session/session-text';
+import { hasSeveralSteps } from '@/features/training/session/set-groups';
 import type { MotionValues } from '@/features/training/session/use-pose-counting';
+import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, spacing } from '@/ui/tokens';
+import { colors, radii, spacing } from '@/ui/tokens';
 import { FittedSquare } from './fitted-square';
 import { ManualRepButtons } from './manual-rep-buttons';
 import { MetronomePulse } from './metronome-pulse';
 import { MotionMeter } from './motion-meter';
 import { SessionControls } from './session-controls';
+import { SetConfirmation } from './set-confirmation';
 import { StepHeader } from './step-header';
 import { StepReadout } from './step-readout';
 import { TimerModeNotice } from './timer-mode-notice';
@@ -32,8 +37,9 @@ interface StepViewProps extends WeightedViewProps {
   hintText: string | null;
 }
 
-/** The most urgent instruction and the range-of-motion meter, over the camera's picture. */
+/** The movement, the most urgent instruction and the range of motion, over the camera's picture. */
 function CameraStage({ view, framing, motion, hintText }: StepViewProps) {
+  const { isCompact } = useHudLayout();
   function renderInstruction() {
     if (view.autoAdvanceSec !== null) {
       return (
@@ -49,16 +55,28 @@ function CameraStage({ view, framing, motion, hintText }: StepViewProps) {
     return hintText !== null && <Instruction text={hintText} color={colors.accent} />;
   }
 
+  const instruction = renderInstruction();
   return (
     <Row isFlexible style={styles.passive}>
-      <Column isFlexible>{renderInstruction()}</Column>
+      <Column isFlexible>{instruction}</Column>
+      {!instruction && (
+        <View style={styles.movement}>
+          <ExerciseIllustration
+            exercise={view.upcomingStep}
+            size={isCompact ? 56 : 76}
+            color={colors.accent}
+            isAnimated
+          />
+        </View>
+      )}
       <MotionMeter {...motion} />
     </Row>
   );
 }
 
 /** Demonstrates an exercise that the camera cannot count. */
-function UncountedStage({ view: { step } }: StepViewProps) {
+function UncountedStage({ view: { upcomingSet } }: StepViewProps) {
+  const { step } = upcomingSet;
   const { weightUnit } = useProfile();
   const { isCompact } = useHudLayout();
   return (
@@ -70,32 +88,62 @@ function UncountedStage({ view: { step } }: StepViewProps) {
       </FittedSquare>
       {step.plannedRepCount !== null && (
         <Text variant={isCompact ? 'number' : 'numberLarge'} isCentered>
-          {describeTarget(step, weightUnit)}
+          {describeTarget(upcomingSet, weightUnit)}
+        </Text>
+      )}
+      {step.note !== undefined && (
+        <Text color={colors.textMuted} numberOfLines={2} isCentered>
+          {step.note}
         </Text>
       )}
     </Column>
   );
 }
 
+/** The button that ends a set which neither a target nor a clock ends. */
+function SetEndButton({ runner, view, openSheet }: StepViewProps) {
+  const { upcomingSet, upcomingStep } = view;
+  const kind = getStepKind(runner.plan, upcomingStep);
+  if (kind === 'reps' || kind === 'timed' || !hasSeveralSteps(runner.plan, view)) return null;
+
+  const logSet = () => runner.dispatch({ type: 'logSet', setId: upcomingSet.id });
+  const { hasReps, poseModelKey } = getExercise(upcomingStep);
+  if (kind === 'open' && (poseModelKey !== null || !hasReps)) {
+    const finishSet = hasReps ? () => runner.dispatch({ type: 'skip' }) : logSet;
+    return <Button label="Finish set" icon={Check} variant="accent" onPress={finishSet} />;
+  }
+  return (
+    <SetConfirmation
+      set={getShownSet(upcomingSet)}
+      variant="accent"
+      onConfirm={logSet}
+      onEdit={() => openSheet({ kind: 'set', setId: upcomingSet.id })}
+    />
+  );
+}
+
 export function StepView(props: StepViewProps) {
   const { runner, view, camera, onWeightPress } = props;
   const { isLandscape } = useHudLayout();
-  const isCounted = getExercise(view.step).poseModelKey !== null;
+  const isCounted = getExercise(view.upcomingStep).poseModelKey !== null;
   const hasManualButtons = isCounted && view.isTimerMode;
 
-  const notice = hasManualButtons && <TimerModeNotice camera={camera} />;
+  const notice = hasManualButtons && !view.isCameraOff && <TimerModeNotice camera={camera} />;
   const readout = <StepReadout view={view} isShowingReps={isCounted} />;
-  const pulse = <MetronomePulse key={view.stepIndex} {...getTempo(view.step)} />;
+  const pulse = <MetronomePulse key={view.upcomingSet.id} {...getTempo(view.upcomingStep)} />;
   let stage = isCounted ? <CameraStage {...props} /> : <UncountedStage {...props} />;
   if (hasManualButtons) stage = <ManualRepButtons runner={runner} view={view} />;
   const controls = (
-    <SessionControls runner={runner}>
-      {view.isTimerMode ? (
-        <HudButton label="Enter weight" icon={Keyboard} onPress={onWeightPress} />
-      ) : (
-        <HudButton label="Scan weight" icon={ScanQrCode} onPress={onWeightPress} />
-      )}
-    </SessionControls>
+    <>
+      <SetEndButton {...props} />
+      <SessionControls runner={runner}>
+        {view.isTimerMode ? (
+          <HudButton label="Enter weight" icon={Keyboard} onPress={onWeightPress} />
+        ) : (
+          <HudButton label="Scan weight" icon={ScanQrCode} onPress={onWeightPress} />
+        )}
+      </SessionControls>
+    </>
   );
 
   return (
@@ -141,6 +189,14 @@ export function StepView(props: StepViewProps) {
 
 const styles = StyleSheet.create({
   opaque: { backgroundColor: colors.background },
+  movement: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    padding: spacing.xs,
+    borderRadius: radii.medium,
+    backgroundColor: colors.scrim,
+  },
   passive: { pointerEvents: 'none' },
   transparentToTouch: { pointerEvents: 'box-none' },
   readoutRow: { paddingVertical: spacing.xs },

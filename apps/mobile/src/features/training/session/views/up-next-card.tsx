@@ -1,38 +1,38 @@
 import { StyleSheet } from 'react-native';
 
 import { getExerciseName } from '@fitness/domain/exercises';
-import type { SessionView } from '@fitness/domain/session-engine';
+import type { SessionHistory, SetView } from '@fitness/domain/session-engine';
 
 import { ExerciseIllustration, getPhonePlacement } from '@/components/exercises';
 import { useHudLayout } from '@/components/hud';
 import { useProfile } from '@/data/hooks';
-import { describeTarget } from '@/features/training/session/session-text';
+import { describeLastTime, describeTarget } from '@/features/training/session/session-text';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { Title } from '@/ui/title';
 import { colors, spacing } from '@/ui/tokens';
+import { ProgressionHint } from './progression-hint';
 
 const CAMERA_VIEW_TEXTS = { front: 'face the camera', side: 'side to camera' };
 
 interface UpNextCardProps {
   overline: string;
-  view: SessionView;
+  view: SetView;
+  history: SessionHistory;
   color: string;
   /** Shown under the card's content, in place of the short camera hint. */
   note?: string;
 }
 
-export function UpNextCard({ overline, view, color, note }: UpNextCardProps) {
+export function UpNextCard({ overline, view, history, color, note }: UpNextCardProps) {
   const { weightUnit } = useProfile();
   const { isCompact } = useHudLayout();
-  const { upcomingStep, load, isTimerMode } = view;
+  const { upcomingSet, upcomingStep, isTimerMode } = view;
   const name = getExerciseName(upcomingStep);
   const phonePlacement = getPhonePlacement(upcomingStep);
-  const target = describeTarget(
-    { ...upcomingStep, plannedWeightKg: load?.weightKg ?? upcomingStep.plannedWeightKg },
-    weightUnit,
-  );
+  const target = describeTarget(upcomingSet, weightUnit);
+  const lastTime = describeLastTime(upcomingSet, weightUnit);
   const hasCameraHint = phonePlacement !== null && !isTimerMode && note === undefined;
 
   return (
@@ -58,8 +58,10 @@ export function UpNextCard({ overline, view, color, note }: UpNextCardProps) {
           <Text variant="bodyStrong">
             {hasCameraHint ? `${target} · ${CAMERA_VIEW_TEXTS[phonePlacement.view]}` : target}
           </Text>
+          {lastTime !== null && <Text variant="caption">{lastTime}</Text>}
         </Column>
       </Row>
+      {!isCompact && <ProgressionHint history={history} set={upcomingSet} />}
       {note !== undefined && <Text color={colors.textMuted}>{note}</Text>}
     </Card>
   );

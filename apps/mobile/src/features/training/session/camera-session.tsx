@@ -1,0 +1,105 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getExercise } from '@fitness/domain/exercises';
+
+import { PoseCamera, useCamera } from '@/components/camera';
+import { CountdownOverlay, HudFrame } from '@/components/hud';
+import { type Coach, useFramingSpeech } from './coach/use-coach';
+import { usePoseCounting } from './use-pose-counting';
+import { useSetScanner } from './use-set-scanner';
+import { GetReadyView } from './views/get-ready-view';
+import { RestView } from './views/rest-view';
+import { ScanView } from './views/scan-view';
+import { SessionControls } from './views/session-controls';
+import { StepView } from './views/step-view';
+import type { SetViewProps, SheetOpener } from './views/view-props';
+
+/** The camera is off during a rest, and starts this long before the next step. */
+const CAMERA_WARM_UP_SEC = 5;
+
+interface CameraSessionProps extends SetViewProps, SheetOpener {
+  coach: Coach;
+  isSheetOpen: boolean;
+}
+
+/** The hands-free session, and its timer mode. */
+export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: CameraSessionProps) {
+  const camera = useCamera();
+  const { framing, motion, handlePoseFrame } = usePoseCounting(runner, coach.showHint);
+  const scanner = useSetScanner(runner, view);
+
+  const exercise = getExercise(view.upcomingStep);
+  const isCameraUnavailable = camera.status === 'denied' || camera.status === 'failed';
+  const isTimerMode = isCameraUnavailable || view.isCameraOff;
+  const isPaused = view.status === 'paused';
+  const isScanning = scanner.isOpen && !isTimerMode && !isPaused;
+  const isUserAtPhone = isScanning || isSheetOpen;
+  const isStepNear = view.phase === 'work' || (view.remainingSec ?? 0) <= CAMERA_WARM_UP_SEC;
+  const isTrackingPose = exercise.poseModelKey !== null && isStepNear && !isPaused && !isTimerMode;
+  const isFramingRelevant = isTrackingPose && view.phase === 'work' && !isUserAtPhone;
+  const relevantFraming = isFramingRelevant ? framing : null;
+  useFramingSpeech(relevantFraming, coach.offerCue);
+
+  useEffect(
+    () => runner.dispatch({ type: 'setTimerMode', isTimerMode: isCameraUnavailable }),
+    [runner, isCameraUnavailable],
+  );
+
+  const isAutoAdvancing = view.autoAdvanceSec !== null;
+  useEffect(() => {
+    if (isUserAtPhone && isAutoAdvancing) runner.dispatch({ type: 'cancelAutoAdvance' });
+  }, [runner, isUserAtPhone, isAutoAdvancing]);
+
+  const enterWeight = () => openSheet({ kind: 'weight', setId: view.upcomingSet.id });
+  const onWeightPress = isTimerMode ? enterWeight : scanner.open;
+  const viewProps = { runner, view, openSheet, onWeightPress };
+
+  function renderView() {
+    if (isPaused) return null;
+    if (isScanning) return <ScanView {...viewProps} scanner={scanner} />;
+    if (view.countdownSec > 0) {
+      return (
+        <>
+          <CountdownOverlay remainingSec={view.countdownSec} caption={exercise.name} />
+          <HudFrame style={styles.countdownControls}>
+            <SessionControls runner={runner} />
+          </HudFrame>
+        </>
+      );
+    }
+    if (view.status === 'ready')
+      return <GetReadyView {...viewProps} camera={camera} framing={relevantFraming} />;
+    if (view.phase !== 'work') return <RestView {...viewProps} />;
+    return (
+      <StepView
+        {...viewProps}
+        camera={camera}
+        framing={relevantFraming}
+        motion={motion}
+        hintText={coach.hintText}
+      />
+    );
+  }
+
+  return (
+    <>
+      {!view.isCameraOff && (
+        <PoseCamera
+          camera={camera}
+          isActive={isTrackingPose || isScanning}
+          movementId={view.isCountingReps ? exercise.poseModelKey : null}
+          onPoseFrame={handlePoseFrame}
+          isScanning={isScanning && !scanner.isConsentPending}
+          facing={isScanning ? scanner.facing : 'front'}
+          onCodeScanned={scanner.handleCode}
+        />
+      )}
+      {renderView()}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdownControls: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,111 @@
+import { roundToDecimals } from '../common/numbers';
+import { addRep, changeLastLoad, removeRep, setRepCount } from '../sessions/rep-tally';
+import { type CameraRep, MAX_CAMERA_REP_COUNT, type PlannedSet } from '../sessions/session';
+import { createLoad, type Load } from '../weights/load';
+import { getStepKind, isAttempt, isCountingReps, isMeasuredByTime, isSetTable } from './rules';
+import { getShownSet } from './sets';
+import { findSetIndex, getSet, replaceSet, resolveState } from './state';
+import { completeSet, leaveSet, selectSet } from './transitions';
+import type { LogAction, SessionSet, SessionState } from './types';
+
+/** Stores a changed count, and ends the set in progress if that reaches its target. */
+function storeCount(state: SessionState, setIndex: number, set: SessionSet): SessionState {
+  const nextState = { ...replaceSet(state, setIndex, set), idleMs: 0 };
+  const isComplete = state.phase === 'work' && set.repCount >= (set.step.targetReps ?? Infinity);
+  return isComplete ? completeSet(nextState) : nextState;
+}
+
+function addCameraRep(state: SessionState, rep: Omit<CameraRep, 'offsetMs'>): SessionState {
+  const set = state.sets[state.setIndex];
+  if (!set || !isCountingReps(state) || set.cameraRepCount >= MAX_CAMERA_REP_COUNT) return state;
+  const { isValid, invalidReason } = rep;
+  const cameraRep = {
+    offsetMs: Math.round(state.elapsedMs),
+    durationMs: Math.round(rep.durationMs),
+    depth: roundToDecimals(rep.depth, 2),
+    ...(isValid !== undefined && { isValid }),
+    ...(invalidReason !== undefined && { invalidReason }),
+  };
+  const cameraReps = [...(set.cameraReps ?? []), cameraRep];
+  return storeCount(state, state.setIndex, addRep({ ...set, cameraReps }, 'camera', set.load));
+}
+
+function correctCount(state: SessionState, type: 'manualRep' | 'removeRep'): SessionState {
+  const setIndex = state.phase === 'work' ? state.setIndex : state.lastSetIndex;
+  const set = state.sets[setIndex];
+  if (set === undefined) return state;
+  const correctedSet =
+    type === 'manualRep' ? addRep(set, 'manual', set.load) : removeRep(set, set.load);
+  return storeCount(state, setIndex, correctedSet);
+}
+
+/** In a pending set the weight applies to the following reps, and in an ended one to the last. */
+function enterLoad(state: SessionState, setIndex: number, load: Load | null): SessionState {
+  const set = getSet(state, setIndex);
+  const weighedSet = set.status === 'pending' ? set : changeLastLoad(set, set.load, load);
+  const enteredSet = { ...weighedSet, load, isLoadSuggested: false, entry: { load } };
+  return { ...resolveState(replaceSet(state, setIndex, enteredSet)), idleMs: 0 };
+}
+
+function confirmSet(state: SessionState, setIndex: number, values: PlannedSet): SessionState {
+  const { repCount, weightKg } = values;
+  const isSameWeight = getShownSet(getSet(state, setIndex)).weightKg === weightKg;
+  const weighedState = isSameWeight ? state : enterLoad(state, setIndex, createLoad(weightKg));
+  const set = getSet(weighedState, setIndex);
+  const confirmedSet =
+    set.status === 'pending'
+      ? { ...set, enteredRepCount: repCount }
+      : { ...setRepCount(set, repCount, set.load), isConfirmed: true };
+  return { ...replaceSet(weighedState, setIndex, confirmedSet), idleMs: 0 };
+}
+
+/** The set table logs any pending set. Elsewhere a tap ends only a set that nothing else ends. */
+function canLogSet(state: SessionState, setIndex: number): boolean {
+  const { status, step } = getSet(state, setIndex);
+  if (status !== 'pending' || isAttempt(state.plan)) return false;
+  if (isSetTable(state)) return true;
+  const isInProgress = setIndex === state.setIndex && state.phase === 'work';
+  return isInProgress && getStepKind(state.plan, step) !== 'timed';
+}
+
+function logSet(state: SessionState, setIndex: number): SessionState {
+  const selectedState = setIndex === state.setIndex ? state : selectSet(leaveSet(state), setIndex);
+  const set = getSet(selectedState, setIndex);
+  const loggedSet = { ...setRepCount(set, getShownSet(set).repCount, set.load), isConfirmed: true };
+  // A timed set whose clock never ran is logged as planned.
+  const isUntimed = isMeasuredByTime(state.plan, set.step) && selectedState.workMs === 0;
+  const workMs = isUntimed ? (set.step.targetSec ?? 0) * 1000 : selectedState.workMs;
+  return completeSet({ ...replaceSet(selectedState, setIndex, loggedSet), workMs });
+}
+
+function getTargetIndex(state: SessionState, action: LogAction & { setId?: number }): number {
+  if (action.setId !== undefined) return findSetIndex(state.sets, action.setId);
+  return action.type === 'confirmSet' ? state.lastSetIndex : state.setIndex;
+}
+
+export function applyLogAction(state: SessionState, action: LogAction): SessionState {
+  if (state.status === 'ready' && action.type !== 'setLoad') return state;
+  switch (action.type) {
+    case 'cameraRep':
+      return addCameraRep(state, action);
+    case 'manualRep':
+    case 'removeRep':
+      return correctCount(state, action.type);
+  }
+
+  const setIndex = getTargetIndex(state, action);
+  if (setIndex === -1) return state;
+  switch (action.type) {
+    case 'setLoad':
+      return enterLoad(state, setIndex, action.load);
+    case 'logSet':
+      return canLogSet(state, setIndex) ? logSet(state, setIndex) : state;
+    case 'confirmSet':
+      return confirmSet(state, setIndex, action.set);
+    case 'setRpe':
+      return replaceSet(state, setIndex, {
+        ...getSet(state, setIndex),
+        rpe: action.rpe ?? undefined,
+      });
+  }
+}
