@@ -68,7 +68,7 @@ export function resolveSets(sets: readonly SessionSet[], history: SessionHistory
       step,
       ordinal,
     );
-    if (isSetStarted(set)) return { ...set, lastTime };
+    if (isSetStarted(set)) return set.lastTime === lastTime ? set : { ...set, lastTime };
     const enteredSet = latestEnteredSets.get(exerciseKey);
     return enteredSet?.entry && isSameKindOfSet(enteredSet.step, step)
       ? { ...set, lastTime, load: enteredSet.entry.load, isLoadSuggested: false }

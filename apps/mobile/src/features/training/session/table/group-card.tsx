@@ -1,6 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getExercise, getExerciseKey } from '@fitness/domain/exercises';
@@ -25,8 +25,11 @@ interface GroupCardProps extends SheetOpener {
   recordSetIds: ReadonlySet<number>;
 }
 
-function ExerciseTable({ exercise, ...props }: GroupCardProps & { exercise: ExerciseRows }) {
-  const { runner, group, upcomingSetId, recordSetIds, openSheet } = props;
+/** Memoised, because the session renders each second. */
+const ExerciseTable = memo(function ExerciseTable(
+  props: GroupCardProps & { exercise: ExerciseRows },
+) {
+  const { exercise, runner, group, upcomingSetId, recordSetIds, openSheet } = props;
   const { weightUnit } = useProfile();
   const { name, loadType } = getExercise(exercise.reference);
   const firstSet = exercise.rows[0]?.set;
@@ -62,10 +65,10 @@ function ExerciseTable({ exercise, ...props }: GroupCardProps & { exercise: Exer
       ))}
     </Column>
   );
-}
+});
 
-/** The sets of one exercise or superset. It is memoised, because its parent renders each second. */
-export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
+/** The sets of one exercise or superset. `children` share the row of the Add button. */
+export function GroupCard({ children, ...props }: GroupCardProps & { children?: ReactNode }) {
   const { runner, group } = props;
   const addSet = useAddSet(runner);
   return (
@@ -73,20 +76,26 @@ export const GroupCard = memo(function GroupCard(props: GroupCardProps) {
       {group.exercises.map((exercise) => (
         <ExerciseTable key={getExerciseKey(exercise.reference)} {...props} exercise={exercise} />
       ))}
-      <Button
-        label={group.kind === 'exercise' ? 'Add set' : 'Add round'}
-        icon={Plus}
-        variant="plain"
-        isCompact
-        onPress={() => addSet(group)}
-      />
+      <Row gap={0} style={styles.footer}>
+        <Button
+          label={group.kind === 'exercise' ? 'Add set' : 'Add round'}
+          icon={Plus}
+          variant="plain"
+          isCompact
+          onPress={() => addSet(group)}
+          style={styles.addButton}
+        />
+        {children}
+      </Row>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm },
   table: { paddingTop: spacing.sm },
   caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  footer: { flexWrap: 'wrap', columnGap: 6, paddingHorizontal: spacing.xs },
+  addButton: { flexGrow: 1, paddingHorizontal: 0 },
   note: { flex: 1 },
 });

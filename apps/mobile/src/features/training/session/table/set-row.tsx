@@ -16,6 +16,7 @@ import { formatClock, formatCount, formatWeight, getWeightQuantity } from '@/ui/
 import { createDisplayStyle, MAX_DISPLAY_FONT_SCALE, Text } from '@/ui/text';
 import { colors, radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 
 const EMPTY_VALUE = '–';
 
@@ -62,14 +63,15 @@ export function SetTableHeader({
   weightTitle: string;
   isTimed: boolean;
 }) {
+  const isNarrow = useIsNarrowWindow();
   const labelProps = { variant: 'label', numberOfLines: 1, maxFontSizeMultiplier: 1 } as const;
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, styles.headerRow]}>
       <Text {...labelProps} isCentered style={styles.numberColumn}>
         Set
       </Text>
       <Text {...labelProps} style={styles.lastTimeColumn}>
-        Last
+        {isNarrow ? 'Last' : 'Last time'}
       </Text>
       <Text {...labelProps} isCentered style={styles.weightColumn}>
         {weightTitle}
@@ -189,6 +191,7 @@ const styles = StyleSheet.create({
     borderWidth: ROW_BORDER_WIDTH,
     borderColor: 'transparent',
   },
+  headerRow: { paddingBottom: spacing.xs },
   setRow: { paddingVertical: spacing.xs, borderRadius: radii.medium + ROW_BORDER_WIDTH },
   upcomingRow: { borderColor: colors.accent },
   cell: {

@@ -74,7 +74,11 @@ export function SetTableSession(props: SessionViewProps & SheetOpener) {
             message="Add them as you go. Each one starts from last time’s numbers."
           />
         )}
-        {group && <GroupCard {...cardProps} group={group} />}
+        {group && setView && (
+          <GroupCard {...cardProps} group={group}>
+            <TableTools view={setView} onScan={scanner.open} />
+          </GroupCard>
+        )}
         {hintSet && (
           <ProgressionHint history={runner.getState().history} set={hintSet} style={styles.hint} />
         )}
@@ -86,7 +90,6 @@ export function SetTableSession(props: SessionViewProps & SheetOpener) {
             onPress={() => openSheet({ kind: 'overview' })}
           />
         )}
-        {setView && <TableTools view={setView} onScan={scanner.open} />}
         {!nextGroup && groups.length > 0 && (
           <Button
             label="Add exercises"

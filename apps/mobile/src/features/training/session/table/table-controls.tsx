@@ -11,12 +11,21 @@ import { SessionControls } from '@/features/training/session/views/session-contr
 import type { SessionViewProps, SheetOpener } from '@/features/training/session/views/view-props';
 import { describeSet } from '@/features/training/weights/describe-set';
 import { Button } from '@/ui/button';
+import type { Icon } from '@/ui/icon';
 import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 import { TimerBar } from './timer-bar';
 
 type TableControlsProps = SessionViewProps & SheetOpener;
 
-function useMainAction({ runner, view, openSheet }: TableControlsProps) {
+interface MainAction {
+  label: string;
+  /** Replaces `label` in a narrow window. */
+  shortLabel?: string;
+  icon: Icon;
+  onPress: () => void;
+}
+
+function useMainAction({ runner, view, openSheet }: TableControlsProps): MainAction {
   const { weightUnit } = useProfile();
   if (view.phase === 'idle') {
     return view.sets.length === 0
@@ -37,13 +46,18 @@ function useMainAction({ runner, view, openSheet }: TableControlsProps) {
   const set = getShownSet(view.upcomingSet);
   return set.repCount === 0
     ? { label: 'Enter reps', icon: Plus, onPress: () => openSheet({ kind: 'set', setId }) }
-    : { label: `Log ${describeSet(set, weightUnit)}`, icon: Check, onPress: logSet };
+    : {
+        label: `Log ${describeSet(set, weightUnit)}`,
+        shortLabel: 'Log set',
+        icon: Check,
+        onPress: logSet,
+      };
 }
 
 /** The rest bar, the one main action, Pause and End. */
 export function TableControls(props: TableControlsProps) {
   const { runner, view } = props;
-  const { icon, ...action } = useMainAction(props);
+  const { label, shortLabel = label, icon, onPress } = useMainAction(props);
   const { isLandscape } = useHudLayout();
   const isNarrow = useIsNarrowWindow();
   return (
@@ -51,7 +65,14 @@ export function TableControls(props: TableControlsProps) {
       {view.phase !== 'idle' && <TimerBar runner={runner} view={view} />}
       <View style={isLandscape && styles.landscapeButtons}>
         <SessionControls runner={runner}>
-          <Button {...action} icon={isNarrow ? undefined : icon} variant="accent" isFlexible />
+          <Button
+            label={isNarrow ? shortLabel : label}
+            accessibilityLabel={label}
+            onPress={onPress}
+            icon={isNarrow ? undefined : icon}
+            variant="accent"
+            isFlexible
+          />
         </SessionControls>
       </View>
     </View>

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
 
 import { getExerciseName } from '@fitness/domain/exercises';
 
@@ -62,7 +63,7 @@ export function TableHeader(props: SessionViewProps & SheetOpener & { group?: Se
       <Row gap={spacing.sm}>
         <Column gap={0} isFlexible>
           <Row gap={0}>
-            <Text variant="label" numberOfLines={1} style={{ flexShrink: 1 }}>
+            <Text variant="label" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
             <Text variant="label">{`\u00a0· ${formatClock(view.activeSec)}`}</Text>
@@ -77,3 +78,7 @@ export function TableHeader(props: SessionViewProps & SheetOpener & { group?: Se
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});

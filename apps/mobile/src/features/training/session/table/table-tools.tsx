@@ -1,7 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Tempo } from '@fitness/domain/metronome';
 import type { SetView } from '@fitness/domain/session-engine';
@@ -10,8 +9,6 @@ import { HeartRateChip } from '@/components/heart-rate';
 import { getTempo } from '@/features/training/session/coach/pace-monitor';
 import { useMetronome } from '@/features/training/session/views/metronome-pulse';
 import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/stack';
-import { spacing } from '@/ui/tokens';
 
 function MetronomeSound(tempo: Tempo) {
   useMetronome(tempo, true);
@@ -23,7 +20,7 @@ export function TableTools({ view, onScan }: { view: SetView; onScan: () => void
   const [isMetronomeOn, setIsMetronomeOn] = useState(false);
   const tempo = getTempo(view.upcomingStep);
   return (
-    <Row gap={spacing.sm} style={styles.row}>
+    <>
       <Chip label="Scan weight" icon={ScanQrCode} onPress={onScan} />
       <Chip
         label={`${tempo.bpm} BPM`}
@@ -34,10 +31,6 @@ export function TableTools({ view, onScan }: { view: SetView; onScan: () => void
       />
       <HeartRateChip />
       {isMetronomeOn && view.phase === 'work' && <MetronomeSound {...tempo} />}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', marginVertical: -spacing.xs },
-});
