@@ -1,25 +1,13 @@
-import {
-  createRouteRecorder,
-  finishActivity,
-  type OutdoorSport,
-  startActivity,
-} from '@fitness/domain/routes';
+import { readGpx, recordRoute, sortSegments } from '@fitness/domain/history-files';
+import { runToCompletion } from '@fitness/domain/import-files';
+import { finishActivity, type OutdoorSport, startActivity } from '@fitness/domain/routes';
 import { randomUUID } from 'node:crypto';
-
-import { parseGpx } from './parse-gpx';
 
 /** Records the fixes of a GPX file as the app does, and returns the session's distance. */
 export function measureGpxDistanceM(bytes: Uint8Array, sport: OutdoorSport): number {
-  const segments = parseGpx(bytes);
+  const segments = sortSegments(runToCompletion(readGpx(new TextDecoder().decode(bytes))).segments);
   const startedAtMs = segments.at(0)?.at(0)?.timestampMs ?? 0;
-
-  const recorder = createRouteRecorder(sport, startedAtMs);
-  for (const fixes of segments) {
-    fixes.forEach((fix) => recorder.addFix(fix));
-    recorder.endSegment();
-  }
-
-  const points = recorder.getPoints();
+  const points = runToCompletion(recordRoute(segments, sport, startedAtMs));
   const endedAtMs = startedAtMs + (points.at(-1)?.offsetMs ?? 0);
   const activity = startActivity(
     { sessionId: randomUUID(), sport, competitionId: null },

@@ -92,6 +92,7 @@ export function applySessionDraft(session: Session, draft: SessionDraft): Sessio
     workoutName: draft.name.trim() || null,
     distanceM: draft.distanceM ?? session.distanceM,
     ...(draft.note.trim() !== '' && { note: draft.note.trim() }),
+    ...(session.source === 'imported' && { isEdited: true }),
   };
   return draft.sets ? applySetDrafts(edited, draft.sets) : edited;
 }

@@ -126,6 +126,12 @@ export const sessionSchema = z.object({
   competitionId: idSchema.nullable(),
   /** Absent if the app recorded the session. A `manual` one was typed in afterwards. */
   source: z.enum(['manual', 'imported']).optional(),
+  /** Shared by the sessions of one import, which are undone together. */
+  importId: idSchema.optional(),
+  /** The start as the imported file stated it. A later import recognises the session by it. */
+  importKey: createTextSchema(1, 40).optional(),
+  /** Set once the user has changed an imported session, so that an undo can warn. */
+  isEdited: z.boolean().optional(),
   ...sessionTimesSchema.shape,
   /** The times before their first edit. */
   recordedTimes: sessionTimesSchema.optional(),

@@ -14,6 +14,7 @@ import { createAnalysisQueries } from './analysis-queries';
 import { createStoreConnection } from './connection';
 import { findDocument, selectDocuments, writeDocument } from './documents';
 import { createHeartRateSamples } from './heart-rate-samples';
+import { createImportQueries } from './import-queries';
 import { createLocationFixes } from './location-fixes';
 import { createOutbox } from './outbox';
 import { createQuarantine } from './quarantine';
@@ -57,6 +58,7 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
     analyses: createAnalysisQueries(connection),
     exercises: createSavedExercises(connection, writes),
     heartRateSamples: createHeartRateSamples(connection),
+    imports: createImportQueries(connection),
     locationFixes: createLocationFixes(connection),
     outbox,
     performances: createPerformanceQueries(connection),

@@ -15,6 +15,13 @@ export function createSessionQueries({ database }: StoreConnection) {
   return {
     listRecentSessions: (maxCount: number) => selectSessions('TRUE', [], maxCount),
 
+    listSessionIds: () =>
+      database
+        .select<{ id: string }>(
+          "SELECT id FROM sessions WHERE state = 'finished' ORDER BY started_at DESC",
+        )
+        .map(({ id }) => id),
+
     listSessionsInPeriod: ({ start, end }: Period, maxCount: number) =>
       selectSessions(
         'started_at >= ? AND started_at < ?',

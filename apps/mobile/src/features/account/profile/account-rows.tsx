@@ -13,8 +13,9 @@ import { formatCount } from '@/ui/format';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
-import { ExportRow } from './export-row';
 import { useRequiredContext } from '@/utilities/use-required-context';
+import { ExportHistoryRow } from './export-history-row';
+import { ExportRow } from './export-row';
 import { SessionInProgressContext } from './session-in-progress-context';
 import { useSyncStatus } from './use-sync-status';
 
@@ -96,6 +97,7 @@ function DeleteAccountRow() {
 export function AccountRows() {
   return (
     <ListGroup>
+      <ExportHistoryRow />
       <ExportRow />
       <SignOutRow />
       <DeleteAccountRow />

@@ -1,0 +1,1 @@
+export { formatCsvHeader, formatCsvSession } from './export-history';

@@ -1,0 +1,266 @@
+import { describe, expect, test } from 'vitest';
+
+import {
+  HEVY_HEADER,
+  importSessions,
+  readText,
+  STRONG_HEADER,
+} from '../../../../test/support/history-files';
+import { findOpenQuestions } from './summarize-history';
+
+const readStrong = (...rows) => readText([STRONG_HEADER, ...rows].join('\n'));
+const importStrong = (rows, choices) => importSessions(readStrong(...rows), choices);
+const importHevy = (...rows) => importSessions(readText([HEVY_HEADER, ...rows].join('\n')));
+const listWeightsKg = (session) =>
+  session.stepResults.map((result) => result.weightEntries[0]?.weightKg ?? null);
+
+function formatStrongRow({
+  date = '2025-03-03 18:12:41',
+  duration = '1h 7m',
+  exercise = 'Bench Press (Barbell)',
+  order = 1,
+  weight = 80,
+  reps = 8,
+  distance = 0,
+  seconds = 0,
+  note = '',
+} = {}) {
+  return [date, 'Push', duration, exercise, order, weight, reps, distance, seconds, note, '', '']
+    .map((cell) => `"${cell}"`)
+    .join(',');
+}
+
+const formatHevyRow = (exercise, supersetId = '', note = '', type = 'normal') =>
+  `Upper,"3 Sep 2025, 23:25","4 Sep 2025, 00:31",Quiet,${exercise},${supersetId},${note},0,${type},20,12,,,8.5`;
+
+describe('a Strong export', () => {
+  test('becomes a session with its name, time and matched sets', () => {
+    expect(importStrong([formatStrongRow()])).toMatchObject([
+      {
+        workoutName: 'Push',
+        startedAt: new Date(2025, 2, 3, 18, 12, 41).toISOString(),
+        activeSec: 4020,
+        tonnageKg: 640,
+        stepResults: [{ exerciseId: 'bench-press', repCount: 8, manualRepCount: 8 }],
+      },
+    ]);
+  });
+
+  test('marks a warm-up', () => {
+    expect(importStrong([formatStrongRow({ order: 'W' })])[0].stepResults[0].isWarmUp).toBe(true);
+  });
+
+  test('does not list a rest timer as a set or as skipped', () => {
+    const { history } = readStrong(
+      formatStrongRow(),
+      formatStrongRow({ order: 'Ruhezeit', weight: 0, reps: 0, seconds: 90 }),
+    );
+
+    expect(history).toMatchObject({ sessions: [{ sets: [{}] }], skippedEntries: [] });
+  });
+
+  test('gives the note of a Note row to the next set', () => {
+    const [session] = importStrong([
+      formatStrongRow({ order: 'Note', weight: '', reps: '', note: 'Wide\\nSlow' }),
+      formatStrongRow(),
+    ]);
+
+    expect(session.stepResults[0].note).toBe('Wide\nSlow');
+  });
+
+  test('is read by position in a language without a table of headers', () => {
+    const header =
+      'Fecha,Nombre,Duración,Ejercicio,Orden,Peso,Repeticiones,Distancia,Segundos,Notas,Notas del día,RPE';
+
+    expect(readText(`${header}\n${formatStrongRow()}`).history.sessions).toHaveLength(1);
+  });
+
+  test('skips a typo with its line and reason', () => {
+    const { history } = readStrong(
+      formatStrongRow({ note: 'Two\nlines' }),
+      formatStrongRow({ reps: 877777 }),
+    );
+
+    expect(history.skippedEntries).toEqual([
+      { file: 'log.csv', lineNumber: 4, reason: '877,777 reps looks like a typo.' },
+    ]);
+  });
+
+  test('leaves out the duration of a forgotten timer', () => {
+    expect(importStrong([formatStrongRow({ duration: '264h 1m' })])[0].activeSec).toBe(0);
+  });
+
+  test('keeps a weight over the limit in the note', () => {
+    const [session] = importStrong([formatStrongRow({ exercise: 'Leg Press', weight: 600 })]);
+
+    expect(session.stepResults).toMatchObject([
+      { repCount: 8, weightEntries: [], note: 'Weight: 600 kg' },
+    ]);
+  });
+
+  test('takes a weighted "Squat" for the back squat', () => {
+    expect(
+      importStrong([formatStrongRow({ exercise: 'Squat' })])[0].stepResults[0].exerciseId,
+    ).toBe('back-squat');
+  });
+
+  test('keeps an unknown exercise under its name', () => {
+    expect(
+      importStrong([formatStrongRow({ exercise: 'Barfiks' })])[0].stepResults[0].customName,
+    ).toBe('Barfiks');
+  });
+
+  test('reads every row of a file that is longer than one parser window', () => {
+    const rows = Array.from({ length: 1500 }, (_, index) =>
+      formatStrongRow({ note: `Set\n${index}` }),
+    );
+
+    expect(readStrong(...rows).history.sessions[0].sets).toHaveLength(1500);
+  });
+});
+
+describe('a Hevy export', () => {
+  test('keeps its RPE and its workout note', () => {
+    expect(importHevy(formatHevyRow('Face Pull'))).toMatchObject([
+      { note: 'Quiet', activeSec: 3960, stepResults: [{ rpe: 8.5 }] },
+    ]);
+  });
+
+  test("keeps an exercise's repeated note once", () => {
+    const [session] = importHevy(
+      formatHevyRow('Face Pull', '', 'High'),
+      formatHevyRow('Face Pull', '', 'High'),
+    );
+
+    expect(session.stepResults.map(({ note }) => note)).toEqual(['High', undefined]);
+  });
+
+  test('interleaves a superset', () => {
+    const [session] = importHevy(
+      ...['Pull Up', 'Pull Up', 'Push Up', 'Push Up'].map((name) => formatHevyRow(name, 0)),
+    );
+
+    expect(session.stepResults.map(({ exerciseId }) => exerciseId)).toEqual([
+      'pull-up',
+      'push-up',
+      'pull-up',
+      'push-up',
+    ]);
+  });
+});
+
+describe('a FitNotes export', () => {
+  test('keeps an unquoted comma in a name', () => {
+    const { exercises } = readText(
+      'Date,Exercise,Category,Weight,Weight Unit,Reps\n2025-01-13,Row (Odd, Slow),Back,17.5,kgs,12',
+    );
+
+    expect(exercises).toMatchObject([{ name: 'Row (Odd, Slow)', setCount: 1 }]);
+  });
+
+  test('skips a set that was not started', () => {
+    const { history } = readText(
+      'Name,StartTime,Exercise,Reps,Status\nA,2026-03-02T06:41:19Z,Dip,8,Done\nA,2026-03-02T06:41:19Z,Dip,8,NotStarted',
+    );
+
+    expect(history.skippedEntries).toMatchObject([{ reason: 'The set was not started.' }]);
+  });
+});
+
+describe('the weight unit', () => {
+  test('is asked for where the file states none', () => {
+    expect(findOpenQuestions(readStrong(formatStrongRow()).history).unitlessSet).toMatchObject({
+      weight: 80,
+    });
+  });
+
+  test('is not asked for without weights', () => {
+    expect(
+      findOpenQuestions(readStrong(formatStrongRow({ weight: 0 })).history).unitlessSet,
+    ).toBeNull();
+  });
+
+  test('applies only to rows that state none', () => {
+    const preview = readText(
+      'Date;Exercise Name;Weight;Weight Unit;Reps\n2025-01-13;Deadlift;100;kg;5\n2025-01-13;Deadlift;100;;5',
+    );
+
+    expect(listWeightsKg(importSessions(preview, { weightUnit: 'lb' })[0])).toEqual([
+      100, 45.359237,
+    ]);
+  });
+});
+
+describe('a date', () => {
+  test.each([
+    '2026-03-08 13:22',
+    '2026/3/8 13:22',
+    '8 Mar 2026, 13:22',
+    'Mar 8, 2026, 1:22 PM',
+    '08.03.2026 13:22',
+    '8 de março de 2026 13:22',
+    '8-Mar-26 13:22',
+    '46089.5569444444',
+  ])('is read from %s', (date) => {
+    expect(importStrong([formatStrongRow({ date })])[0].startedAt).toBe(
+      new Date(2026, 2, 8, 13, 22).toISOString(),
+    );
+  });
+
+  test('is asked about where day and month can be swapped', () => {
+    expect(
+      findOpenQuestions(readStrong(formatStrongRow({ date: '12/4/2023 15:54' })).history)
+        .ambiguousStart,
+    ).not.toBeNull();
+  });
+
+  test('follows the order that another row shows', () => {
+    const [session] = importStrong(
+      ['4/12/2023 15:54', '4/13/2023 15:54'].map((date) => formatStrongRow({ date })),
+      { dateOrder: 'dayFirst' },
+    );
+
+    expect(new Date(session.startedAt).getMonth()).toBe(3);
+  });
+
+  test('that does not exist skips its row', () => {
+    const { history } = readStrong(
+      formatStrongRow(),
+      formatStrongRow({ date: '2025-02-30 10:00' }),
+    );
+
+    expect(history.skippedEntries[0].reason).toBe('“2025-02-30 10:00” is not a date.');
+  });
+});
+
+test.each([
+  ['a title and CRLF', `\uFEFFMy log\r\n\r\n${STRONG_HEADER}\r\n${formatStrongRow()}\r\n`],
+  [
+    'semicolons and a decimal comma',
+    `${STRONG_HEADER}\n${formatStrongRow({ weight: '80~0' })}`
+      .replaceAll(',', ';')
+      .replace('~', ','),
+  ],
+  ['a unit in the cell', `${STRONG_HEADER}\n${formatStrongRow({ weight: '80 kg' })}`],
+  ['an exponent', `${STRONG_HEADER}\n${formatStrongRow({ weight: '8.00E+01' })}`],
+  ['tabs', `${STRONG_HEADER}\n${formatStrongRow()}`.replaceAll(',', '\t')],
+])('reads a file with %s', (_, text) => {
+  expect(importSessions(readText(text))).toMatchObject([{ tonnageKg: 640 }]);
+});
+
+test.each([
+  ['another table', 'Name,Price\nBar,100', /no header with a date/],
+  ['only a header', STRONG_HEADER, /no sets/],
+  [
+    'an open quotation mark',
+    `${STRONG_HEADER}\n${formatStrongRow()}\n2025-03-03,"Push`,
+    /^Line 3: A quotation mark is never closed/,
+  ],
+  [
+    'a comma that can mean thousands',
+    `${STRONG_HEADER}\n${formatStrongRow({ weight: '1,250' })}`,
+    /thousands or decimals/,
+  ],
+])('names the cause for %s', (_, text, expectedMessage) => {
+  expect(readText(text).error).toMatch(expectedMessage);
+});

@@ -1,0 +1,75 @@
+import { parseDecimal, sumBy } from '../../common/numbers';
+import { ImportError } from '../../import-files';
+import type { Column, Layout } from './columns';
+import { unescapeFormula } from '../../history-export/formula-escape';
+
+/** Returns the trimmed cell of a column, or an empty string if the file has no such column. */
+export type GetCell = (column: Column) => string;
+
+const TEXT_COLUMNS = new Set<Column>(['title', 'workoutNote', 'exercise', 'note', 'superset']);
+const EXPONENT_PATTERN = /^\d([.,]\d+)?E[+-]\d\d?$/i;
+
+const SECONDS_BY_UNIT: [RegExp, number][] = [
+  [/^(h|std|ч|小时|時間)/i, 3600],
+  [/^(m|м|分)/i, 60],
+  [/^(s|с|秒)/i, 1],
+];
+
+export const isOwnExport = (layout: Layout) => layout.indexes.exerciseId !== undefined;
+
+export function createCellGetter(layout: Layout, rowCells: string[]): GetCell {
+  const { indexes, cellCount, delimiter } = layout;
+  const cells = [...rowCells];
+  const excessCount = cells.length - cellCount;
+  if (excessCount > 0 && indexes.category !== undefined && indexes.exercise !== undefined) {
+    // FitNotes does not quote the delimiters in an exercise's name.
+    const nameParts = cells.splice(indexes.exercise, excessCount + 1);
+    cells.splice(indexes.exercise, 0, nameParts.join(delimiter));
+  } else if (cells.slice(cellCount).some((cell) => cell.trim() !== '')) {
+    throw new ImportError(`The row has ${cells.length} cells, but the header has ${cellCount}.`);
+  }
+  return (column) => {
+    const cell = cells[indexes[column] ?? -1]?.trim() ?? '';
+    if (!TEXT_COLUMNS.has(column)) return cell.normalize('NFKC');
+    return isOwnExport(layout) ? unescapeFormula(cell) : cell;
+  };
+}
+
+export function quoteCell(cell: string): string {
+  return `“${[...cell].slice(0, 40).join('')}”`;
+}
+
+/** Returns null for an empty cell. `label` names the column to the user. */
+export function parseNumberCell(cell: string, label: string): number | null {
+  if (cell === '') return null;
+  if (/^[1-9]\d{0,2},\d{3}$/.test(cell))
+    throw new ImportError(
+      `The comma in the ${label}, ${quoteCell(cell)}, can mean thousands or decimals.`,
+    );
+  const value = EXPONENT_PATTERN.test(cell) ? Number(cell.replace(',', '.')) : parseDecimal(cell);
+  if (value === null) throw new ImportError(`The ${label}, ${quoteCell(cell)}, is not a number.`);
+  return value;
+}
+
+/** Reads seconds, `H:MM:SS`, `M:SS` or units such as `1h 7m`. Returns null for any other text. */
+export function parseDurationSec(cell: string): number | null {
+  if (/^\d+(:\d\d){1,2}$/.test(cell))
+    return cell.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+  if (/^\d+([.,]\d{1,2}|\.\d+)?$/.test(cell)) return Math.round(parseDecimal(cell) ?? 0);
+  if (!/^(\d+ ?\p{L}+\.? ?)+$/u.test(cell)) return null;
+  const parts = [...cell.matchAll(/(\d+) ?(\p{L}+)/gu)];
+  const durationSec = sumBy(
+    parts,
+    ([, amount, unit = '']) =>
+      Number(amount) * (SECONDS_BY_UNIT.find(([pattern]) => pattern.test(unit))?.[1] ?? NaN),
+  );
+  return Number.isNaN(durationSec) ? null : durationSec;
+}
+
+/** Cuts `text` to `maxLength` UTF-16 units, and never inside a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDBFF]$/u, '')
+    .trim();
+}

@@ -1,0 +1,108 @@
+import { parseDecimal } from '../../common/numbers';
+import { findExercise } from '../../exercises/catalogue/exercises';
+import { CUSTOM_EXERCISE_TYPES } from '../../exercises/custom-exercise';
+import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../../exercises/exercise-reference';
+import { ImportError } from '../../import-files';
+import { ENTERED_REP_COUNT_RANGE, RPE_RANGE } from '../../sessions/session';
+import { MAX_SET_DURATION_SEC } from '../limits';
+import type { LoggedSet } from '../types';
+import {
+  type GetCell,
+  isOwnExport,
+  parseDurationSec,
+  parseNumberCell,
+  quoteCell,
+  truncateText,
+} from './cells';
+import { findWeightUnit, type Layout } from './columns';
+
+const SET_MARKER_PATTERN = /^(\d.*|.?|warm_?up|failure|drop_?set)$/i;
+const WARM_UP_PATTERN = /^(w|warm[_ -]?up)$/i;
+const MAX_SUPERSET_ID_LENGTH = 40;
+
+/** Strong writes rest timers and notes as rows, with a translated word in place of the set's number. */
+export function isAnnotationRow(getCell: GetCell): boolean {
+  return !SET_MARKER_PATTERN.test(getCell('setOrder')) && !parseDecimal(getCell('reps'));
+}
+
+export function readExerciseName(getCell: GetCell): string {
+  const equipment = getCell('equipment');
+  const name = getCell('exercise').normalize().replace(/\s+/g, ' ');
+  if (name === '') throw new ImportError('The row names no exercise.');
+  const needsEquipment =
+    !/^(none|other|)$/i.test(equipment) && !name.toLowerCase().includes(equipment.toLowerCase());
+  return needsEquipment ? `${name} (${equipment})` : name;
+}
+
+function readExportedExercise(getCell: GetCell, name: string): ExerciseReference | undefined {
+  const exerciseId = getCell('exerciseId');
+  const exercise = findExercise(exerciseId);
+  if (exercise) return { exerciseId, customName: exercise.name === name ? null : name };
+  if (exerciseId !== CUSTOM_EXERCISE_ID) return undefined;
+  const type = CUSTOM_EXERCISE_TYPES.find((candidate) => candidate === getCell('exerciseType'));
+  const customTraits = type && { type, primaryMuscles: [], secondaryMuscles: [] };
+  return { exerciseId, customName: name, ...(customTraits && { customTraits }) };
+}
+
+function readRepCount(getCell: GetCell): number {
+  const repCount = parseNumberCell(getCell('reps'), 'rep count') ?? 0;
+  if (repCount < 0 || repCount > ENTERED_REP_COUNT_RANGE.max)
+    throw new ImportError(`${repCount.toLocaleString('en-US')} reps looks like a typo.`);
+  return Math.floor(repCount);
+}
+
+function readDurationSec(getCell: GetCell): number {
+  const cell = getCell('seconds');
+  const durationSec = cell === '' ? 0 : parseDurationSec(cell);
+  if (durationSec === null) throw new ImportError(`The time, ${quoteCell(cell)}, cannot be read.`);
+  if (durationSec > MAX_SET_DURATION_SEC)
+    throw new ImportError(`A set of ${quoteCell(cell)} looks like a typo.`);
+  return durationSec;
+}
+
+function readWeight(getCell: GetCell, layout: Layout) {
+  const cellUnit = findWeightUnit(getCell('weight'));
+  const weight = parseNumberCell(getCell('weight').replace(/ ?(kg|lb)s?\.?$/i, ''), 'weight');
+  const isBodyMass =
+    weight === parseDecimal(getCell('bodyWeight')) && /^none$/i.test(getCell('equipment'));
+  if (!weight || isBodyMass) return { weight: null, unit: null };
+  const unitCell = getCell('weightUnit');
+  const unit = cellUnit ?? (unitCell === '' ? layout.weightUnit : findWeightUnit(unitCell));
+  if (unitCell !== '' && unit === null)
+    throw new ImportError(`The weight unit, ${quoteCell(unitCell)}, is neither kg nor lb.`);
+  return { weight, unit };
+}
+
+/** A set stores no distance, so it is kept as text. */
+function describeDistance(getCell: GetCell, layout: Layout): string | null {
+  const cell = getCell('distance');
+  if (!/[1-9]/.test(cell)) return null;
+  const unit = /^(km|mi|m|ft|yd)/i.exec(
+    getCell('distanceUnit') || (layout.distanceUnit ?? ''),
+  )?.[0];
+  return `Distance: ${parseDecimal(cell) ?? cell}${unit ? ` ${unit}` : ''}`;
+}
+
+/** Returns the set without the row's own note. Throws `ImportError` if the row is no set. */
+export function readSet(getCell: GetCell, layout: Layout, exerciseName: string): LoggedSet {
+  if (/^not ?started$/i.test(getCell('status'))) throw new ImportError('The set was not started.');
+  const repCount = readRepCount(getCell);
+  const durationSec = readDurationSec(getCell);
+  const distanceText = describeDistance(getCell, layout);
+  const isExportedNote = isOwnExport(layout) && getCell('note') !== '';
+  if (repCount === 0 && durationSec === 0 && distanceText === null && !isExportedNote)
+    throw new ImportError('The row has no reps, time or distance.');
+  const rpe = parseDecimal(getCell('rpe')) ?? 0;
+  return {
+    exerciseName,
+    exercise: readExportedExercise(getCell, exerciseName),
+    loads: [{ repCount, ...readWeight(getCell, layout) }],
+    durationSec,
+    isWarmUp:
+      WARM_UP_PATTERN.test(getCell('setOrder') || getCell('setType')) ||
+      /^(true|1|yes)$/i.test(getCell('isWarmUp')),
+    rpe: rpe >= RPE_RANGE.min && rpe <= RPE_RANGE.max ? rpe : undefined,
+    note: distanceText ?? undefined,
+    supersetId: truncateText(getCell('superset'), MAX_SUPERSET_ID_LENGTH) || undefined,
+  };
+}

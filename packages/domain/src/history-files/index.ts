@@ -1,0 +1,11 @@
+export { recordRoute, sortSegments } from './activities/track';
+export { readGpx } from './activities/read-gpx';
+export * from './create-sessions';
+export { type DateOrder, resolveTimeMs } from './csv/file-time';
+export * from './exercise-matches';
+export { findNewHistory, type SessionIdentity } from './find-new-history';
+export * from './import-history';
+export { hasHistoryExtension, isHistoryFile, readHistoryFile } from './read-history';
+export * from './summarize-history';
+export type { History } from './types';
+export * from './routines';
