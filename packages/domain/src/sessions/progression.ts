@@ -19,9 +19,12 @@ function computeCompletionRatio(session: Session, workout: WorkoutDefinition): n
     step: steps[index % steps.length] as Step,
     result: session.stepResults[index],
   }));
+  // A step with `plannedRepCount` runs as a rep step once the camera counts its exercise.
   const hasOtherTargets = pairs.some(
     ({ step, result }) =>
-      result && (result.exerciseId !== step.exerciseId || result.targetReps !== step.targetReps),
+      result &&
+      (result.exerciseId !== step.exerciseId ||
+        (step.plannedRepCount === null && result.targetReps !== step.targetReps)),
   );
   if (hasOtherTargets || session.levelScale !== workout.levelScale) return NaN;
 
