@@ -16,52 +16,29 @@ import { NoteSheet } from './note-sheet';
 import { OverviewSheet } from './overview-sheet';
 import { SET_LIMIT_MESSAGE } from './use-exercise-actions';
 
-/** A sheet names its set by id, so what is entered goes to that set even after it has ended. */
-export type SheetRequest =
-  | { kind: 'overview' }
-  | { kind: 'add-exercises' }
-  | { kind: 'session-note' }
+/** It names its set by id, so what is entered goes to that set even after it has ended. */
+type SetSheetRequest =
   | { kind: 'set'; setId: number; isWeightFocused?: boolean }
   | { kind: 'weight' | 'swap' | 'exercise-note'; setId: number };
 
-interface SessionSheetProps extends SessionViewProps, SheetOpener {
-  request: SheetRequest;
+export type SheetRequest =
+  SetSheetRequest | { kind: 'overview' | 'add-exercises' | 'session-note' };
+
+interface SheetProps<Request> extends SessionViewProps, SheetOpener {
+  request: Request;
   onClose: () => void;
 }
 
-export function SessionSheet({ runner, view, request, openSheet, onClose }: SessionSheetProps) {
+/** Returns a function that reads the history of exercises that join the session. */
+function useReadHistory() {
   const { store } = useAccount();
   const { weightUnit } = useProfile();
-  const showToast = useShowToast();
-  const readHistory = (references: ExerciseReference[]) =>
+  return (references: ExerciseReference[]) =>
     readSessionHistory(store, references.map(createDefaultStep), null, weightUnit);
+}
 
-  function addExercises(references: ExerciseReference[]): void {
-    const history = readHistory(references);
-    const steps = references.flatMap((reference) =>
-      createStepsFromHistory(reference, history[getExerciseKey(reference)]),
-    );
-    if (view.sets.length + steps.length > MAX_SESSION_SET_COUNT)
-      showToast(SET_LIMIT_MESSAGE, 'error');
-    else runner.dispatch({ type: 'addSteps', steps, history });
-  }
-
-  switch (request.kind) {
-    case 'overview':
-      return <OverviewSheet runner={runner} view={view} openSheet={openSheet} onClose={onClose} />;
-    case 'add-exercises':
-      return <MultiExercisePicker onSelect={addExercises} onClose={onClose} />;
-    case 'session-note':
-      return (
-        <NoteSheet
-          title="Session note"
-          note={view.note}
-          onSave={(note) => runner.dispatch({ type: 'setNote', setId: null, note })}
-          onClose={onClose}
-        />
-      );
-  }
-
+function SheetOfSet({ runner, view, request, onClose }: SheetProps<SetSheetRequest>) {
+  const readHistory = useReadHistory();
   const { setId } = request;
   const set = view.sets.find(({ id }) => id === setId);
   if (set === undefined) return null;
@@ -107,6 +84,39 @@ export function SessionSheet({ runner, view, request, openSheet, onClose }: Sess
           title={exerciseName}
           note={set.note ?? set.step.note}
           onSave={(note) => runner.dispatch({ type: 'setNote', setId, note })}
+          onClose={onClose}
+        />
+      );
+  }
+}
+
+export function SessionSheet(props: SheetProps<SheetRequest>) {
+  const { runner, view, request, openSheet, onClose } = props;
+  const readHistory = useReadHistory();
+  const showToast = useShowToast();
+
+  function addExercises(references: ExerciseReference[]): void {
+    const history = readHistory(references);
+    const steps = references.flatMap((reference) =>
+      createStepsFromHistory(reference, history[getExerciseKey(reference)]),
+    );
+    if (view.sets.length + steps.length > MAX_SESSION_SET_COUNT)
+      showToast(SET_LIMIT_MESSAGE, 'error');
+    else runner.dispatch({ type: 'addSteps', steps, history });
+  }
+
+  if ('setId' in request) return <SheetOfSet {...props} request={request} />;
+  switch (request.kind) {
+    case 'overview':
+      return <OverviewSheet runner={runner} view={view} openSheet={openSheet} onClose={onClose} />;
+    case 'add-exercises':
+      return <MultiExercisePicker onSelect={addExercises} onClose={onClose} />;
+    case 'session-note':
+      return (
+        <NoteSheet
+          title="Session note"
+          note={view.note}
+          onSave={(note) => runner.dispatch({ type: 'setNote', setId: null, note })}
           onClose={onClose}
         />
       );
