@@ -1,4 +1,5 @@
 import { type CountedExerciseId, isCountedExerciseId } from '@fitness/pose/counting';
+import { isHoldId } from '@fitness/pose/holds';
 import type { PoseFrame } from '@fitness/pose/landmarks';
 import type { Size } from '@fitness/pose/overlay';
 import { useEffect } from 'react';
@@ -45,7 +46,9 @@ interface ActiveView extends CameraViewProps {
 
 function selectStage({ size, movementId }: ActiveView): StageName {
   if (size.width > size.height) return 'landscape';
-  return movementId === null || isCountedExerciseId(movementId) ? 'exercise' : 'game';
+  return movementId === null || isCountedExerciseId(movementId) || isHoldId(movementId)
+    ? 'exercise'
+    : 'game';
 }
 
 export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCameraOptions = {}) {

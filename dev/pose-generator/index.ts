@@ -1,2 +1,3 @@
 export { generateExerciseTrace, generateIdleTrace } from './generate-trace';
+export { generateHoldTrace } from './hold-traces';
 export { createRandomSource } from './random';

@@ -1,8 +1,9 @@
 import type { CountedExerciseId } from '@fitness/pose/counting';
+import type { HoldId } from '@fitness/pose/holds';
 import { MIN_VISIBILITY, type PoseFrame } from '@fitness/pose/landmarks';
 import type { Size } from '@fitness/pose/overlay';
 
-import { generateExerciseTrace } from '../../pose-generator';
+import { generateExerciseTrace, generateHoldTrace } from '../../pose-generator';
 
 export const FRAMES_PER_SEC = 15;
 export const FRAME_INTERVAL_MS = 1000 / FRAMES_PER_SEC;
@@ -66,6 +67,12 @@ export function createExerciseClip(
 export function createStillFrame(exerciseId: CountedExerciseId, progress: number): ClipFrame {
   const clip = createExerciseClip(exerciseId, 1, 0);
   return clip[Math.floor((progress * clip.length) / 2)]!;
+}
+
+export function createHoldFrame(holdId: HoldId): ClipFrame {
+  return createClip(
+    generateHoldTrace(holdId, { durationMs: FRAME_INTERVAL_MS, fps: FRAMES_PER_SEC }),
+  )[0]!;
 }
 
 /** Scales and moves the pose onto a stage, as if the camera had been aimed at it. */

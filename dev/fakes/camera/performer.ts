@@ -1,7 +1,14 @@
 import { type CountedExerciseId, isCountedExerciseId } from '@fitness/pose/counting';
+import { type HoldId, isHoldId } from '@fitness/pose/holds';
 import type { PoseFrame } from '@fitness/pose/landmarks';
 
-import { type ClipFrame, createClip, createExerciseClip, createStillFrame } from './clips';
+import {
+  type ClipFrame,
+  createClip,
+  createExerciseClip,
+  createHoldFrame,
+  createStillFrame,
+} from './clips';
 
 const AUTOPLAY_HOLD_MS = 150;
 /** Two reps, so that an alternating exercise uses both sides. */
@@ -16,15 +23,19 @@ function selectExercise(movementId: string | null): CountedExerciseId {
 /** Decides what the figure in front of the fake camera does in each frame. */
 export function createPerformer(isInitiallyAutoplaying: boolean, trace?: readonly PoseFrame[]) {
   const traceClip = trace && createClip(trace);
-  const startFrames = new Map<CountedExerciseId, ClipFrame>();
+  const startFrames = new Map<CountedExerciseId | HoldId, ClipFrame>();
   let isAutoplaying = isInitiallyAutoplaying;
   let traceIndex = 0;
   let scriptedFrames: ClipFrame[] = [];
   let heldFrame: ClipFrame | null = null;
   let autoplay = { movementId: null as string | null, frames: [] as ClipFrame[] };
 
-  function getStartFrame(exerciseId: CountedExerciseId): ClipFrame {
-    const startFrame = startFrames.get(exerciseId) ?? createStillFrame(exerciseId, 0);
+  function getStartFrame(movementId: string | null): ClipFrame {
+    const exerciseId =
+      movementId !== null && isHoldId(movementId) ? movementId : selectExercise(movementId);
+    const startFrame =
+      startFrames.get(exerciseId) ??
+      (isHoldId(exerciseId) ? createHoldFrame(exerciseId) : createStillFrame(exerciseId, 0));
     startFrames.set(exerciseId, startFrame);
     return startFrame;
   }
@@ -37,7 +48,7 @@ export function createPerformer(isInitiallyAutoplaying: boolean, trace?: readonl
       return traceFrame;
     }
     if (movementId !== autoplay.movementId) autoplay = { movementId, frames: [] };
-    if (movementId !== null && autoplay.frames.length === 0) {
+    if (movementId !== null && !isHoldId(movementId) && autoplay.frames.length === 0) {
       const exerciseId = selectExercise(movementId);
       autoplay.frames = createExerciseClip(exerciseId, AUTOPLAY_REP_COUNT, AUTOPLAY_HOLD_MS);
     }
@@ -50,7 +61,7 @@ export function createPerformer(isInitiallyAutoplaying: boolean, trace?: readonl
         scriptedFrames.shift() ??
         heldFrame ??
         (isAutoplaying ? takeAutoplayFrame(movementId) : undefined) ??
-        getStartFrame(selectExercise(movementId))
+        getStartFrame(movementId)
       );
     },
     /** Ends autoplay, plays `clip`, and then holds `finalFrame` or the movement's start pose. */

@@ -8,3 +8,4 @@ export * from './muscles';
 export * from './names/match-exercise-name';
 export * from './names/search-exercises';
 export * from './saved-exercise';
+export * from './usual-variant';

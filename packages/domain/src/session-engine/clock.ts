@@ -1,21 +1,30 @@
-import { getStepKind, hasEnded, isMeasuredByTime, isResting, isSetTable } from './rules';
+import {
+  getStepKind,
+  hasEnded,
+  isHoldReleased,
+  isMeasuredByTime,
+  isResting,
+  isSetTable,
+} from './rules';
 import { getSet } from './state';
 import { abandonSet, beginWork, completeSet, endSession } from './transitions';
 import type { SessionState } from './types';
 
 const IDLE_TIMEOUT_MS = 20_000;
 export const AUTO_ADVANCE_COUNTDOWN_MS = 10_000;
+const MIN_HOLD_MS = 1000;
 /** A set table without a tap for this long was left open. It pauses, and drops that time. */
 const SET_TABLE_TIMEOUT_MS = 30 * 60_000;
 
-/** Returns the time until an idle rep set ends by itself, or Infinity if it never does. */
+/** Returns the time until an idle rep set or hold ends by itself, or Infinity if it never does. */
 export function getAutoAdvanceRemainingMs(state: SessionState): number {
   const { plan } = state;
   if (state.phase !== 'work' || state.isTimerMode || state.isCameraOff) return Infinity;
   const { step, load } = getSet(state, state.setIndex);
   const isOwnPace = load !== null || plan.capSec !== null || plan.intervalSec !== undefined;
   const isExempt = plan.competitionId !== null || (plan.isSelfPaced === true && isOwnPace);
-  return step.targetReps === null || isExempt
+  const isWaitingForUser = step.targetReps !== null || isHoldReleased(state);
+  return !isWaitingForUser || isExempt
     ? Infinity
     : IDLE_TIMEOUT_MS + AUTO_ADVANCE_COUNTDOWN_MS - state.idleMs;
 }
@@ -66,6 +75,14 @@ function pauseIdleSetTable(state: SessionState): SessionState {
   };
 }
 
+/** A hold that was never held is no work. */
+function endIdleSet(state: SessionState): SessionState {
+  return abandonSet(
+    state,
+    isHoldReleased(state) && state.workMs < MIN_HOLD_MS ? 'skipped' : 'done',
+  );
+}
+
 interface Deadline {
   getRemainingMs: (state: SessionState) => number;
   apply: (state: SessionState) => SessionState;
@@ -75,11 +92,11 @@ interface Deadline {
 const DEADLINES: Deadline[] = [
   { getRemainingMs: getCapRemainingMs, apply: endSession },
   {
-    getRemainingMs: getPhaseRemainingMs,
+    getRemainingMs: (state) => (isHoldReleased(state) ? Infinity : getPhaseRemainingMs(state)),
     apply: (state) => (state.phase === 'work' ? completeSet(state) : beginWork(state)),
   },
   { getRemainingMs: getIntervalRemainingMs, apply: completeSet },
-  { getRemainingMs: getAutoAdvanceRemainingMs, apply: (state) => abandonSet(state, 'done') },
+  { getRemainingMs: getAutoAdvanceRemainingMs, apply: endIdleSet },
   { getRemainingMs: getSetTableRemainingMs, apply: pauseIdleSetTable },
 ];
 
@@ -90,7 +107,7 @@ function getTimeToDeadlineMs(state: SessionState): number {
 }
 
 function addActiveTime(state: SessionState, durationMs: number): SessionState {
-  const isWorking = state.phase === 'work' && !isTimerWaiting(state);
+  const isWorking = state.phase === 'work' && !isTimerWaiting(state) && !isHoldReleased(state);
   return {
     ...state,
     activeMs: state.activeMs + durationMs,

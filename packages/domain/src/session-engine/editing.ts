@@ -90,7 +90,7 @@ function swapExercise(
   const roundSteps = state.roundSteps.map((step) =>
     swappedKeys.includes(getExerciseKey(step)) ? swapStep(state, step, exercise) : step,
   );
-  const nextState = replaceSets({ ...state, roundSteps }, sets);
+  const nextState = replaceSets({ ...state, roundSteps, holdStatus: 'unknown' }, sets);
   const isRestarted =
     canEditSets(state.plan) && sets[state.setIndex] !== state.sets[state.setIndex];
   return isRestarted ? selectSet(nextState, state.setIndex) : nextState;
@@ -115,7 +115,7 @@ function setNote(state: SessionState, setId: number | null, note: string): Sessi
 }
 
 /** An exercise that is already in the session keeps its history, which has its progression. */
-function addHistory(state: SessionState, history: SessionHistory): SessionState {
+export function addHistory(state: SessionState, history: SessionHistory): SessionState {
   return { ...state, history: { ...history, ...state.history } };
 }
 

@@ -1,6 +1,6 @@
 import { roundToDecimals } from '../common/numbers';
 import { addRep, changeLastLoad, removeRep, setRepCount } from '../sessions/rep-tally';
-import { type CameraRep, MAX_CAMERA_REP_COUNT, type PlannedSet } from '../sessions/session';
+import { MAX_CAMERA_REP_COUNT, type PlannedSet } from '../sessions/session';
 import { createLoad, type Load } from '../weights/load';
 import { getStepKind, isAttempt, isCountingReps, isMeasuredByTime, isSetTable } from './rules';
 import { getShownSet } from './sets';
@@ -15,12 +15,14 @@ function storeCount(state: SessionState, setIndex: number, set: SessionSet): Ses
   return isComplete ? completeSet(nextState) : nextState;
 }
 
-function addCameraRep(state: SessionState, rep: Omit<CameraRep, 'offsetMs'>): SessionState {
+function addCameraRep(state: SessionState, rep: LogAction & { type: 'cameraRep' }): SessionState {
   const set = state.sets[state.setIndex];
   if (!set || !isCountingReps(state) || set.cameraRepCount >= MAX_CAMERA_REP_COUNT) return state;
-  const { isValid, invalidReason } = rep;
+  const { isValid, invalidReason, ageMs = 0 } = rep;
+  if (isValid === false && isAttempt(state.plan)) return state;
+  const previousOffsetMs = set.cameraReps?.at(-1)?.offsetMs ?? 0;
   const cameraRep = {
-    offsetMs: Math.round(state.elapsedMs),
+    offsetMs: Math.max(previousOffsetMs, Math.round(state.elapsedMs - ageMs)),
     durationMs: Math.round(rep.durationMs),
     depth: roundToDecimals(rep.depth, 2),
     ...(isValid !== undefined && { isValid }),

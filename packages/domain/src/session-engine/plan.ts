@@ -1,5 +1,9 @@
 import type { Sport } from '../common/schemas';
-import { createExerciseReference, isCameraCounted } from '../exercises/exercise-reference';
+import {
+  createExerciseReference,
+  type ExerciseReference,
+  isCameraCounted,
+} from '../exercises/exercise-reference';
 import { createOpenSet } from '../workouts/create-step';
 import { expandWorkout } from '../workouts/expand-workout';
 import type { Step, WorkoutDefinition } from '../workouts/workout';
@@ -9,7 +13,10 @@ import type { SessionPlan } from './types';
 type Workout = WorkoutDefinition & { id: string };
 
 export type SessionRequest = (
-  { workout: Workout; levelScale: number } | { exerciseId: string } | { isEmpty: true }
+  | { workout: Workout; levelScale: number }
+  | { exerciseId: string }
+  | { isEmpty: true }
+  | { isFreeTraining: true }
 ) & { attempt?: { competitionId: string; sport: Sport } };
 
 /** A step that was stored while the camera could not count its exercise runs as a rep step. */
@@ -29,6 +36,11 @@ function listSelfPacedSteps(workout: Workout, levelScale: number): Step[] {
     .map((step, index) => (index === steps.length - 1 ? { ...step, restSec } : step));
 }
 
+/** Creates a set with neither a target nor an estimate. */
+export function createQuickStep(exercise: ExerciseReference): Step {
+  return { ...createOpenSet(exercise), targetSec: null };
+}
+
 export function createSessionPlan(sessionId: string, request: SessionRequest): SessionPlan {
   const { attempt } = request;
   const plan: SessionPlan = {
@@ -41,9 +53,9 @@ export function createSessionPlan(sessionId: string, request: SessionRequest): S
     isSelfPaced: attempt === undefined,
   };
   if ('isEmpty' in request) return { ...plan, isCameraOff: true };
+  if ('isFreeTraining' in request) return { ...plan, isFreeTraining: attempt === undefined };
   if ('exerciseId' in request) {
-    const step = createOpenSet(createExerciseReference(request.exerciseId));
-    return { ...plan, steps: [{ ...step, targetSec: null }] };
+    return { ...plan, steps: [createQuickStep(createExerciseReference(request.exerciseId))] };
   }
 
   const { workout } = request;

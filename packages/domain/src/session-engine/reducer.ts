@@ -1,5 +1,6 @@
 import { advanceClock, isTimerWaiting, startClock } from './clock';
 import { applyEditAction } from './editing';
+import { applyFreeTrainingAction } from './free-training';
 import { applyLogAction } from './logging';
 import {
   canChangeRest,
@@ -101,6 +102,9 @@ function applyAction(state: SessionState, action: SessionAction): SessionState {
       return { ...state, isTimerMode: action.isTimerMode, idleMs: 0 };
     case 'setCameraOff':
       return setCameraOff(state, action.isCameraOff);
+    case 'setHoldStatus':
+      if (state.holdStatus === 'ignored') return state;
+      return { ...state, holdStatus: action.holdStatus, idleMs: 0 };
     case 'setForeground':
       return pauseUnattendedSet({ ...state, isForeground: action.isForeground });
     case 'cameraRep':
@@ -119,6 +123,10 @@ function applyAction(state: SessionState, action: SessionAction): SessionState {
     case 'setWarmUp':
     case 'setNote':
       return applyEditAction(state, action);
+    case 'startRecognizedSet':
+    case 'endRecognizedSet':
+    case 'correctExercise':
+      return applyFreeTrainingAction(state, action);
     default:
       return state.status === 'ready' ? state : applyNavigationAction(state, action);
   }

@@ -1,6 +1,6 @@
 import { getExercise } from '../exercises/exercise-reference';
 import type { Step, WorkoutFormat } from '../workouts/workout';
-import type { SessionPlan, SessionState } from './types';
+import type { HoldStatus, SessionPlan, SessionState } from './types';
 
 /**
  * How a set ends. `reps`: at its target. `timed`: when its time is up. `planned`: by a tap that
@@ -63,6 +63,29 @@ export function isSetTable({ plan, isCameraOff, phase }: SessionState): boolean 
   return phase === 'idle' || (isCameraOff && !hasWorkoutClock(plan));
 }
 
+/** Returns whether the camera decides the exercise, the start and the end of the next set. */
+export function isRecognizing(state: SessionState): boolean {
+  const { plan, isCameraOff, phase, sets, setIndex, recognizedSetId } = state;
+  if (!plan.isFreeTraining || isCameraOff) return false;
+  return phase === 'idle' || sets[setIndex]?.id === recognizedSetId;
+}
+
+/** A hold is a plain timer without the camera, in a fixed interval, and under an attempt's rules. */
+export function getHoldStatus({
+  plan,
+  isTimerMode,
+  isCameraOff,
+  holdStatus,
+}: SessionState): HoldStatus {
+  return isTimerMode || isCameraOff || hasFixedIntervals(plan) || isAttempt(plan)
+    ? 'ignored'
+    : holdStatus;
+}
+
+export function isHoldReleased(state: SessionState): boolean {
+  return state.phase === 'work' && getHoldStatus(state) === 'released';
+}
+
 /** Returns whether a rep that the camera sees now belongs to the upcoming set. */
 export function isCountingReps(state: SessionState): boolean {
   return state.status === 'running' && state.phase === 'work' && state.countdownMs === 0;
@@ -70,7 +93,7 @@ export function isCountingReps(state: SessionState): boolean {
 
 /** Returns the index of the set that Previous repeats, or -1. It would add work to an attempt. */
 export function getPreviousSetIndex(state: SessionState): number {
-  if (isAttempt(state.plan) || state.phase === 'idle') return -1;
+  if (isAttempt(state.plan) || state.phase === 'idle' || isRecognizing(state)) return -1;
   return state.phase === 'work' ? state.setIndex - 1 : state.lastSetIndex;
 }
 

@@ -41,7 +41,7 @@ export function endSession(state: SessionState): SessionState {
 /** Makes a set the upcoming one, without changing the phase. */
 export function selectSet(state: SessionState, setIndex: number): SessionState {
   const workMs = getSet(state, setIndex).durationMs;
-  return { ...state, setIndex, workMs, isTimerStarted: false, idleMs: 0 };
+  return { ...state, setIndex, workMs, isTimerStarted: false, holdStatus: 'unknown', idleMs: 0 };
 }
 
 /** Begins work on the upcoming set. */
@@ -94,7 +94,7 @@ function advanceToNextSet(endedState: SessionState): SessionState {
   const nextIndex = findPendingSetIndex(state.sets, setIndex + 1);
   if (nextIndex === -1) {
     const idleState: SessionState = { ...state, phase: 'idle', setIndex: -1, workMs: 0, idleMs: 0 };
-    return isSetTable(state) ? idleState : endSession(idleState);
+    return isSetTable(state) || plan.isFreeTraining ? idleState : endSession(idleState);
   }
   const nextState = selectSet(state, nextIndex);
   if (restMs > 0) return { ...nextState, phase: 'rest' };

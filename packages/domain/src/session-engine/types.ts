@@ -27,13 +27,16 @@ export interface SessionPlan {
   intervalSec?: number;
   /** Without it, an uncounted set runs its full `targetSec`, as it does in an attempt. */
   isSelfPaced?: boolean;
+  /** The camera starts a set for each exercise that it recognizes. */
+  isFreeTraining?: boolean;
   isCameraOff?: boolean;
   history?: SessionHistory;
 }
 
 /** Actions that change what a set has logged or will log. */
 export type LogAction =
-  | ({ type: 'cameraRep' } & Omit<CameraRep, 'offsetMs'>)
+  /** `ageMs` is the time since the rep, which the camera can report late. */
+  | ({ type: 'cameraRep'; ageMs?: number } & Omit<CameraRep, 'offsetMs'>)
   /** Corrects the set in progress, or the last set during a rest. */
   | { type: 'manualRep' | 'removeRep' }
   /** `setId` defaults to the upcoming set. */
@@ -58,9 +61,35 @@ export type EditAction =
   /** A `setId` of null is the session. Blank text removes the note. */
   | { type: 'setNote'; setId: number | null; note: string };
 
+export type FreeTrainingAction =
+  /** Ends the set in progress, if any. `ageMs` is the time since the new set's first rep began. */
+  | {
+      type: 'startRecognizedSet';
+      exercise: ExerciseReference;
+      history: SessionHistory;
+      ageMs: number;
+    }
+  | { type: 'endRecognizedSet' }
+  /** `isSameStandard` is true if the camera judges both exercises by the same rules. */
+  | {
+      type: 'correctExercise';
+      setId: number;
+      exercise: ExerciseReference;
+      history: SessionHistory;
+      isSameStandard: boolean;
+    };
+
+/**
+ * What the camera has reported of the upcoming set's pose. The set's clock stops while it is
+ * `released`. `ignored` means that a plain timer runs the set.
+ */
+export type HoldStatus = 'unknown' | 'held' | 'released' | 'ignored';
+
 export type SessionAction =
   | LogAction
   | EditAction
+  | FreeTrainingAction
+  | { type: 'setHoldStatus'; holdStatus: Exclude<HoldStatus, 'unknown'> }
   | { type: 'start' | 'tick' | 'pause' | 'resume' | 'end' }
   | { type: 'skip' | 'previous' | 'extendRest' | 'cancelAutoAdvance' | 'startTimer' }
   /** Makes a set the upcoming one. A logged set is cleared and can be logged again. */
@@ -130,6 +159,7 @@ export interface SessionState {
   workMs: number;
   /** In the set table, the clock of a timed set waits for `startTimer`. */
   isTimerStarted: boolean;
+  holdStatus: HoldStatus;
   restDurationMs: number;
   restRemainingMs: number;
   /** Time since the set began, or since its last rep or tap. */
@@ -142,6 +172,8 @@ export interface SessionState {
   /** The set that ended last, or -1. */
   lastSetIndex: number;
   nextSetId: number;
+  /** The set that free training has started and not yet ended. */
+  recognizedSetId: number | null;
   /** The steps of an AMRAP's next round. */
   roundSteps: readonly Step[];
   history: SessionHistory;

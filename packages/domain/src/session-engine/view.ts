@@ -11,19 +11,23 @@ import {
 import {
   canChangeRest,
   canSkipSet,
+  getHoldStatus,
   getPreviousSetIndex,
   isCountingReps,
+  isRecognizing,
   isResting,
   isSetTable,
 } from './rules';
 import { getSet } from './state';
-import type { SessionPhase, SessionSet, SessionState } from './types';
+import type { HoldStatus, SessionPhase, SessionSet, SessionState } from './types';
 
 interface BaseView extends Pick<
   SessionState,
   'status' | 'isCameraOff' | 'startedAtMs' | 'sets' | 'note'
 > {
   isSetTable: boolean;
+  /** True while free training names the exercises. It takes precedence over `isSetTable`. */
+  isRecognizing: boolean;
   /** The set that ended last. */
   lastSet: SessionSet | null;
   activeSec: number;
@@ -44,6 +48,7 @@ export interface SetView extends BaseView {
   repCount: number;
   isCountingReps: boolean;
   isTimerWaiting: boolean;
+  holdStatus: HoldStatus;
   canGoBack: boolean;
   /** Whether `skip` applies to the current set or rest. */
   canSkip: boolean;
@@ -79,6 +84,7 @@ export function getSessionView(state: SessionState): SessionView {
     sets,
     note,
     isSetTable: isSetTable(state),
+    isRecognizing: isRecognizing(state),
     lastSet,
     activeSec: Math.floor(state.activeMs / 1000),
   };
@@ -97,6 +103,7 @@ export function getSessionView(state: SessionState): SessionView {
     repCount: (phase === 'work' ? upcomingSet : lastSet)?.repCount ?? 0,
     isCountingReps: isCountingReps(state),
     isTimerWaiting: isTimerWaiting(state),
+    holdStatus: getHoldStatus(state),
     canGoBack: getPreviousSetIndex(state) !== -1,
     canSkip: isResting(state) ? canChangeRest(state) : canSkipSet(state),
     workSec: Math.floor(state.workMs / 1000),

@@ -17,7 +17,9 @@ interface HoldUpdate {
 }
 
 export interface HoldDetector {
-  update(frame: PoseFrame): HoldUpdate;
+  readonly holdId: HoldId;
+  /** Returns null until the detector has seen enough frames to tell. */
+  update(frame: PoseFrame): HoldUpdate | null;
 }
 
 /**
@@ -46,21 +48,23 @@ export function createHoldDetector(holdId: HoldId): HoldDetector {
   const debounceHold = createDebouncer(HOLD_DELAY_MS);
   const debounceSag = createDebouncer(SAG_DELAY_MS);
   const debounceVisibility = createDebouncer(FRAMING_DELAY_MS);
+  let firstFrameMs: number | null = null;
   let lastCueMs = -Infinity;
 
   return {
+    holdId,
     update(frame) {
       const { timestampMs } = frame;
+      firstFrameMs ??= timestampMs;
       const isVisible = areJointsVisible(frame, pose.requiredJoints);
       const isInPose = isVisible && pose.isHeld(frame);
       const isSagging = debounceSag(isInPose && (pose.isSagging?.(frame) ?? false), timestampMs);
       const isCueDue = isSagging && timestampMs - lastCueMs >= MIN_CUE_INTERVAL_MS;
       if (isCueDue) lastCueMs = timestampMs;
-      return {
-        isHeld: debounceHold(isInPose, timestampMs),
-        framing: debounceVisibility(isVisible, timestampMs) ? 'ok' : 'step-into-view',
-        cue: isCueDue ? 'lift-hips' : null,
-      };
+      const isHeld = debounceHold(isInPose, timestampMs);
+      const framing = debounceVisibility(isVisible, timestampMs) ? 'ok' : 'step-into-view';
+      if (timestampMs - firstFrameMs < HOLD_DELAY_MS) return null;
+      return { isHeld, framing, cue: isCueDue ? 'lift-hips' : null };
     },
   };
 }
@@ -72,7 +76,7 @@ export function measureHoldMs(holdId: HoldId, frames: readonly PoseFrame[]): num
   let heldSinceMs: number | null = null;
   for (const frame of frames) {
     if (heldSinceMs !== null) holdMs += frame.timestampMs - heldSinceMs;
-    heldSinceMs = detector.update(frame).isHeld ? frame.timestampMs : null;
+    heldSinceMs = detector.update(frame)?.isHeld ? frame.timestampMs : null;
   }
   // A hold that lasts to the last frame had its start delayed, but not its end.
   return heldSinceMs === null ? holdMs : holdMs + HOLD_DELAY_MS;

@@ -14,7 +14,7 @@ function renderStillPose(pose: BodyPose, durationMs = 5000) {
 
 function listCues(holdId: HoldId, pose: BodyPose) {
   const detector = createHoldDetector(holdId);
-  return renderStillPose(pose).flatMap((frame) => detector.update(frame).cue ?? []);
+  return renderStillPose(pose).flatMap((frame) => detector.update(frame)?.cue ?? []);
 }
 
 it.each(HOLD_IDS)('times a %s from its first frame to its last', (holdId) => {

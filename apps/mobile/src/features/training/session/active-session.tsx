@@ -6,6 +6,7 @@ import { hasEnded } from '@fitness/domain/session-engine';
 import { colors } from '@/ui/tokens';
 import { CameraSession } from './camera-session';
 import { useCoach } from './coach/use-coach';
+import { FreeTrainingSession } from './free/free-training-session';
 import type { SessionRunner } from './session-runner';
 import { SessionSheet, type SheetRequest } from './sheets/session-sheet';
 import { SetTableSession } from './table/set-table-session';
@@ -21,13 +22,17 @@ export function ActiveSession({ runner }: { runner: SessionRunner }) {
 
   const props = { runner, openSheet: setSheet };
   const isPaused = view.status === 'paused';
+
+  function renderSession() {
+    if (view.isRecognizing) return <FreeTrainingSession {...props} view={view} />;
+    if (view.phase === 'idle' || view.isSetTable)
+      return !isPaused && <SetTableSession {...props} view={view} />;
+    return <CameraSession {...props} view={view} coach={coach} isSheetOpen={sheet !== null} />;
+  }
+
   return (
     <View style={styles.screen}>
-      {view.phase === 'idle' || view.isSetTable ? (
-        !isPaused && <SetTableSession {...props} view={view} />
-      ) : (
-        <CameraSession {...props} view={view} coach={coach} isSheetOpen={sheet !== null} />
-      )}
+      {renderSession()}
       {isPaused && <PausedView {...props} view={view} />}
       {sheet && (
         <SessionSheet {...props} view={view} request={sheet} onClose={() => setSheet(null)} />

@@ -6,6 +6,8 @@ import { getExercise } from '@fitness/domain/exercises';
 import { PoseCamera, useCamera } from '@/components/camera';
 import { CountdownOverlay, HudFrame } from '@/components/hud';
 import { type Coach, useFramingSpeech } from './coach/use-coach';
+import { useInvalidRep } from './coach/use-invalid-rep';
+import { findTimedHoldId, useHoldTiming } from './use-hold-timing';
 import { usePoseCounting } from './use-pose-counting';
 import { useSetScanner } from './use-set-scanner';
 import { GetReadyView } from './views/get-ready-view';
@@ -26,7 +28,11 @@ interface CameraSessionProps extends SetViewProps, SheetOpener {
 /** The hands-free session, and its timer mode. */
 export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: CameraSessionProps) {
   const camera = useCamera();
-  const { framing, motion, handlePoseFrame } = usePoseCounting(runner, coach.showHint);
+  const invalidRep = useInvalidRep(coach.offerCue);
+  const counting = usePoseCounting(runner, coach.showHint, invalidRep);
+  const holdTiming = useHoldTiming(runner, coach.showHint);
+  const holdId = findTimedHoldId(view);
+  const { framing, handlePoseFrame } = holdId === null ? counting : holdTiming;
   const scanner = useSetScanner(runner, view);
 
   const exercise = getExercise(view.upcomingStep);
@@ -36,7 +42,8 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
   const isScanning = scanner.isOpen && !isTimerMode && !isPaused;
   const isUserAtPhone = isScanning || isSheetOpen;
   const isStepNear = view.phase === 'work' || (view.remainingSec ?? 0) <= CAMERA_WARM_UP_SEC;
-  const isTrackingPose = exercise.poseModelKey !== null && isStepNear && !isPaused && !isTimerMode;
+  const hasMovement = exercise.poseModelKey !== null || holdId !== null;
+  const isTrackingPose = hasMovement && isStepNear && !isPaused && !isTimerMode;
   const isFramingRelevant = isTrackingPose && view.phase === 'work' && !isUserAtPhone;
   const relevantFraming = isFramingRelevant ? framing : null;
   useFramingSpeech(relevantFraming, coach.offerCue);
@@ -76,7 +83,8 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
         {...viewProps}
         camera={camera}
         framing={relevantFraming}
-        motion={motion}
+        motion={counting.motion}
+        invalidRepText={invalidRep.notice?.text ?? null}
         hintText={coach.hintText}
       />
     );
@@ -88,7 +96,8 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
         <PoseCamera
           camera={camera}
           isActive={isTrackingPose || isScanning}
-          movementId={view.isCountingReps ? exercise.poseModelKey : null}
+          movementId={holdId ?? (view.isCountingReps ? exercise.poseModelKey : null)}
+          highlight={invalidRep.notice?.highlight}
           onPoseFrame={handlePoseFrame}
           isScanning={isScanning && !scanner.isConsentPending}
           facing={isScanning ? scanner.facing : 'front'}

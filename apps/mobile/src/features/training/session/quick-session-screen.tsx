@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 
 import { idSchema, sportSchema } from '@fitness/domain/common';
 import { z } from 'zod';
 
 import { ExerciseList } from '@/components/exercises';
-import { Button } from '@/ui/button';
 import { NavigationHeader } from '@/ui/header';
 import { ScreenFrame } from '@/ui/screen';
+import { QuickStartOptions } from './free/quick-start-options';
 import { useStartSession } from './use-start-session';
 
 const attemptSchema = z.object({ competitionId: idSchema, sport: sportSchema });
@@ -18,15 +17,7 @@ export function QuickSessionScreen() {
   return (
     <ScreenFrame
       header={<NavigationHeader title={attempt ? 'Choose an exercise' : 'Quick session'} />}
-      footer={
-        !attempt && (
-          <Button
-            label="Start an empty workout"
-            icon={ListPlus}
-            onPress={() => startSession({ isEmpty: true })}
-          />
-        )
-      }
+      footer={attempt ? undefined : <QuickStartOptions onStart={startSession} />}
     >
       <ExerciseList
         isCameraCountedOnly

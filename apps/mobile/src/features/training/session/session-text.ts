@@ -73,7 +73,7 @@ export function describeSetNumber(plan: SessionPlan, view: SetView): string | nu
 
 /** "Set 2 of 4", "Step 3 of 5", "Round 2 of 8" in a Tabata or EMOM, or "Round 2" in an AMRAP. */
 export function describePosition(plan: SessionPlan, view: SessionView): string {
-  if (view.phase === 'idle') return formatCount(view.sets.length, 'set');
+  if (view.phase === 'idle' || view.isRecognizing) return formatCount(view.sets.length, 'set');
   if (!hasSeveralSteps(plan, view))
     return isAttempt(plan) ? 'Competition attempt' : 'Quick session';
   if (plan.capSec !== null) {

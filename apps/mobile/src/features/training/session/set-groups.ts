@@ -47,7 +47,7 @@ export function findExerciseRows(sets: readonly SessionSet[], setId: number): Se
   return exercises.find(({ rows }) => rows.some(({ set }) => set.id === setId))?.rows ?? [];
 }
 
-/** False for a quick session that still has only its one set. */
+/** False for a quick session that still has only its one set, and in free training. */
 export function hasSeveralSteps(plan: SessionPlan, view: SessionView): boolean {
-  return plan.workout !== null || view.sets.length > 1;
+  return plan.workout !== null || (view.sets.length > 1 && !view.isRecognizing);
 }

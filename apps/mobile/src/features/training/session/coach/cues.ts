@@ -75,6 +75,16 @@ function getTimerCue(previousSec: number | null, remainingSec: number | null): C
   return { speech: { text: String(remainingSec), kind: 'timer' }, sound: 'countdown' };
 }
 
+function getHoldCue({ previousView, view }: ViewChange<SetView>): Cue | null {
+  if (view.holdStatus === previousView.holdStatus) return null;
+  if (view.holdStatus === 'released') {
+    const text = previousView.holdStatus === 'held' ? 'Clock stopped' : 'Get into position';
+    return { speech: createInstruction(text), haptic: 'warning' };
+  }
+  const isRestart = previousView.holdStatus === 'released' && view.holdStatus === 'held';
+  return isRestart ? { speech: createInstruction('Clock running'), sound: 'start' } : null;
+}
+
 function getCountCue({ previousView, view }: ViewChange<SetView>): Cue | null {
   if (!view.isCountingReps || view.repCount <= previousView.repCount) return null;
   return { speech: { text: String(view.repCount), kind: 'count' }, haptic: 'light' };
@@ -96,6 +106,8 @@ export function getCue({ previousView, view }: ViewChange, unit: WeightUnit): Cu
   if (previousView.isSetTable && view.isSetTable) return getSetTableCue({ previousView, view });
   if (view.status === 'finished')
     return { speech: createInstruction('Session complete'), haptic: 'success' };
+  if (view.isRecognizing && view.phase !== 'idle' && previousView.phase === 'idle')
+    return { speech: createInstruction(describeUpcomingSet(view, unit)), haptic: 'success' };
   if (view.status === 'discarded' || view.phase === 'idle' || previousView.phase === 'idle')
     return null;
   if (view.status === 'paused') {
@@ -105,6 +117,7 @@ export function getCue({ previousView, view }: ViewChange, unit: WeightUnit): Cu
   const change = { previousView, view };
   return (
     getPhaseCue(change, unit) ??
+    getHoldCue(change) ??
     getAutoAdvanceCue(change) ??
     getTimerCue(previousView.capRemainingSec, view.capRemainingSec) ??
     getTimerCue(previousView.remainingSec, view.remainingSec) ??

@@ -27,7 +27,7 @@ export function createPaceMonitor(): (
   return ({ previousView, view }, timestampMs) => {
     if (view.phase === 'idle' || previousView.phase === 'idle') return null;
     const isNewSet = view.upcomingSet.id !== previousView.upcomingSet.id;
-    if (!view.isCountingReps || view.isTimerMode || isNewSet) {
+    if (!view.isCountingReps || view.isTimerMode || view.isRecognizing || isNewSet) {
       repTimesMs = [];
       return null;
     }

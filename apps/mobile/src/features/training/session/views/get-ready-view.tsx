@@ -2,19 +2,21 @@ import Play from 'lucide-react-native/icons/play';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Timer from 'lucide-react-native/icons/timer';
 
-import { getExercise } from '@fitness/domain/exercises';
-import { isMeasuredByTime } from '@fitness/domain/session-engine';
+import { getExercise, isCameraCounted } from '@fitness/domain/exercises';
+import { isAttempt, isMeasuredByTime } from '@fitness/domain/session-engine';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import type { CameraState } from '@/components/camera';
 import { getPhonePlacement } from '@/components/exercises';
 import { FramingPrompt, GetReadyFrame, useAutoStart, useHudLayout } from '@/components/hud';
 import { getPlanTitle } from '@/features/training/session/session-text';
+import { findTimedHoldId } from '@/features/training/session/use-hold-timing';
 import { Button } from '@/ui/button';
 import { Glow } from '@/ui/glow';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, sizes, spacing } from '@/ui/tokens';
+import { AttemptStandards } from './attempt-standards';
 import { CameraToggle } from './camera-toggle';
 import { TimerModeNotice } from './timer-mode-notice';
 import { UpNextCard } from './up-next-card';
@@ -44,12 +46,14 @@ function NoCameraStatus({ title, message }: { title: string; message: string }) 
 
 export function GetReadyView({ runner, view, camera, framing, onWeightPress }: GetReadyViewProps) {
   const exercise = getExercise(view.upcomingStep);
-  const isCounted = exercise.poseModelKey !== null;
+  const isOnCamera = exercise.poseModelKey !== null || findTimedHoldId(view) !== null;
+  const hasStandards =
+    isAttempt(runner.plan) && !view.isTimerMode && runner.plan.steps.some(isCameraCounted);
   const startCountdown = () => runner.dispatch({ type: 'start' });
   useAutoStart(framing === 'ok', startCountdown);
 
   function renderStatus() {
-    if (!isCounted) {
+    if (!isOnCamera) {
       return isMeasuredByTime(runner.plan, view.upcomingStep) ? (
         <NoCameraStatus title="Timed step" message="Start when you are ready." />
       ) : (
@@ -68,21 +72,25 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
         runner.plan.competitionId === null ? getPlanTitle(runner.plan) : 'Competition attempt'
       }
       status={renderStatus()}
-      isOpaque={!isCounted}
+      isOpaque={!isOnCamera}
       onClose={() => runner.dispatch({ type: 'end' })}
     >
       {view.isTimerMode && !view.isCameraOff && <TimerModeNotice camera={camera} />}
-      <UpNextCard
-        overline="First up"
-        view={view}
-        history={runner.getState().history}
-        color={colors.accent}
-        note={
-          view.isTimerMode
-            ? undefined
-            : (getPhonePlacement(view.upcomingStep)?.instruction ?? exercise.instructions[0])
-        }
-      />
+      {hasStandards ? (
+        <AttemptStandards steps={runner.plan.steps} />
+      ) : (
+        <UpNextCard
+          overline="First up"
+          view={view}
+          history={runner.getState().history}
+          color={colors.accent}
+          note={
+            view.isTimerMode
+              ? undefined
+              : (getPhonePlacement(view.upcomingStep)?.instruction ?? exercise.instructions[0])
+          }
+        />
+      )}
       <Row gap={10}>
         <CameraToggle runner={runner} view={view} size={sizes.button} />
         <Button

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import Timer from 'lucide-react-native/icons/timer';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getExercise } from '@fitness/domain/exercises';
@@ -14,12 +15,14 @@ import { useProfile } from '@/data/hooks';
 import { getTempo } from '@/features/training/session/coach/pace-monitor';
 import { describeTarget } from '@/features/training/session/session-text';
 import { hasSeveralSteps } from '@/features/training/session/set-groups';
+import { findTimedHoldId } from '@/features/training/session/use-hold-timing';
 import type { MotionValues } from '@/features/training/session/use-pose-counting';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing } from '@/ui/tokens';
 import { FittedSquare } from './fitted-square';
+import { InvalidRepBanner } from './invalid-rep-banner';
 import { ManualRepButtons } from './manual-rep-buttons';
 import { MetronomePulse } from './metronome-pulse';
 import { MotionMeter } from './motion-meter';
@@ -35,26 +38,45 @@ interface StepViewProps extends WeightedViewProps {
   framing: FramingStatus | null;
   motion: MotionValues;
   hintText: string | null;
+  /** Why an attempt did not count the last rep. */
+  invalidRepText: string | null;
 }
 
 /** The movement, the most urgent instruction and the range of motion, over the camera's picture. */
-function CameraStage({ view, framing, motion, hintText }: StepViewProps) {
+function CameraStage({ view, framing, motion, hintText, invalidRepText }: StepViewProps) {
   const { isCompact } = useHudLayout();
+  const isHold = findTimedHoldId(view) !== null;
+
   function renderInstruction() {
     if (view.autoAdvanceSec !== null) {
       return (
         <Instruction
           text={`Moving on in\u00a0${view.autoAdvanceSec}`}
-          detail="Do a rep or tap to stay"
+          detail={isHold ? 'Hold the pose or tap to stay' : 'Do a rep or tap to stay'}
           color={colors.rest}
         />
       );
     }
     if (framing !== null && framing !== 'ok')
       return <Instruction text={FRAMING_TEXTS[framing]} color={colors.warning} />;
+    if (view.holdStatus === 'released')
+      return (
+        <Instruction
+          text="Clock stopped"
+          detail="It runs while you hold the pose"
+          color={colors.warning}
+        />
+      );
     return hintText !== null && <Instruction text={hintText} color={colors.accent} />;
   }
 
+  if (invalidRepText !== null) {
+    return (
+      <Column isFlexible style={styles.passive}>
+        <InvalidRepBanner reasonText={invalidRepText} />
+      </Column>
+    );
+  }
   const instruction = renderInstruction();
   return (
     <Row isFlexible style={styles.passive}>
@@ -69,7 +91,7 @@ function CameraStage({ view, framing, motion, hintText }: StepViewProps) {
           />
         </View>
       )}
-      <MotionMeter {...motion} />
+      {!isHold && <MotionMeter {...motion} />}
     </Row>
   );
 }
@@ -126,15 +148,23 @@ export function StepView(props: StepViewProps) {
   const { runner, view, camera, onWeightPress } = props;
   const { isLandscape } = useHudLayout();
   const isCounted = getExercise(view.upcomingStep).poseModelKey !== null;
+  const isOnCamera = isCounted || findTimedHoldId(view) !== null;
   const hasManualButtons = isCounted && view.isTimerMode;
 
   const notice = hasManualButtons && !view.isCameraOff && <TimerModeNotice camera={camera} />;
   const readout = <StepReadout view={view} isShowingReps={isCounted} />;
   const pulse = <MetronomePulse key={view.upcomingSet.id} {...getTempo(view.upcomingStep)} />;
-  let stage = isCounted ? <CameraStage {...props} /> : <UncountedStage {...props} />;
+  let stage = isOnCamera ? <CameraStage {...props} /> : <UncountedStage {...props} />;
   if (hasManualButtons) stage = <ManualRepButtons runner={runner} view={view} />;
   const controls = (
     <>
+      {view.holdStatus === 'released' && (
+        <Button
+          label="Use a plain timer"
+          icon={Timer}
+          onPress={() => runner.dispatch({ type: 'setHoldStatus', holdStatus: 'ignored' })}
+        />
+      )}
       <SetEndButton {...props} />
       <SessionControls runner={runner}>
         {view.isTimerMode ? (
@@ -147,7 +177,7 @@ export function StepView(props: StepViewProps) {
   );
 
   return (
-    <HudFrame style={!isCounted && styles.opaque}>
+    <HudFrame style={!isOnCamera && styles.opaque}>
       {view.autoAdvanceSec !== null && (
         <Pressable
           role="button"
