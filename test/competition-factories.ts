@@ -1,5 +1,5 @@
 import type { CompetitionSettings } from '@fitness/domain/competitions';
-import type { RoutePoint, Session } from '@fitness/domain/sessions';
+import type { RoutePoint, Session, StepResult } from '@fitness/domain/sessions';
 
 import { buildSession, buildStepResult } from './factories';
 
@@ -20,12 +20,15 @@ export function buildCompetitionSettings(
     title: 'Winter reps',
     sport: 'bodyweight',
     metric: 'reps',
+    scoring: 'best',
+    goalValue: null,
     startsAt: start.toISOString(),
     endsAt: addMs(start, 48 * HOUR_MS),
     visibility: 'public',
     exerciseId: null,
     targetDistanceM: null,
     isCameraOnly: false,
+    isImportAllowed: false,
     workout: null,
     location: null,
     ...fields,
@@ -43,6 +46,20 @@ export function buildRepSession(
     stepResults: [buildStepResult({ repCount })],
     ...fields,
   });
+}
+
+/** A step whose camera reps have `offsetsSec`. The last `invalidCount` of them miss the standard. */
+export function buildCameraStep(
+  offsetsSec: readonly number[],
+  { invalidCount = 0, ...fields }: Partial<StepResult> & { invalidCount?: number } = {},
+): StepResult {
+  const cameraReps = offsetsSec.map((offsetSec, index) => ({
+    offsetMs: offsetSec * 1000,
+    durationMs: 1000,
+    depth: 1,
+    isValid: index < offsetsSec.length - invalidCount,
+  }));
+  return buildStepResult({ repCount: cameraReps.length, cameraReps, ...fields });
 }
 
 /** A straight route to the north, of consecutive legs that each have a constant speed. */

@@ -2,31 +2,34 @@ import { randomUUID } from 'node:crypto';
 
 import {
   assertLive,
-  assignRanks,
+  cancelCompetitionEndpoint,
   type Competition,
   type CompetitionScope,
   type CompetitionSettings,
   type CompetitionState,
   computeEntry,
-  computeSortValue,
   createCompetitionError,
   createCompetitionNotFoundError,
   type EntryResult,
   getCompetitionEndpoint,
   getCompetitionState,
   getLeaderboardEndpoint,
+  inviteFriendsEndpoint,
   joinCompetitionEndpoint,
-  LEADERBOARD_ROW_COUNT,
   leaveCompetitionEndpoint,
   listCompetitionsEndpoint,
+  listCountedEntries,
+  listParticipantsEndpoint,
+  listReferenceEntriesEndpoint,
+  listSessionEntriesEndpoint,
   type ParticipantStatus,
-  Ranking,
   resolveCompetitionSave,
   saveCompetitionEndpoint,
   submitEntryEndpoint,
 } from '@fitness/domain/competitions';
 
 import { createEmitter } from '@/utilities/emitter';
+import { createEntryStore, type EntryStore, listAttempts } from './competition-entries';
 import type { BackendCore } from './core';
 import { getPublicUser } from './friends';
 import { addLeaderboardSocket } from './leaderboard-socket';
@@ -35,7 +38,8 @@ interface CompetitionRow extends CompetitionSettings {
   ownerId: string;
   state: CompetitionState;
   statusesByUserId: Map<string, ParticipantStatus>;
-  bestEntriesByUserId: Map<string, EntryResult>;
+  revision: number;
+  entries: EntryStore;
 }
 
 function isInScope(competition: Competition, scope: CompetitionScope): boolean {
@@ -54,57 +58,63 @@ export function addCompetitionHandlers(core: BackendCore) {
     return row;
   }
 
-  function readBoard(competitionId: string, userId: string) {
+  function listUserIds(row: CompetitionRow, status: ParticipantStatus): string[] {
+    return [...row.statusesByUserId.keys()].filter((id) => row.statusesByUserId.get(id) === status);
+  }
+
+  function readLeaderboard(competitionId: string, userId: string) {
     const row = getRow(competitionId);
-    const getSortValue = (entry: EntryResult) => computeSortValue(row.metric, entry.metricValue);
-    const topRows = [...row.bestEntriesByUserId]
-      .map(([id, entry]) => ({
-        ...entry,
-        userId: id,
-        displayName: getPublicUser(core, id).displayName,
-      }))
-      .sort((first, second) => getSortValue(first) - getSortValue(second))
-      .slice(0, LEADERBOARD_ROW_COUNT);
+    const participantIds = listUserIds(row, 'joined');
+    const ranking = row.entries.createRanking(row, participantIds);
     const leaderboard = {
       state: getCompetitionState(row, Date.now()),
-      participantCount: [...row.statusesByUserId.values()].filter((status) => status === 'joined')
-        .length,
-      rows: assignRanks(topRows),
+      revision: row.revision,
+      participantCount: participantIds.length,
+      rows: ranking.listTopRows().map((topRow) => ({
+        ...topRow,
+        displayName: getPublicUser(core, topRow.userId).displayName,
+      })),
     };
-    return {
-      leaderboard,
-      standing: new Ranking(row.metric, row.bestEntriesByUserId).getStanding(userId),
-    };
+    return { leaderboard, standing: row.state === 'cancelled' ? null : ranking.getStanding(userId) };
   }
 
   function readCompetition(id: string, userId: string): Competition {
     const row = getRow(id);
-    const { leaderboard, standing } = readBoard(id, userId);
-    const own = {
+    const { leaderboard, standing } = readLeaderboard(id, userId);
+    return {
+      ...row,
+      ...leaderboard,
+      id,
+      owner: getPublicUser(core, row.ownerId),
+      draftInviteeIds: row.state === 'draft' ? listUserIds(row, 'invited') : [],
       ownStatus: row.statusesByUserId.get(userId) ?? null,
+      ownStanding: standing,
       ownRank: standing?.rank ?? null,
     };
-    return { ...row, ...leaderboard, ...own, id, owner: getPublicUser(core, row.ownerId) };
   }
 
-  /** Stores a competition that its owner has joined, and returns its id. */
+  /** Stores or edits a competition that its owner has joined, and returns its id. */
   function addCompetition(
     ownerId: string,
     settings: CompetitionSettings & { state?: CompetitionState },
     id: string = randomUUID(),
   ): string {
-    const participants = {
-      statusesByUserId: new Map([[ownerId, 'joined' as const]]),
-      bestEntriesByUserId: new Map(),
-    };
+    const existing = rowsById.get(id);
     rowsById.set(id, {
-      ...participants,
-      ...rowsById.get(id),
-      ownerId,
       state: 'upcoming',
       ...settings,
+      ownerId,
+      revision: existing ? existing.revision + 1 : 0,
+      statusesByUserId: existing?.statusesByUserId ?? new Map([[ownerId, 'joined']]),
+      entries: existing?.entries ?? createEntryStore(core),
     });
+    changes.emit();
     return id;
+  }
+
+  function cancelCompetition(competitionId: string): void {
+    getRow(competitionId).state = 'cancelled';
+    changes.emit();
   }
 
   function setStatus(competitionId: string, userId: string, status: ParticipantStatus): void {
@@ -112,17 +122,20 @@ export function addCompetitionHandlers(core: BackendCore) {
     changes.emit();
   }
 
-  /** Joins the user, and keeps `entry` if it is the user's best. */
-  function addEntry(competitionId: string, userId: string, entry: EntryResult): void {
-    const { metric, bestEntriesByUserId } = getRow(competitionId);
-    const best = bestEntriesByUserId.get(userId);
-    if (
-      !best ||
-      computeSortValue(metric, entry.metricValue) < computeSortValue(metric, best.metricValue)
-    ) {
-      bestEntriesByUserId.set(userId, entry);
-    }
+  /** Joins the user, and adds an entry that has no session. */
+  function addEntry(
+    competitionId: string,
+    userId: string,
+    result: Pick<EntryResult, 'metricValue'> & Partial<EntryResult>,
+  ): void {
+    getRow(competitionId).entries.addEntry(userId, result);
     setStatus(competitionId, userId, 'joined');
+  }
+
+  function inviteUsers(competitionId: string, userIds: readonly string[]) {
+    const newIds = userIds.filter((id) => !getRow(competitionId).statusesByUserId.has(id));
+    for (const id of newIds) setStatus(competitionId, id, 'invited');
+    return { invitedCount: newIds.length };
   }
 
   core.handle(listCompetitionsEndpoint, ({ userId, query }) => ({
@@ -132,43 +145,59 @@ export function addCompetitionHandlers(core: BackendCore) {
     nextCursor: null,
   }));
   core.handle(getCompetitionEndpoint, ({ userId, params }) => readCompetition(params.id, userId));
-  core.handle(getLeaderboardEndpoint, ({ userId, params }) => readBoard(params.id, userId));
+  core.handle(getLeaderboardEndpoint, ({ userId, params }) => readLeaderboard(params.id, userId));
   core.handle(saveCompetitionEndpoint, ({ userId, params, body }) => {
-    addCompetition(
-      userId,
-      resolveCompetitionSave(rowsById.get(params.id), body, Date.now()),
-      params.id,
-    );
-    for (const inviteeId of body.inviteeIds) setStatus(params.id, inviteeId, 'invited');
+    const settings = resolveCompetitionSave(rowsById.get(params.id), body, Date.now());
+    addCompetition(userId, settings, params.id);
+    for (const id of body.removedInviteeIds ?? []) getRow(params.id).statusesByUserId.delete(id);
+    inviteUsers(params.id, body.inviteeIds);
     return readCompetition(params.id, userId);
   });
+  core.handle(cancelCompetitionEndpoint, ({ userId, params }) => {
+    cancelCompetition(params.id);
+    return readCompetition(params.id, userId);
+  });
+  core.handle(inviteFriendsEndpoint, ({ params, body }) => inviteUsers(params.id, body.inviteeIds));
+  core.handle(listParticipantsEndpoint, ({ params }) => ({
+    items: [...getRow(params.id).statusesByUserId].map(([id, status]) => ({
+      ...getPublicUser(core, id),
+      status,
+    })),
+    nextCursor: null,
+  }));
   core.handle(joinCompetitionEndpoint, ({ userId, params }) => {
     setStatus(params.id, userId, 'joined');
     return readCompetition(params.id, userId);
   });
   core.handle(leaveCompetitionEndpoint, ({ userId, params }) => {
     getRow(params.id).statusesByUserId.delete(userId);
-    getRow(params.id).bestEntriesByUserId.delete(userId);
+    getRow(params.id).entries.deleteEntries(userId);
     changes.emit();
     return {};
   });
   core.handle(submitEntryEndpoint, ({ userId, params, body }) => {
     const row = getRow(params.id);
     assertLive(row, Date.now());
-    const session = core.listRecords(userId, 'sessions').find(({ id }) => id === body.sessionId);
-    if (!session) throw createCompetitionError('session_not_found', `no session ${body.sessionId}`);
-    const recording = core.listRecords(userId, 'recordings').find(({ id }) => id === session.id);
-    const entry = computeEntry(
-      row,
-      { session, routePoints: recording?.routePoints ?? [] },
-      Date.now(),
-    );
-    addEntry(params.id, userId, entry);
-    const { standing } = readBoard(params.id, userId);
+    const attempt = listAttempts(core, userId).find(({ session }) => session.id === body.sessionId);
+    if (!attempt) throw createCompetitionError('session_not_found', `no session ${body.sessionId}`);
+    const entry = computeEntry(row, attempt, Date.now());
+    row.entries.submitSession(body.sessionId);
+    setStatus(params.id, userId, 'joined');
+    const { standing } = readLeaderboard(params.id, userId);
     if (!standing) throw new Error(`user ${userId} has no standing after an entry`);
     return { entry, standing };
   });
-  addLeaderboardSocket(core, changes, readBoard);
+  core.handle(listSessionEntriesEndpoint, ({ userId, params }) => ({
+    entries: [...rowsById].flatMap(([competitionId, row]) => {
+      const entries = row.entries.listEntries(row, userId);
+      const entry = entries.find(({ sessionId }) => sessionId === params.id);
+      if (!entry) return [];
+      const status = listCountedEntries(row, entries).includes(entry) ? 'counted' : 'superseded';
+      return [{ competitionId, status, metricValue: entry.metricValue } as const];
+    }),
+  }));
+  core.handle(listReferenceEntriesEndpoint, () => ({ referenceEntries: [] }));
+  addLeaderboardSocket(core, changes, readLeaderboard);
 
-  return { addCompetition, setStatus, addEntry, readCompetition };
+  return { addCompetition, cancelCompetition, setStatus, addEntry, readCompetition };
 }

@@ -11,24 +11,24 @@ import type { BackendCore } from './core';
 
 const NORMAL_CLOSE_CODE = 1000;
 
-type ReadBoard = (
+type ReadLeaderboard = (
   competitionId: string,
   userId: string,
 ) => { leaderboard: Leaderboard; standing: Standing | null };
 
-/** Sends a subscriber the board at once, and again at each of `changes`. */
+/** Sends a subscriber the leaderboard at once, and again at each of `changes`. */
 export function addLeaderboardSocket(
   core: BackendCore,
   changes: Emitter<void>,
-  readBoard: ReadBoard,
+  readLeaderboard: ReadLeaderboard,
 ): void {
   core.handleSocket(LEADERBOARD_SOCKET_PATH, (client) => {
     let userId = '';
     let unsubscribe: (() => void) | undefined;
     const sendMessage = (message: ServerMessage) => client.onMessage(JSON.stringify(message));
 
-    function sendBoard(competitionId: string): void {
-      const { leaderboard, standing } = readBoard(competitionId, userId);
+    function sendLeaderboard(competitionId: string): void {
+      const { leaderboard, standing } = readLeaderboard(competitionId, userId);
       sendMessage({ type: 'leaderboard', competitionId, leaderboard });
       sendMessage({ type: 'standing', competitionId, standing });
     }
@@ -39,8 +39,8 @@ export function addLeaderboardSocket(
         const message = clientMessageSchema.parse(JSON.parse(text));
         if (message.type === 'authenticate') userId = message.accessToken;
         if (message.type !== 'subscribe') return;
-        unsubscribe = changes.subscribe(() => sendBoard(message.competitionId));
-        sendBoard(message.competitionId);
+        unsubscribe = changes.subscribe(() => sendLeaderboard(message.competitionId));
+        sendLeaderboard(message.competitionId);
       },
       close() {
         unsubscribe?.();

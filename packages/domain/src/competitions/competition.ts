@@ -11,15 +11,19 @@ import {
 import { exerciseReferenceSchema } from '../exercises/exercise-reference';
 import { publicUserSchema } from '../friends/endpoints';
 import { workoutDefinitionSchema } from '../workouts/workout';
+import { standingSchema } from './leaderboard';
+import { competitionStateSchema } from './state';
 
 export const COMPETITION_TITLE_LENGTH_RANGE = { min: 2, max: 60 };
 export const TARGET_DISTANCE_M_RANGE = { min: 400, max: 300_000 };
+export const GOAL_VALUE_RANGE = { min: 1, max: 100_000_000 };
 
 const metricSchema = z.enum(['reps', 'distance', 'time', 'score']);
 export type Metric = z.infer<typeof metricSchema>;
 
-export const competitionStateSchema = z.enum(['draft', 'upcoming', 'live', 'closed', 'cancelled']);
-export type CompetitionState = z.infer<typeof competitionStateSchema>;
+/** `best` ranks each participant's best submitted session, and `total` the sum of all their sessions. */
+const scoringSchema = z.enum(['best', 'total']);
+export type Scoring = z.infer<typeof scoringSchema>;
 
 const visibilitySchema = z.enum(['public', 'invite']);
 export type Visibility = z.infer<typeof visibilitySchema>;
@@ -35,6 +39,9 @@ export type LinkedWorkout = z.infer<typeof linkedWorkoutSchema>;
 export const competitionRulesSchema = z.object({
   sport: sportSchema,
   metric: metricSchema,
+  scoring: scoringSchema,
+  /** The reps or metres that each participant of a `total` competition aims for. */
+  goalValue: createIntegerSchema(GOAL_VALUE_RANGE).nullable(),
   startsAt: timestampSchema,
   endsAt: timestampSchema,
   visibility: visibilitySchema,
@@ -43,6 +50,7 @@ export const competitionRulesSchema = z.object({
   /** The distance over which a run or ride is timed. */
   targetDistanceM: createIntegerSchema(TARGET_DISTANCE_M_RANGE).nullable(),
   isCameraOnly: z.boolean(),
+  isImportAllowed: z.boolean(),
   workout: linkedWorkoutSchema.nullable(),
 });
 export type CompetitionRules = z.infer<typeof competitionRulesSchema>;
@@ -60,9 +68,15 @@ export const competitionSchema = competitionSettingsSchema.extend({
   /** Null after the owner deleted their account. */
   owner: publicUserSchema.nullable(),
   state: competitionStateSchema,
+  /** Increases with each edit of the settings. */
+  revision: z.int(),
   participantCount: z.int(),
+  /** Empty once the competition is published. */
+  draftInviteeIds: z.array(idSchema),
   ownStatus: participantStatusSchema.nullable(),
-  /** Null until the user has an entry. */
+  /** Null until the user has an entry, and after a cancellation. */
+  ownStanding: standingSchema.nullable(),
+  /** The `rank` of `ownStanding`. */
   ownRank: z.int().nullable(),
 });
 export type Competition = z.infer<typeof competitionSchema>;

@@ -15,7 +15,8 @@ import {
   competitionSettingsSchema,
   participantStatusSchema,
 } from './competition';
-import { entryResultSchema, leaderboardSchema, standingSchema } from './leaderboard';
+import { entryResultSchema, leaderboardSchema, sessionEntrySchema, standingSchema } from './leaderboard';
+import { referenceEntrySchema } from './race';
 
 export const MAX_INVITEE_COUNT = 100;
 
@@ -29,6 +30,8 @@ const competitionScopeSchema = z.enum(['mine', 'invited', 'friends', 'public']);
 export type CompetitionScope = z.infer<typeof competitionScopeSchema>;
 
 const inviteeIdsSchema = z.array(idSchema).max(MAX_INVITEE_COUNT);
+
+const settingsFields = competitionSettingsSchema.shape;
 
 const participantSchema = publicUserSchema.extend({ status: participantStatusSchema });
 export type Participant = z.infer<typeof participantSchema>;
@@ -59,9 +62,15 @@ export const saveCompetitionEndpoint = defineEndpoint({
   summary: 'Create, edit or publish a competition, and invite friends to it',
   params: idParamsSchema,
   body: z.object({
-    settings: competitionSettingsSchema,
+    settings: competitionSettingsSchema.extend({
+      scoring: settingsFields.scoring.default('best'),
+      goalValue: settingsFields.goalValue.default(null),
+      isImportAllowed: settingsFields.isImportAllowed.default(false),
+    }),
     isDraft: z.boolean(),
     inviteeIds: inviteeIdsSchema,
+    /** The invitees to take off a draft. */
+    removedInviteeIds: inviteeIdsSchema.optional(),
   }),
   response: competitionSchema,
 });
@@ -104,7 +113,8 @@ export const inviteFriendsEndpoint = defineEndpoint({
   summary: 'Invite friends to a competition',
   params: idParamsSchema,
   body: z.object({ inviteeIds: inviteeIdsSchema.min(1) }),
-  response: emptyResponseSchema,
+  /** `invitedCount` leaves out those who were invited or had joined before. */
+  response: z.object({ invitedCount: z.int() }),
 });
 
 export const listParticipantsEndpoint = defineEndpoint({
@@ -131,4 +141,20 @@ export const getLeaderboardEndpoint = defineEndpoint({
   summary: "Read the top 50 and the user's own standing",
   params: idParamsSchema,
   response: z.object({ leaderboard: leaderboardSchema, standing: standingSchema.nullable() }),
+});
+
+export const listSessionEntriesEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/sessions/:id/entries',
+  summary: "List the entries of one of the user's sessions",
+  params: idParamsSchema,
+  response: z.object({ entries: z.array(sessionEntrySchema) }),
+});
+
+export const listReferenceEntriesEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/competitions/:id/reference-entries',
+  summary: "List the rep times of the next rank, the leader and the user's best",
+  params: idParamsSchema,
+  response: z.object({ referenceEntries: z.array(referenceEntrySchema) }),
 });

@@ -7,6 +7,11 @@ export type SessionRejectionCode =
   | 'sport_mismatch'
   | 'workout_mismatch'
   | 'workout_incomplete'
+  | 'clock_paused'
+  | 'timing_changed'
+  | 'reps_invalid'
+  | 'import_not_allowed'
+  | 'route_required'
   | 'game_mismatch'
   | 'camera_reps_required'
   | 'distance_too_short'
@@ -22,6 +27,7 @@ export type CompetitionErrorCode =
   | 'competition_limit_reached'
   | 'rules_locked'
   | 'not_joined'
+  | 'entry_removed'
   | 'not_a_friend'
   | 'session_not_found';
 

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import {
   addMs,
+  buildCameraStep,
   buildCompetitionSettings,
   buildRepSession,
   buildRoutePoints,
@@ -10,6 +11,7 @@ import {
 import { buildStep, buildStepResult, buildWorkout } from '../../../../test/factories';
 import type { RoutePoint } from '../sessions/recording';
 import type { Session, StepResult } from '../sessions/session';
+import { applySetDrafts, createSessionDraft } from '../sessions/session-draft';
 import type { CompetitionSettings } from './competition';
 import { evaluateAttempt } from './evaluate-attempt';
 
@@ -25,6 +27,16 @@ function evaluateTestAttempt(
   const attempt = { session: buildRepSession(START, 40, fields), routePoints };
   const evaluation = evaluateAttempt(buildCompetitionSettings(START, rules), attempt, NOW_MS);
   return 'entry' in evaluation ? evaluation.entry : evaluation.rejectionCode;
+}
+
+/** Returns the fields of a session after the user has typed `repCounts` for its sets. */
+function correctRepCounts(fields: Partial<Session>, repCounts: number[]): Session {
+  const session = buildRepSession(START, 0, fields);
+  const sets = createSessionDraft(session).sets.map((set, index) => ({
+    ...set,
+    parts: [{ repCount: repCounts[index], weightKg: null }],
+  }));
+  return applySetDrafts(session, sets);
 }
 
 describe('any metric', () => {
@@ -54,6 +66,10 @@ describe('any metric', () => {
       { stepResults: [buildStepResult({ repCount: 40, cameraRepCount: 10 })] },
       'implausible_session',
     ],
+    ['has a rep after its end', { stepResults: [buildCameraStep([10, 130])] }, 'implausible_session'],
+    ['has reps out of order', { stepResults: [buildCameraStep([20, 10])] }, 'implausible_session'],
+    ['has 40 reps at one time', { stepResults: [buildCameraStep(Array(40).fill(60))] }, 'implausible_session'],
+    ['was imported', { source: 'imported' }, 'import_not_allowed'],
   ])('rejects a session that %s', (_description, fields, expectedCode) => {
     expect(evaluateTestAttempt({}, fields)).toBe(expectedCode);
   });
@@ -69,6 +85,7 @@ describe('reps', () => {
     expect(evaluateTestAttempt({}, { stepResults })).toEqual({
       metricValue: 42,
       hasManualReps: true,
+      hasImportedActivity: false,
     });
   });
 
@@ -76,6 +93,7 @@ describe('reps', () => {
     expect(evaluateTestAttempt({ exerciseId: 'squat' }, { stepResults })).toEqual({
       metricValue: 30,
       hasManualReps: false,
+      hasImportedActivity: false,
     });
   });
 
@@ -83,6 +101,7 @@ describe('reps', () => {
     expect(evaluateTestAttempt({ isCameraOnly: true }, { stepResults })).toEqual({
       metricValue: 40,
       hasManualReps: false,
+      hasImportedActivity: false,
     });
   });
 
@@ -92,6 +111,31 @@ describe('reps', () => {
     expect(evaluateTestAttempt({ isCameraOnly: true }, { stepResults: manualResults })).toBe(
       'camera_reps_required',
     );
+  });
+
+  test.each([true, false])('leaves out invalid reps with isCameraOnly %s', (isCameraOnly) => {
+    const results = [buildCameraStep([2, 4, 6], { invalidCount: 2 })];
+
+    expect(evaluateTestAttempt({ isCameraOnly }, { stepResults: results })).toMatchObject({ metricValue: 1 });
+  });
+
+  test('rejects a session of invalid reps', () => {
+    const results = [buildCameraStep([2, 4], { invalidCount: 2 })];
+
+    expect(evaluateTestAttempt({}, { stepResults: results })).toBe('reps_invalid');
+  });
+
+  test('counts a rep that was stored without a validity', () => {
+    const cameraReps = [{ offsetMs: 2000, durationMs: 1000, depth: 0.4 }];
+    const results = [buildStepResult({ repCount: 1, cameraReps })];
+
+    expect(evaluateTestAttempt({ isCameraOnly: true }, { stepResults: results })).toMatchObject({ metricValue: 1 });
+  });
+
+  test('marks an imported session where imports are allowed', () => {
+    expect(evaluateTestAttempt({ isImportAllowed: true }, { source: 'imported' })).toMatchObject({
+      hasImportedActivity: true,
+    });
   });
 
   test('rejects a session without the named exercise', () => {
@@ -140,6 +184,69 @@ describe('the time of a workout', () => {
     expect(
       evaluateTestAttempt({ ...rules, isCameraOnly: true }, buildFields({ manualRepCount: 1 })),
     ).toBe('camera_reps_required');
+  });
+});
+
+describe('a time attempt that ended after 1 of 30 reps', () => {
+  test('is not completed by a correction, even where manual reps count', () => {
+    const workout = buildWorkout({ steps: [buildStep({ targetReps: 30 })] });
+    const stepResults = [buildCameraStep([2], { targetReps: 30 })];
+    const session = correctRepCounts({ workoutId: workout.id, workoutFormat: 'standard', stepResults }, [30]);
+
+    expect(evaluateTestAttempt({ metric: 'time', workout }, session)).toBe('workout_incomplete');
+  });
+});
+
+describe('a linked Tabata', () => {
+  const workout = buildWorkout({ format: 'tabata', tabata: { workSec: 20, restSec: 10, roundCount: 2 } });
+  const rules = { sport: 'hiit', metric: 'score', isCameraOnly: true, workout } as const;
+  const buildInterval = (offsetsSec: number[], durationSec = 20) =>
+    buildCameraStep(offsetsSec, { targetSec: 20, durationSec });
+  const fields: Partial<Session> = {
+    sport: 'hiit',
+    workoutId: workout.id,
+    workoutFormat: 'tabata',
+    activeSec: 50,
+    stepResults: [buildInterval([5, 15]), buildInterval([35, 45])],
+  };
+
+  test('counts the reps of its intervals', () => {
+    expect(evaluateTestAttempt(rules, fields)).toMatchObject({ metricValue: 4 });
+  });
+
+  test.each<[string, Partial<Session>, string]>([
+    ['a pause', { endedAt: addMs(START, 80_000) }, 'clock_paused'],
+    ['an interval that ran twice', { stepResults: [buildInterval([5], 40)] }, 'timing_changed'],
+    ['a skipped rest', { stepResults: [buildInterval([5]), buildInterval([25])] }, 'timing_changed'],
+    ['an extended rest', { activeSec: 65, stepResults: [buildInterval([5]), buildInterval([60])] }, 'timing_changed'],
+  ])('rejects %s', (_description, changedFields, expectedCode) => {
+    expect(evaluateTestAttempt(rules, { ...fields, ...changedFields })).toBe(expectedCode);
+  });
+});
+
+describe('a linked AMRAP', () => {
+  const steps = [buildStep({ targetReps: 2, restSec: 0 })];
+  const workout = buildWorkout({ format: 'amrap', amrapCapSec: 120, steps });
+  const rules = { sport: 'hiit', metric: 'score', isCameraOnly: true, workout } as const;
+
+  function buildFields(invalidCount: number): Partial<Session> {
+    const stepResults = [
+      buildCameraStep([2, 4], { targetReps: 2, durationSec: 4, invalidCount }),
+      buildCameraStep([6], { targetReps: 2, durationSec: 116 }),
+    ];
+    return { sport: 'hiit', workoutId: workout.id, workoutFormat: 'amrap', stepResults };
+  }
+
+  test('rejects a step that invalid reps completed', () => {
+    expect(evaluateTestAttempt(rules, buildFields(1))).toBe('reps_invalid');
+  });
+
+  test('still rejects it after a correction removed those reps', () => {
+    expect(evaluateTestAttempt(rules, correctRepCounts(buildFields(1), [1, 1]))).toBe('reps_invalid');
+  });
+
+  test('follows a correction that takes a step below its target', () => {
+    expect(evaluateTestAttempt(rules, correctRepCounts(buildFields(0), [1, 1]))).toMatchObject({ metricValue: 2 });
   });
 });
 
@@ -197,6 +304,10 @@ describe('a run', () => {
     expect(evaluateTestAttempt({ ...timeRules, targetDistanceM: 5000 }, run, route)).toBe(
       'distance_too_short',
     );
+  });
+
+  test('is rejected without a route', () => {
+    expect(evaluateTestAttempt(distanceRules, { ...run, source: 'manual', distanceM: 3000 })).toBe('route_required');
   });
 
   test('is rejected at the speed of a bicycle', () => {

@@ -6,10 +6,11 @@ import type { RoutePoint } from '../sessions/recording';
 import type { Session, StepResult } from '../sessions/session';
 import { expandWorkout } from '../workouts/expand-workout';
 import type { CompetitionRules, LinkedWorkout } from './competition';
+import { countAcceptedReps, listCountedSteps } from './counted-reps';
 import { createCompetitionError, type SessionRejectionCode } from './errors';
 import type { EntryResult } from './leaderboard';
+import { findMissedTarget, findWorkoutViolation } from './linked-workout';
 import {
-  DURATION_TOLERANCE_SEC,
   getElapsedMs,
   isPlausibleRoute,
   isPlausibleSession,
@@ -22,55 +23,29 @@ export interface Attempt {
   routePoints: readonly RoutePoint[];
 }
 
-type Evaluation = { entry: EntryResult } | { rejectionCode: SessionRejectionCode };
+export type Evaluation = { entry: EntryResult } | { rejectionCode: SessionRejectionCode };
 
 function rejectAttempt(rejectionCode: SessionRejectionCode): Evaluation {
   return { rejectionCode };
 }
 
-function acceptAttempt(metricValue: number, hasManualReps = false): Evaluation {
-  return metricValue > 0 ? { entry: { metricValue, hasManualReps } } : rejectAttempt('no_result');
+function acceptAttempt(session: Session, metricValue: number, hasManualReps = false): Evaluation {
+  if (metricValue <= 0) return rejectAttempt('no_result');
+  const hasImportedActivity = session.source === 'imported';
+  return { entry: { metricValue, hasManualReps: hasManualReps && !hasImportedActivity, hasImportedActivity } };
 }
 
-/** Compares the steps too, because the original workout can be edited after it was linked. */
-function isSessionOfWorkout(session: Session, workout: LinkedWorkout): boolean {
-  const steps = expandWorkout(workout, 1);
-  const isWithinLimit =
-    workout.amrapCapSec === null
-      ? session.stepResults.length <= steps.length
-      : session.activeSec <= workout.amrapCapSec + DURATION_TOLERANCE_SEC;
-  return (
-    session.workoutId === workout.id &&
-    session.workoutFormat === workout.format &&
-    isWithinLimit &&
-    session.stepResults.every((result, index) => {
-      const step = steps[index % steps.length];
-      return (
-        result.exerciseId === step?.exerciseId &&
-        result.targetReps === step.targetReps &&
-        result.targetSec === step.targetSec
-      );
-    })
-  );
-}
-
-function hasManualReps(stepResults: readonly StepResult[]): boolean {
-  return stepResults.some((result) => result.manualRepCount > 0);
-}
-
-function evaluateRepCount(rules: CompetitionRules, stepResults: readonly StepResult[]): Evaluation {
-  const results = stepResults.filter(
-    (result) => rules.exerciseId === null || result.exerciseId === rules.exerciseId,
-  );
-  if (!rules.isCameraOnly) {
-    return acceptAttempt(
-      sumBy(results, (result) => result.repCount),
-      hasManualReps(results),
-    );
-  }
-  const cameraRepCount = sumBy(results, (result) => result.cameraRepCount);
-  if (cameraRepCount === 0 && hasManualReps(results)) return rejectAttempt('camera_reps_required');
-  return acceptAttempt(cameraRepCount);
+function evaluateRepCount(
+  rules: CompetitionRules,
+  session: Session,
+  addedStepResults: readonly StepResult[],
+): Evaluation {
+  const results = listCountedSteps(rules, [...session.stepResults, ...addedStepResults]);
+  const repCount = sumBy(results, (result) => countAcceptedReps(rules, result));
+  const hasManualReps = results.some((result) => result.manualRepCount > 0);
+  if (repCount > 0) return acceptAttempt(session, repCount, hasManualReps && !rules.isCameraOnly);
+  if (results.some((result) => result.cameraRepCount > 0)) return rejectAttempt('reps_invalid');
+  return rejectAttempt(hasManualReps ? 'camera_reps_required' : 'no_result');
 }
 
 function evaluateWorkoutTime(
@@ -79,15 +54,14 @@ function evaluateWorkoutTime(
   session: Session,
 ): Evaluation {
   const { stepResults } = session;
-  const isComplete =
-    stepResults.length === expandWorkout(workout, 1).length &&
-    stepResults.every((result) => !result.isSkipped && result.repCount >= (result.targetReps ?? 0));
-  if (!isComplete) return rejectAttempt('workout_incomplete');
-  const needsManualReps = stepResults.some(
-    (result) => result.cameraRepCount < (result.targetReps ?? 0),
-  );
-  if (rules.isCameraOnly && needsManualReps) return rejectAttempt('camera_reps_required');
-  return acceptAttempt(Math.round(getElapsedMs(session) / 1000), needsManualReps);
+  const hasEveryStep = stepResults.length === expandWorkout(workout, 1).length;
+  if (!hasEveryStep || stepResults.some((result) => result.isSkipped)) {
+    return rejectAttempt('workout_incomplete');
+  }
+  const rejectionCode = findMissedTarget(rules, stepResults);
+  if (rejectionCode) return rejectAttempt(rejectionCode);
+  const needsManualReps = findMissedTarget({ ...rules, isCameraOnly: true }, stepResults) !== null;
+  return acceptAttempt(session, Math.round(getElapsedMs(session) / 1000), needsManualReps);
 }
 
 function evaluateIndoorSession(
@@ -98,13 +72,13 @@ function evaluateIndoorSession(
   const { metric, workout } = rules;
   if (workout === null && metric === 'score') {
     const isFullBodyGame = session.kind === 'bubble' && session.gameMode === 'full-body';
-    return isFullBodyGame ? acceptAttempt(session.score ?? 0) : rejectAttempt('game_mismatch');
+    return isFullBodyGame ? acceptAttempt(session, session.score ?? 0) : rejectAttempt('game_mismatch');
   }
-  if (workout !== null && !isSessionOfWorkout(session, workout))
-    return rejectAttempt('workout_mismatch');
+  const rejectionCode = workout && findWorkoutViolation(rules, workout, session);
+  if (rejectionCode) return rejectAttempt(rejectionCode);
   if (workout !== null && metric === 'time') return evaluateWorkoutTime(rules, workout, session);
   // The score of a Tabata or AMRAP is its total of reps.
-  return evaluateRepCount(rules, [...session.stepResults, ...addedStepResults]);
+  return evaluateRepCount(rules, session, addedStepResults);
 }
 
 function evaluateRoute(
@@ -112,6 +86,7 @@ function evaluateRoute(
   targetDistanceM: number | null,
   { session, routePoints }: Attempt,
 ): Evaluation {
+  if (routePoints.length === 0) return rejectAttempt('route_required');
   const distanceM = computeRouteDistanceM(routePoints);
   if (
     !isPlausibleRoute(session, routePoints) ||
@@ -119,12 +94,12 @@ function evaluateRoute(
   ) {
     return rejectAttempt('implausible_session');
   }
-  if (targetDistanceM === null) return acceptAttempt(distanceM);
+  if (targetDistanceM === null) return acceptAttempt(session, distanceM);
   const effortMs = findFastestEffortMs(routePoints, targetDistanceM);
   if (effortMs === null) return rejectAttempt('distance_too_short');
   if (!isPlausibleSpeed(sport, targetDistanceM, effortMs / 1000))
     return rejectAttempt('implausible_session');
-  return acceptAttempt(Math.round(effortMs / 1000));
+  return acceptAttempt(session, Math.round(effortMs / 1000));
 }
 
 /** Computes the value of an attempt under `rules`, or the reason for which it does not count. */
@@ -140,6 +115,9 @@ export function evaluateAttempt(
   if (startMs < Date.parse(rules.startsAt) || startMs >= Date.parse(rules.endsAt)) {
     return rejectAttempt('session_outside_period');
   }
+  if (session.source === 'imported' && !rules.isImportAllowed) {
+    return rejectAttempt('import_not_allowed');
+  }
   const stepResults = [...session.stepResults, ...addedStepResults];
   if (!isPlausibleSession({ ...session, stepResults }, nowMs))
     return rejectAttempt('implausible_session');
@@ -148,7 +126,7 @@ export function evaluateAttempt(
     : evaluateIndoorSession(rules, session, addedStepResults);
 }
 
-/** Returns the entry for an attempt, or throws the `ApiError` that refuses it. */
+/** Returns the entry for an attempt, or throws the `ApiError` that rejects it. */
 export function computeEntry(
   rules: CompetitionRules,
   attempt: Attempt,

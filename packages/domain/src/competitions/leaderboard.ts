@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../common/schemas';
-import { competitionStateSchema } from './competition';
+import { competitionStateSchema } from './state';
 
 export const LEADERBOARD_ROW_COUNT = 50;
 
@@ -9,6 +9,7 @@ export const entryResultSchema = z.object({
   /** Reps, metres, seconds or points, by the competition's metric. */
   metricValue: z.int(),
   hasManualReps: z.boolean(),
+  hasImportedActivity: z.boolean(),
 });
 export type EntryResult = z.infer<typeof entryResultSchema>;
 
@@ -22,15 +23,26 @@ export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
 /** The part of a leaderboard that is the same for every viewer. */
 export const leaderboardSchema = z.object({
   state: competitionStateSchema,
+  /** See the competition's `revision`. */
+  revision: z.int(),
   participantCount: z.int(),
   rows: z.array(leaderboardRowSchema),
 });
 export type Leaderboard = z.infer<typeof leaderboardSchema>;
 
-/** One user's best entry and rank, at any depth of the leaderboard. */
+/** One user's result and rank, at any depth of the leaderboard. */
 export const standingSchema = entryResultSchema.extend({
   rank: z.int(),
   /** The nearest better rank and its value. Null at rank 1. */
   next: z.object({ rank: z.int(), metricValue: z.int() }).nullable(),
 });
 export type Standing = z.infer<typeof standingSchema>;
+
+/** What a session is worth in one competition. */
+export const sessionEntrySchema = z.object({
+  competitionId: idSchema,
+  /** `superseded`: a better entry counts instead. `removed`: by the organiser. */
+  status: z.enum(['counted', 'superseded', 'removed']),
+  metricValue: z.int().nullable(),
+});
+export type SessionEntry = z.infer<typeof sessionEntrySchema>;

@@ -3,11 +3,10 @@ import {
   type CompetitionRules,
   competitionRulesSchema,
   type CompetitionSettings,
-  type CompetitionState,
 } from './competition';
 import { createCompetitionError } from './errors';
 import { findSettingsViolations } from './settings';
-import { type CompetitionSchedule, getCompetitionState } from './state';
+import { type CompetitionSchedule, type CompetitionState, getCompetitionState } from './state';
 
 type StoredCompetition = CompetitionSettings & { state: CompetitionState };
 
@@ -44,7 +43,7 @@ function getLaterTimestamp(first: string, second: string): string {
   return Date.parse(first) > Date.parse(second) ? first : second;
 }
 
-/** Returns the competition to store for a save request, or throws the `ApiError` that refuses it. */
+/** Returns the competition to store for a save request, or throws the `ApiError` that rejects it. */
 export function resolveCompetitionSave(
   existing: StoredCompetition | undefined,
   { settings, isDraft }: { settings: CompetitionSettings; isDraft: boolean },

@@ -10,6 +10,9 @@ export const DURATION_TOLERANCE_SEC = 2;
 /** Each side of an alternating exercise can count once in 0.4 s. */
 const MAX_REPS_PER_SEC = 5;
 const MAX_POPS_PER_SEC = 6;
+/** The counter can report a few reps late and at once, so the rate is measured over this many. */
+const REP_RATE_WINDOW_COUNT = 30;
+const MIN_REP_WINDOW_MS = (REP_RATE_WINDOW_COUNT / MAX_REPS_PER_SEC - DURATION_TOLERANCE_SEC) * 1000;
 
 const MAX_SPRINT_DISTANCE_M = 1500;
 /** Mean speeds in m/s: just above the running world records, and a fast descent by bicycle. */
@@ -29,6 +32,18 @@ function isPlausibleStep({ repCount, cameraRepCount, manualRepCount, durationSec
   );
 }
 
+/** Returns whether the step's camera reps are in order, within `elapsedMs` and at a possible rate. */
+function hasPlausibleRepTimes({ cameraReps = [] }: StepResult, elapsedMs: number): boolean {
+  const maxOffsetMs = elapsedMs + DURATION_TOLERANCE_SEC * 1000;
+  return cameraReps.every(({ offsetMs }, index) => {
+    const windowEndMs = cameraReps[index + REP_RATE_WINDOW_COUNT]?.offsetMs ?? Infinity;
+    return (
+      offsetMs <= (cameraReps[index + 1]?.offsetMs ?? maxOffsetMs) &&
+      windowEndMs - offsetMs >= MIN_REP_WINDOW_MS
+    );
+  });
+}
+
 function isPlausibleBubbleRound({ activeSec, score }: Session): boolean {
   return activeSec * 1000 <= ROUND_DURATION_MS && (score ?? 0) <= activeSec * MAX_POPS_PER_SEC;
 }
@@ -36,11 +51,12 @@ function isPlausibleBubbleRound({ activeSec, score }: Session): boolean {
 /** Returns whether a person can have produced the times and counts of `session` by `nowMs`. */
 export function isPlausibleSession(session: Session, nowMs: number): boolean {
   const { activeSec, stepResults } = session;
+  const elapsedMs = getElapsedMs(session);
   return (
     Date.parse(session.endedAt) <= nowMs + MAX_CLOCK_SKEW_MS &&
-    getElapsedMs(session) > 0 &&
-    activeSec <= getElapsedMs(session) / 1000 + DURATION_TOLERANCE_SEC &&
-    stepResults.every(isPlausibleStep) &&
+    elapsedMs > 0 &&
+    activeSec <= elapsedMs / 1000 + DURATION_TOLERANCE_SEC &&
+    stepResults.every((result) => isPlausibleStep(result) && hasPlausibleRepTimes(result, elapsedMs)) &&
     computeRepCount(stepResults) <= activeSec * MAX_REPS_PER_SEC &&
     (session.kind !== 'bubble' || isPlausibleBubbleRound(session))
   );

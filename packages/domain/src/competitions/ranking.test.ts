@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import type { Metric } from './competition';
-import { assignRanks, computeGapToNextRank, Ranking } from './ranking';
+import { computeGapToNextRank, Ranking } from './ranking';
 
-const createEntry = (metricValue: number) => ({ metricValue, hasManualReps: false });
+const createEntry = (metricValue: number) => ({ metricValue, hasManualReps: false, hasImportedActivity: false, achievedAtMs: 0 });
 
 function createRanking(metric: Metric, valuesByUserId: Record<string, number>): Ranking {
   const entries = Object.entries(valuesByUserId);
@@ -14,15 +14,13 @@ function createRanking(metric: Metric, valuesByUserId: Record<string, number>): 
   );
 }
 
-describe('assignRanks', () => {
+describe('Ranking', () => {
   it('gives equal values the same rank and skips the following rank', () => {
-    const rows = assignRanks([74, 61, 61, 58].map(createEntry));
+    const rows = createRanking('reps', { a: 58, b: 61, c: 74, d: 61 }).listTopRows();
 
     expect(rows.map((row) => row.rank)).toEqual([1, 2, 2, 4]);
   });
-});
 
-describe('Ranking', () => {
   it.each(['reps', 'distance', 'score'] as const)('ranks the highest %s first', (metric) => {
     expect(createRanking(metric, { a: 10, b: 20 }).getStanding('b')?.rank).toBe(1);
   });
@@ -50,7 +48,7 @@ describe('Ranking', () => {
     const property = fc.property(metricArbitrary, fc.array(changeArbitrary), (metric, changes) => {
       const ranking = createRanking(metric, {});
       for (const [userId, value] of changes) {
-        ranking.setEntry(userId, value === null ? undefined : createEntry(value));
+        ranking.setResult(userId, value === null ? undefined : createEntry(value));
       }
 
       const finalValues = new Map(changes);

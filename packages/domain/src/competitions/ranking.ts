@@ -1,17 +1,17 @@
 import type { Metric } from './competition';
-import type { EntryResult, Standing } from './leaderboard';
+import { type EntryResult, LEADERBOARD_ROW_COUNT, type Standing } from './leaderboard';
+
+/** A participant's best entry or total. */
+export interface ParticipantResult extends EntryResult {
+  /** Among equal values, the earlier one is listed first. */
+  achievedAtMs: number;
+}
+
+type RankedResult = ParticipantResult & { userId: string };
 
 /** Maps `metricValue` to a key for which lower is better in every metric. */
 export function computeSortValue(metric: Metric, metricValue: number): number {
   return metric === 'time' ? metricValue : -metricValue;
-}
-
-/** Adds `rank` to the top rows, given best first. Equal values share a rank: 1, 2, 2, 4. */
-export function assignRanks<Row extends EntryResult>(sortedRows: readonly Row[]) {
-  return sortedRows.map((row) => ({
-    ...row,
-    rank: sortedRows.findIndex((other) => other.metricValue === row.metricValue) + 1,
-  }));
 }
 
 /** Returns the smallest improvement of `metricValue` that beats the next rank, or null at rank 1. */
@@ -19,55 +19,82 @@ export function computeGapToNextRank({ metricValue, next }: Standing): number | 
   return next && Math.abs(next.metricValue - metricValue) + 1;
 }
 
-/** The best entry of each user of one competition, with a rank look-up in O(log n). */
+/**
+ * The results of one competition in memory, with a rank look-up in O(log n). Equal values share a
+ * rank: 1, 2, 2, 4.
+ */
 export class Ranking {
-  private readonly entriesByUserId: Map<string, EntryResult>;
-  private readonly ascendingSortValues: number[];
+  private readonly resultsByUserId = new Map<string, RankedResult>();
+  private readonly sortedResults: RankedResult[];
 
   constructor(
     private readonly metric: Metric,
-    entriesByUserId: Iterable<readonly [string, EntryResult]>,
+    resultsByUserId: Iterable<readonly [string, ParticipantResult]>,
   ) {
-    this.entriesByUserId = new Map(entriesByUserId);
-    this.ascendingSortValues = Array.from(this.entriesByUserId.values(), (entry) =>
-      computeSortValue(metric, entry.metricValue),
-    ).sort((first, second) => first - second);
+    for (const [userId, result] of resultsByUserId) {
+      this.resultsByUserId.set(userId, { ...result, userId });
+    }
+    this.sortedResults = [...this.resultsByUserId.values()].sort((first, second) =>
+      this.isListedBefore(first, second) ? -1 : 1,
+    );
   }
 
-  /** Replaces the user's entry, or removes it if `entry` is undefined. */
-  setEntry(userId: string, entry: EntryResult | undefined): void {
-    const previousEntry = this.entriesByUserId.get(userId);
-    if (previousEntry) {
-      this.ascendingSortValues.splice(this.countBetterEntries(previousEntry.metricValue), 1);
-      this.entriesByUserId.delete(userId);
+  /** Replaces the user's result, or removes it if `result` is undefined. */
+  setResult(userId: string, result: ParticipantResult | undefined): void {
+    const previousResult = this.resultsByUserId.get(userId);
+    if (previousResult) {
+      this.sortedResults.splice(this.findIndex(previousResult), 1);
+      this.resultsByUserId.delete(userId);
     }
-    if (entry) {
-      const sortValue = computeSortValue(this.metric, entry.metricValue);
-      this.ascendingSortValues.splice(this.countBetterEntries(entry.metricValue), 0, sortValue);
-      this.entriesByUserId.set(userId, entry);
+    if (result) {
+      const rankedResult = { ...result, userId };
+      this.sortedResults.splice(this.findIndex(rankedResult), 0, rankedResult);
+      this.resultsByUserId.set(userId, rankedResult);
     }
+  }
+
+  listTopRows(): (EntryResult & { userId: string; rank: number })[] {
+    return this.sortedResults
+      .slice(0, LEADERBOARD_ROW_COUNT)
+      .map(({ achievedAtMs: _achievedAtMs, ...row }) => ({ ...row, rank: this.getRank(row) }));
   }
 
   getStanding(userId: string): Standing | null {
-    const entry = this.entriesByUserId.get(userId);
-    if (!entry) return null;
-    const { metricValue, hasManualReps } = entry;
-    const betterCount = this.countBetterEntries(metricValue);
-    const nextSortValue = this.ascendingSortValues[betterCount - 1];
-    if (nextSortValue === undefined) return { metricValue, hasManualReps, rank: 1, next: null };
-    const nextValue = Math.abs(nextSortValue);
-    const next = { rank: this.countBetterEntries(nextValue) + 1, metricValue: nextValue };
-    return { metricValue, hasManualReps, rank: betterCount + 1, next };
+    const result = this.resultsByUserId.get(userId);
+    if (!result) return null;
+    const { metricValue, hasManualReps, hasImportedActivity } = result;
+    const rank = this.getRank(result);
+    const better = this.sortedResults[rank - 2];
+    const next = better ? { rank: this.getRank(better), metricValue: better.metricValue } : null;
+    return { metricValue, hasManualReps, hasImportedActivity, rank, next };
   }
 
-  private countBetterEntries(metricValue: number): number {
-    const sortValue = computeSortValue(this.metric, metricValue);
+  private isBetter(first: EntryResult, second: EntryResult): boolean {
+    return computeSortValue(this.metric, first.metricValue - second.metricValue) < 0;
+  }
+
+  private isListedBefore(first: RankedResult, second: RankedResult): boolean {
+    if (first.metricValue !== second.metricValue) return this.isBetter(first, second);
+    if (first.achievedAtMs !== second.achievedAtMs) return first.achievedAtMs < second.achievedAtMs;
+    return first.userId < second.userId;
+  }
+
+  private getRank(result: EntryResult): number {
+    return this.countLeadingResults((other) => this.isBetter(other, result)) + 1;
+  }
+
+  private findIndex(result: RankedResult): number {
+    return this.countLeadingResults((other) => this.isListedBefore(other, result));
+  }
+
+  /** A binary search: `predicate` must hold for a prefix of `sortedResults`. */
+  private countLeadingResults(predicate: (result: RankedResult) => boolean): number {
     let lowIndex = 0;
-    let highIndex = this.ascendingSortValues.length;
+    let highIndex = this.sortedResults.length;
     while (lowIndex < highIndex) {
       const middleIndex = (lowIndex + highIndex) >>> 1;
-      if ((this.ascendingSortValues[middleIndex] ?? Infinity) < sortValue)
-        lowIndex = middleIndex + 1;
+      const result = this.sortedResults[middleIndex];
+      if (result && predicate(result)) lowIndex = middleIndex + 1;
       else highIndex = middleIndex;
     }
     return lowIndex;

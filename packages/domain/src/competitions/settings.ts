@@ -30,23 +30,28 @@ interface SettingsViolation {
   rule: SettingsRule;
 }
 
-type Discipline = Pick<CompetitionRules, 'sport' | 'metric'>;
 type OptionalRules = Pick<
   CompetitionRules,
-  'exerciseId' | 'targetDistanceM' | 'workout' | 'isCameraOnly'
+  | 'scoring' | 'goalValue' | 'exerciseId' | 'targetDistanceM' | 'workout' | 'isCameraOnly' | 'isImportAllowed'
 >;
 
 export function isOutdoorSport(sport: Sport): sport is 'running' | 'cycling' {
   return sport === 'running' || sport === 'cycling';
 }
 
-/** Returns which of the optional rules have a meaning for the sport, metric and linked workout. */
+/** Returns which of the optional rules have a meaning beside the other rules. */
 export function getApplicableRules(
-  rules: Discipline & Pick<CompetitionRules, 'workout'>,
+  rules: CompetitionRules,
 ): Record<keyof OptionalRules, boolean> {
   const isOutdoor = isOutdoorSport(rules.sport);
   const isBubbleGame = rules.metric === 'score' && rules.workout === null;
+  const canSum = rules.metric === 'reps' || rules.metric === 'distance';
+  // An imported session has only manual reps, and follows no workout of the app.
+  const acceptsAnyReps = rules.metric === 'reps' && rules.workout === null && !rules.isCameraOnly;
   return {
+    scoring: canSum,
+    goalValue: canSum && rules.scoring === 'total',
+    isImportAllowed: isOutdoor || acceptsAnyReps,
     exerciseId: rules.metric === 'reps',
     targetDistanceM: isOutdoor && rules.metric === 'time',
     workout: !isOutdoor,
@@ -72,11 +77,14 @@ export function normalizeRules(rules: CompetitionRules): CompetitionRules {
   const isWorkoutValid =
     rules.workout !== null && !isOutdoorSport(rules.sport) && canLinkWorkout(metric, rules.workout);
   const workout = isWorkoutValid ? rules.workout : null;
-  const applicable = getApplicableRules({ sport: rules.sport, metric, workout });
+  const applicable = getApplicableRules({ ...rules, metric, workout });
   return {
     ...rules,
     metric,
     workout,
+    scoring: applicable.scoring ? rules.scoring : 'best',
+    goalValue: applicable.goalValue ? rules.goalValue : null,
+    isImportAllowed: applicable.isImportAllowed && rules.isImportAllowed,
     exerciseId: applicable.exerciseId ? rules.exerciseId : null,
     targetDistanceM: applicable.targetDistanceM ? rules.targetDistanceM : null,
     isCameraOnly: applicable.isCameraOnly && rules.isCameraOnly,
@@ -105,8 +113,11 @@ export function findSettingsViolations(
     'duration_in_range',
     durationMs >= minDurationMs && durationMs <= maxDurationMs,
   );
-  checkRule('isCameraOnly', 'field_applies', applicable.isCameraOnly || !rules.isCameraOnly);
-  for (const field of ['exerciseId', 'targetDistanceM', 'workout'] as const) {
+  checkRule('scoring', 'field_applies', applicable.scoring || rules.scoring === 'best');
+  for (const field of ['isCameraOnly', 'isImportAllowed'] as const) {
+    checkRule(field, 'field_applies', applicable[field] || !rules[field]);
+  }
+  for (const field of ['goalValue', 'exerciseId', 'targetDistanceM', 'workout'] as const) {
     checkRule(field, 'field_applies', applicable[field] || rules[field] === null);
   }
   if (applicable.targetDistanceM) {

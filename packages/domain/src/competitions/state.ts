@@ -1,6 +1,13 @@
-import type { Competition, CompetitionState } from './competition';
+import { z } from 'zod';
 
-export type CompetitionSchedule = Pick<Competition, 'state' | 'startsAt' | 'endsAt'>;
+export const competitionStateSchema = z.enum(['draft', 'upcoming', 'live', 'closed', 'cancelled']);
+export type CompetitionState = z.infer<typeof competitionStateSchema>;
+
+export interface CompetitionSchedule {
+  state: CompetitionState;
+  startsAt: string;
+  endsAt: string;
+}
 
 /**
  * Returns the state at `nowMs`. A stored or cached `state` can lag behind the clock, so the result

@@ -21,7 +21,7 @@ export function preserveRecordedSteps(session: Session): Session {
   if (session.recordedStepResults !== undefined || session.source === 'manual') return session;
   return {
     ...session,
-    recordedStepResults: session.stepResults.map(({ cameraReps, ...result }) => result),
+    recordedStepResults: session.stepResults,
     stepResults: session.stepResults.map((result, recordedIndex) => ({ ...result, recordedIndex })),
   };
 }
@@ -46,12 +46,9 @@ export function alignWithRecordedSteps(session: Session): {
 }
 
 function lowerRecordedStep({ recorded, current }: RecordedSlot): StepResult {
-  const counts = {
-    cameraRepCount: Math.min(recorded.cameraRepCount, current.cameraRepCount),
-    ...(current.cameraReps && { cameraReps: current.cameraReps }),
-  };
+  const cameraRepCount = Math.min(recorded.cameraRepCount, current.cameraRepCount);
   return {
-    ...setRepCount({ ...recorded, ...counts }, Math.min(recorded.repCount, current.repCount)),
+    ...setRepCount({ ...recorded, cameraRepCount }, Math.min(recorded.repCount, current.repCount)),
     isSkipped: recorded.isSkipped || current.isSkipped,
     weightEntries: recorded.weightEntries,
   };

@@ -10,6 +10,8 @@ import {
   leaveCompetitionEndpoint,
   listCompetitionsEndpoint,
   listParticipantsEndpoint,
+  listReferenceEntriesEndpoint,
+  listSessionEntriesEndpoint,
   saveCompetitionEndpoint,
   SOCKET_CLOSE_CODES,
   submitEntryEndpoint,
@@ -63,7 +65,7 @@ const listCases = (
     expected: { ...expectForSignedInRoles('hidden'), ...outcomes },
     async arrange(actors, server) {
       const { id } = await saveInviteOnly(actors, server);
-      const cursor = `2000-01-01T00:00:00.000Z_${id}`;
+      const cursor = `open_2000-01-01T00:00:00.000Z_${id}`;
       return {
         input: { query: { scope, search: 'reps', sport: 'bodyweight', limit: 50, cursor } },
         marker: id,
@@ -110,7 +112,7 @@ export const competitionsAccessCases: AccessCase[] = [
         location: { lat: 48, lng: 11 },
       });
       const settings = competitionSettingsSchema.parse(competition);
-      const body = { settings, isDraft: false, inviteeIds: [invitee.id] };
+      const body = { settings, isDraft: false, inviteeIds: [invitee.id], removedInviteeIds: [] };
       return { input: { params: { id: competition.id }, body } };
     },
   }),
@@ -164,6 +166,26 @@ export const competitionsAccessCases: AccessCase[] = [
         buildRepSession(server.clock.now(), 40),
       );
       return { input: { params: { id }, body: { sessionId: session.id } } };
+    },
+  }),
+  defineAccessCase({
+    endpoint: listSessionEntriesEndpoint,
+    description: "of the owner's session",
+    expected: { ...expectForSignedInRoles('hidden'), owner: 'visible' },
+    async arrange({ owner }, server) {
+      const competition = await saveTestCompetition(server, owner, { scoring: 'total' });
+      const session = await owner.saveRecord('sessions', buildRepSession(server.clock.now(), 40));
+      return { input: { params: { id: session.id } }, marker: competition.id };
+    },
+  }),
+  defineAccessCase({
+    endpoint: listReferenceEntriesEndpoint,
+    description: 'rep times are shown to participants alone',
+    expected: { ...INVITEE_AND_OWNER, invitee: 'hidden' },
+    async arrange(actors, server) {
+      const competition = await saveInviteOnly(actors, server);
+      await submitReps(actors.owner, competition, 40);
+      return { input: { params: { id: competition.id } }, marker: 'repOffsetsMs' };
     },
   }),
   defineAccessCase({

@@ -11,7 +11,7 @@ import { readSetting, type Setting, writeSetting } from '@/data/store/settings';
 const CACHE_MAX_AGE_MS = 7 * 24 * 3600 * 1000;
 const STALE_TIME_MS = 15_000;
 /** Increase it when a response's shape changes, to discard caches that older releases wrote. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 const QUERY_CACHE_SETTING: Setting<string | null> = { key: 'queryCache', defaultValue: null };
 

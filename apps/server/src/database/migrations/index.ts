@@ -14,6 +14,7 @@ import { syncVersionsMigration } from './0013-sync-versions';
 import { eventRegistrationMigration } from './0014-event-registration';
 import { deletedAccountsMigration } from './0015-deleted-accounts';
 import { exercisesMigration } from './0016-exercises';
+import { competitionTotalsMigration } from './0017-competition-totals';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -33,4 +34,5 @@ export const MIGRATIONS = {
   '0014-event-registration': eventRegistrationMigration,
   '0015-deleted-accounts': deletedAccountsMigration,
   '0016-exercises': exercisesMigration,
+  '0017-competition-totals': competitionTotalsMigration,
 };

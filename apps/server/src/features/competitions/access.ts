@@ -2,9 +2,9 @@ import { ApiError } from '@fitness/domain/api';
 import { type Competition, createCompetitionNotFoundError } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../context';
-import { findStanding } from './leaderboard-repository';
+import { lockUser } from '../sync';
 import type { ParticipantKey } from './participant-repository';
-import { findVisibleCompetition, type VisibleCompetition } from './repository';
+import { findCompetitionWithRank, findVisibleCompetition, type VisibleCompetition } from './repository';
 
 /** Throws the same 404 for a competition that is invisible to the user as for a missing one. */
 export async function getVisibleCompetition(
@@ -17,12 +17,24 @@ export async function getVisibleCompetition(
 }
 
 export async function getCompetitionWithRank(
-  context: ServerContext,
-  key: ParticipantKey,
+  { database, clock }: ServerContext,
+  { competitionId, userId }: ParticipantKey,
 ): Promise<Competition> {
-  const competition = await getVisibleCompetition(context, key);
-  const standing = await findStanding(context.database, key);
-  return { ...competition, ownRank: standing?.rank ?? null };
+  const competition = await findCompetitionWithRank(database, userId, competitionId, clock.now());
+  if (!competition) throw createCompetitionNotFoundError(competitionId);
+  return competition;
+}
+
+/** Runs `operation` in a transaction that is serialised with the user's pushes and other edits. */
+export function runUserTransaction<Result>(
+  context: ServerContext,
+  userId: string,
+  operation: (transactionContext: ServerContext) => Promise<Result>,
+): Promise<Result> {
+  return context.database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    return operation({ ...context, database: transaction });
+  });
 }
 
 export function assertOwner(competition: VisibleCompetition, userId: string): void {

@@ -11,22 +11,18 @@ import { z } from 'zod';
 import type { Database } from '../../database/connection';
 import { createPage, formatCursor, type Page, parseCursor } from '../../database/page';
 import { selectFriendIds } from '../friends';
+import { selectStanding } from './leaderboard-repository';
 import { convertRowToCompetition, selectVisibleCompetitions } from './repository';
 import { isCompetitionOpenAt } from './visibility';
 
 type ListQuery = EndpointRequest<typeof listCompetitionsEndpoint>['query'];
 
-/** Later than any `endsAt`. */
-const MIRROR_DATE = new Date('2200-01-01T00:00:00Z');
+/** The sort key of a row: whether it has ended, then `endsAt` and the id. */
 const cursorSchema = z.tuple([
+  z.enum(['open', 'ended']),
   z.iso.datetime({ precision: 3 }).refine((text) => text >= '1970'),
   idSchema,
 ]);
-
-const OWN_RANK = sql<number | null>`case when own.sort_value is not null then (
-  select count(*) + 1 from competition_participants as other
-  where other.competition_id = competitions.id and other.sort_value < own.sort_value
-) end`;
 
 function isInScope(scope: CompetitionScope, userId: string, now: Date): RawBuilder<boolean> {
   const isOpen = isCompetitionOpenAt(now);
@@ -50,12 +46,26 @@ function isInScope(scope: CompetitionScope, userId: string, now: Date): RawBuild
   }
 }
 
-/** Orders by `endsAt`. Mirroring it puts ended competitions last, the most recent of them first. */
-function getSortKey(scope: CompetitionScope, now: Date): RawBuilder<Date> {
-  if (scope !== 'mine') return sql`competitions.ends_at`;
-  const mirror = sql`${MIRROR_DATE}::timestamptz`;
-  return sql`case when competitions.state = 'draft' or ${isCompetitionOpenAt(now)}
-    then competitions.ends_at else ${mirror} + (${mirror} - competitions.ends_at) end`;
+/** Only the scope `mine` has ended competitions. */
+function hasEnded(now: Date): RawBuilder<boolean> {
+  return sql`(competitions.state <> 'draft' and not ${isCompetitionOpenAt(now)})`;
+}
+
+/** Open competitions come first, soonest end first. Ended ones follow, the most recent first. */
+function getOrder(scope: CompetitionScope, now: Date): RawBuilder<unknown> {
+  if (scope !== 'mine') return sql`competitions.ends_at, competitions.id`;
+  return sql`${hasEnded(now)}, case when ${hasEnded(now)} then competitions.ends_at end desc,
+    competitions.ends_at, competitions.id`;
+}
+
+function isAfterCursor(scope: CompetitionScope, cursor: string, now: Date): RawBuilder<boolean> {
+  const [group, endsAt, id] = parseCursor(cursor, cursorSchema);
+  if (group === 'ended') {
+    return sql`${hasEnded(now)} and (competitions.ends_at < ${endsAt}
+      or competitions.ends_at = ${endsAt} and competitions.id > ${id})`;
+  }
+  const isLater = sql<boolean>`(competitions.ends_at, competitions.id) > (${endsAt}, ${id})`;
+  return scope === 'mine' ? sql`(${hasEnded(now)} or ${isLater})` : isLater;
 }
 
 export async function listCompetitions(
@@ -64,30 +74,22 @@ export async function listCompetitions(
   { scope, search, sport, cursor, limit }: ListQuery,
   now: Date,
 ): Promise<Page<Competition>> {
-  const sortKey = getSortKey(scope, now);
   let query = selectVisibleCompetitions(database, userId)
-    .select([OWN_RANK.as('ownRank'), sortKey.as('sortKey')])
+    .select([selectStanding(userId).as('ownStanding'), hasEnded(now).as('hasEnded')])
     .where(isInScope(scope, userId, now));
   if (sport) query = query.where('sport', '=', sport);
   if (search) {
     const escapedText = normalizeSearchText(search).replace(/[\\%_]/g, '\\$&');
     query = query.where('searchText', 'like', `%${escapedText}%`);
   }
-  if (cursor) {
-    const [lastSortKey, lastId] = parseCursor(cursor, cursorSchema);
-    query = query.where(sql<boolean>`(${sortKey}, competitions.id) > (${lastSortKey}, ${lastId})`);
-  }
+  if (cursor) query = query.where(isAfterCursor(scope, cursor, now));
 
   const rows = await query
-    .orderBy('sortKey')
-    .orderBy('competitions.id')
+    .orderBy(getOrder(scope, now))
     .limit(limit + 1)
     .execute();
   const { items, nextCursor } = createPage(rows, limit, (lastRow) =>
-    formatCursor([lastRow.sortKey.toISOString(), lastRow.id]),
+    formatCursor([lastRow.hasEnded ? 'ended' : 'open', lastRow.endsAt.toISOString(), lastRow.id]),
   );
-  return {
-    items: items.map((row) => ({ ...convertRowToCompetition(row, now), ownRank: row.ownRank })),
-    nextCursor,
-  };
+  return { items: items.map((row) => convertRowToCompetition(row, now)), nextCursor };
 }

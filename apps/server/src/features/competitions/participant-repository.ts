@@ -42,6 +42,34 @@ export async function insertInvitations(
   `.execute(database);
 }
 
+export async function deleteInvitations(
+  database: Database,
+  competitionId: string,
+  userIds: readonly string[],
+): Promise<void> {
+  await database
+    .deleteFrom('competitionParticipants')
+    .where('competitionId', '=', competitionId)
+    .where('status', '=', 'invited')
+    .where(sql<boolean>`user_id = any(${userIds})`)
+    .execute();
+}
+
+/** Counts those of `userIds` who are invited or have joined. */
+export async function countMembers(
+  database: Database,
+  competitionId: string,
+  userIds: readonly string[],
+): Promise<number> {
+  const { memberCount } = await database
+    .selectFrom('competitionParticipants')
+    .select(({ fn }) => fn.countAll<number>().as('memberCount'))
+    .where('competitionId', '=', competitionId)
+    .where(sql<boolean>`user_id = any(${userIds})`)
+    .executeTakeFirstOrThrow();
+  return memberCount;
+}
+
 /** The foreign key deletes the participant's entries too. */
 export async function deleteParticipant(database: Database, key: ParticipantKey): Promise<void> {
   await database

@@ -8,8 +8,10 @@ import {
 
 import type { ServerContext } from '../../context';
 import { listFriendIds } from '../friends';
-import { getCompetitionWithRank, getVisibleCompetition } from './access';
+import { getCompetitionWithRank, getVisibleCompetition, runUserTransaction } from './access';
+import { enterEarlierSessions } from './entries/follow-sessions';
 import {
+  countMembers,
   deleteParticipant,
   insertInvitations,
   listParticipantPage,
@@ -18,12 +20,15 @@ import {
 } from './participant-repository';
 
 export async function joinCompetition(
-  context: ServerContext,
+  serverContext: ServerContext,
   key: ParticipantKey,
 ): Promise<Competition> {
-  assertNotEnded(await getVisibleCompetition(context, key), context.clock.now().getTime());
-  await upsertJoinedParticipant(context.database, key);
-  return getCompetitionWithRank(context, key);
+  await runUserTransaction(serverContext, key.userId, async (context) => {
+    assertNotEnded(await getVisibleCompetition(context, key), context.clock.now().getTime());
+    await upsertJoinedParticipant(context.database, key);
+    await enterEarlierSessions(context, key);
+  });
+  return getCompetitionWithRank(serverContext, key);
 }
 
 /** A participant cannot leave after the end, because the results are then final. */
@@ -38,7 +43,7 @@ export async function inviteFriends(
   context: ServerContext,
   key: ParticipantKey,
   inviteeIds: readonly string[],
-): Promise<void> {
+): Promise<{ invitedCount: number }> {
   const competition = await getVisibleCompetition(context, key);
   if (!canInviteFriends(competition, key.userId)) {
     throw new ApiError(403, 'forbidden', `user cannot invite to competition ${competition.id}`);
@@ -53,7 +58,9 @@ export async function inviteFriends(
       `inviteeIds contains ${otherId}, who is not a friend`,
     );
   }
+  const memberCount = await countMembers(context.database, competition.id, inviteeIds);
   await insertInvitations(context.database, competition.id, inviteeIds);
+  return { invitedCount: new Set(inviteeIds).size - memberCount };
 }
 
 export async function listParticipants(

@@ -1,18 +1,27 @@
 import { normalizeSearchText } from '@fitness/domain/common';
 import {
   type Competition,
+  type CompetitionRules,
   type CompetitionSettings,
   type CompetitionState,
   getCompetitionState,
 } from '@fitness/domain/competitions';
-import { type InferResult, sql } from 'kysely';
+import { type InferResult, type Selectable, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { selectDisplayName } from '../friends';
+import { selectStanding } from './leaderboard-repository';
+import type { CompetitionsTables } from './tables';
 import { isCompetitionOpenAt, isCompetitionVisibleTo } from './visibility';
 
-/** A competition without `ownRank`, whose cost grows with the number of entries. */
-export type VisibleCompetition = Omit<Competition, 'ownRank'>;
+/** A competition without the user's standing, whose cost grows with the number of entries. */
+export type VisibleCompetition = Omit<Competition, 'ownRank' | 'ownStanding'>;
+
+const DRAFT_INVITEE_IDS = sql<string[]>`array(
+  select user_id from competition_participants as invitee
+  where competitions.state = 'draft' and invitee.competition_id = competitions.id
+    and invitee.status = 'invited'
+)`;
 
 /** Selects the competitions that are visible to the user, joined with the user's row as `own`. */
 export function selectVisibleCompetitions(database: Database, userId: string) {
@@ -22,23 +31,48 @@ export function selectVisibleCompetitions(database: Database, userId: string) {
       join.onRef('own.competitionId', '=', 'competitions.id').on('own.userId', '=', userId),
     )
     .selectAll('competitions')
-    .select('own.status as ownStatus')
+    .select(['own.status as ownStatus', DRAFT_INVITEE_IDS.as('draftInviteeIds')])
     .select(selectDisplayName('competitions.ownerId').as('ownerName'))
     .where(isCompetitionVisibleTo(userId));
 }
 
 type CompetitionRow = InferResult<ReturnType<typeof selectVisibleCompetitions>>[number];
 
-export function convertRowToCompetition(row: CompetitionRow, now: Date): VisibleCompetition {
+export function convertRowToRules(row: Selectable<CompetitionsTables['competitions']>): CompetitionRules {
+  return { ...row, startsAt: row.startsAt.toISOString(), endsAt: row.endsAt.toISOString() };
+}
+
+function convertRowToVisibleCompetition(row: CompetitionRow, now: Date): VisibleCompetition {
   const { ownerId, ownerName, lat, lng, state } = row;
-  const period = { startsAt: row.startsAt.toISOString(), endsAt: row.endsAt.toISOString() };
+  const rules = convertRowToRules(row);
   return {
     ...row,
-    ...period,
-    state: getCompetitionState({ ...period, state }, now.getTime()),
+    ...rules,
+    state: getCompetitionState({ ...rules, state }, now.getTime()),
     owner: ownerId === null ? null : { id: ownerId, displayName: ownerName },
     location: lat === null || lng === null ? null : { lat, lng },
   };
+}
+
+export function convertRowToCompetition(
+  row: CompetitionRow & Pick<Competition, 'ownStanding'>,
+  now: Date,
+): Competition {
+  const { ownStanding } = row;
+  return { ...convertRowToVisibleCompetition(row, now), ownStanding, ownRank: ownStanding?.rank ?? null };
+}
+
+export async function findCompetitionWithRank(
+  database: Database,
+  userId: string,
+  competitionId: string,
+  now: Date,
+): Promise<Competition | undefined> {
+  const row = await selectVisibleCompetitions(database, userId)
+    .select(selectStanding(userId).as('ownStanding'))
+    .where('competitions.id', '=', competitionId)
+    .executeTakeFirst();
+  return row && convertRowToCompetition(row, now);
 }
 
 export async function findVisibleCompetition(
@@ -50,7 +84,7 @@ export async function findVisibleCompetition(
   const row = await selectVisibleCompetitions(database, userId)
     .where('competitions.id', '=', competitionId)
     .executeTakeFirst();
-  return row && convertRowToCompetition(row, now);
+  return row && convertRowToVisibleCompetition(row, now);
 }
 
 /** Returns false if `competitionId` exists and has another owner. */
@@ -71,7 +105,7 @@ export async function upsertCompetition(
     .insertInto('competitions')
     .values({ ...columns, id: competitionId, ownerId })
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(columns).where('competitions.ownerId', '=', ownerId),
+      conflict.column('id').doUpdateSet({ ...columns, revision: sql`competitions.revision + 1` }).where('competitions.ownerId', '=', ownerId),
     )
     .returning('id')
     .executeTakeFirst();

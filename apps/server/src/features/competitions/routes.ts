@@ -8,6 +8,8 @@ import {
   leaveCompetitionEndpoint,
   listCompetitionsEndpoint,
   listParticipantsEndpoint,
+  listReferenceEntriesEndpoint,
+  listSessionEntriesEndpoint,
   saveCompetitionEndpoint,
   submitEntryEndpoint,
 } from '@fitness/domain/competitions';
@@ -15,7 +17,8 @@ import {
 import type { ServerContext } from '../../context';
 import type { Router } from '../../http/router';
 import { getCompetitionWithRank } from './access';
-import { getLeaderboard, submitEntry } from './entry-service';
+import { listSessionEntries, submitEntry } from './entries/service';
+import { getLeaderboard, listReferenceEntries } from './leaderboard-service';
 import { listCompetitions } from './list-repository';
 import { registerLeaderboardSocket } from './live/socket-route';
 import type { ParticipantKey } from './participant-repository';
@@ -56,10 +59,9 @@ export function registerCompetitionsRoutes(router: Router, context: ServerContex
     await leaveCompetition(context, getKey(request));
     return {};
   });
-  router.registerEndpoint(inviteFriendsEndpoint, async (request) => {
-    await inviteFriends(context, getKey(request), request.body.inviteeIds);
-    return {};
-  });
+  router.registerEndpoint(inviteFriendsEndpoint, (request) =>
+    inviteFriends(context, getKey(request), request.body.inviteeIds),
+  );
   router.registerEndpoint(listParticipantsEndpoint, (request) =>
     listParticipants(context, getKey(request), request.query),
   );
@@ -70,5 +72,11 @@ export function registerCompetitionsRoutes(router: Router, context: ServerContex
   router.registerEndpoint(getLeaderboardEndpoint, (request) =>
     getLeaderboard(context, getKey(request)),
   );
+  router.registerEndpoint(listSessionEntriesEndpoint, async ({ userId, params }) => ({
+    entries: await listSessionEntries(context, userId, params.id),
+  }));
+  router.registerEndpoint(listReferenceEntriesEndpoint, async (request) => ({
+    referenceEntries: await listReferenceEntries(context, getKey(request)),
+  }));
   registerLeaderboardSocket(router.app, context);
 }

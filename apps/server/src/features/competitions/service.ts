@@ -10,10 +10,10 @@ import {
 import { listWorkoutTexts } from '@fitness/domain/workouts';
 
 import type { ServerContext } from '../../context';
+import { listFriendIds } from '../friends';
 import { authorizePublication } from '../limits';
-import { lockUser } from '../sync';
-import { assertOwner, getCompetitionWithRank, getVisibleCompetition } from './access';
-import { type ParticipantKey, upsertJoinedParticipant } from './participant-repository';
+import { assertOwner, getCompetitionWithRank, getVisibleCompetition, runUserTransaction } from './access';
+import { deleteInvitations, type ParticipantKey, upsertJoinedParticipant } from './participant-repository';
 import { inviteFriends } from './participant-service';
 import {
   countOpenCompetitions,
@@ -21,24 +21,13 @@ import {
   findVisibleCompetition,
   markCompetitionCancelled,
   upsertCompetition,
+  type VisibleCompetition,
 } from './repository';
 import { scheduleStateUpdates } from './state-job';
 
 type SaveRequest = EndpointRequest<typeof saveCompetitionEndpoint>['body'];
 
 const MAX_OPEN_COMPETITION_COUNT = 50;
-
-/** Runs `operation` in a transaction that is serialised with the user's other edits. */
-function runOwnerTransaction<Result>(
-  context: ServerContext,
-  userId: string,
-  operation: (transactionContext: ServerContext) => Promise<Result>,
-): Promise<Result> {
-  return context.database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
-    return operation({ ...context, database: transaction });
-  });
-}
 
 async function assertBelowLimit({ database, clock }: ServerContext, userId: string): Promise<void> {
   if ((await countOpenCompetitions(database, userId, clock.now())) >= MAX_OPEN_COMPETITION_COUNT) {
@@ -49,6 +38,20 @@ async function assertBelowLimit({ database, clock }: ServerContext, userId: stri
   }
 }
 
+/** Takes `removedInviteeIds` off a draft, and the invitees who are no longer the owner's friends. */
+async function pruneDraftInvitees(
+  { database }: ServerContext,
+  ownerId: string,
+  draft: VisibleCompetition,
+  removedInviteeIds: readonly string[] = [],
+): Promise<void> {
+  const friendIds = await listFriendIds(database, ownerId);
+  const userIds = draft.draftInviteeIds.filter(
+    (inviteeId) => removedInviteeIds.includes(inviteeId) || !friendIds.includes(inviteeId),
+  );
+  await deleteInvitations(database, draft.id, userIds);
+}
+
 /** The owner joins a new competition. */
 export function saveCompetition(
   serverContext: ServerContext,
@@ -56,7 +59,7 @@ export function saveCompetition(
   request: SaveRequest,
 ): Promise<Competition> {
   const { competitionId, userId } = key;
-  return runOwnerTransaction(serverContext, userId, async (context) => {
+  return runUserTransaction(serverContext, userId, async (context) => {
     const { database } = context;
     const now = context.clock.now();
     const existing = await findVisibleCompetition(database, userId, competitionId, now);
@@ -77,6 +80,9 @@ export function saveCompetition(
       throw createCompetitionNotFoundError(competitionId);
     }
     if (!existing) await upsertJoinedParticipant(database, key);
+    if (existing?.state === 'draft') {
+      await pruneDraftInvitees(context, userId, existing, request.removedInviteeIds);
+    }
     if (request.inviteeIds.length > 0) await inviteFriends(context, key, request.inviteeIds);
     if (!request.isDraft) await scheduleStateUpdates(database, competitionId, competition);
     return getCompetitionWithRank(context, key);
@@ -87,7 +93,7 @@ export function cancelCompetition(
   serverContext: ServerContext,
   key: ParticipantKey,
 ): Promise<Competition> {
-  return runOwnerTransaction(serverContext, key.userId, async (context) => {
+  return runUserTransaction(serverContext, key.userId, async (context) => {
     const competition = await getCompetitionWithRank(context, key);
     assertOwner(competition, key.userId);
     if (competition.state === 'cancelled') return competition;
@@ -96,7 +102,7 @@ export function cancelCompetition(
     }
     assertNotEnded(competition, context.clock.now().getTime());
     await markCompetitionCancelled(context.database, competition.id);
-    return { ...competition, state: 'cancelled' };
+    return getCompetitionWithRank(context, key);
   });
 }
 

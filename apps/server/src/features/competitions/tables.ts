@@ -3,6 +3,7 @@ import type {
   LinkedWorkout,
   Metric,
   ParticipantStatus,
+  Scoring,
   Visibility,
 } from '@fitness/domain/competitions';
 import type { Sport } from '@fitness/domain/common';
@@ -18,6 +19,8 @@ export interface CompetitionsTables {
     searchText: string;
     sport: Sport;
     metric: Metric;
+    scoring: Generated<Scoring>;
+    goalValue: number | null;
     startsAt: Date;
     endsAt: Date;
     visibility: Visibility;
@@ -26,29 +29,36 @@ export interface CompetitionsTables {
     exerciseId: string | null;
     targetDistanceM: number | null;
     isCameraOnly: Generated<boolean>;
+    isImportAllowed: Generated<boolean>;
     workout: LinkedWorkout | null;
     /** Lags behind the clock until the job has run. Pass it through `getCompetitionState`. */
     state: CompetitionState;
+    revision: Generated<number>;
     /** The number of joined participants, maintained by a trigger. */
     participantCount: Generated<number>;
   };
-  /** An invitee or participant. The last three columns describe the user's best entry. */
+  /** An invitee or participant. The last four columns hold the user's best entry or total. */
   competitionParticipants: {
     competitionId: string;
     userId: string;
     status: ParticipantStatus;
-    /** See `computeSortValue`. Its absolute value is the entry's `metricValue`. */
+    /** See `computeSortValue`. Its absolute value is the result's `metricValue`. */
     sortValue: number | null;
     hasManualReps: Generated<boolean>;
+    hasImportedActivity: Generated<boolean>;
     achievedAt: Date | null;
   };
   competitionEntries: {
-    id: Generated<string>;
     competitionId: string;
     userId: string;
     sessionId: string;
     metricValue: number;
     hasManualReps: boolean;
+    hasImportedActivity: boolean;
+    startedAt: Date;
+    endedAt: Date;
     submittedAt: Date;
   };
+  /** The sessions that an organiser has removed from a competition. */
+  removedEntries: { userId: string; competitionId: string; sessionId: string };
 }

@@ -1,3 +1,3 @@
 export { lockUser } from './checkpoints';
-export { findRecord, listRecords } from './repository';
+export { findRecord, findRecords, listRecords } from './repository';
 export { saveRecord } from './service';

@@ -128,17 +128,29 @@ export async function listChanges(
   return { changes, hasMore: changes.length < rows.length };
 }
 
-/** Returns null for a record that is missing, deleted or another user's. */
+/** Leaves out a record that is missing, deleted or another user's. */
+export async function findRecords<Table extends SyncTable>(
+  database: Database,
+  table: Table,
+  userId: string,
+  recordIds: readonly string[],
+): Promise<SyncRecord<Table>[]> {
+  if (recordIds.length === 0) return [];
+  const { rows } = await sql<{ document: SyncRecord<Table> }>`
+    select document from ${sql.table(table)}
+    where user_id = ${userId} and id = any(${recordIds}) and document is not null
+  `.execute(database);
+  return rows.map((row) => row.document);
+}
+
 export async function findRecord<Table extends SyncTable>(
   database: Database,
   table: Table,
   userId: string,
   recordId: string,
 ): Promise<SyncRecord<Table> | null> {
-  const { rows } = await sql<{ document: SyncRecord<Table> | null }>`
-    select document from ${sql.table(table)} where user_id = ${userId} and id = ${recordId}
-  `.execute(database);
-  return rows[0]?.document ?? null;
+  const [record] = await findRecords(database, table, userId, [recordId]);
+  return record ?? null;
 }
 
 export async function listRecords<Table extends SyncTable>(

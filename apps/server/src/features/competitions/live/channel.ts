@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { type Metric, Ranking, type ServerMessage } from '@fitness/domain/competitions';
+import { type LeaderboardRow, type Metric, Ranking, type ServerMessage } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../../context';
-import { listViewerIds, readBestEntries, readLeaderboard } from '../leaderboard-repository';
+import { DEFAULT_DISPLAY_NAME } from '../../friends';
+import { findLeaderboardHeader, listViewerIds, readDisplayNames, readResults } from '../leaderboard-repository';
 
 /** The changes that arrive during a refresh or this delay share the next refresh. */
 const REFRESH_DELAY_MS = 150;
@@ -28,8 +29,8 @@ export function serializeMessage(message: ServerMessage): string {
 }
 
 /**
- * The subscribers of one competition in this process. It mirrors all best entries in a `Ranking`,
- * so a refresh reads only the changed rows, whatever the number of subscribers and entries.
+ * The subscribers of one competition in this process. It mirrors all results in a `Ranking`, so a
+ * refresh reads only the changed rows, and the top rows agree with every standing.
  */
 export class LeaderboardChannel {
   private readonly deliveries = new Map<Subscriber, Delivery>();
@@ -90,18 +91,18 @@ export class LeaderboardChannel {
     await this.removeUnauthorizedSubscribers(
       [...this.deliveries.keys()].filter(({ userId }) => needsReload || changedUserIds.has(userId)),
     );
-    const snapshot =
+    const competition =
       this.subscriberCount > 0
-        ? await readLeaderboard(database, competitionId, clock.now())
+        ? await findLeaderboardHeader(database, competitionId, clock.now())
         : undefined;
-    if (!snapshot) {
+    if (!competition) {
       this.needsReload = true;
       return;
     }
     if (needsReload) this.ranking = undefined;
-    const ranking = await this.updateRanking(snapshot.metric, [...changedUserIds]);
+    const ranking = await this.updateRanking(competition.metric, [...changedUserIds]);
 
-    const { leaderboard } = snapshot;
+    const leaderboard = { ...competition.header, rows: await this.readTopRows(ranking) };
     const message = Buffer.from(
       serializeMessage({ type: 'leaderboard', competitionId, leaderboard }),
     );
@@ -124,12 +125,18 @@ export class LeaderboardChannel {
   private async updateRanking(metric: Metric, changedUserIds: readonly string[]): Promise<Ranking> {
     const { database } = this.context;
     if (!this.ranking) {
-      this.ranking = new Ranking(metric, await readBestEntries(database, this.competitionId));
+      this.ranking = new Ranking(metric, await readResults(database, this.competitionId));
       return this.ranking;
     }
-    const entries = await readBestEntries(database, this.competitionId, changedUserIds);
-    for (const userId of changedUserIds) this.ranking.setEntry(userId, entries.get(userId));
+    const results = await readResults(database, this.competitionId, changedUserIds);
+    for (const userId of changedUserIds) this.ranking.setResult(userId, results.get(userId));
     return this.ranking;
+  }
+
+  private async readTopRows(ranking: Ranking): Promise<LeaderboardRow[]> {
+    const rows = ranking.listTopRows();
+    const names = await readDisplayNames(this.context.database, rows.map((row) => row.userId));
+    return rows.map((row) => ({ ...row, displayName: names.get(row.userId) ?? DEFAULT_DISPLAY_NAME }));
   }
 
   private deliver(subscriber: Subscriber, delivery: Delivery, ranking: Ranking): void {
