@@ -38,7 +38,10 @@ export function createEntryStore(core: BackendCore) {
   return {
     listEntries,
     submitSession: (sessionId: string) => submittedSessionIds.add(sessionId),
-    addEntry(userId: string, result: Pick<EntryResult, 'metricValue'> & Partial<EntryResult>): void {
+    addEntry(
+      userId: string,
+      result: Pick<EntryResult, 'metricValue'> & Partial<EntryResult>,
+    ): void {
       addedEntryCount += 1;
       const entry = {
         hasManualReps: false,

@@ -75,7 +75,10 @@ export function addCompetitionHandlers(core: BackendCore) {
         displayName: getPublicUser(core, topRow.userId).displayName,
       })),
     };
-    return { leaderboard, standing: row.state === 'cancelled' ? null : ranking.getStanding(userId) };
+    return {
+      leaderboard,
+      standing: row.state === 'cancelled' ? null : ranking.getStanding(userId),
+    };
   }
 
   function readCompetition(id: string, userId: string): Competition {

@@ -15,7 +15,12 @@ import {
   competitionSettingsSchema,
   participantStatusSchema,
 } from './competition';
-import { entryResultSchema, leaderboardSchema, sessionEntrySchema, standingSchema } from './leaderboard';
+import {
+  entryResultSchema,
+  leaderboardSchema,
+  sessionEntrySchema,
+  standingSchema,
+} from './leaderboard';
 import { referenceEntrySchema } from './race';
 
 export const MAX_INVITEE_COUNT = 100;

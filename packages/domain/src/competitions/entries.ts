@@ -47,7 +47,10 @@ function isOverlapping(first: Entry, second: Entry): boolean {
  * Returns those of a participant's entries that make up their result: the best one, or under
  * `total` scoring each that overlaps no better counted one. Among equals the earliest counts.
  */
-export function listCountedEntries({ metric, scoring }: ScoringRules, entries: Iterable<Entry>): Entry[] {
+export function listCountedEntries(
+  { metric, scoring }: ScoringRules,
+  entries: Iterable<Entry>,
+): Entry[] {
   const sortedEntries = [...entries].sort(
     (first, second) =>
       computeSortValue(metric, first.metricValue) - computeSortValue(metric, second.metricValue) ||

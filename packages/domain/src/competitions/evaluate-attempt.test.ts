@@ -66,9 +66,17 @@ describe('any metric', () => {
       { stepResults: [buildStepResult({ repCount: 40, cameraRepCount: 10 })] },
       'implausible_session',
     ],
-    ['has a rep after its end', { stepResults: [buildCameraStep([10, 130])] }, 'implausible_session'],
+    [
+      'has a rep after its end',
+      { stepResults: [buildCameraStep([10, 130])] },
+      'implausible_session',
+    ],
     ['has reps out of order', { stepResults: [buildCameraStep([20, 10])] }, 'implausible_session'],
-    ['has 40 reps at one time', { stepResults: [buildCameraStep(Array(40).fill(60))] }, 'implausible_session'],
+    [
+      'has 40 reps at one time',
+      { stepResults: [buildCameraStep(Array(40).fill(60))] },
+      'implausible_session',
+    ],
     ['was imported', { source: 'imported' }, 'import_not_allowed'],
   ])('rejects a session that %s', (_description, fields, expectedCode) => {
     expect(evaluateTestAttempt({}, fields)).toBe(expectedCode);
@@ -116,7 +124,9 @@ describe('reps', () => {
   test.each([true, false])('leaves out invalid reps with isCameraOnly %s', (isCameraOnly) => {
     const results = [buildCameraStep([2, 4, 6], { invalidCount: 2 })];
 
-    expect(evaluateTestAttempt({ isCameraOnly }, { stepResults: results })).toMatchObject({ metricValue: 1 });
+    expect(evaluateTestAttempt({ isCameraOnly }, { stepResults: results })).toMatchObject({
+      metricValue: 1,
+    });
   });
 
   test('rejects a session of invalid reps', () => {
@@ -129,7 +139,9 @@ describe('reps', () => {
     const cameraReps = [{ offsetMs: 2000, durationMs: 1000, depth: 0.4 }];
     const results = [buildStepResult({ repCount: 1, cameraReps })];
 
-    expect(evaluateTestAttempt({ isCameraOnly: true }, { stepResults: results })).toMatchObject({ metricValue: 1 });
+    expect(evaluateTestAttempt({ isCameraOnly: true }, { stepResults: results })).toMatchObject({
+      metricValue: 1,
+    });
   });
 
   test('marks an imported session where imports are allowed', () => {
@@ -191,14 +203,20 @@ describe('a time attempt that ended after 1 of 30 reps', () => {
   test('is not completed by a correction, even where manual reps count', () => {
     const workout = buildWorkout({ steps: [buildStep({ targetReps: 30 })] });
     const stepResults = [buildCameraStep([2], { targetReps: 30 })];
-    const session = correctRepCounts({ workoutId: workout.id, workoutFormat: 'standard', stepResults }, [30]);
+    const session = correctRepCounts(
+      { workoutId: workout.id, workoutFormat: 'standard', stepResults },
+      [30],
+    );
 
     expect(evaluateTestAttempt({ metric: 'time', workout }, session)).toBe('workout_incomplete');
   });
 });
 
 describe('a linked Tabata', () => {
-  const workout = buildWorkout({ format: 'tabata', tabata: { workSec: 20, restSec: 10, roundCount: 2 } });
+  const workout = buildWorkout({
+    format: 'tabata',
+    tabata: { workSec: 20, restSec: 10, roundCount: 2 },
+  });
   const rules = { sport: 'hiit', metric: 'score', isCameraOnly: true, workout } as const;
   const buildInterval = (offsetsSec: number[], durationSec = 20) =>
     buildCameraStep(offsetsSec, { targetSec: 20, durationSec });
@@ -217,8 +235,16 @@ describe('a linked Tabata', () => {
   test.each<[string, Partial<Session>, string]>([
     ['a pause', { endedAt: addMs(START, 80_000) }, 'clock_paused'],
     ['an interval that ran twice', { stepResults: [buildInterval([5], 40)] }, 'timing_changed'],
-    ['a skipped rest', { stepResults: [buildInterval([5]), buildInterval([25])] }, 'timing_changed'],
-    ['an extended rest', { activeSec: 65, stepResults: [buildInterval([5]), buildInterval([60])] }, 'timing_changed'],
+    [
+      'a skipped rest',
+      { stepResults: [buildInterval([5]), buildInterval([25])] },
+      'timing_changed',
+    ],
+    [
+      'an extended rest',
+      { activeSec: 65, stepResults: [buildInterval([5]), buildInterval([60])] },
+      'timing_changed',
+    ],
   ])('rejects %s', (_description, changedFields, expectedCode) => {
     expect(evaluateTestAttempt(rules, { ...fields, ...changedFields })).toBe(expectedCode);
   });
@@ -242,11 +268,15 @@ describe('a linked AMRAP', () => {
   });
 
   test('still rejects it after a correction removed those reps', () => {
-    expect(evaluateTestAttempt(rules, correctRepCounts(buildFields(1), [1, 1]))).toBe('reps_invalid');
+    expect(evaluateTestAttempt(rules, correctRepCounts(buildFields(1), [1, 1]))).toBe(
+      'reps_invalid',
+    );
   });
 
   test('follows a correction that takes a step below its target', () => {
-    expect(evaluateTestAttempt(rules, correctRepCounts(buildFields(0), [1, 1]))).toMatchObject({ metricValue: 2 });
+    expect(evaluateTestAttempt(rules, correctRepCounts(buildFields(0), [1, 1]))).toMatchObject({
+      metricValue: 2,
+    });
   });
 });
 
@@ -307,7 +337,9 @@ describe('a run', () => {
   });
 
   test('is rejected without a route', () => {
-    expect(evaluateTestAttempt(distanceRules, { ...run, source: 'manual', distanceM: 3000 })).toBe('route_required');
+    expect(evaluateTestAttempt(distanceRules, { ...run, source: 'manual', distanceM: 3000 })).toBe(
+      'route_required',
+    );
   });
 
   test('is rejected at the speed of a bicycle', () => {

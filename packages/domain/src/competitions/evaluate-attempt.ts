@@ -32,7 +32,13 @@ function rejectAttempt(rejectionCode: SessionRejectionCode): Evaluation {
 function acceptAttempt(session: Session, metricValue: number, hasManualReps = false): Evaluation {
   if (metricValue <= 0) return rejectAttempt('no_result');
   const hasImportedActivity = session.source === 'imported';
-  return { entry: { metricValue, hasManualReps: hasManualReps && !hasImportedActivity, hasImportedActivity } };
+  return {
+    entry: {
+      metricValue,
+      hasManualReps: hasManualReps && !hasImportedActivity,
+      hasImportedActivity,
+    },
+  };
 }
 
 function evaluateRepCount(
@@ -72,7 +78,9 @@ function evaluateIndoorSession(
   const { metric, workout } = rules;
   if (workout === null && metric === 'score') {
     const isFullBodyGame = session.kind === 'bubble' && session.gameMode === 'full-body';
-    return isFullBodyGame ? acceptAttempt(session, session.score ?? 0) : rejectAttempt('game_mismatch');
+    return isFullBodyGame
+      ? acceptAttempt(session, session.score ?? 0)
+      : rejectAttempt('game_mismatch');
   }
   const rejectionCode = workout && findWorkoutViolation(rules, workout, session);
   if (rejectionCode) return rejectAttempt(rejectionCode);

@@ -39,7 +39,8 @@ function pairWithSteps(workout: LinkedWorkout, session: Session): RecordedStep[]
       result.targetSec === step.targetSec;
     return isSameStep ? [{ step, result, isLast: index === results.length - 1 }] : [];
   });
-  const isSameWorkout = session.workoutId === workout.id && session.workoutFormat === workout.format;
+  const isSameWorkout =
+    session.workoutId === workout.id && session.workoutFormat === workout.format;
   return isSameWorkout && isWithinLimit && recordedSteps.length === results.length
     ? recordedSteps
     : null;

@@ -12,7 +12,8 @@ const MAX_REPS_PER_SEC = 5;
 const MAX_POPS_PER_SEC = 6;
 /** The counter can report a few reps late and at once, so the rate is measured over this many. */
 const REP_RATE_WINDOW_COUNT = 30;
-const MIN_REP_WINDOW_MS = (REP_RATE_WINDOW_COUNT / MAX_REPS_PER_SEC - DURATION_TOLERANCE_SEC) * 1000;
+const MIN_REP_WINDOW_MS =
+  (REP_RATE_WINDOW_COUNT / MAX_REPS_PER_SEC - DURATION_TOLERANCE_SEC) * 1000;
 
 const MAX_SPRINT_DISTANCE_M = 1500;
 /** Mean speeds in m/s: just above the running world records, and a fast descent by bicycle. */
@@ -56,7 +57,9 @@ export function isPlausibleSession(session: Session, nowMs: number): boolean {
     Date.parse(session.endedAt) <= nowMs + MAX_CLOCK_SKEW_MS &&
     elapsedMs > 0 &&
     activeSec <= elapsedMs / 1000 + DURATION_TOLERANCE_SEC &&
-    stepResults.every((result) => isPlausibleStep(result) && hasPlausibleRepTimes(result, elapsedMs)) &&
+    stepResults.every(
+      (result) => isPlausibleStep(result) && hasPlausibleRepTimes(result, elapsedMs),
+    ) &&
     computeRepCount(stepResults) <= activeSec * MAX_REPS_PER_SEC &&
     (session.kind !== 'bubble' || isPlausibleBubbleRound(session))
   );

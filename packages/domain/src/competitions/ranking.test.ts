@@ -4,7 +4,12 @@ import { describe, expect, it } from 'vitest';
 import type { Metric } from './competition';
 import { computeGapToNextRank, Ranking } from './ranking';
 
-const createEntry = (metricValue: number) => ({ metricValue, hasManualReps: false, hasImportedActivity: false, achievedAtMs: 0 });
+const createEntry = (metricValue: number) => ({
+  metricValue,
+  hasManualReps: false,
+  hasImportedActivity: false,
+  achievedAtMs: 0,
+});
 
 function createRanking(metric: Metric, valuesByUserId: Record<string, number>): Ranking {
   const entries = Object.entries(valuesByUserId);

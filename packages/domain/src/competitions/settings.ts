@@ -32,7 +32,13 @@ interface SettingsViolation {
 
 type OptionalRules = Pick<
   CompetitionRules,
-  | 'scoring' | 'goalValue' | 'exerciseId' | 'targetDistanceM' | 'workout' | 'isCameraOnly' | 'isImportAllowed'
+  | 'scoring'
+  | 'goalValue'
+  | 'exerciseId'
+  | 'targetDistanceM'
+  | 'workout'
+  | 'isCameraOnly'
+  | 'isImportAllowed'
 >;
 
 export function isOutdoorSport(sport: Sport): sport is 'running' | 'cycling' {
@@ -40,9 +46,7 @@ export function isOutdoorSport(sport: Sport): sport is 'running' | 'cycling' {
 }
 
 /** Returns which of the optional rules have a meaning beside the other rules. */
-export function getApplicableRules(
-  rules: CompetitionRules,
-): Record<keyof OptionalRules, boolean> {
+export function getApplicableRules(rules: CompetitionRules): Record<keyof OptionalRules, boolean> {
   const isOutdoor = isOutdoorSport(rules.sport);
   const isBubbleGame = rules.metric === 'score' && rules.workout === null;
   const canSum = rules.metric === 'reps' || rules.metric === 'distance';

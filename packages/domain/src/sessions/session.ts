@@ -136,7 +136,7 @@ export const sessionSchema = z.object({
   /** The times before their first edit. */
   recordedTimes: sessionTimesSchema.optional(),
   stepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT),
-  /** `stepResults` before their first edit, without `cameraReps`. */
+  /** `stepResults` before their first edit. */
   recordedStepResults: z.array(stepResultSchema).max(MAX_STEP_RESULT_COUNT).optional(),
   note: noteSchema.optional(),
   /** The workout's steps with the changes that the user made during the session. */

@@ -4,7 +4,11 @@ import { type Competition, createCompetitionNotFoundError } from '@fitness/domai
 import type { ServerContext } from '../../context';
 import { lockUser } from '../sync';
 import type { ParticipantKey } from './participant-repository';
-import { findCompetitionWithRank, findVisibleCompetition, type VisibleCompetition } from './repository';
+import {
+  findCompetitionWithRank,
+  findVisibleCompetition,
+  type VisibleCompetition,
+} from './repository';
 
 /** Throws the same 404 for a competition that is invisible to the user as for a missing one. */
 export async function getVisibleCompetition(

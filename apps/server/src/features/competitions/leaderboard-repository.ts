@@ -65,7 +65,13 @@ function selectHeader(database: Database, competitionId: string) {
 }
 
 function convertRowToHeader(
-  { state, startsAt, endsAt, revision, participantCount }: InferResult<ReturnType<typeof selectHeader>>[number],
+  {
+    state,
+    startsAt,
+    endsAt,
+    revision,
+    participantCount,
+  }: InferResult<ReturnType<typeof selectHeader>>[number],
   now: Date,
 ): LeaderboardHeader {
   const schedule = { state, startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() };
@@ -82,7 +88,12 @@ export async function readLeaderboard(
     .select([TOP_ROWS.as('rows'), selectStanding(userId).as('standing')])
     .where(isCompetitionVisibleTo(userId))
     .executeTakeFirst();
-  return row && { leaderboard: { ...convertRowToHeader(row, now), rows: row.rows }, standing: row.standing };
+  return (
+    row && {
+      leaderboard: { ...convertRowToHeader(row, now), rows: row.rows },
+      standing: row.standing,
+    }
+  );
 }
 
 /** Returns nothing about any user, and applies no access rule. */

@@ -30,7 +30,8 @@ async function readRepOffsetsMs(
 ): Promise<number[]> {
   const entries = (await readEntries(database, userId, [competitionId])).get(competitionId);
   const [bestEntry] = listCountedEntries(rules, entries?.values() ?? []);
-  const session = bestEntry && (await findRecord(database, 'sessions', userId, bestEntry.sessionId));
+  const session =
+    bestEntry && (await findRecord(database, 'sessions', userId, bestEntry.sessionId));
   return session ? listRepOffsetsMs(rules, session) : [];
 }
 
@@ -55,8 +56,11 @@ export async function listReferenceEntries(
     if (!result) continue;
     const { rank, metricValue } = result;
     const sortValue = computeSortValue(competition.metric, metricValue);
-    const userId = kind === 'own' ? key.userId : await findFirstHolderId(database, competitionId, sortValue);
-    const repOffsetsMs = userId ? await readRepOffsetsMs(database, competition, { competitionId, userId }) : [];
+    const userId =
+      kind === 'own' ? key.userId : await findFirstHolderId(database, competitionId, sortValue);
+    const repOffsetsMs = userId
+      ? await readRepOffsetsMs(database, competition, { competitionId, userId })
+      : [];
     if (repOffsetsMs.length > 0) referenceEntries.push({ kind, rank, metricValue, repOffsetsMs });
   }
   return referenceEntries;

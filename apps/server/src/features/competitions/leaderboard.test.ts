@@ -32,25 +32,35 @@ beforeEach(async () => {
 test.each(['reps', 'time'] as const)('SQL and Ranking rank %s alike', async (metric) => {
   const { database, clock } = server;
   const competitionId = competition.id;
-  const users = await Promise.all(Array.from({ length: 60 }, () => createParticipant(server, competition)));
-  const resultArbitrary = fc.tuple(fc.option(fc.integer({ min: 1, max: 12 }), { freq: 12 }), fc.nat(3));
+  const users = await Promise.all(
+    Array.from({ length: 60 }, () => createParticipant(server, competition)),
+  );
+  const resultArbitrary = fc.tuple(
+    fc.option(fc.integer({ min: 1, max: 12 }), { freq: 12 }),
+    fc.nat(3),
+  );
   const resultsArbitrary = fc.array(resultArbitrary, { minLength: 60, maxLength: 60 });
 
   const property = fc.asyncProperty(resultsArbitrary, async (results) => {
     for (const [index, [metricValue, achievedAtMs]] of results.entries()) {
       await database
         .updateTable('competitionParticipants')
-        .set({ sortValue: metricValue && computeSortValue(metric, metricValue), achievedAt: new Date(achievedAtMs) })
+        .set({
+          sortValue: metricValue && computeSortValue(metric, metricValue),
+          achievedAt: new Date(achievedAtMs),
+        })
         .where('userId', '=', users[index].id)
         .execute();
     }
     const ranking = new Ranking(metric, await readResults(database, competitionId));
 
     for (const { id: userId } of users.slice(0, 15)) {
-      expect(await readLeaderboard(database, { competitionId, userId }, clock.now())).toMatchObject({
-        leaderboard: { rows: ranking.listTopRows() },
-        standing: ranking.getStanding(userId),
-      });
+      expect(await readLeaderboard(database, { competitionId, userId }, clock.now())).toMatchObject(
+        {
+          leaderboard: { rows: ranking.listTopRows() },
+          standing: ranking.getStanding(userId),
+        },
+      );
     }
   });
 
@@ -93,6 +103,8 @@ describe('the reference entries', () => {
   test('give reps without stored times an even pace', async () => {
     await submitReps(owner, competition, 3);
 
-    expect(await listReferenceEntries()).toMatchObject([{ kind: 'own', repOffsetsMs: [40_000, 80_000, 120_000] }]);
+    expect(await listReferenceEntries()).toMatchObject([
+      { kind: 'own', repOffsetsMs: [40_000, 80_000, 120_000] },
+    ]);
   });
 });

@@ -8,7 +8,7 @@ import {
   joinCompetitionEndpoint,
   leaveCompetitionEndpoint,
 } from '@fitness/domain/competitions';
-import { blockUserEndpoint } from '@fitness/domain/friends';
+import { blockUserEndpoint, deleteFriendshipEndpoint } from '@fitness/domain/friends';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -104,6 +104,25 @@ describe('saving', () => {
     await expect(saveTestCompetition(server, owner, { invitees })).rejects.toMatchObject({
       errorCode: 'not_a_friend',
     });
+  });
+
+  test('increases the revision with an edit', async () => {
+    const competition = await saveTestCompetition(server, owner);
+
+    const edited = await saveTestCompetition(server, owner, { ...competition, title: 'Renamed' });
+
+    expect(edited.revision).toBe(competition.revision + 1);
+  });
+
+  test("does not publish a draft's invitation to a former friend", async () => {
+    const friend = await server.createUser();
+    await makeFriends(owner, friend);
+    const { id } = await saveTestCompetition(server, owner, { isDraft: true, invitees: [friend] });
+    await owner.call(deleteFriendshipEndpoint, { params: { id: friend.id } });
+
+    const competition = await saveTestCompetition(server, owner, { id });
+
+    expect(await readAs(friend, competition)).toMatchObject({ ownStatus: null });
   });
 
   test('makes a published competition undeletable', async () => {

@@ -125,10 +125,10 @@ test('Public leaves out the competitions of a blocked user', async () => {
 });
 
 test.each([
-  ['130 fractional digits', `2026-03-04T10:00:00.${'1'.repeat(130)}Z_${randomUUID()}`],
-  ['the year 0', `0000-03-04T10:00:00.000Z_${randomUUID()}`],
-  ['30 February', `2026-02-30T10:00:00.000Z_${randomUUID()}`],
-  ['no id', '2026-03-04T10:00:00.000Z'],
+  ['130 fractional digits', `open_2026-03-04T10:00:00.${'1'.repeat(130)}Z_${randomUUID()}`],
+  ['the year 0', `open_0000-03-04T10:00:00.000Z_${randomUUID()}`],
+  ['30 February', `open_2026-02-30T10:00:00.000Z_${randomUUID()}`],
+  ['no id', 'open_2026-03-04T10:00:00.000Z'],
 ])('a cursor with %s gets 400', async (_, cursor) => {
   const user = await server.createUser();
 

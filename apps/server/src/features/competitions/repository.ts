@@ -38,7 +38,9 @@ export function selectVisibleCompetitions(database: Database, userId: string) {
 
 type CompetitionRow = InferResult<ReturnType<typeof selectVisibleCompetitions>>[number];
 
-export function convertRowToRules(row: Selectable<CompetitionsTables['competitions']>): CompetitionRules {
+export function convertRowToRules(
+  row: Selectable<CompetitionsTables['competitions']>,
+): CompetitionRules {
   return { ...row, startsAt: row.startsAt.toISOString(), endsAt: row.endsAt.toISOString() };
 }
 
@@ -59,7 +61,11 @@ export function convertRowToCompetition(
   now: Date,
 ): Competition {
   const { ownStanding } = row;
-  return { ...convertRowToVisibleCompetition(row, now), ownStanding, ownRank: ownStanding?.rank ?? null };
+  return {
+    ...convertRowToVisibleCompetition(row, now),
+    ownStanding,
+    ownRank: ownStanding?.rank ?? null,
+  };
 }
 
 export async function findCompetitionWithRank(
@@ -101,11 +107,18 @@ export async function upsertCompetition(
     lat: location?.lat ?? null,
     lng: location?.lng ?? null,
   };
+  const selectColumns = (table: string) =>
+    sql.join(Object.keys(columns).map((column) => sql.ref(`${table}.${column}`)));
+  const revision = sql<number>`competitions.revision
+    + ((${selectColumns('competitions')}) is distinct from (${selectColumns('excluded')}))::integer`;
   const row = await database
     .insertInto('competitions')
     .values({ ...columns, id: competitionId, ownerId })
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet({ ...columns, revision: sql`competitions.revision + 1` }).where('competitions.ownerId', '=', ownerId),
+      conflict
+        .column('id')
+        .doUpdateSet({ ...columns, revision })
+        .where('competitions.ownerId', '=', ownerId),
     )
     .returning('id')
     .executeTakeFirst();

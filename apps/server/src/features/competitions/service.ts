@@ -12,8 +12,17 @@ import { listWorkoutTexts } from '@fitness/domain/workouts';
 import type { ServerContext } from '../../context';
 import { listFriendIds } from '../friends';
 import { authorizePublication } from '../limits';
-import { assertOwner, getCompetitionWithRank, getVisibleCompetition, runUserTransaction } from './access';
-import { deleteInvitations, type ParticipantKey, upsertJoinedParticipant } from './participant-repository';
+import {
+  assertOwner,
+  getCompetitionWithRank,
+  getVisibleCompetition,
+  runUserTransaction,
+} from './access';
+import {
+  deleteInvitations,
+  type ParticipantKey,
+  upsertJoinedParticipant,
+} from './participant-repository';
 import { inviteFriends } from './participant-service';
 import {
   countOpenCompetitions,

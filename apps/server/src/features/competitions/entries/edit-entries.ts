@@ -54,9 +54,17 @@ async function lockEntrySets(
   return participations.map(({ competitionId, rules }) => {
     const storedEntries = entriesByCompetitionId.get(competitionId) ?? new Map<string, Entry>();
     const removedSessionIds = new Set(
-      removedEntries.filter((key) => key.competitionId === competitionId).map((key) => key.sessionId),
+      removedEntries
+        .filter((key) => key.competitionId === competitionId)
+        .map((key) => key.sessionId),
     );
-    return { competitionId, rules, entries: new Map(storedEntries), storedEntries, removedSessionIds };
+    return {
+      competitionId,
+      rules,
+      entries: new Map(storedEntries),
+      storedEntries,
+      removedSessionIds,
+    };
   });
 }
 

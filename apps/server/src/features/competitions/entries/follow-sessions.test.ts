@@ -174,7 +174,9 @@ describe('a total', () => {
   test('keeps a removed entry out after a correction and joining again', async () => {
     const session = await syncReps(200);
     await syncReps(15);
-    await removeEntries(server.context, { competitionId: competition.id, userId: user.id }, [session.id]);
+    await removeEntries(server.context, { competitionId: competition.id, userId: user.id }, [
+      session.id,
+    ]);
 
     await correctReps(session, 199);
     await rejoin();
@@ -185,7 +187,12 @@ describe('a total', () => {
   test('adds a run when its route arrives after the session', async () => {
     const rules = { scoring: 'total', sport: 'running', metric: 'distance' } as const;
     competition = await saveTestCompetition(server, user, rules);
-    const { id } = await syncReps(0, { kind: 'outdoor', sport: 'running', activeSec: 900, stepResults: [] });
+    const { id } = await syncReps(0, {
+      kind: 'outdoor',
+      sport: 'running',
+      activeSec: 900,
+      stepResults: [],
+    });
     const routePoints = buildRoutePoints({ distanceM: 3000, durationSec: 900 });
 
     await user.saveRecord('recordings', buildRecording({ id, routePoints }));

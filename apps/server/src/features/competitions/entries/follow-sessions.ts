@@ -19,7 +19,9 @@ async function enterSessions(
   sessions: readonly Session[],
 ): Promise<void> {
   const nowMs = clock.now().getTime();
-  const followedSessions = sessions.filter((session) => sets.some((set) => isFollowing(set, session)));
+  const followedSessions = sessions.filter((session) =>
+    sets.some((set) => isFollowing(set, session)),
+  );
   for await (const attempt of readAttempts(database, userId, followedSessions)) {
     for (const set of sets) {
       if (isFollowing(set, attempt.session)) enterAttempt(set, attempt, nowMs);

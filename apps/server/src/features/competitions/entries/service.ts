@@ -92,11 +92,17 @@ export async function listSessionEntries(
   return [
     ...competitions.map(({ competitionId, metricValue, ...rules }): SessionEntry => {
       const entries = entriesByCompetitionId.get(competitionId)?.values() ?? [];
-      const isCounted = listCountedEntries(rules, entries).some((entry) => entry.sessionId === sessionId);
+      const isCounted = listCountedEntries(rules, entries).some(
+        (entry) => entry.sessionId === sessionId,
+      );
       return { competitionId, metricValue, status: isCounted ? 'counted' : 'superseded' };
     }),
     ...removedEntries
       .filter((key) => key.sessionId === sessionId)
-      .map(({ competitionId }): SessionEntry => ({ competitionId, metricValue: null, status: 'removed' })),
+      .map(({ competitionId }): SessionEntry => ({
+        competitionId,
+        metricValue: null,
+        status: 'removed',
+      })),
   ];
 }

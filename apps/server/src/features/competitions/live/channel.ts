@@ -1,10 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { type LeaderboardRow, type Metric, Ranking, type ServerMessage } from '@fitness/domain/competitions';
+import {
+  type LeaderboardRow,
+  type Metric,
+  Ranking,
+  type ServerMessage,
+} from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../../context';
 import { DEFAULT_DISPLAY_NAME } from '../../friends';
-import { findLeaderboardHeader, listViewerIds, readDisplayNames, readResults } from '../leaderboard-repository';
+import {
+  findLeaderboardHeader,
+  listViewerIds,
+  readDisplayNames,
+  readResults,
+} from '../leaderboard-repository';
 
 /** The changes that arrive during a refresh or this delay share the next refresh. */
 const REFRESH_DELAY_MS = 150;
@@ -135,8 +145,14 @@ export class LeaderboardChannel {
 
   private async readTopRows(ranking: Ranking): Promise<LeaderboardRow[]> {
     const rows = ranking.listTopRows();
-    const names = await readDisplayNames(this.context.database, rows.map((row) => row.userId));
-    return rows.map((row) => ({ ...row, displayName: names.get(row.userId) ?? DEFAULT_DISPLAY_NAME }));
+    const names = await readDisplayNames(
+      this.context.database,
+      rows.map((row) => row.userId),
+    );
+    return rows.map((row) => ({
+      ...row,
+      displayName: names.get(row.userId) ?? DEFAULT_DISPLAY_NAME,
+    }));
   }
 
   private deliver(subscriber: Subscriber, delivery: Delivery, ranking: Ranking): void {
