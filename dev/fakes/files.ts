@@ -16,6 +16,7 @@ export async function collectTextFile({
 /** Records what is shared or printed. The picker returns the file given to `setPickedFile`. */
 export function createFakeFiles() {
   const sharedFiles: TextFile[] = [];
+  const sharedImageNames: string[] = [];
   const sharedTexts: string[] = [];
   const printedPages: string[] = [];
   let pickedFile: PickedFile | null = null;
@@ -24,6 +25,7 @@ export function createFakeFiles() {
     pickFile: async () => pickedFile,
     shareFile: async (file) => void sharedFiles.push(file),
     shareStreamedFile: async (file) => void sharedFiles.push(await collectTextFile(file)),
+    shareViewImage: async (_view, name) => void sharedImageNames.push(name),
     shareText: async (text) => void sharedTexts.push(text),
     printHtml: async (html) => void printedPages.push(html),
   };
@@ -34,6 +36,7 @@ export function createFakeFiles() {
       pickedFile = { name, sizeBytes: bytes.length, readBytes: async () => bytes };
     },
     getSharedFiles: () => [...sharedFiles],
+    getSharedImageNames: () => [...sharedImageNames],
     getSharedTexts: () => [...sharedTexts],
     getPrintedPages: () => [...printedPages],
   };

@@ -1,4 +1,6 @@
-import type { PickedFile, StreamedFile, TextFile } from '@/services/files';
+import { captureRef } from 'react-native-view-shot';
+
+import type { Files, PickedFile, StreamedFile, TextFile } from '@/services/files';
 import { collectTextFile, createFakeFiles } from '../fakes/files';
 
 function pickFile(): Promise<PickedFile | null> {
@@ -18,9 +20,12 @@ function pickFile(): Promise<PickedFile | null> {
   });
 }
 
-function downloadFile({ name, mimeType, text }: TextFile): void {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+function downloadUrl(href: string, name: string): void {
   Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+function downloadFile({ name, mimeType, text }: TextFile): void {
+  downloadUrl(URL.createObjectURL(new Blob([text], { type: mimeType })), name);
 }
 
 /** Picks files with the browser's picker, and downloads what the phone would share or print. */
@@ -32,8 +37,14 @@ export function createPreviewFiles() {
     downloadFile(file);
   }
 
+  const shareViewImage: Files['shareViewImage'] = async (view, name) => {
+    await fakeFiles.shareViewImage(view, name);
+    downloadUrl(await captureRef(view, { format: 'png', result: 'data-uri' }), name);
+  };
+
   return {
     ...fakeFiles,
+    shareViewImage,
     pickFile,
     shareFile,
     shareStreamedFile: async (file: StreamedFile) => shareFile(await collectTextFile(file)),

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@fitness/domain/api';
 
+import { formatLongDate } from '@/ui/format';
 import { buildSession, buildStepResult } from '../factories';
 import { answerConfirmation, pressControl } from './actions';
 import { createSignedInPhone } from './create-phone';
@@ -41,6 +42,20 @@ describe('Stats', () => {
     await pressControl('Previous week');
 
     expect(await screen.findByLabelText('Last week: 34 reps')).toBeOnTheScreen();
+  });
+
+  test('shows the sets of the week for each muscle', async () => {
+    await (await createPhoneWithSessions([buildSessionWeeksAgo(0)])).launchApp('/stats');
+
+    expect(await screen.findByLabelText('Quads: 1 set')).toBeOnTheScreen();
+  });
+
+  test('lists only the sessions of the day that is chosen in the calendar', async () => {
+    const sessions = [buildSessionWeeksAgo(0, 12), buildSessionWeeksAgo(1, 34)];
+    await (await createPhoneWithSessions(sessions)).launchApp('/history');
+    await pressControl(`${formatLongDate(new Date(sessions[1].startedAt))}, 1 session`, 'checkbox');
+
+    expect(screen.getByRole('button', { name: /^Squat, / })).toHaveAccessibleName(/34 reps$/);
   });
 
   test('deletes a session from the history after a confirmation', async () => {

@@ -24,13 +24,22 @@ test('stats', async ({ page }) => {
   await pressButton(page, 'Previous week');
   await selectOption(page, 'Tonnage');
   await captureState(page, 'stats--previous-week-tonnage', ['small']);
+  await scrollScreen(page, 480);
+  await captureState(page, 'stats--muscles');
   await scrollScreen(page);
   await captureState(page, 'stats--populated-end');
 
   await pressButton(page, 'See all: Personal records');
   await captureState(page, 'records--populated');
   await pressButton(page, /^Squat, Heaviest weight/);
-  await captureState(page, 'progress--populated', ['small']);
+  await captureState(page, 'exercise--records', ['small']);
+  await selectOption(page, 'History');
+  await captureState(page, 'exercise--history');
+  await selectOption(page, 'How to');
+  await captureState(page, 'exercise--instructions');
+  await page.goto('/progress?metric=distanceM&subject=running');
+  await page.getByText('Latest').waitFor();
+  await captureState(page, 'progress--populated');
 
   await page.goto('/history');
   await page.getByRole('button', { name: 'Edit history' }).waitFor();

@@ -3,22 +3,41 @@ import type { Page } from '@playwright/test';
 import { summarizeHeartRate } from '@fitness/domain/heart-rate';
 import { type Session, setStepResults } from '@fitness/domain/sessions';
 
-import { expect, openApp, pressButton, test, type TestUser } from '../e2e/fixtures';
-import {
-  buildRecording,
-  buildSession,
-  buildStep,
-  buildStepResult,
-  buildWorkout,
-} from '../factories';
+import { expect, openApp, pressButton, selectOption, test, type TestUser } from '../e2e/fixtures';
+import { buildRecording, buildSession, buildStepResult, buildWorkout } from '../factories';
 import { captureState, scrollScreen } from './capture';
 
 const DAY_MS = 86_400_000;
 const ACTIVE_SEC = 848;
 
-const STEPS = [10, 20, 30, 20, 10].map((targetReps, index) =>
-  buildStep({ exerciseId: index % 2 === 0 ? 'squat' : 'lunge', targetReps }),
-);
+/** `depths` are those of the camera reps. Without them, the set was logged by hand. */
+function buildSet(exerciseId, weightKg, repCount, { depths, ...fields } = {}) {
+  return buildStepResult({
+    exerciseId,
+    repCount,
+    targetReps: Math.max(8, repCount),
+    weightEntries: [{ weightKg, repCount, scannedCode: null }],
+    ...(depths
+      ? {
+          cameraReps: depths.map((depth) => ({ offsetMs: 0, durationMs: 2100, depth })),
+          meanDepth: 0.92,
+          meanRepDurationMs: 2100,
+        }
+      : { manualRepCount: repCount }),
+    ...fields,
+  });
+}
+
+function buildPushDaySets(benchKg) {
+  const depths = [0.98, 0.96, 1, 0.97, 0.95, 0.97, 0.94, 0.93];
+  return [
+    ...[1, 2, 3].map(() => buildSet('bench-press', benchKg, 8, { depths })),
+    buildSet('bench-press', benchKg, 7, { depths: [0.95, 0.95, 0.9, 0.89, 0.84, 0.74, 0.62] }),
+    buildSet('shoulder-press', 12, 10, { isWarmUp: true }),
+    ...[7, 8, 9.5].map((rpe) => buildSet('shoulder-press', 24, 10, { rpe, note: 'Seat at 4' })),
+    buildStepResult({ exerciseId: 'plank', repCount: 0, targetSec: 60, durationSec: 75 }),
+  ];
+}
 
 const HEART_RATE_SAMPLES = Array.from({ length: ACTIVE_SEC }, (_, second) => ({
   offsetMs: second * 1000,
@@ -34,8 +53,8 @@ async function openSummary(page: Page, user: TestUser, session: Session): Promis
 }
 
 test('workout summary', async ({ page, createUser }) => {
-  const user = await createUser();
-  const workout = buildWorkout({ name: 'Leg day strength', steps: STEPS });
+  const user = await createUser({ bodyWeightKg: 78 });
+  const workout = buildWorkout({ name: 'Push day' });
   const buildRun = (ageDays: number, weightKg: number) =>
     setStepResults(
       buildSession({
@@ -49,22 +68,12 @@ test('workout summary', async ({ page, createUser }) => {
         activeSec: ACTIVE_SEC + ageDays * 11,
         ...summarizeHeartRate(HEART_RATE_SAMPLES.slice(ageDays * 20), null),
       }),
-      STEPS.map(({ exerciseId, targetReps }) =>
-        buildStepResult({
-          exerciseId,
-          targetReps,
-          repCount: targetReps,
-          meanDepth: 0.92,
-          meanRepDurationMs: 2100,
-          weightEntries:
-            exerciseId === 'squat' ? [{ weightKg, repCount: targetReps, scannedCode: null }] : [],
-        }),
-      ),
+      buildPushDaySets(weightKg),
     );
-  const session = buildRun(0, 24);
+  const session = buildRun(0, 82.5);
   await user.saveRecord('workouts', workout);
-  await user.saveRecord('sessions', buildRun(7, 16));
-  await user.saveRecord('sessions', buildRun(3, 20));
+  await user.saveRecord('sessions', buildRun(7, 77.5));
+  await user.saveRecord('sessions', buildRun(3, 80));
   await user.saveRecord(
     'recordings',
     buildRecording({ id: session.id, heartRateSamples: HEART_RATE_SAMPLES }),
@@ -73,11 +82,43 @@ test('workout summary', async ({ page, createUser }) => {
 
   await captureState(page, 'summary--workout', ['small']);
   await scrollScreen(page, 560);
-  await captureState(page, 'summary--heart-rate');
+  await captureState(page, 'summary--exercises', ['small']);
   await scrollScreen(page);
   await captureState(page, 'summary--comparison');
-  await pressButton(page, /^Squat: 30 reps/);
-  await captureState(page, 'summary--correct-count');
+  await pressButton(page, 'Edit Bench press');
+  await captureState(page, 'summary--correct-sets');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await pressButton(page, 'Share');
+  await captureState(page, 'summary--share');
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share image');
+  expect((await download).suggestedFilename()).toMatch(/^session-.*\.png$/);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+
+  await pressButton(page, 'Edit session');
+  await page.getByLabel('Bench press, set 2, reps').fill('');
+  await pressButton(page, 'Save');
+  await scrollScreen(page, 0);
+  await captureState(page, 'edit-session--invalid', ['small']);
+  await scrollScreen(page);
+  await captureState(page, 'edit-session--end');
+});
+
+test('logged run', async ({ page, createUser }) => {
+  await openApp(page, await createUser({ bodyWeightKg: 64 }), '/history');
+  await page.getByText('No sessions yet').waitFor();
+  await captureState(page, 'history--no-sessions');
+  await pressButton(page, 'Log a past session');
+  await captureState(page, 'log-session--workout');
+  await selectOption(page, 'Run');
+  await page.getByLabel('Distance').fill('8,2');
+  await page.getByLabel('Minutes').fill('44');
+  await page.getByLabel('Note').fill('Windy along the river');
+  await captureState(page, 'log-session--run');
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Share' }).waitFor();
+  await captureState(page, 'summary--logged-run', ['small']);
 });
 
 test('other summaries', async ({ page, createUser }) => {
@@ -112,7 +153,7 @@ test('other summaries', async ({ page, createUser }) => {
     buildSession({ workoutName: 'Push day', stepResults: [lift, lift] }),
   );
   await page.evaluate(() => window.fakes.network.setOnline(false));
-  await page.getByRole('button', { name: 'Log 5 × 100 kg' }).first().click();
+  await page.getByRole('button', { name: 'Log 100 kg × 5' }).first().click();
   await captureState(page, 'summary--unsynced');
 
   await openSummary(

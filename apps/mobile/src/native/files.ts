@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
 import { type Files, FileWriteError, type StreamedFile } from '@/services/files';
 
@@ -56,6 +57,14 @@ export function createNativeFiles(): Files {
         throw error;
       }
       await shareAsync(file.uri, { mimeType });
+    },
+    async shareViewImage(view, name) {
+      // A temporary file of view-shot has a random name, which the recipient would see.
+      const base64 = await captureRef(view, { format: 'png', result: 'base64' });
+      const file = new File(Paths.cache, name);
+      file.create({ overwrite: true });
+      file.write(base64, { encoding: 'base64' });
+      await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
     },
     async shareText(text) {
       await Share.share({ message: text });

@@ -1,3 +1,5 @@
+import type { Component, RefObject } from 'react';
+
 export interface PickedFile {
   name: string;
   sizeBytes: number;
@@ -28,6 +30,8 @@ export interface Files {
   shareFile(file: TextFile): Promise<void>;
   /** If `writeContent` rejects, so does this, and the partial file is deleted. */
   shareStreamedFile(file: StreamedFile): Promise<void>;
+  /** Shares what the mounted `view` shows as a PNG file with `name`. */
+  shareViewImage(view: RefObject<Component | null>, name: string): Promise<void>;
   shareText(text: string): Promise<void>;
   /** Also resolves when the user cancels the print dialog. */
   printHtml(html: string): Promise<void>;

@@ -17,6 +17,8 @@ interface EmptyStateProps {
   icon?: Icon;
   /** Replaces the icon. It should be about 130 wide. */
   illustration?: ReactNode;
+  /** Replaces the icon and its glow with a full-width picture of what will be there. */
+  preview?: ReactNode;
   /** Shrinks the illustration to keep the actions in view. A short window always does. */
   isCompact?: boolean;
   color?: string;
@@ -30,6 +32,7 @@ export function EmptyState({
   message,
   icon: IconComponent,
   illustration,
+  preview,
   isCompact = false,
   color = colors.accent,
   children,
@@ -38,12 +41,16 @@ export function EmptyState({
   const scale = isSmall ? COMPACT_SCALE : 1;
   return (
     <Column gap={isSmall ? spacing.md : spacing.xl} justify="center" style={styles.container}>
-      <Glow size={Math.round((illustration ? 176 : 132) * scale)} color={color}>
-        <View style={{ transform: [{ scale }] }}>
-          {illustration ??
-            (IconComponent && <IconComponent size={54} color={color} strokeWidth={1.5} />)}
-        </View>
-      </Glow>
+      {preview ? (
+        <View aria-hidden>{preview}</View>
+      ) : (
+        <Glow size={Math.round((illustration ? 176 : 132) * scale)} color={color}>
+          <View style={{ transform: [{ scale }] }}>
+            {illustration ??
+              (IconComponent && <IconComponent size={54} color={color} strokeWidth={1.5} />)}
+          </View>
+        </Glow>
+      )}
       <Column gap={6}>
         <Title size={TITLE_SIZES.small} isCentered>
           {title}

@@ -9,8 +9,8 @@ export function isTimedSet(result: StepResult): boolean {
   const { repCount, durationSec, targetSec } = result;
   if (repCount > 0 || durationSec === 0 || result.isSkipped) return false;
   if (!getExercise(result).hasReps) return true;
-  const hasRepTarget = result.plannedRepCount !== undefined || result.unconfirmedSet !== undefined;
-  return !hasRepTarget && targetSec !== null && durationSec >= targetSec;
+  const isRepSet = result.plannedRepCount !== undefined || result.isOpen || result.unconfirmedSet;
+  return !isRepSet && targetSec !== null && durationSec >= targetSec;
 }
 
 export function isSetDone(result: StepResult): boolean {

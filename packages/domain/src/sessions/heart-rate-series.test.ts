@@ -13,14 +13,17 @@ describe('downsampleHeartRate', () => {
   });
 
   it('starts a new segment after a gap', () => {
-    const segments = downsampleHeartRate(
-      [...createSamples(0, 6, 120), ...createSamples(60, 3, 150)],
-      80,
-    );
+    const samples = [...createSamples(0, 3, 120), ...createSamples(60, 2, 150)];
 
-    expect(segments.map((segment) => segment.map((point) => point.bpm))).toEqual([
-      [120, 120],
-      [150],
+    expect(downsampleHeartRate(samples, 80)).toEqual([
+      [120, 120, 120],
+      [150, 150],
     ]);
+  });
+
+  it('keeps the detail of a short measurement at the end of a long session', () => {
+    const samples = [...createSamples(0, 1, 90), ...createSamples(3600, 30, 150)];
+
+    expect(downsampleHeartRate(samples, 80).map((segment) => segment.length)).toEqual([30]);
   });
 });

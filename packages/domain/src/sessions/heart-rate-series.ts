@@ -1,31 +1,34 @@
 import { sumBy } from '../common/numbers';
 import type { HeartRateSample } from './recording';
 
-/** Straps notify about once a second, so a shorter bucket could be empty without a gap. */
-const MIN_BUCKET_MS = 3000;
+/** A strap notifies every second, and a watch that saves power records every few seconds. */
+const MAX_SAMPLE_INTERVAL_MS = 15_000;
+
+function splitAtGaps(samples: readonly HeartRateSample[]): HeartRateSample[][] {
+  const segments: HeartRateSample[][] = [];
+  for (const [index, sample] of samples.entries()) {
+    const intervalMs = sample.offsetMs - (samples[index - 1]?.offsetMs ?? -Infinity);
+    if (intervalMs > MAX_SAMPLE_INTERVAL_MS) segments.push([]);
+    segments.at(-1)?.push(sample);
+  }
+  return segments;
+}
 
 /**
- * Averages chronological `samples` into at most `bucketCount` points for a chart. Returns one
- * segment for each run of buckets without a gap.
+ * Averages chronological `samples` into at most `bucketCount` heart rates for a chart. Returns one
+ * segment for each run without a gap, if it is long enough to be drawn as a line.
  */
 export function downsampleHeartRate(
   samples: readonly HeartRateSample[],
   bucketCount: number,
-): HeartRateSample[][] {
-  const bucketMs = Math.max(MIN_BUCKET_MS, ((samples.at(-1)?.offsetMs ?? 0) + 1) / bucketCount);
-  const buckets = new Map<number, HeartRateSample[]>();
-  for (const sample of samples) {
-    const bucketIndex = Math.floor(sample.offsetMs / bucketMs);
-    const bucket = buckets.get(bucketIndex) ?? [];
-    bucket.push(sample);
-    buckets.set(bucketIndex, bucket);
-  }
-
-  const segments: HeartRateSample[][] = [];
-  for (const [bucketIndex, bucket] of buckets) {
-    if (!buckets.has(bucketIndex - 1)) segments.push([]);
-    const bpm = sumBy(bucket, (sample) => sample.bpm) / bucket.length;
-    segments.at(-1)?.push({ offsetMs: bucketIndex * bucketMs, bpm });
-  }
-  return segments;
+): number[][] {
+  const bucketSize = Math.ceil(samples.length / bucketCount);
+  return splitAtGaps(samples)
+    .map((segment) =>
+      Array.from({ length: Math.floor(segment.length / bucketSize) }, (_, index) => {
+        const bucket = segment.slice(index * bucketSize, (index + 1) * bucketSize);
+        return sumBy(bucket, (sample) => sample.bpm) / bucketSize;
+      }),
+    )
+    .filter((segment) => segment.length > 1);
 }

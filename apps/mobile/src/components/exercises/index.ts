@@ -5,6 +5,7 @@ export { ExercisePicker, MultiExercisePicker } from './exercise-picker';
 export { ExerciseTile } from './exercise-tile';
 export { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS, MUSCLE_LABELS } from './labels';
 export { MuscleMap } from './muscle-map';
+export { openExercisePage } from './open-exercise-page';
 export { getPhonePlacement } from './phone-placement';
 export { RepStandardCard } from './rep-standard-card';
 export { SavedExerciseSheet } from './saved-exercise-sheet';

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import {
+  type ExerciseReference,
+  getExerciseKey,
   getSavedExerciseKey,
   type SavedExercise,
   savedExerciseSchema,
@@ -26,6 +28,8 @@ interface SavedExerciseSheetProps {
   original?: SavedExercise;
   /** The name of a new exercise. */
   initialName?: string;
+  /** An exercise that so far exists only in workouts and sessions. The new one replaces it there. */
+  unsaved?: ExerciseReference;
   onSaved: (exercise: SavedExercise) => void;
   onDeleted?: () => void;
   /** Also called after `onSaved` and `onDeleted`. */
@@ -36,6 +40,7 @@ interface SavedExerciseSheetProps {
 export function SavedExerciseSheet({
   original,
   initialName = '',
+  unsaved,
   onSaved,
   onDeleted,
   onClose,
@@ -47,10 +52,11 @@ export function SavedExerciseSheet({
     () =>
       original ?? {
         id: device.generateId(),
-        name: initialName,
+        name: unsaved?.customName ?? initialName,
         type: 'barbell',
         primaryMuscles: [],
         secondaryMuscles: [],
+        ...unsaved?.customTraits,
       },
   );
   const { control, handleSubmit, setError, formState } = useForm<SavedExercise>({
@@ -65,7 +71,7 @@ export function SavedExerciseSheet({
       return setError('name', { type: 'duplicate' }, { shouldFocus: true });
     }
     try {
-      if (!store.exercises.saveExercise(exercise, original)) {
+      if (!store.exercises.saveExercise(exercise, original, unsaved && getExerciseKey(unsaved))) {
         return setError('root', { message: 'This exercise was deleted on another phone.' });
       }
     } catch (error) {

@@ -63,10 +63,14 @@ export function createSavedExercises(
       selectByKey(exerciseKey)[0] ?? null,
 
     /**
-     * Saves `exercise`, and copies it into every workout and session that has its name or the name
-     * of `original`. Returns false, and saves nothing, if `original` has been deleted.
+     * Saves `exercise`, and copies it into every workout and session that has its name, the name
+     * of `original`, or `unsavedKey`. Returns false, and saves nothing, if `original` has been deleted.
      */
-    saveExercise(exercise: SavedExercise, original: SavedExercise | null = null): boolean {
+    saveExercise(
+      exercise: SavedExercise,
+      original: SavedExercise | null = null,
+      unsavedKey?: string,
+    ): boolean {
       if (original !== null && findDocument(database, 'exercises', original.id) === null)
         return false;
       runTransaction(() => {
@@ -74,6 +78,7 @@ export function createSavedExercises(
         else writes.saveEdit('exercises', original, exercise);
         const saved = findDocument(database, 'exercises', exercise.id) ?? exercise;
         const exerciseKeys = [original ?? saved, saved].map(getSavedExerciseKey);
+        if (unsavedKey !== undefined) exerciseKeys.push(unsavedKey);
         for (const exerciseKey of exerciseKeys) removeByKey(exerciseKey, saved.id);
         updateReferences(exerciseKeys, createSavedExerciseReference(saved));
       });

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { getMonthRange, NEARBY_EVENT_RADIUS_M, parseCalendarDate } from '@fitness/domain/events';
 import { snapToPresenceCell } from '@fitness/domain/presence';
 
+import { MonthCalendar } from '@/components/calendar';
 import { CitySheet, useUserLocation } from '@/components/geography';
 import { useProfile } from '@/data/hooks';
 import { loadNextPage } from '@/data/use-paged-query';
@@ -33,7 +34,11 @@ import {
   useToday,
 } from './event-queries';
 import { EventRow } from './event-row';
-import { MonthCalendar } from './month-calendar';
+
+const DAY_MARKS = {
+  events: { description: 'has events', color: colors.running },
+  joined: { description: 'has an event that you joined', color: colors.accent },
+};
 
 /** The agenda lists the selected day, else everything upcoming, or another month that is shown. */
 function getAgendaScope(month: string, selectedDate: string | null, today: string) {
@@ -146,7 +151,15 @@ export function EventCalendarScreen() {
             <MonthCalendar
               month={month}
               today={today}
-              markedDays={days.data ?? []}
+              marksByDate={
+                new Map(
+                  days.data?.map((day) => [
+                    day.date,
+                    DAY_MARKS[day.hasJoinedEvent ? 'joined' : 'events'],
+                  ]),
+                )
+              }
+              mutedDays="past"
               selectedDate={selectedDate}
               onSelect={setSelectedDate}
               onMonthChange={(newMonth) => {

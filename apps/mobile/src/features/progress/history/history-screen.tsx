@@ -1,28 +1,44 @@
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getMonthRange, parseCalendarDate, toCalendarDate } from '@fitness/domain/events';
 import { getSessionTitle, type Session } from '@fitness/domain/sessions';
+import type { Totals } from '@fitness/domain/statistics';
 
+import { type DayMark, MonthCalendar } from '@/components/calendar';
 import { useAccount } from '@/data/account/account-context';
 import { useLocalQuery } from '@/data/hooks';
-import { IconButton } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
+import { formatCount, formatLongDate } from '@/ui/format';
 import { NavigationHeader } from '@/ui/header';
-import { ListGroup } from '@/ui/list-row';
-import { ScreenFrame, ScreenList } from '@/ui/screen';
+import { ListGroup, ListRow } from '@/ui/list-row';
+import { Screen, ScreenFrame, ScreenList } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Column, Row } from '@/ui/stack';
-import { spacing } from '@/ui/tokens';
+import { colors, spacing } from '@/ui/tokens';
 import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
+import { useNow } from '@/utilities/use-now';
+import { HistoryPreview } from './history-preview';
 import { NoSessionsState } from './no-sessions-state';
+import { readHistory } from './read-history';
 import { SessionRow } from './session-row';
 import { useDeleteSession } from './use-delete-session';
 
 const PAGE_SIZE = 50;
+
+function getDayMark({ sessionCount, repCount, distanceM }: Totals): DayMark {
+  return {
+    description: formatCount(sessionCount, 'session'),
+    color: repCount === 0 && distanceM > 0 ? colors.running : colors.accent,
+  };
+}
 
 export function HistoryScreen() {
   const { sync } = useAccount();
@@ -30,18 +46,30 @@ export function HistoryScreen() {
   const isNarrow = useIsNarrowWindow();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const [isEditing, setIsEditing] = useState(false);
-  const sessions = useLocalQuery(
+  const today = toCalendarDate(useNow());
+  const [month, setMonth] = useState(getMonthRange(today).firstDate);
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const { hasSessions, activeDays, sessions } = useLocalQuery(
     ['sessions'],
-    useCallback((store) => store.sessions.listRecentSessions(maxCount), [maxCount]),
+    useCallback(
+      (store) => readHistory(store, { month, selectedDate, maxCount }),
+      [month, selectedDate, maxCount],
+    ),
   );
+
+  const logSession = () =>
+    router.push({ pathname: '/log-session', params: selectedDate ? { date: selectedDate } : {} });
 
   function renderSession({ item: session, index }: { item: Session; index: number }) {
     const previousSession = sessions[index - 1];
     const isFirstOfMonth =
       !previousSession || !isSameMonth(previousSession.startedAt, session.startedAt);
+    const title = selectedDate
+      ? formatLongDate(parseCalendarDate(selectedDate))
+      : format(session.startedAt, 'MMMM yyyy');
     return (
       <Column>
-        {isFirstOfMonth && <SectionHeader title={format(session.startedAt, 'MMMM yyyy')} />}
+        {isFirstOfMonth && <SectionHeader title={title} />}
         <Row gap={spacing.sm}>
           <View style={styles.session}>
             <ListGroup>
@@ -61,27 +89,63 @@ export function HistoryScreen() {
     );
   }
 
+  if (!hasSessions) {
+    return (
+      <Screen header={<NavigationHeader title="History" />} onRefresh={sync.syncNow}>
+        <NoSessionsState preview={<HistoryPreview />} />
+      </Screen>
+    );
+  }
+
   const header = (
     <NavigationHeader title="History">
-      {sessions.length > 0 && (
-        <IconButton
-          label={isEditing ? 'Done' : 'Edit history'}
-          icon={isEditing ? Check : Pencil}
-          variant={isEditing ? 'light' : 'secondary'}
-          onPress={() => setIsEditing(!isEditing)}
-        />
-      )}
+      <IconButton
+        label={isEditing ? 'Done' : 'Edit history'}
+        icon={isEditing ? Check : Pencil}
+        variant={isEditing ? 'light' : 'secondary'}
+        onPress={() => setIsEditing(!isEditing)}
+      />
     </NavigationHeader>
   );
+  const calendar = (
+    <MonthCalendar
+      month={month}
+      today={today}
+      marksByDate={
+        new Map(
+          activeDays.map((totals) => [toCalendarDate(totals.period.start), getDayMark(totals)]),
+        )
+      }
+      mutedDays="future"
+      selectedDate={selectedDate}
+      onSelect={setSelectedDate}
+      onMonthChange={(newMonth) => {
+        setMonth(newMonth);
+        setSelectedDate(null);
+        setMaxCount(PAGE_SIZE);
+      }}
+    />
+  );
   return (
-    <ScreenFrame header={header}>
+    <ScreenFrame
+      header={header}
+      footer={<Button label="Log a past session" icon={Plus} onPress={logSession} />}
+    >
       <ScreenList
         data={sessions}
-        extraData={isEditing}
+        extraData={[isEditing, selectedDate]}
         renderItem={renderSession}
         onEndReached={() => sessions.length === maxCount && setMaxCount(maxCount + PAGE_SIZE)}
         onRefresh={sync.syncNow}
-        ListEmptyComponent={<NoSessionsState />}
+        ListHeaderComponent={isEditing ? null : calendar}
+        ListEmptyComponent={
+          <ListGroup>
+            <ListRow
+              title={selectedDate ? 'Nothing on this day' : 'Nothing up to this month'}
+              subtitle="Days with a session are marked"
+            />
+          </ListGroup>
+        }
       />
     </ScreenFrame>
   );

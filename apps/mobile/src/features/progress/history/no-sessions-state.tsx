@@ -1,23 +1,15 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
 
-import { createExerciseReference } from '@fitness/domain/exercises';
-
-import { ExerciseIllustration } from '@/components/exercises';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { colors } from '@/ui/tokens';
 
-export function NoSessionsState() {
+export function NoSessionsState({ preview }: { preview: ReactNode }) {
   return (
     <EmptyState
-      illustration={
-        <ExerciseIllustration
-          exercise={createExerciseReference('high-knees')}
-          size={140}
-          color={colors.accent}
-        />
-      }
+      preview={preview}
       title="No sessions yet"
       message="Finish a session and your charts, records and history appear here."
     >
@@ -27,6 +19,7 @@ export function NoSessionsState() {
         variant="accent"
         onPress={() => router.push('/quick-session')}
       />
+      <Button label="Log a past session" icon={Plus} onPress={() => router.push('/log-session')} />
     </EmptyState>
   );
 }

@@ -3,13 +3,8 @@ import { getExerciseName } from '@fitness/domain/exercises';
 import type { Profile } from '@fitness/domain/profile';
 import type { Performance, PerformanceMetric } from '@fitness/domain/statistics';
 
-import {
-  formatClock,
-  formatNumber,
-  getDistanceQuantity,
-  getWeightQuantity,
-  type Quantity,
-} from '@/ui/format';
+import { getHoldQuantity } from '@/features/progress/sets/describe-set-result';
+import { formatNumber, getDistanceQuantity, getWeightQuantity, type Quantity } from '@/ui/format';
 
 const METRIC_LABELS: Record<PerformanceMetric, string> = {
   oneRepMaxKg: 'Estimated one-rep max',
@@ -47,9 +42,7 @@ function getQuantity({ metric, value }: Performance, profile: Profile): Quantity
     case 'weightKg':
       return getWeightQuantity(value, profile.weightUnit);
     case 'setDurationSec':
-      return value < 60
-        ? { value: formatNumber(value), unit: 's' }
-        : { value: formatClock(value), unit: value < 3600 ? 'min' : 'h' };
+      return getHoldQuantity(value);
     case 'distanceM':
       return getDistanceQuantity(value, profile.distanceUnit);
     case 'bubbleScore':

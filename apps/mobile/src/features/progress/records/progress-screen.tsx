@@ -3,41 +3,37 @@ import Medal from 'lucide-react-native/icons/medal';
 import { useCallback } from 'react';
 
 import { useLocalQuery, useProfile } from '@/data/hooks';
-import type { LocalStore } from '@/data/store/local-store';
-import { Card } from '@/ui/card';
-import { ColumnChart } from '@/ui/column-chart';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount, formatDayAndMonth, formatPastDate, formatQuantity } from '@/ui/format';
+import { formatPastDate, formatQuantity } from '@/ui/format';
 import { NavigationHeader, TitleHeader } from '@/ui/header';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { MetricCard, QuantityText } from '@/ui/metric';
 import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 import { describePerformance } from './describe-performance';
-
-const listPersonalRecords = (store: LocalStore) => store.performances.listPersonalRecords();
+import { ProgressChart } from './progress-chart';
 
 const SESSION_COUNT = 12;
 
+/** The progress of a sport or a game. An exercise has a page of its own. */
 export function ProgressScreen() {
   const { metric = '', subject = '' } = useLocalSearchParams<{
     metric?: string;
     subject?: string;
   }>();
   const profile = useProfile();
-  const records = useLocalQuery(['sessions'], listPersonalRecords);
+  const [record] = useLocalQuery(
+    ['sessions'],
+    useCallback((store) => store.performances.listSubjectRecords(subject), [subject]),
+  );
   const performances = useLocalQuery(
     ['sessions'],
     useCallback(
       (store) => store.performances.listRecentPerformances(metric, subject, SESSION_COUNT),
       [metric, subject],
     ),
-  );
-  const record = records.find(
-    (candidate) => candidate.metric === metric && candidate.subject === subject,
   );
   const [latest] = performances;
   const header = <NavigationHeader title="Progress" />;
@@ -49,7 +45,7 @@ export function ProgressScreen() {
           icon={Medal}
           color={colors.record}
           title="No results yet"
-          message="Finish a session with this exercise to see your progress."
+          message="Finish a session to see your progress."
         />
       </Screen>
     );
@@ -57,15 +53,6 @@ export function ProgressScreen() {
 
   const recordText = describePerformance(record, profile);
   const latestText = describePerformance(latest, profile);
-  const columns = [...performances].reverse().map((performance, index) => ({
-    value: performance.value,
-    description: `${formatDayAndMonth(new Date(performance.startedAtMs))}: ${formatQuantity(describePerformance(performance, profile))}`,
-    axisLabel:
-      (performances.length - 1 - index) % 3 === 0
-        ? formatDayAndMonth(new Date(performance.startedAtMs))
-        : undefined,
-    color: performance.sessionId === record.sessionId ? colors.record : colors.accent,
-  }));
 
   return (
     <Screen header={header}>
@@ -79,12 +66,7 @@ export function ProgressScreen() {
         />
         <MetricCard label="Latest" value={latestText.value} unit={latestText.unit} />
       </Row>
-      {performances.length > 1 && (
-        <Card>
-          <Text variant="label">Last {formatCount(performances.length, 'session')}</Text>
-          <ColumnChart label={recordText.metricLabel} columns={columns} height={120} />
-        </Card>
-      )}
+      <ProgressChart performances={performances} record={record} />
       <SectionHeader title="Sessions" />
       <ListGroup>
         {performances.map((performance) => {

@@ -3,7 +3,7 @@ import Bubbles from 'lucide-react-native/icons/bubbles';
 
 import type { Performance } from '@fitness/domain/statistics';
 
-import { ExerciseTile } from '@/components/exercises';
+import { ExerciseTile, openExercisePage } from '@/components/exercises';
 import { useProfile } from '@/data/hooks';
 import { IconTile } from '@/ui/icon-tile';
 import { ListRow } from '@/ui/list-row';
@@ -22,10 +22,10 @@ function SubjectTile({ record: { metric, subject, exercise } }: { record: Perfor
   return <IconTile icon={icon} color={color} size={TILE_SIZE} />;
 }
 
-/** A personal record. It opens the progress of its exercise. */
+/** A personal record. It opens the page of its exercise, or the progress of its sport or game. */
 export function RecordRow({ record }: { record: Performance }) {
   const { label, metricLabel, value, unit } = describePerformance(record, useProfile());
-  const { metric, subject } = record;
+  const { metric, subject, exercise } = record;
   return (
     <ListRow
       title={label}
@@ -33,7 +33,11 @@ export function RecordRow({ record }: { record: Performance }) {
       accessibilityLabel={`${label}, ${metricLabel}: ${value} ${unit}`}
       leading={<SubjectTile record={record} />}
       trailing={<QuantityText value={value} unit={unit} size="numberSmall" />}
-      onPress={() => router.push({ pathname: '/progress', params: { metric, subject } })}
+      onPress={() =>
+        exercise
+          ? openExercisePage(exercise)
+          : router.push({ pathname: '/progress', params: { metric, subject } })
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useCallback, useState } from 'react';
 
 import { getWeek, shiftPeriod } from '@fitness/domain/statistics';
@@ -19,7 +20,9 @@ import { SegmentedControl } from '@/ui/segmented-control';
 import { Skeleton } from '@/ui/skeleton';
 import { useNow } from '@/utilities/use-now';
 import { createMeasures, type MeasureId } from './measures';
+import { MuscleSetsCard } from './muscle-sets-card';
 import { readWeekStatistics } from './read-week-statistics';
+import { StatsPreview } from './stats-preview';
 import { TrendCard } from './trend-card';
 import { WeekCard } from './week-card';
 import { WeekSwitcher } from './week-switcher';
@@ -43,13 +46,13 @@ export function StatsScreen() {
       [now, firstWeekday, weekOffset],
     ),
   );
-  const { firstSessionStart, totals, weeklyTotals, sessions, records } = statistics;
+  const { hasSessions, firstSessionStart, totals, weeklyTotals, sessions, records } = statistics;
 
-  if (firstSessionStart === null) {
+  if (!hasSessions) {
     return (
       <Screen header={<TitleHeader title="Stats" />} onRefresh={sync.syncNow}>
         <SyncNotices />
-        {isHistoryDownloading ? <Skeleton /> : <NoSessionsState />}
+        {isHistoryDownloading ? <Skeleton /> : <NoSessionsState preview={<StatsPreview />} />}
       </Screen>
     );
   }
@@ -59,7 +62,7 @@ export function StatsScreen() {
     <TitleHeader title="Stats">
       <WeekSwitcher
         week={totals.period}
-        hasPrevious={firstSessionStart < totals.period.start}
+        hasPrevious={firstSessionStart !== null && firstSessionStart < totals.period.start}
         hasNext={weekOffset < 0}
         onShift={(weekCount) => setWeekOffset(weekOffset + weekCount)}
       />
@@ -76,6 +79,7 @@ export function StatsScreen() {
       />
       <WeekCard statistics={statistics} measure={measures[measureId]} weekOffset={weekOffset} />
       <TrendCard weeklyTotals={weeklyTotals} measure={measures[measureId]} />
+      <MuscleSetsCard setCounts={statistics.muscleSetCounts} />
       <ZonesCard hrZoneSec={totals.hrZoneSec} />
       <LatestAnalysis />
 
@@ -110,6 +114,14 @@ export function StatsScreen() {
           </ListGroup>
         </>
       )}
+      <ListGroup>
+        <ListRow
+          icon={Dumbbell}
+          title="Exercises"
+          subtitle="How to, history and records"
+          onPress={() => router.push('/exercises')}
+        />
+      </ListGroup>
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ export function WeekCard({ statistics, measure, weekOffset }: WeekCardProps) {
           </Column>
         )}
       </Row>
-      <ColumnChart label={`${label} by day`} columns={columns} height={116} />
+      <ColumnChart label={`${label} by day`} columns={columns} height={94} />
     </Card>
   );
 }

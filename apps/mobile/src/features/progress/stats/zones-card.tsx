@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import { StyleSheet, View } from 'react-native';
 
 import { HEART_RATE_ZONE_STYLES } from '@/components/heart-rate';
 import { Card } from '@/ui/card';
 import { formatDuration } from '@/ui/format';
 import { ListGroup, ListRow } from '@/ui/list-row';
-import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radii, spacing } from '@/ui/tokens';
+import { colors, spacing } from '@/ui/tokens';
+import { BarRow } from './bar-row';
 
 export function ZonesCard({ hrZoneSec }: { hrZoneSec: number[] }) {
   const maxDurationSec = Math.max(...hrZoneSec);
@@ -35,38 +34,17 @@ export function ZonesCard({ hrZoneSec }: { hrZoneSec: number[] }) {
     <Card style={{ gap: spacing.sm }}>
       <Text variant="label">Heart-rate zones</Text>
       {zones.reverse().map(({ name, color, zoneNumber, durationSec }) => (
-        <Row
+        <BarRow
           key={zoneNumber}
-          accessible
-          role="group"
-          aria-label={`Zone ${zoneNumber}, ${name}: ${formatDuration(durationSec)}`}
-        >
-          <Text variant="caption" style={styles.zoneLabel}>
-            Z{zoneNumber}
-          </Text>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${(durationSec / maxDurationSec) * 100}%`,
-                  backgroundColor: durationSec > 0 ? color : colors.surfaceRaised,
-                },
-              ]}
-            />
-          </View>
-          <Text variant="caption" color={colors.text} style={styles.duration}>
-            {formatDuration(durationSec)}
-          </Text>
-        </Row>
+          label={`Z${zoneNumber}`}
+          labelWidth={22}
+          valueText={formatDuration(durationSec)}
+          valueWidth={72}
+          fraction={durationSec / maxDurationSec}
+          color={color}
+          accessibilityLabel={`Zone ${zoneNumber}, ${name}: ${formatDuration(durationSec)}`}
+        />
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  zoneLabel: { minWidth: 20 },
-  track: { flex: 1 },
-  bar: { minWidth: 10, height: 10, borderRadius: radii.pill },
-  duration: { minWidth: 72, textAlign: 'right' },
-});

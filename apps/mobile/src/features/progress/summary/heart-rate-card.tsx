@@ -43,7 +43,7 @@ function ZoneBar({ zoneDurationsSec }: { zoneDurationsSec: number[] }) {
 }
 
 export function HeartRateCard({ session }: { session: Session }) {
-  const samples = useRecord('recordings', session.id)?.heartRateSamples ?? [];
+  const samples = useRecord('recordings', session.id)?.heartRateSamples;
   if (session.hrAvg === null || session.hrMax === null) return null;
   return (
     <Card>
@@ -55,7 +55,7 @@ export function HeartRateCard({ session }: { session: Session }) {
           <Metric label="Max" value={String(session.hrMax)} unit="bpm" />
         </Column>
       </Row>
-      {samples.length > 1 && <HeartRateChart samples={samples} />}
+      {samples && <HeartRateChart samples={samples} />}
       <ZoneBar zoneDurationsSec={session.hrZoneSec} />
     </Card>
   );

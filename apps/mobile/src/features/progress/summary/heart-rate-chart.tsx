@@ -11,34 +11,39 @@ const STROKE_WIDTH = 2;
 const BUCKET_COUNT = 80;
 /** Keeps a steady heart rate from looking like large swings. */
 const MIN_BPM_SPAN = 30;
+/** Fewer points show no course. */
+const MIN_POINT_COUNT = 6;
+/** The width of a gap, in points, however long it lasted. */
+const GAP_POINT_COUNT = 2;
 
-function createPaths(segments: HeartRateSample[][], width: number) {
-  const samples = segments.flat();
-  const maxBpm = Math.max(...samples.map((sample) => sample.bpm));
-  const bpmSpan = Math.max(MIN_BPM_SPAN, maxBpm - Math.min(...samples.map((sample) => sample.bpm)));
-  const startMs = samples[0]?.offsetMs ?? 0;
-  const durationMs = Math.max(1, (samples.at(-1)?.offsetMs ?? 0) - startMs);
-  const getX = (sample?: HeartRateSample) =>
-    (((sample?.offsetMs ?? 0) - startMs) / durationMs) * width;
-  const getY = ({ bpm }: HeartRateSample) =>
-    STROKE_WIDTH + ((maxBpm - bpm) / bpmSpan) * HEIGHT * 0.8;
+function createPaths(segments: number[][], width: number) {
+  const bpms = segments.flat();
+  const [minBpm, maxBpm] = [Math.min(...bpms), Math.max(...bpms)];
+  const bpmSpan = Math.max(MIN_BPM_SPAN, maxBpm - minBpm);
+  const topBpm = (minBpm + maxBpm + bpmSpan) / 2;
+  const pointWidth = width / (bpms.length - 1 + (segments.length - 1) * GAP_POINT_COUNT);
+  const getY = (bpm: number) => STROKE_WIDTH + ((topBpm - bpm) / bpmSpan) * HEIGHT * 0.8;
 
-  const lines = segments.map(
-    (segment) => `M${segment.map((sample) => `${getX(sample)} ${getY(sample)}`).join('L')}`,
-  );
-  const areas = segments.map((segment, index) => `${lines[index]}V${HEIGHT}H${getX(segment[0])}Z`);
-  return { line: lines.join(''), area: areas.join('') };
+  const paths = { line: '', area: '' };
+  let startX = 0;
+  for (const segment of segments) {
+    const points = segment.map((bpm, index) => `${startX + index * pointWidth} ${getY(bpm)}`);
+    const line = `M${points.join('L')}`;
+    paths.line += line;
+    paths.area += `${line}V${HEIGHT}H${startX}Z`;
+    startX += (segment.length + GAP_POINT_COUNT) * pointWidth;
+  }
+  return paths;
 }
 
-/** Heart rate over time. The line breaks where the monitor was lost or the session was paused. */
+/** The measured heart rate. The line breaks where the monitor was lost or the session was paused. */
 export function HeartRateChart({ samples }: { samples: readonly HeartRateSample[] }) {
   const gradientId = useId();
   const [width, setWidth] = useState(0);
-  const { line, area } = useMemo(
-    () => createPaths(downsampleHeartRate(samples, BUCKET_COUNT), width),
-    [samples, width],
-  );
+  const segments = useMemo(() => downsampleHeartRate(samples, BUCKET_COUNT), [samples]);
+  if (segments.flat().length < MIN_POINT_COUNT) return null;
 
+  const { line, area } = createPaths(segments, width);
   return (
     <View
       accessible

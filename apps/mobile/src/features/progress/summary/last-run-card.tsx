@@ -1,9 +1,7 @@
-import { useCallback } from 'react';
-
 import type { WeightUnit } from '@fitness/domain/common';
 import { computeRepCount, type Session } from '@fitness/domain/sessions';
 
-import { useLocalQuery, useProfile } from '@/data/hooks';
+import { useProfile } from '@/data/hooks';
 import { Card } from '@/ui/card';
 import { formatClock, formatNumber, formatPastDate, formatWeight } from '@/ui/format';
 import { SectionHeader } from '@/ui/section-header';
@@ -80,18 +78,8 @@ function ChangeRow({
   );
 }
 
-/** Compares a session with the run of the same workout before it, if there is one. */
-export function LastRunCard({ session }: { session: Session }) {
-  const { workoutId, startedAt } = session;
-  const lastSession = useLocalQuery(
-    ['sessions'],
-    useCallback(
-      (store) => store.sessions.findPreviousSession(workoutId, startedAt),
-      [workoutId, startedAt],
-    ),
-  );
-  if (lastSession === null) return null;
-
+/** Compares a session with the run of the same workout before it. */
+export function LastRunCard({ session, lastSession }: { session: Session; lastSession: Session }) {
   return (
     <>
       <SectionHeader

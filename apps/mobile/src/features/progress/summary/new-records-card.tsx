@@ -1,32 +1,28 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet } from 'react-native';
 
-import type { usePersonalRecords } from '@/features/progress/records/use-personal-records';
+import type { PerformanceText } from '@/features/progress/records/describe-performance';
 import { Card } from '@/ui/card';
 import { QuantityText } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 
-export function NewRecordsCard({ records }: { records: ReturnType<typeof usePersonalRecords> }) {
+export function NewRecordsCard({ records }: { records: readonly PerformanceText[] }) {
   return (
     <Card style={styles.card}>
-      <Row gap={6}>
-        <Trophy size={16} color={colors.textOnColor} />
-        <Text role="heading" variant="label" color={colors.textOnColor}>
-          {records.length === 1 ? 'New record' : `${records.length} new records`}
-        </Text>
-      </Row>
       {records.map(({ label, metricLabel, value, unit }) => (
         <Row
           key={`${label} ${metricLabel}`}
           accessible
           role="group"
           aria-label={`${label}, ${metricLabel}: ${value} ${unit}`}
+          accessibilityHint="New record"
         >
+          <Trophy size={24} color={colors.textOnColor} />
           <Column gap={0} isFlexible>
-            <Text variant="heading" color={colors.textOnColor}>
-              {label}
+            <Text variant="bodyStrong" color={colors.textOnColor}>
+              {label} record
             </Text>
             <Text variant="caption" color={colors.textOnColor}>
               {metricLabel}
@@ -40,5 +36,5 @@ export function NewRecordsCard({ records }: { records: ReturnType<typeof usePers
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, backgroundColor: colors.record },
+  card: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.record },
 });

@@ -11,14 +11,10 @@ import {
 import { useStoreWrite } from '@/components/sync';
 import { useLocalQuery } from '@/data/hooks';
 import type { LocalStore } from '@/data/store/local-store';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { formatNumber } from '@/ui/format';
-import { IconTile } from '@/ui/icon-tile';
-import { Column, Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
+import { OfferCard } from './offer-card';
 
 const OFFERS = {
   raise: {
@@ -67,22 +63,13 @@ export function ProgressionCard({ session }: { session: Session }) {
   }
 
   return (
-    <Card>
-      <Row>
-        <IconTile icon={icon} color={color} size={44} />
-        <Column gap={0} isFlexible>
-          <Text variant="heading">{title}</Text>
-          <Text variant="caption">
-            You {outcome} in your last {PROGRESSION_SESSION_COUNT} sessions.
-          </Text>
-        </Column>
-      </Row>
-      <Button
-        label={`${verb} targets to ${percentage}`}
-        variant="light"
-        isCompact
-        onPress={acceptOffer}
-      />
-    </Card>
+    <OfferCard
+      icon={icon}
+      color={color}
+      title={title}
+      message={`You ${outcome} in your last ${PROGRESSION_SESSION_COUNT} sessions.`}
+      actionLabel={`${verb} targets to ${percentage}`}
+      onAccept={acceptOffer}
+    />
   );
 }

@@ -14,22 +14,24 @@ import { Text } from '@/ui/text';
 import { colors, radii, sizes, spacing, withOpacity } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-const DAY_MARKS = {
-  events: { description: 'has events', color: colors.running },
-  joined: { description: 'has an event that you joined', color: colors.accent },
-};
+export interface DayMark {
+  /** What a screen reader adds to the date. */
+  description: string;
+  color: string;
+}
 
 interface DayProps {
   date: string;
   today: string;
-  mark: (typeof DAY_MARKS)['events' | 'joined'] | undefined;
+  mark: DayMark | undefined;
+  isMuted: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function Day({ date, today, mark, isSelected, onPress }: DayProps) {
+function Day({ date, today, mark, isMuted, isSelected, onPress }: DayProps) {
   const day = parseCalendarDate(date);
-  const textColor = mark?.color ?? (date < today ? colors.textMuted : colors.text);
+  const textColor = mark?.color ?? (isMuted ? colors.textMuted : colors.text);
   return (
     <Touchable
       label={[formatLongDate(day), mark?.description].filter(Boolean).join(', ')}
@@ -67,7 +69,9 @@ interface MonthCalendarProps {
   /** The month's first date. */
   month: string;
   today: string;
-  markedDays: readonly { date: string; hasJoinedEvent: boolean }[];
+  marksByDate: ReadonlyMap<string, DayMark>;
+  /** The side of today on which nothing can be marked. */
+  mutedDays: 'past' | 'future';
   selectedDate: string | null;
   onMonthChange: (month: string) => void;
   /** Receives null when the selected day is pressed again. */
@@ -75,12 +79,9 @@ interface MonthCalendarProps {
 }
 
 export function MonthCalendar(props: MonthCalendarProps) {
-  const { month, today, markedDays, selectedDate, onMonthChange, onSelect } = props;
+  const { month, today, marksByDate, mutedDays, selectedDate, onMonthChange, onSelect } = props;
   const weeks = getMonthWeeks(month, useProfile().firstWeekday);
   const { lastDate } = getMonthRange(month);
-  const marksByDate = new Map(
-    markedDays.map((day) => [day.date, DAY_MARKS[day.hasJoinedEvent ? 'joined' : 'events']]),
-  );
   const moveMonth = (offset: number) => onMonthChange(getMonthRange(month, offset).firstDate);
 
   return (
@@ -120,6 +121,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
                 date={date}
                 today={today}
                 mark={marksByDate.get(date)}
+                isMuted={mutedDays === 'past' ? date < today : date > today}
                 isSelected={date === selectedDate}
                 onPress={() => onSelect(date === selectedDate ? null : date)}
               />

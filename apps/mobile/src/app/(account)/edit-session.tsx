@@ -1,0 +1,1 @@
+export { EditSessionScreen as default } from '@/features/progress/editor/edit-session-screen';

@@ -1,0 +1,1 @@
+export { LogSessionScreen as default } from '@/features/progress/editor/log-session-screen';

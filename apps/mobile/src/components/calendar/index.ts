@@ -1,0 +1,1 @@
+export { type DayMark, MonthCalendar } from './month-calendar';

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import { type ExerciseReference, getExerciseKey, getExerciseName } from '@fitness/domain/exercises';
+import {
+  applySetDrafts,
+  createSetDraft,
+  type Session,
+  setDraftSchema,
+} from '@fitness/domain/sessions';
+import { groupByExercise } from '@fitness/domain/workouts';
+
+import { useServices } from '@/services/services-context';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
+import { SetTable } from './set-table';
+import { useSaveSessionEdit } from './use-save-session-edit';
+
+interface ExerciseSetsSheetProps {
+  session: Session;
+  exercise: ExerciseReference;
+  onClose: () => void;
+}
+
+/** Corrects the sets of one exercise of a past session. */
+export function ExerciseSetsSheet({ session, exercise, onClose }: ExerciseSetsSheetProps) {
+  const { dialogs } = useServices();
+  const saveEdit = useSaveSessionEdit();
+  const [original] = useState(session);
+  const [originalSets] = useState(() => original.stepResults.map(createSetDraft));
+  const [sets, setSets] = useState(originalSets);
+  const [isValidated, setIsValidated] = useState(false);
+  const exerciseSets = groupByExercise(sets.entries()).find(
+    ({ reference }) => getExerciseKey(reference) === getExerciseKey(exercise),
+  );
+
+  function saveSets(): void {
+    setIsValidated(true);
+    if (exerciseSets?.sets.some(({ step }) => !setDraftSchema.safeParse(step).success)) return;
+    if (saveEdit(original, applySetDrafts(original, sets))) onClose();
+  }
+
+  async function confirmClose(): Promise<void> {
+    if (sets === originalSets || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
+  }
+
+  return (
+    <Sheet
+      title={getExerciseName(exercise)}
+      onClose={() => void confirmClose()}
+      footer={<Button label="Save" variant="accent" onPress={saveSets} />}
+    >
+      {exerciseSets ? (
+        <>
+          <Text variant="caption">Tap a set’s number to mark it as a warm-up.</Text>
+          <SetTable
+            exercise={exerciseSets}
+            sessionSets={sets}
+            isValidated={isValidated}
+            onChange={setSets}
+          />
+        </>
+      ) : (
+        <Text>No set is left. Saving removes this exercise from the session.</Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { createExerciseReference } from '@fitness/domain/exercises';
+
+import { ExerciseTile } from '@/components/exercises';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/stack';
+import { colors, radii, spacing } from '@/ui/tokens';
+
+const { accent: workout, running: run, surfaceRaised: rest } = colors;
+const WEEKS = [
+  [workout, rest, workout, rest, rest, run, rest],
+  [workout, rest, rest, workout, rest, run, rest],
+  [rest, workout, rest, workout, rest, rest, rest],
+];
+
+/** A calendar and a session without data, for the empty state. */
+export function HistoryPreview() {
+  return (
+    <Card>
+      {WEEKS.map((dayColors, weekIndex) => (
+        <Row key={weekIndex} gap={0} justify="space-between">
+          {dayColors.map((backgroundColor, dayIndex) => (
+            <View key={dayIndex} style={[styles.day, { backgroundColor }]} />
+          ))}
+        </Row>
+      ))}
+      <Row>
+        <ExerciseTile exercise={createExerciseReference('squat')} size={44} />
+        <Column gap={spacing.sm} isFlexible>
+          <View style={[styles.line, styles.title]} />
+          <View style={styles.line} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { width: 22, height: 22, borderRadius: radii.pill },
+  line: { width: '45%', height: 8, borderRadius: radii.pill, backgroundColor: rest },
+  title: { width: '70%', backgroundColor: colors.border },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MuscleMap } from '@/components/exercises';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/stack';
+import { colors } from '@/ui/tokens';
+
+const HEIGHT = 124;
+const COLUMN_FRACTIONS = [0.35, 0, 0.55, 0.7, 0, 0.9];
+const SET_COUNTS = { chest: 4, shoulders: 3, quads: 4, glutes: 4, 'upper-back': 3, abs: 2 };
+
+/** A week's chart and muscles without data, for the empty state. */
+export function StatsPreview() {
+  return (
+    <Card>
+      <Row align="flex-end">
+        <Row gap={6} align="flex-end" isFlexible>
+          {COLUMN_FRACTIONS.map((fraction, index) => (
+            <View
+              key={index}
+              style={[styles.column, fraction > 0 && styles.filled, { height: fraction * HEIGHT }]}
+            />
+          ))}
+        </Row>
+        <MuscleMap setCounts={SET_COUNTS} height={HEIGHT} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, minHeight: 5, borderRadius: 6, backgroundColor: colors.surfaceRaised },
+  filled: { backgroundColor: colors.accent },
+});
