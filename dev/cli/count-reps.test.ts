@@ -29,16 +29,28 @@ function runCommand(commandArguments: string[]) {
 writeSquatTrace('three.json.gz', 'squat', 3);
 writeSquatTrace('two.json.gz', 'squat', 2);
 writeSquatTrace('mislabelled.json.gz', 'pull-up', 2);
+writeSquatTrace('variant.json.gz', 'back-squat', 2);
+writeSquatTrace('idle.json.gz', 'none', 0);
 writeFileSync(path.join(directory, 'broken.json'), '{');
 
 describe('with a bad file between two traces', () => {
   const { stdout, stderr, status } = runCommand(['three.json.gz', 'broken.json', 'two.json.gz']);
 
   it('prints one line for each trace, in order', () => {
-    expect(stdout).toBe(
-      '{"file":"three.json.gz","exercise":"squat","repCount":3}\n' +
-        '{"file":"two.json.gz","exercise":"squat","repCount":2}\n',
-    );
+    expect(
+      stdout
+        .trim()
+        .split('\n')
+        .map((line) => JSON.parse(line)),
+    ).toMatchObject([
+      { file: 'three.json.gz', exercise: 'squat', repCount: 3 },
+      { file: 'two.json.gz', exercise: 'squat', repCount: 2 },
+    ]);
+  });
+
+  it('prints the time of each rep', () => {
+    const { repTimestampsMs } = JSON.parse(stdout.split('\n')[0]!);
+    expect(repTimestampsMs).toEqual([2100, 4100, 6100].map((timeMs) => expect.closeTo(timeMs, -3)));
   });
 
   it('prints a one-line error for the bad file', () => {
@@ -56,6 +68,28 @@ it("prefers --exercise to the file's exercise", () => {
 });
 
 it('lists the exercise ids when --exercise is unknown', () => {
-  const { stderr } = runCommand(['--exercise', 'plank', 'two.json.gz']);
-  expect(stderr).toMatch(/^count-reps: unknown exercise "plank"; expected one of squat, /);
+  const { stderr } = runCommand(['--exercise', 'juggling', 'two.json.gz']);
+  expect(stderr).toMatch(/^count-reps: unknown exercise "juggling"; expected one of squat, /);
+});
+
+it("counts a variant with its movement's counter", () => {
+  const { stdout } = runCommand(['variant.json.gz']);
+  expect(JSON.parse(stdout)).toMatchObject({ exercise: 'back-squat', repCount: 2 });
+});
+
+describe('--recognize', () => {
+  it("ignores the file's exercise", () => {
+    const { stdout } = runCommand(['--recognize', 'mislabelled.json.gz']);
+    expect(JSON.parse(stdout)).toMatchObject({ exercise: 'squat', repCount: 2 });
+  });
+
+  it('prints a null exercise for a trace without a set', () => {
+    const { stdout } = runCommand(['--recognize', 'idle.json.gz']);
+    expect(JSON.parse(stdout)).toMatchObject({ exercise: null, repCount: 0, repTimestampsMs: [] });
+  });
+
+  it('rejects --exercise', () => {
+    const { stderr } = runCommand(['--recognize', '--exercise', 'squat', 'two.json.gz']);
+    expect(stderr).toBe('count-reps: --exercise and --recognize exclude each other\n');
+  });
 });

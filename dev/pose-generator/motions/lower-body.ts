@@ -20,8 +20,8 @@ export const LOWER_BODY_MOTIONS = {
     anchor: 'ankles',
   },
   'jump-squat': {
-    startPose: deriveStandingPose({ liftM: 0.1, both: { foot: [35, 8] } }),
-    path: [SQUAT_POSE],
+    startPose: SQUAT_POSE,
+    path: [deriveStandingPose({ liftM: 0.1, both: { foot: [35, 8] } })],
     repDurationMs: 1400,
     anchor: 'ankles',
   },

@@ -17,7 +17,32 @@ export type PoseModelKey =
   | 'lateral-raise'
   | 'front-raise'
   | 'dumbbell-row'
-  | 'triceps-extension';
+  | 'triceps-extension'
+  | 'jump-squat'
+  | 'side-lunge'
+  | 'step-up'
+  | 'leg-press'
+  | 'calf-raise'
+  | 'deadlift'
+  | 'romanian-deadlift'
+  | 'kettlebell-swing'
+  | 'glute-bridge'
+  | 'hip-thrust'
+  | 'thruster'
+  | 'bench-press'
+  | 'pike-push-up'
+  | 'dip'
+  | 'lat-pulldown'
+  | 'triceps-pushdown'
+  | 'crunch'
+  | 'bicycle-crunch'
+  | 'leg-raise'
+  | 'hanging-knee-raise'
+  | 'hanging-leg-raise'
+  | 'russian-twist'
+  | 'butt-kicks'
+  | 'jump-rope'
+  | 'wall-push-up';
 
 /** What the camera must have in view. */
 export type CameraFraming = 'standing' | 'overhead' | 'floor' | 'hanging';

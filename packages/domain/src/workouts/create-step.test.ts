@@ -24,7 +24,7 @@ describe('createRepStep', () => {
     [5, 30],
     [15, 45],
   ])('turns %i uncounted reps into a step of %i s', (repCount, targetSec) => {
-    expect(createRepStep(createExerciseReference('deadlift'), repCount)).toMatchObject({
+    expect(createRepStep(createExerciseReference('power-clean'), repCount)).toMatchObject({
       targetReps: null,
       targetSec,
       plannedRepCount: repCount,
@@ -80,7 +80,7 @@ describe('changeExercise', () => {
   });
 
   it('keeps the reps, rest and weight for an uncounted lift', () => {
-    expect(changeExercise(squatStep, createExerciseReference('deadlift'))).toMatchObject({
+    expect(changeExercise(squatStep, createExerciseReference('power-clean'))).toMatchObject({
       targetReps: null,
       plannedRepCount: 8,
       restSec: 90,

@@ -113,7 +113,7 @@ describe('expandWorkout', () => {
   });
 
   it('plans the reps of each pyramid level for an uncounted lift', () => {
-    const steps = expandPyramid([createRepStep(createExerciseReference('deadlift'), 10)]);
+    const steps = expandPyramid([createRepStep(createExerciseReference('power-clean'), 10)]);
     expect(steps.map((step) => step.plannedRepCount)).toEqual([2, 4, 2]);
   });
 

@@ -54,7 +54,7 @@ describe('stepSchema', () => {
   });
 
   it('rejects a rep target for an exercise that the camera cannot count', () => {
-    expect(listStepIssues({ exerciseId: 'deadlift' })).toEqual([
+    expect(listStepIssues({ exerciseId: 'power-clean' })).toEqual([
       'targetReps: uncounted_exercise_is_timed',
     ]);
   });

@@ -22,7 +22,9 @@ const STRICT_THRESHOLDS: Thresholds = { far: 0.7, returnFraction: 0.8 };
 const RECENT_REP_COUNT = 5;
 /** The fraction of the typical depth that a rep needs, and that it needs to count at its peak. */
 const MIN_DEPTH_FRACTION = { rep: 0.5, peak: 0.8 };
-const DEFAULT_RETURN_FRACTION = 0.55;
+/** The fraction of the far threshold that must be seen of a rep that was under way. */
+const MIN_OPENING_FRACTION = 0.7;
+const DEFAULT_RETURN_FRACTION = 0.45;
 /** A rep in progress persists through a shorter loss of tracking or posture. */
 const MAX_INTERRUPTION_MS = 3000;
 /** Between two reps of one side. */
@@ -39,6 +41,7 @@ export class RepDetector {
   private readonly gate: FirstRepGate;
   private trackers: SideTracker[] = [];
   private recentCycles: Cycle[] = [];
+  private hasOpeningRep = false;
   private setStartMs: number | null = null;
   private lastUsableMs = -Infinity;
 
@@ -97,9 +100,13 @@ export class RepDetector {
   private findOpeningRep(): Attempt | null {
     if (this.isStrict || this.recentCycles.length > 0) return null;
     for (const tracker of this.trackers) {
-      const cycle = tracker.openingCycleFinder.findCycle(this.thresholds.far);
+      const cycle = tracker.openingCycleFinder.findCycle(
+        MIN_OPENING_FRACTION * this.thresholds.far,
+      );
       const attempt = cycle && this.judgeCycle({ type: 'full', cycle }, tracker);
-      if (attempt?.rep) return attempt;
+      if (!attempt?.rep) continue;
+      this.hasOpeningRep = true;
+      return attempt;
     }
     return null;
   }
@@ -116,9 +123,17 @@ export class RepDetector {
     return { far, returnFraction };
   }
 
+  /**
+   * The first rep needs its return, as a movement in one direction is common. A set that opened with
+   * a return continues to count returns.
+   */
   private isCountableAtPeak({ range }: Cycle): boolean {
-    const { isCountedAtPeak = false } = this.definition;
-    return isCountedAtPeak && range >= MIN_DEPTH_FRACTION.peak * this.computeTypicalDepth();
+    return (
+      this.definition.isCountedAtPeak === true &&
+      this.recentCycles.length > 0 &&
+      !this.hasOpeningRep &&
+      range >= MIN_DEPTH_FRACTION.peak * this.computeTypicalDepth()
+    );
   }
 
   /** True for the return of a rep that counted at its peak, and for the second side of a rep. */

@@ -66,3 +66,15 @@ export function findSets(frames: readonly PoseFrame[]): RecognizedSet[] {
   }
   return sets;
 }
+
+/** Returns the exercise with the most reps in `frames`, and those reps, or null if there is no set. */
+export function findMainExercise(
+  frames: readonly PoseFrame[],
+): Omit<RecognizedSet, 'index'> | null {
+  const sets = findSets(frames);
+  const totals = sets.map(({ exerciseId }) => ({
+    exerciseId,
+    reps: sets.filter((set) => set.exerciseId === exerciseId).flatMap(({ reps }) => reps),
+  }));
+  return totals.sort((first, second) => second.reps.length - first.reps.length)[0] ?? null;
+}

@@ -17,6 +17,7 @@ const ARM_RAISE = {
   signal: [{ measure: armAngle, start: 15, full: 90 }],
   requiredJoints: ['shoulder', 'elbow'],
   minRange: 0.57,
+  isCountedAtPeak: true,
   sides: 'separate',
   posture: {
     always: [UPRIGHT],
@@ -44,6 +45,7 @@ export const ARM_EXERCISES = {
       ],
       change: [TORSO_STILL],
     },
+    isCountedAtPeak: true,
     bestCameraView: 'front',
     partialRepCue: 'go-higher',
   },

@@ -6,6 +6,7 @@ import {
   measureLead,
 } from '../measures';
 import {
+  ankleAltitude,
   ankleSeparation,
   armElevation,
   bodyElevation,
@@ -17,6 +18,7 @@ import {
   kneeAngle,
   shinElevation,
   thighElevation,
+  TORSO_STILL,
   torsoElevation,
   UPRIGHT,
 } from './common';
@@ -69,6 +71,7 @@ export const CARDIO_EXERCISES = {
       atPeak: [ONE_LEG_STRAIGHT, { measure: measureAsymmetry(thighElevation), min: 0.3 }],
     },
     isFast: true,
+    isCountedAtPeak: true,
     bestCameraView: 'front',
     partialRepCue: 'go-higher',
   },
@@ -78,7 +81,7 @@ export const CARDIO_EXERCISES = {
       { measure: kneeAngle, start: 165, full: 65 },
     ],
     requiredJoints: ['hip', 'knee'],
-    minRange: 0.5,
+    minRange: 0.55,
     sides: 'separate',
     posture: {
       always: [UPRIGHT],
@@ -90,13 +93,14 @@ export const CARDIO_EXERCISES = {
       ],
     },
     isFast: true,
+    isCountedAtPeak: true,
     bestCameraView: 'side',
     partialRepCue: 'go-higher',
   },
   'mountain-climber': {
     signal: [{ measure: measureLead(hipAngle, 0), start: 0, full: 80 }],
     requiredJoints: ['hip', 'knee'],
-    minRange: 0.4,
+    minRange: 0.35,
     sides: 'separate',
     posture: {
       always: [
@@ -121,7 +125,7 @@ export const CARDIO_EXERCISES = {
         { measure: ankleSeparation, max: 0.35 },
         { measure: forearmElevation, min: -0.85 },
       ],
-      change: [{ measure: hipAngle, min: -25, max: 25 }],
+      change: [TORSO_STILL, { measure: ankleAltitude, min: 0.02, ifVisible: 'ankle' }],
     },
     isFast: true,
     minRepIntervalMs: 250,

@@ -22,6 +22,7 @@ export const armElevation = measureElevation('wrist', 'shoulder');
 export const wristHeight = measureHeight('wrist', 'shoulder');
 export const hipHeight = measureHeight('hip', 'ankle');
 export const hipAltitude = measureAltitude('hip');
+export const ankleAltitude = measureAltitude('ankle');
 export const shoulderAltitude = measureAltitude('shoulder');
 export const hipAngle = measureAngle('shoulder', 'hip', 'knee');
 export const kneeAngle = measureAngle('hip', 'knee', 'ankle');
@@ -35,6 +36,7 @@ export const straighterKneeAngle = measureLargerSide(kneeAngle);
 export const straighterHipAngle = measureLargerSide(hipAngle);
 export const shinAsymmetry = measureAsymmetry(shinElevation);
 export const higherArmElevation = measureLargerSide(armElevation);
+export const kneeAsymmetry = measureAsymmetry(kneeAngle);
 export const bentKneeAngle = measureSmallerSide(kneeAngle);
 
 export const UPRIGHT: Condition = { measure: torsoElevation, min: 0.5 };
@@ -54,3 +56,9 @@ export const HANDS_DOWN: Condition = { measure: armElevation, max: 0.1 };
 export const FOREARMS_UP: Condition = { measure: measureLargerSide(forearmElevation), min: -0.3 };
 export const FEET_LEVEL: Condition = { measure: shinAsymmetry, max: 0.45 };
 export const LEGS_STILL: Condition = { measure: kneeAngle, min: -22, max: 22, ifVisible: 'ankle' };
+export const FEET_STILL: Condition = {
+  measure: ankleSeparation,
+  min: -0.2,
+  max: 0.2,
+  ifVisible: 'ankle',
+};

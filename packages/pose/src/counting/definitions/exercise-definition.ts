@@ -38,7 +38,7 @@ export interface ExerciseDefinition {
   requiredJoints: readonly Joint[];
   /** The range of motion of the smallest rep. The adaptive threshold never goes below it. */
   minRange: number;
-  /** The fraction of its range by which a rep must come back to count. Defaults to 0.55. */
+  /** The fraction of its range by which a rep must come back to count. Defaults to 0.45. */
   returnFraction?: number;
   /** The rep ends at its peak, as a press does at lockout. */
   isCountedAtPeak?: boolean;

@@ -52,7 +52,6 @@ export const HINGE_EXERCISES = {
     signal: [{ measure: hipAngle, start: 170, full: 85 }],
     requiredJoints: ['shoulder', 'hip'],
     minRange: 0.4,
-    returnFraction: 0.45,
     sides: 'together',
     posture: {
       always: [{ measure: bodyElevation, min: 0.15 }],
@@ -76,6 +75,7 @@ export const HINGE_EXERCISES = {
       atPeak: [{ measure: armElevation, min: -0.65 }],
       change: [{ measure: hipAngle, min: 5 }],
     },
+    isCountedAtPeak: true,
     bestCameraView: 'side',
   },
   'glute-bridge': { ...HIP_EXTENSION, isOnFloor: true },

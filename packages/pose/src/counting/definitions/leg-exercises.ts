@@ -1,13 +1,14 @@
 import { measureElevation, measureHeight, measureLargerSide, measureSmaller } from '../measures';
 import {
+  ankleAltitude,
   ankleSeparation,
   bentKneeAngle,
-  FEET_LEVEL,
   hipAltitude,
   hipAngle,
   hipHeight,
   HIPS_NOT_RISING,
   kneeAngle,
+  kneeAsymmetry,
   ON_FEET,
   SHOULDERS_ABOVE_HIPS,
   straighterKneeAngle,
@@ -28,7 +29,7 @@ const SQUAT = {
   ],
   requiredJoints: ['hip', 'knee'],
   minRange: 0.32,
-  returnFraction: 0.6,
+  returnFraction: 0.5,
   sides: 'together',
   posture: {
     always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
@@ -46,11 +47,24 @@ const SQUAT = {
 
 export const LEG_EXERCISES = {
   squat: SQUAT,
+  // It runs from the squat to the flight, so that standing up from a landing is no rep.
   'jump-squat': {
-    ...SQUAT,
-    // The hands may touch the floor, and the landing must not count as a second squat.
+    signal: [
+      { measure: hipAltitude, start: 0, full: 0.5 },
+      { measure: kneeAngle, start: 85, full: 170 },
+    ],
+    requiredJoints: ['hip', 'knee'],
     minRange: 0.45,
-    posture: { ...SQUAT.posture, atPeak: [{ measure: straighterKneeAngle, max: 135 }, FEET_LEVEL] },
+    returnFraction: 0.15,
+    sides: 'together',
+    posture: {
+      always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
+      atStart: [{ measure: straighterKneeAngle, max: 145 }],
+      change: [{ measure: ankleAltitude, min: 0.04, ifVisible: 'ankle' }],
+    },
+    startAtPeak: 'never',
+    isFast: true,
+    bestCameraView: 'front',
   },
   lunge: {
     signal: [
@@ -59,7 +73,7 @@ export const LEG_EXERCISES = {
     ],
     requiredJoints: ['hip', 'knee'],
     minRange: 0.4,
-    returnFraction: 0.6,
+    returnFraction: 0.5,
     sides: 'separate',
     posture: {
       always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
@@ -86,7 +100,7 @@ export const LEG_EXERCISES = {
       always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
       atPeak: [
         { measure: ankleSeparation, min: 0.5 },
-        { measure: straighterKneeAngle, min: 120 },
+        { measure: kneeAsymmetry, min: 30 },
         { measure: higherHipHeight, max: 0.72 },
       ],
       change: [HIPS_NOT_RISING],
@@ -104,6 +118,7 @@ export const LEG_EXERCISES = {
       atStart: [{ measure: higherHipHeight, min: 0.6 }],
       atPeak: [{ measure: straighterKneeAngle, min: 140 }],
     },
+    isCountedAtPeak: true,
     bestCameraView: 'side',
   },
   'leg-press': {
@@ -130,11 +145,13 @@ export const LEG_EXERCISES = {
       always: [UPRIGHT, { measure: straighterKneeAngle, min: 135 }],
       change: [
         { measure: hipAltitude, max: 0.2 },
+        { measure: ankleAltitude, min: 0, ifVisible: 'ankle' },
         { measure: ankleSeparation, min: -0.08, max: 0.08 },
         { measure: hipAngle, min: -12, max: 12 },
         { measure: measureElevation('heel', 'toe'), min: -0.05 },
       ],
     },
+    isCountedAtPeak: true,
     bestCameraView: 'side',
   },
 } satisfies Record<string, ExerciseDefinition>;

@@ -1,6 +1,7 @@
 import {
   armElevation,
   bodyElevation,
+  FEET_STILL,
   forearmElevation,
   FOREARMS_UP,
   hipAngle,
@@ -35,14 +36,14 @@ export const PULL_EXERCISES = {
     posture: { ...VERTICAL_PULL.posture, change: [HIPS_NOT_SINKING] },
     partialRepCue: 'go-higher',
   },
-  'lat-pulldown': { ...VERTICAL_PULL, partialRepCue: 'go-lower' },
+  'lat-pulldown': { ...VERTICAL_PULL, isCountedAtPeak: true, partialRepCue: 'go-lower' },
   'dumbbell-row': {
     signal: [
       { measure: upperArmElevation, start: -0.95, full: -0.1 },
       { measure: wristHeight, start: -0.5, full: -0.22 },
     ],
     requiredJoints: ['shoulder', 'elbow'],
-    minRange: 0.18,
+    minRange: 0.2,
     sides: 'together',
     posture: {
       always: [{ measure: bodyElevation, min: 0.15 }],
@@ -51,8 +52,9 @@ export const PULL_EXERCISES = {
         { measure: armElevation, max: -0.15 },
         { measure: forearmElevation, max: 0.1 },
       ],
-      change: [TORSO_STILL, { measure: shoulderAltitude, min: -0.12, max: 0.2 }],
+      change: [TORSO_STILL, FEET_STILL, { measure: shoulderAltitude, min: -0.12, max: 0.2 }],
     },
+    isCountedAtPeak: true,
     bestCameraView: 'side',
     partialRepCue: 'go-higher',
   },

@@ -32,6 +32,7 @@ export const PUSH_EXERCISES = {
       always: [HORIZONTAL],
       atStart: [HANDS_DOWN],
       atPeak: [{ measure: higherArmElevation, max: 0.6 }],
+      change: [{ measure: hipAngle, min: -35, ifVisible: 'knee' }],
     },
     isOnFloor: true,
     bestCameraView: 'side',
@@ -65,7 +66,10 @@ export const PUSH_EXERCISES = {
     sides: 'together',
     posture: {
       always: [UPRIGHT, { measure: forearmElevation, min: -0.3 }],
-      atStart: [{ measure: armElevation, min: -0.6, max: 0.7 }],
+      atStart: [
+        { measure: armElevation, min: -0.6, max: 0.7 },
+        { measure: elbowAngle, min: 120 },
+      ],
       atPeak: [{ measure: armElevation, min: -0.6 }],
       change: [{ measure: wristHeight, min: -0.15, max: 0.15 }],
     },

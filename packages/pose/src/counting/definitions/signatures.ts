@@ -4,6 +4,7 @@ import {
   armElevation,
   bodyElevation,
   elbowAngle,
+  FEET_STILL,
   forearmElevation,
   HANDS_DOWN,
   hipAltitude,
@@ -26,7 +27,6 @@ import type { CountedExerciseId } from '../exercises';
 
 const wristAltitude = measureAltitude('wrist');
 
-const FEET_STILL: Condition = { measure: ankleSeparation, min: -0.14, max: 0.14 };
 const HIPS_STILL: Condition = { measure: hipAltitude, min: -0.12, max: 0.12 };
 const CHEST_UP: Condition = { measure: torsoElevation, min: 0.75 };
 const ARM_AT_SHOULDER_HEIGHT: Condition = { measure: armElevation, min: -0.25, max: 0.8 };

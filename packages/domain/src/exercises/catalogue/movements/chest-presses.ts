@@ -3,7 +3,7 @@ import { defineMovement } from '../define-movement';
 export const CHEST_PRESS_EXERCISES = [
   ...defineMovement({
     id: 'bench-press',
-    poseModelKey: null,
+    poseModelKey: 'bench-press',
     cameraFraming: 'floor',
     names: ['bench press', 'bench'],
     impliedWords: 'chest lying',
@@ -82,7 +82,7 @@ export const CHEST_PRESS_EXERCISES = [
   }),
   ...defineMovement({
     id: 'incline-press',
-    poseModelKey: null,
+    poseModelKey: 'bench-press',
     cameraFraming: 'standing',
     names: ['incline bench press', 'incline bench', 'incline press'],
     impliedWords: 'chest 30 45 degree',

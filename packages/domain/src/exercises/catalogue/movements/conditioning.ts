@@ -98,7 +98,7 @@ export const CONDITIONING_EXERCISES = [
   }),
   ...defineMovement({
     id: 'butt-kicks',
-    poseModelKey: null,
+    poseModelKey: 'butt-kicks',
     cameraFraming: 'standing',
     names: ['butt kicks', 'butt kickers', 'heel flicks'],
     primaryMuscles: ['hamstrings'],
@@ -163,7 +163,7 @@ export const CONDITIONING_EXERCISES = [
   }),
   ...defineMovement({
     id: 'jump-rope',
-    poseModelKey: null,
+    poseModelKey: 'jump-rope',
     cameraFraming: 'standing',
     names: ['jump rope', 'skipping', 'single-under'],
     primaryMuscles: ['calves'],

@@ -3,7 +3,7 @@ import { defineMovement } from '../define-movement';
 export const HINGE_EXERCISES = [
   ...defineMovement({
     id: 'deadlift',
-    poseModelKey: null,
+    poseModelKey: 'deadlift',
     cameraFraming: 'standing',
     names: ['deadlift'],
     impliedWords: 'conventional',
@@ -53,6 +53,7 @@ export const HINGE_EXERCISES = [
         setup: 'Set the bar on pins at knee height and grip it, back flat.',
         primaryMuscles: ['lower-back', 'glutes', 'traps'],
         secondaryMuscles: ['hamstrings', 'forearms'],
+        poseModelKey: null,
       },
       {
         id: 'dumbbell-deadlift',
@@ -76,7 +77,7 @@ export const HINGE_EXERCISES = [
   }),
   ...defineMovement({
     id: 'romanian-deadlift',
-    poseModelKey: null,
+    poseModelKey: 'romanian-deadlift',
     cameraFraming: 'standing',
     names: ['romanian deadlift'],
     primaryMuscles: ['hamstrings', 'glutes'],
@@ -106,6 +107,7 @@ export const HINGE_EXERCISES = [
         variant: 'single leg',
         setup: 'Stand on one leg, and let the other rise behind you. Switch legs halfway.',
         aliases: ['single leg deadlift'],
+        poseModelKey: null,
       },
       {
         id: 'stiff-leg-deadlift',
@@ -128,6 +130,7 @@ export const HINGE_EXERCISES = [
         variant: 'good morning',
         setup: 'Stand with the bar on your upper back and soft knees.',
         secondaryMuscles: ['lower-back'],
+        poseModelKey: null,
       },
       {
         id: 'bodyweight-good-morning',
@@ -137,6 +140,7 @@ export const HINGE_EXERCISES = [
         setup: 'Stand with your hands behind your head and soft knees.',
         secondaryMuscles: ['lower-back'],
         aliases: ['hip hinge'],
+        poseModelKey: null,
       },
       {
         id: 'cable-pull-through',
@@ -150,7 +154,7 @@ export const HINGE_EXERCISES = [
   }),
   ...defineMovement({
     id: 'kettlebell-swing',
-    poseModelKey: null,
+    poseModelKey: 'kettlebell-swing',
     cameraFraming: 'standing',
     names: ['swing'],
     impliedWords: 'russian',
@@ -174,7 +178,7 @@ export const HINGE_EXERCISES = [
   }),
   ...defineMovement({
     id: 'glute-bridge',
-    poseModelKey: null,
+    poseModelKey: 'glute-bridge',
     cameraFraming: 'floor',
     names: ['glute bridge', 'bridge', 'hip bridge', 'hip raise', 'hip lift'],
     impliedWords: 'lying',
@@ -198,6 +202,7 @@ export const HINGE_EXERCISES = [
         equipment: 'none',
         variant: 'single leg',
         setup: 'Lie on your back with one knee bent and the other leg lifted. Switch legs halfway.',
+        poseModelKey: null,
       },
       {
         id: 'barbell-glute-bridge',
@@ -210,7 +215,7 @@ export const HINGE_EXERCISES = [
   }),
   ...defineMovement({
     id: 'hip-thrust',
-    poseModelKey: null,
+    poseModelKey: 'hip-thrust',
     cameraFraming: 'floor',
     names: ['hip thrust'],
     primaryMuscles: ['glutes'],
@@ -253,6 +258,7 @@ export const HINGE_EXERCISES = [
         equipment: 'bench',
         variant: 'single leg',
         setup: 'Rest your shoulder blades on a bench and lift one foot. Switch legs halfway.',
+        poseModelKey: null,
       },
     ],
   }),

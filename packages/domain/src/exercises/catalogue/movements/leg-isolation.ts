@@ -96,7 +96,7 @@ export const LEG_ISOLATION_EXERCISES = [
   }),
   ...defineMovement({
     id: 'calf-raise',
-    poseModelKey: null,
+    poseModelKey: 'calf-raise',
     cameraFraming: 'standing',
     names: ['calf raise', 'heel raise'],
     impliedWords: 'standing',

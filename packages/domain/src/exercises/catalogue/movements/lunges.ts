@@ -127,7 +127,7 @@ export const LUNGE_EXERCISES = [
   }),
   ...defineMovement({
     id: 'side-lunge',
-    poseModelKey: null,
+    poseModelKey: 'side-lunge',
     cameraFraming: 'standing',
     names: ['side lunge', 'lateral lunge'],
     impliedWords: 'alternating',
@@ -149,7 +149,7 @@ export const LUNGE_EXERCISES = [
   }),
   ...defineMovement({
     id: 'step-up',
-    poseModelKey: null,
+    poseModelKey: 'step-up',
     cameraFraming: 'standing',
     names: ['step-up'],
     impliedWords: 'box bench alternating',

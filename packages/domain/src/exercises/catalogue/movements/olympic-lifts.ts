@@ -94,7 +94,7 @@ export const OLYMPIC_LIFT_EXERCISES = [
   }),
   ...defineMovement({
     id: 'thruster',
-    poseModelKey: null,
+    poseModelKey: 'thruster',
     cameraFraming: 'overhead',
     names: ['thruster'],
     primaryMuscles: ['quads', 'shoulders', 'glutes'],

@@ -27,7 +27,7 @@ export const PUSH_UP_EXERCISES = [
         equipment: 'none',
         variant: 'wall',
         setup: 'Stand a long step from a wall with your hands on it at chest height.',
-        poseModelKey: null,
+        poseModelKey: 'wall-push-up',
         cameraFraming: 'standing',
       },
       {
@@ -74,7 +74,7 @@ export const PUSH_UP_EXERCISES = [
   }),
   ...defineMovement({
     id: 'pike-push-up',
-    poseModelKey: null,
+    poseModelKey: 'pike-push-up',
     cameraFraming: 'floor',
     names: ['pike push-up', 'pike press'],
     primaryMuscles: ['shoulders'],
@@ -92,7 +92,7 @@ export const PUSH_UP_EXERCISES = [
   }),
   ...defineMovement({
     id: 'dip',
-    poseModelKey: null,
+    poseModelKey: 'dip',
     cameraFraming: 'standing',
     names: ['dip'],
     primaryMuscles: ['triceps'],

@@ -84,6 +84,7 @@ export const ROW_EXERCISES = [
         setup: 'Lie face down on an incline bench with the weights hanging.',
         aliases: ['incline row'],
         impliedWords: 'incline bench',
+        poseModelKey: null,
       },
     ],
   }),

@@ -160,6 +160,7 @@ export const SHOULDER_EXERCISES = [
         equipment: 'machine',
         setup: 'Sit with the pads against the outside of your arms.',
         impliedWords: 'seated',
+        poseModelKey: null,
       },
       {
         id: 'band-lateral-raise',

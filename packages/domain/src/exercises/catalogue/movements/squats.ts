@@ -210,7 +210,7 @@ export const SQUAT_EXERCISES = [
   }),
   ...defineMovement({
     id: 'jump-squat',
-    poseModelKey: null,
+    poseModelKey: 'jump-squat',
     cameraFraming: 'overhead',
     names: ['jump squat', 'jumping squat'],
     primaryMuscles: ['quads', 'glutes'],
@@ -247,7 +247,7 @@ export const SQUAT_EXERCISES = [
   }),
   ...defineMovement({
     id: 'leg-press',
-    poseModelKey: null,
+    poseModelKey: 'leg-press',
     cameraFraming: 'floor',
     names: ['leg press'],
     primaryMuscles: ['quads', 'glutes'],
@@ -270,6 +270,7 @@ export const SQUAT_EXERCISES = [
         setup: 'Sit upright with your feet hip-width apart on the plate.',
         aliases: ['horizontal leg press'],
         impliedWords: 'horizontal',
+        poseModelKey: null,
       },
       {
         id: 'single-leg-press',
@@ -278,6 +279,7 @@ export const SQUAT_EXERCISES = [
         variant: 'single leg',
         setup: 'Set one foot on the platform, in line with your hip. Switch legs halfway.',
         aliases: ['single leg press'],
+        poseModelKey: null,
       },
     ],
   }),

@@ -27,6 +27,7 @@ export const TRICEPS_EXERCISES = [
         equipment: 'dumbbell',
         variant: 'single arm',
         setup: 'Hold a dumbbell overhead in one hand. Switch arms halfway.',
+        poseModelKey: null,
       },
       {
         id: 'barbell-triceps-extension',
@@ -46,7 +47,7 @@ export const TRICEPS_EXERCISES = [
   }),
   ...defineMovement({
     id: 'triceps-pushdown',
-    poseModelKey: null,
+    poseModelKey: 'triceps-pushdown',
     cameraFraming: 'standing',
     names: ['pushdown'],
     impliedWords: 'tricep standing',
@@ -74,6 +75,7 @@ export const TRICEPS_EXERCISES = [
         equipment: 'cable',
         variant: 'single arm',
         setup: 'Hold the handle in one hand with your elbow at your side. Switch arms halfway.',
+        poseModelKey: null,
       },
       {
         id: 'band-pushdown',

@@ -29,7 +29,7 @@ export const TRUNK_FLEXION_EXERCISES = [
   }),
   ...defineMovement({
     id: 'crunch',
-    poseModelKey: null,
+    poseModelKey: 'crunch',
     cameraFraming: 'floor',
     names: ['crunch'],
     impliedWords: 'ab',
@@ -76,7 +76,7 @@ export const TRUNK_FLEXION_EXERCISES = [
   }),
   ...defineMovement({
     id: 'bicycle-crunch',
-    poseModelKey: null,
+    poseModelKey: 'bicycle-crunch',
     cameraFraming: 'floor',
     names: ['bicycle crunch', 'bicycle kick', 'air bike crunch'],
     primaryMuscles: ['abs', 'obliques'],
@@ -134,7 +134,7 @@ export const TRUNK_FLEXION_EXERCISES = [
   }),
   ...defineMovement({
     id: 'leg-raise',
-    poseModelKey: null,
+    poseModelKey: 'leg-raise',
     cameraFraming: 'floor',
     names: ['leg raise', 'leg lift'],
     impliedWords: 'lying flat straight floor',
@@ -176,7 +176,7 @@ export const TRUNK_FLEXION_EXERCISES = [
   }),
   ...defineMovement({
     id: 'hanging-knee-raise',
-    poseModelKey: null,
+    poseModelKey: 'hanging-knee-raise',
     cameraFraming: 'hanging',
     names: ['knee raise'],
     primaryMuscles: ['abs'],
@@ -203,7 +203,7 @@ export const TRUNK_FLEXION_EXERCISES = [
   }),
   ...defineMovement({
     id: 'hanging-leg-raise',
-    poseModelKey: null,
+    poseModelKey: 'hanging-leg-raise',
     cameraFraming: 'hanging',
     names: ['leg raise'],
     impliedWords: 'straight',
@@ -231,7 +231,7 @@ export const TRUNK_FLEXION_EXERCISES = [
   }),
   ...defineMovement({
     id: 'russian-twist',
-    poseModelKey: null,
+    poseModelKey: 'russian-twist',
     cameraFraming: 'floor',
     names: ['russian twist'],
     impliedWords: 'seated dumbbell kettlebell plate',

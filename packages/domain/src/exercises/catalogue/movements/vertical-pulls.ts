@@ -173,7 +173,7 @@ export const VERTICAL_PULL_EXERCISES = [
   }),
   ...defineMovement({
     id: 'lat-pulldown',
-    poseModelKey: null,
+    poseModelKey: 'lat-pulldown',
     cameraFraming: 'overhead',
     names: ['pulldown'],
     impliedWords: 'lat seated',
@@ -221,6 +221,7 @@ export const VERTICAL_PULL_EXERCISES = [
         equipment: 'cable',
         variant: 'single arm',
         setup: 'Sit tall with the handle in one hand. Switch arms halfway.',
+        poseModelKey: null,
       },
       {
         id: 'machine-lat-pulldown',
