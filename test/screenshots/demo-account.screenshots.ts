@@ -37,6 +37,12 @@ test('stats', async ({ page }) => {
   await captureState(page, 'exercise--history');
   await selectOption(page, 'How to');
   await captureState(page, 'exercise--instructions');
+  await page.goto('/exercises');
+  await page.getByLabel('Search exercises').waitFor();
+  await captureState(page, 'exercises--populated');
+  await page.goto('/exercise?exerciseId=deadlift');
+  await selectOption(page, 'Records');
+  await captureState(page, 'exercise--empty');
   await page.goto('/progress?metric=distanceM&subject=running');
   await page.getByText('Latest').waitFor();
   await captureState(page, 'progress--populated');

@@ -4,7 +4,13 @@ import { summarizeHeartRate } from '@fitness/domain/heart-rate';
 import { type Session, setStepResults } from '@fitness/domain/sessions';
 
 import { expect, openApp, pressButton, selectOption, test, type TestUser } from '../e2e/fixtures';
-import { buildRecording, buildSession, buildStepResult, buildWorkout } from '../factories';
+import {
+  buildRecording,
+  buildSession,
+  buildStep,
+  buildStepResult,
+  buildWorkout,
+} from '../factories';
 import { captureState, scrollScreen } from './capture';
 
 const DAY_MS = 86_400_000;
@@ -66,6 +72,7 @@ test('workout summary', async ({ page, createUser }) => {
           Date.now() - ageDays * DAY_MS - (ACTIVE_SEC + 120) * 1000,
         ).toISOString(),
         activeSec: ACTIVE_SEC + ageDays * 11,
+        editedSteps: [buildStep({ exerciseId: 'push-up' }), buildStep({ exerciseId: 'lunge' })],
         ...summarizeHeartRate(HEART_RATE_SAMPLES.slice(ageDays * 20), null),
       }),
       buildPushDaySets(weightKg),
@@ -83,6 +90,8 @@ test('workout summary', async ({ page, createUser }) => {
   await captureState(page, 'summary--workout', ['small']);
   await scrollScreen(page, 560);
   await captureState(page, 'summary--exercises', ['small']);
+  await page.getByLabel('Heart rate chart').scrollIntoViewIfNeeded();
+  await captureState(page, 'summary--heart-rate');
   await scrollScreen(page);
   await captureState(page, 'summary--comparison');
   await pressButton(page, 'Edit Bench press');

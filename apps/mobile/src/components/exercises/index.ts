@@ -9,3 +9,4 @@ export { openExercisePage } from './open-exercise-page';
 export { getPhonePlacement } from './phone-placement';
 export { RepStandardCard } from './rep-standard-card';
 export { SavedExerciseSheet } from './saved-exercise-sheet';
+export { SetNotes, SetNumber } from './set-annotations';

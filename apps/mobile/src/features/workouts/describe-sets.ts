@@ -111,7 +111,3 @@ export function describeTempo(sets: readonly Step[]): string {
   const tempos = sets.map((step) => step.bpm);
   return `${formatRange(tempos, String)} BPM`;
 }
-
-export function listNotes(sets: readonly Step[]): string[] {
-  return [...new Set(sets.flatMap((step) => step.note?.trim() || []))];
-}

@@ -17,7 +17,7 @@ import {
 } from '@fitness/domain/sessions';
 import { WEIGHT_KG_RANGE } from '@fitness/domain/workouts';
 
-import { SetNumber } from '@/features/progress/sets/set-number';
+import { SetNumber } from '@/components/exercises';
 import { IconButton } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';
 import { formatNumber } from '@/ui/format';

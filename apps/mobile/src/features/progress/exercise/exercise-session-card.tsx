@@ -6,8 +6,9 @@ import { getExerciseKey } from '@fitness/domain/exercises';
 import { getSessionTitle, type Session } from '@fitness/domain/sessions';
 import { groupByExercise } from '@fitness/domain/workouts';
 
+import { SetNotes } from '@/components/exercises';
 import { useProfile } from '@/data/hooks';
-import { SetList, SetNotes } from '@/features/progress/sets/set-list';
+import { SetList } from '@/features/progress/sets/set-list';
 import { Card } from '@/ui/card';
 import { formatCount, formatPastDate } from '@/ui/format';
 import { Column } from '@/ui/stack';
@@ -54,7 +55,7 @@ export function ExerciseSessionCard({ session, exerciseKey }: ExerciseSessionCar
       {sets.length > MAX_SET_COUNT && (
         <Text variant="caption">and {formatCount(sets.length - MAX_SET_COUNT, 'more set')}</Text>
       )}
-      <SetNotes sets={sets} />
+      <SetNotes sets={sets.map(({ step }) => step)} />
     </Card>
   );
 }

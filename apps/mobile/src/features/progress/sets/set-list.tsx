@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { isSetDone, type StepResult } from '@fitness/domain/sessions';
 import type { GroupedSet } from '@fitness/domain/workouts';
 
+import { SetNumber } from '@/components/exercises';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
@@ -12,7 +13,6 @@ import {
   listSetRemarks,
   type SetFormat,
 } from './describe-set-result';
-import { SetNumber } from './set-number';
 
 interface SetListProps {
   sets: readonly GroupedSet<StepResult>[];
@@ -46,15 +46,6 @@ export function SetList({ sets, format }: SetListProps) {
       })}
     </Column>
   );
-}
-
-/** The distinct notes of `sets`. */
-export function SetNotes({ sets }: Pick<SetListProps, 'sets'>) {
-  return [...new Set(sets.flatMap(({ step }) => step.note ?? []))].map((note) => (
-    <Text key={note} variant="caption">
-      “{note}”
-    </Text>
-  ));
 }
 
 const styles = StyleSheet.create({ result: { flex: 1, fontVariant: ['tabular-nums'] } });

@@ -16,12 +16,12 @@ import {
 } from '@fitness/domain/sessions';
 import type { ExerciseSets } from '@fitness/domain/workouts';
 
-import { ExerciseTile, openExercisePage } from '@/components/exercises';
+import { ExerciseTile, openExercisePage, SetNotes } from '@/components/exercises';
 import { useStoreWrite } from '@/components/sync';
 import { useProfile } from '@/data/hooks';
 import { ExerciseSetsSheet } from '@/features/progress/editor/exercise-sets-sheet';
 import { describeSetPart } from '@/features/progress/sets/describe-set-result';
-import { SetList, SetNotes } from '@/features/progress/sets/set-list';
+import { SetList } from '@/features/progress/sets/set-list';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatCount, formatNumber, formatWeight } from '@/ui/format';
@@ -102,7 +102,7 @@ export function ExerciseCard({ session, exercise: { reference, sets } }: Exercis
           rep
         </Text>
       )}
-      <SetNotes sets={sets} />
+      <SetNotes sets={results} />
       {sets.length > visibleCount && (
         <Button
           label="Show more sets"

@@ -8,7 +8,7 @@ import {
   type Step,
 } from '@fitness/domain/workouts';
 
-import { ExerciseTile } from '@/components/exercises';
+import { ExerciseTile, SetNotes, SetNumber } from '@/components/exercises';
 import {
   describeSets,
   describeTempo,
@@ -17,7 +17,7 @@ import {
 } from '@/features/workouts/describe-sets';
 import { FORMAT_COLORS } from '@/features/workouts/formats';
 import { GroupFrame } from '@/features/workouts/group-frame';
-import { SetNotes, SetNumber, SetsLine } from '@/features/workouts/set-summary';
+import { SetsLine } from '@/features/workouts/set-summary';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';

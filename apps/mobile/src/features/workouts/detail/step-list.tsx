@@ -12,11 +12,10 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { ExerciseDetail, ExerciseTile } from '@/components/exercises';
+import { ExerciseDetail, ExerciseTile, SetNotes } from '@/components/exercises';
 import { useProfile } from '@/data/hooks';
 import { describeStep, describeTarget } from '@/features/workouts/describe-workout';
 import { FORMAT_COLORS } from '@/features/workouts/formats';
-import { SetNotes } from '@/features/workouts/set-summary';
 import { formatNumber } from '@/ui/format';
 import { ListGroup } from '@/ui/list-row';
 import { SectionHeader } from '@/ui/section-header';

@@ -13,12 +13,12 @@ import {
   selectSets,
 } from '@fitness/domain/workouts';
 
-import { EQUIPMENT_LABELS, ExerciseTile } from '@/components/exercises';
+import { EQUIPMENT_LABELS, ExerciseTile, SetNotes } from '@/components/exercises';
 import { describeSets, describeTempo, formatSpokenSets } from '@/features/workouts/describe-sets';
 import { joinDetails } from '@/features/workouts/describe-workout';
 import { FORMAT_COLORS } from '@/features/workouts/formats';
 import { GroupFrame } from '@/features/workouts/group-frame';
-import { SetNotes, SetsLine } from '@/features/workouts/set-summary';
+import { SetsLine } from '@/features/workouts/set-summary';
 import { useServices } from '@/services/services-context';
 import { IconButton } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';

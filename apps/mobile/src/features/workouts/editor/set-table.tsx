@@ -7,8 +7,8 @@ import {
   type Step,
 } from '@fitness/domain/workouts';
 
+import { SetNumber } from '@/components/exercises';
 import type { TargetContext } from '@/features/workouts/describe-sets';
-import { SetNumber } from '@/features/workouts/set-summary';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, sizes, spacing } from '@/ui/tokens';
