@@ -32,10 +32,12 @@ function addCameraRep(state: SessionState, rep: LogAction & { type: 'cameraRep' 
   return storeCount(state, state.setIndex, addRep({ ...set, cameraReps }, 'camera', set.load));
 }
 
-function correctCount(state: SessionState, type: 'manualRep' | 'removeRep'): SessionState {
-  const setIndex = state.phase === 'work' ? state.setIndex : state.lastSetIndex;
-  const set = state.sets[setIndex];
-  if (set === undefined) return state;
+function correctCount(
+  state: SessionState,
+  setIndex: number,
+  type: 'manualRep' | 'removeRep',
+): SessionState {
+  const set = getSet(state, setIndex);
   const correctedSet =
     type === 'manualRep' ? addRep(set, 'manual', set.load) : removeRep(set, set.load);
   return storeCount(state, setIndex, correctedSet);
@@ -82,22 +84,21 @@ function logSet(state: SessionState, setIndex: number): SessionState {
 
 function getTargetIndex(state: SessionState, action: LogAction & { setId?: number }): number {
   if (action.setId !== undefined) return findSetIndex(state.sets, action.setId);
-  return action.type === 'confirmSet' ? state.lastSetIndex : state.setIndex;
+  const isCorrection = action.type === 'manualRep' || action.type === 'removeRep';
+  const isForLastSet = action.type === 'confirmSet' || (isCorrection && state.phase !== 'work');
+  return isForLastSet ? state.lastSetIndex : state.setIndex;
 }
 
 export function applyLogAction(state: SessionState, action: LogAction): SessionState {
   if (state.status === 'ready' && action.type !== 'setLoad') return state;
+  const setIndex = getTargetIndex(state, action);
+  if (setIndex === -1) return state;
   switch (action.type) {
     case 'cameraRep':
       return addCameraRep(state, action);
     case 'manualRep':
     case 'removeRep':
-      return correctCount(state, action.type);
-  }
-
-  const setIndex = getTargetIndex(state, action);
-  if (setIndex === -1) return state;
-  switch (action.type) {
+      return correctCount(state, setIndex, action.type);
     case 'setLoad':
       return enterLoad(state, setIndex, action.load);
     case 'logSet':

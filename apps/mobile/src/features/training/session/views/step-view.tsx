@@ -44,7 +44,7 @@ interface StepViewProps extends WeightedViewProps {
 
 /** The movement, the most urgent instruction and the range of motion, over the camera's picture. */
 function CameraStage({ view, framing, motion, hintText, invalidRepText }: StepViewProps) {
-  const { isCompact } = useHudLayout();
+  const { isCompact, isLandscape } = useHudLayout();
   const isHold = findTimedHoldId(view) !== null;
 
   function renderInstruction() {
@@ -82,7 +82,7 @@ function CameraStage({ view, framing, motion, hintText, invalidRepText }: StepVi
     <Row isFlexible style={styles.passive}>
       <Column isFlexible>{instruction}</Column>
       {!instruction && (
-        <View style={styles.movement}>
+        <View style={[styles.movement, isLandscape ? styles.besideMeter : styles.atLeftEdge]}>
           <ExerciseIllustration
             exercise={view.upcomingStep}
             size={isCompact ? 56 : 76}
@@ -152,7 +152,15 @@ export function StepView(props: StepViewProps) {
   const hasManualButtons = isCounted && view.isTimerMode;
 
   const notice = hasManualButtons && !view.isCameraOff && <TimerModeNotice camera={camera} />;
-  const readout = <StepReadout view={view} isShowingReps={isCounted} />;
+  // An uncounted set counts up, except against an EMOM's interval.
+  const intervalSec =
+    !isCounted && runner.plan.intervalSec !== undefined ? view.capRemainingSec : null;
+  const readout = (
+    <StepReadout
+      view={{ ...view, remainingSec: view.remainingSec ?? intervalSec }}
+      isShowingReps={isCounted}
+    />
+  );
   const pulse = <MetronomePulse key={view.upcomingSet.id} {...getTempo(view.upcomingStep)} />;
   let stage = isOnCamera ? <CameraStage {...props} /> : <UncountedStage {...props} />;
   if (hasManualButtons) stage = <ManualRepButtons runner={runner} view={view} />;
@@ -222,11 +230,12 @@ const styles = StyleSheet.create({
   movement: {
     position: 'absolute',
     top: 0,
-    left: 0,
     padding: spacing.xs,
     borderRadius: radii.medium,
     backgroundColor: colors.scrim,
   },
+  atLeftEdge: { left: 0 },
+  besideMeter: { right: 40 },
   passive: { pointerEvents: 'none' },
   transparentToTouch: { pointerEvents: 'box-none' },
   readoutRow: { paddingVertical: spacing.xs },
