@@ -9,7 +9,15 @@ const GZIP_MAGIC_NUMBER = Buffer.from([0x1f, 0x8b]);
 const landmarkSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 const worldLandmarkSchema = z.tuple([z.number(), z.number(), z.number()]);
 
-const traceFileSchema = z.object({
+const formLabelsSchema = z.object({
+  judgedReps: z
+    .array(z.object({ startMs: z.number(), endMs: z.number(), isValid: z.boolean() }))
+    .optional(),
+  isFormCorrect: z.boolean().optional(),
+  holdIntervalsMs: z.array(z.tuple([z.number(), z.number()])).optional(),
+});
+
+const traceFileSchema = formLabelsSchema.extend({
   exercise: z.string().nullish(),
   expectedRepCount: z.int().min(0).nullish(),
   maxRepCount: z.int().min(0).nullish(),
@@ -24,7 +32,7 @@ const traceFileSchema = z.object({
   ),
 });
 
-interface Trace {
+interface Trace extends z.infer<typeof formLabelsSchema> {
   exercise: string | null;
   /** Any count from `min` to `max` is exact. Null for a file without labels. */
   repCountRange: { min: number; max: number } | null;
@@ -47,8 +55,10 @@ export async function readTraceFile(filePath: string): Promise<Trace> {
     const [issue] = result.error.issues;
     throw new Error(`invalid trace: ${issue?.path.join('.') || 'root'}: ${issue?.message}`);
   }
-  const { exercise, expectedRepCount, maxRepCount, width, height, frames } = result.data;
+  const { exercise, expectedRepCount, maxRepCount, width, height, frames, ...formLabels } =
+    result.data;
   return {
+    ...formLabels,
     exercise: exercise ?? null,
     repCountRange:
       typeof expectedRepCount === 'number'

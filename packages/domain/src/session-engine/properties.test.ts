@@ -64,7 +64,7 @@ const requests = fc.oneof<fc.Arbitrary<SessionRequest>[]>(
   workoutRequests,
   workoutRequests,
   workoutRequests.map((request) => ({ ...request, attempt: ATTEMPT })),
-  fc.constantFrom({ exerciseId: 'squat' }, { isEmpty: true }),
+  fc.constantFrom({ exerciseId: 'squat' }, { isEmpty: true }, { isFreeTraining: true }),
 );
 
 const HISTORY = {
@@ -137,6 +137,13 @@ const actions = fc.oneof(
     { type: 'setCameraOff', isCameraOff: false },
     { type: 'setForeground', isForeground: true },
     { type: 'setForeground', isForeground: false },
+  ),
+  createActions(
+    10,
+    { type: 'setHoldStatus', holdStatus: 'held' },
+    { type: 'setHoldStatus', holdStatus: 'released' },
+    { type: 'startRecognizedSet', exercise: SQUAT, history: {}, ageMs: 4000 },
+    { type: 'endRecognizedSet' },
   ),
   { weight: 40, arbitrary: setActions },
   createActions(1, { type: 'end' }),

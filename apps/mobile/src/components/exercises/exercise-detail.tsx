@@ -61,7 +61,7 @@ function LoggingNotice({ reference }: { reference: ExerciseReference }) {
       <Notice
         icon={Camera}
         color={colors.accent}
-        title="Camera counts"
+        title={getExercise(reference).hasReps ? 'Camera counts' : 'Camera times'}
         message={phonePlacement.instruction}
       />
     );
