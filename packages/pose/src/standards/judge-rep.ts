@@ -6,10 +6,27 @@ import type { InvalidReason, Standard } from './types';
 
 /** The time after the counter's report in which the end pose must appear. */
 const END_POSE_TIMEOUT_MS = 2000;
-/** A fall by this fraction of the rep's range is the beginning of the next rep. */
+/** A fall by this fraction of the reps' range is the beginning of the next rep. */
 const REVERSAL_FRACTION = 0.25;
 
+/** Between reps that are this close, the user has not walked to another distance. */
+const MAX_REP_GAP_MS = 1000;
+const RECENT_REP_COUNT = 3;
+
 type EndPoseStatus = 'reached' | 'missed' | 'pending';
+
+/** Returns when the uninterrupted series of reps began that ends with `rep`. */
+function findSeriesStartMs(rep: Rep, previousReps: readonly Rep[]): number {
+  return previousReps
+    .slice(-RECENT_REP_COUNT)
+    .reduceRight(
+      (startMs, { timestampMs, durationMs }) =>
+        startMs - timestampMs <= MAX_REP_GAP_MS
+          ? Math.min(startMs, timestampMs - durationMs)
+          : startMs,
+      rep.timestampMs - rep.durationMs,
+    );
+}
 
 function findReversalIndex(returnValues: readonly number[], range: number): number {
   let highestValue = -Infinity;
@@ -21,14 +38,14 @@ function findReversalIndex(returnValues: readonly number[], range: number): numb
 
 function getEndPoseStatus(
   { endPose }: Standard,
-  repFrames: readonly PoseFrame[],
+  recentFrames: readonly PoseFrame[],
   returnFrames: readonly PoseFrame[],
 ): EndPoseStatus {
-  const repValues = repFrames.map(endPose.measureReturn);
-  const range = Math.max(...repValues) - Math.min(...repValues);
+  const recentValues = recentFrames.map(endPose.measureReturn);
+  const range = Math.max(...recentValues) - Math.min(...recentValues);
   const reversalIndex = findReversalIndex(returnFrames.map(endPose.measureReturn), range);
   const candidateFrames = reversalIndex < 0 ? returnFrames : returnFrames.slice(0, reversalIndex);
-  if (candidateFrames.some((frame) => endPose.isReached(frame, repFrames))) return 'reached';
+  if (candidateFrames.some(endPose.createTest(recentFrames))) return 'reached';
   return reversalIndex < 0 ? 'pending' : 'missed';
 }
 
@@ -39,6 +56,7 @@ function getEndPoseStatus(
 export function judgeRep(
   standard: Standard,
   rep: Rep,
+  previousReps: readonly Rep[],
   frames: readonly PoseFrame[],
 ): { invalidReason: InvalidReason | null; isFinal: boolean } {
   const selectFrames = (startMs: number, endMs: number) =>
@@ -50,7 +68,12 @@ export function judgeRep(
     );
   const deadlineMs = rep.timestampMs + END_POSE_TIMEOUT_MS;
   const repFrames = selectFrames(rep.timestampMs - rep.durationMs, rep.timestampMs);
-  const status = getEndPoseStatus(standard, repFrames, selectFrames(rep.timestampMs, deadlineMs));
+  const recentFrames = selectFrames(findSeriesStartMs(rep, previousReps), rep.timestampMs);
+  const status = getEndPoseStatus(
+    standard,
+    recentFrames,
+    selectFrames(rep.timestampMs, deadlineMs),
+  );
   const isExpired = frames.some((frame) => frame.timestampMs >= deadlineMs);
   const isEndPoseMissed = status === 'missed' || (status === 'pending' && isExpired);
 

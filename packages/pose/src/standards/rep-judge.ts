@@ -20,23 +20,25 @@ export interface RepJudge {
   flush(): JudgedRep[];
 }
 
-function getVerdict(rep: SubmittedRep, frames: readonly PoseFrame[]) {
+function getVerdict(rep: SubmittedRep, previousReps: readonly Rep[], frames: readonly PoseFrame[]) {
   const standardId = findStandardId(rep.exerciseId);
   return standardId === null
     ? { invalidReason: null, isFinal: true }
-    : judgeRep(STANDARDS[standardId], rep, frames);
+    : judgeRep(STANDARDS[standardId], rep, previousReps, frames);
 }
 
 export function createRepJudge(): RepJudge {
   let frames: PoseFrame[] = [];
   const pendingReps: SubmittedRep[] = [];
+  const previousReps: Rep[] = [];
 
   function takeJudgedReps({ isStreamEnded }: { isStreamEnded: boolean }): JudgedRep[] {
     const judgedReps: JudgedRep[] = [];
     for (const rep of pendingReps) {
-      const { invalidReason, isFinal } = getVerdict(rep, frames);
+      const { invalidReason, isFinal } = getVerdict(rep, previousReps, frames);
       if (!isFinal && !isStreamEnded) break;
       judgedReps.push({ ...rep, invalidReason });
+      previousReps.push(rep);
     }
     pendingReps.splice(0, judgedReps.length);
     return judgedReps;
@@ -64,9 +66,9 @@ export function judgeReps(
   reps: readonly Rep[],
   frames: readonly PoseFrame[],
 ): JudgedRep[] {
-  return reps.map((rep) => ({
+  return reps.map((rep, index) => ({
     ...rep,
     exerciseId,
-    invalidReason: getVerdict({ ...rep, exerciseId }, frames).invalidReason,
+    invalidReason: getVerdict({ ...rep, exerciseId }, reps.slice(0, index), frames).invalidReason,
   }));
 }

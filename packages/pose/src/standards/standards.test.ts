@@ -80,6 +80,27 @@ it.each([
   expect(judgeFirstRep(id, poses)).toBe(reason);
 });
 
+it('rejects each of several squats that stop just short of standing', () => {
+  const [standing, bottom] = [getStartPose('squat'), getPeakPose('squat')];
+  const bentKnees = derivePose(standing, {
+    torsoPitch: 0,
+    both: { thigh: [28, 4], shin: [-20, 2] },
+  });
+  const frames = renderPoses(
+    'squat',
+    [standing, bottom, bentKnees, bottom, bentKnees, bottom, bentKnees],
+    90,
+  );
+  const reps = [2700, 4700, 6700].map((timestampMs) => ({
+    ...FIRST_REP,
+    timestampMs,
+    durationMs: 1900,
+  }));
+  expect(judgeReps('squat', reps, frames).map((rep) => rep.invalidReason)).toEqual(
+    Array(3).fill('not-upright'),
+  );
+});
+
 it('rejects a burpee that only crouches', () => {
   const { startPose, path } = EXERCISE_MOTIONS.burpee;
   expect(judgeFirstRep('burpee', [startPose, path[0]!, startPose])).toBe('no-plank');

@@ -71,9 +71,11 @@ const SQUAT: Standard = {
   endPose: {
     reason: 'not-upright',
     measureReturn: measureHipOverKnee,
-    isReached: (frame, repFrames) =>
-      measureHipAngle(frame) >= 150 &&
-      measureShoulderOverKnee(frame) >= 0.95 * findPlateau(repFrames.map(measureShoulderOverKnee)),
+    createTest(recentFrames) {
+      const standingHeight = findPlateau(recentFrames.map(measureShoulderOverKnee));
+      return (frame) =>
+        measureHipAngle(frame) >= 150 && measureShoulderOverKnee(frame) >= 0.95 * standingHeight;
+    },
   },
 };
 
@@ -90,7 +92,7 @@ const KNEE_PUSH_UP: Standard = {
   endPose: {
     reason: 'arms-bent',
     measureReturn: measureShoulderOverWrist,
-    isReached: (frame) => measureElbowAngle(frame) >= 135,
+    createTest: () => (frame) => measureElbowAngle(frame) >= 135,
   },
 };
 
@@ -117,7 +119,7 @@ const PULL_UP: Standard = {
   endPose: {
     reason: 'arms-bent',
     measureReturn: measureHandRise,
-    isReached: (frame) => measureElbowAngle(frame) >= 140,
+    createTest: () => (frame) => measureElbowAngle(frame) >= 140,
   },
 };
 
@@ -130,7 +132,7 @@ const LUNGE: Standard = {
   endPose: {
     reason: 'not-upright',
     measureReturn: measureHipOverAnkle,
-    isReached: (frame) => measureKneeAngle(frame) >= 138,
+    createTest: () => (frame) => measureKneeAngle(frame) >= 138,
   },
 };
 
@@ -148,7 +150,7 @@ const SIT_UP: Standard = {
   endPose: {
     reason: 'shoulders-off-floor',
     measureReturn: (frame) => -measureTorsoElevation(frame),
-    isReached: (frame) => measureTorsoElevation(frame) <= 0.35,
+    createTest: () => (frame) => measureTorsoElevation(frame) <= 0.35,
   },
 };
 
@@ -171,7 +173,8 @@ const BURPEE: Standard = {
   endPose: {
     reason: 'not-upright',
     measureReturn: measureShoulderOverAnkle,
-    isReached: (frame) => measureHipAngle(frame) >= 150 && measureTorsoElevation(frame) >= 0.7,
+    createTest: () => (frame) =>
+      measureHipAngle(frame) >= 150 && measureTorsoElevation(frame) >= 0.7,
   },
 };
 
@@ -190,7 +193,8 @@ const JUMPING_JACK: Standard = {
   endPose: {
     reason: 'not-closed',
     measureReturn: (frame) => -measureHandRise(frame),
-    isReached: (frame) => measureHandRise(frame) <= -0.6 && measureFootSeparationM(frame) <= 0.38,
+    createTest: () => (frame) =>
+      measureHandRise(frame) <= -0.6 && measureFootSeparationM(frame) <= 0.38,
   },
 };
 

@@ -37,6 +37,7 @@ export interface Standard {
     reason: InvalidReason;
     /** Rises toward the end pose. When it falls again, the next rep has begun. */
     measureReturn: FrameMeasure;
-    isReached(frame: PoseFrame, repFrames: readonly PoseFrame[]): boolean;
+    /** `recentFrames` show this rep and those just before it, from one distance. */
+    createTest(recentFrames: readonly PoseFrame[]): (frame: PoseFrame) => boolean;
   };
 }
