@@ -4,18 +4,27 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import type { PoseFrame } from '@fitness/pose/landmarks';
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { generateExerciseTrace } from '../pose-generator';
+import { generateExerciseTrace, generateHoldTrace } from '../pose-generator';
 
 const directory = mkdtempSync(path.join(tmpdir(), 'count-reps-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
-function writeSquatTrace(fileName: string, exercise: string, repCount: number): void {
-  const frames = generateExerciseTrace('squat', { repCount, fps: 15 });
+function writeTrace(fileName: string, exercise: string, frames: PoseFrame[]): void {
   const { width, height } = frames[0]!;
   const content = gzipSync(JSON.stringify({ exercise, width, height, frames }));
   writeFileSync(path.join(directory, fileName), content);
+}
+
+function writeSquatTrace(
+  fileName: string,
+  exercise: string,
+  repCount: number,
+  amplitude = 1,
+): void {
+  writeTrace(fileName, exercise, generateExerciseTrace('squat', { repCount, amplitude, fps: 15 }));
 }
 
 function runCommand(commandArguments: string[]) {
@@ -75,6 +84,18 @@ it('lists the exercise ids when --exercise is unknown', () => {
 it("counts a variant with its movement's counter", () => {
   const { stdout } = runCommand(['variant.json.gz']);
   expect(JSON.parse(stdout)).toMatchObject({ exercise: 'back-squat', repCount: 2 });
+});
+
+it('counts only valid reps with --strict', () => {
+  writeSquatTrace('shallow.json.gz', 'squat', 2, 0.7);
+  const { stdout } = runCommand(['--strict', 'two.json.gz', 'shallow.json.gz']);
+  expect(stdout.match(/"repCount":\d+/g)).toEqual(['"repCount":2', '"repCount":0']);
+});
+
+it('prints holdSec for a hold', () => {
+  writeTrace('plank.json.gz', 'plank', generateHoldTrace('plank', { durationMs: 4100, fps: 10 }));
+  const { stdout } = runCommand(['plank.json.gz']);
+  expect(JSON.parse(stdout)).toMatchObject({ exercise: 'plank', repCount: 0, holdSec: 4 });
 });
 
 describe('--recognize', () => {

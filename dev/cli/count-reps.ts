@@ -3,28 +3,31 @@ import { parseArgs } from 'node:util';
 
 import { findExercise } from '@fitness/domain/exercises';
 import { COUNTED_EXERCISE_IDS, findReps } from '@fitness/pose/counting';
+import { isHoldId, measureHoldMs } from '@fitness/pose/holds';
 import type { PoseFrame } from '@fitness/pose/landmarks';
 import { findMainExercise } from '@fitness/pose/recognition';
+import { judgeReps } from '@fitness/pose/standards';
 
 import { resolveCallerPath } from '../caller-path';
 import { readTraceFile } from '../traces/read-trace-file';
 import { traceVideo } from '../video/trace-video';
 
-const USAGE = 'usage: count-reps [--exercise ID | --recognize] FILE...';
+const USAGE = 'usage: count-reps [--exercise ID | --recognize] [--strict] FILE...';
 const TRACE_FILE_PATTERN = /\.(json|gz)$/i;
 
 interface Options {
   exercise?: string;
   recognize?: boolean;
+  strict?: boolean;
 }
 
-/** Accepts the id of any catalogue exercise that the camera counts. */
+/** Accepts the id of any catalogue exercise that the camera counts or times. */
 function parseExercise(id: string | null | undefined) {
   if (!id) throw new Error('the file names no exercise; pass --exercise ID or --recognize');
-  const poseModelKey = findExercise(id)?.poseModelKey;
-  if (poseModelKey) return { id, poseModelKey };
+  const poseModelKey = findExercise(id)?.poseModelKey ?? null;
+  if (poseModelKey !== null || isHoldId(id)) return { id, poseModelKey };
   throw new Error(
-    `unknown exercise ${JSON.stringify(id)}; expected one of ${COUNTED_EXERCISE_IDS.join(', ')}, or a counted variant of one`,
+    `unknown exercise ${JSON.stringify(id)}; expected one of ${COUNTED_EXERCISE_IDS.join(', ')}, a counted variant of one, or plank, side-plank or wall-sit`,
   );
 }
 
@@ -43,19 +46,26 @@ async function readFrames(file: string, options: Options) {
 
 function findNamedReps(exerciseId: string | null, frames: readonly PoseFrame[]) {
   const { id, poseModelKey } = parseExercise(exerciseId);
-  return { exerciseId: id, reps: findReps(poseModelKey, frames) };
+  return { exerciseId: id, reps: poseModelKey === null ? [] : findReps(poseModelKey, frames) };
 }
 
 async function countReps(file: string, options: Options) {
   const { exercise, frames } = await readFrames(file, options);
-  const { exerciseId, reps } = options.recognize
+  const { exerciseId, reps: allReps } = options.recognize
     ? (findMainExercise(frames) ?? { exerciseId: null, reps: [] })
     : findNamedReps(options.exercise ?? exercise, frames);
+  const reps =
+    options.strict && exerciseId !== null
+      ? judgeReps(exerciseId, allReps, frames).filter((rep) => rep.invalidReason === null)
+      : allReps;
+  const holdMs =
+    exerciseId !== null && isHoldId(exerciseId) ? measureHoldMs(exerciseId, frames) : null;
   return {
     file,
     exercise: exerciseId,
     repCount: reps.length,
     repTimestampsMs: reps.map(({ timestampMs }) => Math.round(timestampMs)),
+    ...(holdMs !== null && { holdSec: Math.round(holdMs / 100) / 10 }),
   };
 }
 
@@ -67,7 +77,11 @@ function reportError(subject: string, error: unknown): void {
 
 async function main(): Promise<void> {
   const { values, positionals: files } = parseArgs({
-    options: { exercise: { type: 'string' }, recognize: { type: 'boolean' } },
+    options: {
+      exercise: { type: 'string' },
+      recognize: { type: 'boolean' },
+      strict: { type: 'boolean' },
+    },
     allowPositionals: true,
   });
   if (files.length === 0) throw new Error(USAGE);

@@ -12,6 +12,8 @@ const REVERSAL_FRACTION = 0.25;
 /** Between reps that are this close, the user has not walked to another distance. */
 const MAX_REP_GAP_MS = 1000;
 const RECENT_REP_COUNT = 3;
+/** `Rep.durationMs` is an estimate, and can be short by this much. */
+const DURATION_MARGIN_MS = 400;
 
 type EndPoseStatus = 'reached' | 'missed' | 'pending';
 
@@ -67,7 +69,10 @@ export function judgeRep(
         areJointsVisible(frame, standard.requiredJoints),
     );
   const deadlineMs = rep.timestampMs + END_POSE_TIMEOUT_MS;
-  const repFrames = selectFrames(rep.timestampMs - rep.durationMs, rep.timestampMs);
+  const previousEndMs = previousReps.at(-1)?.timestampMs ?? -Infinity;
+  const estimatedStartMs = rep.timestampMs - rep.durationMs;
+  const marginMs = Math.min(DURATION_MARGIN_MS, Math.max(0, estimatedStartMs - previousEndMs));
+  const repFrames = selectFrames(estimatedStartMs - marginMs, rep.timestampMs);
   const recentFrames = selectFrames(findSeriesStartMs(rep, previousReps), rep.timestampMs);
   const status = getEndPoseStatus(
     standard,

@@ -1,3 +1,4 @@
+import { findExercise } from '@fitness/domain/exercises';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -10,6 +11,7 @@ import { generateExerciseTrace } from '../../../../dev/pose-generator/generate-t
 import { renderTrace } from '../../../../dev/pose-generator/render-trace';
 import { findReps } from '../counting';
 import { createRepJudge, judgeReps } from '.';
+import { STANDARD_EXERCISE_IDS } from './standard-exercises';
 
 const JUDGED_IDS = [
   'squat',
@@ -101,6 +103,12 @@ it('rejects each of several squats that stop just short of standing', () => {
   );
 });
 
+it('rejects a pull-up with the feet on the floor', () => {
+  const [hanging, top] = [getStartPose('pull-up'), getPeakPose('pull-up')];
+  const frames = renderPoses('squat', [hanging, top, hanging]);
+  expect(judgeReps('pull-up', [FIRST_REP], frames)[0]!.invalidReason).toBe('body-not-lifted');
+});
+
 it('rejects a burpee that only crouches', () => {
   const { startPose, path } = EXERCISE_MOTIONS.burpee;
   expect(judgeFirstRep('burpee', [startPose, path[0]!, startPose])).toBe('no-plank');
@@ -131,6 +139,11 @@ describe('push-up form', () => {
     );
     expect(judgeFirstRep('push-up', pikedRep)).toBe('body-bent');
   });
+});
+
+it('names only counted exercises of the catalogue', () => {
+  const exerciseIds = Object.values(STANDARD_EXERCISE_IDS).flat();
+  expect(exerciseIds.filter((id) => !findExercise(id)?.poseModelKey)).toEqual([]);
 });
 
 it('accepts any counted rep of an exercise without a standard', () => {

@@ -10,6 +10,7 @@ import {
   measureImageLength,
   measureInWorld,
   measureKneeAngle,
+  measureTorsoLength,
   scaleToTorso,
   type FrameMeasure,
 } from './frame-measures';
@@ -25,6 +26,7 @@ const measureShoulderOverKnee = measureImageHeight('shoulder', 'knee');
 const measureShoulderOverAnkle = measureImageHeight('shoulder', 'ankle');
 const measureShoulderOverElbow = measureImageHeight('shoulder', 'elbow');
 const measureShoulderOverWrist = measureImageHeight('shoulder', 'wrist');
+const measureHipY = averageSides(['hip'], (frame, side) => getPixel(frame, 'hip', side).y);
 const measureUpperArmLength = measureImageLength('shoulder', 'elbow');
 const measureHandRise = scaleToTorso(measureImageHeight('wrist', 'shoulder'));
 const measureTorsoElevation = measureInWorld(
@@ -111,6 +113,17 @@ const PUSH_UP: Standard = {
 const PULL_UP: Standard = {
   requiredJoints: ['shoulder', 'elbow'],
   requirements: [
+    // Otherwise the arms' movement alone, with the feet on the floor, would pass.
+    {
+      reason: 'body-not-lifted',
+      isMet(frames) {
+        const hipYs = frames.map(measureHipY);
+        return (
+          Math.max(...hipYs) - Math.min(...hipYs) >=
+          0.3 * findPlateau(frames.map(measureTorsoLength))
+        );
+      },
+    },
     {
       reason: 'chin-below-bar',
       isMet: (frames) => frames.some((frame) => measureMouthOverWrist(frame) >= -0.1),

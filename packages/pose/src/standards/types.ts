@@ -11,6 +11,7 @@ export type InvalidReason =
   | 'arms-bent'
   | 'body-bent'
   | 'knees-down'
+  | 'body-not-lifted'
   | 'chin-below-bar'
   | 'back-knee-too-high'
   | 'torso-too-low'

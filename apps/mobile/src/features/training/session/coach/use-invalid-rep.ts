@@ -29,6 +29,7 @@ const REASON_NOTICES: Record<InvalidReason, InvalidRepNotice> = {
   'arms-bent': { text: 'Straighten your arms', highlight: { bodyParts: ['arm'] } },
   'body-bent': { text: 'Keep your body straight', highlight: { bodyParts: ['torso', 'thigh'] } },
   'knees-down': { text: 'Knees off the floor', highlight: { bodyParts: ['thigh', 'shin'] } },
+  'body-not-lifted': { text: 'Pull your body up', highlight: { bodyParts: ['torso'] } },
   'chin-below-bar': {
     text: 'Chin up to the bar',
     highlight: { bodyParts: ['arm'], guideJoint: 'Wrist' },
