@@ -76,7 +76,7 @@ export function GroupCard({ children, ...props }: GroupCardProps & { children?: 
       {group.exercises.map((exercise) => (
         <ExerciseTable key={getExerciseKey(exercise.reference)} {...props} exercise={exercise} />
       ))}
-      <Row gap={0} style={styles.footer}>
+      <Row gap={spacing.xs} style={styles.footer}>
         <Button
           label={group.kind === 'exercise' ? 'Add set' : 'Add round'}
           icon={Plus}
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm },
   table: { paddingTop: spacing.sm },
   caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  footer: { flexWrap: 'wrap', columnGap: 6, paddingHorizontal: spacing.xs },
+  footer: { flexWrap: 'wrap' },
   addButton: { flexGrow: 1, paddingHorizontal: 0 },
   note: { flex: 1 },
 });
