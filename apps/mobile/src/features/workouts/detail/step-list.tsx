@@ -12,10 +12,11 @@ import {
   type WorkoutFormat,
 } from '@fitness/domain/workouts';
 
-import { ExerciseDetail, ExerciseTile, SetNotes } from '@/components/exercises';
+import { ExerciseDetail, openExercisePage, ExerciseTile, SetNotes } from '@/components/exercises';
 import { useProfile } from '@/data/hooks';
 import { describeStep, describeTarget } from '@/features/workouts/describe-workout';
 import { FORMAT_COLORS } from '@/features/workouts/formats';
+import { Button } from '@/ui/button';
 import { formatNumber } from '@/ui/format';
 import { ListGroup } from '@/ui/list-row';
 import { SectionHeader } from '@/ui/section-header';
@@ -70,7 +71,7 @@ export function StepList({ definition, levelScale }: StepListProps) {
         </ListGroup>
       )}
       {openReference !== null && (
-        <Sheet title={getExerciseName(openReference)} onClose={() => setOpenReference(null)}>
+        <Sheet title={getExerciseName(openReference)} footer={<Button label="History and records" onPress={() => { setOpenReference(null); openExercisePage(openReference); }} />} onClose={() => setOpenReference(null)}>
           <ExerciseDetail reference={openReference} />
         </Sheet>
       )}
