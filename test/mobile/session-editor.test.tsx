@@ -44,6 +44,17 @@ describe('editing a past session', () => {
     expect((await saveSession(phone)).stepResults).toMatchObject([{ isWarmUp: true }]);
   });
 
+  test('replaces an exercise and keeps its reps', async () => {
+    const phone = await openEditor();
+    await pressControl('Options for Squat');
+    await pressControl('Replace exercise');
+    await pressControl(/^Push-up(,|$)/);
+
+    expect((await saveSession(phone)).stepResults).toMatchObject([
+      { exerciseId: 'push-up', repCount: 10 },
+    ]);
+  });
+
   test('changes the date', async () => {
     const phone = await openEditor();
     await fillField('Start date', '1 Feb 2026');

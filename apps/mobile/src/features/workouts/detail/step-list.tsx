@@ -71,7 +71,19 @@ export function StepList({ definition, levelScale }: StepListProps) {
         </ListGroup>
       )}
       {openReference !== null && (
-        <Sheet title={getExerciseName(openReference)} footer={<Button label="History and records" onPress={() => { setOpenReference(null); openExercisePage(openReference); }} />} onClose={() => setOpenReference(null)}>
+        <Sheet
+          title={getExerciseName(openReference)}
+          footer={
+            <Button
+              label="History and records"
+              onPress={() => {
+                setOpenReference(null);
+                openExercisePage(openReference);
+              }}
+            />
+          }
+          onClose={() => setOpenReference(null)}
+        >
           <ExerciseDetail reference={openReference} />
         </Sheet>
       )}
