@@ -1,74 +1,116 @@
 import type { WeightUnit } from '../common/units';
-import type { ExerciseReference } from '../exercises/exercise-reference';
-import { type Step, STEP_COUNT_RANGE } from '../workouts/workout';
-import { parseWeightUnit } from './quantities';
-import { findPair, findText, getPairs, type Pair } from './tree';
+import type { WorkoutFormat } from '../workouts/workout';
 
-/** A step or a rest in running order, before rests are attached to their steps. */
-export type Item = { lineNumber: number } & (
-  { kind: 'step'; step: Step; conversions: string[] } | { kind: 'rest'; restSec: number }
-);
+/** What one set asks for. */
+export interface Target {
+  repCount?: number;
+  durationSec?: number;
+  /** A number without a unit: reps, or seconds for a hold. */
+  amount?: number;
+  isOpen?: boolean;
+}
 
-/** The items of each set of an entry. They stay apart so that a superset can interleave them. */
-export type Sets = Item[][];
+/** A `value` of 0 is no weight. */
+export interface Weight {
+  value: number;
+  unit: WeightUnit | null;
+}
 
-/** What an entry inherits from the entries around it. */
-export interface Scope {
-  /** Pairs that apply to an exercise that lacks its own. */
-  defaults: readonly Pair[];
-  /** Names an entry that has no name, such as one set of a list of sets. */
+/** What a line or a mapping states. A list holds one value for all sets, or one for each. */
+export interface Facts {
+  targets?: Target[];
+  weights?: Weight[];
+  restsSec?: number[];
+  setCount?: number;
+  roundCount?: number;
+  /** The number in `15x` or `x15`, until the rest of the line makes it reps, sets or rounds. */
+  multiplier?: number;
+  /** A step cannot hold a distance, so it is kept as text. */
+  distance?: string;
+  isPerSide?: boolean;
+  /** True if the time in `targets` is the work of an interval, and not a workout's length. */
+  isWorkTime?: boolean;
+  isTimeUnitMissing?: boolean;
+  restAfterSec?: number;
+  restBetweenExercisesSec?: number;
+  weightUnit?: WeightUnit;
+  bpm?: number;
+  section?: 'warmUp' | 'coolDown';
+  isInterleaved?: boolean;
+  /** Neighbours with the same id form a superset. */
+  groupId?: string;
+  format?: Exclude<WorkoutFormat, 'standard'>;
+  capSec?: number;
+  intervalSec?: number;
+  startReps?: number;
+  peakReps?: number;
+  repIncrement?: number;
+  levelScale?: number;
+}
+
+/** The result of reading a line or a value. */
+export interface Reading {
+  facts: Facts;
+  notes: string[];
+  /** A message for each doubtful or inexact reading, which the preview shows. */
+  flags: string[];
+}
+
+/** How sure it is that an entry holds exercises. The values are ordered. */
+export const EVIDENCE = { none: 0, probable: 1, certain: 2 };
+
+/** A node of a file: a plan, a workout, a block, an exercise or a set. Its position decides which. */
+export interface Entry extends Reading {
+  lineNumber: number;
+  /** The entry as the file has it, for a note or a message. */
+  getText: () => string;
   name: string | null;
-  weightUnit: WeightUnit | null;
-  isInterleaved: boolean;
-  /** Returns the pairs of the library exercise or the template with `id`. */
-  resolveReference(field: 'library' | 'templates', id: string, lineNumber: number): Pair[];
-  /** The exercises that the document has named so far. A plan repeats its names. */
-  referencesByName: Map<string, ExerciseReference>;
-  skipEntry(lineNumber: number, reason: string): void;
-  addConversion(lineNumber: number, message: string): void;
+  /** The value of an `exercise` key. */
+  exerciseName: string | null;
+  /** The key above the entry, or its `day` and `focus`. */
+  label: string | null;
+  /** The value of a `type` key, which names an exercise that has no other name. */
+  type: string | null;
+  children: Entry[];
+  /** What the key of `children` says that they are. */
+  childKind: 'workouts' | 'steps' | 'sets' | null;
+  /** What the entry's `defaults` give to each exercise in it. */
+  defaults: Facts;
+  /** True under a key that is no synonym, where it can be an exercise or any other property. */
+  hasUnknownKey: boolean;
+  evidence: number;
+  /** The reason to skip the entry. */
+  error: string | null;
 }
 
-/** Aborts a whole workout, unlike an `ImportError`, which the nearest entry catches. */
-export class StepLimitError extends Error {
-  override readonly name = 'StepLimitError';
+export function createEntry(lineNumber: number, getText: () => string): Entry {
+  return {
+    lineNumber,
+    getText,
+    name: null,
+    exerciseName: null,
+    label: null,
+    type: null,
+    facts: {},
+    notes: [],
+    flags: [],
+    children: [],
+    childKind: null,
+    defaults: {},
+    hasUnknownKey: false,
+    evidence: EVIDENCE.none,
+    error: null,
+  };
 }
 
-/** Each step can be followed by a rest of its own and by the rest of its round. */
-const MAX_ITEM_COUNT = 4 * STEP_COUNT_RANGE.max;
-
-export function checkItemCount(itemCount: number): void {
-  if (itemCount > MAX_ITEM_COUNT)
-    throw new StepLimitError(`item count ${itemCount} exceeds ${MAX_ITEM_COUNT}`);
+export function hasTarget({ targets, distance }: Facts): boolean {
+  return targets !== undefined || distance !== undefined;
 }
 
-export function repeatSet(items: Item[], setCount: number): Sets {
-  if (items.length === 0) return [];
-  checkItemCount(items.length * setCount);
-  return Array.from({ length: setCount }, () => items);
-}
-
-/** Orders the sets of several entries as A1 B1 A2 B2. */
-export function interleaveSets(entries: readonly Sets[]): Sets {
-  const setCount = Math.max(0, ...entries.map((sets) => sets.length));
-  return Array.from({ length: setCount }, (_, setIndex) =>
-    entries.flatMap((sets) => sets[setIndex] ?? []),
-  );
-}
-
-/** Returns `scope` with the weight unit and the `defaults` mapping that `pairs` declare. */
-export function applyDeclarations(scope: Scope, pairs: readonly Pair[]): Scope {
-  const defaults = getPairs(findPair(pairs, 'defaults')?.value);
-  if (defaults.length === 0) return applyWeightUnit(scope, pairs);
-  const scopeWithDefaults = { ...scope, defaults: [...defaults, ...scope.defaults] };
-  return applyWeightUnit(scopeWithDefaults, [...pairs, ...defaults]);
-}
-
-/** Reads `unit: kg` or `units: {weight: kg}`. */
-function applyWeightUnit(scope: Scope, pairs: readonly Pair[]): Scope {
-  const unitPair = findPair(pairs, 'unit');
-  if (unitPair === undefined) return scope;
-  const weightUnit = parseWeightUnit(
-    findText([unitPair], 'unit') ?? findText(getPairs(unitPair.value), 'weight'),
-  );
-  return weightUnit === null ? scope : { ...scope, weightUnit };
+/** Returns the value of a list in `Facts` for one set. The last value applies to all later sets. */
+export function getSetValue<Value>(
+  values: readonly Value[] | undefined,
+  setIndex: number,
+): Value | undefined {
+  return values?.[Math.min(setIndex, values.length - 1)];
 }

@@ -3,7 +3,7 @@ import { stringify } from 'yaml';
 import { getWorkoutDefinition } from '../workouts/create-workout';
 import type { WorkoutDefinition } from '../workouts/workout';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** Writes the app's own YAML, which the importer reads back unchanged. Null fields are omitted. */
 export function exportWorkouts(definitions: readonly WorkoutDefinition[]): string {

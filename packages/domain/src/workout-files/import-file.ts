@@ -1,5 +1,6 @@
 import {
   decodeText,
+  FatalImportError,
   ImportError,
   type Progress,
   readFiles,
@@ -8,9 +9,17 @@ import {
   type SkippedEntry,
 } from '../import-files';
 import type { ImportedWorkout, ImportPreview, ImportResult } from './import-result';
-import { parseYaml } from './parse-yaml';
+import {
+  MAX_SKIPPED_ENTRY_COUNT,
+  MAX_TOKEN_COUNT,
+  MAX_WORKOUT_COUNT,
+  TOO_MANY_SKIPPED_MESSAGE,
+  TOO_MANY_TOKENS_MESSAGE,
+  TOO_MANY_WORKOUTS_MESSAGE,
+} from './limits';
+import { humanizeName } from './names';
+import { countTokens, parseYaml } from './parse-yaml';
 import { readDocument } from './read-document';
-import type { TreeNode } from './tree';
 
 /** The share of a file's progress that parsing takes. Reading the workouts takes the rest. */
 const PARSING_FRACTION = 0.7;
@@ -18,60 +27,71 @@ const NO_WORKOUT_MESSAGE =
   'No workout was found. A workout needs a list of exercises with reps or times.';
 
 function getDefaultWorkoutName(fileName: string): string {
-  const stem = fileName
-    .replace(/^.*[/\\]/, '')
-    .replace(/\.[a-z]+$/i, '')
-    .replace(/[-_]+/g, ' ')
-    .trim();
-  return stem === '' ? 'Workout' : stem.charAt(0).toUpperCase() + stem.slice(1);
+  const stem = fileName.replace(/^.*[/\\]/, '').replace(/\.[a-z]+$/i, '');
+  return humanizeName(stem.replace(/[-_\0]+/g, ' ').trim() || 'Workout');
 }
 
-function* readDocuments(
-  file: string,
-  documents: (TreeNode | ImportError)[],
-): Progress<ImportPreview> {
+function* readFile(file: string, bytes: Uint8Array): Progress<ImportPreview> {
+  const text = decodeText(bytes);
+  if (countTokens(text) > MAX_TOKEN_COUNT)
+    throw new FatalImportError(`${file}: ${TOO_MANY_TOKENS_MESSAGE}`);
+  const documents = yield* scaleProgress(parseYaml(text), 0, PARSING_FRACTION);
+  const [firstDocument] = documents;
+  if (
+    firstDocument instanceof ImportError &&
+    documents.every((document) => document instanceof ImportError)
+  )
+    throw firstDocument;
+
   const workouts: ImportedWorkout[] = [];
   // An alias or a template can lead to the same line many times.
   const skippedEntriesByKey = new Map<string, SkippedEntry>();
   function skipEntry(lineNumber: number | null, reason: string): void {
     skippedEntriesByKey.set(`${lineNumber} ${reason}`, { file, lineNumber, reason });
+    if (skippedEntriesByKey.size > MAX_SKIPPED_ENTRY_COUNT)
+      throw new FatalImportError(TOO_MANY_SKIPPED_MESSAGE);
   }
 
+  let hasContent = false;
   for (const [index, document] of documents.entries()) {
     if (document instanceof ImportError) {
       skipEntry(document.lineNumber, document.message);
+      hasContent = true;
       continue;
     }
-    for (const workout of readDocument(document, getDefaultWorkoutName(file), skipEntry)) {
-      workouts.push(workout);
-      yield index / documents.length;
+    const reading = readDocument(document, getDefaultWorkoutName(file), skipEntry);
+    let result = reading.next();
+    for (; !result.done; result = reading.next()) {
+      if (workouts.push(result.value) > MAX_WORKOUT_COUNT)
+        throw new FatalImportError(TOO_MANY_WORKOUTS_MESSAGE);
+      yield PARSING_FRACTION + ((1 - PARSING_FRACTION) * index) / documents.length;
     }
+    hasContent ||= result.value;
   }
-  return { workouts, skippedEntries: [...skippedEntriesByKey.values()] };
-}
-
-function* readFile(name: string, bytes: Uint8Array): Progress<ImportPreview> {
-  const documents = yield* scaleProgress(parseYaml(decodeText(bytes)), 0, PARSING_FRACTION);
-  const errors = documents.filter((document) => document instanceof ImportError);
-  if (errors[0] && errors.length === documents.length) throw errors[0];
-
-  const preview = yield* scaleProgress(
-    readDocuments(name, documents),
-    PARSING_FRACTION,
-    1 - PARSING_FRACTION,
-  );
-  if (preview.workouts.length === 0 && preview.skippedEntries.length === 0)
+  if (!hasContent || workouts.length + skippedEntriesByKey.size === 0)
     throw new ImportError(NO_WORKOUT_MESSAGE);
-  return preview;
-}
-
-function findSkipReason(name: string): string | null {
-  return /\.ya?ml$/i.test(name) ? null : 'It is not a .yml or .yaml file.';
+  const skippedEntries = [...skippedEntriesByKey.values()];
+  return {
+    workouts,
+    skippedEntries: skippedEntries.sort(
+      (first, second) => (first.lineNumber ?? 0) - (second.lineNumber ?? 0),
+    ),
+  };
 }
 
 /** Imports a YAML file or a zip of them. Bad input gives `{ error }`; it never throws. */
 export function* importFileInSteps(name: string, bytes: Uint8Array): Progress<ImportResult> {
-  const result = yield* readFiles(name, bytes, { findSkipReason, readFile });
+  let workoutCount = 0;
+  const result = yield* readFiles(name, bytes, {
+    findSkipReason: (entryName) =>
+      /\.ya?ml$/i.test(entryName) ? null : 'It is not a .yml or .yaml file.',
+    *readFile(file, content) {
+      const preview = yield* readFile(file, content);
+      workoutCount += preview.workouts.length;
+      if (workoutCount > MAX_WORKOUT_COUNT) throw new FatalImportError(TOO_MANY_WORKOUTS_MESSAGE);
+      return preview;
+    },
+  });
   if ('error' in result) return result;
   return {
     workouts: result.contents.flatMap(({ workouts }) => workouts),

@@ -1,4 +1,4 @@
-import type { SkippedEntry } from '../import-files';
+import type { SkippedEntry } from '../import-files/read-files';
 import type { WorkoutDefinition } from '../workouts/workout';
 
 /** A difference between what a line says and the workout that was made from it. */
@@ -12,6 +12,8 @@ export interface Conversion {
 export interface ImportedWorkout {
   definition: WorkoutDefinition;
   conversions: Conversion[];
+  /** For each step, what the preview lets the user decide. Empty for the app's own format. */
+  stepSources: { name: string; unitlessWeight: number | null }[];
 }
 
 export interface ImportPreview {
@@ -20,5 +22,3 @@ export interface ImportPreview {
 }
 
 export type ImportResult = ImportPreview | { error: string };
-
-export { catchImportError, ImportError } from '../import-files';

@@ -11,11 +11,17 @@ import {
   type YAMLMap,
 } from 'yaml';
 
-import { catchImportError, ImportError } from './import-result';
+import { isStorableText } from '../common/schemas';
+import { catchImportError, ImportError } from '../import-files/import-error';
 import {
   MAX_NESTING_DEPTH,
   MAX_REFERENCED_NODE_COUNT,
+  MAX_SCALAR_LENGTH,
+  MAX_SYNTAX_ERROR_COUNT,
+  MAX_TOKEN_COUNT,
   NESTING_MESSAGE,
+  SCALAR_TOO_LONG_MESSAGE,
+  TOO_MANY_ERRORS_MESSAGE,
   TOO_MANY_REFERENCES_MESSAGE,
 } from './limits';
 import {
@@ -23,7 +29,7 @@ import {
   createMapNode,
   createPair,
   createTextNode,
-  formatValue,
+  formatNode,
   getPairs,
   type Pair,
   type TreeNode,
@@ -31,7 +37,31 @@ import {
 
 const STANDARD_TAG_PATTERN = /^(!|tag:yaml\.org,2002:(str|int|float|bool|null|map|seq|timestamp))$/;
 const NULL_PATTERN = /^(~|null|Null|NULL)$/;
+/** A comma, an anchor, a tag or a quoted scalar, which cannot follow another of its kind. */
+const INDICATOR_PATTERN = /^[,&!"']/;
 const PROGRESS_INTERVAL_CHARACTERS = 16_384;
+
+/**
+ * Counts words, numbers, punctuation marks and line breaks, up to just above `MAX_TOKEN_COUNT`.
+ * It is much faster than parsing. Throws `ImportError` at a word or a run of spaces that no value may hold.
+ */
+export function countTokens(text: string): number {
+  const pattern = new RegExp(
+    `[a-zA-Z\\u0080-\\uffff]{1,${MAX_SCALAR_LENGTH + 1}}|\\d{1,20}|\\r\\n|[^ ]`,
+    'g',
+  );
+  let tokenCount = 0;
+  for (
+    let offset = 0;
+    tokenCount <= MAX_TOKEN_COUNT && pattern.test(text);
+    offset = pattern.lastIndex
+  ) {
+    if (pattern.lastIndex - offset > MAX_SCALAR_LENGTH)
+      throw new ImportError(SCALAR_TOO_LONG_MESSAGE);
+    tokenCount += 1;
+  }
+  return tokenCount;
+}
 
 /** Undoes what pasting from a web page or a chat adds. Line numbers do not change. */
 function cleanPastedText(text: string): string {
@@ -69,7 +99,7 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): T
     const mergeValues: TreeNode[] = [];
     for (const item of map.items) {
       const keyNode = convertNode(item.key, lineNumber, level);
-      const key = formatValue(keyNode);
+      const key = formatNode(keyNode);
       const value = convertNode(item.value, keyNode.lineNumber, level);
       if (key === '<<') mergeValues.push(value);
       else ownPairs.push(createPair(key, value, keyNode.lineNumber));
@@ -97,7 +127,11 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): T
     }
     if (isScalar(node)) {
       const isNull = node.type === 'PLAIN' && NULL_PATTERN.test(node.source);
-      return createTextNode(isNull ? '' : node.source.trim(), lineNumber);
+      if (node.source.length > MAX_SCALAR_LENGTH)
+        throw new ImportError(SCALAR_TOO_LONG_MESSAGE, lineNumber);
+      if (node.type === 'QUOTE_DOUBLE' && !isStorableText(node.source))
+        throw new ImportError('A value holds characters that cannot be stored.', lineNumber);
+      return createTextNode(isNull ? '' : node.source.trim(), lineNumber, node.type !== 'PLAIN');
     }
     if (isMap(node)) return createMapNode(convertPairs(node, lineNumber, level + 1), lineNumber);
     const items = node.items.map((item) => convertNode(item, lineNumber, level + 1));
@@ -141,8 +175,23 @@ export function* parseYaml(text: string): Generator<number, (TreeNode | ImportEr
   };
 
   let nextProgressOffset = PROGRESS_INTERVAL_CHARACTERS;
+  let previousLexeme = '';
+  let errorCount = 0;
   for (const lexeme of new Lexer().lex(cleanPastedText(text))) {
-    for (const token of parser.next(lexeme)) addDocuments(composer.next(token));
+    for (const token of parser.next(lexeme)) {
+      if (token.type === 'error') errorCount += 1;
+      addDocuments(composer.next(token));
+    }
+    // The composer allocates an Error for each misplaced indicator, and has no limit of its own.
+    if (
+      INDICATOR_PATTERN.test(lexeme) &&
+      INDICATOR_PATTERN.test(previousLexeme) &&
+      lexeme[0] === previousLexeme[0]
+    )
+      errorCount += 1;
+    if (lexeme.trim() !== '') previousLexeme = lexeme;
+    if (errorCount > MAX_SYNTAX_ERROR_COUNT)
+      return [new ImportError(TOO_MANY_ERRORS_MESSAGE, lineCounter.lineStarts.length)];
     if (parser.stack.length > MAX_NESTING_DEPTH)
       return [new ImportError(NESTING_MESSAGE, lineCounter.lineStarts.length)];
     if (parser.offset >= nextProgressOffset) {

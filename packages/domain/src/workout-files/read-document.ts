@@ -1,95 +1,52 @@
-import type { Scope } from './entry';
+import { buildWorkout } from './build-workout';
+import { EVIDENCE } from './entry';
 import { FORMAT_VERSION } from './export-workouts';
-import { findWorkouts, type WorkoutSource } from './find-workouts';
-import { catchImportError, type ImportedWorkout, ImportError } from './import-result';
-import { MAX_REFERENCED_NODE_COUNT, TOO_MANY_REFERENCES_MESSAGE } from './limits';
-import { quoteText } from './read-values';
-import { readWorkout } from './read-workout';
-import { findPair, findText, getPairs, type TreeNode } from './tree';
+import { findWorkouts, type SkipEntry } from './find-workouts';
+import type { ImportedWorkout } from './import-result';
+import { readEntry } from './read-entry';
+import { readExportedWorkout } from './read-export';
+import { createReferences } from './references';
+import { findPair, formatNode, getPairs, type TreeNode } from './tree';
 
-/** Indexes a PWF exercise library or template list by id. */
-function indexById(node: TreeNode | undefined): Map<string, TreeNode> {
-  if (node?.kind === 'map') return new Map(node.pairs.map(({ key, value }) => [key, value]));
-  const items = node?.kind === 'list' ? node.items : [];
-  return new Map(
-    items.map((item, index) => [findText(getPairs(item), 'id') ?? String(index), item]),
-  );
-}
-
-/** A day that references a template has the template's exercises first, and then its own. */
-function applyTemplate(source: WorkoutSource): WorkoutSource {
-  const templateId = findText(source.pairs, 'templateReference');
-  if (templateId === undefined) return source;
-  const templatePairs = source.scope.resolveReference('templates', templateId, source.lineNumber);
-  const templateSteps = templatePairs.filter(({ field }) => field === 'steps');
-  const pairs = [
-    ...templateSteps,
-    ...source.pairs,
-    ...templatePairs.filter(({ field }) => field !== 'steps'),
-  ];
-  return {
-    ...source,
-    pairs,
-    name:
-      findText(source.pairs, 'name', 'fallbackName') ??
-      findText(templatePairs, 'name', 'fallbackName') ??
-      source.name,
-  };
-}
-
-/** Reads the workouts of one YAML document, one at a time. */
+/** Yields each workout of one YAML document. Returns false if nothing in it resembles an exercise. */
 export function* readDocument(
   root: TreeNode,
   defaultName: string,
-  skipEntry: Scope['skipEntry'],
-): Generator<ImportedWorkout> {
-  const rootPairs = getPairs(root);
-  if (Number(findText(rootPairs, 'formatVersion')) > FORMAT_VERSION) {
+  skipEntry: SkipEntry,
+): Generator<ImportedWorkout, boolean> {
+  const references = createReferences(root);
+  function* readWorkouts(node: TreeNode): Generator<ImportedWorkout, boolean> {
+    const entry = readEntry(node, references);
+    const plan = { name: defaultName, prefix: null, defaults: {}, listsWorkouts: false };
+    // A document of metadata or templates alone has nothing to report.
+    if (entry.evidence === EVIDENCE.none && entry.children.length === 0 && node.kind === 'map')
+      return false;
+    for (const source of findWorkouts(entry, plan, skipEntry)) {
+      const workout = buildWorkout(source, skipEntry);
+      if (workout !== null) yield workout;
+    }
+    return entry.evidence > EVIDENCE.none;
+  }
+
+  const versionPair = getPairs(root).find(({ key }) => key === 'fitnessWorkoutsVersion');
+  if (versionPair && Number(formatNode(versionPair.value)) > FORMAT_VERSION) {
     skipEntry(
       root.lineNumber,
       'A newer version of the app made this file. Update the app to import it.',
     );
-    return;
+    return true;
   }
-
-  const nodesByField = {
-    library: indexById(findPair(rootPairs, 'library')?.value),
-    templates: indexById(findPair(rootPairs, 'templates')?.value),
-  };
-  const unusedTemplates = new Set(nodesByField.templates.values());
-  let referencedNodeCount = 0;
-  const scope: Scope = {
-    defaults: [],
-    name: null,
-    weightUnit: null,
-    isInterleaved: false,
-    referencesByName: new Map(),
-    skipEntry,
-    addConversion: () => undefined,
-    resolveReference(field, id, lineNumber) {
-      const node = nodesByField[field].get(id);
-      if (node === undefined)
-        throw new ImportError(`The file does not define ${quoteText(id)}.`, lineNumber);
-      unusedTemplates.delete(node);
-      referencedNodeCount += node.nodeCount;
-      if (referencedNodeCount > MAX_REFERENCED_NODE_COUNT)
-        throw new ImportError(TOO_MANY_REFERENCES_MESSAGE, lineNumber);
-      return getPairs(node);
-    },
-  };
-
-  function* readWorkouts(node: TreeNode): Generator<ImportedWorkout> {
-    for (const source of findWorkouts(node, defaultName, scope)) {
-      const result = catchImportError(() => readWorkout(applyTemplate(source)));
-      if (result instanceof ImportError)
-        skipEntry(
-          result.lineNumber ?? source.lineNumber,
-          `Workout ${quoteText(source.name)}: ${result.message}`,
-        );
-      else yield result;
+  const workoutsNode = findPair(getPairs(root), 'workouts')?.value;
+  if (versionPair && workoutsNode?.kind === 'list' && getPairs(root).length === 2) {
+    for (const node of workoutsNode.items) {
+      const definition = readExportedWorkout(node);
+      if (definition === null) yield* readWorkouts(node);
+      else yield { definition, conversions: [], stepSources: [] };
     }
+    return true;
   }
-
-  yield* readWorkouts(root);
-  for (const template of [...unusedTemplates]) yield* readWorkouts(template);
+  let hasExercises = formatNode(root) !== '' && (yield* readWorkouts(root));
+  for (const template of references.listUnusedTemplates())
+    hasExercises = (yield* readWorkouts(template)) || hasExercises;
+  return hasExercises;
 }

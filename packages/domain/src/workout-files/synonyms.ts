@@ -1,124 +1,119 @@
+import { memoize } from './memoize';
+
 /** The keys that mean each field, in lower case and without separators. */
 const SYNONYMS = {
   // Structure
   workouts:
-    'workouts days sessions routines weeks mesocycles microcycles plans programs schedule trainings wods',
+    'workouts days sessions routines weeks mesocycles microcycles plans programs schedule trainings wods split',
   steps:
-    'steps exercises exerciselist movements moves activities items drills lifts blocks sections segments parts stations intervals main mainset mainworkout sequence entries übungen ejercicios exercices',
-  unrepeatedSection: 'warmup cooldown finisher',
-  interleaved: 'superset supersets circuit circuits giantset triset',
-  phases: 'zones intervalphases ramp',
+    'steps exercises exerciselist movements moves activities items drills lifts blocks sections segments parts slots groups stations intervals main mainset mainworkout sequence entries workoutsteps übungen ejercicios exercices exercicios esercizi',
+  setList: 'zones intervalphases ramp setdetails setlist workingsets worksets',
+  /** Holds a workout, its exercises or its name. */
+  wrapper: 'workout routine session training wod program plan cycle',
+  superset: 'superset supersets circuit circuits giantset triset issuperset',
   groupId: 'group supersetid supersetgroup supersetgroupid circuitid groupid',
+  warmUp: 'warmup warmups iswarmup warmupsets',
+  format: 'tabata amrap isamrap emom pyramid',
   library: 'exerciselibrary',
   templates: 'workouttemplates templates',
-  exerciseReference: 'exerciseref',
-  templateReference: 'templateref template',
+  reference: 'exerciseref templateref template',
   defaults: 'defaults',
-  settings: 'settings config options parameters timer timing',
-  id: 'id',
-  formatVersion: 'fitnessworkoutsversion',
+  settings: 'settings config options parameters params timer timing',
   // Names
-  name: 'name title workoutname routinename sessionname label nombre nom',
+  name: 'name title workoutname routinename sessionname blockname label customname nombre nom nome',
   exercise:
-    'exercise exercisename exercisetitle exerciseid movement move activity lift drill übung ejercicio exercice',
-  customName: 'customname',
-  fallbackName: 'focus workout routine session training wod day dayname',
-  type: 'type format style kind mode steptype workouttype grouptype',
+    'exercise exercisename exercisetitle exerciseid movement move activity lift mainlift drill pose übung ejercicio exercice',
+  /** Completes an exercise's name if the catalogue has that variant, and is otherwise a note. */
+  variant: 'equipment variant variation grip',
+  label: 'focus day dayname weekday dayofweek week',
+  type: 'type format style kind mode sport steptype settype workouttype grouptype blocktype',
   // Targets
-  reps: 'reps rep repetitions repeticiones wiederholungen repcount reprange repsmin minreps repsperset repsperside numreps numberofreps count',
-  plannedReps: 'plannedrepcount',
+  reps: 'reps rep repetitions repeticiones wiederholungen repcount plannedrepcount reprange repsrange repscheme repstarget repsmin repmin minreps repsperset numreps numberofreps count',
+  repsPerSide: 'repsperside repseachside repsperleg repsperarm',
   duration: 'duration time hold holdtime length dauer duración durée',
-  work: 'work worktime workduration on',
-  /** A target whose kind follows from its text, from `measure`, or from the exercise. */
+  work: 'work worktime workduration on interval',
+  /** A target whose kind follows from its text, from `unit` or `type`, or from the exercise. */
   amount:
-    'amount value quantity target goal scheme prescription setsreps endconditionvalue durationvalue',
-  measure: 'measure endcondition durationtype durationunit timeunit',
-  distance: 'distance distancemeters distancem distancekm meters metres',
+    'amount value quantity target goal scheme prescription volume setsreps setsxreps endconditionvalue durationvalue',
+  distance:
+    'distance distancemeters distancem distancekm distancemiles meters metres km miles calories',
   sets: 'sets set setcount numsets numberofsets totalsets series sätze',
   rounds:
     'rounds round roundcount numrounds numberofrounds totalrounds repeat repeats repeatcount times cycles iterations numberofiterations loops runden rondas',
-  rest: 'rest resttime restduration restperiod restinterval restbetweensets restbetween recovery pause break off descanso repos',
-  restAfter: 'restafter restafterexercise restbetweenrounds roundrest',
+  perSide: 'perside eachside isperside bothsides sides',
+  rest: 'rest resttime restduration restperiod restinterval restbetweensets restbetween restday recovery recover pause break off descanso repos',
+  restAfter: 'restafter restafterexercise restbetweenrounds restafterround roundrest',
   restBetweenExercises: 'restbetweenexercises restbetweensteps',
-  weight: 'weight load plannedweight resistance gewicht peso poids',
-  unit: 'unit units weightunit weightunits',
+  weight: 'weight weights load plannedweight resistance assistance gewicht peso poids',
+  unit: 'unit units weightunit weightunits loadunit measure endcondition durationtype durationunit timeunit',
   bpm: 'bpm metronome metronomebpm',
-  /** Changes the work in a way that a step cannot hold, so the preview flags it. */
-  unsupported: 'weightpercent percent1rm perside eachside skiplastrest',
   // Formats
-  tabata: 'tabata',
-  amrap: 'amrap',
-  pyramid: 'pyramid',
   timeCap: 'timecap cap amrapcap timelimit',
-  startReps: 'start startreps from',
+  every: 'every',
+  startReps: 'startreps start from',
   peakReps: 'peak peakreps to top',
-  repIncrement: 'step stepsize increment repincrement',
+  repIncrement: 'stepsize step increment repincrement',
   levelScale: 'levelscale',
-  // Descriptive content, which is never a step
+  // Text that becomes an exercise's note, and describes anything else
+  note: 'notes note description desc comment comments instructions cue cues tip tips details',
+  /** Becomes a note together with its key. */
+  remark:
+    'rpe rir tempo intensity effort pace power zone cadence heartrate hr percent percentage percent1rm percentage1rm weightpercent progression progress alternative alternatives substitutions variations',
   metadata:
-    'meta metadata notes note description comment comments instructions cues tips tags goals equipment muscles musclegroups glossary author personalrecords bodymeasurements exportsource telemetry laps splits sportsegments devices trainingdays targets reviews overview progression progressionrules athleteprofile alternatives substitutions variations level difficulty date version frequency order maxes trainingmaxes onerepmax 1rm prs modality rpe rir tempo intensity',
+    'meta metadata tags goals muscle muscles musclegroup musclegroups primarymuscles secondarymuscles category glossary author coach athlete source license personalrecords bodymeasurements bodyweight bodyweightkg exportsource telemetry laps splits sportsegments devices trainingdays daysperweek targets reviews overview summary progressionrules athleteprofile profile level difficulty frequency order index setnumber phase prs ispr modality status completed location image video icon color vars variables sessionlength totalduration estimatedduration estimatedtime',
 };
 
 export type Field = keyof typeof SYNONYMS;
-export type FieldUnit = 's' | 'min' | 'ms' | 'kg' | 'lb';
 
-const KEY_PREFIXES = ['', 'target', 'default'];
-const TIME_SUFFIXES = {
-  s: 's',
-  sec: 's',
-  secs: 's',
-  seconds: 's',
-  insec: 's',
-  inseconds: 's',
-  min: 'min',
-  mins: 'min',
-  minutes: 'min',
-  inminutes: 'min',
-  ms: 'ms',
-} as const;
-const WEIGHT_SUFFIXES = { kg: 'kg', kgs: 'kg', lb: 'lb', lbs: 'lb' } as const;
+/** Identifiers, dates, addresses, and tables of an athlete's maxima, paces and zones. */
+const METADATA_KEY_PATTERN =
+  /^x[-_]|(^|[ _-])(id|uuid|slug|at|date|timestamp|version|url|link|maxes|1rms?|paces|heart_rates|(training|rep)_max)$/i;
+const TIME_FIELDS = [
+  'duration',
+  'work',
+  'rest',
+  'restAfter',
+  'restBetweenExercises',
+  'timeCap',
+  'metadata',
+];
+const UNITS_BY_SUFFIX = [
+  { pattern: /(in)?sec(ond)?s?$/, unit: 's', defaultField: 'duration' },
+  { pattern: /(in)?min(ute)?s?$/, unit: 'min', defaultField: 'duration' },
+  { pattern: /ms$/, unit: 'ms', defaultField: 'duration' },
+  { pattern: /(in)?kgs?$/, unit: 'kg', defaultField: 'weight' },
+  { pattern: /(in)?lbs?$/, unit: 'lb', defaultField: 'weight' },
+] as const;
 
-const UNIT_SUFFIXES_BY_FIELD: Partial<Record<Field, Record<string, FieldUnit>>> = {
-  duration: TIME_SUFFIXES,
-  work: TIME_SUFFIXES,
-  rest: TIME_SUFFIXES,
-  restAfter: TIME_SUFFIXES,
-  restBetweenExercises: TIME_SUFFIXES,
-  timeCap: TIME_SUFFIXES,
-  weight: WEIGHT_SUFFIXES,
-};
+const FIELDS_BY_KEY = new Map(
+  Object.entries(SYNONYMS).flatMap(([field, keys]) =>
+    keys.split(' ').map((key) => [key, field as Field] as const),
+  ),
+);
 
-interface KeyMeaning {
+export interface KeyMeaning {
   field: Field | null;
-  unit: FieldUnit | null;
+  /** The unit in a key such as `rest_sec` or `weightKg`. */
+  unit: string | null;
 }
 
-const UNKNOWN_KEY: KeyMeaning = { field: null, unit: null };
-
-function buildKeyTable(): Map<string, KeyMeaning> {
-  const meaningsByKey = new Map<string, KeyMeaning>();
-  function addKey(key: string, meaning: KeyMeaning): void {
-    for (const prefix of KEY_PREFIXES) meaningsByKey.set(prefix + key, meaning);
+/** Looks `key` up, ignoring case, separators and a prefix such as `target_`. */
+export const resolveKey = memoize((key): KeyMeaning => {
+  const fullKey = key
+    .replace(/_s$/i, 'sec')
+    .toLowerCase()
+    .replace(/[\s_\-.()]/g, '');
+  const stem = fullKey.replace(/^(target|default)/, '');
+  const field = FIELDS_BY_KEY.get(fullKey) ?? FIELDS_BY_KEY.get(stem);
+  if (field !== undefined) return { field, unit: null };
+  for (const { pattern, unit, defaultField } of UNITS_BY_SUFFIX) {
+    if (!pattern.test(stem)) continue;
+    // A unit alone is a key too, as in `seconds: 30`, `targetSec: 30` and `kg: 20`.
+    const base = stem.replace(pattern, '');
+    const baseField = base === '' ? defaultField : FIELDS_BY_KEY.get(base);
+    const fields = defaultField === 'weight' ? ['weight'] : TIME_FIELDS;
+    if (baseField !== undefined && fields.includes(baseField)) return { field: baseField, unit };
   }
-  // A unit alone is a key too, as in `seconds: 30`, `targetSec: 30` and `kg: 20`.
-  for (const [key, unit] of Object.entries(TIME_SUFFIXES)) addKey(key, { field: 'duration', unit });
-  for (const [key, unit] of Object.entries(WEIGHT_SUFFIXES)) addKey(key, { field: 'weight', unit });
-  for (const [field, keys] of Object.entries(SYNONYMS) as [Field, string][]) {
-    for (const key of keys.split(' ')) {
-      addKey(key, { field, unit: null });
-      for (const [suffix, unit] of Object.entries(UNIT_SUFFIXES_BY_FIELD[field] ?? {}))
-        addKey(key + suffix, { field, unit });
-    }
-  }
-  return meaningsByKey;
-}
-
-const MEANINGS_BY_KEY = buildKeyTable();
-
-/** Looks `key` up, ignoring case and separators. An `x-` key holds anchors by convention. */
-export function resolveKey(key: string): KeyMeaning {
-  const exactMeaning = MEANINGS_BY_KEY.get(key);
-  if (exactMeaning !== undefined) return exactMeaning;
-  if (/^x[-_]/i.test(key)) return { field: 'metadata', unit: null };
-  return MEANINGS_BY_KEY.get(key.toLowerCase().replace(/[\s_\-.()]/g, '')) ?? UNKNOWN_KEY;
-}
+  const isMetadata = METADATA_KEY_PATTERN.test(key.replace(/([a-z])([A-Z])/g, '$1_$2'));
+  return { field: isMetadata ? 'metadata' : null, unit: null };
+});

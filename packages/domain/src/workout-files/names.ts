@@ -1,0 +1,61 @@
+import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../exercises/exercise-reference';
+import { matchExerciseName } from '../exercises/names/match-exercise-name';
+import { memoize } from './memoize';
+
+const MAX_QUOTED_LENGTH = 60;
+
+export const REST_NAME_PATTERN =
+  /^(rest|recovery?|break|pause|off|descanso|repos)([ _-]?(day|period|time|interval|between.*))?$/i;
+export const WARM_UP_PATTERN = /warm(ing)?[ _-]?up|aufwärm|calentamiento|échauffement/i;
+export const COOL_DOWN_PATTERN = /cool[ _-]?down|warm[ _-]?down|finisher/i;
+/** Names a part of a workout. */
+export const SECTION_PATTERN =
+  /(?<![a-z])(activation|main|accessor(y|ies)|assistance|(block|part|round|station)[ _-]?[a-z\d]\d?$)/i;
+/** Names a workout, or a group of workouts. */
+export const DAY_PATTERN =
+  /(?<![a-z])((mon|tues|wednes|thurs|fri|satur|sun)?day|week|workout|session|tag|woche|d[ií]a|semana|jour)(?![a-z])|^(mon|tue|wed|thu|fri|sat|sun|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|lunes|martes|miércoles|jueves|viernes)(?![a-z])|^w\d+[ds]\d|^\d{4}-\d\d-\d\d/i;
+/** Names a kind of set, and not an exercise. */
+export const SET_NAME_PATTERN =
+  /^(warm.?up|working|work(?=.?set)|normal|regular|top|heavy|light|back.?off|drop|failure|amrap|left|right|week)?[ _-]?(sets?)?[ _-]?\d*$/i;
+
+/** Turns an identifier such as `wall_ball` into "Wall ball", and capitalises any other name. */
+export function humanizeName(name: string): string {
+  const isIdentifier = /^([a-z\d]+(_[a-z\d]+)+|[A-Z\d]+(_[A-Z\d]+)+)$/.test(name);
+  const text = isIdentifier ? name.replaceAll('_', ' ').toLowerCase() : name;
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Formats `target_pace: 5:00` as "Target pace: 5:00". */
+export function humanizePair(text: string): string {
+  return text.replace(/^[^:]+/, (key) =>
+    /^r(pe|ir)$/i.test(key) ? key.toUpperCase() : humanizeName(key),
+  );
+}
+
+export function shortenText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+export function quoteText(text: string): string {
+  return `“${shortenText(text, MAX_QUOTED_LENGTH)}”`;
+}
+
+const getLetters = (text: string) => text.toLowerCase().replace(/[^a-z]|s\b/g, '');
+
+/** An unknown exercise keeps its name, and so does a timed one such as "Easy run". */
+export const resolveExercise = memoize((name): ExerciseReference => {
+  const exercise = matchExerciseName(name);
+  const customName = humanizeName(name);
+  if (exercise === null) return { exerciseId: CUSTOM_EXERCISE_ID, customName };
+  const letters = getLetters(name);
+  const isSameName = [...letters].sort().join() === [...getLetters(exercise.name)].sort().join();
+  return {
+    exerciseId: exercise.id,
+    customName: exercise.hasReps || isSameName ? null : customName,
+  };
+});
+
+export function isCatalogueName(name: string | null): boolean {
+  return name !== null && resolveExercise(name).exerciseId !== CUSTOM_EXERCISE_ID;
+}
