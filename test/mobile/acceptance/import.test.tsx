@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_WORKOUT_FILE } from '../../support/sample-workout-file';
-import { pressControl } from '../actions';
+import { fillField, pressControl } from '../actions';
 import { createSignedInPhone } from '../create-phone';
 
 async function chooseFile(content) {
@@ -40,4 +40,24 @@ test('a failure while saving creates none of the workouts', async () => {
   await pressControl('Import 2 workouts');
 
   expect(store.list('workouts')).toEqual([]);
+});
+
+test('the chosen unit applies to each weight that has none', async () => {
+  const { store } = await chooseFile('exercises: [Squat 1x5 @ 100, Squat 1x5 @ 60 kg]');
+  await pressControl('lb', 'radio');
+  await pressControl('Import 1 workout');
+
+  expect(store.list('workouts')[0].steps).toMatchObject([{ plannedWeightKg: 45.359 }, { plannedWeightKg: 60 }]);
+});
+
+test('a changed match applies to every workout of the file', async () => {
+  const { store } = await chooseFile('Monday: [Kniebeuge 1x5]\nFriday: [Kniebeuge 1x8]');
+  await pressControl(/^0 of 1 exercise matched/);
+  await pressControl(/^Kniebeuge, No match/);
+  await fillField('Search exercises', 'goblet squat');
+  await pressControl(/^Goblet squat/);
+  await pressControl('Close');
+  await pressControl('Import 2 workouts');
+
+  expect(store.list('workouts').map(({ steps }) => steps[0].exerciseId)).toEqual(['goblet-squat', 'goblet-squat']);
 });

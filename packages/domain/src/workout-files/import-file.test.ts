@@ -63,6 +63,12 @@ describe('a zip', () => {
     expect(importFile('plans.zip', zip).workouts[0].definition.name).toBe('Früh');
   });
 
+  test('is not misled by a name that holds the signature of a directory entry', () => {
+    const zip = zipSync({ 'a.yml': WORKOUT_BYTES, [`PK\x01\x02${'b'.repeat(40)}.yml`]: WORKOUT_BYTES });
+
+    expect(importFile('plans.zip', zip).workouts).toHaveLength(2);
+  });
+
   test('imports a streamed file that follows a stored zip', () => {
     const chunks = [];
     const zip = new Zip((_error, chunk) => chunks.push(...chunk));
@@ -98,6 +104,11 @@ describe('bad input', () => {
     ['aliases', 'a.yml', () => strToU8(['l0: &l0 [a]', ...aliasLevels].join('\n'))],
     ['nested more than', 'a.yml', () => strToU8('['.repeat(10_000))],
     ['Line 2: This is not valid YAML', 'a.yml', () => strToU8('exercises:\n\t- 10 squats')],
+    ['cannot be stored', 'a.yml', () => strToU8('name: "a\\0b"\nexercises: [10 squats]')],
+    ['longer than 20,000', 'a.yml', () => strToU8(`weight: "1${' '.repeat(80_000)}!"`)],
+    ['400,000 words', 'a.zip', () => zipSync({ 'a.yml': strToU8('- a\n'.repeat(140_000)) })],
+    ['more than 100 errors', 'a.yml', () => strToU8(`[${','.repeat(1000)}]`)],
+    ['5,000 entries', 'a.yml', () => strToU8(`exercises:\n${'- a\n'.repeat(5001)}`)],
     ['No workout was found', 'a.yml', () => strToU8('colour: blue')],
     ['corrupt or incomplete', 'a.zip', () => zipSync({ 'legs.yml': WORKOUT_BYTES }).slice(0, 40)],
     ['more than 1,000 entries', 'a.zip', () => zipSync(manyFiles)],
@@ -123,7 +134,7 @@ describe('bad input', () => {
       () => createEditedZip((view, centralOffset) => view.setUint16(centralOffset + 10, 12, true)),
     ],
     ['The file is corrupt', 'a.zip', () => createEditedZip((view) => view.setUint8(45, 0x58))],
-  ])('is refused with a message that says "%s"', (cause, name, createBytes) => {
+  ])('is rejected with a message that says "%s"', (cause, name, createBytes) => {
     expect(importFile(name, createBytes())).toEqual({ error: expect.stringContaining(cause) });
   });
 });
@@ -233,7 +244,18 @@ describe('properties', () => {
         restSec: createInteger(0, 3600),
         plannedRepCount: fc.option(createInteger(1, 1000), { freq: 2 }),
         plannedWeightKg: fc.option(fc.double({ min: 0.5, max: 500, noNaN: true }), { freq: 2 }),
+        annotations: fc.record(
+          {
+            isOpen: fc.constant(true),
+            isWarmUp: fc.boolean(),
+            supersetId: fc.constantFrom('A', '1'),
+            note: name,
+            customTraits: fc.constant({ type: 'timed', primaryMuscles: [], secondaryMuscles: [] }),
+          },
+          { requiredKeys: [] },
+        ),
       })
+      .map(({ annotations, ...fields }) => ({ ...fields, ...annotations }))
       .map(({ target, hasRepTarget, ...fields }) =>
         hasRepTarget && isCameraCounted(fields)
           ? { ...fields, targetReps: target, targetSec: null }
@@ -241,6 +263,7 @@ describe('properties', () => {
       );
     const settings = fc.oneof(
       fc.record({ format: fc.constant('standard') }),
+      fc.record({ format: fc.constant('emom'), emom: fc.record({ intervalSec: createInteger(10, 600), roundCount: createInteger(5, 50) }) }),
       fc.record({ format: fc.constant('amrap'), amrapCapSec: createInteger(60, 3600) }),
       fc.record({
         format: fc.constant('tabata'),
@@ -283,7 +306,7 @@ describe('properties', () => {
     fc.assert(
       fc.property(fc.array(definition, { minLength: 1, maxLength: 3 }), (definitions) => {
         expect(importFile('a.yml', strToU8(exportWorkouts(definitions)))).toEqual({
-          workouts: definitions.map((expected) => ({ definition: expected, conversions: [] })),
+          workouts: definitions.map((expected) => ({ definition: expected, conversions: [], stepSources: [] })),
           skippedEntries: [],
         });
       }),

@@ -1,6 +1,7 @@
 import {
   decodeText,
   FatalImportError,
+  type FileReader,
   ImportError,
   type Progress,
   readFiles,
@@ -79,27 +80,22 @@ function* readFile(file: string, bytes: Uint8Array): Progress<ImportPreview> {
   };
 }
 
+export const WORKOUT_FILE_READER: FileReader<ImportPreview> = {
+  findSkipReason: (name) => (/\.ya?ml$/i.test(name) ? null : 'It is not a .yml or .yaml file.'),
+  readFile,
+};
+
+export function mergeWorkoutFiles(contents: readonly ImportPreview[], skippedFiles: readonly SkippedEntry[]): ImportPreview {
+  return {
+    workouts: contents.flatMap(({ workouts }) => workouts),
+    skippedEntries: [...skippedFiles, ...contents.flatMap(({ skippedEntries }) => skippedEntries)],
+  };
+}
+
 /** Imports a YAML file or a zip of them. Bad input gives `{ error }`; it never throws. */
 export function* importFileInSteps(name: string, bytes: Uint8Array): Progress<ImportResult> {
-  let workoutCount = 0;
-  const result = yield* readFiles(name, bytes, {
-    findSkipReason: (entryName) =>
-      /\.ya?ml$/i.test(entryName) ? null : 'It is not a .yml or .yaml file.',
-    *readFile(file, content) {
-      const preview = yield* readFile(file, content);
-      workoutCount += preview.workouts.length;
-      if (workoutCount > MAX_WORKOUT_COUNT) throw new FatalImportError(TOO_MANY_WORKOUTS_MESSAGE);
-      return preview;
-    },
-  });
-  if ('error' in result) return result;
-  return {
-    workouts: result.contents.flatMap(({ workouts }) => workouts),
-    skippedEntries: [
-      ...result.skippedFiles,
-      ...result.contents.flatMap(({ skippedEntries }) => skippedEntries),
-    ],
-  };
+  const result = yield* readFiles(name, bytes, WORKOUT_FILE_READER);
+  return 'error' in result ? result : mergeWorkoutFiles(result.contents, result.skippedFiles);
 }
 
 export function importFile(name: string, bytes: Uint8Array): ImportResult {

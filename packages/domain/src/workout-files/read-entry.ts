@@ -160,7 +160,7 @@ function addScalar(entry: Entry, pair: Pair, text: string): boolean {
     (field === 'steps' || field === 'setList' || (field === 'superset' && /^circuit/i.test(key)))
   )
     entry.facts[field === 'setList' ? 'setCount' : 'roundCount'] = Number(text);
-  else if (field === 'groupId' || (field === 'superset' && /^\w{1,5}$/.test(text)))
+  else if (field === 'groupId' || (field === 'superset' && /^(\w{1,3}|true|yes)$/.test(text)))
     entry.facts.groupId = text;
   else if (field === 'workouts' && !/\p{L}/u.test(text)) addRemark(entry, pair);
   else return false;
@@ -231,6 +231,8 @@ function addPair(entry: Entry, pair: Pair, pairs: readonly Pair[], references: R
   if (text !== null && EMPTY_PATTERN.test(text) && (field !== null || text !== '')) return;
   if (text === '0' && (TARGET_FIELDS.includes(field) || field === 'amount')) return;
   if (value.kind === 'list' && value.items.length === 0) return;
+  if (field === 'set' && text !== null && COUNT_PATTERN.test(text) && !findPair(pairs, 'name') && !findPair(pairs, 'exercise')) return;
+  if (field === 'set') return addValuePair(entry, pair, 'sets', pairs, references);
   if (text !== null && addScalar(entry, pair, text)) return;
   if (isValueField(field)) return addValuePair(entry, pair, field, pairs, references);
 

@@ -78,7 +78,7 @@ function parseValue(field: ValueField, text: string): Reading | null {
   const line = normalizeLine(
     kind === 'weight' && /^2 ?[x×]/i.test(text) ? `@${text}` : text,
   ).replace(/^(\d+),(\d\d?)$/, isDecimal ? '$1.$2' : '$&');
-  const tokens = tokenize(line, kind === 'time');
+  const tokens = tokenize(line, kind === 'time' && !/\d{3}/.test(line));
 
   const [number, ...otherNumbers] = tokens.filter(({ values }) => values.length > 0);
   const isSeriesOfReps = (kind === 'sets' || kind === 'rounds') && number?.values.length !== 1;

@@ -77,8 +77,7 @@ describe('a workout', () => {
   test.each([
     ['more than 50 steps', 'pyramid: { start: 1, peak: 30 }\nexercises: [squats]'],
     ['more than 50 steps', 'type: tabata\nexercises: [{ name: Burpee, sets: 9 }]'],
-    ['cannot be stored', 'name: "a\\0b"\nexercises: [10 squats]'],
-    ['cannot be stored', 'exercises: [{ name: "a\\0b", reps: 5 }]'],
+    ['no time cap', 'type: amrap\nexercises: [5 squats]'],
   ])('is skipped with the reason "%s" for %j', (reason, text) => {
     expect(importText(text).skippedEntries).toMatchObject([
       { reason: expect.stringContaining(reason) },

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ListX from 'lucide-react-native/icons/list-x';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import type { ImportedWorkout, ImportPreview } from '@fitness/domain/workout-files';
+import type { ExerciseReference } from '@fitness/domain/exercises';
+import { applyChoices, type ImportChoices, type ImportedWorkout, type ImportPreview, listExerciseMatches } from '@fitness/domain/workout-files';
 import { createWorkout } from '@fitness/domain/workouts';
 
-import { useAccount } from '@/data/account/account-context';
+import { useStoreWrite } from '@/components/sync';
 import { useServices } from '@/services/services-context';
 import { Button, IconButton } from '@/ui/button';
 import { formatCount } from '@/ui/format';
@@ -17,8 +18,10 @@ import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
+import { ExerciseMatchesRow } from './exercise-matches';
 import { ImportedWorkoutCard } from './imported-workout-card';
 import { SkippedEntriesSheet } from './skipped-entries-sheet';
+import { WeightUnitChoice } from './weight-unit-choice';
 
 interface ImportPreviewScreenProps {
   fileName: string;
@@ -31,13 +34,20 @@ export function ImportPreviewScreen({
   preview: { workouts, skippedEntries },
   onChooseFile,
 }: ImportPreviewScreenProps) {
-  const { store } = useAccount();
+  const writeStore = useStoreWrite();
   const { device, haptics } = useServices();
   const showToast = useShowToast();
   const [selectedWorkouts, setSelectedWorkouts] = useState<ReadonlySet<ImportedWorkout>>(
     () => new Set(workouts),
   );
   const [isSkippedSheetOpen, setIsSkippedSheetOpen] = useState(workouts.length === 0);
+  const [choices, setChoices] = useState<ImportChoices>({ weightUnit: null, exercisesByName: new Map() });
+  const fileMatches = useMemo(() => listExerciseMatches(workouts), [workouts]);
+  const matches = new Map([...fileMatches, ...choices.exercisesByName]);
+  const unitlessExample = useMemo(
+    () => workouts.flatMap(({ stepSources }) => stepSources).find(({ unitlessWeight }) => unitlessWeight !== null),
+    [workouts],
+  );
   const areAllSelected = selectedWorkouts.size === workouts.length;
 
   function toggleWorkout(workout: ImportedWorkout): void {
@@ -46,25 +56,23 @@ export function ImportPreviewScreen({
     setSelectedWorkouts(selection);
   }
 
+  function changeMatch(name: string, reference: ExerciseReference): void {
+    const exercisesByName = new Map(choices.exercisesByName).set(name, reference);
+    setChoices({ ...choices, exercisesByName });
+  }
+
   function createSelectedWorkouts(): void {
     const nowMs = Date.now();
-    try {
-      store.runTransaction(() => {
-        workouts
-          .filter((workout) => selectedWorkouts.has(workout))
-          .forEach(({ definition }, index) => {
-            // The library lists the latest first, so descending times keep the file's order.
-            const updatedAt = new Date(nowMs - index).toISOString();
-            store.save(
-              'workouts',
-              createWorkout(definition, { id: device.generateId(), source: 'imported', updatedAt }),
-            );
-          });
-      });
-    } catch (error) {
-      console.warn('imported workouts were not saved', error);
-      return showToast('Nothing was imported. Free some storage and try again.', 'error');
-    }
+    const isSaved = writeStore((store) => {
+      for (const [index, workout] of workouts.entries()) {
+        if (!selectedWorkouts.has(workout)) continue;
+        // The library lists the latest first, so descending times keep the file's order.
+        const updatedAt = new Date(nowMs - index).toISOString();
+        const fields = { id: device.generateId(), source: 'imported', updatedAt } as const;
+        store.save('workouts', createWorkout(applyChoices(workout, choices).definition, fields));
+      }
+    });
+    if (!isSaved) return;
     haptics.play('success');
     showToast(`${formatCount(selectedWorkouts.size, 'workout')} imported`);
     router.dismissTo('/workouts');
@@ -73,15 +81,26 @@ export function ImportPreviewScreen({
   const listHeader = (
     <Column>
       <TitleHeader overline={fileName} title={`${formatCount(workouts.length, 'workout')} found`} />
-      {skippedEntries.length > 0 && (
+      {unitlessExample !== undefined && (
+        <WeightUnitChoice
+          isOptional
+          example={`${unitlessExample.unitlessWeight} for ${unitlessExample.name}`}
+          value={choices.weightUnit}
+          onChange={(weightUnit) => setChoices({ ...choices, weightUnit })}
+        />
+      )}
+      {(matches.size > 0 || skippedEntries.length > 0) && (
         <ListGroup>
-          <ListRow
-            icon={ListX}
-            iconColor={colors.warning}
-            title={`${formatCount(skippedEntries.length, 'entry', 'entries')} skipped`}
-            subtitle="See the lines and the reasons"
-            onPress={() => setIsSkippedSheetOpen(true)}
-          />
+          {matches.size > 0 && <ExerciseMatchesRow matches={matches} onChange={changeMatch} />}
+          {skippedEntries.length > 0 && (
+            <ListRow
+              icon={ListX}
+              iconColor={colors.warning}
+              title={`${formatCount(skippedEntries.length, 'entry', 'entries')} skipped`}
+              subtitle="See the lines and the reasons"
+              onPress={() => setIsSkippedSheetOpen(true)}
+            />
+          )}
         </ListGroup>
       )}
       {workouts.length > 1 && (
@@ -123,11 +142,11 @@ export function ImportPreviewScreen({
     >
       <ScreenList
         data={workouts}
-        extraData={selectedWorkouts}
+        extraData={[selectedWorkouts, choices]}
         ListHeaderComponent={listHeader}
         renderItem={({ item, index }) => (
           <ImportedWorkoutCard
-            workout={item}
+            workout={applyChoices(item, choices)}
             isSelected={selectedWorkouts.has(item)}
             isInitiallyExpanded={index === 0 && workouts.length <= 3}
             onToggle={() => toggleWorkout(item)}

@@ -2,82 +2,62 @@ import { StyleSheet } from 'react-native';
 
 import { getExerciseName } from '@fitness/domain/exercises';
 import type { ImportedWorkout } from '@fitness/domain/workout-files';
-import type { Step } from '@fitness/domain/workouts';
+import { type ExerciseSets, groupSteps, listWorkingSets } from '@fitness/domain/workouts';
 
 import { ExerciseTile } from '@/components/exercises';
 import { useProfile } from '@/data/hooks';
-import {
-  describePlannedLoad,
-  describeRest,
-  describeTarget,
-  joinDetails,
-} from '@/features/workouts/describe-workout';
+import { describeSets } from '@/features/workouts/describe-sets';
 import { FORMAT_COLORS } from '@/features/workouts/formats';
+import { GroupFrame } from '@/features/workouts/group-frame';
+import { SetNotes, SetsLine } from '@/features/workouts/set-summary';
+import { formatCount } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 
-/** Joins consecutive equal steps, and keeps only the first mention of each line's conversion. */
-function groupSteps({ definition, conversions }: ImportedWorkout) {
-  const groups: { step: Step; setCount: number; messages: string[] }[] = [];
-  const shownKeys = new Set<string>();
-  definition.steps.forEach((step, stepIndex) => {
-    let group = groups.at(-1);
-    if (group === undefined || JSON.stringify(group.step) !== JSON.stringify(step)) {
-      group = { step, setCount: 0, messages: [] };
-      groups.push(group);
-    }
-    group.setCount += 1;
-    for (const { lineNumber, message } of conversions.filter(
-      (conversion) => conversion.stepIndex === stepIndex,
-    )) {
-      const key = `${lineNumber} ${message}`;
-      if (!shownKeys.has(key) && !group.messages.includes(message)) group.messages.push(message);
-      shownKeys.add(key);
-    }
-  });
-  return groups;
-}
-
-function ConversionText({ message }: { message: string }) {
-  return (
-    <Text variant="caption" color={colors.warning}>
+/** Shows each conversion of the given steps once. The index null stands for the workout. */
+function Conversions({ workout, stepIndexes }: { workout: ImportedWorkout; stepIndexes: (number | null)[] }) {
+  const conversions = workout.conversions.filter(({ stepIndex }) => stepIndexes.includes(stepIndex));
+  return [...new Set(conversions.map(({ message }) => message))].map((message) => (
+    <Text key={message} variant="caption" color={colors.warning}>
       {message}
     </Text>
+  ));
+}
+
+function ImportedExercise({ workout, exercise }: { workout: ImportedWorkout; exercise: ExerciseSets }) {
+  const { weightUnit } = useProfile();
+  const { format } = workout.definition;
+  const steps = exercise.sets.map(({ step }) => step);
+  const workingSets = listWorkingSets({ sets: steps });
+  const warmUpCount = steps.length - workingSets.length;
+  const description = describeSets(workingSets.length > 0 ? workingSets : steps, { format, weightUnit, levelScale: 1 });
+  const warmUpText = workingSets.length > 0 ? formatCount(warmUpCount, 'warm-up set') : 'warm-up';
+  return (
+    <Row align="flex-start">
+      <ExerciseTile exercise={exercise.reference} size={40} color={FORMAT_COLORS[format]} />
+      <Column gap={2} isFlexible>
+        <Text variant="bodyStrong">{getExerciseName(exercise.reference)}</Text>
+        <SetsLine description={description} details={[warmUpCount > 0 && warmUpText]} />
+        <SetNotes sets={steps} />
+        <Conversions workout={workout} stepIndexes={exercise.sets.map(({ stepIndex }) => stepIndex)} />
+      </Column>
+    </Row>
   );
 }
 
 export function ImportedSteps({ workout }: { workout: ImportedWorkout }) {
-  const { weightUnit } = useProfile();
   return (
-    <Column style={styles.steps}>
-      {workout.conversions
-        .filter(({ stepIndex }) => stepIndex === null)
-        .map(({ message }, index) => (
-          <ConversionText key={index} message={message} />
-        ))}
-      {groupSteps(workout).map(({ step, setCount, messages }, index) => (
-        <Row key={index} align="flex-start">
-          <ExerciseTile
-            exercise={step}
-            size={40}
-            color={FORMAT_COLORS[workout.definition.format]}
-          />
-          <Column gap={0} isFlexible>
-            <Text variant="bodyStrong">{getExerciseName(step)}</Text>
-            <Text variant="caption">
-              {joinDetails([
-                setCount > 1 && `${setCount} sets`,
-                describeTarget(step),
-                describePlannedLoad(step, weightUnit),
-                describeRest(step),
-              ])}
-            </Text>
-            {messages.map((message) => (
-              <ConversionText key={message} message={message} />
+    <Column gap={spacing.xs} style={styles.steps}>
+      <Conversions workout={workout} stepIndexes={[null]} />
+      {groupSteps(workout.definition.steps).map(({ exercises, roundCount }, groupIndex) => (
+        <GroupFrame key={groupIndex} exerciseCount={exercises.length} roundCount={roundCount} style={styles.group}>
+          <Column style={exercises.length > 1 && styles.superset}>
+            {exercises.map((exercise, index) => (
+              <ImportedExercise key={index} workout={workout} exercise={exercise} />
             ))}
           </Column>
-        </Row>
+        </GroupFrame>
       ))}
     </Column>
   );
@@ -86,8 +66,9 @@ export function ImportedSteps({ workout }: { workout: ImportedWorkout }) {
 const styles = StyleSheet.create({
   steps: {
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
   },
+  group: { borderRadius: 0 },
+  superset: { paddingTop: spacing.sm, paddingLeft: spacing.lg },
 });

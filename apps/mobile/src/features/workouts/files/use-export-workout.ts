@@ -1,4 +1,3 @@
-import { exportWorkouts, getExportFileName } from '@fitness/domain/workout-files';
 import type { WorkoutDefinition } from '@fitness/domain/workouts';
 
 import { useServices } from '@/services/services-context';
@@ -8,13 +7,18 @@ import { useShowToast } from '@/ui/toast';
 export function useExportWorkout(): (workout: WorkoutDefinition) => void {
   const { files } = useServices();
   const showToast = useShowToast();
+
+  async function shareWorkout(workout: WorkoutDefinition): Promise<void> {
+    // A static import would load the YAML library and the reader when the app starts.
+    const { exportWorkouts, getExportFileName } = await import('@fitness/domain/workout-files');
+    await files.shareFile({
+      name: getExportFileName(workout.name),
+      mimeType: 'application/yaml',
+      text: exportWorkouts([workout]),
+    });
+  }
+
   return (workout) => {
-    files
-      .shareFile({
-        name: getExportFileName(workout.name),
-        mimeType: 'application/yaml',
-        text: exportWorkouts([workout]),
-      })
-      .catch(() => showToast('The workout could not be exported.', 'error'));
+    shareWorkout(workout).catch(() => showToast('The workout could not be exported.', 'error'));
   };
 }

@@ -1,0 +1,42 @@
+import type { WeightUnit } from '@fitness/domain/common';
+
+import { Card } from '@/ui/card';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
+
+const UNIT_OPTIONS = [
+  { value: 'kg', label: 'kg' },
+  { value: 'lb', label: 'lb' },
+] as const;
+const NONE_OPTION = { value: 'none', label: 'Leave out' } as const;
+
+interface WeightUnitChoiceProps {
+  /** Null until the user has chosen a unit. */
+  value: WeightUnit | null;
+  onChange: (value: WeightUnit | null) => void;
+  /** A weight of the file, which helps the user to tell its unit. */
+  example: string;
+  /** Offers to import without the weights. */
+  isOptional?: boolean;
+}
+
+/** Asks once for the unit of all weights that a file gives without one. */
+export function WeightUnitChoice({ value, onChange, example, isOptional }: WeightUnitChoiceProps) {
+  return (
+    <Card style={{ gap: spacing.md }}>
+      <Column gap={0}>
+        <Text variant="bodyStrong">Kilograms or pounds?</Text>
+        <Text variant="caption">{`The file has weights without a unit, such as ${example}.`}</Text>
+      </Column>
+      <SegmentedControl<WeightUnit | 'none'>
+        isOnSurface
+        label="Unit of the weights"
+        options={isOptional ? [...UNIT_OPTIONS, NONE_OPTION] : UNIT_OPTIONS}
+        value={value ?? 'none'}
+        onChange={(option) => onChange(option === 'none' ? null : option)}
+      />
+    </Card>
+  );
+}
