@@ -28,6 +28,8 @@ function createProject(platform, platformPreset, testMatch) {
   const { watchPlugins: _watchPlugins, ...preset } = platformPreset;
   const babelOptions = {
     presets: ['babel-preset-expo'],
+    // Metro resolves `import()` itself, and Jest does not.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'jest', platform },
   };
   return {

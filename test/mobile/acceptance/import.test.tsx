@@ -47,7 +47,10 @@ test('the chosen unit applies to each weight that has none', async () => {
   await pressControl('lb', 'radio');
   await pressControl('Import 1 workout');
 
-  expect(store.list('workouts')[0].steps).toMatchObject([{ plannedWeightKg: 45.359 }, { plannedWeightKg: 60 }]);
+  expect(store.list('workouts')[0].steps).toMatchObject([
+    { plannedWeightKg: 45.359 },
+    { plannedWeightKg: 60 },
+  ]);
 });
 
 test('a changed match applies to every workout of the file', async () => {
@@ -59,5 +62,8 @@ test('a changed match applies to every workout of the file', async () => {
   await pressControl('Close');
   await pressControl('Import 2 workouts');
 
-  expect(store.list('workouts').map(({ steps }) => steps[0].exerciseId)).toEqual(['goblet-squat', 'goblet-squat']);
+  expect(store.list('workouts').map(({ steps }) => steps[0].exerciseId)).toEqual([
+    'goblet-squat',
+    'goblet-squat',
+  ]);
 });

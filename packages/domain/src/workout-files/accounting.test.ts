@@ -5,8 +5,28 @@ import { isMap, isScalar, isSeq, LineCounter, parseDocument, stringify } from 'y
 import { importText } from './test-support';
 
 /** Each `WORD` and `NUMBER` becomes a unique value, which the result must show. */
-const LINES = ['WORD', 'WORD 2xNUMBER', 'NUMBER WORD', 'Squat 2xNUMBER WORD', 'Plank NUMBERs, WORD', 'NUMBER squats @ NUMBER kg', 'Run NUMBER min NUMBER'];
-const STRUCTURE_KEYS = ['exercises', 'workouts', 'steps', 'superset', 'warmup', 'main', 'Monday', 'Squat', 'repeat 2', 'heavy', 'extra'];
+const LINES = [
+  'WORD',
+  'WORD 2xNUMBER',
+  'NUMBER WORD',
+  'Squat 2xNUMBER WORD',
+  'Plank NUMBERs, WORD',
+  'NUMBER squats @ NUMBER kg',
+  'Run NUMBER min NUMBER',
+];
+const STRUCTURE_KEYS = [
+  'exercises',
+  'workouts',
+  'steps',
+  'superset',
+  'warmup',
+  'main',
+  'Monday',
+  'Squat',
+  'repeat 2',
+  'heavy',
+  'extra',
+];
 /** Outside an exercise, these describe a workout or a plan. */
 const METADATA_KEYS = ['tags', 'notes', 'name'];
 
@@ -29,7 +49,10 @@ const { node } = fc.letrec((tie) => ({
     line,
     exercise,
     fc.array(tie('node'), { minLength: 1, maxLength: 3 }),
-    fc.dictionary(fc.constantFrom(...STRUCTURE_KEYS, ...METADATA_KEYS), tie('node'), { minKeys: 1, maxKeys: 3 }),
+    fc.dictionary(fc.constantFrom(...STRUCTURE_KEYS, ...METADATA_KEYS), tie('node'), {
+      minKeys: 1,
+      maxKeys: 3,
+    }),
   ),
 }));
 
@@ -37,7 +60,9 @@ function fillPlaceholders(text) {
   let count = 100;
   return text.replace(/WORD|NUMBER/g, (placeholder) => {
     count += 1;
-    return placeholder === 'NUMBER' ? count : `zq${String(count).replace(/\d/g, (digit) => 'abcdefghij'[digit])}`;
+    return placeholder === 'NUMBER'
+      ? count
+      : `zq${String(count).replace(/\d/g, (digit) => 'abcdefghij'[digit])}`;
   });
 }
 
@@ -46,10 +71,15 @@ function listValues(text) {
   const lineCounter = new LineCounter();
   function visitNode(yamlNode, parentLines) {
     const lines = [...parentLines, lineCounter.linePos(yamlNode.range[0]).line];
-    if (isScalar(yamlNode)) return (yamlNode.source.match(/zq\w+|\d{3}/g) ?? []).map((value) => ({ value, lines }));
+    if (isScalar(yamlNode))
+      return (yamlNode.source.match(/zq\w+|\d{3}/g) ?? []).map((value) => ({ value, lines }));
     if (isSeq(yamlNode)) return yamlNode.items.flatMap((item) => visitNode(item, lines));
-    const pairs = isMap(yamlNode) ? yamlNode.items.filter(({ key }) => !METADATA_KEYS.includes(key.value)) : [];
-    return pairs.flatMap(({ key, value }) => visitNode(value, [...lines, lineCounter.linePos(key.range[0]).line]));
+    const pairs = isMap(yamlNode)
+      ? yamlNode.items.filter(({ key }) => !METADATA_KEYS.includes(key.value))
+      : [];
+    return pairs.flatMap(({ key, value }) =>
+      visitNode(value, [...lines, lineCounter.linePos(key.range[0]).line]),
+    );
   }
   return visitNode(parseDocument(text, { lineCounter }).contents, []);
 }
@@ -58,14 +88,23 @@ test('every scalar is in a step, a name, a note, a metadata key or the skipped l
   fc.assert(
     fc.property(node, (content) => {
       // The first line is no entry, so that no skipped line can stand for the whole file.
-      const text = fillPlaceholders(stringify({ author: 'Me', exercises: ['10 burpees'], plan: content }, { aliasDuplicateObjects: false }));
+      const text = fillPlaceholders(
+        stringify(
+          { author: 'Me', exercises: ['10 burpees'], plan: content },
+          { aliasDuplicateObjects: false },
+        ),
+      );
       const { workouts, skippedEntries } = importText(text);
-      const minutes = workouts.flatMap(({ definition }) => definition.steps.map((step) => step.targetSec / 60));
+      const minutes = workouts.flatMap(({ definition }) =>
+        definition.steps.map((step) => step.targetSec / 60),
+      );
       const shownText = JSON.stringify([workouts, minutes]).toLowerCase();
       const skippedLines = skippedEntries.map(({ lineNumber }) => lineNumber);
 
       const lostValues = listValues(text).filter(
-        ({ value, lines }) => !shownText.includes(value) && !lines.some((lineNumber) => skippedLines.includes(lineNumber)),
+        ({ value, lines }) =>
+          !shownText.includes(value) &&
+          !lines.some((lineNumber) => skippedLines.includes(lineNumber)),
       );
       expect(lostValues, text).toEqual([]);
     }),

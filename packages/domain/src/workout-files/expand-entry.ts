@@ -347,7 +347,8 @@ function expandOrThrow(originalEntry: Entry, scope: Scope): Sets {
     entry.facts.targets !== undefined && entry.facts.targets[0]?.durationSec === undefined;
   if (
     entry.childKind !== 'sets' &&
-    (hasTarget(entry.facts) || (entry.facts.weights !== undefined && members.some((member) => member.name !== null))) &&
+    (hasTarget(entry.facts) ||
+      (entry.facts.weights !== undefined && members.some((member) => member.name !== null))) &&
     (entry.exerciseName !== null || (hasReps && isCatalogueName(name)))
   ) {
     // An exercise with entries of its own, such as warm-up sets or accessories
@@ -378,7 +379,8 @@ function expandOrThrow(originalEntry: Entry, scope: Scope): Sets {
       ? []
       : [humanizeName(name)];
   const blockNotes = [...title, ...otherNames, ...notes];
-  if (steps.length === 0 && notes.length > 0) throw new ImportError(`${quoteText(entry.getText())} has no step that could be read.`);
+  if (steps.length === 0 && notes.length > 0)
+    throw new ImportError(`${quoteText(entry.getText())} has no step that could be read.`);
   return sets.map((items) =>
     items.map((item) =>
       isStepItem(item) && (item === steps[0] || isOwnName(item))

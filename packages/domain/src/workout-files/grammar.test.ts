@@ -70,23 +70,50 @@ describe('an entry', () => {
 
 describe('a file', () => {
   test.each([
-    ['core: Crunch 2x20\nexercises: [Squat 2x10]', { 'Leg day': '2× crunch 20 (Core), 2× squat 10' }],
-    ['heavy: { exercise: Deadlift, reps: 5 }\nexercises: [10 squats]', { 'Leg day': 'deadlift 5 (Heavy), squat 10' }],
+    [
+      'core: Crunch 2x20\nexercises: [Squat 2x10]',
+      { 'Leg day': '2× crunch 20 (Core), 2× squat 10' },
+    ],
+    [
+      'heavy: { exercise: Deadlift, reps: 5 }\nexercises: [10 squats]',
+      { 'Leg day': 'deadlift 5 (Heavy), squat 10' },
+    ],
     [
       'workouts:\n  hills:\n  - warmup: 10min\n  - repeat(4): [run: 60sec, recovery: 90sec]\n  - cooldown: 5min',
       { Hills: 'warm-up Warm-up 600s, 4× run 60s rest 90s, Cooldown 300s' },
     ],
-    ['paces: { easy: 6:10-6:40 }\nworkouts: [{ name: Base, steps: [30 min run] }]', { Base: 'run 1800s' }],
-    ['Push day: { Prep: [5 push-ups], Strength: [Bench 1x5] }', { 'Push day': 'push-up 5 (Prep), bench-press 5 (Strength)' }],
+    [
+      'paces: { easy: 6:10-6:40 }\nworkouts: [{ name: Base, steps: [30 min run] }]',
+      { Base: 'run 1800s' },
+    ],
+    [
+      'Push day: { Prep: [5 push-ups], Strength: [Bench 1x5] }',
+      { 'Push day': 'push-up 5 (Prep), bench-press 5 (Strength)' },
+    ],
     ['Push: [Bench 1x5]\nPull: [5 pull-ups]', { Push: 'bench-press 5', Pull: 'pull-up 5' }],
-    ['Week 1: { Monday: [5 squats] }\nWeek 2: { Monday: [6 squats] }', { 'Week 1 – Monday': 'squat 5', 'Week 2 – Monday': 'squat 6' }],
-    ['cooldown: 5 min walk\nexercises: [5 squats]\nwarmup: 30s plank', { 'Leg day': 'warm-up plank 30s, squat 5, walk 300s (Cooldown)' }],
-    ['exercises: [A1: Squat 2x5, A2: Burpee 1x3]', { 'Leg day': 'A: squat 5, A: burpee 3, A: squat 5' }],
+    [
+      'Week 1: { Monday: [5 squats] }\nWeek 2: { Monday: [6 squats] }',
+      { 'Week 1 – Monday': 'squat 5', 'Week 2 – Monday': 'squat 6' },
+    ],
+    [
+      'cooldown: 5 min walk\nexercises: [5 squats]\nwarmup: 30s plank',
+      { 'Leg day': 'warm-up plank 30s, squat 5, walk 300s (Cooldown)' },
+    ],
+    [
+      'exercises: [A1: Squat 2x5, A2: Burpee 1x3]',
+      { 'Leg day': 'A: squat 5, A: burpee 3, A: squat 5' },
+    ],
     ['workout: |\n  2 rounds:\n  10 squats\n  rest 60s', { 'Leg day': '2× squat 10 rest 60s' }],
     ['steps: [10 min run, repeat 3: [Run 400m, rest 90s]]', { 'Leg day': 'run 600s' }],
-    ['lift: Squat\nsets: 2\nreps: 3\nday: Monday\naccessories: [Dips 1x10]', { Monday: '2× squat 3, dip 10 (Accessories)' }],
+    [
+      'lift: Squat\nsets: 2\nreps: 3\nday: Monday\naccessories: [Dips 1x10]',
+      { Monday: '2× squat 3, dip 10 (Accessories)' },
+    ],
   ])('%j gives %j', (text, expectedStepsByName) => {
-    const entries = importText(text).workouts.map(({ definition }) => [definition.name, describeSteps(definition.steps)]);
+    const entries = importText(text).workouts.map(({ definition }) => [
+      definition.name,
+      describeSteps(definition.steps),
+    ]);
 
     expect(Object.fromEntries(entries)).toEqual(expectedStepsByName);
   });
@@ -96,11 +123,15 @@ describe('a file', () => {
     'emom: { minutes: 12, exercises: [5 burpees] }',
     'EMOM 12: [10 squats, 5 burpees]',
   ])('%j is an EMOM of 12 minutes', (text) => {
-    expect(importText(text).workouts[0].definition).toMatchObject({ format: 'emom', emom: { intervalSec: 60, roundCount: 12 } });
+    expect(importText(text).workouts[0].definition).toMatchObject({
+      format: 'emom',
+      emom: { intervalSec: 60, roundCount: 12 },
+    });
   });
 
   test('keeps an edit that goes beyond the app’s own format', () => {
-    const text = 'fitnessWorkoutsVersion: 1\nworkouts: [{ name: A, steps: [{ exerciseId: squat, targetReps: 5, sets: 2 }] }]';
+    const text =
+      'fitnessWorkoutsVersion: 1\nworkouts: [{ name: A, steps: [{ exerciseId: squat, targetReps: 5, sets: 2 }] }]';
 
     expect(describeSteps(importText(text).workouts[0].definition.steps)).toBe('2× squat 5');
   });

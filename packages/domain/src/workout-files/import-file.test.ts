@@ -64,7 +64,10 @@ describe('a zip', () => {
   });
 
   test('is not misled by a name that holds the signature of a directory entry', () => {
-    const zip = zipSync({ 'a.yml': WORKOUT_BYTES, [`PK\x01\x02${'b'.repeat(40)}.yml`]: WORKOUT_BYTES });
+    const zip = zipSync({
+      'a.yml': WORKOUT_BYTES,
+      [`PK\x01\x02${'b'.repeat(40)}.yml`]: WORKOUT_BYTES,
+    });
 
     expect(importFile('plans.zip', zip).workouts).toHaveLength(2);
   });
@@ -263,7 +266,10 @@ describe('properties', () => {
       );
     const settings = fc.oneof(
       fc.record({ format: fc.constant('standard') }),
-      fc.record({ format: fc.constant('emom'), emom: fc.record({ intervalSec: createInteger(10, 600), roundCount: createInteger(5, 50) }) }),
+      fc.record({
+        format: fc.constant('emom'),
+        emom: fc.record({ intervalSec: createInteger(10, 600), roundCount: createInteger(5, 50) }),
+      }),
       fc.record({ format: fc.constant('amrap'), amrapCapSec: createInteger(60, 3600) }),
       fc.record({
         format: fc.constant('tabata'),
@@ -306,7 +312,11 @@ describe('properties', () => {
     fc.assert(
       fc.property(fc.array(definition, { minLength: 1, maxLength: 3 }), (definitions) => {
         expect(importFile('a.yml', strToU8(exportWorkouts(definitions)))).toEqual({
-          workouts: definitions.map((expected) => ({ definition: expected, conversions: [], stepSources: [] })),
+          workouts: definitions.map((expected) => ({
+            definition: expected,
+            conversions: [],
+            stepSources: [],
+          })),
           skippedEntries: [],
         });
       }),

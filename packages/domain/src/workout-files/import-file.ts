@@ -85,7 +85,10 @@ export const WORKOUT_FILE_READER: FileReader<ImportPreview> = {
   readFile,
 };
 
-export function mergeWorkoutFiles(contents: readonly ImportPreview[], skippedFiles: readonly SkippedEntry[]): ImportPreview {
+export function mergeWorkoutFiles(
+  contents: readonly ImportPreview[],
+  skippedFiles: readonly SkippedEntry[],
+): ImportPreview {
   return {
     workouts: contents.flatMap(({ workouts }) => workouts),
     skippedEntries: [...skippedFiles, ...contents.flatMap(({ skippedEntries }) => skippedEntries)],

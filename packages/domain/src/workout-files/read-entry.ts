@@ -231,7 +231,14 @@ function addPair(entry: Entry, pair: Pair, pairs: readonly Pair[], references: R
   if (text !== null && EMPTY_PATTERN.test(text) && (field !== null || text !== '')) return;
   if (text === '0' && (TARGET_FIELDS.includes(field) || field === 'amount')) return;
   if (value.kind === 'list' && value.items.length === 0) return;
-  if (field === 'set' && text !== null && COUNT_PATTERN.test(text) && !findPair(pairs, 'name') && !findPair(pairs, 'exercise')) return;
+  if (
+    field === 'set' &&
+    text !== null &&
+    COUNT_PATTERN.test(text) &&
+    !findPair(pairs, 'name') &&
+    !findPair(pairs, 'exercise')
+  )
+    return;
   if (field === 'set') return addValuePair(entry, pair, 'sets', pairs, references);
   if (text !== null && addScalar(entry, pair, text)) return;
   if (isValueField(field)) return addValuePair(entry, pair, field, pairs, references);

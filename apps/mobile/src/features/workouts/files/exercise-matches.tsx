@@ -2,7 +2,12 @@ import Replace from 'lucide-react-native/icons/replace';
 import Type from 'lucide-react-native/icons/type';
 import { useState } from 'react';
 
-import { CUSTOM_EXERCISE_ID, type ExerciseReference, findExercise, getExerciseName } from '@fitness/domain/exercises';
+import {
+  CUSTOM_EXERCISE_ID,
+  type ExerciseReference,
+  findExercise,
+  getExerciseName,
+} from '@fitness/domain/exercises';
 
 import { ExercisePicker, ExerciseTile } from '@/components/exercises';
 import { useShowActionSheet } from '@/ui/action-sheet';
@@ -42,7 +47,11 @@ export function ExerciseMatchesRow({ matches, onChange }: ExerciseMatchesProps) 
   );
 }
 
-function MatchesSheet({ matches, onChange, onClose }: ExerciseMatchesProps & { onClose: () => void }) {
+function MatchesSheet({
+  matches,
+  onChange,
+  onClose,
+}: ExerciseMatchesProps & { onClose: () => void }) {
   const showActionSheet = useShowActionSheet();
   const [editedName, setEditedName] = useState<string | null>(null);
   // Unmatched names come first, and keep their position while the sheet is open.
@@ -58,7 +67,11 @@ function MatchesSheet({ matches, onChange, onClose }: ExerciseMatchesProps & { o
       title: name,
       actions: [
         { label: 'Choose another exercise', icon: Replace, onPress: () => setEditedName(name) },
-        { label: 'Keep the file’s name', icon: Type, onPress: () => onChange(name, createOwnReference(name)) },
+        {
+          label: 'Keep the file’s name',
+          icon: Type,
+          onPress: () => onChange(name, createOwnReference(name)),
+        },
       ],
     });
   }
@@ -72,13 +85,22 @@ function MatchesSheet({ matches, onChange, onClose }: ExerciseMatchesProps & { o
           keyExtractor={(name) => name}
           renderItem={({ item: name }) => {
             const reference = matches.get(name) ?? createOwnReference(name);
-            const matchName = findExercise(reference.exerciseId)?.name ?? getExerciseName(reference);
+            const matchName =
+              findExercise(reference.exerciseId)?.name ?? getExerciseName(reference);
             return (
               <ListGroup isOnSurface>
                 <ListRow
-                  leading={<ExerciseTile exercise={reference} size={40} color={isMatched(reference) ? colors.accent : colors.warning} />}
+                  leading={
+                    <ExerciseTile
+                      exercise={reference}
+                      size={40}
+                      color={isMatched(reference) ? colors.accent : colors.warning}
+                    />
+                  }
                   title={name}
-                  subtitle={isMatched(reference) ? `Imported as ${matchName}` : 'No match: keeps its name'}
+                  subtitle={
+                    isMatched(reference) ? `Imported as ${matchName}` : 'No match: keeps its name'
+                  }
                   onPress={() => editMatch(name, reference)}
                 />
               </ListGroup>

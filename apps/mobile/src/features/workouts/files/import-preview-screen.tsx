@@ -4,7 +4,13 @@ import ListX from 'lucide-react-native/icons/list-x';
 import { useMemo, useState } from 'react';
 
 import type { ExerciseReference } from '@fitness/domain/exercises';
-import { applyChoices, type ImportChoices, type ImportedWorkout, type ImportPreview, listExerciseMatches } from '@fitness/domain/workout-files';
+import {
+  applyChoices,
+  type ImportChoices,
+  type ImportedWorkout,
+  type ImportPreview,
+  listExerciseMatches,
+} from '@fitness/domain/workout-files';
 import { createWorkout } from '@fitness/domain/workouts';
 
 import { useStoreWrite } from '@/components/sync';
@@ -41,11 +47,17 @@ export function ImportPreviewScreen({
     () => new Set(workouts),
   );
   const [isSkippedSheetOpen, setIsSkippedSheetOpen] = useState(workouts.length === 0);
-  const [choices, setChoices] = useState<ImportChoices>({ weightUnit: null, exercisesByName: new Map() });
+  const [choices, setChoices] = useState<ImportChoices>({
+    weightUnit: null,
+    exercisesByName: new Map(),
+  });
   const fileMatches = useMemo(() => listExerciseMatches(workouts), [workouts]);
   const matches = new Map([...fileMatches, ...choices.exercisesByName]);
   const unitlessExample = useMemo(
-    () => workouts.flatMap(({ stepSources }) => stepSources).find(({ unitlessWeight }) => unitlessWeight !== null),
+    () =>
+      workouts
+        .flatMap(({ stepSources }) => stepSources)
+        .find(({ unitlessWeight }) => unitlessWeight !== null),
     [workouts],
   );
   const areAllSelected = selectedWorkouts.size === workouts.length;

@@ -16,8 +16,16 @@ import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 
 /** Shows each conversion of the given steps once. The index null stands for the workout. */
-function Conversions({ workout, stepIndexes }: { workout: ImportedWorkout; stepIndexes: (number | null)[] }) {
-  const conversions = workout.conversions.filter(({ stepIndex }) => stepIndexes.includes(stepIndex));
+function Conversions({
+  workout,
+  stepIndexes,
+}: {
+  workout: ImportedWorkout;
+  stepIndexes: (number | null)[];
+}) {
+  const conversions = workout.conversions.filter(({ stepIndex }) =>
+    stepIndexes.includes(stepIndex),
+  );
   return [...new Set(conversions.map(({ message }) => message))].map((message) => (
     <Text key={message} variant="caption" color={colors.warning}>
       {message}
@@ -25,13 +33,23 @@ function Conversions({ workout, stepIndexes }: { workout: ImportedWorkout; stepI
   ));
 }
 
-function ImportedExercise({ workout, exercise }: { workout: ImportedWorkout; exercise: ExerciseSets }) {
+function ImportedExercise({
+  workout,
+  exercise,
+}: {
+  workout: ImportedWorkout;
+  exercise: ExerciseSets;
+}) {
   const { weightUnit } = useProfile();
   const { format } = workout.definition;
   const steps = exercise.sets.map(({ step }) => step);
   const workingSets = listWorkingSets({ sets: steps });
   const warmUpCount = steps.length - workingSets.length;
-  const description = describeSets(workingSets.length > 0 ? workingSets : steps, { format, weightUnit, levelScale: 1 });
+  const description = describeSets(workingSets.length > 0 ? workingSets : steps, {
+    format,
+    weightUnit,
+    levelScale: 1,
+  });
   const warmUpText = workingSets.length > 0 ? formatCount(warmUpCount, 'warm-up set') : 'warm-up';
   return (
     <Row align="flex-start">
@@ -40,7 +58,10 @@ function ImportedExercise({ workout, exercise }: { workout: ImportedWorkout; exe
         <Text variant="bodyStrong">{getExerciseName(exercise.reference)}</Text>
         <SetsLine description={description} details={[warmUpCount > 0 && warmUpText]} />
         <SetNotes sets={steps} />
-        <Conversions workout={workout} stepIndexes={exercise.sets.map(({ stepIndex }) => stepIndex)} />
+        <Conversions
+          workout={workout}
+          stepIndexes={exercise.sets.map(({ stepIndex }) => stepIndex)}
+        />
       </Column>
     </Row>
   );
@@ -51,7 +72,12 @@ export function ImportedSteps({ workout }: { workout: ImportedWorkout }) {
     <Column gap={spacing.xs} style={styles.steps}>
       <Conversions workout={workout} stepIndexes={[null]} />
       {groupSteps(workout.definition.steps).map(({ exercises, roundCount }, groupIndex) => (
-        <GroupFrame key={groupIndex} exerciseCount={exercises.length} roundCount={roundCount} style={styles.group}>
+        <GroupFrame
+          key={groupIndex}
+          exerciseCount={exercises.length}
+          roundCount={roundCount}
+          style={styles.group}
+        >
           <Column style={exercises.length > 1 && styles.superset}>
             {exercises.map((exercise, index) => (
               <ImportedExercise key={index} workout={workout} exercise={exercise} />
