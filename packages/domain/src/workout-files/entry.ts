@@ -1,25 +1,19 @@
 import type { WeightUnit } from '../common/units';
 import type { WorkoutFormat } from '../workouts/workout';
 
-/** What one set asks for. */
+/** What one set asks for. An empty target is an open set. */
 export interface Target {
   repCount?: number;
   durationSec?: number;
   /** A number without a unit: reps, or seconds for a hold. */
   amount?: number;
-  isOpen?: boolean;
-}
-
-/** A `value` of 0 is no weight. */
-export interface Weight {
-  value: number;
-  unit: WeightUnit | null;
 }
 
 /** What a line or a mapping states. A list holds one value for all sets, or one for each. */
 export interface Facts {
   targets?: Target[];
-  weights?: Weight[];
+  /** A `value` of 0 is no weight. */
+  weights?: { value: number; unit?: WeightUnit }[];
   restsSec?: number[];
   setCount?: number;
   roundCount?: number;
@@ -32,7 +26,6 @@ export interface Facts {
   isWorkTime?: boolean;
   isTimeUnitMissing?: boolean;
   restAfterSec?: number;
-  restBetweenExercisesSec?: number;
   weightUnit?: WeightUnit;
   bpm?: number;
   section?: 'warmUp' | 'coolDown';
@@ -50,6 +43,7 @@ export interface Facts {
 
 /** The result of reading a line or a value. */
 export interface Reading {
+  name?: string;
   facts: Facts;
   notes: string[];
   /** A message for each doubtful or inexact reading, which the preview shows. */
@@ -59,58 +53,51 @@ export interface Reading {
 /** How sure it is that an entry holds exercises. The values are ordered. */
 export const EVIDENCE = { none: 0, probable: 1, certain: 2 };
 
-/** A node of a file: a plan, a workout, a block, an exercise or a set. Its position decides which. */
+/** A node of a file: a plan, a workout, a block, an exercise or a set, as its position decides. */
 export interface Entry extends Reading {
   lineNumber: number;
-  /** The entry as the file has it, for a note or a message. */
+  /** Returns the entry as the file has it, for a note or a message. */
   getText: () => string;
-  name: string | null;
-  /** The value of an `exercise` key. */
-  exerciseName: string | null;
-  /** The key above the entry, or its `day` and `focus`. */
-  label: string | null;
-  /** The value of a `type` key, which names an exercise that has no other name. */
-  type: string | null;
   children: Entry[];
-  /** What the key of `children` says that they are. */
-  childKind: 'workouts' | 'steps' | 'sets' | null;
-  /** What the entry's `defaults` give to each exercise in it. */
-  defaults: Facts;
-  /** True under a key that is no synonym, where it can be an exercise or any other property. */
-  hasUnknownKey: boolean;
   evidence: number;
+  /** What the key of `children` says that they are. */
+  childKind?: 'workouts' | 'steps' | 'sets';
+  /** True if `name` is from a key such as `exercise`. */
+  isExerciseName?: boolean;
+  /** The key above the entry, or its `day` and `focus`. */
+  label?: string;
+  /** The value of a `type` key, which names an exercise that has no other name. */
+  type?: string;
+  /** What applies to each exercise in the entry, whatever its rounds. */
+  defaults?: Facts;
+  /** True under a key that is no synonym, where it can be an exercise or any other property. */
+  hasUnknownKey?: boolean;
   /** The reason to skip the entry. */
-  error: string | null;
+  error?: string;
 }
 
 export function createEntry(lineNumber: number, getText: () => string): Entry {
-  return {
-    lineNumber,
-    getText,
-    name: null,
-    exerciseName: null,
-    label: null,
-    type: null,
-    facts: {},
-    notes: [],
-    flags: [],
-    children: [],
-    childKind: null,
-    defaults: {},
-    hasUnknownKey: false,
-    evidence: EVIDENCE.none,
-    error: null,
-  };
+  return { lineNumber, getText, facts: {}, notes: [], flags: [], children: [], evidence: 0 };
 }
 
-export function hasTarget({ targets, distance }: Facts): boolean {
-  return targets !== undefined || distance !== undefined;
+export function raiseEvidence(entry: Entry, evidence: number): void {
+  entry.evidence = Math.max(entry.evidence, evidence);
 }
 
-/** Returns the value of a list in `Facts` for one set. The last value applies to all later sets. */
-export function getSetValue<Value>(
-  values: readonly Value[] | undefined,
-  setIndex: number,
-): Value | undefined {
+export function addChildren(entry: Entry, children: readonly Entry[]): Entry {
+  for (const child of children) {
+    entry.children.push(child);
+    raiseEvidence(entry, child.evidence);
+  }
+  return entry;
+}
+
+export const hasEvidence = (entry: Entry) => entry.evidence > EVIDENCE.none;
+export const hasTarget = (facts: Facts) => (facts.targets ?? facts.distance) !== undefined;
+export const getDurationSec = (facts: Facts) => facts.targets?.[0]?.durationSec;
+export const getAmount = (facts: Facts) => facts.targets?.[0]?.amount;
+
+/** Returns one set's value of a list in `Facts`. The last value applies to all later sets. */
+export function getSetValue<Value>(values: readonly Value[] | undefined, setIndex: number) {
   return values?.[Math.min(setIndex, values.length - 1)];
 }

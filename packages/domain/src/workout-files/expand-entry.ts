@@ -1,16 +1,24 @@
 import { getExerciseKey } from '../exercises/exercise-reference';
 import { catchImportError, ImportError } from '../import-files/import-error';
-import { DEFAULT_EMOM, DEFAULT_TABATA } from '../workouts/create-workout';
-import { STEP_COUNT_RANGE } from '../workouts/workout';
-import { checkRepetitionCount, createSets, type StepItem, StepLimitError } from './create-sets';
-import { createEntry, type Entry, EVIDENCE, type Facts, hasTarget } from './entry';
-import type { SkipEntry } from './find-workouts';
+import { checkStepCount, createSets, type StepItem } from './create-sets';
+import {
+  createEntry,
+  type Entry,
+  EVIDENCE,
+  type Facts,
+  getAmount,
+  getDurationSec,
+  hasEvidence,
+  hasTarget,
+} from './entry';
+import { convertFormatToRounds } from './formats';
+import type { SkipEntry } from './import-result';
 import {
   humanizeName,
   humanizePair,
   isCatalogueName,
+  isRestName,
   quoteText,
-  REST_NAME_PATTERN,
   SET_NAME_PATTERN,
 } from './names';
 
@@ -18,382 +26,246 @@ import {
 const MAX_INHERITED_SEC = 120;
 const SECTION_NAMES = { warmUp: 'Warm-up', coolDown: 'Cool-down' };
 
-export interface RestItem {
-  restSec: number;
-  lineNumber: number;
-  notes: string[];
-}
-export type Item = StepItem | RestItem;
+export type Item = StepItem | { restSec: number; lineNumber: number; notes: string[] };
 /** The items of each set or round. A superset takes one of each exercise in turn. */
 type Sets = Item[][];
 
-/** What an entry gets from the entries around it. */
-export interface Scope {
+/** What an entry gets from the entries around it. `name` names a set that has no name. */
+interface Scope {
   defaults: Facts;
-  /** Names a set or a phase that has no name. */
-  name: string | null;
+  name?: string;
   skipEntry: SkipEntry;
 }
 
 export const isStepItem = (item: Item): item is StepItem => 'step' in item;
+const listSteps = (sets: Sets) => sets.flat().filter(isStepItem);
 
 /** A phase that is named "Recovery" is a step, since it has a pace of its own. */
-function isRest({ name, exerciseName, label, type, facts }: Entry): boolean {
-  const ownName = exerciseName ?? name;
-  if (ownName === null && label === null && facts.restsSec && !hasTarget(facts))
+function isRest({ name, label, type, facts }: Entry): boolean {
+  if (!name && !label && facts.restsSec && !hasTarget(facts))
     return !facts.setCount && !facts.weights;
-  if (isCatalogueName(ownName)) return false;
-  return [/^recovery$/i.test(ownName ?? '') ? null : ownName, label, type].some((text) =>
-    REST_NAME_PATTERN.test(text ?? ''),
-  );
-}
-
-/** Returns the exercise's name, and the entry's other names. */
-function chooseName({ exerciseName, name, label, type }: Entry, scope: Scope) {
-  const explicitNames = [exerciseName, name].filter((text) => text !== null);
-  const ownName =
-    explicitNames.find(isCatalogueName) ??
-    explicitNames[0] ??
-    label ??
-    (type === null || (SET_NAME_PATTERN.test(type) && scope.name !== null) ? null : type);
-  const isSetName = ownName === null || (scope.name !== null && SET_NAME_PATTERN.test(ownName));
-  const chosenName = isSetName ? scope.name : ownName;
-  const otherNames = [...explicitNames, label].filter(
-    (text): text is string => text !== null && text !== chosenName && !/^warm.?up$/i.test(text),
-  );
-  return { name: chosenName, otherNames: otherNames.map(humanizeName) };
+  return !isCatalogueName(name) && [name?.replace(/^recovery$/i, ''), label, type].some(isRestName);
 }
 
 /** Splits the children into exercises or blocks, and properties such as `grip: wide`. */
-export function splitChildren(entry: Entry): { members: Entry[]; properties: Entry[] } {
-  const { facts, children } = entry;
-  const name = entry.exerciseName ?? entry.name ?? entry.label;
+export function splitChildren({ name, label, facts, children, childKind, isExerciseName }: Entry) {
   // A warm-up of 10 minutes that only names its drills is one step.
   const isTimedSection =
-    facts.section !== undefined &&
-    (facts.targets?.[0]?.durationSec ?? 0) > MAX_INHERITED_SEC &&
+    facts.section &&
+    (getDurationSec(facts) ?? 0) > MAX_INHERITED_SEC &&
     children.every((child) => !hasTarget(child.facts) && child.children.length === 0);
   const isExercise =
-    isTimedSection ||
-    ((entry.exerciseName !== null || isCatalogueName(name)) &&
-      (hasTarget(facts) || facts.setCount !== undefined));
-  const isMapOfExercises =
-    entry.name === null &&
-    entry.exerciseName === null &&
-    entry.childKind === null &&
-    !hasTarget(facts);
-  const isMember = (child: Entry) => {
-    if (isExercise)
-      return (
-        child.evidence === EVIDENCE.certain ||
-        (child.facts.section !== undefined && child.evidence > EVIDENCE.none)
-      );
-    return (
-      !child.hasUnknownKey ||
-      child.evidence > EVIDENCE.none ||
-      (isMapOfExercises && hasTarget(child.facts))
-    );
-  };
+    (isExerciseName === true || isCatalogueName(name ?? label)) &&
+    (hasTarget(facts) || facts.setCount);
+  const isMapOfExercises = !name && !childKind && !hasTarget(facts);
+  const isMember = (child: Entry) =>
+    isExercise || isTimedSection
+      ? child.evidence === EVIDENCE.certain || (child.facts.section && hasEvidence(child))
+      : !child.hasUnknownKey || hasEvidence(child) || (isMapOfExercises && hasTarget(child.facts));
   return {
     members: children.filter(isMember),
     properties: children.filter((child) => !isMember(child)),
   };
 }
 
+/** Returns the entry's name or the inherited one, and its other titles as notes. */
+function chooseName({ name, label }: Entry, scope: Scope, type?: string) {
+  const ownName = name ?? label ?? type;
+  const chosenName = SET_NAME_PATTERN.test(ownName ?? '') ? (scope.name ?? ownName) : ownName;
+  const titles = [name, label].flatMap((title) =>
+    title && title !== chosenName && !/^warm.?up$/i.test(title) ? title : [],
+  );
+  return { name: chosenName, titles: titles.map(humanizeName) };
+}
+
 function expandExercise(entry: Entry, scope: Scope, notes: string[]): Sets {
   const { lineNumber, facts: ownFacts, flags } = entry;
-  const { name, otherNames } = chooseName(entry, scope);
+  if (entry.error) throw new ImportError(entry.error);
   if (isRest(entry)) {
-    const [target] = ownFacts.targets ?? [];
-    const restSec = target?.durationSec ?? target?.amount ?? ownFacts.restsSec?.[0];
+    const restSec = getDurationSec(ownFacts) ?? getAmount(ownFacts) ?? ownFacts.restsSec?.[0];
     if (restSec === undefined) throw new ImportError('The rest has no time.');
-    const restNames = [entry.name, entry.exerciseName, entry.label].filter(
-      (text): text is string => text !== null && !REST_NAME_PATTERN.test(text),
+    const titles = [entry.name, entry.label].flatMap((title) =>
+      title && !isRestName(title) ? title : [],
     );
-    for (const flag of flags) notes.push(flag);
-    return [[{ restSec, lineNumber, notes: [...restNames, ...notes] }]];
+    return [[{ restSec, lineNumber, notes: [...titles, ...notes, ...flags] }]];
   }
 
-  const { targets: defaultTargets, ...defaults } = scope.defaults;
-  const facts: Facts = { ...defaults, ...ownFacts, section: ownFacts.section ?? defaults.section };
-  if (!hasTarget(ownFacts)) facts.targets = defaultTargets;
-  if (ownFacts.roundCount !== undefined)
-    facts.setCount = ownFacts.roundCount * (ownFacts.setCount ?? 1);
-  if (facts.format === 'amrap')
-    facts.targets ??= [facts.capSec ? { durationSec: facts.capSec } : { isOpen: true }];
-  const isTimed = facts.targets?.[0]?.durationSec !== undefined;
-  if (name === null && !isTimed && facts.section === undefined)
-    throw new ImportError(
-      `${quoteText(entry.getText())} has ${facts.targets ? 'no exercise name' : `${facts.distance ? 'a distance but ' : ''}no reps or time`}.`,
-    );
-  const formatNotes = facts.format ? [facts.format.toUpperCase()] : [];
-  const fallbackName = facts.section ? SECTION_NAMES[facts.section] : 'Interval';
+  const { name, titles } = chooseName(entry, scope, entry.type);
+  const facts: Facts = {
+    ...scope.defaults,
+    ...(ownFacts.distance && { targets: undefined }),
+    ...ownFacts,
+  };
+  if (facts.roundCount !== undefined) facts.setCount = facts.roundCount * (ownFacts.setCount ?? 1);
+  if (facts.format === 'amrap') facts.targets ??= [{ durationSec: facts.capSec }];
+  if (facts.format) titles.push(facts.format.toUpperCase());
+  // In a superset, the rest after an exercise follows each of its sets.
+  if (facts.groupId && facts.restAfterSec && !facts.restsSec?.[0])
+    facts.restsSec = [facts.restAfterSec];
+  if (!name && facts.targets && !getDurationSec(facts) && !facts.section)
+    throw new ImportError(`${quoteText(entry.getText())} has no exercise name.`);
+  const fallbackName = facts.section
+    ? SECTION_NAMES[facts.section]
+    : facts.targets
+      ? 'Interval'
+      : entry.getText();
   const sets: Sets = createSets(
     name ?? fallbackName,
-    { facts, flags, notes: [...otherNames, ...formatNotes, ...notes] },
+    { facts, flags, notes: [...titles, ...notes] },
     lineNumber,
   );
-  if (facts.restAfterSec !== undefined)
-    sets.at(-1)?.push({ restSec: facts.restAfterSec, lineNumber, notes: [] });
+  if (facts.restAfterSec) sets.at(-1)?.push({ restSec: facts.restAfterSec, lineNumber, notes: [] });
   return sets;
 }
 
-function checkStepCount(items: Item[]): Item[] {
-  if (items.filter(isStepItem).length > STEP_COUNT_RANGE.max) throw new StepLimitError();
-  return items;
+function mapSteps(sets: Sets, changeItem: (item: StepItem) => StepItem): Sets {
+  return sets.map((items) => items.map((item) => (isStepItem(item) ? changeItem(item) : item)));
 }
 
 /** Marks the steps as one superset or circuit, if they are of several exercises. */
 function markSuperset(sets: Sets, lineNumber: number): Sets {
-  const exerciseKeys = new Set(
-    sets
-      .flat()
-      .filter(isStepItem)
-      .map(({ step }) => getExerciseKey(step)),
-  );
-  if (exerciseKeys.size < 2) return sets;
+  const keys = new Set(listSteps(sets).map(({ step }) => getExerciseKey(step)));
   // `buildWorkout` replaces this id, which is unique among neighbours, with a letter.
-  const supersetId = `${lineNumber} ${[...exerciseKeys].join()}`;
-  return sets.map((items) =>
-    items.map((item) =>
-      isStepItem(item) ? { ...item, step: { ...item.step, supersetId } } : item,
-    ),
-  );
+  const supersetId = [lineNumber, ...keys].join();
+  return keys.size < 2
+    ? sets
+    : mapSteps(sets, (item) => ({ ...item, step: { ...item.step, supersetId } }));
 }
 
-/** Takes one set of each member in turn. A rest entry, or the rest after an exercise, ends every round. */
+/** Takes one set of each member in turn. A rest entry is part of every round. */
 function interleaveSets(members: readonly Sets[]): Sets {
-  const roundCount = Math.max(0, ...members.map((sets) => sets.length));
-  return Array.from({ length: roundCount }, (_, roundIndex) =>
-    members.flatMap((sets) => {
-      const lastItems = sets.at(-1) ?? [];
-      const steps = sets[roundIndex]?.filter(isStepItem) ?? [];
-      const hasOwnRest = steps.some(({ step }) => step.restSec > 0) && roundIndex < sets.length - 1;
-      const isPresent = steps.length > 0 || !lastItems.some(isStepItem);
-      return lastItems.filter(isStepItem).length > 2
-        ? (sets[roundIndex] ?? [])
-        : [
-            ...steps,
-            ...(isPresent && !hasOwnRest ? lastItems.filter((item) => !isStepItem(item)) : []),
-          ];
-    }),
+  return Array.from({ length: Math.max(0, ...members.map((sets) => sets.length)) }, (_, index) =>
+    members.flatMap((sets) => sets[listSteps(sets).length > 0 ? index : 0] ?? []),
   );
 }
 
 /** Expands each member. Neighbours with the same `groupId` become one interleaved member. */
 function expandMembers(members: readonly Entry[], scope: Scope): Sets[] {
-  const groups: { entry: Entry; members: Sets[] }[] = [];
+  const groups: { first: Entry; memberSets: Sets[] }[] = [];
   let stepCount = 0;
-  for (const entry of members) {
-    const sets = expandEntry(entry, scope);
-    stepCount += sets.flat().filter(isStepItem).length;
-    if (stepCount > STEP_COUNT_RANGE.max) throw new StepLimitError();
-    const group = groups.at(-1);
-    if (entry.facts.groupId !== undefined && entry.facts.groupId === group?.entry.facts.groupId)
-      group.members.push(sets);
-    else groups.push({ entry, members: [sets] });
+  for (const member of members) {
+    const [sets, group] = [expandEntry(member, scope), groups.at(-1)];
+    stepCount = checkStepCount(stepCount + listSteps(sets).length);
+    if (member.facts.groupId && member.facts.groupId === group?.first.facts.groupId)
+      group.memberSets.push(sets);
+    else groups.push({ first: member, memberSets: [sets] });
   }
-  return groups.map(({ entry, members }) =>
-    members.length > 1
-      ? markSuperset(interleaveSets(members), entry.lineNumber)
-      : (members[0] ?? []),
+  return groups.map(({ first, memberSets }) =>
+    memberSets.length > 1
+      ? markSuperset(interleaveSets(memberSets), first.lineNumber)
+      : memberSets.flat(),
   );
 }
 
-/** Restates a Tabata, EMOM or AMRAP within a workout as rounds, since only a whole workout has a clock. */
-function convertFormatToRounds(entry: Entry, memberCount: number): Entry {
-  const { format, capSec, intervalSec = DEFAULT_EMOM.intervalSec, ...facts } = entry.facts;
-  const isLength = !facts.isWorkTime && facts.targets?.[0]?.durationSec !== undefined;
-  const lengthSec = capSec ?? (isLength ? facts.targets?.[0]?.durationSec : undefined);
-  if (isLength && format !== 'tabata') facts.targets = undefined;
-  if (format === 'tabata') {
-    facts.targets = facts.isWorkTime || memberCount === 1 ? facts.targets : undefined;
-    facts.targets ??= [{ durationSec: DEFAULT_TABATA.workSec }];
-    facts.restsSec ??= [DEFAULT_TABATA.restSec];
-    facts.isWorkTime = true;
-    if (facts.setCount === undefined)
-      facts.roundCount ??= Math.ceil(DEFAULT_TABATA.roundCount / memberCount);
-  } else if (format === 'emom' && lengthSec)
-    facts.roundCount ??= Math.ceil(lengthSec / intervalSec / memberCount);
-  const title = `${format?.toUpperCase()}${lengthSec ? ` ${Math.round(lengthSec / 6) / 10} min` : ''}`;
-  const flags = [...entry.flags, `The ${title} is part of a workout, so it runs as plain steps.`];
-  return { ...entry, facts, flags, notes: [title, ...entry.notes] };
-}
-
-/** Returns the facts of a block that apply to each exercise in it. */
-export function getDefaults({ facts, defaults, childKind }: Entry, scope: Scope): Facts {
-  const {
-    targets,
-    weights,
-    restsSec,
-    restBetweenExercisesSec,
-    weightUnit,
-    isPerSide,
-    bpm,
-    section,
-  } = facts;
-  const durationSec = targets?.[0]?.durationSec;
-  const isLength =
-    durationSec !== undefined &&
-    childKind !== 'sets' &&
+/** Decides what a block's `sets`, `rounds` and `rest` mean, and what its members inherit. */
+function planBlock({ facts, childKind, defaults }: Entry, members: readonly Entry[], scope: Scope) {
+  const isInterleaved = facts.isInterleaved === true || (facts.targets?.length ?? 0) > 1;
+  const hasRestEntry = members.some((member) => isRest(member) || isRestName(member.name));
+  const isSetList = childKind === 'sets' && !hasRestEntry;
+  const areSetsRounds =
+    isInterleaved || hasRestEntry || (isSetList && facts.setCount !== members.length);
+  const roundCount = facts.roundCount ?? (areSetsRounds ? facts.setCount : undefined);
+  const isRestPerRound =
+    (isInterleaved || roundCount) &&
     !facts.isWorkTime &&
-    (facts.isTimeUnitMissing || durationSec > MAX_INHERITED_SEC);
-  const ownDefaults = {
-    targets: isLength ? undefined : targets,
-    weights,
-    weightUnit,
-    isPerSide,
-    bpm,
-    section,
-    restsSec: restBetweenExercisesSec === undefined ? restsSec : [restBetweenExercisesSec],
-  };
+    !isSetList &&
+    facts.restAfterSec === undefined;
+  const isLength =
+    !isSetList &&
+    !facts.isWorkTime &&
+    (facts.isTimeUnitMissing ?? (getDurationSec(facts) ?? 0) > MAX_INHERITED_SEC);
+
+  const inherited: Facts = { ...scope.defaults };
+  const keys: (keyof Facts)[] = ['weights', 'weightUnit', 'isPerSide', 'bpm', 'section'];
+  if (!isLength) keys.push('targets');
+  if (!isRestPerRound) keys.push('restsSec');
+  if (isSetList || (areSetsRounds && facts.setCount)) inherited.setCount = undefined;
+  else keys.push('setCount');
+  for (const key of keys)
+    if (facts[key] !== undefined) Object.assign(inherited, { [key]: facts[key] });
+  const roundRestSec = isRestPerRound ? facts.restsSec?.[0] : facts.restAfterSec;
   return {
-    ...scope.defaults,
-    ...Object.fromEntries(Object.entries(ownDefaults).filter(([, value]) => value !== undefined)),
-    ...defaults,
+    isInterleaved,
+    roundCount: checkStepCount(roundCount ?? 1, 'rounds'),
+    roundRestSec,
+    defaults: { ...inherited, ...defaults },
   };
 }
 
 /** Repeats or interleaves the members. A warm-up before them and a cool-down after them run once. */
-function expandBlock(entry: Entry, members: readonly Entry[], outerScope: Scope): Sets {
-  const { facts, lineNumber } = entry;
-  const start = members.findIndex((member) => member.facts.section !== 'warmUp');
-  let end = members.length;
-  while (members[end - 1]?.facts.section === 'coolDown') end -= 1;
-  const mainMembers = start < 0 || start >= end ? members : members.slice(start, end);
-  const [onlyMember] = mainMembers.length === 1 ? mainMembers : [];
-  const isInterleaved = facts.isInterleaved === true || (facts.targets?.length ?? 0) > 1;
-  const hasRestEntry = mainMembers.some(
-    (member) =>
-      member.children.length === 0 && (isRest(member) || REST_NAME_PATTERN.test(member.name ?? '')),
-  );
-  const areSetsRounds = isInterleaved || hasRestEntry || onlyMember?.facts.isInterleaved === true;
-  const isSetList = entry.childKind === 'sets' && !hasRestEntry;
-  const setCount = isSetList && facts.setCount === members.length ? undefined : facts.setCount;
-  let roundCount = checkRepetitionCount(
-    facts.roundCount ?? (areSetsRounds || isSetList ? setCount : undefined) ?? 1,
-    'rounds',
-  );
+function expandBlock(entry: Entry, members: readonly Entry[], scope: Scope): Sets {
+  const { lineNumber } = entry;
+  const { isInterleaved, roundCount, roundRestSec, defaults } = planBlock(entry, members, scope);
+  let [start, end] = [0, members.length];
+  while (start < end - 1 && members[start]?.facts.section === 'warmUp') start += 1;
+  while (start < end - 1 && members[end - 1]?.facts.section === 'coolDown') end -= 1;
+  const onceDefaults = entry.childKind === 'sets' ? defaults : { weightUnit: defaults.weightUnit };
+  const expandOnce = (entries: Entry[]) =>
+    expandMembers(entries, { ...scope, defaults: onceDefaults }).flat();
 
-  const separatesRounds =
-    (areSetsRounds || facts.roundCount !== undefined) && !facts.isWorkTime && !isSetList;
-  const roundRestSec = facts.restAfterSec ?? (separatesRounds ? facts.restsSec?.[0] : undefined);
-  const defaults = getDefaults(
-    separatesRounds && facts.restAfterSec === undefined
-      ? { ...entry, facts: { ...facts, restsSec: undefined } }
-      : entry,
-    outerScope,
-  );
-  if (isSetList || areSetsRounds) defaults.setCount = undefined;
-  else if (setCount !== undefined) defaults.setCount = setCount;
-  const scope = { ...outerScope, defaults };
-  const onceScope = {
-    ...outerScope,
-    defaults: { weightUnit: defaults.weightUnit, section: defaults.section },
-  };
-  const expandOnce = (entries: readonly Entry[]) =>
-    mainMembers === members ? [] : expandMembers(entries, isSetList ? scope : onceScope).flat();
-
-  const before = expandOnce(members.slice(0, start));
-  const memberSets = expandMembers(mainMembers, scope);
-  // In `supersets: [[a, b], [c, d]]`, each member is a superset.
-  const interleaves =
-    isInterleaved &&
-    mainMembers.some(
-      (member) =>
-        member.childKind === 'sets' ||
-        member.children.every((child) => child.evidence === EVIDENCE.none),
-    );
-  let rounds = interleaves
-    ? interleaveSets(memberSets)
-    : roundCount > 1 && !onlyMember?.facts.isInterleaved
-      ? [memberSets.flat(2)]
-      : memberSets.flat();
-  // `rounds: 3` repeats what each exercise of a superset says with `sets: 3`.
-  if (rounds.length === roundCount) roundCount = 1;
-  if (!rounds.flat().some(isStepItem)) {
-    for (const item of rounds.flat())
+  const memberSets = expandMembers(members.slice(start, end), { ...scope, defaults });
+  let rounds = isInterleaved ? interleaveSets(memberSets) : memberSets.flat();
+  if (listSteps(rounds).length === 0)
+    for (const item of rounds.splice(0).flat())
       scope.skipEntry(item.lineNumber, 'The rest has no exercise before it.');
-    rounds = [];
-  }
-  if (roundRestSec !== undefined) {
-    const rest = { restSec: roundRestSec, lineNumber, notes: [] };
-    const endsEachRound = interleaves || onlyMember?.facts.isInterleaved === true;
-    rounds = rounds.map((items, index) =>
-      endsEachRound || index === rounds.length - 1 ? [...items, rest] : items,
-    );
-  }
-  rounds = Array.from({ length: roundCount }, () => rounds).flat();
-  checkStepCount(rounds.flat());
-  if (interleaves || roundCount > 1) rounds = markSuperset(rounds, lineNumber);
-  return [...before, ...rounds, ...expandOnce(members.slice(end))];
+  if (!isInterleaved && (roundCount > 1 || roundRestSec !== undefined) && rounds.length > 0)
+    rounds = [rounds.flat()];
+  if (roundRestSec !== undefined)
+    rounds = rounds.map((items) => [...items, { restSec: roundRestSec, lineNumber, notes: [] }]);
+  // `rounds: 3` only repeats what each exercise of a superset says with `sets: 3`.
+  if (rounds.length !== roundCount)
+    rounds = Array.from({ length: roundCount }, () => rounds).flat();
+  checkStepCount(listSteps(rounds).length);
+  if (isInterleaved || roundCount > 1) rounds = markSuperset(rounds, lineNumber);
+  return [...expandOnce(members.slice(0, start)), ...rounds, ...expandOnce(members.slice(end))];
 }
 
-function expandOrThrow(originalEntry: Entry, scope: Scope): Sets {
-  const { members, properties } = splitChildren(originalEntry);
-  const { format } = originalEntry.facts;
-  const isFormatBlock =
-    format !== undefined && format !== 'pyramid' && (members.length > 0 || format !== 'amrap');
-  const entry = isFormatBlock
-    ? convertFormatToRounds(originalEntry, Math.max(1, members.length))
-    : originalEntry;
+function expandOrThrow(original: Entry, scope: Scope): Sets {
+  const { members, properties } = splitChildren(original);
+  const entry = convertFormatToRounds(original, members.length);
+  const { facts, lineNumber } = entry;
   const notes = [...entry.notes, ...properties.map((property) => humanizePair(property.getText()))];
-  if (entry.error !== null && (members.length === 0 || /(sets|rounds)\.$/.test(entry.error)))
-    throw new ImportError(entry.error);
   if (members.length === 0) return expandExercise(entry, scope, notes);
 
-  const { name, otherNames } = chooseName({ ...entry, type: null }, scope);
-  const hasReps =
-    entry.facts.targets !== undefined && entry.facts.targets[0]?.durationSec === undefined;
-  if (
-    entry.childKind !== 'sets' &&
-    (hasTarget(entry.facts) ||
-      (entry.facts.weights !== undefined && members.some((member) => member.name !== null))) &&
-    (entry.exerciseName !== null || (hasReps && isCatalogueName(name)))
-  ) {
+  const { name, titles } = chooseName(entry, scope);
+  const isLift = entry.isExerciseName === true || (isCatalogueName(name) && !getDurationSec(facts));
+  const isPrescribed = hasTarget(facts) || (facts.weights && members.some((member) => member.name));
+  if (isLift && isPrescribed && entry.childKind !== 'sets') {
     // An exercise with entries of its own, such as warm-up sets or accessories
-    const exercise = { ...entry, children: properties, childKind: null };
     const warmUps = members.filter((member) => member.facts.section === 'warmUp');
+    const others = members.filter((member) => !warmUps.includes(member));
     const block = {
-      ...createEntry(entry.lineNumber, entry.getText),
-      facts: { weightUnit: entry.facts.weightUnit },
+      ...createEntry(lineNumber, entry.getText),
+      facts: { weightUnit: facts.weightUnit },
     };
-    return expandBlock(
-      block,
-      [...warmUps, exercise, ...members.filter((member) => !warmUps.includes(member))],
-      { ...scope, name },
-    );
+    return expandBlock(block, [...warmUps, { ...entry, children: properties }, ...others], {
+      ...scope,
+      name,
+    });
   }
 
-  const isNested = (member: Entry) => member.children.length > 0 && member.childKind !== 'sets';
-  const blockMembers =
-    entry.facts.isInterleaved && members.every(isNested)
-      ? members.map((member) => ({ ...member, facts: { ...member.facts, isInterleaved: true } }))
-      : members;
-  const sets = expandBlock(entry, blockMembers, { ...scope, name });
-  // The block's title and notes go to its first step, and an exercise's to all of its sets.
-  const steps = sets.flat().filter(isStepItem);
-  const isOwnName = (item: StepItem) => name !== null && item.name === humanizeName(name);
-  const title =
-    name === null || name === scope.name || steps.some(isOwnName) || /^warm.?up$/i.test(name)
-      ? []
-      : [humanizeName(name)];
-  const blockNotes = [...title, ...otherNames, ...notes];
+  const sets = expandBlock(entry, members, { ...scope, name });
+  const steps = listSteps(sets);
   if (steps.length === 0 && notes.length > 0)
     throw new ImportError(`${quoteText(entry.getText())} has no step that could be read.`);
-  return sets.map((items) =>
-    items.map((item) =>
-      isStepItem(item) && (item === steps[0] || isOwnName(item))
-        ? { ...item, notes: [...blockNotes, ...item.notes], flags: [...entry.flags, ...item.flags] }
-        : item,
-    ),
+  // A block's title and notes go to its first step, and an exercise's to all of its sets.
+  const isOwnSet = (item: StepItem) => item.name === humanizeName(name ?? '');
+  if (name && name !== scope.name && !steps.some(isOwnSet) && !/^warm.?up$/i.test(name))
+    titles.unshift(humanizeName(name));
+  return mapSteps(sets, (item) =>
+    item === steps[0] || isOwnSet(item)
+      ? {
+          ...item,
+          notes: [...titles, ...notes, ...item.notes],
+          flags: [...entry.flags, ...item.flags],
+        }
+      : item,
   );
 }
 
-/** Expands an exercise or a block into its sets. An entry that cannot be read is skipped and has none. */
+/** Expands an exercise or a block into its sets. An unreadable entry is skipped and has none. */
 export function expandEntry(entry: Entry, scope: Scope): Sets {
   const result = catchImportError(() => expandOrThrow(entry, scope));
-  if (!(result instanceof ImportError)) return result;
-  scope.skipEntry(entry.lineNumber, result.message);
-  return [];
+  if (result instanceof ImportError) scope.skipEntry(entry.lineNumber, result.message);
+  return result instanceof ImportError ? [] : result;
 }

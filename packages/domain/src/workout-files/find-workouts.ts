@@ -1,145 +1,100 @@
-import { type Entry, EVIDENCE, type Facts, hasTarget } from './entry';
-import { DAY_PATTERN, humanizeName, quoteText, REST_NAME_PATTERN, SECTION_PATTERN } from './names';
+import { type Entry, type Facts, getDurationSec, hasEvidence, hasTarget } from './entry';
+import type { SkipEntry } from './import-result';
+import {
+  DAY_PATTERN,
+  humanizeName,
+  isRestName,
+  quoteText,
+  SECTION_PATTERN,
+  WEEK_PATTERN,
+} from './names';
 
-export type SkipEntry = (lineNumber: number | null, reason: string) => void;
-
-export interface WorkoutSource {
-  entry: Entry;
-  name: string;
-  /** What the plan around the workout sets for each exercise. */
-  defaults: Facts;
-}
-
-interface Plan {
+/** What a workout gets from the plan around it. */
+export interface Plan {
   /** Names a workout that has no name. */
   name: string;
-  /** Precedes the label of a workout, as in "Week 1 – Monday". */
-  prefix: string | null;
   defaults: Facts;
+  /** Precedes the label of a workout, as in "Week 1 – Monday". */
+  prefix?: string;
   /** True if its key says that its entries are workouts. */
-  listsWorkouts: boolean;
+  listsWorkouts?: boolean;
 }
 
-const hasEvidence = (entry: Entry) => entry.evidence > EVIDENCE.none;
 const getTitle = (entry: Entry) => entry.name ?? entry.label ?? '';
 
-/** True for an exercise, with or without a list of sets, and false for a block, a workout or a plan. */
-function isExercise(entry: Entry): boolean {
-  if (entry.childKind === 'sets') return true;
+/** True for an exercise, with or without a list of sets, and false for a block or a plan. */
+function isExercise({ childKind, children }: Entry): boolean {
   const isSet = (child: Entry) =>
-    (child.name ?? child.exerciseName ?? child.label) === null &&
-    child.children.length === 0 &&
-    !child.facts.section;
-  return entry.childKind === null && entry.children.filter(hasEvidence).every(isSet);
+    !getTitle(child) && !child.children.length && !child.facts.section;
+  return childKind ? childKind === 'sets' : children.filter(hasEvidence).every(isSet);
 }
 
 function isSection(entry: Entry): boolean {
   const { section, roundCount, isInterleaved } = entry.facts;
-  const isNamed = entry.name !== null || entry.label !== null;
-  return (
-    section !== undefined ||
-    SECTION_PATTERN.test(getTitle(entry)) ||
-    (!isNamed && (roundCount !== undefined || isInterleaved === true))
-  );
+  const title = getTitle(entry);
+  return Boolean(section ?? (title ? SECTION_PATTERN.test(title) : (roundCount ?? isInterleaved)));
 }
 
 function isDay(entry: Entry): boolean {
-  const titles =
-    isExercise(entry) && entry.exerciseName === null && entry.name !== null && entry.label === null
-      ? []
-      : [entry.name, entry.label];
-  return !isSection(entry) && titles.some((title) => title !== null && DAY_PATTERN.test(title));
+  const titles = [entry.label, isExercise(entry) ? undefined : entry.name];
+  return !isSection(entry) && titles.some((title) => DAY_PATTERN.test(title ?? ''));
 }
 
-function holdsWorkouts(entry: Entry): boolean {
-  const children = entry.children.filter(hasEvidence);
+function holdsWorkouts({ childKind, children }: Entry): boolean {
+  const members = children.filter(hasEvidence);
   // Some files list their exercises under `workouts`.
-  const isLift = (child: Entry) =>
-    isExercise(child) &&
-    (child.facts.setCount !== undefined ||
-      child.childKind === 'sets' ||
-      (child.facts.targets?.[0]?.durationSec === undefined &&
-        hasTarget(child.facts) &&
-        !child.facts.distance));
-  if (entry.childKind === 'workouts' && !(children.length > 0 && children.every(isLift)))
-    return true;
-  return (
-    entry.childKind !== 'sets' && children.some((child) => isDay(child) || holdsWorkouts(child))
-  );
+  const isLift = (member: Entry) =>
+    isExercise(member) &&
+    (member.facts.setCount ?? !(getDurationSec(member.facts) ?? member.facts.distance));
+  if (childKind === 'workouts' && (members.length === 0 || !members.every(isLift))) return true;
+  return childKind !== 'sets' && members.some((member) => isDay(member) || holdsWorkouts(member));
 }
 
 function isWorkout(entry: Entry, plan: Plan): boolean {
   if (holdsWorkouts(entry)) return false;
-  const { roundCount, format } = entry.facts;
-  if (
-    entry.childKind !== null ||
-    roundCount !== undefined ||
-    format !== undefined ||
-    isExercise(entry)
-  )
+  if (entry.childKind ?? entry.facts.roundCount ?? entry.facts.format ?? isExercise(entry))
     return true;
-  const children = entry.children.filter(hasEvidence);
-  if (children.some((child) => isExercise(child) || isSection(child))) return true;
-  // The blocks of a day are one workout, unless they have names and exercises of their own.
-  const isWeek = /week|woche|semana|^w\d+$/i.test(getTitle(entry));
-  return (
-    (plan.listsWorkouts || isDay(entry)) &&
-    !isWeek &&
-    !children.every((child) => child.name !== null)
-  );
+  const members = entry.children.filter(hasEvidence);
+  if (members.some((member) => isExercise(member) || isSection(member))) return true;
+  // The blocks of a day are one workout, unless each has a name of its own.
+  const isOneDay =
+    (plan.listsWorkouts === true || isDay(entry)) && !WEEK_PATTERN.test(getTitle(entry));
+  return isOneDay && !members.every((member) => member.name);
 }
 
-function isRestDay(entry: Entry): boolean {
-  const isRest = [entry.name, entry.type, entry.label, entry.exerciseName].some(
-    (text) => text !== null && REST_NAME_PATTERN.test(text.replace(/^.* – /, '')),
-  );
-  return entry.children.length === 0
-    ? isRest && !hasTarget(entry.facts)
-    : entry.children.every(isRestDay);
+function isRestDay({ name, type, label, facts, children }: Entry): boolean {
+  if (children.length > 0 && children.every(isRestDay)) return true;
+  const isRest = [name, type, label?.replace(/^.* – /, '')].some(isRestName);
+  return isRest && !hasTarget(facts) && !children.some(hasEvidence);
 }
 
-/** Lists the workouts in `entry`, and reports everything else in it through `skipEntry`. */
+/** Lists the workouts in `entry` with their names, and reports all else through `skipEntry`. */
 export function* findWorkouts(
   entry: Entry,
   plan: Plan,
   skipEntry: SkipEntry,
-): Generator<WorkoutSource> {
+): Generator<[Entry, Plan]> {
   if (isRestDay(entry)) return;
-  if (!hasEvidence(entry) || (entry.error !== null && isExercise(entry)))
+  if (!hasEvidence(entry) || (entry.error && isExercise(entry)))
     return skipEntry(
       entry.lineNumber,
       entry.error ?? `${quoteText(entry.getText())} is not a workout.`,
     );
 
-  const label =
-    entry.label === null
-      ? null
-      : [plan.prefix, humanizeName(entry.label)].filter(Boolean).join(' – ');
+  const label = entry.label && [plan.prefix, humanizeName(entry.label)].filter(Boolean).join(' – ');
   // In "Thursday: 30 min run", the name is the exercise's.
-  const name = (isExercise(entry) ? (label ?? entry.name) : (entry.name ?? label)) ?? plan.name;
-  if (isWorkout(entry, plan)) return yield { entry, name, defaults: plan.defaults };
+  const isExerciseName = entry.isExerciseName === true || isExercise(entry);
+  const name = (isExerciseName ? (label ?? entry.name) : (entry.name ?? label)) ?? plan.name;
+  if (isWorkout(entry, plan)) return yield [entry, { ...plan, name }];
 
   for (const flag of entry.flags) skipEntry(entry.lineNumber, flag);
-  const { weightUnit, restsSec, setCount } = entry.facts;
-  const defaults = {
-    ...plan.defaults,
-    ...(weightUnit && { weightUnit }),
-    ...(restsSec && { restsSec }),
-    ...(setCount && { setCount }),
-    ...entry.defaults,
-  };
-  const prefix =
-    label ??
-    (entry.name !== null && DAY_PATTERN.test(entry.name) && entry.name.length < 12
-      ? entry.name
-      : plan.prefix);
-  const workoutCount = entry.children.filter(hasEvidence).length;
+  const { weightUnit = plan.defaults.weightUnit, restsSec = plan.defaults.restsSec } = entry.facts;
+  const defaults = { ...plan.defaults, weightUnit, restsSec, ...entry.defaults };
+  const prefix = label ?? (WEEK_PATTERN.test(entry.name ?? '') ? entry.name : plan.prefix);
+  const listsWorkouts = entry.childKind === 'workouts';
+  const isNumbered = entry.children.filter(hasEvidence).length > 1;
   for (const [index, child] of entry.children.entries()) {
-    const childName = workoutCount > 1 ? `${name} ${index + 1}` : name;
-    yield* findWorkouts(
-      child,
-      { name: childName, prefix, defaults, listsWorkouts: entry.childKind === 'workouts' },
-      skipEntry,
-    );
+    const childName = isNumbered ? `${name} ${index + 1}` : name;
+    yield* findWorkouts(child, { name: childName, prefix, defaults, listsWorkouts }, skipEntry);
   }
 }

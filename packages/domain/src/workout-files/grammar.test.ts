@@ -55,7 +55,7 @@ describe('an entry', () => {
   test.each([
     ['Squat 3x10 60', '“60” is not read'],
     ['Squat 3x5 @ 8', '“8” is not read'],
-    ['Squat 12x3', 'is read as 12 sets'],
+    ['Squat 12x3', 'sets × reps'],
     ['Squat 40x5', 'has no unit (kg or lb)'],
     ['Squat 1x5 @ 900 kg', 'is left out'],
     ['Plank 3x30', 'is read as seconds'],

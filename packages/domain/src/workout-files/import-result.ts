@@ -22,3 +22,5 @@ export interface ImportPreview {
 }
 
 export type ImportResult = ImportPreview | { error: string };
+
+export type SkipEntry = (lineNumber: number | null, reason: string) => void;

@@ -1,22 +1,31 @@
 import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../exercises/exercise-reference';
 import { matchExerciseName } from '../exercises/names/match-exercise-name';
+import type { Facts } from './entry';
 import { memoize } from './memoize';
 
 const MAX_QUOTED_LENGTH = 60;
 
-export const REST_NAME_PATTERN =
+const REST_NAME_PATTERN =
   /^(rest|recovery?|break|pause|off|descanso|repos)([ _-]?(day|period|time|interval|between.*))?$/i;
-export const WARM_UP_PATTERN = /warm(ing)?[ _-]?up|aufwärm|calentamiento|échauffement/i;
-export const COOL_DOWN_PATTERN = /cool[ _-]?down|warm[ _-]?down|finisher/i;
+const WARM_UP_PATTERN = /warm(ing)?[ _-]?up|aufwärm|calentamiento|échauffement/i;
+const COOL_DOWN_PATTERN = /cool[ _-]?down|warm[ _-]?down|finisher/i;
 /** Names a part of a workout. */
 export const SECTION_PATTERN =
   /(?<![a-z])(activation|main|accessor(y|ies)|assistance|(block|part|round|station)[ _-]?[a-z\d]\d?$)/i;
 /** Names a workout, or a group of workouts. */
 export const DAY_PATTERN =
   /(?<![a-z])((mon|tues|wednes|thurs|fri|satur|sun)?day|week|workout|session|tag|woche|d[ií]a|semana|jour)(?![a-z])|^(mon|tue|wed|thu|fri|sat|sun|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|lunes|martes|miércoles|jueves|viernes)(?![a-z])|^w\d+[ds]\d|^\d{4}-\d\d-\d\d/i;
+export const WEEK_PATTERN = /^(week|woche|semana|w)[ _-]?\d+/i;
 /** Names a kind of set, and not an exercise. */
 export const SET_NAME_PATTERN =
   /^(warm.?up|working|work(?=.?set)|normal|regular|top|heavy|light|back.?off|drop|failure|amrap|left|right|week)?[ _-]?(sets?)?[ _-]?\d*$/i;
+
+export const isRestName = (name?: string) => REST_NAME_PATTERN.test(name ?? '');
+
+export function findSection(name: string): Pick<Facts, 'section'> {
+  if (WARM_UP_PATTERN.test(name)) return { section: 'warmUp' };
+  return COOL_DOWN_PATTERN.test(name) ? { section: 'coolDown' } : {};
+}
 
 /** Turns an identifier such as `wall_ball` into "Wall ball", and capitalises any other name. */
 export function humanizeName(name: string): string {
@@ -56,6 +65,6 @@ export const resolveExercise = memoize((name): ExerciseReference => {
   };
 });
 
-export function isCatalogueName(name: string | null): boolean {
-  return name !== null && resolveExercise(name).exerciseId !== CUSTOM_EXERCISE_ID;
+export function isCatalogueName(name?: string): boolean {
+  return name !== undefined && resolveExercise(name).exerciseId !== CUSTOM_EXERCISE_ID;
 }

@@ -1,4 +1,4 @@
-import { type Facts, hasTarget, type Reading } from './entry';
+import { type Facts, getDurationSec, hasTarget, type Reading } from './entry';
 import { type Meaning, parsePhrases, type Phrase } from './grammar';
 import { memoize } from './memoize';
 import { isCatalogueName, quoteText } from './names';
@@ -9,138 +9,101 @@ const MAX_LINE_LENGTH = 300;
 /** After a comma, a time up to this describes the tempo, as in "3 sec down". */
 const MAX_TEMPO_SEC = 10;
 /** A bullet, a number as in "1.", or a superset's letter as in "A1". */
-const MARKER_PATTERN = /^(?:[-*•] |\d\d?[.)] |([A-H])[1-9][.:)]? )+/;
-const FILLER_KINDS = ['separator', 'dash', 'slash', 'at', 'x', 'of', 'open', 'close'];
-const FILLER_WORD_PATTERN = /^(for|with|and|in|at|of|on|between|sets|rounds|reps|total)$/i;
-
-/** One exercise of a line. */
-export interface LinePart extends Reading {
-  name: string | null;
-  /** True if the name precedes every number. */
-  isNameFirst: boolean;
-}
+export const MARKER_PATTERN = /^(?:[-*•] |\d\d?[.)] |([A-H])[1-9][.:)]?(?: |$))+/;
+const PUNCTUATION_KINDS = ['separator', 'dash', 'slash', 'at', 'x', 'of', 'open', 'close'];
+const JOINING_WORD_PATTERN = /^(for|with|and|in|at|on|between|sets|rounds|reps|total)$/i;
 
 const isQuantity = ({ values }: Token) => values.length > 0;
-const isFiller = ({ kind, text }: Token) =>
-  FILLER_KINDS.includes(kind) || FILLER_WORD_PATTERN.test(text);
-const sliceText = (line: string, tokens: readonly Token[]) =>
-  line.slice(tokens[0]?.start ?? 0, tokens.at(-1)?.end ?? 0);
+const isPunctuation = ({ kind }: Token) => PUNCTUATION_KINDS.includes(kind);
+const isFiller = (token: Token) => isPunctuation(token) || JOINING_WORD_PATTERN.test(token.text);
 
-/** Removes punctuation from both ends, and joining words from the start and from a name's end. */
-function trimTokens(tokens: readonly Token[], isName = false): Token[] {
-  const start = tokens.findIndex((token) => !isFiller(token));
-  if (start < 0) return [];
-  let end = tokens.length;
-  const isTrailing = (token: Token) =>
-    isName ? isFiller(token) : FILLER_KINDS.includes(token.kind);
-  while (isTrailing(tokens[end - 1] as Token)) end -= 1;
-  const countKind = (kind: string) =>
-    tokens.slice(start, end).filter((token) => token.kind === kind).length;
-  const openCount = countKind('open') - countKind('close');
-  return tokens.slice(
-    openCount < 0 && tokens[start - 1]?.kind === 'open' ? start - 1 : start,
-    openCount > 0 && tokens[end]?.kind === 'close' ? end + 1 : end,
-  );
-}
+export const normalizeLine = (text: string) =>
+  text
+    .normalize()
+    .replace(/(\s|\*\*)+/g, ' ')
+    .trim();
+export const describeUnread = (text: string) =>
+  `${quoteText(text)} is not read as reps, a time or a weight.`;
 
-/** Gives each phrase its first meaning that no phrase of a higher priority has stated. */
-function placePhrases(phrases: readonly Phrase[]) {
-  const facts: Facts = {};
-  const meaningsByPhrase = new Map<Phrase, Meaning>();
-  for (const phrase of [...phrases].sort((first, second) => first.priority - second.priority)) {
-    const meaning = phrase.meanings.find((candidate) =>
-      Object.keys(candidate).every((key) => !(key in facts)),
-    );
-    if (meaning === undefined) continue;
-    const { doubt: _doubt, isNote: _isNote, ...statedFacts } = meaning;
-    Object.assign(facts, statedFacts);
-    meaningsByPhrase.set(phrase, meaning);
-  }
-  return { facts, meaningsByPhrase };
+/** Returns the text of `tokens` without filler at its ends. A pair of parentheses stays whole. */
+function joinTokens(line: string, tokens: readonly Token[], isTrailing = isPunctuation): string {
+  const first = tokens.find((token) => !isFiller(token));
+  const last = tokens.filter((token) => !isTrailing(token)).at(-1);
+  if (!first || !last) return '';
+  const text = line.slice(first.start, last.start + last.text.length);
+  const openCount = text.split('(').length - text.split(')').length;
+  return openCount > 0 ? `${text})` : openCount < 0 ? `(${text}` : text;
 }
 
 /** Returns how many of the tokens are the name. A remark after the name is a note. */
-function countNameTokens(line: string, tokens: readonly Token[], isNameFirst: boolean): number {
-  if (isCatalogueName(sliceText(line, tokens))) return tokens.length;
+function countNameTokens(line: string, tokens: readonly Token[]): number {
+  if (tokens[0]?.kind === 'at' || tokens.every((token) => isQuantity(token) || isFiller(token)))
+    return 0;
+  if (isCatalogueName(joinTokens(line, tokens))) return tokens.length;
   const wordIndex = tokens.findIndex(({ kind }) => kind === 'word');
-  const endIndex = tokens.findIndex(
-    (token, index) =>
-      index > wordIndex &&
-      (isQuantity(token) || (!isNameFirst && ['separator', 'dash'].includes(token.kind))),
-  );
+  // After the target, punctuation ends the name too, as in "10 squats, slow".
+  const endKinds = tokens[0]?.start === 0 ? [] : ['separator', 'dash'];
+  const isEnd = (token: Token) => isQuantity(token) || endKinds.includes(token.kind);
+  const endIndex = tokens.findIndex((token, index) => index > wordIndex && isEnd(token));
   return endIndex < 0 ? tokens.length : endIndex;
 }
 
-export function describeUnread(text: string): string {
-  return `${quoteText(text)} is not read as reps, a time or a weight.`;
-}
-
-/** Reads phrases as one exercise. The first words that are left over are its name, and the others its note. */
-export function readPhrases(
-  line: string,
-  phrases: readonly Phrase[],
-  canHaveName = true,
-): LinePart {
-  const { facts, meaningsByPhrase } = placePhrases(phrases);
-  const part: LinePart = { name: null, isNameFirst: false, facts, notes: [], flags: [] };
-  let leftovers: { token: Token; isPlaced: boolean }[] = [];
-  let hasPassedNumber = false;
-
-  function flushLeftovers(): void {
-    let tokens = trimTokens(leftovers.map(({ token }) => token));
-    const isRemark =
-      leftovers[0]?.token.kind === 'at' ||
-      tokens.every((token) => isQuantity(token) || isFiller(token));
-    if (canHaveName && part.name === null && !isRemark) {
-      part.isNameFirst = !hasPassedNumber;
-      const nameTokenCount = countNameTokens(line, tokens, part.isNameFirst);
-      part.name = sliceText(line, trimTokens(tokens.slice(0, nameTokenCount), true)) || null;
-      tokens = trimTokens(tokens.slice(nameTokenCount));
-    }
-    if (tokens.length > 0) part.notes.push(sliceText(line, tokens));
-    if (
-      leftovers.some(
-        ({ token, isPlaced }) => !isPlaced && isQuantity(token) && tokens.includes(token),
-      )
-    )
-      part.flags.push(describeUnread(sliceText(line, tokens)));
-    leftovers = [];
+/**
+ * Reads phrases as one exercise. Each gets its first meaning that no phrase of a higher priority
+ * has stated. The first words that are left over are the name, and the others the note.
+ */
+export function readPhrases(line: string, phrases: readonly Phrase[], canHaveName = true): Reading {
+  const reading: Reading = { facts: {}, notes: [], flags: [] };
+  const meaningsByPhrase = new Map<Phrase, Meaning>();
+  const isNew = (meaning: Meaning) => Object.keys(meaning).every((key) => !(key in reading.facts));
+  for (const phrase of [...phrases].sort((first, second) => first.priority - second.priority)) {
+    const meaning = phrase.meanings.find(isNew);
+    const { doubt: _doubt, isNote: _isNote, ...facts } = meaning ?? {};
+    Object.assign(reading.facts, facts);
+    if (meaning) meaningsByPhrase.set(phrase, meaning);
   }
 
+  const leftovers: Token[] = [];
+  function flushLeftovers(): void {
+    if (leftovers.length === 0) return;
+    const nameCount = canHaveName && !reading.name ? countNameTokens(line, leftovers) : 0;
+    if (nameCount > 0) reading.name = joinTokens(line, leftovers.splice(0, nameCount), isFiller);
+    const note = joinTokens(line, leftovers);
+    if (note) reading.notes.push(note);
+    if (leftovers.splice(0).some(isQuantity)) reading.flags.push(describeUnread(note));
+  }
   for (const phrase of phrases) {
     const meaning = meaningsByPhrase.get(phrase);
-    const needsName = canHaveName && part.name === null;
-    if (meaning === undefined || (meaning.isNote && !needsName)) {
-      leftovers.push(...phrase.tokens.map((token) => ({ token, isPlaced: meaning !== undefined })));
+    if (meaning === undefined) {
+      leftovers.push(...phrase.tokens);
       continue;
     }
     flushLeftovers();
-    hasPassedNumber ||= phrase.tokens.some(isQuantity);
-    const text = sliceText(line, phrase.tokens);
-    if (meaning.isNote) part.notes.push(text.replace(/^@ ?/, ''));
-    if (meaning.doubt) part.flags.push(`${quoteText(text)} ${meaning.doubt}.`);
-    if (!meaning.isNote && !meaning.distance && phrase.tokens.some(({ isRange }) => isRange))
-      part.flags.push(`${quoteText(text)} is read as its lower bound.`);
+    const text = joinTokens(line, phrase.tokens);
+    const isRange = !meaning.distance && phrase.tokens.some((token) => token.isRange);
+    const doubt = meaning.doubt ?? (isRange ? 'is read as its lower bound' : null);
+    if (meaning.isNote) reading.notes.push(text);
+    else if (doubt) reading.flags.push(`${quoteText(text)} ${doubt}.`);
   }
   flushLeftovers();
-  return part;
+  return reading;
 }
 
 /** Makes the 15 of `15x squats` reps, and the 3 of `3x plank 30s` sets. */
-export function resolveMultiplier<Part extends Reading>(part: Part): Part {
-  const { multiplier, ...facts } = part.facts;
-  if (multiplier === undefined) return part;
-  if (!hasTarget(facts)) return { ...part, facts: { ...facts, targets: [{ amount: multiplier }] } };
-  if (facts.setCount === undefined) return { ...part, facts: { ...facts, setCount: multiplier } };
-  return { ...part, facts: { ...facts, roundCount: multiplier * (facts.roundCount ?? 1) } };
+export function resolveMultiplier(reading: Reading): Reading {
+  const { multiplier, ...facts } = reading.facts;
+  if (multiplier === undefined) return reading;
+  if (!hasTarget(facts)) facts.targets = [{ amount: multiplier }];
+  else facts.setCount = multiplier * (facts.setCount ?? 1);
+  return { ...reading, facts };
 }
 
-/** Splits at each separator or slash outside parentheses. A segment starts with its separator. */
+/** Splits before each separator or slash outside parentheses. */
 function splitSegments(phrases: readonly Phrase[]): Phrase[][] {
   const segments: Phrase[][] = [[]];
   let depth = 0;
   for (const phrase of phrases) {
-    const kind = phrase.meanings.length === 0 ? phrase.tokens[0]?.kind : undefined;
+    const kind = phrase.tokens[0]?.kind;
     if (kind === 'open' || kind === 'close')
       depth = Math.max(0, depth + (kind === 'open' ? 1 : -1));
     if (depth === 0 && (kind === 'separator' || kind === 'slash')) segments.push([]);
@@ -149,78 +112,46 @@ function splitSegments(phrases: readonly Phrase[]): Phrase[][] {
   return segments;
 }
 
-/** Decides whether `part` is another exercise or set, or a remark on `previous`. */
-function isSeparatePart(part: LinePart, previous: LinePart): boolean {
-  const { facts, name } = part;
+/** Decides whether a segment is another exercise or set, or a remark on the `previous` one. */
+function isSeparate({ name, facts }: Reading, previous: Reading): boolean {
   if (!hasTarget(previous.facts)) return isCatalogueName(previous.name) && isCatalogueName(name);
   if (!hasTarget(facts)) return false;
-  if (isCatalogueName(name) || facts.setCount !== undefined || facts.weights !== undefined)
-    return true;
-  const isTempo = (facts.targets?.[0]?.durationSec ?? Infinity) <= MAX_TEMPO_SEC;
-  return (
-    name !== null && previous.name !== null && previous.facts.setCount === undefined && !isTempo
-  );
+  if (isCatalogueName(name) || facts.setCount || facts.weights) return true;
+  const isTempo = (getDurationSec(facts) ?? Infinity) <= MAX_TEMPO_SEC;
+  return Boolean(name && previous.name) && !previous.facts.setCount && !isTempo;
 }
 
-export function normalizeLine(text: string): string {
-  return text.normalize('NFC').replace(/\*\*/g, '').replace(/\s+/g, ' ').trim();
-}
-
-/** Parses a line into its exercises. There is at least one. */
-export const parseLine = memoize((text): [LinePart, ...LinePart[]] => {
-  if (text.length > MAX_LINE_LENGTH)
-    return [{ name: null, isNameFirst: false, facts: {}, notes: [text], flags: [] }];
-  const [marker = '', groupId] = MARKER_PATTERN.exec(text) ?? [];
-  const line = normalizeLine(text.slice(marker.length));
-  const readPart = (phrases: readonly Phrase[]) => resolveMultiplier(readPhrases(line, phrases));
-
-  const groups: { phrases: Phrase[]; part: LinePart; isComplete: boolean }[] = [];
-  for (const phrases of splitSegments(parsePhrases(tokenize(line, false)))) {
-    const part = readPart(phrases);
-    const group = groups.at(-1);
-    if (group === undefined || isSeparatePart(part, group.part)) {
-      groups.push({ phrases, part, isComplete: true });
-      continue;
+/** Parses a line into its exercises. */
+export const parseLine = memoize((text): [Reading, ...Reading[]] => {
+  if (text.length > MAX_LINE_LENGTH) return [{ facts: {}, notes: [text], flags: [] }];
+  const line = normalizeLine(text.replace(MARKER_PATTERN, ''));
+  const readGroup = (phrases: Phrase[]) => resolveMultiplier(readPhrases(line, phrases));
+  const groups: { phrases: Phrase[]; summary: Reading }[] = [];
+  for (const phrases of splitSegments(parsePhrases(tokenize(line)))) {
+    const [summary, group] = [readGroup(phrases), groups.at(-1)];
+    if (group === undefined || isSeparate(summary, group.summary))
+      groups.push({ phrases, summary });
+    else {
+      group.phrases.push(...phrases);
+      group.summary.facts = { ...summary.facts, ...group.summary.facts };
     }
-    group.phrases.push(...phrases);
-    group.part = { ...group.part, facts: { ...part.facts, ...group.part.facts } };
-    group.isComplete = false;
   }
-  const parts = groups.map(({ phrases, part, isComplete }) =>
-    isComplete ? part : readPart(phrases),
-  );
-  const [firstPart, ...otherParts] = parts as [LinePart, ...LinePart[]];
-  return [
-    groupId ? { ...firstPart, facts: { ...firstPart.facts, groupId } } : firstPart,
-    ...otherParts,
-  ];
+  const readings = groups.map(({ phrases }) => readGroup(phrases)) as [Reading, ...Reading[]];
+  const groupId = MARKER_PATTERN.exec(text)?.[1];
+  if (groupId) readings[0].facts.groupId = groupId;
+  return readings;
 });
 
 /** Reads what the name of a block says about it, as in "Circuit x3", "AMRAP 20" or "21-15-9". */
 export const parseHeading = memoize((text): { facts: Facts; hasName: boolean } => {
   const line = normalizeLine(text.slice(0, MAX_LINE_LENGTH).replaceAll('_', ' '));
-  const { facts, name } = readPhrases(line, parsePhrases(tokenize(line, false)));
-  const {
-    multiplier,
-    targets,
-    setCount,
-    weights: _weights,
-    distance,
-    groupId: _groupId,
-    ...headingFacts
-  } = facts;
-  const hasName = name !== null;
-  const isRepScheme =
-    !hasName && targets !== undefined && targets.length > 1 && !/^\d{4}/.test(line);
-  const roundCount = facts.roundCount ?? multiplier ?? (targets || distance ? undefined : setCount);
-  return {
-    hasName: hasName || (!isRepScheme && targets !== undefined && !targets[0]?.isOpen),
-    facts: {
-      ...headingFacts,
-      ...(roundCount !== undefined && { roundCount }),
-      ...((isRepScheme || facts.isWorkTime) && { targets }),
-      ...(/amrap/i.test(line) && { format: 'amrap' }),
-      ...(/^pyramid$/i.test(line) && { format: 'pyramid' }),
-    },
-  };
+  const { name, facts: lineFacts } = readPhrases(line, parsePhrases(tokenize(line)));
+  const { multiplier, targets = [], setCount, weights: _weights, distance, ...facts } = lineFacts;
+  const isRepScheme = !name && targets.length > 1 && !/^\d{4}/.test(line);
+  const roundCount = multiplier ?? (targets.length > 0 || distance ? undefined : setCount);
+  if (roundCount !== undefined) facts.roundCount ??= roundCount;
+  if (/amrap/i.test(line)) facts.format = 'amrap';
+  if (/^pyramid$/i.test(line)) facts.format = 'pyramid';
+  const hasName = Boolean(name) || (!isRepScheme && Object.keys(targets[0] ?? {}).length > 0);
+  return { hasName, facts: isRepScheme || facts.isWorkTime ? { ...facts, targets } : facts };
 });

@@ -1,8 +1,8 @@
 import { buildWorkout } from './build-workout';
 import { EVIDENCE } from './entry';
 import { FORMAT_VERSION } from './export-workouts';
-import { findWorkouts, type SkipEntry } from './find-workouts';
-import type { ImportedWorkout } from './import-result';
+import { findWorkouts } from './find-workouts';
+import type { ImportedWorkout, SkipEntry } from './import-result';
 import { readEntry } from './read-entry';
 import { readExportedWorkout } from './read-export';
 import { createReferences } from './references';
@@ -17,12 +17,12 @@ export function* readDocument(
   const references = createReferences(root);
   function* readWorkouts(node: TreeNode): Generator<ImportedWorkout, boolean> {
     const entry = readEntry(node, references);
-    const plan = { name: defaultName, prefix: null, defaults: {}, listsWorkouts: false };
+    const plan = { name: defaultName, defaults: {} };
     // A document of metadata or templates alone has nothing to report.
     if (entry.evidence === EVIDENCE.none && entry.children.length === 0 && node.kind === 'map')
       return false;
     for (const source of findWorkouts(entry, plan, skipEntry)) {
-      const workout = buildWorkout(source, skipEntry);
+      const workout = buildWorkout(...source, skipEntry);
       if (workout !== null) yield workout;
     }
     return entry.evidence > EVIDENCE.none;

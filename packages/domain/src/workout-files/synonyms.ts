@@ -37,9 +37,7 @@ const SYNONYMS = {
     'amount value quantity target goal scheme prescription volume setsreps setsxreps endconditionvalue durationvalue',
   distance:
     'distance distancemeters distancem distancekm distancemiles meters metres km miles calories',
-  sets: 'sets setcount numsets numberofsets totalsets series sätze',
-  /** The number of sets, or the set's position in a list of them. */
-  set: 'set',
+  sets: 'sets set setcount numsets numberofsets totalsets series sätze',
   rounds:
     'rounds round roundcount numrounds numberofrounds totalrounds repeat repeats repeatcount times cycles iterations numberofiterations loops runden rondas',
   perSide: 'perside eachside isperside bothsides sides',

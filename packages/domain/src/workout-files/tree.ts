@@ -37,6 +37,11 @@ export function getPairs(node: TreeNode | undefined): Pair[] {
   return node?.kind === 'map' ? node.pairs : [];
 }
 
+/** `fields` are separated by spaces. */
+export function hasField({ field }: Pair, fields: string): boolean {
+  return ` ${fields} `.includes(` ${field} `);
+}
+
 export function findPair(pairs: readonly Pair[], field: Field): Pair | undefined {
   return pairs.find((pair) => pair.field === field);
 }

@@ -4,12 +4,12 @@ import { getExerciseName } from '@fitness/domain/exercises';
 import type { ImportedWorkout } from '@fitness/domain/workout-files';
 import { type ExerciseSets, groupSteps, listWorkingSets } from '@fitness/domain/workouts';
 
-import { ExerciseTile } from '@/components/exercises';
+import { ExerciseTile, SetNotes } from '@/components/exercises';
 import { useProfile } from '@/data/hooks';
 import { describeSets } from '@/features/workouts/describe-sets';
 import { FORMAT_COLORS } from '@/features/workouts/formats';
 import { GroupFrame } from '@/features/workouts/group-frame';
-import { SetNotes, SetsLine } from '@/features/workouts/set-summary';
+import { SetsLine } from '@/features/workouts/set-summary';
 import { formatCount } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
