@@ -57,7 +57,7 @@ function FreeTrainingHeader({ runner, view }: SessionViewProps) {
   return (
     <Row align="flex-start">
       <Column gap={0} isFlexible>
-        <Title size={isCompact ? 44 : 56} numberOfLines={isLandscape ? 1 : 2}>
+        <Title size={isCompact ? 44 : 56} numberOfLines={isLandscape || !setView ? 1 : 2}>
           {setView ? getExerciseName(setView.upcomingStep) : 'Quick session'}
         </Title>
         <Text variant="heading">
