@@ -1,22 +1,7 @@
-import { readFileSync, statSync } from 'node:fs';
-
 import { getExerciseName } from '@fitness/domain/exercises';
-import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '@fitness/domain/import-files';
-import { importFile, type ImportResult } from '@fitness/domain/workout-files';
+import { importFile } from '@fitness/domain/workout-files';
 
-import { resolveCallerPath } from '../caller-path';
-
-function importPath(file: string): ImportResult {
-  const filePath = resolveCallerPath(file);
-  let bytes;
-  try {
-    if (statSync(filePath).size > MAX_FILE_BYTES) return { error: FILE_TOO_LARGE_MESSAGE };
-    bytes = readFileSync(filePath);
-  } catch (error) {
-    return { error: `The file cannot be read (${(error as NodeJS.ErrnoException).code}).` };
-  }
-  return importFile(file, bytes);
-}
+import { importPath } from './import-path';
 
 const files = process.argv.slice(2);
 if (files.length === 0) {
@@ -25,7 +10,7 @@ if (files.length === 0) {
 }
 
 for (const file of files) {
-  const result = importPath(file);
+  const result = importPath(file, importFile);
   if ('error' in result) {
     console.log(JSON.stringify({ file, error: result.error }));
     process.exitCode = 1;

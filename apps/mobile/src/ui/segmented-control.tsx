@@ -13,11 +13,12 @@ export interface Option<Value extends string> {
   label: string;
 }
 
-interface SegmentedControlProps<Value extends string> {
+export interface SegmentedControlProps<Value extends string> {
   /** Accessible name of the group. */
   label: string;
   options: readonly Option<Value>[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
   onChange: (value: Value) => void;
   /** Use it inside a card or a sheet. */
   isOnSurface?: boolean;

@@ -1,7 +1,7 @@
 export { recordRoute, sortSegments } from './activities/track';
 export { readGpx } from './activities/read-gpx';
 export * from './create-sessions';
-export { type DateOrder, resolveTimeMs } from './csv/file-time';
+export { type DateOrder, type FileTime, resolveTimeMs } from './csv/file-time';
 export * from './exercise-matches';
 export { findNewHistory, type SessionIdentity } from './find-new-history';
 export * from './import-history';

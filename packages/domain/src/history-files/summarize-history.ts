@@ -37,6 +37,6 @@ export function findOpenQuestions({ sessions, activities }: History) {
         }
       : null,
     ambiguousStart: sessions.find(({ start }) => isAmbiguousTime(start))?.start ?? null,
-    inferredSport: activities.find(({ isSportStated }) => !isSportStated)?.sport ?? null,
+    hasUnstatedSport: activities.some(({ isSportStated }) => !isSportStated),
   };
 }

@@ -7,14 +7,16 @@ import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 
 export function SkippedEntriesSheet({
+  title = 'Skipped',
   entries,
   onClose,
 }: {
+  title?: string;
   entries: SkippedEntry[];
   onClose: () => void;
 }) {
   return (
-    <Sheet title="Skipped" isFullHeight isExpandable onClose={onClose}>
+    <Sheet title={title} isFullHeight isExpandable onClose={onClose}>
       <ScreenList
         data={entries}
         renderItem={({ item: { file, lineNumber, reason } }) => (

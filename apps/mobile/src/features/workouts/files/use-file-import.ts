@@ -1,43 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '@fitness/domain/import-files';
-import {
-  importFileInSteps,
-  type ImportPreview,
-  type ImportResult,
-} from '@fitness/domain/workout-files';
 
-import type { PickedFile } from '@/services/files';
 import { useServices } from '@/services/services-context';
+import { runInSlices } from '@/utilities/run-in-slices';
+import { type ImportContent, readImport } from './read-import';
 
-/** How long the importer runs before it lets the screen render. */
-const TIME_SLICE_MS = 40;
-
-export type FileImportState =
+type FileImportState =
   | { status: 'idle' }
   | { status: 'reading'; fileName: string; fraction: number }
-  | { status: 'failed'; fileName: string | null; message: string }
-  | { status: 'ready'; fileName: string; preview: ImportPreview };
-
-/** Resolves to null if `signal` aborts the import. */
-async function readFile(
-  file: PickedFile,
-  signal: AbortSignal,
-  onProgress: (fraction: number) => void,
-): Promise<ImportResult | null> {
-  if (file.sizeBytes > MAX_FILE_BYTES) return { error: FILE_TOO_LARGE_MESSAGE };
-  const steps = importFileInSteps(file.name, await file.readBytes());
-  let sliceEndMs = Date.now() + TIME_SLICE_MS;
-  while (!signal.aborted) {
-    const step = steps.next();
-    if (step.done) return step.value;
-    if (Date.now() < sliceEndMs) continue;
-    onProgress(step.value);
-    await new Promise((resolve) => setTimeout(resolve));
-    sliceEndMs = Date.now() + TIME_SLICE_MS;
-  }
-  return null;
-}
+  | { status: 'failed'; message: string }
+  | ({ status: 'ready'; fileName: string } & ImportContent);
 
 export function useFileImport() {
   const { files } = useServices();
@@ -48,14 +21,20 @@ export function useFileImport() {
   async function pickAndRead(): Promise<void> {
     const file = await files.pickFile();
     if (file === null) return;
+    if (file.sizeBytes > MAX_FILE_BYTES)
+      return setState({ status: 'failed', message: FILE_TOO_LARGE_MESSAGE });
     const fileName = file.name;
-    const showProgress = (fraction: number) => setState({ status: 'reading', fileName, fraction });
-    showProgress(0);
+    const onProgress = (fraction: number) => setState({ status: 'reading', fileName, fraction });
+    onProgress(0);
     controllerRef.current = new AbortController();
-    const result = await readFile(file, controllerRef.current.signal, showProgress);
+    const { signal } = controllerRef.current;
+    const result = await runInSlices(readImport(fileName, await file.readBytes()), {
+      signal,
+      onProgress,
+    });
     if (result === null) setState({ status: 'idle' });
-    else if ('error' in result) setState({ status: 'failed', fileName, message: result.error });
-    else setState({ status: 'ready', fileName, preview: result });
+    else if ('error' in result) setState({ status: 'failed', message: result.error });
+    else setState({ status: 'ready', fileName, ...result });
   }
 
   return {
@@ -63,9 +42,12 @@ export function useFileImport() {
     chooseFile() {
       pickAndRead().catch((error: unknown) => {
         console.warn('picked file is unreadable', error);
-        setState({ status: 'failed', fileName: null, message: 'The file could not be opened.' });
+        setState({ status: 'failed', message: 'The file could not be opened.' });
       });
     },
     cancelReading: () => controllerRef.current?.abort(),
+    /** Moves on from a zip's history to its workouts. */
+    dismissHistory: () =>
+      setState((current) => (current.status === 'ready' ? { ...current, history: null } : current)),
   };
 }

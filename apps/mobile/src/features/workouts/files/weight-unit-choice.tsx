@@ -1,10 +1,6 @@
 import type { WeightUnit } from '@fitness/domain/common';
 
-import { Card } from '@/ui/card';
-import { SegmentedControl } from '@/ui/segmented-control';
-import { Column } from '@/ui/stack';
-import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { QuestionCard } from './question-card';
 
 const UNIT_OPTIONS = [
   { value: 'kg', label: 'kg' },
@@ -25,18 +21,13 @@ interface WeightUnitChoiceProps {
 /** Asks once for the unit of all weights that a file gives without one. */
 export function WeightUnitChoice({ value, onChange, example, isOptional }: WeightUnitChoiceProps) {
   return (
-    <Card style={{ gap: spacing.md }}>
-      <Column gap={0}>
-        <Text variant="bodyStrong">Kilograms or pounds?</Text>
-        <Text variant="caption">{`The file has weights without a unit, such as ${example}.`}</Text>
-      </Column>
-      <SegmentedControl<WeightUnit | 'none'>
-        isOnSurface
-        label="Unit of the weights"
-        options={isOptional ? [...UNIT_OPTIONS, NONE_OPTION] : UNIT_OPTIONS}
-        value={value ?? 'none'}
-        onChange={(option) => onChange(option === 'none' ? null : option)}
-      />
-    </Card>
+    <QuestionCard<WeightUnit | 'none'>
+      question="Kilograms or pounds?"
+      detail={`The file has weights without a unit, such as ${example}.`}
+      label="Unit of the weights"
+      options={isOptional ? [...UNIT_OPTIONS, NONE_OPTION] : UNIT_OPTIONS}
+      value={value ?? 'none'}
+      onChange={(option) => onChange(option === 'none' ? null : option)}
+    />
   );
 }

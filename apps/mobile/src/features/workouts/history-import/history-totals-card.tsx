@@ -6,7 +6,6 @@ import { formatNumber, getDistanceQuantity } from '@/ui/format';
 import { Metric } from '@/ui/metric';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
 import { formatDateRange } from './history-text';
 
 export function HistoryTotalsCard({ summary }: { summary: HistorySummary }) {
@@ -17,7 +16,7 @@ export function HistoryTotalsCard({ summary }: { summary: HistorySummary }) {
       <Text variant="heading">
         {formatDateRange(new Date(firstStartMs), new Date(lastStartMs))}
       </Text>
-      <Row gap={spacing.xl} style={{ flexWrap: 'wrap' }}>
+      <Row style={{ flexWrap: 'wrap', justifyContent: 'space-between' }}>
         <Metric label="Sessions" value={formatNumber(sessionCount)} />
         {setCount > 0 && <Metric label="Sets" value={formatNumber(setCount)} />}
         {repCount > 0 && <Metric label="Reps" value={formatNumber(repCount)} />}
