@@ -1,0 +1,12 @@
+export * from './prescribe';
+export { listSessionTracks } from './progress/adapt-tracks';
+export * from './progress/derive-progress';
+export * from './progress/progress';
+export * from './schedule/days';
+export * from './schedule/schedule';
+export * from './training-plan';
+export type { PlanWorkout } from './workouts/build-workout';
+export { FITNESS_TEST } from './workouts/fitness-test';
+export { canExcludeExercise } from './workouts/layout';
+export { getPrescription, type Prescription } from './workouts/prescription';
+export * from './workouts/run-stages';

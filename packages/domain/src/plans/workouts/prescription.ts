@@ -1,0 +1,51 @@
+import type { Exercise } from '../../exercises/exercise';
+import { createExerciseReference } from '../../exercises/exercise-reference';
+import { createRepStep, createTimedStep } from '../../workouts/create-step';
+import { BPM_RANGE, type Step } from '../../workouts/workout';
+import type { Track, TrackId } from './tracks';
+
+const MIN_PACED_REP_SEC = 3;
+
+/** What each set of a track asks for. */
+export interface Prescription {
+  exercise: Exercise;
+  /** In the unit of the track's range. */
+  target: number;
+  weightKg: number | null;
+}
+
+/** A track that is absent has its starting prescription. */
+export type Prescriptions = Partial<Record<TrackId, Prescription>>;
+
+export function getPrescription(prescriptions: Prescriptions, track: Track): Prescription {
+  const { id, startExercise, range } = track;
+  return prescriptions[id] ?? { exercise: startExercise, target: range.start, weightKg: null };
+}
+
+function getPacedBpm({ defaultBpm, beatsPerRep }: Exercise): number {
+  return Math.max(BPM_RANGE.min, Math.min(defaultBpm, (beatsPerRep * 60) / MIN_PACED_REP_SEC));
+}
+
+/** Returns the time of one rep in a set that the metronome paces. */
+export function getPacedRepSec(exercise: Exercise): number {
+  return (exercise.beatsPerRep * 60) / getPacedBpm(exercise);
+}
+
+/**
+ * A set without a weight that the camera cannot count is timed, so that it ends hands-free. The
+ * metronome then paces its reps.
+ */
+export function createPrescribedStep(track: Track, prescription: Prescription): Step {
+  const { exercise, target, weightKg } = prescription;
+  const reference = createExerciseReference(exercise.id);
+  if (track.range.unit === 'seconds') return createTimedStep(reference, target);
+  if (exercise.loadType === 'external') {
+    const note = weightKg === null ? 'Choose a weight that leaves you 3 more reps' : undefined;
+    return createRepStep(reference, target, { plannedWeightKg: weightKg, note });
+  }
+  if (exercise.poseModelKey !== null) return createRepStep(reference, target);
+  return createTimedStep(reference, Math.round(target * getPacedRepSec(exercise)), {
+    bpm: getPacedBpm(exercise),
+    note: `Follow the beat for a count of ${target}`,
+  });
+}
