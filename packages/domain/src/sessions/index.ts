@@ -4,6 +4,7 @@ export * from './derive-workout';
 export * from './form';
 export * from './heart-rate-series';
 export * from './progression';
+export * from './plan-fields';
 export * from './recorded-session';
 export * from './recording';
 export * from './rounds';
