@@ -11,6 +11,7 @@ import {
 import { runIntervalsSchema } from '@fitness/domain/sessions';
 import { type Step, summarizeWorkout, workoutDefinitionSchema } from '@fitness/domain/workouts';
 
+import { groupBy } from './group-by';
 import type { Persona, Simulation } from './simulate-plan';
 
 type Workout = PlanWorkout | PlanRun;
@@ -43,8 +44,8 @@ function getVolume(workout: Workout): number {
 function getSmallestStep(workouts: Workout[]): number {
   if (workouts.every(isPlanRun)) return 2 * workouts.length;
   const repSteps = workouts.flatMap(listWorkingSteps).filter((step) => getRepCount(step) > 0);
-  const setsByLadder = Map.groupBy(repSteps, (step) => getLadder(step)[0]);
-  return Math.max(0, ...[...setsByLadder.values()].map((sets) => sets.length));
+  const setsByLadder = groupBy(repSteps, (step) => getLadder(step)[0]);
+  return Math.max(0, ...setsByLadder.map((sets) => sets.length));
 }
 
 const laddersById = new Map<string, string[]>();

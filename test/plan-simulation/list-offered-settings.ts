@@ -8,6 +8,8 @@ import {
 } from '@fitness/domain/plans';
 import { fitnessLevelSchema } from '@fitness/domain/profile';
 
+import { groupBy } from './group-by';
+
 function listSubsets<Item>(items: readonly Item[]): Item[][] {
   return items.reduce<Item[][]>(
     (subsets, item) => [...subsets, ...subsets.map((subset) => [...subset, item])],
@@ -21,12 +23,10 @@ const EQUIPMENT_CHOICES: PlanEquipment[][] = [
 ];
 
 /** The workouts depend only on the number of days, and on whether two of them are consecutive. */
-const WEEKDAY_GROUPS = [
-  ...Map.groupBy(
+const WEEKDAY_GROUPS = groupBy(
     listSubsets([0, 1, 2, 3, 4, 5, 6]),
     (weekdays) => `${weekdays.length}/${hasConsecutiveWeekdays(weekdays)}`,
-  ).values(),
-];
+  );
 
 /** Lists every offered combination of a generated plan. `getRandom` picks each one's weekdays. */
 export function listOfferedSettings(getRandom: () => number): PlanSettings[] {

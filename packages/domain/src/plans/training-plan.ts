@@ -85,8 +85,8 @@ export function listSettingsProblems(settings: PlanSettings): SettingsProblem[] 
   return problems;
 }
 
-export function createTrainingPlan(id: string, settings: PlanSettings, now: Date): TrainingPlan {
-  const startDate = formatDay(getDayNumber(now));
+export function createTrainingPlan(id: string, settings: PlanSettings, now: Date, startDay = getDayNumber(now)): TrainingPlan {
+  const startDate = formatDay(startDay);
   return {
     ...settingsFieldsSchema.parse(settings),
     id,

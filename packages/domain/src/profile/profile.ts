@@ -7,6 +7,7 @@ import {
   timestampSchema,
 } from '../common/schemas';
 import { distanceUnitSchema, weightUnitSchema } from '../common/units';
+import { levelScaleSchema } from '../workouts/workout';
 
 export const DISPLAY_NAME_LENGTH_RANGE = { min: 2, max: 30 };
 export const BODY_WEIGHT_KG_RANGE = { min: 20, max: 400 };
@@ -17,6 +18,8 @@ export type FitnessLevel = z.infer<typeof fitnessLevelSchema>;
 
 export const firstWeekdaySchema = z.enum(['monday', 'sunday']);
 export type FirstWeekday = z.infer<typeof firstWeekdaySchema>;
+
+const exerciseIdSchema = createTextSchema(1, 40);
 
 export const profileSchema = z.object({
   /** Equal to the user's id. */
@@ -30,5 +33,9 @@ export const profileSchema = z.object({
   firstWeekday: firstWeekdaySchema,
   shareLocation: z.boolean(),
   createdAt: timestampSchema,
+  /** The easier or harder variant that replaces an exercise, by the id of that exercise. */
+  variantChoices: z.record(exerciseIdSchema, exerciseIdSchema).optional(),
+  /** The scale to which the user has progressed in a starter workout, by its id. */
+  starterLevelScales: z.record(idSchema, levelScaleSchema).optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;

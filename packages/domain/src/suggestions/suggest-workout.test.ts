@@ -40,6 +40,17 @@ test('avoids the muscles that were trained yesterday', () => {
   });
 });
 
+test('does not claim that push-ups rest the arms after curls', () => {
+  const session = buildSession({
+    startedAt: '2026-03-04T18:00:00Z',
+    stepResults: [buildStepResult({ exerciseId: 'bicep-curl' })],
+  });
+
+  const suggestion = suggestFrom({ ownWorkouts: [chestWorkout], recentSessions: [session] });
+
+  expect(suggestion).toMatchObject({ workout: chestWorkout, reason: { kind: 'rotation' } });
+});
+
 test('prefers the workout that has gone unused for longest', () => {
   const session = buildSession({ startedAt: '2026-02-25T18:00:00Z', workoutId: legWorkout.id });
 

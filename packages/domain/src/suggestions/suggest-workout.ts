@@ -1,7 +1,8 @@
 import type { Competition } from '../competitions/competition';
-import type { MuscleGroup } from '../exercises/muscles';
+import { listGroupsOfMuscles, type MuscleGroup } from '../exercises/muscles';
 import { getExercise } from '../exercises/exercise-reference';
-import type { FitnessLevel } from '../profile/profile';
+import type { FitnessLevel, Profile } from '../profile/profile';
+import { isSetDone } from '../sessions/activity';
 import type { Session } from '../sessions/session';
 import {
   findStarterWorkout,
@@ -30,6 +31,7 @@ export interface Suggestion {
 export interface SuggestionInput {
   ownWorkouts: readonly Workout[];
   fitnessLevel: FitnessLevel;
+  starterLevelScales?: Profile['starterLevelScales'];
   /** Finished sessions, latest first. */
   recentSessions: readonly Session[];
   joinedCompetitions: readonly Pick<
@@ -43,7 +45,7 @@ export interface SuggestionInput {
 function listRestingMuscleGroups({ recentSessions, nowMs }: SuggestionInput): MuscleGroup[] {
   return recentSessions
     .filter((session) => nowMs - Date.parse(session.startedAt) < RECOVERY_MS)
-    .flatMap((session) => session.stepResults.filter((stepResult) => !stepResult.isSkipped))
+    .flatMap((session) => session.stepResults.filter(isSetDone))
     .flatMap((stepResult) => getExercise(stepResult).muscleGroups.slice(0, 1))
     .filter((group) => group !== 'cardio');
 }
@@ -101,12 +103,21 @@ function findCompetitionPractice(
   return null;
 }
 
+/** Includes secondary muscles: a push-up gives the arms no rest. */
+function listWorkedGroups({ steps }: Workout): MuscleGroup[] {
+  return steps.map(getExercise).flatMap(({ muscleGroups, primaryMuscles, secondaryMuscles }) => [
+    ...muscleGroups,
+    ...listGroupsOfMuscles([...primaryMuscles, ...secondaryMuscles]),
+  ]);
+}
+
 function explainChoice(
   candidate: Candidate,
   restingGroups: readonly MuscleGroup[],
   fitnessLevel: FitnessLevel,
 ): SuggestionReason {
-  const restingMuscleGroup = restingGroups.find((group) => !candidate.muscleGroups.includes(group));
+  const workedGroups = listWorkedGroups(candidate.workout);
+  const restingMuscleGroup = restingGroups.find((group) => !workedGroups.includes(group));
   if (restingMuscleGroup) return { kind: 'recovery', restingMuscleGroup };
   return candidate.isStarter
     ? { kind: 'level', fitnessLevel }
@@ -124,7 +135,7 @@ export function suggestWorkout(input: SuggestionInput): Suggestion | null {
   const starter = findStarterWorkout(workout.id);
   return {
     workout,
-    levelScale: starter ? getStarterLevelScale(starter, input.fitnessLevel) : workout.levelScale,
+    levelScale: starter ? getStarterLevelScale(starter, input) : workout.levelScale,
     reason: practice?.reason ?? explainChoice(candidate, restingGroups, input.fitnessLevel),
   };
 }

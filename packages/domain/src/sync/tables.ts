@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { analysisSchema } from '../analysis/analysis';
 import { bookmarkSchema } from '../bookmarks/bookmark';
 import { savedExerciseSchema } from '../exercises/saved-exercise';
+import { trainingPlanSchema } from '../plans/training-plan';
 import { profileSchema } from '../profile/profile';
 import { recordingSchema } from '../sessions/recording';
 import { sessionSchema } from '../sessions/session';
@@ -39,6 +40,9 @@ const definitionsByTable = {
   workouts: defineTable(workoutSchema, {
     mergeUnits: [['format', 'steps', 'tabata', 'amrapCapSec', 'pyramid', 'emom']],
     privacyFields: ['isPublic'],
+  }),
+  plans: defineTable(trainingPlanSchema, {
+    mergeUnits: [['weekdays', 'weekdaysChangedOn']],
   }),
   bookmarks: defineTable(bookmarkSchema, { mergeUnits: [['lat', 'lng']] }),
   analyses: defineTable(analysisSchema, { isServerWritten: true }),

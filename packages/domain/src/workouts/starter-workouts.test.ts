@@ -21,10 +21,16 @@ describe('STARTER_WORKOUTS', () => {
 
 describe('getStarterLevelScale', () => {
   it("does not scale a starter of the user's own level", () => {
-    expect(getStarterLevelScale({ level: 'beginner' }, 'beginner')).toBe(1);
+    expect(getStarterLevelScale({ level: 'beginner' }, { fitnessLevel: 'beginner' })).toBe(1);
   });
 
   it("scales a starter of another level to the user's", () => {
-    expect(getStarterLevelScale({ level: 'advanced' }, 'beginner')).toBe(0.7);
+    expect(getStarterLevelScale({ level: 'advanced' }, { fitnessLevel: 'beginner' })).toBe(0.7);
+  });
+
+  it('keeps the scale to which the user has progressed', () => {
+    const profile = { fitnessLevel: 'beginner', starterLevelScales: { first: 1.2 } };
+
+    expect(getStarterLevelScale({ id: 'first', level: 'beginner' }, profile)).toBe(1.2);
   });
 });

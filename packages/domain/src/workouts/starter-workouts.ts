@@ -1,6 +1,6 @@
 import type { ExerciseId } from '../exercises/catalogue/exercises';
 import { createExerciseReference } from '../exercises/exercise-reference';
-import type { FitnessLevel } from '../profile/profile';
+import type { FitnessLevel, Profile } from '../profile/profile';
 import { createRepStep, createTimedStep } from './create-step';
 import { createWorkoutDefinition, DEFAULT_TABATA } from './create-workout';
 import { getDefaultLevelScale } from './level-scale';
@@ -230,10 +230,11 @@ export const STARTER_WORKOUTS: readonly StarterWorkout[] = [
 
 /** Returns the scale at which `starter` starts. One written for `fitnessLevel` is not scaled again. */
 export function getStarterLevelScale(
-  starter: Pick<StarterWorkout, 'level'>,
-  fitnessLevel: FitnessLevel,
+  starter: Pick<StarterWorkout, 'id' | 'level'>,
+  { fitnessLevel, starterLevelScales }: Pick<Profile, 'fitnessLevel' | 'starterLevelScales'>,
 ): number {
-  return starter.level === fitnessLevel ? 1 : getDefaultLevelScale(fitnessLevel);
+  const initialScale = starter.level === fitnessLevel ? 1 : getDefaultLevelScale(fitnessLevel);
+  return starterLevelScales?.[starter.id] ?? initialScale;
 }
 
 export function findStarterWorkout(workoutId: string): StarterWorkout | null {

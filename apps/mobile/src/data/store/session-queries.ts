@@ -32,6 +32,14 @@ export function createSessionQueries({ database }: StoreConnection) {
     listWorkoutSessions: (workoutId: string, maxCount: number) =>
       selectSessions('workout_id = ?', [workoutId], maxCount),
 
+    /** Lists the sessions of any of `workoutIds` that started at `startedAt` or later. */
+    listSessionsOfWorkouts: (workoutIds: readonly string[], startedAt: string, maxCount: number) =>
+      selectSessions(
+        'workout_id IN (SELECT value FROM json_each(?)) AND started_at >= ?',
+        [JSON.stringify(workoutIds), new Date(startedAt).toISOString()],
+        maxCount,
+      ),
+
     /** Lists the sessions in which the exercise with `exerciseKey` has a set with reps or time. */
     listExerciseSessions(exerciseKey: string, maxCount: number): Session[] {
       const selectLatestIds = (metric: string) =>

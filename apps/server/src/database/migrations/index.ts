@@ -15,6 +15,7 @@ import { eventRegistrationMigration } from './0014-event-registration';
 import { deletedAccountsMigration } from './0015-deleted-accounts';
 import { exercisesMigration } from './0016-exercises';
 import { competitionTotalsMigration } from './0017-competition-totals';
+import { plansMigration } from './0018-plans';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -35,4 +36,5 @@ export const MIGRATIONS = {
   '0015-deleted-accounts': deletedAccountsMigration,
   '0016-exercises': exercisesMigration,
   '0017-competition-totals': competitionTotalsMigration,
+  '0018-plans': plansMigration,
 };

@@ -1,6 +1,7 @@
 import { EXERCISE_STATISTICS_MIGRATION } from './exercise-statistics';
 import { EXERCISES_MIGRATION } from './exercises';
 import { OUTDOOR_MIGRATION } from './outdoor';
+import { PLANS_MIGRATION } from './plans';
 import { RECORDS_MIGRATION } from './records';
 import { SESSION_PROGRESS_MIGRATION } from './session-progress';
 import { STATISTICS_MIGRATION } from './statistics';
@@ -15,4 +16,5 @@ export const ACCOUNT_MIGRATIONS = [
   SYNC_VERSIONS_MIGRATION,
   EXERCISES_MIGRATION,
   EXERCISE_STATISTICS_MIGRATION,
+  PLANS_MIGRATION,
 ];

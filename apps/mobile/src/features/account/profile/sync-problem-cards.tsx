@@ -17,6 +17,7 @@ const TABLE_LABELS: Record<CorruptRow['table'], string> = {
   profiles: 'Profile',
   exercises: 'Exercise',
   workouts: 'Workout',
+  plans: 'Training plan',
   sessions: 'Session',
   recordings: 'Route and heart rate',
   bookmarks: 'Bookmark',

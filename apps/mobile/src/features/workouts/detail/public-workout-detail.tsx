@@ -23,11 +23,11 @@ import { useDuplicateWorkout, useSendWorkoutLink } from './use-workout-actions';
 import { WorkoutDetail } from './workout-detail';
 
 export function StarterWorkoutDetail({ starter }: { starter: StarterWorkout }) {
-  const { fitnessLevel } = useProfile();
+  const profile = useProfile();
   return (
     <PublicWorkoutDetail
       workout={starter}
-      initialLevelScale={getStarterLevelScale(starter, fitnessLevel)}
+      initialLevelScale={getStarterLevelScale(starter, profile)}
       description={starter.description}
       badge={<Badge label={FITNESS_LEVEL_LABELS[starter.level]} />}
     />

@@ -20,7 +20,8 @@ import { radii, sizes, spacing, withOpacity } from '@/ui/tokens';
 
 /** A horizontal list of `starters`, those of the user's level first. */
 export function StarterCarousel({ starters }: { starters: readonly StarterWorkout[] }) {
-  const { fitnessLevel } = useProfile();
+  const profile = useProfile();
+  const { fitnessLevel } = profile;
   return (
     <FlatList
       horizontal
@@ -35,7 +36,7 @@ export function StarterCarousel({ starters }: { starters: readonly StarterWorkou
       ]}
       keyExtractor={(starter) => starter.id}
       renderItem={({ item }) => (
-        <StarterCard starter={item} levelScale={getStarterLevelScale(item, fitnessLevel)} />
+        <StarterCard starter={item} levelScale={getStarterLevelScale(item, profile)} />
       )}
     />
   );

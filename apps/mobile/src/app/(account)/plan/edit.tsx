@@ -1,0 +1,1 @@
+export { PlanSettingsScreen as default } from '@/features/plans/setup/plan-settings-screen';

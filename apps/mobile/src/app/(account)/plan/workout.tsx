@@ -1,0 +1,1 @@
+export { PlanWorkoutScreen as default } from '@/features/plans/calendar/plan-workout-screen';

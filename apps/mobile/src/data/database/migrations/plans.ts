@@ -1,0 +1,3 @@
+export const PLANS_MIGRATION = `
+  CREATE TABLE plans (id TEXT PRIMARY KEY, document TEXT NOT NULL);
+`;

@@ -1,0 +1,3 @@
+import { sql } from 'kysely';
+
+export const plansMigration = sql`call create_synced_table('plans');`;

@@ -1,0 +1,9 @@
+/** Returns the groups of `items` that have the same key. */
+export function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => unknown): Item[][] {
+  const groups = new Map<unknown, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    groups.set(key, [...(groups.get(key) ?? []), item]);
+  }
+  return [...groups.values()];
+}
