@@ -32,13 +32,19 @@ function createTrigger({
   trigger,
   channel,
 }: LocalNotification): ExpoNotifications.SchedulableNotificationTriggerInput {
-  return 'delaySec' in trigger
-    ? {
-        type: SchedulableTriggerInputTypes.TIME_INTERVAL,
-        seconds: trigger.delaySec,
-        channelId: channel,
-      }
-    : { type: SchedulableTriggerInputTypes.DATE, date: trigger.timestampMs, channelId: channel };
+  if ('delaySec' in trigger)
+    return { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: trigger.delaySec, channelId: channel };
+  const date = trigger.localTime;
+  // Only iOS has the calendar trigger. Without a `timezone`, it follows the phone's.
+  if (Platform.OS !== 'ios') return { type: SchedulableTriggerInputTypes.DATE, date, channelId: channel };
+  return {
+    type: SchedulableTriggerInputTypes.CALENDAR,
+    year: date.getFullYear(),
+    month: date.getMonth() + 1,
+    day: date.getDate(),
+    hour: date.getHours(),
+    minute: date.getMinutes(),
+  };
 }
 
 /** Android shows its permission prompt only once a channel exists. */

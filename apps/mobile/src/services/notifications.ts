@@ -11,8 +11,11 @@ export interface LocalNotification {
   body: string;
   /** The route that a tap opens. Without it, a tap only brings the app to the foreground. */
   path?: string;
-  /** A delay does not depend on the phone's clock. */
-  trigger: { delaySec: number } | { timestampMs: number };
+  /**
+   * A delay does not depend on the phone's clock. A `localTime` is its date and time on that clock:
+   * iOS keeps it when the time zone changes, and Android keeps the instant.
+   */
+  trigger: { delaySec: number } | { localTime: Date };
 }
 
 /** Calls take effect in the order in which they are made. */

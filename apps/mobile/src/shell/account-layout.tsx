@@ -6,6 +6,7 @@ import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator, useAuthState } from '@/data/auth/auth-context';
 import { useRecord } from '@/data/hooks';
 import { OnboardingScreen, PresenceReporter } from '@/features/account';
+import { ReminderScheduler } from '@/features/plans';
 import { TrainingProvider, useIsRecordingActivity } from '@/features/training';
 import { ActionSheetProvider } from '@/ui/action-sheet';
 import { SheetHost } from '@/ui/sheet';
@@ -45,6 +46,7 @@ function AccountStack() {
   return (
     <>
       <PresenceReporter />
+      <ReminderScheduler />
       <Stack screenOptions={getScreenOptions} />
       <NotificationRouter />
     </>

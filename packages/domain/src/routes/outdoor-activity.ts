@@ -1,3 +1,4 @@
+import type { PlanRun } from '../plans/workouts/run-stages';
 import { createSession } from '../sessions/create-session';
 import { MAX_ROUTE_POINT_COUNT, type RoutePoint } from '../sessions/recording';
 import type { Session } from '../sessions/session';
@@ -14,6 +15,8 @@ export interface OutdoorActivity {
   sessionId: string;
   sport: OutdoorSport;
   competitionId: string | null;
+  /** Set for a run of a training plan. */
+  plannedRun?: PlanRun;
   startedAtMs: number;
   isPaused: boolean;
   /** The time of the start or of the latest pause or resume. */
@@ -24,7 +27,7 @@ export interface OutdoorActivity {
 }
 
 export function startActivity(
-  fields: Pick<OutdoorActivity, 'sessionId' | 'sport' | 'competitionId'>,
+  fields: Pick<OutdoorActivity, 'sessionId' | 'sport' | 'competitionId' | 'plannedRun'>,
   nowMs: number,
 ): OutdoorActivity {
   return {
@@ -80,6 +83,7 @@ export function finishActivity(
     recordedPoints.filter((point) => point.offsetMs <= elapsedMs),
     MAX_ROUTE_POINT_COUNT,
   );
+  const { plannedRun } = activity;
   const session = createSession({
     id: activity.sessionId,
     kind: 'outdoor',
@@ -90,6 +94,7 @@ export function finishActivity(
     endedAt: new Date(endedAtMs).toISOString(),
     activeSec: Math.floor(completedActiveMs / 1000),
     distanceM: computeRouteDistanceM(routePoints),
+    ...(plannedRun && { workoutId: plannedRun.id, workoutName: plannedRun.name, plannedIntervals: plannedRun.intervals }),
   });
   return { session, routePoints };
 }

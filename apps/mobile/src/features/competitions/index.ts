@@ -8,5 +8,6 @@ export {
   useInvitations,
   useJoinCompetition,
   useJoinedCompetitions,
+  useOverviewQuery,
 } from './queries';
 export { SubmitToCompetitionButton } from './submit-to-competition-button';

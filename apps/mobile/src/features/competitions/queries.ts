@@ -50,10 +50,14 @@ function isOpenAt(competition: Competition, now: Date): boolean {
   return isOpenState(getCompetitionState(competition, now.getTime()));
 }
 
+export function useOverviewQuery(scope: CompetitionScope) {
+  const { api } = useAccount();
+  return useQuery(createOverviewQuery(api, scope));
+}
+
 /** Returns the user's open competitions and those that ended most recently. */
 export function useOwnCompetitions(): Competition[] {
-  const { api } = useAccount();
-  return useQuery(createOverviewQuery(api, 'mine')).data ?? NO_COMPETITIONS;
+  return useOverviewQuery('mine').data ?? NO_COMPETITIONS;
 }
 
 /** Returns the upcoming and live competitions that the user has joined, soonest end first. */

@@ -24,6 +24,7 @@ export function FirstWorkoutCard({ starter }: { starter: Workout | undefined }) 
             color={colors.accent}
           />
         }
+        isCompact
         title="Create or import your first workout"
         message="Prop up your phone and start moving. The camera counts your reps."
       >

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
+import { findChosenPath, findPlanPath, FITNESS_TEST, getLocalDate, getSessionDay } from '@fitness/domain/plans';
+import { hasActivity } from '@fitness/domain/sessions';
 import { suggestWorkout } from '@fitness/domain/suggestions';
 
 import { SyncNotices } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
-import { useLocalQuery, useProfile } from '@/data/hooks';
+import { useLocalQuery, useProfile, useSetting } from '@/data/hooks';
 import { useIsHistoryDownloading } from '@/data/sync/sync-hooks';
+import { PLAN_REQUEST_SETTING } from '@/features/account';
 import { useJoinedCompetitions } from '@/features/competitions';
+import { useActivePlan, useToday } from '@/features/plans';
 import { ResumeBubbleCard, ResumeOutdoorCard, ResumeSessionCard } from '@/features/training';
 import { IconButton } from '@/ui/button';
 import { formatDate, formatLongDate } from '@/ui/format';
@@ -17,33 +21,62 @@ import { Screen } from '@/ui/screen';
 import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 import { useNow } from '@/utilities/use-now';
 import { FirstWorkoutCard } from './first-workout-card';
+import { GetPlanCard } from './get-plan-card';
+import { PlanDayCard } from './plan-day-card';
 import { QuickActions } from './quick-actions';
 import { readHomeData } from './read-home-data';
+import { RestCard } from './rest-card';
 import { StreakChip } from './streak-chip';
 import { SuggestionCard } from './suggestion-card';
 import { UpcomingSections } from './upcoming-sections';
+import { VariantPathCard } from './variant-path-card';
 import { WeekSummaryCard } from './week-summary-card';
+
+/** Opens the plan's questions once, for a user who asked for them during onboarding. */
+function useRequestedPlanSetup(): void {
+  const [isRequested, setIsRequested] = useSetting(PLAN_REQUEST_SETTING);
+  useEffect(() => {
+    if (!isRequested) return;
+    setIsRequested(false);
+    router.push('/plan/goal');
+  }, [isRequested, setIsRequested]);
+}
 
 export function HomeScreen() {
   const { sync, queryClient } = useAccount();
-  const { firstWeekday, fitnessLevel } = useProfile();
+  const { firstWeekday, fitnessLevel, starterLevelScales, variantChoices } = useProfile();
   const now = useNow();
+  const today = useToday();
+  const activePlan = useActivePlan();
+  useRequestedPlanSetup();
   const isNarrow = useIsNarrowWindow();
   const joinedCompetitions = useJoinedCompetitions();
   const data = useLocalQuery(
     ['sessions', 'workouts'],
-    useCallback((store) => readHomeData(store, firstWeekday, now), [firstWeekday, now]),
+    useCallback((store) => readHomeData(store, firstWeekday, getLocalDate(today)), [firstWeekday, today]),
   );
   const suggestion = useMemo(
-    () => suggestWorkout({ ...data, fitnessLevel, joinedCompetitions, nowMs: now.getTime() }),
-    [data, fitnessLevel, joinedCompetitions, now],
+    () => suggestWorkout({ ...data, fitnessLevel, starterLevelScales, joinedCompetitions, nowMs: now.getTime() }),
+    [data, fitnessLevel, starterLevelScales, joinedCompetitions, now],
   );
   const isHistoryDownloading = useIsHistoryDownloading();
   const isNewAccount =
-    !isHistoryDownloading && data.ownWorkouts.length === 0 && data.recentSessions.length === 0;
+    !isHistoryDownloading && !activePlan && data.ownWorkouts.length === 0 && data.recentSessions.length === 0;
+  const hasTrainedToday = data.recentSessions.some(
+    (session) => getSessionDay(session) === today && hasActivity(session) && session.workoutId !== FITNESS_TEST.id,
+  );
+  const variantPath = activePlan && activePlan.context.tracks.length > 0
+    ? findPlanPath(activePlan.context, activePlan.progress)
+    : findChosenPath(variantChoices);
+
+  function renderToday() {
+    if (activePlan) return <PlanDayCard activePlan={activePlan} hasTrainedToday={hasTrainedToday} />;
+    if (hasTrainedToday) return <RestCard overline="You have trained" hasTrained />;
+    return suggestion && <SuggestionCard suggestion={suggestion} />;
+  }
 
   const header = (
-    <TitleHeader overline={isNarrow ? formatDate(now) : formatLongDate(now)} title="Today">
+    <TitleHeader overline={(isNarrow ? formatDate : formatLongDate)(getLocalDate(today))} title="Today">
       {data.streakWeekCount > 0 && <StreakChip weekCount={data.streakWeekCount} />}
       <IconButton label="Profile" icon={User} onPress={() => router.push('/profile')} />
     </TitleHeader>
@@ -60,14 +93,17 @@ export function HomeScreen() {
       {isNewAccount ? (
         <>
           <UpcomingSections competitions={joinedCompetitions} />
+          <GetPlanCard hasPicture />
           <FirstWorkoutCard starter={suggestion?.workout} />
           <QuickActions />
         </>
       ) : (
         <>
-          {suggestion && <SuggestionCard suggestion={suggestion} />}
+          {renderToday()}
           <QuickActions />
-          <WeekSummaryCard data={data} now={now} />
+          <WeekSummaryCard data={data} activePlan={activePlan} today={today} />
+          {variantPath && <VariantPathCard path={variantPath} />}
+          {!activePlan && <GetPlanCard />}
           <UpcomingSections competitions={joinedCompetitions} />
         </>
       )}

@@ -7,8 +7,10 @@ import {
   FriendRequestsLink,
   InvitationCard,
   useInvitations,
+  useOverviewQuery,
 } from '@/features/competitions';
 import { EventRow, useJoinedEvents } from '@/features/map';
+import { StaleDataNotice } from '@/ui/error-state';
 import { SectionHeader } from '@/ui/section-header';
 
 const MAX_ROW_COUNT = 3;
@@ -16,14 +18,26 @@ const MAX_ROW_COUNT = 3;
 /** Pending requests and invitations, and the next competitions and events that the user has joined. */
 export function UpcomingSections({ competitions }: { competitions: Competition[] }) {
   const invitations = useInvitations();
-  const joinedEvents = useJoinedEvents().data ?? [];
+  const eventsQuery = useJoinedEvents();
+  const queries = [useOverviewQuery('mine'), useOverviewQuery('invited'), eventsQuery];
+  const joinedEvents = eventsQuery.data ?? [];
   // The next cancellation is news, and takes no row from the events that still take place.
   const events = [
     ...joinedEvents.filter((event) => !event.isCancelled).slice(0, MAX_ROW_COUNT),
     ...joinedEvents.filter((event) => event.isCancelled).slice(0, 1),
   ];
+  const hasRows = competitions.length + invitations.length + events.length > 0;
+  const { data, error, isRefetchError, isFetching } = queries.find((query) => query.isRefetchError) ??
+    queries.find((query) => query.data !== undefined) ?? eventsQuery;
+  const refetch = () => Promise.all(queries.map((query) => query.refetch()));
   return (
     <>
+      {hasRows && (
+        <StaleDataNotice
+          query={{ data, error, isRefetchError, isFetching, refetch }}
+          message="Your competitions, invitations and events may be out of date."
+        />
+      )}
       <FriendRequestsLink />
       {invitations.length > 0 && <SectionHeader title="Invitations" />}
       {invitations.slice(0, MAX_ROW_COUNT).map((competition) => (

@@ -1,25 +1,22 @@
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { convertFromKilograms, type WeightUnit } from '@fitness/domain/common';
+import { type DayNumber, getDayNumber, getWeeklyGoal, getWeekStart } from '@fitness/domain/plans';
 import type { Profile } from '@fitness/domain/profile';
-import { isInPeriod, type Totals } from '@fitness/domain/statistics';
+import type { Totals } from '@fitness/domain/statistics';
 
 import { useProfile } from '@/data/hooks';
+import { type ActivePlan, WeekdayLetters, WeekStrip } from '@/features/plans';
 import { TouchableCard } from '@/ui/card';
-import {
-  formatCompactNumber,
-  formatCount,
-  formatNumber,
-  getDistanceQuantity,
-  type Quantity,
-} from '@/ui/format';
+import { formatCompactNumber, formatNumber, getDistanceQuantity, type Quantity } from '@/ui/format';
 import { Metric, type MetricProps } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { colors, radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 import type { HomeData } from './read-home-data';
+
+/** The training days of a week for a user without a plan. */
+const DEFAULT_WEEKLY_GOAL = 3;
 
 function getTonnageQuantity(tonnageKg: number, unit: WeightUnit): Quantity {
   if (unit === 'kg' && tonnageKg >= 1000)
@@ -39,63 +36,60 @@ function listMetrics(totals: Totals, { weightUnit, distanceUnit }: Profile): Met
   ];
 }
 
-export function WeekSummaryCard({
-  data: { weekTotals, dailyTotals },
-  now,
-}: {
+function describeGoal(doneCount: number, goalCount: number): string {
+  if (goalCount === 0) return 'Nothing planned this week';
+  return doneCount > goalCount ? `${doneCount} days this week` : `${doneCount} of ${goalCount} this week`;
+}
+
+interface WeekSummaryCardProps {
   data: HomeData;
-  now: Date;
-}) {
-  const metrics = listMetrics(weekTotals, useProfile());
-  const metricTexts = metrics.map(({ label, value, unit = '' }) =>
-    `${label} ${value} ${unit}`.trim(),
+  activePlan: ActivePlan | null;
+  today: DayNumber;
+}
+
+/** With a plan, the days and the goal are the plan's. The totals count every session. */
+export function WeekSummaryCard({ data, activePlan, today }: WeekSummaryCardProps) {
+  const profile = useProfile();
+  const weekStart = getWeekStart(today, profile.firstWeekday);
+  const doneDays =
+    activePlan?.progress.weekSessionDays ??
+    data.dailyTotals.filter(({ sessionCount }) => sessionCount > 0).map(({ period }) => getDayNumber(period.start));
+  const goalText = describeGoal(
+    doneDays.length,
+    activePlan ? getWeeklyGoal(activePlan.context, activePlan.progress, today) : DEFAULT_WEEKLY_GOAL,
   );
+  const metrics = data.weekTotals.sessionCount > 0 ? listMetrics(data.weekTotals, profile) : [];
+  const metricTexts = metrics.map(({ label, value, unit = '' }) => `${label} ${value} ${unit}`.trim());
+  const linkText = activePlan ? 'See plan' : 'See stats';
+
   return (
     <TouchableCard
-      label={`This week: ${formatCount(weekTotals.sessionCount, 'session')}, ${metricTexts.join(', ')}`}
-      onPress={() => router.navigate('/stats')}
+      label={[goalText, ...metricTexts, linkText].join(', ')}
+      onPress={() => router.navigate(activePlan ? '/plan' : '/stats')}
     >
-      <Row justify="space-between" gap={0}>
-        {dailyTotals.map(({ period, sessionCount }) => {
-          const hasTrained = sessionCount > 0;
-          const isToday = isInPeriod(now, period);
-          const idleColor = isToday ? colors.text : colors.textMuted;
-          return (
-            <View
-              key={period.start.getTime()}
-              style={[styles.day, hasTrained && styles.trainedDay, isToday && styles.today]}
-            >
-              <Text
-                variant="captionStrong"
-                color={hasTrained ? colors.textOnColor : idleColor}
-                maxFontSizeMultiplier={1.2}
-              >
-                {format(period.start, 'EEEEE')}
-              </Text>
-            </View>
-          );
-        })}
+      <Row justify="space-between">
+        <Text variant="heading" style={{ flexShrink: 1 }}>{goalText}</Text>
+        <Text variant="caption">{linkText}</Text>
       </Row>
-      <Row align="flex-start" gap={spacing.xs}>
-        {metrics.map((metric) => (
-          <Column key={metric.label} isFlexible>
-            <Metric {...metric} />
-          </Column>
-        ))}
-      </Row>
+      <Column gap={spacing.xs}>
+        <WeekdayLetters weekStart={weekStart} />
+        <WeekStrip
+          weekStart={weekStart}
+          today={today}
+          doneDays={doneDays}
+          plannedDays={activePlan?.schedule.map(({ day }) => day) ?? []}
+          isRunning={activePlan?.plan.goal === 'first-5k'}
+        />
+      </Column>
+      {metrics.length > 0 && (
+        <Row align="flex-start" gap={spacing.xs}>
+          {metrics.map((metric) => (
+            <Column key={metric.label} isFlexible>
+              <Metric {...metric} />
+            </Column>
+          ))}
+        </Row>
+      )}
     </TouchableCard>
   );
 }
-
-const styles = StyleSheet.create({
-  day: {
-    width: '12%',
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surfaceRaised,
-  },
-  trainedDay: { backgroundColor: colors.accent },
-  today: { borderWidth: 2, borderColor: colors.text },
-});

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { clampToRange, sumBy } from '../../common/numbers';
 import type { FitnessLevel } from '../../profile/profile';
 import type { RunInterval } from '../../sessions/plan-fields';
@@ -58,6 +60,13 @@ export function buildPlanRun(runMinutes: number, planMinutes: number): PlanRun {
   if (coolDownSec > 0) intervals.push({ phase: 'cool-down', durationSec: coolDownSec });
   return { id: RUN_WORKOUT_ID, name: runCount === 1 ? 'Steady run' : 'Run and walk', intervals };
 }
+
+const minutesSchema = z.coerce.number().int().min(MIN_RUN_MINUTES).max(120);
+
+/** Parses the route parameters with which the recorder starts a run of a plan. */
+export const planRunParametersSchema = z
+  .object({ runMinutes: minutesSchema, planMinutes: minutesSchema })
+  .transform(({ runMinutes, planMinutes }) => buildPlanRun(runMinutes, planMinutes));
 
 /** Returns the interval in progress after `activeSec`, or null after the last. */
 export function findInterval(intervals: readonly RunInterval[], activeSec: number) {

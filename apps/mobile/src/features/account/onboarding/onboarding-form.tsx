@@ -5,6 +5,7 @@ import type { Profile } from '@fitness/domain/profile';
 import { useStoreWrite } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator } from '@/data/auth/auth-context';
+import { writeSetting } from '@/data/store/settings';
 import { FitnessLevelField } from '@/features/account/profile-form/fitness-level-field';
 import { BodyWeightField, DisplayNameField } from '@/features/account/profile-form/profile-fields';
 import { useProfileForm } from '@/features/account/profile-form/use-profile-form';
@@ -13,6 +14,8 @@ import { Button } from '@/ui/button';
 import { TitleHeader } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
+import { Row } from '@/ui/stack';
+import { PLAN_REQUEST_SETTING } from './plan-request';
 
 export function OnboardingForm() {
   const { user } = useAccount();
@@ -30,9 +33,13 @@ export function OnboardingForm() {
     ...device.getRegionalDefaults(),
   }));
   const { control, handleSubmit } = useProfileForm(initialProfile);
-  const saveProfile = handleSubmit((profile) =>
-    writeToStore((store) => store.save('profiles', profile)),
-  );
+  const saveProfile = (isPlanRequested: boolean) =>
+    void handleSubmit((profile) =>
+      writeToStore((store) => {
+        writeSetting(store, PLAN_REQUEST_SETTING, isPlanRequested);
+        store.save('profiles', profile);
+      }),
+    )();
 
   return (
     <Screen
@@ -41,7 +48,10 @@ export function OnboardingForm() {
           <Button label="Sign out" isCompact onPress={() => void authenticator.signOut()} />
         </TitleHeader>
       }
-      footer={<Button label="Start training" variant="accent" onPress={() => void saveProfile()} />}
+      footer={<Row gap={10}>
+<Button label="Start training" isFlexible onPress={() => saveProfile(false)} />
+<Button label="Get a plan" variant="accent" isFlexible onPress={() => saveProfile(true)} />
+</Row>}
     >
       <DisplayNameField control={control} />
       <SectionHeader title="Your level" detail="Sets your rep targets" />

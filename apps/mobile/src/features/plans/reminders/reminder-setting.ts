@@ -4,6 +4,7 @@ import { useStoreWrite } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 import { useSetting } from '@/data/hooks';
 import { type Setting, writeSetting } from '@/data/store/settings';
+import { useIsForeground } from '@/services/device-hooks';
 import type { NotificationPermission } from '@/services/notifications';
 import { useServices } from '@/services/services-context';
 
@@ -23,11 +24,12 @@ const PERMISSION_QUERY_KEY = ['notification-permission'];
 /** It is read again when the app returns from the system's settings. Undefined until it is known. */
 export function useNotificationPermission(): NotificationPermission | undefined {
   const { notifications } = useServices();
+  const isForeground = useIsForeground();
   return useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => notifications.getPermission(),
-    networkMode: 'always',
-    refetchOnWindowFocus: 'always',
+    enabled: isForeground,
+    staleTime: 0,
   }).data;
 }
 

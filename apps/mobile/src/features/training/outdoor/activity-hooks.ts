@@ -3,7 +3,6 @@ import { useCallback } from 'react';
 import {
   finishActivity,
   type OutdoorActivity,
-  type OutdoorSport,
   pauseActivity,
   resumeActivity,
 } from '@fitness/domain/routes';
@@ -47,9 +46,9 @@ export function useActivityActions() {
   const showToast = useShowToast();
 
   return {
-    start(sport: OutdoorSport, competitionId: string | null) {
+    start(fields: Pick<OutdoorActivity, 'sport' | 'competitionId' | 'plannedRun'>) {
       haptics.play('heavy');
-      createActivity(store, clock, { sessionId: device.generateId(), sport, competitionId });
+      createActivity(store, clock, { ...fields, sessionId: device.generateId() });
     },
 
     pause() {

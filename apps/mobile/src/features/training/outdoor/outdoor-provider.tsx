@@ -22,11 +22,13 @@ import {
   updateActivity,
   writeHeartbeat,
 } from './activity-storage';
+import { announceInterval } from './interval-announcement';
 import { recordFixes } from './record-fixes';
 import { createRouteReader, type RouteReader } from './route-reader';
 import { stopLocationUpdates, useLocationUpdates } from './use-location-updates';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
+const INTERVAL_CHECK_MS = 1000;
 
 interface OutdoorContextValue {
   readRoute: RouteReader;
@@ -43,7 +45,7 @@ export function useOutdoorContext(): OutdoorContextValue {
 /** Runs while `activity` is not paused. It renders nothing. */
 function ActiveRecording({ activity }: { activity: OutdoorActivity }) {
   const { store } = useAccount();
-  const { clock, location } = useServices();
+  const { clock, location, speech } = useServices();
   const authenticator = useAuthenticator();
   const activityClock = useActivityClock(activity);
 
@@ -59,6 +61,20 @@ function ActiveRecording({ activity }: { activity: OutdoorActivity }) {
     }, HEARTBEAT_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [store, activityClock]);
+
+  // Each location fix also checks, but none arrives without a signal.
+  const hasIntervals = activity.plannedRun !== undefined;
+  useEffect(() => {
+    if (!hasIntervals) return;
+    const timer = setInterval(() => {
+      try {
+        announceInterval(store, clock, speech);
+      } catch (error) {
+        console.warn('failed to announce the interval', error);
+      }
+    }, INTERVAL_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [hasIntervals, store, clock, speech]);
 
   // The listener runs before the sign-out unmounts this tree and closes the database.
   useEffect(

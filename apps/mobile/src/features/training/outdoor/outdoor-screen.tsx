@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { idSchema } from '@fitness/domain/common';
+import { planRunParametersSchema } from '@fitness/domain/plans';
 import {
   type OutdoorActivity,
-  type OutdoorSport,
   outdoorSportSchema,
   pauseActivity,
 } from '@fitness/domain/routes';
@@ -49,13 +49,11 @@ function getEndConfirmation(activity: OutdoorActivity, endedAtMs: number): Confi
 function StartView({
   sport,
   competitionId,
-}: {
-  sport: OutdoorSport;
-  competitionId: string | null;
-}) {
+  plannedRun,
+}: Pick<OutdoorActivity, 'sport' | 'competitionId' | 'plannedRun'>) {
   const access = useLocationAccess();
   const actions = useActivityActions();
-  const startRecording = () => actions.start(sport, competitionId);
+  const startRecording = () => actions.start({ sport, competitionId, plannedRun });
   const { title } = SPORT_TEXTS[sport];
   const isAttempt = competitionId !== null;
 
@@ -75,7 +73,7 @@ function StartView({
       />
     );
   }
-  return <ReadyView sport={sport} isAttempt={isAttempt} onStart={startRecording} />;
+  return <ReadyView sport={sport} isAttempt={isAttempt} plannedRun={plannedRun} onStart={startRecording} />;
 }
 
 /** Shows the activity in progress, whatever the parameters are, or prepares a new one. */
@@ -106,6 +104,7 @@ export function OutdoorScreen() {
     <StartView
       sport={outdoorSportSchema.catch('running').parse(parameters.sport)}
       competitionId={idSchema.nullable().catch(null).parse(parameters.competitionId)}
+      plannedRun={planRunParametersSchema.safeParse(parameters).data}
     />
   );
 }

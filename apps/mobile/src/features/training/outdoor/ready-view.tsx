@@ -1,6 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
 
+import type { PlanRun } from '@fitness/domain/plans';
 import { getSignalQuality, type OutdoorSport } from '@fitness/domain/routes';
 import type { RoutePoint } from '@fitness/domain/sessions';
 
@@ -14,6 +15,7 @@ import { Screen } from '@/ui/screen';
 import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 import { colors } from '@/ui/tokens';
 import { usePolledTime } from './activity-clock-hooks';
+import { IntervalsCard } from './intervals-card';
 import { useLatestFix } from './location-hooks';
 import { MapPanel } from './map-panel';
 import { RecorderHeader } from './recorder-header';
@@ -25,10 +27,11 @@ const NO_POINTS: RoutePoint[] = [];
 interface ReadyViewProps {
   sport: OutdoorSport;
   isAttempt: boolean;
+  plannedRun: PlanRun | undefined;
   onStart: () => void;
 }
 
-export function ReadyView({ sport, isAttempt, onStart }: ReadyViewProps) {
+export function ReadyView({ sport, isAttempt, plannedRun, onStart }: ReadyViewProps) {
   const { clock } = useServices();
   const fix = useLatestFix();
   const quality = getSignalQuality(fix, usePolledTime(clock.getUptimeMs, 1000));
@@ -36,7 +39,7 @@ export function ReadyView({ sport, isAttempt, onStart }: ReadyViewProps) {
 
   return (
     <Screen
-      header={<RecorderHeader title={title} backLabel="Close" />}
+      header={<RecorderHeader title={plannedRun?.name ?? title} backLabel="Close" />}
       footer={
         quality === 'good' ? (
           <Button label={`Start ${noun}`} icon={Play} variant="accent" onPress={onStart} />
@@ -51,6 +54,7 @@ export function ReadyView({ sport, isAttempt, onStart }: ReadyViewProps) {
         color={SPORT_APPEARANCES[sport].color}
         status={<SignalBadge quality={quality} />}
       />
+      {plannedRun && <IntervalsCard intervals={plannedRun.intervals} />}
       {quality !== 'good' && (
         <Notice
           title="Waiting for GPS"

@@ -6,6 +6,7 @@ import { readSetting } from '@/data/store/settings';
 import type { Clock } from '@/services/clock';
 import type { Speech } from '@/services/speech';
 import { ACTIVITY_SETTING, insertFixes } from './activity-storage';
+import { announceInterval } from './interval-announcement';
 import type { RouteReader } from './route-reader';
 import { formatSplitAnnouncement } from './split-announcement';
 
@@ -18,8 +19,8 @@ interface RecordingContext {
 }
 
 /**
- * Stores `fixes` and speaks the split that they complete. It needs no React tree.
- * Returns false when no activity is recording.
+ * Stores `fixes` and speaks a new interval, or else the split that they complete. It needs no
+ * React tree. Returns false when no activity is recording.
  */
 export function recordFixes(
   { store, userId, clock, speech, readRoute }: RecordingContext,
@@ -36,7 +37,8 @@ export function recordFixes(
   const splitDistanceM = getSplitDistanceM(activity.sport, unit);
   const hasNewSplit =
     Math.floor(distanceM / splitDistanceM) > Math.floor(previousDistanceM / splitDistanceM);
-  if (hasNewSplit && readSetting(store, VOICE_SETTING)) {
+  const hasNewInterval = announceInterval(store, clock, speech);
+  if (hasNewSplit && !hasNewInterval && readSetting(store, VOICE_SETTING)) {
     const announcement = formatSplitAnnouncement(points, activity.sport, unit);
     if (announcement !== null) void speech.speak(announcement);
   }

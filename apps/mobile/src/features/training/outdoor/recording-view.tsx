@@ -5,6 +5,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 
 import {
+  computeActiveMs,
   getSignalQuality,
   isUsableFix,
   type OutdoorActivity,
@@ -22,6 +23,7 @@ import { Row } from '@/ui/stack';
 import { colors, sizes } from '@/ui/tokens';
 import { useActivityClock, usePolledTime } from './activity-clock-hooks';
 import { useActivityActions, useLiveRoute } from './activity-hooks';
+import { CurrentIntervalCard } from './intervals-card';
 import { LiveMetrics } from './live-metrics';
 import { MapPanel } from './map-panel';
 import { useOutdoorContext } from './outdoor-provider';
@@ -75,6 +77,9 @@ export function RecordingView({
       header={<RecorderHeader title={SPORT_TEXTS[activity.sport].title} backLabel="Minimise" />}
       footer={controls}
     >
+      {activity.plannedRun && (
+        <CurrentIntervalCard intervals={activity.plannedRun.intervals} activeSec={computeActiveMs(activity, nowMs) / 1000} />
+      )}
       {!isLocationRejected && (
         <MapPanel
           routePoints={points}

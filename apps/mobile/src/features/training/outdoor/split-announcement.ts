@@ -8,7 +8,7 @@ import { computePaceSec, formatSpeedValue } from './route-format';
 const UNIT_NAMES: Record<DistanceUnit, string> = { km: 'kilometre', mi: 'mile' };
 
 /** "1 hour 2 minutes 5 seconds". Speech engines read "1:02:05" as a time of day. */
-function formatSpokenDuration(durationSec: number): string {
+export function formatSpokenDuration(durationSec: number): string {
   const parts = [
     { count: Math.floor(durationSec / 3600), name: 'hour' },
     { count: Math.floor(durationSec / 60) % 60, name: 'minute' },
