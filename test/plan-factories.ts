@@ -54,7 +54,8 @@ function performStep(step: Step, fraction: number, firstWeightKg: number | null)
 /** The user does `fraction` of each target, and lifts 20 kg where the plan leaves the weight open. */
 export function performWorkout(workout: PlanWorkout | PlanRun, date: Date, fraction = 1): Session {
   const isRun = isPlanRun(workout);
-  const activeSec = isRun ? Math.floor(sumIntervalSec(workout.intervals) * fraction) : 1200;
+  const runIntervals = isRun ? workout.intervals.filter(({ phase }) => phase !== 'cool-down') : [];
+  const activeSec = isRun ? Math.floor(sumIntervalSec(runIntervals) * fraction) : 1200;
   return createSession({
     id: crypto.randomUUID(),
     kind: isRun ? 'outdoor' : 'workout',

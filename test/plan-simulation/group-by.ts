@@ -3,7 +3,9 @@ export function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => un
   const groups = new Map<unknown, Item[]>();
   for (const item of items) {
     const key = getKey(item);
-    groups.set(key, [...(groups.get(key) ?? []), item]);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
   }
   return [...groups.values()];
 }

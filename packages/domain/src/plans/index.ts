@@ -10,6 +10,7 @@ export { FITNESS_TEST } from './workouts/fitness-test';
 export { canExcludeExercise, getSetCount } from './workouts/layout';
 export type { Prescription } from './workouts/prescription';
 export * from './workouts/run-stages';
+export { isExerciseAllowed } from './workouts/tracks';
 export * from './variants/choices';
 export * from './variants/suggest-variant';
 export { findChosenPath, findPlanPath, type VariantPath } from './variants/variant-path';

@@ -1,4 +1,6 @@
 import { type ExerciseReference, getExerciseKey } from '../exercises/exercise-reference';
+import { isGeneratedWorkout } from '../plans/progress/derive-progress';
+import { convertToPacedStep } from '../plans/workouts/prescription';
 import { changeExercise } from '../workouts/create-step';
 import type { Step } from '../workouts/workout';
 import { canEditSets, isAttempt } from './rules';
@@ -67,6 +69,7 @@ function moveSets(state: SessionState, setIds: number[], beforeSetId: number | n
 /** The weight and the note were meant for the other exercise. A Tabata keeps its work time. */
 function swapStep({ plan }: SessionState, step: Step, exercise: ExerciseReference): Step {
   const swappedStep = changeExercise({ ...step, plannedWeightKg: null, note: undefined }, exercise);
+  if (isGeneratedWorkout(plan.workout?.id ?? null)) return convertToPacedStep(swappedStep);
   return plan.workout?.format === 'tabata'
     ? { ...swappedStep, targetReps: null, targetSec: step.targetSec }
     : swappedStep;

@@ -29,8 +29,10 @@ export function getSessionDay(session: Session): DayNumber {
 
 function enterWeek(context: PlanContext, progress: PlanProgress, day: DayNumber): PlanProgress {
   const weekStart = getWeekStart(day, context.firstWeekday);
-  if (progress.weekStart !== null && weekStart <= progress.weekStart) return progress;
-  if (progress.weekSessionDays.length === 0) return { ...progress, weekStart };
+  if (weekStart <= progress.weekStart) return progress;
+  // A week without a session is no week of the plan, but the first always sets the volume limit.
+  const hasSessions = progress.weekSessionDays.length > 0;
+  if (!hasSessions && progress.volumeHistory.highestWeekVolume !== null) return { ...progress, weekStart };
   const volumes =
     context.plan.goal === 'first-5k'
       ? listRunVolumes(context, progress.runMinutes)
@@ -38,7 +40,7 @@ function enterWeek(context: PlanContext, progress: PlanProgress, day: DayNumber)
   return {
     ...progress,
     weekStart,
-    weekIndex: progress.weekIndex + 1,
+    weekIndex: progress.weekIndex + Number(hasSessions),
     weekSessionDays: [],
     volumeHistory: closeWeek(progress.volumeHistory, volumes),
   };

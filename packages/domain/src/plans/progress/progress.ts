@@ -1,6 +1,6 @@
 import type { WeightUnit } from '../../common/units';
 import type { FirstWeekday } from '../../profile/profile';
-import type { DayNumber } from '../schedule/days';
+import { type DayNumber, getWeekStart, parseDay } from '../schedule/days';
 import type { TrainingPlan } from '../training-plan';
 import { listWorkoutLayouts, type WorkoutLayout } from '../workouts/layout';
 import type { Prescription, Prescriptions } from '../workouts/prescription';
@@ -79,7 +79,7 @@ export interface PlanProgress {
   volumeHistory: VolumeHistory;
   /** The number of earlier weeks with a session. */
   weekIndex: number;
-  weekStart: DayNumber | null;
+  weekStart: DayNumber;
   /** The days of this week's sessions, oldest first. */
   weekSessionDays: DayNumber[];
   lastSession: { day: DayNumber; workoutId: string | null } | null;
@@ -87,7 +87,7 @@ export interface PlanProgress {
   isAfterBreak: boolean;
 }
 
-export function createInitialProgress({ plan }: PlanContext): PlanProgress {
+export function createInitialProgress({ plan, firstWeekday }: PlanContext): PlanProgress {
   return {
     prescriptions: {},
     trackStreaks: {},
@@ -97,7 +97,7 @@ export function createInitialProgress({ plan }: PlanContext): PlanProgress {
     runChange: null,
     volumeHistory: EMPTY_VOLUME_HISTORY,
     weekIndex: 0,
-    weekStart: null,
+    weekStart: getWeekStart(parseDay(plan.startDate), firstWeekday),
     weekSessionDays: [],
     lastSession: null,
     isAfterBreak: false,

@@ -9,7 +9,7 @@ import { getSetCount, type WorkoutLayout } from './layout';
 import { createPrescribedStep, getPrescription, type Prescriptions } from './prescription';
 
 const WARM_UP_REST_SEC = 10;
-const PLAN_REST_SEC_RANGE = { min: 15, max: 150 };
+const PLAN_REST_SEC_RANGE = { min: 15, max: 180 };
 const REST_INCREMENT_SEC = 5;
 const CIRCUIT_ID = 'circuit';
 

@@ -1,5 +1,5 @@
 import type { Exercise } from '../../exercises/exercise';
-import { createExerciseReference } from '../../exercises/exercise-reference';
+import { createExerciseReference, getExercise } from '../../exercises/exercise-reference';
 import { createRepStep, createTimedStep } from '../../workouts/create-step';
 import { BPM_RANGE, type Step } from '../../workouts/workout';
 import type { Track, TrackId } from './tracks';
@@ -32,20 +32,27 @@ export function getPacedRepSec(exercise: Exercise): number {
 }
 
 /**
- * A set without a weight that the camera cannot count is timed, so that it ends hands-free. The
- * metronome then paces its reps.
+ * Makes a set without a weight that the camera cannot count a timed one, so that it ends
+ * hands-free. The metronome then paces its reps. Any other step is returned as it is.
  */
+export function convertToPacedStep(step: Step): Step {
+  const { plannedRepCount } = step;
+  const exercise = getExercise(step);
+  if (plannedRepCount === null || exercise.loadType === 'external') return step;
+  return {
+    ...step,
+    plannedRepCount: null,
+    targetSec: Math.round(plannedRepCount * getPacedRepSec(exercise)),
+    bpm: getPacedBpm(exercise),
+    note: `Follow the beat for a count of ${plannedRepCount}`,
+  };
+}
+
 export function createPrescribedStep(track: Track, prescription: Prescription): Step {
   const { exercise, target, weightKg } = prescription;
   const reference = createExerciseReference(exercise.id);
   if (track.range.unit === 'seconds') return createTimedStep(reference, target);
-  if (exercise.loadType === 'external') {
-    const note = weightKg === null ? 'Choose a weight that leaves you 3 more reps' : undefined;
-    return createRepStep(reference, target, { plannedWeightKg: weightKg, note });
-  }
-  if (exercise.poseModelKey !== null) return createRepStep(reference, target);
-  return createTimedStep(reference, Math.round(target * getPacedRepSec(exercise)), {
-    bpm: getPacedBpm(exercise),
-    note: `Follow the beat for a count of ${target}`,
-  });
+  const needsWeight = exercise.loadType === 'external' && weightKg === null;
+  const note = needsWeight ? 'Choose a weight that leaves you 3 more reps' : undefined;
+  return convertToPacedStep(createRepStep(reference, target, { plannedWeightKg: weightKg, note }));
 }

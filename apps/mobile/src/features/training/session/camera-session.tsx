@@ -5,6 +5,7 @@ import { getExercise } from '@fitness/domain/exercises';
 
 import { PoseCamera, useCamera } from '@/components/camera';
 import { CountdownOverlay, HudFrame } from '@/components/hud';
+import { useEasierOffer } from '@/features/training/variants/use-easier-offer';
 import { type Coach, useFramingSpeech } from './coach/use-coach';
 import { useInvalidRep } from './coach/use-invalid-rep';
 import { findTimedHoldId, useHoldTiming } from './use-hold-timing';
@@ -28,8 +29,9 @@ interface CameraSessionProps extends SetViewProps, SheetOpener {
 /** The hands-free session, and its timer mode. */
 export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: CameraSessionProps) {
   const camera = useCamera();
+  const { offer, handleFormCue } = useEasierOffer(runner, view, coach);
   const invalidRep = useInvalidRep(coach.offerCue);
-  const counting = usePoseCounting(runner, coach.showHint, invalidRep);
+  const counting = usePoseCounting(runner, handleFormCue, invalidRep);
   const holdTiming = useHoldTiming(runner, coach.showHint);
   const holdId = findTimedHoldId(view);
   const { framing, handlePoseFrame } = holdId === null ? counting : holdTiming;
@@ -77,7 +79,7 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
     }
     if (view.status === 'ready')
       return <GetReadyView {...viewProps} camera={camera} framing={relevantFraming} />;
-    if (view.phase !== 'work') return <RestView {...viewProps} />;
+    if (view.phase !== 'work') return <RestView {...viewProps} easierOffer={offer} />;
     return (
       <StepView
         {...viewProps}
@@ -85,6 +87,7 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
         framing={relevantFraming}
         motion={counting.motion}
         invalidRepText={invalidRep.notice?.text ?? null}
+        easierOffer={offer}
         hintText={coach.hintText}
       />
     );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { applyVariantChoices, isGeneratedWorkout, type VariantChoices } from '@fitness/domain/plans';
 import {
   canEditSets,
   createSessionPlan,
@@ -17,6 +18,12 @@ import { readSessionHistory } from './read-session-history';
 import { getPlanTitle } from './session-text';
 import { useFinishSession } from './use-finish-session';
 
+/** An attempt has fixed exercises, and a plan has chosen its own variants. */
+function applyChoices(request: SessionRequest, choices: VariantChoices | undefined): SessionRequest {
+  if (!('workout' in request) || request.attempt || isGeneratedWorkout(request.workout.id)) return request;
+  return { ...request, workout: applyVariantChoices(request.workout, choices) };
+}
+
 /**
  * Returns a function that opens a new session, after asking about one that is still in progress.
  * The default `navigation` keeps the calling screen in the stack and ignores a double tap.
@@ -26,7 +33,7 @@ export function useStartSession(
 ): (request: SessionRequest) => void {
   const { store } = useAccount();
   const { device, dialogs } = useServices();
-  const { weightUnit } = useProfile();
+  const { weightUnit, variantChoices } = useProfile();
   const finishSession = useFinishSession();
   const showToast = useShowToast();
 
@@ -43,9 +50,10 @@ export function useStartSession(
       if (!isConfirmed) return;
       finishSession(currentState);
     }
-    const plan = createSessionPlan(device.generateId(), request);
-    // Against a clock, meeting the targets says nothing about the weight.
-    const progressionWorkoutId = canEditSets(plan) ? (plan.workout?.id ?? null) : null;
+    const plan = createSessionPlan(device.generateId(), applyChoices(request, variantChoices));
+    const workoutId = plan.workout?.id ?? null;
+    // Against a clock, meeting the targets says nothing about the weight. A plan sets its own.
+    const progressionWorkoutId = canEditSets(plan) && !isGeneratedWorkout(workoutId) ? workoutId : null;
     store.sessionLog.startSessionLog({
       ...plan,
       isCameraOff: readIsCameraOff(store, plan),

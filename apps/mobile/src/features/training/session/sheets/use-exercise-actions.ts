@@ -12,6 +12,7 @@ import {
 import type { SessionRunner } from '@/features/training/session/session-runner';
 import type { ExerciseRows, SetGroup } from '@/features/training/session/set-groups';
 import type { SheetOpener } from '@/features/training/session/views/view-props';
+import { useVariantActions } from '@/features/training/variants/variant-controls';
 import { useServices } from '@/services/services-context';
 import { formatCount } from '@/ui/format';
 import { useShowToast } from '@/ui/toast';
@@ -57,17 +58,19 @@ export function useAddSet(runner: SessionRunner): (group: SetGroup) => void {
 /** Returns a function that lists the menu actions of one exercise. */
 export function useExerciseActions(runner: SessionRunner, openSheet: SheetOpener['openSheet']) {
   const removeSets = useRemoveSets(runner);
+  const listVariantActions = useVariantActions(runner);
   return ({ reference, rows }: ExerciseRows) => {
     const name = getExerciseName(reference);
     const sets = rows.map((row) => row.set);
     const setId = sets[0]?.id ?? -1;
+    const openSet = sets.find((set) => !isSetStarted(set));
     const swapAction = {
       label: `Swap ${name}`,
       icon: ArrowLeftRight,
       onPress: () => openSheet({ kind: 'swap', setId }),
     };
     return [
-      ...(sets.every(isSetStarted) ? [] : [swapAction]),
+      ...(openSet ? [...listVariantActions(openSet.step), swapAction] : []),
       {
         label: `Note on ${name}`,
         icon: NotebookPen,

@@ -9,6 +9,7 @@ import { MetronomeToggle, PauseOverlay, VoiceToggle } from '@/components/hud';
 import { describePosition } from '@/features/training/session/session-text';
 import { hasSeveralSteps } from '@/features/training/session/set-groups';
 import { useEndSession } from '@/features/training/session/use-end-session';
+import { useVariantActions } from '@/features/training/variants/variant-controls';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatClock } from '@/ui/format';
@@ -55,6 +56,7 @@ function SetControls({ runner, view }: SetViewProps) {
 export function PausedView({ runner, view, openSheet }: SessionViewProps & SheetOpener) {
   const { plan } = runner;
   const endSession = useEndSession(runner);
+  const listVariantActions = useVariantActions(runner);
   const setView = view.phase === 'idle' || view.isSetTable ? null : view;
 
   return (
@@ -65,6 +67,10 @@ export function PausedView({ runner, view, openSheet }: SessionViewProps & Sheet
     >
       {setView && <SetControls runner={runner} view={setView} />}
       <ListGroup>
+        {setView &&
+          listVariantActions(setView.upcomingStep).map(({ label, icon, onPress }) => (
+            <ListRow key={label} title={label} icon={icon} trailing={false} onPress={onPress} />
+          ))}
         {setView && canEditSets(plan) && (
           <ListRow
             title="Exercises and notes"

@@ -9,6 +9,8 @@ import { getUnconfirmedSet, REST_EXTENSION_SEC } from '@fitness/domain/session-e
 import { HeartRateChip } from '@/components/heart-rate';
 import { HudButton, HudFrame, useHudLayout } from '@/components/hud';
 import { describeSetNumber } from '@/features/training/session/session-text';
+import type { EasierOffer } from '@/features/training/variants/use-easier-offer';
+import { EasierOfferButton } from '@/features/training/variants/variant-controls';
 import { Button, IconButton } from '@/ui/button';
 import { formatClock } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
@@ -42,7 +44,7 @@ function LastSetRow({ runner, view, openSheet }: WeightedViewProps) {
   );
 }
 
-export function RestView(props: WeightedViewProps) {
+export function RestView(props: WeightedViewProps & { easierOffer: EasierOffer | null }) {
   const { runner, view, onWeightPress } = props;
   const setNumber = describeSetNumber(runner.plan, view);
   const { isLandscape, isCompact } = useHudLayout();
@@ -111,6 +113,7 @@ export function RestView(props: WeightedViewProps) {
             history={runner.getState().history}
             color={colors.rest}
           />
+          <EasierOfferButton offer={props.easierOffer} />
           <SessionControls runner={runner} tone="rest">
             {view.canSkip && (
               <HudButton

@@ -17,6 +17,8 @@ import { describeTarget } from '@/features/training/session/session-text';
 import { hasSeveralSteps } from '@/features/training/session/set-groups';
 import { findTimedHoldId } from '@/features/training/session/use-hold-timing';
 import type { MotionValues } from '@/features/training/session/use-pose-counting';
+import type { EasierOffer } from '@/features/training/variants/use-easier-offer';
+import { EasierOfferButton } from '@/features/training/variants/variant-controls';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -38,6 +40,7 @@ interface StepViewProps extends WeightedViewProps {
   framing: FramingStatus | null;
   motion: MotionValues;
   hintText: string | null;
+  easierOffer: EasierOffer | null;
   /** Why an attempt did not count the last rep. */
   invalidRepText: string | null;
 }
@@ -173,6 +176,7 @@ export function StepView(props: StepViewProps) {
           onPress={() => runner.dispatch({ type: 'setHoldStatus', holdStatus: 'ignored' })}
         />
       )}
+      <EasierOfferButton offer={props.easierOffer} />
       <SetEndButton {...props} />
       <SessionControls runner={runner}>
         {view.isTimerMode ? (
