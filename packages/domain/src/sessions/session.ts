@@ -18,6 +18,7 @@ import {
   weightKgSchema,
   workoutFormatSchema,
 } from '../workouts/workout';
+import { effortRatingSchema, runIntervalsSchema } from './plan-fields';
 
 export const MAX_STEP_RESULT_COUNT = 5000;
 const MAX_WEIGHT_ENTRY_COUNT = 1000;
@@ -147,6 +148,9 @@ export const sessionSchema = z.object({
   roundStepCount: z.int().min(1).max(MAX_STEP_RESULT_COUNT).optional(),
   tonnageKg: z.number().min(0).max(1_000_000_000),
   distanceM: z.number().min(0).max(10_000_000).nullable(),
+  /** What a training plan prescribed for a run. */
+  plannedIntervals: runIntervalsSchema.optional(),
+  effortRating: effortRatingSchema.optional(),
   score: countSchema.nullable(),
   hrAvg: heartRateBpmSchema.nullable(),
   hrMax: heartRateBpmSchema.nullable(),

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { isGeneratedWorkout } from '@fitness/domain/plans';
 import { deriveWorkoutDefinition, isRepeatOfSession, type Session } from '@fitness/domain/sessions';
 import { findStarterWorkout, STEP_COUNT_RANGE } from '@fitness/domain/workouts';
 
@@ -25,8 +26,9 @@ export function useRepeatSession(): (session: Session) => void {
 
     const definition = deriveWorkoutDefinition(session);
     if (definition === null) return showToast(SET_COUNT_MESSAGE, 'error');
-    // Sessions are compared by this id. It must not be that of a workout with other exercises.
-    const id = workout || workoutId === null ? session.id : workoutId;
+    // Sessions are compared by this id. It must not be that of a workout with other exercises,
+    // nor that of a plan, which would take the old targets for its own.
+    const id = workout || workoutId === null || isGeneratedWorkout(workoutId) ? session.id : workoutId;
     startSession({ workout: { ...definition, id }, levelScale: 1 });
   }
 

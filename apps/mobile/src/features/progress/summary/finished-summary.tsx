@@ -15,6 +15,7 @@ import { groupByExercise } from '@fitness/domain/workouts';
 
 import { useLocalQuery } from '@/data/hooks';
 import { SubmitToCompetitionButton } from '@/features/competitions';
+import { HarderVariantCard, PlanFeedbackCard } from '@/features/plans';
 import { AnalyseButton } from '@/features/progress/analysis/analyse-button';
 import { useRepeatSession } from '@/features/progress/history/use-repeat-session';
 import { useSaveAsWorkout } from '@/features/progress/history/use-save-as-workout';
@@ -114,10 +115,12 @@ export function FinishedSummary({ session, onDelete }: FinishedSummaryProps) {
             message="This session does not count toward your stats or your streak."
           />
         )}
+        <PlanFeedbackCard session={session} />
         {records.length > 0 && <NewRecordsCard records={records} />}
         {note !== undefined && <Notice icon={NotebookPen} message={note} />}
         <UpdateWorkoutCard session={session} />
         <ProgressionCard session={session} />
+        <HarderVariantCard session={session} />
         {session.source !== 'manual' && <RouteSummaryCard session={session} />}
         {kind === 'workout' && (
           <SectionHeader title="Exercises" detail="Edit" onPress={openEditor} />

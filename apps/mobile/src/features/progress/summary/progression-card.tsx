@@ -2,14 +2,17 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useCallback } from 'react';
 
+import { applyVariantChoices } from '@fitness/domain/plans';
+import type { Profile } from '@fitness/domain/profile';
 import {
   PROGRESSION_SESSION_COUNT,
   type Session,
   suggestLevelScale,
 } from '@fitness/domain/sessions';
+import { findStarterWorkout } from '@fitness/domain/workouts';
 
 import { useStoreWrite } from '@/components/sync';
-import { useLocalQuery } from '@/data/hooks';
+import { useLocalQuery, useProfile } from '@/data/hooks';
 import type { LocalStore } from '@/data/store/local-store';
 import { formatNumber } from '@/ui/format';
 import { useShowToast } from '@/ui/toast';
@@ -33,19 +36,30 @@ const OFFERS = {
   },
 };
 
-/** Only the latest session of one of the user's own workouts carries a suggestion. */
-function findSuggestion(store: LocalStore, { id, workoutId }: Session) {
-  const workout = workoutId === null ? null : store.get('workouts', workoutId);
+/** A starter stores no scale of its own, so it has that of its session. */
+function findWorkout(store: LocalStore, { workoutId, levelScale }: Session) {
+  if (workoutId === null) return null;
+  const starter = findStarterWorkout(workoutId);
+  if (starter === null) return store.get('workouts', workoutId);
+  return { ...starter, levelScale: levelScale ?? starter.levelScale };
+}
+
+/** Only the latest session of an own or a starter workout carries a suggestion. */
+function findSuggestion(store: LocalStore, session: Session, profile: Profile) {
+  const workout = findWorkout(store, session);
   if (workout === null) return null;
   const sessions = store.sessions.listWorkoutSessions(workout.id, PROGRESSION_SESSION_COUNT);
-  const levelScale = sessions[0]?.id === id ? suggestLevelScale(workout, sessions) : null;
-  return levelScale === null ? null : { workout, levelScale };
+  if (sessions[0]?.id !== session.id) return null;
+  const levelScale = suggestLevelScale(applyVariantChoices(workout, profile.variantChoices), sessions);
+  const isAccepted = levelScale === profile.starterLevelScales?.[workout.id];
+  return levelScale === null || isAccepted ? null : { workout, levelScale };
 }
 
 export function ProgressionCard({ session }: { session: Session }) {
+  const profile = useProfile();
   const suggestion = useLocalQuery(
     ['sessions', 'workouts'],
-    useCallback((store) => findSuggestion(store, session), [session]),
+    useCallback((store) => findSuggestion(store, session, profile), [session, profile]),
   );
   const writeToStore = useStoreWrite();
   const showToast = useShowToast();
@@ -56,10 +70,17 @@ export function ProgressionCard({ session }: { session: Session }) {
     OFFERS[levelScale > workout.levelScale ? 'raise' : 'lower'];
   const percentage = `${formatNumber(levelScale * 100)}%`;
 
+  function saveLevelScale(store: LocalStore): void {
+    if (findStarterWorkout(workout.id)) {
+      const starterLevelScales = { ...profile.starterLevelScales, [workout.id]: levelScale };
+      store.save('profiles', { ...profile, starterLevelScales });
+    } else {
+      store.save('workouts', { ...workout, levelScale, updatedAt: new Date().toISOString() });
+    }
+  }
+
   function acceptOffer(): void {
-    const updatedWorkout = { ...workout, levelScale, updatedAt: new Date().toISOString() };
-    if (writeToStore((store) => store.save('workouts', updatedWorkout)))
-      showToast(`Targets are now at ${percentage}`);
+    if (writeToStore(saveLevelScale)) showToast(`Targets are now at ${percentage}`);
   }
 
   return (

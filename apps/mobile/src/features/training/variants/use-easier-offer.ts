@@ -9,8 +9,8 @@ import type { Coach } from '@/features/training/session/coach/use-coach';
 import type { SessionRunner } from '@/features/training/session/session-runner';
 import { useChangeVariant } from './use-change-variant';
 
-/** The partial reps of one exercise, without a full rep between them, after which it is too hard. */
-const MAX_PARTIAL_REP_COUNT = 3;
+/** Cues are 8 s apart, so this many without a full rep between them are several partial reps. */
+const RANGE_CUE_COUNT = 2;
 
 export interface EasierOffer {
   variant: Exercise;
@@ -20,7 +20,7 @@ export interface EasierOffer {
 /** Offers the easier variant after repeated partial reps. A plan's session takes it at once. */
 export function useEasierOffer(runner: SessionRunner, view: SetView, coach: Coach) {
   const { isPlanSession, findVariants, changeVariant } = useChangeVariant(runner);
-  const partialRepsRef = useRef({ key: '', count: 0 });
+  const rangeCuesRef = useRef({ key: '', count: 0 });
   const [offered, setOffered] = useState<{ exerciseId: string; variant: Exercise } | null>(null);
 
   function handleFormCue(cue: FormCue): void {
@@ -30,9 +30,9 @@ export function useEasierOffer(runner: SessionRunner, view: SetView, coach: Coac
     const { upcomingSet, upcomingStep, sets } = currentView;
     const { exerciseId } = upcomingStep;
     const key = `${exerciseId}/${sumBy(sets, (set) => set.repCount)}`;
-    const count = partialRepsRef.current.key === key ? partialRepsRef.current.count + 1 : 1;
-    partialRepsRef.current = { key, count };
-    if (count !== MAX_PARTIAL_REP_COUNT || upcomingSet.load !== null) return;
+    const count = rangeCuesRef.current.key === key ? rangeCuesRef.current.count + 1 : 1;
+    rangeCuesRef.current = { key, count };
+    if (count !== RANGE_CUE_COUNT || upcomingSet.load !== null) return;
 
     const variant = findVariants(upcomingStep).easier;
     if (variant === null) return;

@@ -1,0 +1,92 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+import { buildSession } from '../../../../../test/factories';
+import { buildPlan } from '../../../../../test/plan-factories';
+import { createPlanFixture, MONDAY } from '../../../../../test/support/plan-fixture';
+import { getDayNumber, getLocalDate, parseDay } from './days';
+import { changeTrainingDay, getWeeklyGoal, listMoveTargets } from './schedule';
+
+/** Returns the training days of two weeks as days since `MONDAY`. */
+function listDayOffsets(fixture, today) {
+  return fixture.open(today).trainingDays.map(({ day }) => day - MONDAY);
+}
+
+it('schedules the chosen weekdays', () => {
+  expect(listDayOffsets(createPlanFixture(), MONDAY)).toEqual([0, 2, 4, 7, 9, 11]);
+});
+
+it('starts on the day of its creation, whatever the weekday', () => {
+  const fixture = createPlanFixture();
+  fixture.plan = buildPlan({}, getLocalDate(MONDAY + 5));
+
+  expect(listDayOffsets(fixture, MONDAY + 5)).toEqual([5, 7, 9, 11]);
+});
+
+it('has no second workout on a day that is done', () => {
+  const fixture = createPlanFixture();
+  fixture.train(MONDAY);
+
+  expect(listDayOffsets(fixture, MONDAY)).toEqual([2, 4, 7, 9, 11]);
+});
+
+it('moves a missed day, and keeps a rest day after it', () => {
+  expect(listDayOffsets(createPlanFixture(), MONDAY + 1)).toEqual([1, 3, 5, 7, 9, 11]);
+});
+
+it('opens the next week with the workout that the last had no day for', () => {
+  const fixture = createPlanFixture();
+  fixture.train(MONDAY);
+
+  expect(fixture.open(MONDAY + 7).workout.name).toBe('Full body B');
+});
+
+it('lowers the weekly goal by a skipped day', () => {
+  const fixture = createPlanFixture();
+  fixture.plan = changeTrainingDay(fixture.plan, MONDAY + 2, null, MONDAY);
+  const { context, progress } = fixture.open(MONDAY);
+
+  expect(getWeeklyGoal(context, progress, MONDAY)).toBe(2);
+});
+
+it('delays the later days after a move', () => {
+  const fixture = createPlanFixture();
+  fixture.plan = changeTrainingDay(fixture.plan, MONDAY + 2, MONDAY + 3, MONDAY);
+
+  expect(listDayOffsets(fixture, MONDAY)).toEqual([0, 3, 5, 7, 9, 11]);
+});
+
+it('offers no move to the day after a workout of the same muscles', () => {
+  const fixture = createPlanFixture();
+  fixture.train(MONDAY);
+  const { context, progress, trainingDays } = fixture.open(MONDAY);
+
+  expect(listMoveTargets(context, progress, trainingDays[0], MONDAY)).toEqual([MONDAY + 3, MONDAY + 6]);
+});
+
+it('continues a rotation after the workout that was done last', () => {
+  const workoutIds = [crypto.randomUUID(), crypto.randomUUID(), crypto.randomUUID()];
+  const fixture = createPlanFixture({ goal: 'rotation', weekdays: [1, 2], workoutIds });
+  const startedAt = getLocalDate(MONDAY, 600).toISOString();
+  fixture.sessions.push(buildSession({ workoutId: workoutIds[1], startedAt }));
+
+  expect(fixture.open(MONDAY).trainingDays.map(({ workoutId }) => workoutIds.indexOf(workoutId))).toEqual([2, 0, 1]);
+});
+
+describe('local time', () => {
+  afterEach(() => vi.unstubAllEnvs());
+
+  it('keeps the time of day across the end of daylight saving', () => {
+    vi.stubEnv('TZ', 'Europe/Berlin');
+
+    expect(['2026-10-24', '2026-10-25'].map((date) => getLocalDate(parseDay(date), 18 * 60).toISOString())).toEqual([
+      '2026-10-24T16:00:00.000Z',
+      '2026-10-25T17:00:00.000Z',
+    ]);
+  });
+
+  it("dates an instant by the phone's time zone", () => {
+    vi.stubEnv('TZ', 'Pacific/Auckland');
+
+    expect(getDayNumber(new Date('2026-09-13T20:00:00Z'))).toBe(MONDAY);
+  });
+});

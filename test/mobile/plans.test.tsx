@@ -1,0 +1,226 @@
+// This import installs the mocks of expo-router, so it precedes the app's modules.
+import { act, screen } from 'expo-router/testing-library';
+
+import { getDayNumber } from '@fitness/domain/plans';
+import { STARTER_WORKOUTS } from '@fitness/domain/workouts';
+
+import { readActivePlan } from '@/features/plans/read-plan';
+import { buildSession, buildStep, buildStepResult, buildWorkout } from '../factories';
+import { buildPlan, performWorkout } from '../plan-factories';
+import { answerConfirmation, pressControl } from './actions';
+import { advanceTime, createSignedInPhone } from './create-phone';
+import { beginFirstStep, skipTime, startWorkout } from './session-actions';
+import { sleepPhone } from './time';
+
+const DAY_MS = 86_400_000;
+
+/** The tests start on a Wednesday, which is the first of the plan's days. */
+async function createPhoneWithPlan(settings = {}) {
+  const phone = await createSignedInPhone();
+  phone.store.save('plans', buildPlan(settings, new Date(Date.now() - 3_600_000)));
+  return phone;
+}
+
+function readNextWorkout({ store, user }) {
+  return readActivePlan(store, store.get('profiles', user.id), getDayNumber(new Date())).schedule[0].workout;
+}
+
+async function createPlan(phone) {
+  await phone.launchApp();
+  await pressControl('Get a plan');
+  await pressControl(/^First push-up/);
+  await pressControl('Create my plan');
+  await advanceTime();
+}
+
+function listReminderTimes({ fakes }) {
+  return fakes.notifications.listScheduled().map(({ trigger }) => trigger.localTime.toISOString());
+}
+
+async function performPartialReps({ fakes }, exerciseId) {
+  await act(async () => fakes.camera.performReps(exerciseId, 8, 0.4));
+}
+
+describe('a plan', () => {
+  it('is created offline', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.network.setOnline(false);
+    await createPlan(phone);
+
+    expect(screen.getByText('Today: Full body A')).toBeOnTheScreen();
+  });
+
+  it('rejects runs on consecutive days', async () => {
+    const phone = await createSignedInPhone();
+    await phone.launchApp('/plan/edit?goal=first-5k');
+    await pressControl('Wednesday', 'checkbox');
+    await pressControl('Tuesday', 'checkbox');
+    await pressControl('Create my plan');
+
+    expect(screen.getByText('Leave a rest day between runs.')).toBeOnTheScreen();
+    expect(phone.store.list('plans')).toEqual([]);
+  });
+
+  it('says on Summary what the rating changes, and why', async () => {
+    const phone = await createPhoneWithPlan();
+    const session = performWorkout(readNextWorkout(phone), new Date());
+    phone.store.save('sessions', session);
+    await phone.launchApp(`/summary/${session.id}`);
+    await pressControl('Too hard', 'radio');
+
+    expect(screen.getByText('Incline push-up: 5 reps, down from 6')).toBeOnTheScreen();
+    expect(screen.getAllByText('You found it too hard')).not.toHaveLength(0);
+  });
+
+  it('makes a skipped day a rest day on Home', async () => {
+    const phone = await createPhoneWithPlan();
+    await phone.launchApp();
+    await pressControl(/Full body A/);
+    await pressControl('Skip this day');
+
+    expect(screen.getByText('Rest day')).toBeOnTheScreen();
+    expect(screen.getByText('Friday: Full body A')).toBeOnTheScreen();
+  });
+
+  it('leaves a deleted workout out of a rotation', async () => {
+    const workout = buildWorkout({ name: 'Pull day' });
+    const phone = await createPhoneWithPlan({ goal: 'rotation', workoutIds: [crypto.randomUUID(), workout.id] });
+    phone.store.save('workouts', workout);
+
+    expect(readNextWorkout(phone).name).toBe('Pull day');
+  });
+
+  it('speaks each interval of a run once, also without a timer', async () => {
+    const phone = await createPhoneWithPlan({ goal: 'first-5k', minutes: 30 });
+    await phone.launchApp();
+    await pressControl('Start run');
+    await pressControl('Start run');
+    for (const durationSec of [5, 300, 10, 50]) {
+      sleepPhone(durationSec * 1000);
+      act(() => phone.fakes.location.emitTravel(durationSec, durationSec));
+    }
+
+    expect(phone.fakes.speech.spokenTexts).toEqual([
+      'Warm up with a brisk walk for 5 minutes.',
+      'Run for 1 minute.',
+      'Walk for 2 minutes.',
+    ]);
+  });
+});
+
+describe('reminders', () => {
+  it('are scheduled for the training days', async () => {
+    const phone = await createSignedInPhone();
+    await createPlan(phone);
+
+    expect(listReminderTimes(phone).slice(0, 3)).toEqual([
+      '2026-09-16T18:00:00.000Z',
+      '2026-09-18T18:00:00.000Z',
+      '2026-09-21T18:00:00.000Z',
+    ]);
+  });
+
+  it("skip today once today's workout is done", async () => {
+    const phone = await createSignedInPhone();
+    await createPlan(phone);
+    phone.store.save('sessions', performWorkout(readNextWorkout(phone), new Date()));
+    await phone.launchApp();
+
+    expect(listReminderTimes(phone)[0]).toBe('2026-09-18T18:00:00.000Z');
+  });
+
+  it('open the workout on a tap', async () => {
+    const phone = await createSignedInPhone();
+    await createPlan(phone);
+    act(() => phone.fakes.notifications.tapNotification(phone.fakes.notifications.listScheduled()[0].path));
+
+    expect(await screen.findByRole('heading', { name: 'Full body A' })).toBeOnTheScreen();
+  });
+
+  it('end with the plan', async () => {
+    const phone = await createSignedInPhone();
+    await createPlan(phone);
+    await pressControl('End plan');
+    await answerConfirmation('End plan');
+    await advanceTime();
+
+    expect(listReminderTimes(phone)).toEqual([]);
+  });
+
+  it('say so when notifications are denied', async () => {
+    const phone = await createSignedInPhone();
+    phone.fakes.notifications.setPromptResult('denied');
+    await createPlan(phone);
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+});
+
+describe('variants', () => {
+  const workout = buildWorkout({ steps: [buildStep({ exerciseId: 'push-up' })] });
+
+  it('offers the easier one after partial reps, and remembers it', async () => {
+    const phone = await createSignedInPhone();
+    await startWorkout(phone, workout);
+    await performPartialReps(phone, 'push-up');
+    expect(phone.fakes.speech.spokenTexts.join()).toContain('switch to the Knee push-up');
+    await pressControl('Switch to knee push-up');
+
+    expect(phone.store.get('profiles', phone.user.id).variantChoices).toEqual({ 'push-up': 'knee-push-up' });
+  });
+
+  it('starts a workout with the remembered one', async () => {
+    const phone = await createSignedInPhone({ variantChoices: { 'push-up': 'knee-push-up' } });
+    await startWorkout(phone, workout);
+
+    expect(screen.getByRole('heading', { name: 'Knee push-up' })).toBeOnTheScreen();
+  });
+
+  it('steps to the harder one from Pause', async () => {
+    const phone = await createSignedInPhone();
+    await startWorkout(phone, workout);
+    await pressControl('Pause');
+    await pressControl('Harder: Diamond push-up');
+
+    expect(phone.store.sessionLog.replaySessionLog().sets[0].step.exerciseId).toBe('diamond-push-up');
+  });
+
+  it('takes the easier one by itself in a plan, as a set that needs no tap', async () => {
+    const phone = await createPhoneWithPlan();
+    await phone.launchApp();
+    await pressControl('Start workout');
+    await beginFirstStep();
+    await skipTime(120_000);
+    await performPartialReps(phone, 'incline-push-up');
+
+    const { sets, setIndex } = phone.store.sessionLog.replaySessionLog();
+    expect(sets[setIndex].step).toMatchObject({ exerciseId: 'wall-push-up', plannedRepCount: null });
+  });
+});
+
+describe('Home without a plan', () => {
+  it('suggests no second workout right after the first', async () => {
+    const phone = await createSignedInPhone();
+    phone.store.save('sessions', buildSession({ startedAt: new Date().toISOString() }));
+    await phone.launchApp();
+
+    expect(screen.getByText('Done for today')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Start workout' })).toBeNull();
+  });
+});
+
+it('raises the targets of a starter workout after three complete sessions', async () => {
+  const phone = await createSignedInPhone();
+  const starter = STARTER_WORKOUTS[0];
+  const stepResults = starter.steps.map(({ exerciseId, targetReps, targetSec }) =>
+    buildStepResult({ exerciseId, targetReps, targetSec, repCount: targetReps ?? 0 }),
+  );
+  const sessions = [1, 2, 3].map((dayCount) =>
+    buildSession({ workoutId: starter.id, levelScale: 1, stepResults, startedAt: new Date(Date.now() - dayCount * DAY_MS).toISOString() }),
+  );
+  for (const session of sessions) phone.store.save('sessions', session);
+  await phone.launchApp(`/summary/${sessions[0].id}`);
+  await pressControl('Raise targets to 110%');
+
+  expect(phone.store.get('profiles', phone.user.id).starterLevelScales).toEqual({ [starter.id]: 1.1 });
+});
