@@ -100,7 +100,7 @@ describe('a plan', () => {
       act(() => phone.fakes.location.emitTravel(durationSec, durationSec));
     }
 
-    expect(phone.fakes.speech.spokenTexts).toEqual([
+    expect(phone.fakes.speech.getSpokenTexts()).toEqual([
       'Warm up with a brisk walk for 5 minutes.',
       'Run for 1 minute.',
       'Walk for 2 minutes.',
@@ -163,7 +163,7 @@ describe('variants', () => {
     const phone = await createSignedInPhone();
     await startWorkout(phone, workout);
     await performPartialReps(phone, 'push-up');
-    expect(phone.fakes.speech.spokenTexts.join()).toContain('switch to the Knee push-up');
+    expect(phone.fakes.speech.getSpokenTexts().join()).toContain('switch to the Knee push-up');
     await pressControl('Switch to knee push-up');
 
     expect(phone.store.get('profiles', phone.user.id).variantChoices).toEqual({ 'push-up': 'knee-push-up' });
