@@ -38,7 +38,7 @@ function listReminderTimes({ fakes }) {
 }
 
 async function performPartialReps({ fakes }, exerciseId) {
-  await act(async () => fakes.camera.performReps(exerciseId, 8, 0.4));
+  await act(async () => fakes.camera.performReps(exerciseId, 8, 0.3));
 }
 
 describe('a plan', () => {
@@ -191,7 +191,7 @@ describe('variants', () => {
     await pressControl('Start workout');
     await beginFirstStep();
     await skipTime(120_000);
-    await performPartialReps(phone, 'incline-push-up');
+    await performPartialReps(phone, 'push-up');
 
     const { sets, setIndex } = phone.store.sessionLog.replaySessionLog();
     expect(sets[setIndex].step).toMatchObject({ exerciseId: 'wall-push-up', plannedRepCount: null });
