@@ -37,8 +37,9 @@ function listReminderTimes({ fakes }) {
   return fakes.notifications.listScheduled().map(({ trigger }) => trigger.localTime.toISOString());
 }
 
-async function performPartialReps({ fakes }, exerciseId) {
-  await act(async () => fakes.camera.performReps(exerciseId, 8, 0.3));
+/** By default they are too small to count. */
+async function performPartialPushUps({ fakes }, repCount = 10, amplitude = 0.22) {
+  await act(async () => fakes.camera.performReps('push-up', repCount, amplitude));
 }
 
 describe('a plan', () => {
@@ -162,11 +163,19 @@ describe('variants', () => {
   it('offers the easier one after partial reps, and remembers it', async () => {
     const phone = await createSignedInPhone();
     await startWorkout(phone, workout);
-    await performPartialReps(phone, 'push-up');
+    await performPartialPushUps(phone);
     expect(phone.fakes.speech.getSpokenTexts().join()).toContain('switch to the Knee push-up');
     await pressControl('Switch to knee push-up');
 
     expect(phone.store.get('profiles', phone.user.id).variantChoices).toEqual({ 'push-up': 'knee-push-up' });
+  });
+
+  it('offers the easier one after three reps that count but are shallow', async () => {
+    const phone = await createSignedInPhone();
+    await startWorkout(phone, workout);
+    await performPartialPushUps(phone, 3, 0.4);
+
+    expect(screen.getByRole('button', { name: 'Switch to knee push-up' })).toBeOnTheScreen();
   });
 
   it('starts a workout with the remembered one', async () => {
@@ -191,7 +200,7 @@ describe('variants', () => {
     await pressControl('Start workout');
     await beginFirstStep();
     await skipTime(120_000);
-    await performPartialReps(phone, 'push-up');
+    await performPartialPushUps(phone);
 
     const { sets, setIndex } = phone.store.sessionLog.replaySessionLog();
     expect(sets[setIndex].step).toMatchObject({ exerciseId: 'wall-push-up', plannedRepCount: null });

@@ -72,7 +72,7 @@ test('the offer of an easier variant', async ({ page, createUser }) => {
   const workout = buildWorkout({ steps: [buildStep({ exerciseId: 'push-up' }), buildStep()] });
   await openWorkoutSession(page, await createUser(), workout);
   await beginFirstStep(page);
-  await page.evaluate(() => window.fakes.camera.performReps('push-up', 8, 0.3));
+  await page.evaluate(() => window.fakes.camera.performReps('push-up', 10, 0.22));
   await page.getByRole('button', { name: 'Switch to knee push-up' }).waitFor();
   await captureState(page, 'session--easier-offer');
   await pressButton(page, 'Pause');

@@ -43,12 +43,14 @@ export function assessTrack(track: Track, { stepResults }: Session): Prescriptio
   const hasReps = stepResults.some(({ repCount }) => repCount > 0);
   if (!result || !hasReps || !variants.includes(track.startExercise.id)) return null;
 
-  const offset = getVariantOffset(result.repCount, track);
+  const invalidRepCount = result.cameraReps?.filter(({ isValid }) => isValid === false).length ?? 0;
+  const repCount = result.repCount - invalidRepCount;
+  const offset = getVariantOffset(repCount, track);
   const variantIndex = Math.min(variants.length - 1, variants.indexOf(result.exerciseId) + offset);
   const exercise = findNearestVariant(track.id, track.exercises, variants[variantIndex] ?? '');
   const target =
     offset === 0
-      ? clampToRange(Math.floor(result.repCount * WORKING_SET_FRACTION), track.range)
+      ? clampToRange(Math.floor(repCount * WORKING_SET_FRACTION), track.range)
       : track.range.start;
   return { exercise: exercise ?? track.startExercise, target, weightKg: null };
 }

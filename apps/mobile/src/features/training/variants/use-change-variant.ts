@@ -5,7 +5,7 @@ import {
   findHarderVariant,
 } from '@fitness/domain/exercises';
 import { canChangeVariant, findActivePlan, isExerciseAllowed, isGeneratedWorkout } from '@fitness/domain/plans';
-import { canEditSets, isAttempt, isSetStarted } from '@fitness/domain/session-engine';
+import { canEditSets, isAttempt } from '@fitness/domain/session-engine';
 import { createDefaultStep, type Step } from '@fitness/domain/workouts';
 
 import { useAccount } from '@/data/account/account-context';
@@ -42,9 +42,9 @@ export function useChangeVariant(runner: SessionRunner) {
 
     const view = runner.getView();
     if (view.phase !== 'work' || view.isSetTable) return;
-    if (isSetStarted(view.upcomingSet) && canEditSets(runner.plan)) {
+    if (view.upcomingStep.exerciseId === exerciseId && canEditSets(runner.plan)) {
       runner.dispatch({ type: 'skip' });
-    } else if (view.status === 'running') {
+    } else if (view.upcomingStep.exerciseId === variant.id && view.status === 'running') {
       // The countdown of a resume gives the time to change position.
       runner.dispatch({ type: 'pause' });
       runner.dispatch({ type: 'resume' });
