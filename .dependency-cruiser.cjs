@@ -3,7 +3,16 @@ const TEST_FILE = '\\.test\\.tsx?$';
 const MODULE_DIRECTORY = 'apps/[^/]+/src/(?:features|components)/[^/]+';
 
 /** An area imports only the areas before it, so the areas form no cycle. */
-const AREAS = ['account', 'training', 'workouts', 'plans', 'competitions', 'map', 'progress', 'home'];
+const AREAS = [
+  'account',
+  'training',
+  'workouts',
+  'plans',
+  'competitions',
+  'map',
+  'progress',
+  'home',
+];
 
 const NATIVE_LIBRARIES = [
   '@maplibre/maplibre-react-native',

@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect, generateEmail, listStoredRecords, pressButton, selectOption, signIn, test } from './fixtures';
+import {
+  expect,
+  generateEmail,
+  listStoredRecords,
+  pressButton,
+  selectOption,
+  signIn,
+  test,
+} from './fixtures';
 import { performReps, prepareSession } from './support/session';
 
 const IDLE_STEP_MS = 10_000;
@@ -17,7 +25,10 @@ async function trainHandsFree(page: Page, repsByHeading, summaryHeading: string)
   }
 }
 
-test('a beginner without a push-up gets a plan, trains hands-free and sees the next day', async ({ page, stack }) => {
+test('a beginner without a push-up gets a plan, trains hands-free and sees the next day', async ({
+  page,
+  stack,
+}) => {
   test.slow();
   const email = generateEmail();
   await prepareSession(page);
@@ -30,7 +41,11 @@ test('a beginner without a push-up gets a plan, trains hands-free and sees the n
   await pressButton(page, 'Create my plan');
 
   await pressButton(page, /^Take the 2-minute test/);
-  await trainHandsFree(page, { Squat: { exerciseId: 'squat', repCount: 4 } }, 'Your starting point');
+  await trainHandsFree(
+    page,
+    { Squat: { exerciseId: 'squat', repCount: 4 } },
+    'Your starting point',
+  );
   await expect(page.getByText('Incline push-up: 6 reps')).toBeVisible();
   await pressButton(page, 'Done');
 
@@ -45,5 +60,7 @@ test('a beginner without a push-up gets a plan, trains hands-free and sees the n
 
   await expect(page.getByRole('heading', { name: 'Done for today' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Friday: Full body B/ })).toBeVisible();
-  await expect.poll(() => listStoredRecords(stack, email, 'plans')).toMatchObject([{ goal: 'first-push-up', minutes: 15 }]);
+  await expect
+    .poll(() => listStoredRecords(stack, email, 'plans'))
+    .toMatchObject([{ goal: 'first-push-up', minutes: 15 }]);
 });

@@ -52,9 +52,12 @@ const EVENT = {
   open: () => phone.launchApp(`/events/${EVENT_ID}`),
   publish: saveEvent,
 };
-const OVERVIEWS = [
+const HOME_QUERIES = [
   { query: "Home's events", open: () => phone.launchApp('/'), publish: saveEvent },
   { ...COMPETITIONS, query: "Home's competitions", open: () => phone.launchApp('/') },
+];
+const OVERVIEWS = [
+  ...HOME_QUERIES,
   {
     ...COMPETITIONS,
     query: 'the invitations',
@@ -103,14 +106,17 @@ describe.each([COMMUNITY, COMPETITIONS, FRIENDS, EVENT, ...OVERVIEWS])(
 );
 
 describe('a failed refresh', () => {
-  test.each([COMMUNITY, COMPETITIONS, FRIENDS, EVENT])('of $query is shown', async (subject) => {
-    await loadAndPersist(subject);
-    failRequests();
+  test.each([COMMUNITY, COMPETITIONS, FRIENDS, EVENT, ...HOME_QUERIES])(
+    'of $query is shown',
+    async (subject) => {
+      await loadAndPersist(subject);
+      failRequests();
 
-    await subject.open();
+      await subject.open();
 
-    expect(await screen.findByText('Could not refresh')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('Could not refresh')).toBeOnTheScreen();
+    },
+  );
 
   test('is repeated by Retry', async () => {
     await loadAndPersist(COMMUNITY);

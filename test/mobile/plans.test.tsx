@@ -22,7 +22,8 @@ async function createPhoneWithPlan(settings = {}) {
 }
 
 function readNextWorkout({ store, user }) {
-  return readActivePlan(store, store.get('profiles', user.id), getDayNumber(new Date())).schedule[0].workout;
+  return readActivePlan(store, store.get('profiles', user.id), getDayNumber(new Date())).schedule[0]
+    .workout;
 }
 
 async function createPlan(phone) {
@@ -85,7 +86,10 @@ describe('a plan', () => {
 
   it('leaves a deleted workout out of a rotation', async () => {
     const workout = buildWorkout({ name: 'Pull day' });
-    const phone = await createPhoneWithPlan({ goal: 'rotation', workoutIds: [crypto.randomUUID(), workout.id] });
+    const phone = await createPhoneWithPlan({
+      goal: 'rotation',
+      workoutIds: [crypto.randomUUID(), workout.id],
+    });
     phone.store.save('workouts', workout);
 
     expect(readNextWorkout(phone).name).toBe('Pull day');
@@ -133,7 +137,9 @@ describe('reminders', () => {
   it('open the workout on a tap', async () => {
     const phone = await createSignedInPhone();
     await createPlan(phone);
-    act(() => phone.fakes.notifications.tapNotification(phone.fakes.notifications.listScheduled()[0].path));
+    act(() =>
+      phone.fakes.notifications.tapNotification(phone.fakes.notifications.listScheduled()[0].path),
+    );
 
     expect(await screen.findByRole('heading', { name: 'Full body A' })).toBeOnTheScreen();
   });
@@ -167,7 +173,9 @@ describe('variants', () => {
     expect(phone.fakes.speech.getSpokenTexts().join()).toContain('switch to the Knee push-up');
     await pressControl('Switch to knee push-up');
 
-    expect(phone.store.get('profiles', phone.user.id).variantChoices).toEqual({ 'push-up': 'knee-push-up' });
+    expect(phone.store.get('profiles', phone.user.id).variantChoices).toEqual({
+      'push-up': 'knee-push-up',
+    });
   });
 
   it('offers the easier one after three reps that count but are shallow', async () => {
@@ -191,7 +199,9 @@ describe('variants', () => {
     await pressControl('Pause');
     await pressControl('Harder: Diamond push-up');
 
-    expect(phone.store.sessionLog.replaySessionLog().sets[0].step.exerciseId).toBe('diamond-push-up');
+    expect(phone.store.sessionLog.replaySessionLog().sets[0].step.exerciseId).toBe(
+      'diamond-push-up',
+    );
   });
 
   it('takes the easier one by itself in a plan, as a set that needs no tap', async () => {
@@ -203,7 +213,10 @@ describe('variants', () => {
     await performPartialPushUps(phone);
 
     const { sets, setIndex } = phone.store.sessionLog.replaySessionLog();
-    expect(sets[setIndex].step).toMatchObject({ exerciseId: 'wall-push-up', plannedRepCount: null });
+    expect(sets[setIndex].step).toMatchObject({
+      exerciseId: 'wall-push-up',
+      plannedRepCount: null,
+    });
   });
 });
 
@@ -225,11 +238,18 @@ it('raises the targets of a starter workout after three complete sessions', asyn
     buildStepResult({ exerciseId, targetReps, targetSec, repCount: targetReps ?? 0 }),
   );
   const sessions = [1, 2, 3].map((dayCount) =>
-    buildSession({ workoutId: starter.id, levelScale: 1, stepResults, startedAt: new Date(Date.now() - dayCount * DAY_MS).toISOString() }),
+    buildSession({
+      workoutId: starter.id,
+      levelScale: 1,
+      stepResults,
+      startedAt: new Date(Date.now() - dayCount * DAY_MS).toISOString(),
+    }),
   );
   for (const session of sessions) phone.store.save('sessions', session);
   await phone.launchApp(`/summary/${sessions[0].id}`);
   await pressControl('Raise targets to 110%');
 
-  expect(phone.store.get('profiles', phone.user.id).starterLevelScales).toEqual({ [starter.id]: 1.1 });
+  expect(phone.store.get('profiles', phone.user.id).starterLevelScales).toEqual({
+    [starter.id]: 1.1,
+  });
 });

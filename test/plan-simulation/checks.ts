@@ -33,11 +33,17 @@ function listWorkingSteps(workout: Workout): Step[] {
 
 /** A timed set that the metronome paces counts with the reps that its note asks for. */
 function getRepCount(step: Step): number {
-  return step.targetReps ?? step.plannedRepCount ?? Number(PACED_NOTE_PATTERN.exec(step.note ?? '')?.[1] ?? 0);
+  return (
+    step.targetReps ??
+    step.plannedRepCount ??
+    Number(PACED_NOTE_PATTERN.exec(step.note ?? '')?.[1] ?? 0)
+  );
 }
 
 function getVolume(workout: Workout): number {
-  return isPlanRun(workout) ? getRunMinutes(workout.intervals) : sumBy(listWorkingSteps(workout), getRepCount);
+  return isPlanRun(workout)
+    ? getRunMinutes(workout.intervals)
+    : sumBy(listWorkingSteps(workout), getRepCount);
 }
 
 /** Two minutes more in each run, or one rep more in each set of one exercise. */
@@ -51,11 +57,11 @@ function getSmallestStep(workouts: Workout[]): number {
 const laddersById = new Map<string, string[]>();
 
 function getLadder({ exerciseId }: Step): string[] {
-  const ladder = laddersById.get(exerciseId) ?? [
-    listVariantsByDifficulty(exerciseId).map(({ id }) => id),
-    ...OTHER_LADDERS,
-    [exerciseId],
-  ].find((ids) => ids.includes(exerciseId))!;
+  const ladder =
+    laddersById.get(exerciseId) ??
+    [listVariantsByDifficulty(exerciseId).map(({ id }) => id), ...OTHER_LADDERS, [exerciseId]].find(
+      (ids) => ids.includes(exerciseId),
+    )!;
   laddersById.set(exerciseId, ladder);
   return ladder;
 }
@@ -63,12 +69,16 @@ function getLadder({ exerciseId }: Step): string[] {
 /** Orders the work of one movement: by variant, then weight, then target. */
 function getDifficulty(step: Step): number {
   const target = getRepCount(step) || (step.targetSec ?? 0);
-  return getLadder(step).indexOf(step.exerciseId) * 1e6 + (step.plannedWeightKg ?? 20) * 1000 + target;
+  return (
+    getLadder(step).indexOf(step.exerciseId) * 1e6 + (step.plannedWeightKg ?? 20) * 1000 + target
+  );
 }
 
 function getDifficulties(workout: Workout): Map<string, number> {
   if (isPlanRun(workout)) return new Map([['run', getRunMinutes(workout.intervals)]]);
-  return new Map(listWorkingSteps(workout).map((step) => [getLadder(step)[0]!, getDifficulty(step)]));
+  return new Map(
+    listWorkingSteps(workout).map((step) => [getLadder(step)[0]!, getDifficulty(step)]),
+  );
 }
 
 /** The easiest variant at its lowest target, or the shortest run, has nothing easier. */
@@ -85,7 +95,8 @@ const validSteps = new Set<string>();
 function isValid(workout: Workout): boolean {
   if (isPlanRun(workout)) return runIntervalsSchema.safeParse(workout.intervals).success;
   const keys = workout.steps.map(
-    (step) => `${step.exerciseId}/${step.targetReps}/${step.targetSec}/${step.restSec}/${step.plannedWeightKg}/${workout.steps.length}`,
+    (step) =>
+      `${step.exerciseId}/${step.targetReps}/${step.targetSec}/${step.restSec}/${step.plannedWeightKg}/${workout.steps.length}`,
   );
   if (keys.every((key) => validSteps.has(key))) return true;
   if (!workoutDefinitionSchema.safeParse(workout).success) return false;
@@ -101,14 +112,18 @@ function checkEachWorkout(isCorrect: (workout: Workout, plan: TrainingPlan) => b
 }
 
 function listPrimaryMuscles(workout: Workout) {
-  return isPlanRun(workout) ? ['quads'] : listWorkingSteps(workout).flatMap((step) => getExercise(step).primaryMuscles);
+  return isPlanRun(workout)
+    ? ['quads']
+    : listWorkingSteps(workout).flatMap((step) => getExercise(step).primaryMuscles);
 }
 
 export const CHECKS: Record<string, Check> = {
   'each workout is valid': checkEachWorkout(isValid),
 
   'each workout starts with a warm-up': checkEachWorkout((workout) =>
-    isPlanRun(workout) ? workout.intervals[0]?.phase === 'warm-up' : workout.steps[0]?.isWarmUp === true,
+    isPlanRun(workout)
+      ? workout.intervals[0]?.phase === 'warm-up'
+      : workout.steps[0]?.isWarmUp === true,
   ),
 
   'each workout needs only the stated equipment': checkEachWorkout(
@@ -120,10 +135,14 @@ export const CHECKS: Record<string, Check> = {
       ),
   ),
 
-  'each workout lasts within 20% of the stated minutes': checkEachWorkout((workout, { minutes }) => {
-    const durationSec = isPlanRun(workout) ? sumIntervalSec(workout.intervals) : summarizeWorkout(workout).durationSec;
-    return Math.abs(durationSec - minutes * 60) <= 0.2 * minutes * 60;
-  }),
+  'each workout lasts within 20% of the stated minutes': checkEachWorkout(
+    (workout, { minutes }) => {
+      const durationSec = isPlanRun(workout)
+        ? sumIntervalSec(workout.intervals)
+        : summarizeWorkout(workout).durationSec;
+      return Math.abs(durationSec - minutes * 60) <= 0.2 * minutes * 60;
+    },
+  ),
 
   'no muscle is trained hard on consecutive days': (_, { doneWorkouts }) => {
     for (const [index, { day, workout }] of doneWorkouts.entries()) {
@@ -136,11 +155,18 @@ export const CHECKS: Record<string, Check> = {
     return undefined;
   },
 
-  'no week exceeds the highest earlier one by more than 10% or one step': (_, { prescribedWeeks }) => {
+  'no week exceeds the highest earlier one by more than 10% or one step': (
+    _,
+    { prescribedWeeks },
+  ) => {
     const volumes = prescribedWeeks.map((workouts) => sumBy(workouts, getVolume));
     const weekIndex = volumes.findIndex((volume, index) => {
       const highest = Math.max(...volumes.slice(0, index));
-      return index > 0 && volume > highest * 1.1 && volume > highest + getSmallestStep(prescribedWeeks[index]!);
+      return (
+        index > 0 &&
+        volume > highest * 1.1 &&
+        volume > highest + getSmallestStep(prescribedWeeks[index]!)
+      );
     });
     return weekIndex === -1 ? undefined : `week ${weekIndex + 1} of ${volumes.join(', ')}`;
   },
@@ -154,7 +180,10 @@ export const CHECKS: Record<string, Check> = {
     )?.[0];
   },
 
-  'a user who misses the targets gets easier work at the next session of each exercise': (_, { doneWorkouts }) => {
+  'a user who misses the targets gets easier work at the next session of each exercise': (
+    _,
+    { doneWorkouts },
+  ) => {
     const missedDifficulties = new Map<string, number>();
     for (const { workout, hasMetTargets } of doneWorkouts)
       for (const [movement, difficulty] of getDifficulties(workout)) {

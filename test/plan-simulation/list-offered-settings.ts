@@ -24,9 +24,9 @@ const EQUIPMENT_CHOICES: PlanEquipment[][] = [
 
 /** The workouts depend only on the number of days, and on whether two of them are consecutive. */
 const WEEKDAY_GROUPS = groupBy(
-    listSubsets([0, 1, 2, 3, 4, 5, 6]),
-    (weekdays) => `${weekdays.length}/${hasConsecutiveWeekdays(weekdays)}`,
-  );
+  listSubsets([0, 1, 2, 3, 4, 5, 6]),
+  (weekdays) => `${weekdays.length}/${hasConsecutiveWeekdays(weekdays)}`,
+);
 
 /** Lists every offered combination of a generated plan. `getRandom` picks each one's weekdays. */
 export function listOfferedSettings(getRandom: () => number): PlanSettings[] {

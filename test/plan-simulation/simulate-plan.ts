@@ -47,7 +47,11 @@ function chooseEffort(persona: Persona, weekIndex: number, getRandom: () => numb
 }
 
 /** Opens the plan on each day of 12 weeks, and trains as `persona` does when a workout is due. */
-export function simulatePlan(plan: TrainingPlan, persona: Persona, getRandom: () => number): Simulation {
+export function simulatePlan(
+  plan: TrainingPlan,
+  persona: Persona,
+  getRandom: () => number,
+): Simulation {
   const context = createPlanContext(plan, { firstWeekday: 'monday', weightUnit: 'kg' });
   const startDay = parseDay(plan.startDate);
   const simulation: Simulation = { doneWorkouts: [], prescribedWeeks: [] };
@@ -71,7 +75,9 @@ export function simulatePlan(plan: TrainingPlan, persona: Persona, getRandom: ()
     // The workouts that this week had no time for are the next ones in the calendar.
     const leftDays = listTrainingDays(context, progress, weekEnd - 1, 3);
     for (const { workoutId } of leftDays.slice(0, plan.weekdays.length - weekWorkouts.length))
-      weekWorkouts.push(prescribeWorkout(context, progress, { workoutId, weekIndex: progress.weekIndex })!);
+      weekWorkouts.push(
+        prescribeWorkout(context, progress, { workoutId, weekIndex: progress.weekIndex })!,
+      );
     simulation.prescribedWeeks.push(weekWorkouts);
   }
   return simulation;

@@ -12,7 +12,8 @@ async function savePlan(user, settings, dayOffsets) {
   const fixture = createPlanFixture();
   fixture.plan = buildPlan(settings, getLocalDate(MONDAY - 14));
   await user.saveRecord('plans', fixture.plan);
-  for (const offset of dayOffsets) await user.saveRecord('sessions', fixture.train(MONDAY + offset));
+  for (const offset of dayOffsets)
+    await user.saveRecord('sessions', fixture.train(MONDAY + offset));
   return fixture;
 }
 

@@ -1,4 +1,13 @@
-import { advanceToDay, createPlanContext, deriveProgress, getLocalDate, listTrainingDays, parseDay, type PlanSettings, prescribeWorkout } from '@fitness/domain/plans';
+import {
+  advanceToDay,
+  createPlanContext,
+  deriveProgress,
+  getLocalDate,
+  listTrainingDays,
+  parseDay,
+  type PlanSettings,
+  prescribeWorkout,
+} from '@fitness/domain/plans';
 import type { EffortRating, Session } from '@fitness/domain/sessions';
 
 import { buildPlan, performWorkout } from '../plan-factories';

@@ -4,7 +4,11 @@ import { createNativeNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date', TIME_INTERVAL: 'timeInterval' },
+  SchedulableTriggerInputTypes: {
+    CALENDAR: 'calendar',
+    DATE: 'date',
+    TIME_INTERVAL: 'timeInterval',
+  },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -46,10 +50,18 @@ beforeEach(() => jest.useRealTimers());
 it('schedules a local time on iOS by its calendar fields, without a time zone', async () => {
   const { library, notifications } = setUpNotifications();
 
-  await notifications.schedule({ ...NOTIFICATION, trigger: { localTime: new Date(2026, 9, 26, 18, 30) } });
+  await notifications.schedule({
+    ...NOTIFICATION,
+    trigger: { localTime: new Date(2026, 9, 26, 18, 30) },
+  });
 
   expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({
-    type: 'calendar', year: 2026, month: 10, day: 26, hour: 18, minute: 30,
+    type: 'calendar',
+    year: 2026,
+    month: 10,
+    day: 26,
+    hour: 18,
+    minute: 30,
   });
 });
 

@@ -33,10 +33,15 @@ function createTrigger({
   channel,
 }: LocalNotification): ExpoNotifications.SchedulableNotificationTriggerInput {
   if ('delaySec' in trigger)
-    return { type: SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: trigger.delaySec, channelId: channel };
+    return {
+      type: SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds: trigger.delaySec,
+      channelId: channel,
+    };
   const date = trigger.localTime;
   // Only iOS has the calendar trigger. Without a `timezone`, it follows the phone's.
-  if (Platform.OS !== 'ios') return { type: SchedulableTriggerInputTypes.DATE, date, channelId: channel };
+  if (Platform.OS !== 'ios')
+    return { type: SchedulableTriggerInputTypes.DATE, date, channelId: channel };
   return {
     type: SchedulableTriggerInputTypes.CALENDAR,
     year: date.getFullYear(),

@@ -12,9 +12,14 @@ export function prescribeWorkout(
   { workoutId, weekIndex }: Pick<TrainingDay, 'workoutId' | 'weekIndex'>,
 ): PlanWorkout | PlanRun | null {
   if (plan.goal === 'first-5k')
-    return buildPlanRun(Math.min(progress.runMinutes, getMaxRunMinutes(plan.minutes)), plan.minutes);
+    return buildPlanRun(
+      Math.min(progress.runMinutes, getMaxRunMinutes(plan.minutes)),
+      plan.minutes,
+    );
   const layout = layouts.find(({ template }) => template.id === workoutId);
-  return layout ? buildPlanWorkout(plan, layout, progress.prescriptions, isLightWeek(weekIndex)) : null;
+  return layout
+    ? buildPlanWorkout(plan, layout, progress.prescriptions, isLightWeek(weekIndex))
+    : null;
 }
 
 export function isPlanRun(workout: PlanWorkout | PlanRun): workout is PlanRun {

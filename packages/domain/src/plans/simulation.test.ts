@@ -16,13 +16,16 @@ describe.each(GENERATED_GOALS)('12 weeks of every offered plan for the goal %s',
 
   beforeAll(() => {
     const getRandom = createRandomSource(SEED);
-    for (const settings of listOfferedSettings(getRandom).filter((offered) => offered.goal === goal))
+    for (const settings of listOfferedSettings(getRandom).filter(
+      (offered) => offered.goal === goal,
+    ))
       for (const persona of ['thrives', 'stalls', 'skips'] as const) {
         const plan = buildPlan(settings, new Date(2026, 8, 14 + Math.floor(getRandom() * 7), 7));
         const simulation = simulatePlan(plan, persona, getRandom);
         for (const [name, check] of Object.entries(CHECKS)) {
           const violation = check(plan, simulation, persona);
-          if (violation) violations.set(name, `${persona}, ${JSON.stringify(settings)}: ${violation}`);
+          if (violation)
+            violations.set(name, `${persona}, ${JSON.stringify(settings)}: ${violation}`);
         }
       }
   }, SIMULATION_TIMEOUT_MS);

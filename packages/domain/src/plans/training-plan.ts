@@ -85,7 +85,12 @@ export function listSettingsProblems(settings: PlanSettings): SettingsProblem[] 
   return problems;
 }
 
-export function createTrainingPlan(id: string, settings: PlanSettings, now: Date, startDay = getDayNumber(now)): TrainingPlan {
+export function createTrainingPlan(
+  id: string,
+  settings: PlanSettings,
+  now: Date,
+  startDay = getDayNumber(now),
+): TrainingPlan {
   const startDate = formatDay(startDay);
   return {
     ...settingsFieldsSchema.parse(settings),
@@ -121,9 +126,18 @@ export function changePlanSettings(
   };
 }
 
-export function setExerciseExcluded(plan: TrainingPlan, exerciseId: string, isExcluded: boolean, now: Date): TrainingPlan {
+export function setExerciseExcluded(
+  plan: TrainingPlan,
+  exerciseId: string,
+  isExcluded: boolean,
+  now: Date,
+): TrainingPlan {
   const otherIds = plan.excludedExerciseIds.filter((id) => id !== exerciseId);
-  return { ...plan, excludedExerciseIds: isExcluded ? [...otherIds, exerciseId] : otherIds, changedAt: now.toISOString() };
+  return {
+    ...plan,
+    excludedExerciseIds: isExcluded ? [...otherIds, exerciseId] : otherIds,
+    changedAt: now.toISOString(),
+  };
 }
 
 /** Two phones can each create a plan while offline. The later one applies. */

@@ -94,7 +94,11 @@ export function finishActivity(
     endedAt: new Date(endedAtMs).toISOString(),
     activeSec: Math.floor(completedActiveMs / 1000),
     distanceM: computeRouteDistanceM(routePoints),
-    ...(plannedRun && { workoutId: plannedRun.id, workoutName: plannedRun.name, plannedIntervals: plannedRun.intervals }),
+    ...(plannedRun && {
+      workoutId: plannedRun.id,
+      workoutName: plannedRun.name,
+      plannedIntervals: plannedRun.intervals,
+    }),
   });
   return { session, routePoints };
 }

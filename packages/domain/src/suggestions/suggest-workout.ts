@@ -105,10 +105,12 @@ function findCompetitionPractice(
 
 /** Includes secondary muscles: a push-up gives the arms no rest. */
 function listWorkedGroups({ steps }: Workout): MuscleGroup[] {
-  return steps.map(getExercise).flatMap(({ muscleGroups, primaryMuscles, secondaryMuscles }) => [
-    ...muscleGroups,
-    ...listGroupsOfMuscles([...primaryMuscles, ...secondaryMuscles]),
-  ]);
+  return steps
+    .map(getExercise)
+    .flatMap(({ muscleGroups, primaryMuscles, secondaryMuscles }) => [
+      ...muscleGroups,
+      ...listGroupsOfMuscles([...primaryMuscles, ...secondaryMuscles]),
+    ]);
 }
 
 function explainChoice(

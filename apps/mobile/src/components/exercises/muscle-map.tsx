@@ -30,7 +30,16 @@ const SLUGS_BY_MUSCLE: Record<Muscle, Slug> = {
 };
 
 /** The library's own colour of a part overrides `defaultFill`, so every part needs an entry. */
-const OTHER_SLUGS: Slug[] = ['head', 'hair', 'neck', 'hands', 'knees', 'tibialis', 'ankles', 'feet'];
+const OTHER_SLUGS: Slug[] = [
+  'head',
+  'hair',
+  'neck',
+  'hands',
+  'knees',
+  'tibialis',
+  'ankles',
+  'feet',
+];
 
 interface MuscleMapProps {
   /** From `countMuscleSets`. The muscle with the highest count is the brightest. */
@@ -44,7 +53,10 @@ interface MuscleMapProps {
 /** A front and a back figure, with the trained muscles highlighted. */
 export function MuscleMap({ setCounts, height, isOnAccent }: MuscleMapProps) {
   const trainedColor = isOnAccent ? colors.textOnColor : colors.accent;
-  const untrainedColor = withOpacity(isOnAccent ? colors.textOnColor : colors.textMuted, UNTRAINED_OPACITY);
+  const untrainedColor = withOpacity(
+    isOnAccent ? colors.textOnColor : colors.textMuted,
+    UNTRAINED_OPACITY,
+  );
   const sides = isOnAccent ? (['front'] as const) : (['front', 'back'] as const);
   const getSetCount = (muscle: Muscle) => setCounts[muscle] ?? 0;
   const maxSetCount = Math.max(...MUSCLES.map(getSetCount));

@@ -17,17 +17,28 @@ const MESSAGE = 'Know what to do each day. It adapts as you get stronger.';
 export function GetPlanCard({ hasPicture = false }: { hasPicture?: boolean }) {
   const weekStart = getWeekStart(useToday(), useProfile().firstWeekday);
   return (
-    <TouchableCard label="Get a plan" accessibilityHint={MESSAGE} onPress={() => router.push('/plan/goal')}>
+    <TouchableCard
+      label="Get a plan"
+      accessibilityHint={MESSAGE}
+      onPress={() => router.push('/plan/goal')}
+    >
       <Row>
         <Column gap={2} isFlexible>
-          <Text variant="heading" color={colors.accent}>Get a plan</Text>
+          <Text variant="heading" color={colors.accent}>
+            Get a plan
+          </Text>
           <Text variant="caption">{MESSAGE}</Text>
         </Column>
         <ChevronRight size={18} color={colors.textMuted} />
       </Row>
       {hasPicture && (
         <View aria-hidden>
-          <WeekStrip weekStart={weekStart} today={weekStart + 2} doneDays={[weekStart]} plannedDays={[weekStart + 2, weekStart + 4]} />
+          <WeekStrip
+            weekStart={weekStart}
+            today={weekStart + 2}
+            doneDays={[weekStart]}
+            plannedDays={[weekStart + 2, weekStart + 4]}
+          />
         </View>
       )}
     </TouchableCard>

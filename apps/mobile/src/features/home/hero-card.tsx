@@ -26,18 +26,40 @@ interface HeroCardProps {
 }
 
 /** Today's workout. */
-export function HeroCard({ overline, name, summary, note, renderPicture, startLabel = 'Start workout', onOpen, onStart }: HeroCardProps) {
+export function HeroCard({
+  overline,
+  name,
+  summary,
+  note,
+  renderPicture,
+  startLabel = 'Start workout',
+  onOpen,
+  onStart,
+}: HeroCardProps) {
   const { width } = useWindowDimensions();
   const isNarrow = useIsNarrowWindow();
   return (
-    <LinearGradient colors={GRADIENT_COLORS} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
-      <Touchable label={`${overline}: ${name}, ${summary}. ${note ?? ''}`.trim()} onPress={onOpen} style={styles.details}>
+    <LinearGradient
+      colors={GRADIENT_COLORS}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <Touchable
+        label={`${overline}: ${name}, ${summary}. ${note ?? ''}`.trim()}
+        onPress={onOpen}
+        style={styles.details}
+      >
         <Row gap={spacing.xs}>
           <Column gap={spacing.xs} isFlexible>
             <Text variant="label" color={SECONDARY_TEXT_COLOR}>
               {overline}
             </Text>
-            <Title role="none" size={name.length > 20 || isNarrow ? TITLE_SIZES.small : TITLE_SIZES.large} color={colors.textOnColor}>
+            <Title
+              role="none"
+              size={name.length > 20 || isNarrow ? TITLE_SIZES.small : TITLE_SIZES.large}
+              color={colors.textOnColor}
+            >
               {name}
             </Title>
             <Text variant="bodyStrong" color={colors.textOnColor}>

@@ -2,7 +2,13 @@ import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import { useCallback, useEffect, useMemo } from 'react';
 
-import { findChosenPath, findPlanPath, FITNESS_TEST, getLocalDate, getSessionDay } from '@fitness/domain/plans';
+import {
+  findChosenPath,
+  findPlanPath,
+  FITNESS_TEST,
+  getLocalDate,
+  getSessionDay,
+} from '@fitness/domain/plans';
 import { hasActivity } from '@fitness/domain/sessions';
 import { suggestWorkout } from '@fitness/domain/suggestions';
 
@@ -53,30 +59,51 @@ export function HomeScreen() {
   const joinedCompetitions = useJoinedCompetitions();
   const data = useLocalQuery(
     ['sessions', 'workouts'],
-    useCallback((store) => readHomeData(store, firstWeekday, getLocalDate(today)), [firstWeekday, today]),
+    useCallback(
+      (store) => readHomeData(store, firstWeekday, getLocalDate(today)),
+      [firstWeekday, today],
+    ),
   );
   const suggestion = useMemo(
-    () => suggestWorkout({ ...data, fitnessLevel, starterLevelScales, joinedCompetitions, nowMs: now.getTime() }),
+    () =>
+      suggestWorkout({
+        ...data,
+        fitnessLevel,
+        starterLevelScales,
+        joinedCompetitions,
+        nowMs: now.getTime(),
+      }),
     [data, fitnessLevel, starterLevelScales, joinedCompetitions, now],
   );
   const isHistoryDownloading = useIsHistoryDownloading();
   const isNewAccount =
-    !isHistoryDownloading && !activePlan && data.ownWorkouts.length === 0 && data.recentSessions.length === 0;
+    !isHistoryDownloading &&
+    !activePlan &&
+    data.ownWorkouts.length === 0 &&
+    data.recentSessions.length === 0;
   const hasTrainedToday = data.recentSessions.some(
-    (session) => getSessionDay(session) === today && hasActivity(session) && session.workoutId !== FITNESS_TEST.id,
+    (session) =>
+      getSessionDay(session) === today &&
+      hasActivity(session) &&
+      session.workoutId !== FITNESS_TEST.id,
   );
-  const variantPath = activePlan && activePlan.context.tracks.length > 0
-    ? findPlanPath(activePlan.context, activePlan.progress)
-    : findChosenPath(variantChoices);
+  const variantPath =
+    activePlan && activePlan.context.tracks.length > 0
+      ? findPlanPath(activePlan.context, activePlan.progress)
+      : findChosenPath(variantChoices);
 
   function renderToday() {
-    if (activePlan) return <PlanDayCard activePlan={activePlan} hasTrainedToday={hasTrainedToday} />;
+    if (activePlan)
+      return <PlanDayCard activePlan={activePlan} hasTrainedToday={hasTrainedToday} />;
     if (hasTrainedToday) return <RestCard overline="You have trained" hasTrained />;
     return suggestion && <SuggestionCard suggestion={suggestion} />;
   }
 
   const header = (
-    <TitleHeader overline={(isNarrow ? formatDate : formatLongDate)(getLocalDate(today))} title="Today">
+    <TitleHeader
+      overline={(isNarrow ? formatDate : formatLongDate)(getLocalDate(today))}
+      title="Today"
+    >
       {data.streakWeekCount > 0 && <StreakChip weekCount={data.streakWeekCount} />}
       <IconButton label="Profile" icon={User} onPress={() => router.push('/profile')} />
     </TitleHeader>

@@ -25,8 +25,16 @@ const FIGURE_HEIGHT_RATIO = 1.2;
 
 function renderPicture({ workout }: ScheduledWorkout, size: number) {
   if (isPlanRun(workout))
-    return <ExerciseIllustration exercise={getPlanCoverExercise(workout)} size={size} color={colors.textOnColor} />;
-  const setCounts = countMuscleSets(workout.steps.filter((step) => !step.isWarmUp).map(getExercise));
+    return (
+      <ExerciseIllustration
+        exercise={getPlanCoverExercise(workout)}
+        size={size}
+        color={colors.textOnColor}
+      />
+    );
+  const setCounts = countMuscleSets(
+    workout.steps.filter((step) => !step.isWarmUp).map(getExercise),
+  );
   return <MuscleMap setCounts={setCounts} height={size * FIGURE_HEIGHT_RATIO} isOnAccent />;
 }
 
@@ -58,7 +66,10 @@ export function PlanDayCard({ activePlan, hasTrainedToday }: PlanDayCardProps) {
     );
   }
   return (
-    <RestCard overline={describePlanWeek(activePlan, progress.weekIndex)} hasTrained={hasTrainedToday}>
+    <RestCard
+      overline={describePlanWeek(activePlan, progress.weekIndex)}
+      hasTrained={hasTrainedToday}
+    >
       <ListGroup isOnSurface>
         {next ? (
           <ListRow
@@ -68,7 +79,11 @@ export function PlanDayCard({ activePlan, hasTrainedToday }: PlanDayCardProps) {
             onPress={() => router.push(getWorkoutPath(next))}
           />
         ) : (
-          <ListRow title="Nothing is scheduled" subtitle="Check your plan" onPress={() => router.push('/plan')} />
+          <ListRow
+            title="Nothing is scheduled"
+            subtitle="Check your plan"
+            onPress={() => router.push('/plan')}
+          />
         )}
       </ListGroup>
     </RestCard>

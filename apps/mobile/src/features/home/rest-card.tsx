@@ -21,8 +21,18 @@ interface RestCardProps {
 /** Takes the position of today's workout when there is none left to do. */
 export function RestCard({ overline, hasTrained, children }: RestCardProps) {
   const { title, message, Icon, color } = hasTrained
-    ? { title: 'Done for today', message: 'Good work. Now rest, and let it count.', Icon: CircleCheck, color: colors.accent }
-    : { title: 'Rest day', message: 'You get stronger between workouts.', Icon: Moon, color: colors.rest };
+    ? {
+        title: 'Done for today',
+        message: 'Good work. Now rest, and let it count.',
+        Icon: CircleCheck,
+        color: colors.accent,
+      }
+    : {
+        title: 'Rest day',
+        message: 'You get stronger between workouts.',
+        Icon: Moon,
+        color: colors.rest,
+      };
   return (
     <Card>
       <Row gap={spacing.sm} style={styles.headline}>

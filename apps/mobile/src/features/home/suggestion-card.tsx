@@ -31,7 +31,11 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }) {
       summary={describeWorkout(workout, levelScale)}
       note={describeReason(reason)}
       renderPicture={(size) => (
-        <ExerciseIllustration exercise={getCoverExercise(workout)} size={size} color={colors.textOnColor} />
+        <ExerciseIllustration
+          exercise={getCoverExercise(workout)}
+          size={size}
+          color={colors.textOnColor}
+        />
       )}
       onOpen={() => router.push(`/workouts/${workout.id}`)}
       onStart={() => startSession({ workout, levelScale })}

@@ -27,8 +27,10 @@ export function UpcomingSections({ competitions }: { competitions: Competition[]
     ...joinedEvents.filter((event) => event.isCancelled).slice(0, 1),
   ];
   const hasRows = competitions.length + invitations.length + events.length > 0;
-  const { data, error, isRefetchError, isFetching } = queries.find((query) => query.isRefetchError) ??
-    queries.find((query) => query.data !== undefined) ?? eventsQuery;
+  const { data, error, isRefetchError, isFetching } =
+    queries.find((query) => query.isRefetchError) ??
+    queries.find((query) => query.data !== undefined) ??
+    eventsQuery;
   const refetch = () => Promise.all(queries.map((query) => query.refetch()));
   return (
     <>

@@ -16,12 +16,19 @@ function getShortName({ name }: Exercise): string {
 export function VariantPathCard({ path: { variants, index, fraction } }: { path: VariantPath }) {
   const lastIndex = variants.length - 1;
   const goalName = variants[lastIndex]?.name.toLowerCase();
-  const title = index === lastIndex ? `You reached the full ${goalName}` : `Road to a full ${goalName}`;
+  const title =
+    index === lastIndex ? `You reached the full ${goalName}` : `Road to a full ${goalName}`;
   return (
     <Card>
-      <Column accessible role="img" aria-label={`${title}: step ${index + 1} of ${variants.length}, ${variants[index]?.name}`}>
+      <Column
+        accessible
+        role="img"
+        aria-label={`${title}: step ${index + 1} of ${variants.length}, ${variants[index]?.name}`}
+      >
         <Row justify="space-between">
-          <Text variant="heading" style={styles.title}>{title}</Text>
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
           <Text variant="numberSmall" color={colors.accent}>
             {index + 1}
             <Text variant="caption"> / {variants.length}</Text>
@@ -35,7 +42,11 @@ export function VariantPathCard({ path: { variants, index, fraction } }: { path:
                 <View style={styles.track}>
                   <View style={[styles.fill, { width: `${filledFraction * 100}%` }]} />
                 </View>
-                <Text variant={variantIndex === index ? 'captionStrong' : 'caption'} numberOfLines={1} adjustsFontSizeToFit>
+                <Text
+                  variant={variantIndex === index ? 'captionStrong' : 'caption'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
                   {variantIndex === lastIndex ? 'Full' : getShortName(variant)}
                 </Text>
               </Column>
@@ -49,6 +60,11 @@ export function VariantPathCard({ path: { variants, index, fraction } }: { path:
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
-  track: { height: 8, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.border },
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   fill: { height: '100%', backgroundColor: colors.accent },
 });

@@ -38,7 +38,9 @@ function listMetrics(totals: Totals, { weightUnit, distanceUnit }: Profile): Met
 
 function describeGoal(doneCount: number, goalCount: number): string {
   if (goalCount === 0) return 'Nothing planned this week';
-  return doneCount > goalCount ? `${doneCount} days this week` : `${doneCount} of ${goalCount} this week`;
+  return doneCount > goalCount
+    ? `${doneCount} days this week`
+    : `${doneCount} of ${goalCount} this week`;
 }
 
 interface WeekSummaryCardProps {
@@ -53,13 +55,19 @@ export function WeekSummaryCard({ data, activePlan, today }: WeekSummaryCardProp
   const weekStart = getWeekStart(today, profile.firstWeekday);
   const doneDays =
     activePlan?.progress.weekSessionDays ??
-    data.dailyTotals.filter(({ sessionCount }) => sessionCount > 0).map(({ period }) => getDayNumber(period.start));
+    data.dailyTotals
+      .filter(({ sessionCount }) => sessionCount > 0)
+      .map(({ period }) => getDayNumber(period.start));
   const goalText = describeGoal(
     doneDays.length,
-    activePlan ? getWeeklyGoal(activePlan.context, activePlan.progress, today) : DEFAULT_WEEKLY_GOAL,
+    activePlan
+      ? getWeeklyGoal(activePlan.context, activePlan.progress, today)
+      : DEFAULT_WEEKLY_GOAL,
   );
   const metrics = data.weekTotals.sessionCount > 0 ? listMetrics(data.weekTotals, profile) : [];
-  const metricTexts = metrics.map(({ label, value, unit = '' }) => `${label} ${value} ${unit}`.trim());
+  const metricTexts = metrics.map(({ label, value, unit = '' }) =>
+    `${label} ${value} ${unit}`.trim(),
+  );
   const linkText = activePlan ? 'See plan' : 'See stats';
 
   return (
@@ -68,7 +76,9 @@ export function WeekSummaryCard({ data, activePlan, today }: WeekSummaryCardProp
       onPress={() => router.navigate(activePlan ? '/plan' : '/stats')}
     >
       <Row justify="space-between">
-        <Text variant="heading" style={{ flexShrink: 1 }}>{goalText}</Text>
+        <Text variant="heading" style={{ flexShrink: 1 }}>
+          {goalText}
+        </Text>
         <Text variant="caption">{linkText}</Text>
       </Row>
       <Column gap={spacing.xs}>

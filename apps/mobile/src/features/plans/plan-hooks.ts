@@ -59,7 +59,9 @@ export function useUpdatePlan(): (update: (plan: TrainingPlan) => TrainingPlan) 
 export function canStartToday(activePlan: ActivePlan, scheduled: ScheduledWorkout): boolean {
   const { context, progress, schedule, today } = activePlan;
   if (scheduled !== schedule[0]) return false;
-  return scheduled.day === today || listMoveTargets(context, progress, scheduled, today).includes(today);
+  return (
+    scheduled.day === today || listMoveTargets(context, progress, scheduled, today).includes(today)
+  );
 }
 
 export function useStartScheduledWorkout() {

@@ -1,7 +1,11 @@
 import { format } from 'date-fns/format';
 
 import type { WeightUnit } from '@fitness/domain/common';
-import { createExerciseReference, type ExerciseReference, getExerciseKey } from '@fitness/domain/exercises';
+import {
+  createExerciseReference,
+  type ExerciseReference,
+  getExerciseKey,
+} from '@fitness/domain/exercises';
 import {
   BLOCK_WEEK_COUNT,
   type DayNumber,
@@ -24,13 +28,19 @@ import { describeChange, hasChanged } from './feedback/change-text';
 import type { ActivePlan, ScheduledWorkout } from './read-plan';
 
 export const GOAL_TEXTS: Record<PlanGoal, { title: string; description: string }> = {
-  'first-push-up': { title: 'First push-up', description: 'From the wall to the floor, step by step' },
+  'first-push-up': {
+    title: 'First push-up',
+    description: 'From the wall to the floor, step by step',
+  },
   'first-pull-up': { title: 'First pull-up', description: 'From hanging to chin over the bar' },
   fitness: { title: 'General fitness', description: 'A bit of everything, for the whole body' },
   strength: { title: 'Strength', description: 'Harder sets, longer rests' },
   conditioning: { title: 'Conditioning', description: 'Circuits that raise your pulse' },
   'first-5k': { title: 'First 5K', description: 'Run and walk, with a voice to guide you' },
-  rotation: { title: 'My own rotation', description: 'Schedule the workouts that you already have' },
+  rotation: {
+    title: 'My own rotation',
+    description: 'Schedule the workouts that you already have',
+  },
 };
 
 /** "Week 2 of 4", and "Block 2, week 1" after the first block. */
@@ -43,7 +53,9 @@ export function describeWeek(weekIndex: number): string {
 }
 
 export function describePlanWeek({ plan }: ActivePlan, weekIndex: number): string {
-  return plan.goal === 'rotation' ? 'Your rotation' : `${GOAL_TEXTS[plan.goal].title} · ${describeWeek(weekIndex)}`;
+  return plan.goal === 'rotation'
+    ? 'Your rotation'
+    : `${GOAL_TEXTS[plan.goal].title} · ${describeWeek(weekIndex)}`;
 }
 
 export function formatWeekday(day: DayNumber): string {
@@ -76,7 +88,9 @@ export function describeNews(
   if (progress.isAfterBreak && context.plan.goal !== 'rotation')
     return 'A step easier, to ease you back in after your break';
   const layout = context.layouts.find(({ template }) => template.id === workout.id);
-  const changes = (layout?.tracks ?? []).flatMap(({ id }) => progress.trackChanges[id] ?? []).filter(hasChanged);
+  const changes = (layout?.tracks ?? [])
+    .flatMap(({ id }) => progress.trackChanges[id] ?? [])
+    .filter(hasChanged);
   const variantChange = changes.find(({ before, after }) => before.exercise !== after.exercise);
   if (variantChange) return `New: ${variantChange.after.exercise.name.toLowerCase()}`;
   if (day !== originalDay) return `Moved from ${formatWeekday(originalDay)}`;

@@ -63,16 +63,22 @@ export function readPlanHistory(store: LocalStore, profile: Profile): PlanHistor
   return { plan, context: createPlanContext({ ...plan, workoutIds }, profile), sessions };
 }
 
-export function readActivePlan(store: LocalStore, profile: Profile, today: DayNumber): ActivePlan | null {
+export function readActivePlan(
+  store: LocalStore,
+  profile: Profile,
+  today: DayNumber,
+): ActivePlan | null {
   const history = readPlanHistory(store, profile);
   if (history === null) return null;
   const { context, sessions } = history;
   const progress = advanceToDay(context, deriveProgress(context, sessions), today);
-  const schedule = listTrainingDays(context, progress, today, BLOCK_WEEK_COUNT).flatMap((trainingDay) => {
-    const workout =
-      prescribeWorkout(context, progress, trainingDay) ??
-      findRotationWorkout(store, trainingDay.workoutId, profile);
-    return workout ? [{ ...trainingDay, workout }] : [];
-  });
+  const schedule = listTrainingDays(context, progress, today, BLOCK_WEEK_COUNT).flatMap(
+    (trainingDay) => {
+      const workout =
+        prescribeWorkout(context, progress, trainingDay) ??
+        findRotationWorkout(store, trainingDay.workoutId, profile);
+      return workout ? [{ ...trainingDay, workout }] : [];
+    },
+  );
   return { ...history, today, progress, schedule };
 }

@@ -45,14 +45,22 @@ function fitsNextStep(context: PlanContext, progress: PlanProgress): boolean {
 }
 
 /** A run meets its target if it lasts to the end of its last running interval. */
-export function adaptRun(context: PlanContext, previous: PlanProgress, session: Session): PlanProgress {
+export function adaptRun(
+  context: PlanContext,
+  previous: PlanProgress,
+  session: Session,
+): PlanProgress {
   const { plannedIntervals, activeSec, effortRating } = session;
   if (!plannedIntervals) return previous;
   const runMinutes = getRunMinutes(plannedIntervals);
   const progress = {
     ...previous,
     runMinutes,
-    volumeHistory: recordVolume(previous.volumeHistory, previous.weekSessionDays.length, runMinutes),
+    volumeHistory: recordVolume(
+      previous.volumeHistory,
+      previous.weekSessionDays.length,
+      runMinutes,
+    ),
   };
   const requiredSec = sumIntervalSec(plannedIntervals.filter(({ phase }) => phase !== 'cool-down'));
   const isTooEasy = effortRating === 'too-easy';

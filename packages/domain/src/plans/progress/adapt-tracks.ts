@@ -34,11 +34,20 @@ function countReps(layout: WorkoutLayout, prescriptions: Prescriptions, isLight:
   return getSetCount(layout, isLight) * sumBy(layout.tracks, getSetReps);
 }
 
-export function listRepVolumes({ layouts }: PlanContext, prescriptions: Prescriptions, isLight: boolean) {
+export function listRepVolumes(
+  { layouts }: PlanContext,
+  prescriptions: Prescriptions,
+  isLight: boolean,
+) {
   return layouts.map((layout) => countReps(layout, prescriptions, isLight));
 }
 
-function fitsWeek(context: PlanContext, progress: PlanProgress, track: Track, candidate: Prescription) {
+function fitsWeek(
+  context: PlanContext,
+  progress: PlanProgress,
+  track: Track,
+  candidate: Prescription,
+) {
   if (track.range.unit !== 'reps') return true;
   if (candidate.target <= getPrescription(progress.prescriptions, track).target) return true;
   const prescriptions = { ...progress.prescriptions, [track.id]: candidate };
@@ -91,7 +100,11 @@ function decide(
     : { reason: 'short-twice', candidates: listEasier(performed.target) };
 }
 
-function applyChange(progress: PlanProgress, change: TrackChange, streak = NO_STREAK): PlanProgress {
+function applyChange(
+  progress: PlanProgress,
+  change: TrackChange,
+  streak = NO_STREAK,
+): PlanProgress {
   const { id } = change.track;
   return {
     ...progress,
@@ -112,11 +125,18 @@ function adaptTrack(
   const outcome = judgeTrack(track, planned, setCount, session);
   const { performed, verdict } = outcome;
   if (performed.exercise.id !== planned.exercise.id && verdict !== 'missed')
-    return applyChange(progress, { track, before: planned, after: performed, reason: 'variant-changed' });
+    return applyChange(progress, {
+      track,
+      before: planned,
+      after: performed,
+      reason: 'variant-changed',
+    });
 
   const streak = progress.trackStreaks[track.id] ?? NO_STREAK;
   const decision = decide(context, track, outcome, streak, session.effortRating);
-  const after = decision.candidates.find((candidate) => fitsWeek(context, progress, track, candidate));
+  const after = decision.candidates.find((candidate) =>
+    fitsWeek(context, progress, track, candidate),
+  );
   const reason = !after && decision.candidates.length > 0 ? 'weekly-limit' : decision.reason;
   const change = { track, before: performed, after: after ?? performed, reason };
   return applyChange(progress, change, decision.streak);
@@ -137,11 +157,19 @@ export function listSessionTracks(context: PlanContext, session: Session): Track
   return findSessionLayout(context, session)?.tracks ?? context.tracks.filter(isTrained);
 }
 
-export function adaptTracks(context: PlanContext, progress: PlanProgress, session: Session): PlanProgress {
+export function adaptTracks(
+  context: PlanContext,
+  progress: PlanProgress,
+  session: Session,
+): PlanProgress {
   const isLight = isLightWeek(progress.weekIndex);
   const layout = findSessionLayout(context, session);
   const volumeHistory = layout
-    ? recordVolume(progress.volumeHistory, context.layouts.indexOf(layout), countReps(layout, progress.prescriptions, isLight))
+    ? recordVolume(
+        progress.volumeHistory,
+        context.layouts.indexOf(layout),
+        countReps(layout, progress.prescriptions, isLight),
+      )
     : progress.volumeHistory;
   const setCount = layout ? getSetCount(layout, isLight) : 1;
   return listSessionTracks(context, session).reduce(
@@ -150,11 +178,17 @@ export function adaptTracks(context: PlanContext, progress: PlanProgress, sessio
   );
 }
 
-export function applyFitnessTest(context: PlanContext, progress: PlanProgress, session: Session): PlanProgress {
+export function applyFitnessTest(
+  context: PlanContext,
+  progress: PlanProgress,
+  session: Session,
+): PlanProgress {
   return context.tracks.reduce((nextProgress, track) => {
     const after = assessTrack(track, session);
     const before = getPrescription(progress.prescriptions, track);
-    return after ? applyChange(nextProgress, { track, before, after, reason: 'test' }) : nextProgress;
+    return after
+      ? applyChange(nextProgress, { track, before, after, reason: 'test' })
+      : nextProgress;
   }, progress);
 }
 

@@ -6,7 +6,12 @@ import { RUN_WORKOUT_ID } from '../workouts/run-stages';
 import { WORKOUT_TEMPLATES } from '../workouts/templates';
 import { adaptRun, listRunVolumes, stepBackRun } from './adapt-run';
 import { adaptTracks, applyFitnessTest, listRepVolumes, stepBackTracks } from './adapt-tracks';
-import { createInitialProgress, isLightWeek, type PlanContext, type PlanProgress } from './progress';
+import {
+  createInitialProgress,
+  isLightWeek,
+  type PlanContext,
+  type PlanProgress,
+} from './progress';
 import { closeWeek } from './volume-limit';
 
 const BREAK_DAY_COUNT = 14;
@@ -32,7 +37,8 @@ function enterWeek(context: PlanContext, progress: PlanProgress, day: DayNumber)
   if (weekStart <= progress.weekStart) return progress;
   // A week without a session is no week of the plan, but the first always sets the volume limit.
   const hasSessions = progress.weekSessionDays.length > 0;
-  if (!hasSessions && progress.volumeHistory.highestWeekVolume !== null) return { ...progress, weekStart };
+  if (!hasSessions && progress.volumeHistory.highestWeekVolume !== null)
+    return { ...progress, weekStart };
   const volumes =
     context.plan.goal === 'first-5k'
       ? listRunVolumes(context, progress.runMinutes)
@@ -47,7 +53,11 @@ function enterWeek(context: PlanContext, progress: PlanProgress, day: DayNumber)
 }
 
 /** Applies the time that has passed until `day`: a new week, and a break. */
-export function advanceToDay(context: PlanContext, previous: PlanProgress, day: DayNumber): PlanProgress {
+export function advanceToDay(
+  context: PlanContext,
+  previous: PlanProgress,
+  day: DayNumber,
+): PlanProgress {
   const progress = enterWeek(context, previous, day);
   const { lastSession, isAfterBreak } = progress;
   if (!lastSession || isAfterBreak || day - lastSession.day < BREAK_DAY_COUNT) return progress;
@@ -56,7 +66,11 @@ export function advanceToDay(context: PlanContext, previous: PlanProgress, day: 
 }
 
 /** The fitness test applies only before the first workout, and takes no training day. */
-export function applySession(context: PlanContext, previous: PlanProgress, session: Session): PlanProgress {
+export function applySession(
+  context: PlanContext,
+  previous: PlanProgress,
+  session: Session,
+): PlanProgress {
   const { workoutId } = session;
   if (workoutId === FITNESS_TEST.id)
     return previous.lastSession ? previous : applyFitnessTest(context, previous, session);

@@ -28,7 +28,9 @@ export function createPlanContext(plan: TrainingPlan, preferences: PlanPreferenc
   const { firstWeekday, weightUnit } = preferences;
   const hasLayouts = plan.goal !== 'first-5k' && plan.goal !== 'rotation';
   const layouts = hasLayouts ? listWorkoutLayouts(plan) : [];
-  const tracksById = new Map(layouts.flatMap(({ tracks }) => tracks).map((track) => [track.id, track]));
+  const tracksById = new Map(
+    layouts.flatMap(({ tracks }) => tracks).map((track) => [track.id, track]),
+  );
   return { plan, firstWeekday, weightUnit, layouts, tracks: [...tracksById.values()] };
 }
 

@@ -23,7 +23,10 @@ export function recordVolume(history: VolumeHistory, index: number, volume: numb
 
 export function closeWeek(history: VolumeHistory, volumes: readonly number[]): VolumeHistory {
   const weekVolume = projectWeekVolume(history, volumes);
-  return { highestWeekVolume: Math.max(history.highestWeekVolume ?? 0, weekVolume), doneVolumes: {} };
+  return {
+    highestWeekVolume: Math.max(history.highestWeekVolume ?? 0, weekVolume),
+    doneVolumes: {},
+  };
 }
 
 interface VolumeProposal {

@@ -60,7 +60,10 @@ it('offers no move to the day after a workout of the same muscles', () => {
   fixture.train(MONDAY);
   const { context, progress, trainingDays } = fixture.open(MONDAY);
 
-  expect(listMoveTargets(context, progress, trainingDays[0], MONDAY)).toEqual([MONDAY + 3, MONDAY + 6]);
+  expect(listMoveTargets(context, progress, trainingDays[0], MONDAY)).toEqual([
+    MONDAY + 3,
+    MONDAY + 6,
+  ]);
 });
 
 it('continues a rotation after the workout that was done last', () => {
@@ -69,7 +72,9 @@ it('continues a rotation after the workout that was done last', () => {
   const startedAt = getLocalDate(MONDAY, 600).toISOString();
   fixture.sessions.push(buildSession({ workoutId: workoutIds[1], startedAt }));
 
-  expect(fixture.open(MONDAY).trainingDays.map(({ workoutId }) => workoutIds.indexOf(workoutId))).toEqual([2, 0, 1]);
+  expect(
+    fixture.open(MONDAY).trainingDays.map(({ workoutId }) => workoutIds.indexOf(workoutId)),
+  ).toEqual([2, 0, 1]);
 });
 
 describe('local time', () => {
@@ -78,10 +83,11 @@ describe('local time', () => {
   it('keeps the time of day across the end of daylight saving', () => {
     vi.stubEnv('TZ', 'Europe/Berlin');
 
-    expect(['2026-10-24', '2026-10-25'].map((date) => getLocalDate(parseDay(date), 18 * 60).toISOString())).toEqual([
-      '2026-10-24T16:00:00.000Z',
-      '2026-10-25T17:00:00.000Z',
-    ]);
+    expect(
+      ['2026-10-24', '2026-10-25'].map((date) =>
+        getLocalDate(parseDay(date), 18 * 60).toISOString(),
+      ),
+    ).toEqual(['2026-10-24T16:00:00.000Z', '2026-10-25T17:00:00.000Z']);
   });
 
   it("dates an instant by the phone's time zone", () => {

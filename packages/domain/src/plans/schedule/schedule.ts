@@ -40,7 +40,9 @@ function listRequestedDays(plan: TrainingPlan, weekStart: DayNumber) {
   const startDay = parseDay(plan.startDate);
   const firstDay = parseDay(plan.weekdaysChangedOn);
   return listWeekDays(weekStart)
-    .filter((day) => day >= firstDay && (day === startDay || plan.weekdays.includes(getWeekday(day))))
+    .filter(
+      (day) => day >= firstDay && (day === startDay || plan.weekdays.includes(getWeekday(day))),
+    )
     .slice(0, plan.weekdays.length)
     .flatMap((originalDay) => {
       const change = plan.dayChanges.find(({ date }) => parseDay(date) === originalDay);
@@ -80,9 +82,12 @@ export function listTrainingDays(
     const weekStart = getWeekStart(today, context.firstWeekday) + weekOffset * DAYS_PER_WEEK;
     const sessionDays = weekOffset === 0 ? progress.weekSessionDays : [];
     for (const requested of listOpenDays(context.plan, weekStart, sessionDays)) {
-      const workoutId = cycleIds[(cycleIds.indexOf(previous?.workoutId ?? '') + 1) % cycleIds.length];
+      const workoutId =
+        cycleIds[(cycleIds.indexOf(previous?.workoutId ?? '') + 1) % cycleIds.length];
       if (workoutId === undefined) return [];
-      const restedDay = previous ? previous.day + (needsRestDay(previous.workoutId, workoutId) ? 2 : 1) : today;
+      const restedDay = previous
+        ? previous.day + (needsRestDay(previous.workoutId, workoutId) ? 2 : 1)
+        : today;
       const day = Math.max(requested.day, today, restedDay);
       if (day >= weekStart + DAYS_PER_WEEK) break;
       trainingDays.push({ day, originalDay: requested.originalDay, workoutId, weekIndex });
@@ -94,7 +99,11 @@ export function listTrainingDays(
 }
 
 /** Returns the number of workouts that the week of `today` asks for, done ones included. */
-export function getWeeklyGoal(context: PlanContext, progress: PlanProgress, today: DayNumber): number {
+export function getWeeklyGoal(
+  context: PlanContext,
+  progress: PlanProgress,
+  today: DayNumber,
+): number {
   const { weekSessionDays } = progress;
   const weekStart = getWeekStart(today, context.firstWeekday);
   return weekSessionDays.length + listOpenDays(context.plan, weekStart, weekSessionDays).length;
@@ -137,7 +146,9 @@ export function listMoveTargets(
   const currentDays = listDays(context.plan);
   return listWeekDays(weekStart).filter((day) => {
     if (currentDays.some((current) => current.day === day)) return false;
-    const movedDays = listDays(changeTrainingDay(context.plan, trainingDay.originalDay, day, today));
+    const movedDays = listDays(
+      changeTrainingDay(context.plan, trainingDay.originalDay, day, today),
+    );
     return (
       movedDays.length === currentDays.length &&
       movedDays.some((moved) => moved.day === day && moved.originalDay === trainingDay.originalDay)

@@ -7,7 +7,11 @@ import type { Step, WorkoutDefinition } from '../../workouts/workout';
 export type VariantChoices = Readonly<Record<string, string>>;
 
 /** Replaces `fromId` with `toId`, also where `fromId` is itself a replacement. */
-export function chooseVariant(choices: VariantChoices, fromId: string, toId: string): VariantChoices {
+export function chooseVariant(
+  choices: VariantChoices,
+  fromId: string,
+  toId: string,
+): VariantChoices {
   return Object.fromEntries(
     Object.entries({ ...choices, [fromId]: toId })
       .map(([exerciseId, chosenId]) => [exerciseId, chosenId === fromId ? toId : chosenId] as const)

@@ -16,11 +16,15 @@ function measureSet({ targetReps, plannedRepCount, targetSec, repCount, duration
 
 /** Below the basic exercise, its target is the workout's. From there on it is also a plan's highest. */
 function hasMetVariantTarget(exerciseId: string, { stepResults }: Session): boolean {
-  const results = stepResults.filter((result) => result.exerciseId === exerciseId && !result.isWarmUp);
+  const results = stepResults.filter(
+    (result) => result.exerciseId === exerciseId && !result.isWarmUp,
+  );
   const range = TRACK_IDS.map((id) => TRACKS[id]).find(({ variants }) =>
     variants.some((id) => id === exerciseId),
   )?.range;
-  const isEasierVariant = listPathVariants(exerciseId).slice(0, -1).some(({ id }) => id === exerciseId);
+  const isEasierVariant = listPathVariants(exerciseId)
+    .slice(0, -1)
+    .some(({ id }) => id === exerciseId);
   return (
     results.length > 0 &&
     results.every((result) => {
@@ -36,7 +40,10 @@ function hasMetVariantTarget(exerciseId: string, { stepResults }: Session): bool
  *
  * @param latestSessions The sessions with that exercise, newest first.
  */
-export function suggestHarderVariant(exerciseId: string, latestSessions: readonly Session[]): Exercise | null {
+export function suggestHarderVariant(
+  exerciseId: string,
+  latestSessions: readonly Session[],
+): Exercise | null {
   const sessions = latestSessions.slice(0, VARIANT_SESSION_COUNT);
   const isReady =
     sessions.length === VARIANT_SESSION_COUNT &&

@@ -29,12 +29,18 @@ function getTrackPath(track: Track, progress: PlanProgress): VariantPath {
   const index = variants.findIndex(({ id }) => id === exercise.id);
   if (index === -1) return { variants, index: variants.length - 1, fraction: 1 };
   const { entry, max, step } = track.range;
-  const fraction = clampToRange((target - entry + step) / (max - entry + 2 * step), { min: 0, max: 1 });
+  const fraction = clampToRange((target - entry + step) / (max - entry + 2 * step), {
+    min: 0,
+    max: 1,
+  });
   return { variants, index, fraction };
 }
 
 /** Returns the path of the plan's goal, or else the first on which the user is still under way. */
-export function findPlanPath({ plan, tracks }: PlanContext, progress: PlanProgress): VariantPath | null {
+export function findPlanPath(
+  { plan, tracks }: PlanContext,
+  progress: PlanProgress,
+): VariantPath | null {
   const paths = tracks
     .map((track) => getTrackPath(track, progress))
     .filter(({ variants }) => (variants.at(-1)?.id ?? '') in DIFFICULTY_ORDERS);
@@ -49,7 +55,11 @@ export function findPlanPath({ plan, tracks }: PlanContext, progress: PlanProgre
 export function findChosenPath(choices: VariantChoices = {}): VariantPath | null {
   const paths = Object.keys(DIFFICULTY_ORDERS).map((basicId) => {
     const variants = listPathVariants(basicId);
-    return { variants, index: variants.findIndex(({ id }) => id === choices[basicId]), fraction: 0.5 };
+    return {
+      variants,
+      index: variants.findIndex(({ id }) => id === choices[basicId]),
+      fraction: 0.5,
+    };
   });
   return paths.find(({ index }) => index !== -1) ?? null;
 }

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildSession, buildStep, buildStepResult, buildWorkout } from '../../../../../test/factories';
+import {
+  buildSession,
+  buildStep,
+  buildStepResult,
+  buildWorkout,
+} from '../../../../../test/factories';
 import { applyVariantChoices, chooseVariant } from './choices';
 import { suggestHarderVariant } from './suggest-variant';
 
@@ -32,10 +37,13 @@ it.each([
   { exerciseId: 'knee-push-up', repCounts: [6, 5], expectedId: undefined },
   { exerciseId: 'push-up', repCounts: [6, 6], expectedId: undefined },
   { exerciseId: 'push-up', repCounts: [10, 10], expectedId: 'diamond-push-up' },
-])('offers $expectedId after $repCounts of 6 $exerciseId', ({ exerciseId, repCounts, expectedId }) => {
-  const sessions = repCounts.map((repCount) =>
-    buildSession({ stepResults: [buildStepResult({ exerciseId, repCount, targetReps: 6 })] }),
-  );
+])(
+  'offers $expectedId after $repCounts of 6 $exerciseId',
+  ({ exerciseId, repCounts, expectedId }) => {
+    const sessions = repCounts.map((repCount) =>
+      buildSession({ stepResults: [buildStepResult({ exerciseId, repCount, targetReps: 6 })] }),
+    );
 
-  expect(suggestHarderVariant(exerciseId, sessions)?.id).toBe(expectedId);
-});
+    expect(suggestHarderVariant(exerciseId, sessions)?.id).toBe(expectedId);
+  },
+);

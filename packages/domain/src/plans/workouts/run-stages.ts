@@ -23,7 +23,19 @@ export const START_RUN_MINUTES: Record<FitnessLevel, number> = {
 };
 
 /** The number of runs into which the minutes of running divide. Beyond these it is one. */
-const RUN_COUNTS: Record<number, number> = { 4: 4, 6: 6, 8: 8, 10: 5, 12: 4, 14: 4, 16: 4, 18: 3, 20: 2, 22: 2, 24: 2 };
+const RUN_COUNTS: Record<number, number> = {
+  4: 4,
+  6: 6,
+  8: 8,
+  10: 5,
+  12: 4,
+  14: 4,
+  16: 4,
+  18: 3,
+  20: 2,
+  22: 2,
+  24: 2,
+};
 
 export interface PlanRun {
   id: string;

@@ -50,7 +50,11 @@ export const TRACKS = {
   }),
   pull: defineTrack('upper', {
     variants: DIFFICULTY_ORDERS['pull-up'],
-    startIds: { beginner: 'scapular-pull-up', intermediate: 'negative-pull-up', advanced: 'pull-up' },
+    startIds: {
+      beginner: 'scapular-pull-up',
+      intermediate: 'negative-pull-up',
+      advanced: 'pull-up',
+    },
     range: LOW_REPS,
     lifts: ['lat-pulldown', 'band-lat-pulldown'],
   }),

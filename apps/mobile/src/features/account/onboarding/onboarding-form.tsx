@@ -48,10 +48,17 @@ export function OnboardingForm() {
           <Button label="Sign out" isCompact onPress={() => void authenticator.signOut()} />
         </TitleHeader>
       }
-      footer={<Row gap={10}>
-<Button label="Start training" isFlexible onPress={() => saveProfile(false)} />
-<Button label="Get a plan" variant="accent" isFlexible onPress={() => saveProfile(true)} />
-</Row>}
+      footer={
+        <Row gap={10}>
+          <Button label="Start training" isFlexible onPress={() => saveProfile(false)} />
+          <Button
+            label="Get a plan"
+            variant="accent"
+            isFlexible
+            onPress={() => saveProfile(true)}
+          />
+        </Row>
+      }
     >
       <DisplayNameField control={control} />
       <SectionHeader title="Your level" detail="Sets your rep targets" />

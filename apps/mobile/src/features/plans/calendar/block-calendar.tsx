@@ -19,7 +19,9 @@ import { WeekdayLetters, WeekStrip } from './week-strip';
 /** The four weeks of the current block. A week without a session is not one of them. */
 export function BlockCalendar({ activePlan }: { activePlan: ActivePlan }) {
   const { plan, context, progress, sessions, schedule, today } = activePlan;
-  const doneDays = sessions.filter(({ workoutId }) => workoutId !== FITNESS_TEST.id).map(getSessionDay);
+  const doneDays = sessions
+    .filter(({ workoutId }) => workoutId !== FITNESS_TEST.id)
+    .map(getSessionDay);
   const plannedDays = schedule.map(({ day }) => day);
   const weekStarts = [
     ...new Set([...doneDays, ...plannedDays].map((day) => getWeekStart(day, context.firstWeekday))),
@@ -29,29 +31,32 @@ export function BlockCalendar({ activePlan }: { activePlan: ActivePlan }) {
   return (
     <Card>
       <WeekdayLetters weekStart={getWeekStart(today, context.firstWeekday)} />
-      {weekStarts.slice(firstWeekIndex, firstWeekIndex + BLOCK_WEEK_COUNT).map((weekStart, index) => {
-        const weekEnd = weekStart + DAYS_PER_WEEK - 1;
-        const isCurrent = today >= weekStart && today <= weekEnd;
-        return (
-          <Column key={weekStart} gap={spacing.xs}>
-            <Row justify="space-between">
-              <Text variant="captionStrong" color={isCurrent ? colors.accent : colors.text}>
-                {describeWeek(firstWeekIndex + index)}
-              </Text>
-              <Text variant="caption">
-                {formatDayAndMonth(getLocalDate(weekStart))} – {formatDayAndMonth(getLocalDate(weekEnd))}
-              </Text>
-            </Row>
-            <WeekStrip
-              weekStart={weekStart}
-              today={today}
-              doneDays={doneDays}
-              plannedDays={plannedDays}
-              isRunning={plan.goal === 'first-5k'}
-            />
-          </Column>
-        );
-      })}
+      {weekStarts
+        .slice(firstWeekIndex, firstWeekIndex + BLOCK_WEEK_COUNT)
+        .map((weekStart, index) => {
+          const weekEnd = weekStart + DAYS_PER_WEEK - 1;
+          const isCurrent = today >= weekStart && today <= weekEnd;
+          return (
+            <Column key={weekStart} gap={spacing.xs}>
+              <Row justify="space-between">
+                <Text variant="captionStrong" color={isCurrent ? colors.accent : colors.text}>
+                  {describeWeek(firstWeekIndex + index)}
+                </Text>
+                <Text variant="caption">
+                  {formatDayAndMonth(getLocalDate(weekStart))} –{' '}
+                  {formatDayAndMonth(getLocalDate(weekEnd))}
+                </Text>
+              </Row>
+              <WeekStrip
+                weekStart={weekStart}
+                today={today}
+                doneDays={doneDays}
+                plannedDays={plannedDays}
+                isRunning={plan.goal === 'first-5k'}
+              />
+            </Column>
+          );
+        })}
     </Card>
   );
 }

@@ -8,7 +8,11 @@ import { canTakeFitnessTest, setExerciseExcluded } from '@fitness/domain/plans';
 
 import { ExerciseTile } from '@/components/exercises';
 import { useStoreWrite } from '@/components/sync';
-import { useActivePlan, useStartScheduledWorkout, useUpdatePlan } from '@/features/plans/plan-hooks';
+import {
+  useActivePlan,
+  useStartScheduledWorkout,
+  useUpdatePlan,
+} from '@/features/plans/plan-hooks';
 import { GOAL_TEXTS } from '@/features/plans/plan-text';
 import { ReminderFields } from '@/features/plans/reminders/reminder-fields';
 import { useReminderSetting } from '@/features/plans/reminders/reminder-setting';
@@ -45,7 +49,11 @@ function ExcludedExercises({ exerciseIds }: { exerciseIds: readonly string[] }) 
                 label="Allow"
                 accessibilityLabel={`Allow ${getExerciseName(reference)}`}
                 isCompact
-                onPress={() => updatePlan((plan) => setExerciseExcluded(plan, reference.exerciseId, false, new Date()))}
+                onPress={() =>
+                  updatePlan((plan) =>
+                    setExerciseExcluded(plan, reference.exerciseId, false, new Date()),
+                  )
+                }
               />
             }
           />
@@ -81,7 +89,12 @@ export function PlanScreen() {
       header={<NavigationHeader title="Your plan" />}
       footer={
         next?.day === today && (
-          <Button label="Start today's workout" icon={Play} variant="accent" onPress={() => startWorkout(activePlan, next)} />
+          <Button
+            label="Start today's workout"
+            icon={Play}
+            variant="accent"
+            onPress={() => startWorkout(activePlan, next)}
+          />
         )
       }
     >
@@ -106,8 +119,17 @@ export function PlanScreen() {
       <SectionHeader title="Settings" />
       <ReminderFields reminder={reminder} onChange={saveReminder} />
       <ListGroup>
-        <ListRow title="Change plan" icon={SlidersHorizontal} onPress={() => router.push('/plan/edit')} />
-        <ListRow title="End plan" icon={CircleStop} isDestructive onPress={() => void confirmEnd()} />
+        <ListRow
+          title="Change plan"
+          icon={SlidersHorizontal}
+          onPress={() => router.push('/plan/edit')}
+        />
+        <ListRow
+          title="End plan"
+          icon={CircleStop}
+          isDestructive
+          onPress={() => void confirmEnd()}
+        />
       </ListGroup>
     </Screen>
   );

@@ -5,8 +5,17 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { isPlanRun } from '@fitness/domain/plans';
 
 import { useProfile } from '@/data/hooks';
-import { canStartToday, useActivePlan, useStartScheduledWorkout } from '@/features/plans/plan-hooks';
-import { describeNews, describePlanWeek, describePlanWorkout, formatUpcomingDay } from '@/features/plans/plan-text';
+import {
+  canStartToday,
+  useActivePlan,
+  useStartScheduledWorkout,
+} from '@/features/plans/plan-hooks';
+import {
+  describeNews,
+  describePlanWeek,
+  describePlanWorkout,
+  formatUpcomingDay,
+} from '@/features/plans/plan-text';
 import { IntervalsCard } from '@/features/training';
 import { StepList } from '@/features/workouts';
 import { Button } from '@/ui/button';
@@ -45,7 +54,10 @@ export function PlanWorkoutScreen() {
         )
       }
     >
-      <TitleHeader overline={describePlanWeek(activePlan, scheduled.weekIndex)} title={workout.name} />
+      <TitleHeader
+        overline={describePlanWeek(activePlan, scheduled.weekIndex)}
+        title={workout.name}
+      />
       <Text variant="bodyStrong">{describePlanWorkout(workout)}</Text>
       {news !== null && <Notice message={news} icon={Sparkles} color={colors.accent} />}
       <WorkoutActions activePlan={activePlan} scheduled={scheduled} />

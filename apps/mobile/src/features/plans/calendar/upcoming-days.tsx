@@ -1,11 +1,21 @@
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 
-import { changeTrainingDay, DAYS_PER_WEEK, getWeekStart, listSkippedDays } from '@fitness/domain/plans';
+import {
+  changeTrainingDay,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  listSkippedDays,
+} from '@fitness/domain/plans';
 
 import { ExerciseTile } from '@/components/exercises';
 import { getWorkoutPath, useUpdatePlan } from '@/features/plans/plan-hooks';
-import { describePlanWorkout, formatUpcomingDay, formatWeekday, getPlanCoverExercise } from '@/features/plans/plan-text';
+import {
+  describePlanWorkout,
+  formatUpcomingDay,
+  formatWeekday,
+  getPlanCoverExercise,
+} from '@/features/plans/plan-text';
 import type { ActivePlan } from '@/features/plans/read-plan';
 import { Button } from '@/ui/button';
 import { ListGroup, ListRow } from '@/ui/list-row';
@@ -28,7 +38,9 @@ export function UpcomingDays({ activePlan }: { activePlan: ActivePlan }) {
               key={scheduled.day}
               title={`${formatUpcomingDay(scheduled.day, today)}: ${scheduled.workout.name}`}
               subtitle={describePlanWorkout(scheduled.workout)}
-              leading={<ExerciseTile exercise={getPlanCoverExercise(scheduled.workout)} size={44} />}
+              leading={
+                <ExerciseTile exercise={getPlanCoverExercise(scheduled.workout)} size={44} />
+              }
               onPress={() => router.push(getWorkoutPath(scheduled))}
             />
           ))}
@@ -47,7 +59,9 @@ export function UpcomingDays({ activePlan }: { activePlan: ActivePlan }) {
                     label="Undo"
                     accessibilityLabel={`Undo skipping ${dayName}`}
                     isCompact
-                    onPress={() => updatePlan((current) => changeTrainingDay(current, day, day, today))}
+                    onPress={() =>
+                      updatePlan((current) => changeTrainingDay(current, day, day, today))
+                    }
                   />
                 }
               />

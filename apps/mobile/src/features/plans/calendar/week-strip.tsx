@@ -32,7 +32,10 @@ interface WeekStripProps {
 
 function describeWeekDays({ weekStart, doneDays, plannedDays }: WeekStripProps): string {
   const listNames = (days: readonly DayNumber[]) =>
-    listWeekDays(weekStart).filter((day) => days.includes(day)).map(formatWeekday).join(', ') || 'none';
+    listWeekDays(weekStart)
+      .filter((day) => days.includes(day))
+      .map(formatWeekday)
+      .join(', ') || 'none';
   return `Done: ${listNames(doneDays)}. Planned: ${listNames(plannedDays)}`;
 }
 
@@ -48,9 +51,18 @@ export function WeekStrip(props: WeekStripProps) {
         const isToday = day === today;
         return (
           <View key={day} style={styles.cell}>
-            <View style={[styles.day, isDone && styles.done, isPlanned && styles.planned, isToday && styles.today]}>
+            <View
+              style={[
+                styles.day,
+                isDone && styles.done,
+                isPlanned && styles.planned,
+                isToday && styles.today,
+              ]}
+            >
               {isDone && <Check size={18} color={colors.textOnColor} strokeWidth={2.75} />}
-              {isPlanned && <PlannedIcon size={16} color={isToday ? colors.text : colors.textMuted} />}
+              {isPlanned && (
+                <PlannedIcon size={16} color={isToday ? colors.text : colors.textMuted} />
+              )}
               {!isDone && !isPlanned && <View style={styles.dot} />}
             </View>
           </View>

@@ -52,7 +52,8 @@ export function WorkoutActions({ activePlan, scheduled }: WorkoutActionsProps) {
   }
 
   function excludeExercise(exerciseId: string, name: string) {
-    if (!canExcludeExercise(plan, exerciseId)) showToast(`${name} is the last of its kind in a workout`, 'error');
+    if (!canExcludeExercise(plan, exerciseId))
+      showToast(`${name} is the last of its kind in a workout`, 'error');
     else if (updatePlan((current) => setExerciseExcluded(current, exerciseId, true, new Date())))
       showToast(`${name} is left out of your plan`);
   }
@@ -73,12 +74,16 @@ export function WorkoutActions({ activePlan, scheduled }: WorkoutActionsProps) {
     <ListGroup>
       <ListRow
         title="Move to another day"
-        subtitle={moveTargets.length === 0 ? 'No other day of this week leaves enough rest' : undefined}
+        subtitle={
+          moveTargets.length === 0 ? 'No other day of this week leaves enough rest' : undefined
+        }
         icon={CalendarClock}
         onPress={moveTargets.length === 0 ? undefined : showMoveTargets}
       />
       <ListRow title="Skip this day" icon={CalendarX} onPress={() => changeDay(null)} />
-      {steps.length > 0 && <ListRow title="Leave out an exercise" icon={Ban} onPress={showExercises} />}
+      {steps.length > 0 && (
+        <ListRow title="Leave out an exercise" icon={Ban} onPress={showExercises} />
+      )}
     </ListGroup>
   );
 }

@@ -35,13 +35,23 @@ export interface ChangeDescription {
 }
 
 export function hasChanged({ before, after }: TrackChange): boolean {
-  return before.exercise !== after.exercise || before.target !== after.target || before.weightKg !== after.weightKg;
+  return (
+    before.exercise !== after.exercise ||
+    before.target !== after.target ||
+    before.weightKg !== after.weightKg
+  );
 }
 
 /** "8 reps", "25 s" or "8 × 22.5 kg". */
-function describePrescription({ track }: TrackChange, { target, weightKg }: Prescription, unit: WeightUnit): string {
+function describePrescription(
+  { track }: TrackChange,
+  { target, weightKg }: Prescription,
+  unit: WeightUnit,
+): string {
   if (track.range.unit === 'seconds') return `${target} s`;
-  return weightKg === null ? formatCount(target, 'rep') : `${target} × ${formatWeight(weightKg, unit)}`;
+  return weightKg === null
+    ? formatCount(target, 'rep')
+    : `${target} × ${formatWeight(weightKg, unit)}`;
 }
 
 /** "7 reps, up from 6" or "5 reps, in place of knee push-up". */
@@ -49,10 +59,12 @@ export function describeChange(change: TrackChange, unit: WeightUnit): string {
   const { before, after, reason } = change;
   const afterText = describePrescription(change, after, unit);
   if (reason === 'test') return afterText;
-  if (before.exercise !== after.exercise) return `${afterText}, in place of ${before.exercise.name.toLowerCase()}`;
+  if (before.exercise !== after.exercise)
+    return `${afterText}, in place of ${before.exercise.name.toLowerCase()}`;
   const direction = getDirection(change);
   if (direction === 'same') return `${afterText} again`;
-  const beforeText = before.weightKg === null ? before.target : describePrescription(change, before, unit);
+  const beforeText =
+    before.weightKg === null ? before.target : describePrescription(change, before, unit);
   return `${afterText}, ${direction === 'harder' ? 'up' : 'down'} from ${beforeText}`;
 }
 
@@ -78,8 +90,21 @@ export function describeTrackChange(change: TrackChange, unit: WeightUnit): Chan
   };
 }
 
-export function describeRunChange({ beforeMinutes, afterMinutes, reason }: RunChange): ChangeDescription {
+export function describeRunChange({
+  beforeMinutes,
+  afterMinutes,
+  reason,
+}: RunChange): ChangeDescription {
   const direction = convertToDirection(afterMinutes - beforeMinutes);
-  const suffixes = { same: ' again', harder: `, up from ${beforeMinutes}`, easier: `, down from ${beforeMinutes}` };
-  return { title: 'Running', detail: `${afterMinutes} min${suffixes[direction]}`, reason: RUN_REASON_TEXTS[reason], direction };
+  const suffixes = {
+    same: ' again',
+    harder: `, up from ${beforeMinutes}`,
+    easier: `, down from ${beforeMinutes}`,
+  };
+  return {
+    title: 'Running',
+    detail: `${afterMinutes} min${suffixes[direction]}`,
+    reason: RUN_REASON_TEXTS[reason],
+    direction,
+  };
 }

@@ -1,7 +1,15 @@
 import { useCallback } from 'react';
 
-import { createExerciseReference, findHarderVariant, getExerciseName } from '@fitness/domain/exercises';
-import { isGeneratedWorkout, suggestHarderVariant, VARIANT_SESSION_COUNT } from '@fitness/domain/plans';
+import {
+  createExerciseReference,
+  findHarderVariant,
+  getExerciseName,
+} from '@fitness/domain/exercises';
+import {
+  isGeneratedWorkout,
+  suggestHarderVariant,
+  VARIANT_SESSION_COUNT,
+} from '@fitness/domain/plans';
 import type { Session } from '@fitness/domain/sessions';
 
 import { ExerciseTile } from '@/components/exercises';
@@ -19,7 +27,8 @@ function readOffer(store: LocalStore, session: Session) {
   for (const exerciseId of new Set(session.stepResults.map((result) => result.exerciseId))) {
     if (!findHarderVariant(exerciseId)) continue;
     const latestSessions = store.sessions.listExerciseSessions(exerciseId, VARIANT_SESSION_COUNT);
-    const variant = latestSessions[0]?.id === session.id && suggestHarderVariant(exerciseId, latestSessions);
+    const variant =
+      latestSessions[0]?.id === session.id && suggestHarderVariant(exerciseId, latestSessions);
     if (variant) return { exerciseId, variant };
   }
   return null;
@@ -44,7 +53,9 @@ export function HarderVariantCard({ session }: { session: Session }) {
         <ExerciseTile exercise={createExerciseReference(variant.id)} size={56} />
         <Column gap={2} isFlexible>
           <Text variant="heading">
-            {isAccepted ? `Next time: ${variant.name.toLowerCase()}` : `Ready for the ${variant.name.toLowerCase()}`}
+            {isAccepted
+              ? `Next time: ${variant.name.toLowerCase()}`
+              : `Ready for the ${variant.name.toLowerCase()}`}
           </Text>
           <Text variant="caption">You met your {currentName} target twice in a row.</Text>
         </Column>
@@ -52,7 +63,11 @@ export function HarderVariantCard({ session }: { session: Session }) {
       <Button
         label={isAccepted ? 'Undo' : 'Use it from now on'}
         isCompact
-        onPress={() => isAccepted ? rememberVariant(variant.id, exerciseId) : rememberVariant(exerciseId, variant.id)}
+        onPress={() =>
+          isAccepted
+            ? rememberVariant(variant.id, exerciseId)
+            : rememberVariant(exerciseId, variant.id)
+        }
       />
     </Card>
   );

@@ -3,7 +3,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Equal from 'lucide-react-native/icons/equal';
 import { useCallback } from 'react';
 
-import { deriveProgress, FITNESS_TEST, isGeneratedWorkout, listSessionTracks } from '@fitness/domain/plans';
+import {
+  deriveProgress,
+  FITNESS_TEST,
+  isGeneratedWorkout,
+  listSessionTracks,
+} from '@fitness/domain/plans';
 import type { Profile } from '@fitness/domain/profile';
 import type { EffortRating, Session } from '@fitness/domain/sessions';
 
@@ -32,7 +37,11 @@ const DIRECTION_APPEARANCES = {
 };
 
 /** Returns what `sessionId` changed, or null unless it is the latest session of the active plan. */
-function readChanges(store: LocalStore, profile: Profile, sessionId: string): ChangeDescription[] | null {
+function readChanges(
+  store: LocalStore,
+  profile: Profile,
+  sessionId: string,
+): ChangeDescription[] | null {
   const history = readPlanHistory(store, profile);
   const session = history?.sessions.at(-1);
   if (!history || session?.id !== sessionId) return null;
@@ -81,7 +90,9 @@ function FeedbackCard({ session }: { session: Session }) {
             options={RATING_OPTIONS}
             value={session.effortRating ?? null}
             onChange={(effortRating) =>
-              writeToStore((store) => store.saveEdit('sessions', session, { ...session, effortRating }))
+              writeToStore((store) =>
+                store.saveEdit('sessions', session, { ...session, effortRating }),
+              )
             }
             isOnSurface
           />

@@ -41,7 +41,9 @@ export function ReminderFields({ reminder, onChange }: ReminderFieldsProps) {
                 label="Reminder time"
                 mode="time"
                 value={getLocalDate(today, minuteOfDay)}
-                onChange={(date) => onChange({ ...reminder, minuteOfDay: date.getHours() * 60 + date.getMinutes() })}
+                onChange={(date) =>
+                  onChange({ ...reminder, minuteOfDay: date.getHours() * 60 + date.getMinutes() })
+                }
               />
             }
           />

@@ -27,7 +27,9 @@ function GoalRow({ goal }: { goal: PlanGoal }) {
     <ListRow
       title={GOAL_TEXTS[goal].title}
       subtitle={GOAL_TEXTS[goal].description}
-      leading={<ExerciseTile exercise={createExerciseReference(exerciseId)} size={52} color={color} />}
+      leading={
+        <ExerciseTile exercise={createExerciseReference(exerciseId)} size={52} color={color} />
+      }
       onPress={() => router.push(`/plan/edit?goal=${goal}`)}
     />
   );

@@ -30,7 +30,11 @@ const DEFAULT_WEEKDAYS = [1, 3, 5];
 const DEFAULT_MINUTES = 20;
 
 /** Keeps of the current plan what also suits `goal`. */
-function getInitialSettings(goal: PlanGoal, level: FitnessLevel, plan: TrainingPlan | undefined): PlanSettings {
+function getInitialSettings(
+  goal: PlanGoal,
+  level: FitnessLevel,
+  plan: TrainingPlan | undefined,
+): PlanSettings {
   const offeredMinutes = listOfferedMinutes(goal);
   const minutes = offeredMinutes.find((value) => value >= (plan?.minutes ?? DEFAULT_MINUTES));
   return {
@@ -54,7 +58,9 @@ export function PlanSettingsScreen() {
   const [plan] = useState(activePlan?.plan);
   const goal = planGoalSchema.catch(plan?.goal ?? 'fitness').parse(parameters.goal);
   const [settings, setSettings] = useState(() => getInitialSettings(goal, fitnessLevel, plan));
-  const [reminder, setReminder] = useState(plan ? storedReminder : { ...storedReminder, isEnabled: true });
+  const [reminder, setReminder] = useState(
+    plan ? storedReminder : { ...storedReminder, isEnabled: true },
+  );
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isNewPlan = !plan || requiresNewPlan(plan, settings);
 
@@ -69,7 +75,10 @@ export function PlanSettingsScreen() {
       });
       if (!isConfirmed) return;
     }
-    if (!writeToStore((store) => savePlanSettings(store, settings, device.generateId(), new Date()))) return;
+    if (
+      !writeToStore((store) => savePlanSettings(store, settings, device.generateId(), new Date()))
+    )
+      return;
     saveReminder(reminder);
     router.dismissTo('/');
     router.push('/plan');
@@ -78,10 +87,21 @@ export function PlanSettingsScreen() {
   return (
     <Screen
       header={<NavigationHeader title={plan ? 'Change plan' : 'Get a plan'} />}
-      footer={<Button label={isNewPlan ? 'Create my plan' : 'Save changes'} variant="accent" onPress={() => void savePlan()} />}
+      footer={
+        <Button
+          label={isNewPlan ? 'Create my plan' : 'Save changes'}
+          variant="accent"
+          onPress={() => void savePlan()}
+        />
+      }
     >
-      <TitleHeader overline={parameters.goal ? 'Step 2 of 2' : 'Your goal'} title={GOAL_TEXTS[goal].title}>
-        {!parameters.goal && <Button label="Change goal" isCompact onPress={() => router.push('/plan/goal')} />}
+      <TitleHeader
+        overline={parameters.goal ? 'Step 2 of 2' : 'Your goal'}
+        title={GOAL_TEXTS[goal].title}
+      >
+        {!parameters.goal && (
+          <Button label="Change goal" isCompact onPress={() => router.push('/plan/goal')} />
+        )}
       </TitleHeader>
       <SettingsFields
         settings={settings}

@@ -27,7 +27,11 @@ function RotationRow({ workoutId, index, onMoveUp, onRemove }: RotationRowProps)
   return (
     <ListRow
       title={name}
-      leading={<Text variant="numberSmall" color={colors.accent}>{index + 1}</Text>}
+      leading={
+        <Text variant="numberSmall" color={colors.accent}>
+          {index + 1}
+        </Text>
+      }
       trailing={
         <Row gap={spacing.xs}>
           {index > 0 && <IconButton label={`Move ${name} up`} icon={ArrowUp} onPress={onMoveUp} />}
@@ -55,13 +59,20 @@ export function RotationField({ workoutIds, onChange }: RotationFieldProps) {
               key={workoutId}
               workoutId={workoutId}
               index={index}
-              onMoveUp={() => onChange([...otherIds.slice(0, index - 1), workoutId, ...otherIds.slice(index - 1)])}
+              onMoveUp={() =>
+                onChange([...otherIds.slice(0, index - 1), workoutId, ...otherIds.slice(index - 1)])
+              }
               onRemove={() => onChange(otherIds)}
             />
           );
         })}
         {workoutIds.length < MAX_ROTATION_LENGTH && (
-          <ListRow title="Add a workout" icon={Plus} iconColor={colors.accent} onPress={() => setIsPicking(true)} />
+          <ListRow
+            title="Add a workout"
+            icon={Plus}
+            iconColor={colors.accent}
+            onPress={() => setIsPicking(true)}
+          />
         )}
       </ListGroup>
       <WorkoutPicker

@@ -12,11 +12,17 @@ import type { LocalStore } from '@/data/store/local-store';
 
 /** Also ends a plan that another phone created at the same time, which would otherwise take over. */
 export function endPlans(store: LocalStore): void {
-  for (const plan of store.list('plans')) if (!plan.isEnded) store.save('plans', { ...plan, isEnded: true });
+  for (const plan of store.list('plans'))
+    if (!plan.isEnded) store.save('plans', { ...plan, isEnded: true });
 }
 
 /** A new plan starts today, or tomorrow if the user has trained today. */
-export function savePlanSettings(store: LocalStore, settings: PlanSettings, newPlanId: string, now: Date): void {
+export function savePlanSettings(
+  store: LocalStore,
+  settings: PlanSettings,
+  newPlanId: string,
+  now: Date,
+): void {
   const plan = findActivePlan(store.list('plans'));
   if (plan && !requiresNewPlan(plan, settings)) {
     store.save('plans', changePlanSettings(plan, settings, now));
@@ -25,5 +31,8 @@ export function savePlanSettings(store: LocalStore, settings: PlanSettings, newP
   const today = getDayNumber(now);
   const hasTrainedToday = store.sessions.listRecentSessions(1).map(getSessionDay).includes(today);
   endPlans(store);
-  store.save('plans', createTrainingPlan(newPlanId, settings, now, hasTrainedToday ? today + 1 : today));
+  store.save(
+    'plans',
+    createTrainingPlan(newPlanId, settings, now, hasTrainedToday ? today + 1 : today),
+  );
 }

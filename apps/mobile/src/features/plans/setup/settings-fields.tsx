@@ -25,7 +25,10 @@ const EQUIPMENT_LABELS: Record<PlanEquipment, string> = {
   gym: 'Full gym',
 };
 
-const LEVEL_OPTIONS = fitnessLevelSchema.options.map((value) => ({ value, label: FITNESS_LEVEL_LABELS[value] }));
+const LEVEL_OPTIONS = fitnessLevelSchema.options.map((value) => ({
+  value,
+  label: FITNESS_LEVEL_LABELS[value],
+}));
 
 function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
@@ -45,27 +48,45 @@ export function SettingsFields({ settings, showsProblems, onChange }: SettingsFi
   return (
     <>
       <SectionHeader title="Training days" detail={`${weekdays.length} a week`} />
-      <WeekdayField weekdays={weekdays} onToggle={(weekday) => onChange({ weekdays: toggleItem(weekdays, weekday) })} />
+      <WeekdayField
+        weekdays={weekdays}
+        onToggle={(weekday) => onChange({ weekdays: toggleItem(weekdays, weekday) })}
+      />
       {problems.includes('day_count') && <FieldError message={`Choose ${min} to ${max} days.`} />}
-      {problems.includes('consecutive_runs') && <FieldError message="Leave a rest day between runs." />}
+      {problems.includes('consecutive_runs') && (
+        <FieldError message="Leave a rest day between runs." />
+      )}
 
       {goal === 'rotation' ? (
         <>
           <SectionHeader title="Workouts" detail="They repeat in this order" />
-          <RotationField workoutIds={workoutIds} onChange={(ids) => onChange({ workoutIds: ids })} />
-          {problems.includes('empty_rotation') && <FieldError message="Add at least one workout." />}
+          <RotationField
+            workoutIds={workoutIds}
+            onChange={(ids) => onChange({ workoutIds: ids })}
+          />
+          {problems.includes('empty_rotation') && (
+            <FieldError message="Add at least one workout." />
+          )}
         </>
       ) : (
         <>
           <SectionHeader title="Time for a workout" />
           <SegmentedControl
             label="Time for a workout"
-            options={listOfferedMinutes(goal).map((value) => ({ value: String(value), label: `${value} min` }))}
+            options={listOfferedMinutes(goal).map((value) => ({
+              value: String(value),
+              label: `${value} min`,
+            }))}
             value={String(minutes)}
             onChange={(value) => onChange({ minutes: Number(value) })}
           />
           <SectionHeader title="Your level" />
-          <SegmentedControl label="Your level" options={LEVEL_OPTIONS} value={level} onChange={(value) => onChange({ level: value })} />
+          <SegmentedControl
+            label="Your level"
+            options={LEVEL_OPTIONS}
+            value={level}
+            onChange={(value) => onChange({ level: value })}
+          />
         </>
       )}
 
@@ -73,7 +94,11 @@ export function SettingsFields({ settings, showsProblems, onChange }: SettingsFi
         <>
           <SectionHeader title="Equipment" />
           <Row style={{ flexWrap: 'wrap', rowGap: 0, columnGap: spacing.sm }}>
-            <Chip label="None" isSelected={equipment.length === 0} onPress={() => onChange({ equipment: [] })} />
+            <Chip
+              label="None"
+              isSelected={equipment.length === 0}
+              onPress={() => onChange({ equipment: [] })}
+            />
             {planEquipmentSchema.options.map((item) => (
               <Chip
                 key={item}
@@ -83,7 +108,9 @@ export function SettingsFields({ settings, showsProblems, onChange }: SettingsFi
               />
             ))}
           </Row>
-          {problems.includes('bar_required') && <FieldError message="This goal needs a pull-up bar." />}
+          {problems.includes('bar_required') && (
+            <FieldError message="This goal needs a pull-up bar." />
+          )}
         </>
       )}
     </>

@@ -32,7 +32,11 @@ export function WeekdayField({ weekdays, onToggle }: WeekdayFieldProps) {
             style={styles.target}
           >
             <View style={[styles.day, isSelected && styles.selected]}>
-              <Text variant="captionStrong" color={isSelected ? colors.textOnColor : colors.text} maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? colors.textOnColor : colors.text}
+                maxFontSizeMultiplier={1.2}
+              >
                 {name.slice(0, 2)}
               </Text>
             </View>

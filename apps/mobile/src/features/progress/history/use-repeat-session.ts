@@ -28,7 +28,8 @@ export function useRepeatSession(): (session: Session) => void {
     if (definition === null) return showToast(SET_COUNT_MESSAGE, 'error');
     // Sessions are compared by this id. It must not be that of a workout with other exercises,
     // nor that of a plan, which would take the old targets for its own.
-    const id = workout || workoutId === null || isGeneratedWorkout(workoutId) ? session.id : workoutId;
+    const id =
+      workout || workoutId === null || isGeneratedWorkout(workoutId) ? session.id : workoutId;
     startSession({ workout: { ...definition, id }, levelScale: 1 });
   }
 

@@ -50,7 +50,10 @@ function findSuggestion(store: LocalStore, session: Session, profile: Profile) {
   if (workout === null) return null;
   const sessions = store.sessions.listWorkoutSessions(workout.id, PROGRESSION_SESSION_COUNT);
   if (sessions[0]?.id !== session.id) return null;
-  const levelScale = suggestLevelScale(applyVariantChoices(workout, profile.variantChoices), sessions);
+  const levelScale = suggestLevelScale(
+    applyVariantChoices(workout, profile.variantChoices),
+    sessions,
+  );
   const isAccepted = levelScale === profile.starterLevelScales?.[workout.id];
   return levelScale === null || isAccepted ? null : { workout, levelScale };
 }

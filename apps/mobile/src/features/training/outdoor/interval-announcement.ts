@@ -11,7 +11,10 @@ import { ACTIVITY_SETTING, openActivityClock } from './activity-storage';
 import { formatSpokenDuration } from './split-announcement';
 
 /** `sessionId/index`. It is stored, because the location task can run in a new process. */
-const ANNOUNCED_INTERVAL_SETTING: Setting<string> = { key: 'outdoor.announcedInterval', defaultValue: '' };
+const ANNOUNCED_INTERVAL_SETTING: Setting<string> = {
+  key: 'outdoor.announcedInterval',
+  defaultValue: '',
+};
 
 function formatAnnouncement(intervals: readonly RunInterval[], index: number): string {
   const interval = intervals[index];
@@ -36,7 +39,8 @@ export function announceInterval(store: LocalStore, clock: Clock, speech: Speech
   if (!activity?.plannedRun || activity.isPaused) return false;
   const { intervals } = activity.plannedRun;
   const nowMs = openActivityClock(store, clock, activity).getTimestampMs();
-  const index = findInterval(intervals, computeActiveMs(activity, nowMs) / 1000)?.index ?? intervals.length;
+  const index =
+    findInterval(intervals, computeActiveMs(activity, nowMs) / 1000)?.index ?? intervals.length;
   const key = `${activity.sessionId}/${index}`;
   if (readSetting(store, ANNOUNCED_INTERVAL_SETTING) === key) return false;
 

@@ -25,7 +25,10 @@ interface IntervalsProps {
 }
 
 /** One bar an interval. Those after `currentIndex` are dim. */
-function IntervalChart({ intervals, currentIndex = Infinity }: IntervalsProps & { currentIndex?: number }) {
+function IntervalChart({
+  intervals,
+  currentIndex = Infinity,
+}: IntervalsProps & { currentIndex?: number }) {
   return (
     <Row aria-hidden gap={2} align="flex-end">
       {intervals.map(({ phase, durationSec }, index) => (
@@ -33,7 +36,11 @@ function IntervalChart({ intervals, currentIndex = Infinity }: IntervalsProps & 
           key={index}
           style={[
             styles.bar,
-            { flex: durationSec, height: phase === 'run' ? 24 : 10, backgroundColor: getPhaseColor(phase) },
+            {
+              flex: durationSec,
+              height: phase === 'run' ? 24 : 10,
+              backgroundColor: getPhaseColor(phase),
+            },
             index > currentIndex && styles.upcoming,
           ]}
         />
@@ -67,7 +74,10 @@ export function IntervalsCard({ intervals }: IntervalsProps) {
 }
 
 /** What to do now, and for how much longer. */
-export function CurrentIntervalCard({ intervals, activeSec }: IntervalsProps & { activeSec: number }) {
+export function CurrentIntervalCard({
+  intervals,
+  activeSec,
+}: IntervalsProps & { activeSec: number }) {
   const current = findInterval(intervals, activeSec);
   const color = current ? getPhaseColor(current.phase) : colors.accent;
   return (

@@ -3,11 +3,7 @@ import { useState } from 'react';
 
 import { idSchema } from '@fitness/domain/common';
 import { planRunParametersSchema } from '@fitness/domain/plans';
-import {
-  type OutdoorActivity,
-  outdoorSportSchema,
-  pauseActivity,
-} from '@fitness/domain/routes';
+import { type OutdoorActivity, outdoorSportSchema, pauseActivity } from '@fitness/domain/routes';
 import { getFinalState } from '@fitness/domain/sessions';
 
 import { useAccount } from '@/data/account/account-context';
@@ -73,7 +69,14 @@ function StartView({
       />
     );
   }
-  return <ReadyView sport={sport} isAttempt={isAttempt} plannedRun={plannedRun} onStart={startRecording} />;
+  return (
+    <ReadyView
+      sport={sport}
+      isAttempt={isAttempt}
+      plannedRun={plannedRun}
+      onStart={startRecording}
+    />
+  );
 }
 
 /** Shows the activity in progress, whatever the parameters are, or prepares a new one. */

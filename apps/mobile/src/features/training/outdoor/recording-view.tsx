@@ -78,7 +78,10 @@ export function RecordingView({
       footer={controls}
     >
       {activity.plannedRun && (
-        <CurrentIntervalCard intervals={activity.plannedRun.intervals} activeSec={computeActiveMs(activity, nowMs) / 1000} />
+        <CurrentIntervalCard
+          intervals={activity.plannedRun.intervals}
+          activeSec={computeActiveMs(activity, nowMs) / 1000}
+        />
       )}
       {!isLocationRejected && (
         <MapPanel

@@ -1,6 +1,10 @@
 import { router } from 'expo-router';
 
-import { applyVariantChoices, isGeneratedWorkout, type VariantChoices } from '@fitness/domain/plans';
+import {
+  applyVariantChoices,
+  isGeneratedWorkout,
+  type VariantChoices,
+} from '@fitness/domain/plans';
 import {
   canEditSets,
   createSessionPlan,
@@ -19,8 +23,12 @@ import { getPlanTitle } from './session-text';
 import { useFinishSession } from './use-finish-session';
 
 /** An attempt has fixed exercises, and a plan has chosen its own variants. */
-function applyChoices(request: SessionRequest, choices: VariantChoices | undefined): SessionRequest {
-  if (!('workout' in request) || request.attempt || isGeneratedWorkout(request.workout.id)) return request;
+function applyChoices(
+  request: SessionRequest,
+  choices: VariantChoices | undefined,
+): SessionRequest {
+  if (!('workout' in request) || request.attempt || isGeneratedWorkout(request.workout.id))
+    return request;
   return { ...request, workout: applyVariantChoices(request.workout, choices) };
 }
 
@@ -53,7 +61,8 @@ export function useStartSession(
     const plan = createSessionPlan(device.generateId(), applyChoices(request, variantChoices));
     const workoutId = plan.workout?.id ?? null;
     // Against a clock, meeting the targets says nothing about the weight. A plan sets its own.
-    const progressionWorkoutId = canEditSets(plan) && !isGeneratedWorkout(workoutId) ? workoutId : null;
+    const progressionWorkoutId =
+      canEditSets(plan) && !isGeneratedWorkout(workoutId) ? workoutId : null;
     store.sessionLog.startSessionLog({
       ...plan,
       isCameraOff: readIsCameraOff(store, plan),

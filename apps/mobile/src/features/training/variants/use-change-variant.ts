@@ -4,7 +4,12 @@ import {
   findEasierVariant,
   findHarderVariant,
 } from '@fitness/domain/exercises';
-import { canChangeVariant, findActivePlan, isExerciseAllowed, isGeneratedWorkout } from '@fitness/domain/plans';
+import {
+  canChangeVariant,
+  findActivePlan,
+  isExerciseAllowed,
+  isGeneratedWorkout,
+} from '@fitness/domain/plans';
 import { canEditSets, isAttempt } from '@fitness/domain/session-engine';
 import { createDefaultStep, type Step } from '@fitness/domain/workouts';
 

@@ -22,7 +22,9 @@ export interface EasierOffer {
 
 function endsWithPartialReps({ cameraReps = [] }: SessionSet): boolean {
   const lastReps = cameraReps.slice(-PARTIAL_REP_COUNT);
-  return lastReps.length === PARTIAL_REP_COUNT && lastReps.every(({ depth }) => depth < PARTIAL_DEPTH);
+  return (
+    lastReps.length === PARTIAL_REP_COUNT && lastReps.every(({ depth }) => depth < PARTIAL_DEPTH)
+  );
 }
 
 /** Offers the easier variant after repeated partial reps. A plan's session takes it at once. */

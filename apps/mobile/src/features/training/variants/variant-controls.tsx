@@ -17,12 +17,27 @@ export function useVariantActions(runner: SessionRunner) {
       { prefix: 'Easier', icon: ArrowDown, variant: easier },
       { prefix: 'Harder', icon: ArrowUp, variant: harder },
     ].flatMap(({ prefix, icon, variant }) =>
-      variant ? [{ label: `${prefix}: ${variant.name}`, icon, onPress: () => changeVariant(step, variant) }] : [],
+      variant
+        ? [
+            {
+              label: `${prefix}: ${variant.name}`,
+              icon,
+              onPress: () => changeVariant(step, variant),
+            },
+          ]
+        : [],
     );
   };
 }
 
 export function EasierOfferButton({ offer }: { offer: EasierOffer | null }) {
   if (offer === null) return null;
-  return <Button label={`Switch to ${offer.variant.name.toLowerCase()}`} icon={ArrowDown} variant="light" onPress={offer.accept} />;
+  return (
+    <Button
+      label={`Switch to ${offer.variant.name.toLowerCase()}`}
+      icon={ArrowDown}
+      variant="light"
+      onPress={offer.accept}
+    />
+  );
 }
