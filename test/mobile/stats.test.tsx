@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@fitness/domain/api';
 
+import { TimeoutError } from '@/data/api/network-error';
 import { formatLongDate } from '@/ui/format';
 import { buildSession, buildStepResult } from '../factories';
 import { answerConfirmation, pressControl } from './actions';
@@ -92,6 +93,47 @@ describe('the analysis', () => {
     await pressControl('Analyse with AI');
 
     expect(await screen.findByText('Analysis unavailable, try later')).toBeOnTheScreen();
+  });
+
+  test('repeats its request id on Retry, so that the server returns what it saved', async () => {
+    const phone = await createPhoneReadyForAnalysis();
+    phone.fakes.analyser.failWith(new TimeoutError('no response within 8000 ms'));
+    await phone.launchApp('/analyses');
+    await pressControl('Analyse with AI');
+    await pressControl('Retry');
+
+    const [firstId] = phone.fakes.analyser.listRequestIds();
+    await waitFor(() => expect(phone.fakes.analyser.listRequestIds()).toEqual([firstId, firstId]));
+  });
+
+  test('uses a new request id after a response', async () => {
+    const phone = await createPhoneReadyForAnalysis();
+    await phone.launchApp('/analyses');
+    await pressControl('Analyse with AI');
+    await pressControl('Close');
+    await pressControl('Analyse with AI');
+
+    await waitFor(() => expect(phone.store.list('analyses')).toHaveLength(2));
+  });
+
+  test('raises the level with the button of its next step', async () => {
+    const phone = await createPhoneReadyForAnalysis();
+    phone.fakes.analyser.setNextStep({ action: 'setFitnessLevel', fitnessLevel: 'advanced' });
+    await phone.launchApp('/analyses');
+    await pressControl('Analyse with AI');
+    await pressControl('Set level to Advanced');
+
+    expect(phone.store.get('profiles', phone.user.id).fitnessLevel).toBe('advanced');
+  });
+
+  test('starts an exercise with the button of its next step', async () => {
+    const phone = await createPhoneReadyForAnalysis();
+    phone.fakes.analyser.setNextStep({ action: 'trainExercise', exerciseId: 'push-up' });
+    await phone.launchApp('/analyses');
+    await pressControl('Analyse with AI');
+    await pressControl('Start Push-up');
+
+    await waitFor(() => expect(screen).toHavePathname('/session'));
   });
 
   test('shows Offline without a connection', async () => {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { defineEndpoint } from '../api/endpoint';
-import { createTextSchema } from '../common/schemas';
-import { distanceUnitSchema } from '../common/units';
+import { createTextSchema, idSchema } from '../common/schemas';
+import { distanceUnitSchema, weightUnitSchema } from '../common/units';
 import { firstWeekdaySchema, fitnessLevelSchema } from '../profile/profile';
 import { heartRateBpmSchema } from '../sessions/session';
 import { analysisSchema } from './analysis';
@@ -15,6 +15,17 @@ export type AnalysisErrorCode = 'too_few_sessions' | 'analysis_limit_reached';
 
 const totalSchema = z.number().min(0).max(1e10);
 
+export const MAX_WEEKLY_EXERCISE_COUNT = 200;
+
+const bestSetSchema = z.object({ weightKg: totalSchema.nullable(), repCount: totalSchema.int() });
+export type BestSet = z.infer<typeof bestSetSchema>;
+
+const exerciseTotalsSchema = z.object({
+  exerciseId: createTextSchema(1, 40),
+  sessionCount: totalSchema.int(),
+  bestSet: bestSetSchema.optional(),
+});
+
 const weeklyTotalsSchema = z.object({
   sessionCount: totalSchema.int(),
   repCount: totalSchema.int(),
@@ -22,9 +33,9 @@ const weeklyTotalsSchema = z.object({
   activeMinutes: totalSchema.int(),
   distanceM: totalSchema,
   hrAvg: heartRateBpmSchema.nullable(),
-  exercises: z
-    .array(z.object({ exerciseId: createTextSchema(1, 40), sessionCount: totalSchema.int() }))
-    .max(200),
+  /** The fastest average pace of a run. */
+  bestPaceSecPerKm: totalSchema.optional(),
+  exercises: z.array(exerciseTotalsSchema).max(MAX_WEEKLY_EXERCISE_COUNT),
 });
 export type WeeklyTotals = z.infer<typeof weeklyTotalsSchema>;
 
@@ -38,10 +49,14 @@ function isTimeZone(timeZone: string): boolean {
 }
 
 const analysisRequestSchema = z.object({
+  /** A request that repeats the id of a saved analysis returns it, and uses up no run. */
+  id: idSchema.optional(),
   timeZone: createTextSchema(1, 64).refine(isTimeZone, 'must be an IANA time zone'),
   firstWeekday: firstWeekdaySchema,
   fitnessLevel: fitnessLevelSchema,
   distanceUnit: distanceUnitSchema,
+  /** Defaults to kg. */
+  weightUnit: weightUnitSchema.optional(),
   /** The current, unfinished week first. */
   weeks: z.array(weeklyTotalsSchema).length(ANALYSIS_WEEK_COUNT),
   /** Whether any session is older than `weeks`. */

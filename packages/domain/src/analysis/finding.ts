@@ -1,14 +1,24 @@
+import type { NextStep } from './analysis';
 import type { AnalysisRequest, WeeklyTotals } from './endpoints';
 
-/** One observation of the analyser, with the advice that follows from it. */
-export interface Finding {
-  sentence: string;
-  advice: string;
-  /** An analysis ends with the advice of its finding with the highest priority. */
+export interface Advice {
+  text: string;
+  nextStep: NextStep;
+  /** An analysis ends with the advice that has the highest priority. */
   priority: number;
 }
 
+/** One observation of the analyser, with the advice that follows from it. */
+export interface Finding {
+  sentences: string[];
+  advice?: Advice;
+}
+
+export const REPEAT_LAST_SESSION: NextStep = { action: 'repeatLastSession' };
+export const START_EASY_WORKOUT: NextStep = { action: 'startEasyWorkout' };
+
 export const PRIORITIES = {
+  none: -1,
   routine: 0,
   progression: 1,
   balance: 2,
@@ -32,8 +42,12 @@ export function getWeeklyTotals(request: AnalysisRequest, weekOffset: number): W
   return request.weeks[weekOffset] ?? EMPTY_WEEK;
 }
 
+export function formatValue(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 export function formatAmount(amount: number, singular: string, plural = `${singular}s`): string {
-  return `${amount.toLocaleString('en-US')} ${amount === 1 ? singular : plural}`;
+  return `${formatValue(amount)} ${amount === 1 ? singular : plural}`;
 }
 
 export function joinPhrases(phrases: readonly string[], conjunction: string): string {

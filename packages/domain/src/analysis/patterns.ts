@@ -2,17 +2,25 @@ import { findExercise } from '../exercises/catalogue/exercises';
 import type { MuscleGroup } from '../exercises/muscles';
 import type { FitnessLevel } from '../profile/profile';
 import type { AnalysisRequest } from './endpoints';
-import { type Finding, getWeeklyTotals, joinPhrases, PRIORITIES } from './finding';
-import { compareVolume, isSameVolume, isSteady } from './volume';
+import {
+  type Finding,
+  getWeeklyTotals,
+  joinPhrases,
+  PRIORITIES,
+  REPEAT_LAST_SESSION,
+} from './finding';
+import { hasFallen, listChanges } from './measures';
 
 const MIN_HEART_RATE_DROP_BPM = 3;
 const READY_WEEK_COUNT = 4;
+/** Last week's active time must be at least this share of the first of those weeks. */
+const MIN_READY_TIME_RATIO = 0.9;
 
-const MAIN_MUSCLE_GROUPS: { group: MuscleGroup; exampleName: string }[] = [
-  { group: 'legs', exampleName: 'squats' },
-  { group: 'chest', exampleName: 'push-ups' },
-  { group: 'back', exampleName: 'rows' },
-  { group: 'core', exampleName: 'sit-ups' },
+const MAIN_MUSCLE_GROUPS: { group: MuscleGroup; exerciseId: string; exampleName: string }[] = [
+  { group: 'legs', exerciseId: 'squat', exampleName: 'squats' },
+  { group: 'chest', exerciseId: 'push-up', exampleName: 'push-ups' },
+  { group: 'back', exerciseId: 'dumbbell-row', exampleName: 'rows' },
+  { group: 'core', exerciseId: 'sit-up', exampleName: 'sit-ups' },
 ];
 
 const NEXT_LEVELS: Partial<Record<FitnessLevel, { level: FitnessLevel; minSessionCount: number }>> =
@@ -25,34 +33,39 @@ export function findLowerHeartRate(request: AnalysisRequest): Finding | null {
   const [currentWeek, lastWeek] = [getWeeklyTotals(request, 0), getWeeklyTotals(request, 1)];
   if (currentWeek.hrAvg === null || lastWeek.hrAvg === null) return null;
   const dropBpm = lastWeek.hrAvg - currentWeek.hrAvg;
-  const hasDoneMore = (compareVolume(currentWeek, lastWeek)?.percent ?? 0) > 0;
-  const isSame = isSameVolume(currentWeek, lastWeek);
-  if (dropBpm < MIN_HEART_RATE_DROP_BPM || !(isSame || hasDoneMore)) return null;
+  if (dropBpm < MIN_HEART_RATE_DROP_BPM || listChanges(request, 0).some(hasFallen)) return null;
   return {
-    sentence: `Your average heart rate was ${dropBpm} bpm lower than last week for ${isSame ? 'the same' : 'more'} work.`,
-    advice: 'make one session a little harder',
-    priority: PRIORITIES.progression,
+    sentences: [
+      `Your average heart rate fell from ${lastWeek.hrAvg} to ${currentWeek.hrAvg} bpm, with no less training than last week.`,
+    ],
+    advice: {
+      text: 'repeat your last session a little harder',
+      nextStep: REPEAT_LAST_SESSION,
+      priority: PRIORITIES.progression,
+    },
   };
 }
 
 export function findNeglectedMuscleGroups(request: AnalysisRequest): Finding | null {
-  const trainedGroups = new Set(
-    request.weeks
-      .slice(0, 2)
-      .flatMap((week) => week.exercises)
-      .flatMap(({ exerciseId }) => findExercise(exerciseId)?.muscleGroups ?? []),
-  );
+  const exercises = request.weeks
+    .slice(0, 2)
+    .flatMap((week) => week.exercises)
+    .map(({ exerciseId }) => findExercise(exerciseId));
+  // The request does not say which muscles the user's own exercises work.
+  if (exercises.some((exercise) => !exercise)) return null;
+  const trainedGroups = new Set(exercises.flatMap((exercise) => exercise?.muscleGroups ?? []));
   const neglected = MAIN_MUSCLE_GROUPS.filter(({ group }) => !trainedGroups.has(group));
   const [firstNeglected] = neglected;
   // Somebody who only runs, rides or plays has no strength routine to balance.
   if (firstNeglected === undefined || neglected.length === MAIN_MUSCLE_GROUPS.length) return null;
+  const groupNames = neglected.map(({ group }) => group);
   return {
-    sentence: `Nothing this week or last worked your ${joinPhrases(
-      neglected.map(({ group }) => group),
-      'or',
-    )}.`,
-    advice: `add ${firstNeglected.exampleName} to your next session`,
-    priority: PRIORITIES.balance,
+    sentences: [`No exercise this week or last worked your ${joinPhrases(groupNames, 'or')}.`],
+    advice: {
+      text: `add some ${firstNeglected.exampleName}`,
+      nextStep: { action: 'trainExercise', exerciseId: firstNeglected.exerciseId },
+      priority: PRIORITIES.balance,
+    },
   };
 }
 
@@ -62,15 +75,17 @@ export function findReadinessForNextLevel(request: AnalysisRequest): Finding | n
   const isConsistent = request.weeks
     .slice(1, 1 + READY_WEEK_COUNT)
     .every((week) => week.sessionCount >= next.minSessionCount);
-  const change = compareVolume(
-    getWeeklyTotals(request, 1),
-    getWeeklyTotals(request, READY_WEEK_COUNT),
-  );
-  if (!isConsistent || change === null || (change.percent < 0 && !isSteady(change.percent)))
-    return null;
+  const minActiveMinutes =
+    getWeeklyTotals(request, READY_WEEK_COUNT).activeMinutes * MIN_READY_TIME_RATIO;
+  if (!isConsistent || getWeeklyTotals(request, 1).activeMinutes < minActiveMinutes) return null;
   return {
-    sentence: `You have trained at least ${next.minSessionCount} times a week for ${READY_WEEK_COUNT} weeks, so you look ready for more.`,
-    advice: `try the ${next.level} level in your profile`,
-    priority: PRIORITIES.nextLevel,
+    sentences: [
+      `You had at least ${next.minSessionCount} sessions in each of the ${READY_WEEK_COUNT} weeks before this one.`,
+    ],
+    advice: {
+      text: `move up to the ${next.level} level`,
+      nextStep: { action: 'setFitnessLevel', fitnessLevel: next.level },
+      priority: PRIORITIES.nextLevel,
+    },
   };
 }

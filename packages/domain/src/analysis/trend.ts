@@ -1,124 +1,165 @@
 import type { AnalysisRequest } from './endpoints';
-import { type Finding, formatAmount, getWeeklyTotals, PRIORITIES } from './finding';
-import { compareVolume, isSameVolume, isSteady, type VolumeChange } from './volume';
+import {
+  type Advice,
+  type Finding,
+  formatAmount,
+  formatValue,
+  getWeeklyTotals,
+  joinPhrases,
+  PRIORITIES,
+  REPEAT_LAST_SESSION,
+  START_EASY_WORKOUT,
+} from './finding';
+import {
+  formatMeasure,
+  hasFallen,
+  hasRisen,
+  isUnchanged,
+  listChanges,
+  listMeasures,
+  type MeasureChange,
+} from './measures';
 
 const JUMP_PERCENT = 50;
 /** Below this weekly time, even a doubling needs no recovery. */
 const MIN_JUMP_ACTIVE_MINUTES = 45;
 const MIN_BREAK_WEEK_COUNT = 2;
+/** On a plateau, each measure's highest week is at most this multiple of its lowest. */
+const MAX_PLATEAU_RATIO = 1.1;
+const PLATEAU_WEEK_OFFSETS = [1, 2, 3];
 
-function describeRise(
-  { measureName, percent }: VolumeChange,
-  activeMinutes: number,
-  sentence: string,
-): Finding {
-  if (percent >= JUMP_PERCENT && activeMinutes >= MIN_JUMP_ACTIVE_MINUTES) {
-    return {
-      sentence: `${sentence}, which is a big jump.`,
-      advice: 'take a rest day to recover, and keep the session after it easy',
-      priority: PRIORITIES.recovery,
-    };
-  }
+function describeChange({ name, previousValue, value, unit }: MeasureChange): string {
+  return `${name} from ${formatValue(previousValue)} to ${formatMeasure(value, unit)}`;
+}
+
+function describeChangeWithPercent(change: MeasureChange): string {
+  const { percent } = change;
+  if (percent === null || percent === 0) return describeChange(change);
+  return `${describeChange(change)} (${percent > 0 ? '+' : '−'}${formatValue(Math.abs(percent))}%)`;
+}
+
+function describeLevel({ name, value, unit }: MeasureChange): string {
+  return `${name} at ${formatMeasure(value, unit)}`;
+}
+
+function describeProgress({ name, value, previousValue, unit }: MeasureChange): string {
+  return `${name} at ${formatValue(value)} of ${formatMeasure(previousValue, unit)}`;
+}
+
+function writeSentences(phrasesByLead: Record<string, string[]>): string[] {
+  return Object.entries(phrasesByLead)
+    .filter(([, phrases]) => phrases.length > 0)
+    .map(([lead, phrases]) => `${lead}: ${joinPhrases(phrases, 'and')}.`);
+}
+
+/** Reps are left out, because they rise whenever the mix of exercises gets lighter. */
+function findRecoveryAdvice(request: AnalysisRequest, weekOffset: number): Advice | null {
+  const jump = listChanges(request, weekOffset).find(
+    ({ unit, percent }) => unit !== null && percent !== null && percent >= JUMP_PERCENT,
+  );
+  const { activeMinutes } = getWeeklyTotals(request, weekOffset);
+  if (jump === undefined || activeMinutes < MIN_JUMP_ACTIVE_MINUTES) return null;
   return {
-    sentence: `${sentence}.`,
-    advice: `hold this ${measureName} for another week before you add more`,
+    text: `keep your next session easy, to recover from the jump in ${jump.name}`,
+    nextStep: START_EASY_WORKOUT,
+    priority: PRIORITIES.recovery,
+  };
+}
+
+function findSessionCountAdvice(request: AnalysisRequest): Advice | undefined {
+  const { sessionCount } = getWeeklyTotals(request, 1);
+  const missingCount = sessionCount - getWeeklyTotals(request, 0).sessionCount;
+  if (missingCount <= 0) return undefined;
+  return {
+    text: `fit in ${formatAmount(missingCount, 'more session')} to reach last week's ${formatValue(sessionCount)}`,
+    nextStep: REPEAT_LAST_SESSION,
     priority: PRIORITIES.routine,
   };
 }
 
 /** Covers the cases in which last week has no session to compare with. */
-function findFreshStart(request: AnalysisRequest): Finding | null {
-  if (getWeeklyTotals(request, 1).sessionCount > 0) return null;
+function findFreshStart(request: AnalysisRequest): Finding {
   const emptyWeekCount = request.weeks.slice(1).findIndex((week) => week.sessionCount > 0);
   const priority = PRIORITIES.consistency;
 
   if (getWeeklyTotals(request, 0).sessionCount === 0) {
     return {
-      sentence: 'There was none last week either.',
-      advice: 'ease back in with one short session',
-      priority,
+      sentences: ['Last week had no session either.'],
+      advice: {
+        text: 'ease back in with one short session',
+        nextStep: START_EASY_WORKOUT,
+        priority,
+      },
     };
   }
   if (emptyWeekCount === -1 && !request.hasOlderSessions) {
-    return {
-      sentence: 'This is your first week, so it sets your baseline.',
-      advice: 'repeat the same number of sessions next week',
-      priority,
-    };
+    return { sentences: ['This is your first week, so it sets your baseline.'] };
   }
   const breakText =
-    emptyWeekCount === -1 ? 'a long break' : `${formatAmount(emptyWeekCount, 'week')} off`;
-  const isLongBreak = emptyWeekCount === -1 || emptyWeekCount >= MIN_BREAK_WEEK_COUNT;
-  return {
-    sentence: `You are back after ${breakText}.`,
-    advice: isLongBreak
-      ? 'keep your next two sessions lighter than before the break'
-      : 'return to your usual number of sessions',
-    priority,
-  };
+    emptyWeekCount === -1
+      ? `at least ${request.weeks.length - 1} weeks`
+      : formatAmount(emptyWeekCount, 'week');
+  const sentences = [`You are back after ${breakText} without a session.`];
+  if (emptyWeekCount !== -1 && emptyWeekCount < MIN_BREAK_WEEK_COUNT) return { sentences };
+  const text = 'keep your next session lighter than before the break';
+  return { sentences, advice: { text, nextStep: START_EASY_WORKOUT, priority } };
 }
 
-function findCurrentRise(request: AnalysisRequest): Finding | null {
-  const currentWeek = getWeeklyTotals(request, 0);
-  const change = compareVolume(currentWeek, getWeeklyTotals(request, 1));
-  if (change === null || change.percent < 0 || isSteady(change.percent)) return null;
-  const sentence = `Your ${change.measureName} is already ${change.percent}% above last week`;
-  return describeRise(change, currentWeek.activeMinutes, sentence);
+/** The week can still grow, so a lower total is progress toward last week's and not a decline. */
+function compareCurrentWeek(request: AnalysisRequest): Finding {
+  const hasStarted = getWeeklyTotals(request, 0).sessionCount > 0;
+  const changes = hasStarted ? listChanges(request, 0) : [];
+  return {
+    sentences: writeSentences({
+      'Already up on last week': changes.filter(hasRisen).map(describeChange),
+      'Level with last week': changes.filter(isUnchanged).map(describeLevel),
+      'On the way to last week': changes.filter(hasFallen).map(describeProgress),
+    }),
+    advice: findRecoveryAdvice(request, 0) ?? findSessionCountAdvice(request),
+  };
 }
 
 function findPlateau(request: AnalysisRequest): Finding | null {
-  const isPlateauFrom = (weekOffset: number) =>
-    [1, 2].every((distance) =>
-      isSameVolume(
-        getWeeklyTotals(request, weekOffset),
-        getWeeklyTotals(request, weekOffset + distance),
+  const weeks = PLATEAU_WEEK_OFFSETS.map((weekOffset) => listMeasures(request, weekOffset));
+  const ranges = listMeasures(request, 1)
+    .map((measure, index) => {
+      const values = weeks.map((measures) => measures[index]?.value ?? 0);
+      return { ...measure, min: Math.min(...values), max: Math.max(...values) };
+    })
+    .filter(({ max }) => max > 0);
+  if (ranges.some(({ min, max }) => max > min * MAX_PLATEAU_RATIO)) return null;
+  return {
+    sentences: writeSentences({
+      'Steady for the three weeks before this one': ranges.map(({ name, min, max, unit }) =>
+        min === max
+          ? `${name} at ${formatMeasure(max, unit)}`
+          : `${name} within ${formatValue(min)}–${formatMeasure(max, unit)}`,
       ),
-    );
-  if (!isPlateauFrom(0) && !isPlateauFrom(1)) return null;
-  return {
-    sentence: 'Your volume has stayed level for three weeks.',
-    advice: 'add two reps to each set, or five minutes to one session',
-    priority: PRIORITIES.progression,
+    }),
+    advice: {
+      text: 'repeat your last session with a little more in it',
+      nextStep: REPEAT_LAST_SESSION,
+      priority: PRIORITIES.progression,
+    },
   };
 }
 
-/** Compares the last two complete weeks, because the current week can still grow. */
-function findCompletedChange(request: AnalysisRequest): Finding | null {
-  const lastWeek = getWeeklyTotals(request, 1);
-  const change = compareVolume(lastWeek, getWeeklyTotals(request, 2));
-  if (change === null || isSteady(change.percent)) return null;
-  const { measureName, percent } = change;
-  const sentence = `Last week your ${measureName} was ${Math.abs(percent)}% ${percent > 0 ? 'above' : 'below'} the week before`;
-  if (percent > 0) return describeRise(change, lastWeek.activeMinutes, sentence);
+function compareCompleteWeeks(request: AnalysisRequest): Finding {
+  const changes = listChanges(request, 1);
   return {
-    sentence: `${sentence}.`,
-    advice: 'plan one more session than last week, even a short one',
-    priority: PRIORITIES.consistency,
+    sentences: writeSentences({
+      'Up last week on the week before': changes.filter(hasRisen).map(describeChangeWithPercent),
+      'Level last week with the week before': changes.filter(isUnchanged).map(describeLevel),
+      'Down last week on the week before': changes.filter(hasFallen).map(describeChangeWithPercent),
+    }),
+    advice: findRecoveryAdvice(request, 1) ?? undefined,
   };
 }
 
-function describeWeekInProgress(request: AnalysisRequest): Finding {
-  const [currentWeek, lastWeek] = [getWeeklyTotals(request, 0), getWeeklyTotals(request, 1)];
-  const missingSessionCount = lastWeek.sessionCount - currentWeek.sessionCount;
-  return {
-    sentence: isSameVolume(currentWeek, lastWeek)
-      ? 'You have matched last week.'
-      : `Last week had ${formatAmount(lastWeek.sessionCount, 'session')}, and this week is not over yet.`,
-    advice:
-      missingSessionCount > 0
-        ? `fit in ${formatAmount(missingSessionCount, 'more session')} to match last week`
-        : 'keep the same rhythm next week',
-    priority: PRIORITIES.routine,
-  };
-}
-
-/** Returns the one finding that best describes where the training volume is heading. */
-export function findTrend(request: AnalysisRequest): Finding {
-  return (
-    findFreshStart(request) ??
-    findCurrentRise(request) ??
-    findPlateau(request) ??
-    findCompletedChange(request) ??
-    describeWeekInProgress(request)
-  );
+/** Compares every measure of the latest weeks. Until this week has a rise, it also looks back one. */
+export function listTrendFindings(request: AnalysisRequest): Finding[] {
+  if (getWeeklyTotals(request, 1).sessionCount === 0) return [findFreshStart(request)];
+  const currentWeek = compareCurrentWeek(request);
+  if (listChanges(request, 0).some(hasRisen)) return [currentWeek];
+  return [currentWeek, findPlateau(request) ?? compareCompleteWeeks(request)];
 }

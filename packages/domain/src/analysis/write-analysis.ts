@@ -1,38 +1,59 @@
-import { roundToDecimals } from '../common/numbers';
-import { convertFromMetres } from '../common/units';
+import type { Analysis } from './analysis';
+import { findFasterPace, findRisingLift, findStalledLift } from './bests';
 import type { AnalysisRequest } from './endpoints';
-import { formatAmount, getWeeklyTotals, joinPhrases } from './finding';
+import {
+  type Advice,
+  formatAmount,
+  getWeeklyTotals,
+  joinPhrases,
+  PRIORITIES,
+  REPEAT_LAST_SESSION,
+} from './finding';
+import { formatMeasure, listMeasures, type Measure } from './measures';
 import {
   findLowerHeartRate,
   findNeglectedMuscleGroups,
   findReadinessForNextLevel,
 } from './patterns';
-import { findTrend } from './trend';
+import { listTrendFindings } from './trend';
 
-function describeCurrentWeek(request: AnalysisRequest): string {
-  const { sessionCount, repCount, distanceM, activeMinutes } = getWeeklyTotals(request, 0);
-  if (sessionCount === 0) return 'You have no session yet this week.';
-  const { distanceUnit } = request;
-  const distance = roundToDecimals(convertFromMetres(distanceM, distanceUnit), 1);
-  const phrases = [
-    formatAmount(sessionCount, 'session'),
-    ...(repCount > 0 ? [formatAmount(repCount, 'rep')] : []),
-    ...(distance > 0 ? [formatAmount(distance, distanceUnit, distanceUnit)] : []),
-    ...(activeMinutes > 0 ? [formatAmount(activeMinutes, 'active minute')] : []),
-  ];
-  return `This week so far: ${joinPhrases(phrases, 'and')}.`;
+const DEFAULT_ADVICE: Advice = {
+  text: 'keep the same rhythm',
+  nextStep: REPEAT_LAST_SESSION,
+  priority: PRIORITIES.none,
+};
+
+function describeTotal({ name, value, unit }: Measure): string {
+  if (name === 'sessions') return formatAmount(value, 'session');
+  if (name === 'reps') return formatAmount(value, 'rep');
+  if (name === 'active time') return formatAmount(value, 'active minute');
+  return name === 'tonnage' ? `${formatMeasure(value, unit)} lifted` : formatMeasure(value, unit);
 }
 
-/** Writes a few sentences from fixed templates. The last one is the one thing to do next. */
-export function writeAnalysisText(request: AnalysisRequest): string {
+function describeCurrentWeek(request: AnalysisRequest): string {
+  if (getWeeklyTotals(request, 0).sessionCount === 0) return 'You have no session yet this week.';
+  const totals = listMeasures(request, 0).filter(({ value }) => value > 0);
+  return `This week so far: ${joinPhrases(totals.map(describeTotal), 'and')}.`;
+}
+
+/** Writes one sentence a line from fixed templates. The last line is the one thing to do next. */
+export function writeAnalysis(request: AnalysisRequest): Pick<Analysis, 'text' | 'nextStep'> {
   const findings = [
-    findTrend(request),
+    ...listTrendFindings(request),
+    findRisingLift(request),
+    findStalledLift(request),
+    findFasterPace(request),
     findLowerHeartRate(request),
     findNeglectedMuscleGroups(request),
     findReadinessForNextLevel(request),
   ].filter((finding) => finding !== null);
-  const { advice } = findings.reduce((best, finding) =>
-    finding.priority > best.priority ? finding : best,
+  const advice = findings.reduce(
+    (best, { advice = best }) => (advice.priority > best.priority ? advice : best),
+    DEFAULT_ADVICE,
   );
-  return `${describeCurrentWeek(request)} ${findings.map(({ sentence }) => sentence).join(' ')}\nNext: ${advice}.`;
+  const sentences = findings.flatMap((finding) => finding.sentences);
+  return {
+    text: [describeCurrentWeek(request), ...sentences, `Next: ${advice.text}.`].join('\n'),
+    nextStep: advice.nextStep,
+  };
 }

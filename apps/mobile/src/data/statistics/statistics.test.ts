@@ -84,17 +84,6 @@ test('weights the average heart rate by the active time of sessions that have on
   expect(store.totals.readTotals(WEEK).hrAvg).toBe(140);
 });
 
-test('counts an exercise once a session', () => {
-  const store = createStoreWith([
-    buildSession({ stepResults: [buildStepResult(), buildStepResult()] }),
-    buildSession(),
-  ]);
-
-  expect(store.totals.countSessionsByExercise(WEEK)).toEqual([
-    { exerciseId: 'squat', sessionCount: 2 },
-  ]);
-});
-
 test('keeps the streak while the current week is still empty', () => {
   expect(createStoreWith(buildWeeklySessions([-1, -2, -4])).totals.countStreakWeeks(WEEK)).toBe(2);
 });

@@ -38,15 +38,6 @@ export function createTotalQueries({ database }: StoreConnection) {
     return listTotals([period])[0] as PeriodTotals;
   }
 
-  function countSessionsByExercise(period: Period) {
-    return database.select<{ exerciseId: string; sessionCount: number }>(
-      `SELECT exercise_id AS exerciseId, count(DISTINCT session_id) AS sessionCount
-     FROM json_each(?) AS period CROSS JOIN session_totals ON ${IS_IN_PERIOD} JOIN performances USING (session_id)
-     WHERE exercise_id IS NOT NULL GROUP BY exercise_id`,
-      [serializePeriods([period])],
-    );
-  }
-
   /** Counts the working sets of `period` for each muscle. */
   function countMuscleSets(period: Period): MuscleSetCounts {
     const rows = database.select<{ muscle: Muscle; setCount: number }>(
@@ -93,7 +84,6 @@ export function createTotalQueries({ database }: StoreConnection) {
   return {
     listTotals,
     readTotals,
-    countSessionsByExercise,
     countMuscleSets,
     findFirstSessionStart,
     countFinishedSessions,

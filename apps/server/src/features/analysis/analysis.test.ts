@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createAnalysisEndpoint } from '@fitness/domain/analysis';
 import { pullChangesEndpoint } from '@fitness/domain/sync';
 import { sql } from 'kysely';
@@ -72,4 +74,29 @@ test.each([
   const analysis = await requestAnalysis(await createUserWithSessions(), { firstWeekday });
 
   expect(analysis).toMatchObject({ periodFrom, periodTo: '2026-03-04' });
+});
+
+test('returns the saved analysis for a repeated id', async () => {
+  const user = await createUserWithSessions();
+  const id = randomUUID();
+  const analysis = await requestAnalysis(user, { id });
+  server.clock.setTime('2026-03-04T12:05:00Z');
+
+  expect(await requestAnalysis(user, { id })).toEqual(analysis);
+});
+
+test('counts parallel requests with one id as one run', async () => {
+  const user = await createUserWithSessions();
+  await countAcceptedRequests(user, 4, { id: randomUUID() });
+
+  expect(await countAcceptedRequests(user, 6)).toBe(4);
+});
+
+test("returns the day's last analysis again after the limit is reached", async () => {
+  const user = await createUserWithSessions();
+  const id = randomUUID();
+  await countAcceptedRequests(user, 4);
+  await requestAnalysis(user, { id });
+
+  expect(await requestAnalysis(user, { id })).toMatchObject({ id });
 });

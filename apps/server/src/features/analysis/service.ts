@@ -8,13 +8,13 @@ import {
   type AnalysisRequest,
   MAX_DAILY_ANALYSIS_COUNT,
   MIN_ANALYSIS_SESSION_COUNT,
-  writeAnalysisText,
+  writeAnalysis,
 } from '@fitness/domain/analysis';
 import { ApiError } from '@fitness/domain/api';
 import { getWeek, shiftPeriod } from '@fitness/domain/statistics';
 
 import type { ServerContext } from '../../context';
-import { lockUser, saveRecord } from '../sync';
+import { findRecord, lockUser, saveRecord } from '../sync';
 import { countFinishedSessions, incrementRunCount } from './repository';
 
 const formatCalendarDate = (date: Date) => lightFormat(date, 'yyyy-MM-dd');
@@ -34,21 +34,23 @@ export async function createAnalysis(
   const localNow = new TZDate(now, request.timeZone);
   const today = formatCalendarDate(localNow);
   const analysis = {
-    id: randomUUID(),
+    id: request.id ?? randomUUID(),
     periodFrom: formatCalendarDate(shiftPeriod(getWeek(localNow, request.firstWeekday), -1).start),
     periodTo: today,
-    text: writeAnalysisText(request),
+    ...writeAnalysis(request),
     createdAt: now.toISOString(),
   };
 
   // The run is counted in the transaction that saves it, so a failed one does not count.
-  await database.transaction().execute(async (transaction) => {
+  return database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
+    const savedAnalysis = await findRecord(transaction, 'analyses', userId, analysis.id);
+    if (savedAnalysis !== null) return savedAnalysis;
     if ((await incrementRunCount(transaction, userId, today)) > MAX_DAILY_ANALYSIS_COUNT) {
       const message = `limit of ${MAX_DAILY_ANALYSIS_COUNT} analyses is reached for day ${today}`;
       throw new ApiError(429, 'analysis_limit_reached', message);
     }
     await saveRecord(transaction, 'analyses', userId, analysis);
+    return analysis;
   });
-  return analysis;
 }

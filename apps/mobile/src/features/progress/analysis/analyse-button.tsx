@@ -23,6 +23,7 @@ import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 import { AnalysisText } from './analysis-text';
+import { NextStepButton } from './next-step-button';
 import { useRunAnalysis } from './use-run-analysis';
 
 const LIMIT_ERROR_CODE: AnalysisErrorCode = 'analysis_limit_reached';
@@ -51,7 +52,7 @@ function AnalysisFailure({ error, onRetry }: { error: unknown; onRetry: () => vo
         icon: TriangleAlert,
         color: colors.error,
         title: 'Analysis unavailable, try later',
-        message: 'This did not use up one of your analyses for today.',
+        message: 'Trying again does not use up another of your analyses for today.',
       }
     : {
         icon: WifiOff,
@@ -93,6 +94,7 @@ export function AnalyseButton(layoutProps: { isCompact?: boolean; isFlexible?: b
     return (
       <>
         <AnalysisText text={run.data.text} />
+        <NextStepButton nextStep={run.data.nextStep} onDone={() => setIsSheetOpen(false)} />
         <Text variant="caption">Based on your weekly totals, and saved in Stats.</Text>
       </>
     );

@@ -1,14 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
 
-/** The findings, and the last paragraph, which is the advice, in a tinted box. */
+/** A paragraph for each finding, and the last line, which is the advice, in a tinted box. */
 export function AnalysisText({ text }: { text: string }) {
-  const [findings, advice] = text.split('\n');
+  const findings = text.split('\n');
+  const advice = findings.length > 1 ? findings.pop() : undefined;
   return (
     <>
-      <Text>{findings}</Text>
+      <Column gap={spacing.sm}>
+        {findings.map((finding) => (
+          <Text key={finding}>{finding}</Text>
+        ))}
+      </Column>
       {advice !== undefined && (
         <View style={styles.advice}>
           <Text variant="bodyStrong" color={colors.analysis}>

@@ -1,4 +1,8 @@
-import { ANALYSIS_WEEK_COUNT, type AnalysisRequest } from '@fitness/domain/analysis';
+import {
+  ANALYSIS_WEEK_COUNT,
+  type AnalysisRequest,
+  summarizeWeeklyBests,
+} from '@fitness/domain/analysis';
 import type { Profile } from '@fitness/domain/profile';
 import { getWeek, listWeeks, shiftPeriod } from '@fitness/domain/statistics';
 
@@ -9,7 +13,7 @@ export function readAnalysisRequest(
   profile: Profile,
   now: Date,
 ): AnalysisRequest {
-  const { firstWeekday, fitnessLevel, distanceUnit } = profile;
+  const { firstWeekday, fitnessLevel, distanceUnit, weightUnit } = profile;
   const currentWeek = getWeek(now, firstWeekday);
   const weeks = store.totals.listTotals(listWeeks(currentWeek, ANALYSIS_WEEK_COUNT).reverse());
   return {
@@ -17,6 +21,7 @@ export function readAnalysisRequest(
     firstWeekday,
     fitnessLevel,
     distanceUnit,
+    weightUnit,
     weeks: weeks.map(
       ({ period, sessionCount, repCount, tonnageKg, activeSec, distanceM, hrAvg }) => ({
         sessionCount,
@@ -25,7 +30,7 @@ export function readAnalysisRequest(
         activeMinutes: Math.round(activeSec / 60),
         distanceM,
         hrAvg,
-        exercises: store.totals.countSessionsByExercise(period),
+        ...summarizeWeeklyBests(store.sessions.listSessionsInPeriod(period, sessionCount)),
       }),
     ),
     hasOlderSessions:
