@@ -89,7 +89,11 @@ function buildOrThrow(entry: Entry, plan: Plan, skipEntry: SkipEntry): ImportedW
   const hasFormat =
     facts.format === 'pyramid' ? facts.peakReps !== undefined : Boolean(facts.format);
   const defaults = { ...plan.defaults, ...(hasFormat && getFormatDefaults(facts)) };
-  const sets = expandEntry(extractBody(entry, hasFormat, skipEntry), { defaults, skipEntry });
+  const sets = expandEntry(extractBody(entry, hasFormat, skipEntry), {
+    defaults,
+    name: plan.exerciseName,
+    skipEntry,
+  });
   const items = attachRests(sets.flat(), skipEntry);
   if (checkStepCount(items.length) === 0)
     throw new ImportError('It has no step that could be read.');

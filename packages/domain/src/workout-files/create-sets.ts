@@ -4,11 +4,11 @@ import { ImportError } from '../import-files/import-error';
 import { convertToValidWeightKg } from '../weights/weight-code';
 import * as workouts from '../workouts';
 import { describeUnitlessWeight } from './apply-choices';
-import { getSetValue, type Reading, type Target } from './entry';
+import { getSetValue, MAX_BARE_REP_COUNT, type Reading, type Target } from './entry';
 import { humanizeName, humanizePair, quoteText, resolveExercise, shortenText } from './names';
 
 /** A number without a unit can be minutes or metres for these. */
-const ENDURANCE_IDS = ['run', 'walk', 'cycling', 'rowing'];
+const ENDURANCE_MOVEMENT_IDS = ['run', 'walk', 'cycling', 'rowing', 'stair-climber', 'elliptical'];
 /** A larger time without a unit is too long to be minutes. */
 const MAX_BARE_MINUTES = 120;
 
@@ -39,14 +39,15 @@ export function checkStepCount(count: number, unit = 'steps'): number {
 /** Decides whether the numbers of a set are reps or seconds. */
 function resolveTarget(name: string, { facts, flags }: Reading, setIndex: number): Target {
   const { durationSec, amount, repCount = amount } = getSetValue(facts.targets, setIndex) ?? {};
-  const { id, hasReps } = getExercise(resolveExercise(name));
-  const isEndurance = ENDURANCE_IDS.includes(id);
+  const { id, movementId, hasReps } = getExercise(resolveExercise(name));
+  const isEndurance = ENDURANCE_MOVEMENT_IDS.includes(movementId);
   if (durationSec === undefined && repCount !== undefined && !hasReps) {
     if (isEndurance)
       throw new ImportError(`${quoteText(name)} has ${repCount}, with no unit of time.`);
     flags.push(`“${repCount}” has no unit and is read as seconds.`);
     return { durationSec: repCount };
   }
+  if (amount && amount > MAX_BARE_REP_COUNT) flags.push(`“${amount}” is read as reps.`);
   const canBeMinutes = (isEndurance || id === CUSTOM_EXERCISE_ID) && facts.isTimeUnitMissing;
   if (canBeMinutes && durationSec !== undefined && durationSec <= MAX_BARE_MINUTES)
     flags.push(`“${durationSec}” has no unit and is read as seconds.`);
@@ -129,7 +130,10 @@ export function createSets(fullName: string, reading: Reading, lineNumber: numbe
   if (listedCount > 1 && setCount !== listedCount)
     flags.push(`It has ${setCount} sets but values for ${listedCount}.`);
   const length = Math.max(checkStepCount(setCount, 'sets'), checkStepCount(listedCount));
+  const firstSet = createSet(name, { facts, notes, flags }, lineNumber, 0);
   return Array.from({ length }, (_, index) =>
-    createSet(name, { facts, notes, flags }, lineNumber, index),
+    index === 0 || listedCount === 1
+      ? firstSet.map((item) => ({ ...item }))
+      : createSet(name, { facts, notes, flags }, lineNumber, index),
   );
 }

@@ -50,6 +50,9 @@ export interface Reading {
   flags: string[];
 }
 
+/** A larger number without a unit can be a weight as well as reps. */
+export const MAX_BARE_REP_COUNT = 50;
+
 /** How sure it is that an entry holds exercises. The values are ordered. */
 export const EVIDENCE = { none: 0, probable: 1, certain: 2 };
 

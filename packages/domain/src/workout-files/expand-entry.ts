@@ -49,6 +49,7 @@ function isRest({ name, label, type, facts }: Entry): boolean {
 
 /** Splits the children into exercises or blocks, and properties such as `grip: wide`. */
 export function splitChildren({ name, label, facts, children, childKind, isExerciseName }: Entry) {
+  if (children.length === 0) return { members: children, properties: children };
   // A warm-up of 10 minutes that only names its drills is one step.
   const isTimedSection =
     facts.section &&
@@ -91,11 +92,8 @@ function expandExercise(entry: Entry, scope: Scope, notes: string[]): Sets {
   }
 
   const { name, titles } = chooseName(entry, scope, entry.type);
-  const facts: Facts = {
-    ...scope.defaults,
-    ...(ownFacts.distance && { targets: undefined }),
-    ...ownFacts,
-  };
+  const facts: Facts = { ...scope.defaults, ...ownFacts };
+  if (ownFacts.distance) facts.targets = ownFacts.targets;
   if (facts.roundCount !== undefined) facts.setCount = facts.roundCount * (ownFacts.setCount ?? 1);
   if (facts.format === 'amrap') facts.targets ??= [{ durationSec: facts.capSec }];
   if (facts.format) titles.push(facts.format.toUpperCase());
@@ -104,16 +102,9 @@ function expandExercise(entry: Entry, scope: Scope, notes: string[]): Sets {
     facts.restsSec = [facts.restAfterSec];
   if (!name && facts.targets && !getDurationSec(facts) && !facts.section)
     throw new ImportError(`${quoteText(entry.getText())} has no exercise name.`);
-  const fallbackName = facts.section
-    ? SECTION_NAMES[facts.section]
-    : facts.targets
-      ? 'Interval'
-      : entry.getText();
-  const sets: Sets = createSets(
-    name ?? fallbackName,
-    { facts, flags, notes: [...titles, ...notes] },
-    lineNumber,
-  );
+  const unnamedTitle = facts.targets ? 'Interval' : entry.getText();
+  const title = name ?? (facts.section ? SECTION_NAMES[facts.section] : unnamedTitle);
+  const sets: Sets = createSets(title, { facts, flags, notes: [...titles, ...notes] }, lineNumber);
   if (facts.restAfterSec) sets.at(-1)?.push({ restSec: facts.restAfterSec, lineNumber, notes: [] });
   return sets;
 }
@@ -222,7 +213,7 @@ function expandBlock(entry: Entry, members: readonly Entry[], scope: Scope): Set
 
 function expandOrThrow(original: Entry, scope: Scope): Sets {
   const { members, properties } = splitChildren(original);
-  const entry = convertFormatToRounds(original, members.length);
+  const entry = original.facts.format ? convertFormatToRounds(original, members.length) : original;
   const { facts, lineNumber } = entry;
   const notes = [...entry.notes, ...properties.map((property) => humanizePair(property.getText()))];
   if (members.length === 0) return expandExercise(entry, scope, notes);
@@ -234,14 +225,10 @@ function expandOrThrow(original: Entry, scope: Scope): Sets {
     // An exercise with entries of its own, such as warm-up sets or accessories
     const warmUps = members.filter((member) => member.facts.section === 'warmUp');
     const others = members.filter((member) => !warmUps.includes(member));
-    const block = {
-      ...createEntry(lineNumber, entry.getText),
-      facts: { weightUnit: facts.weightUnit },
-    };
-    return expandBlock(block, [...warmUps, { ...entry, children: properties }, ...others], {
-      ...scope,
-      name,
-    });
+    const block = createEntry(lineNumber, entry.getText);
+    if (facts.weightUnit) block.facts.weightUnit = facts.weightUnit;
+    const exercise = { ...entry, children: properties };
+    return expandBlock(block, [...warmUps, exercise, ...others], { ...scope, name });
   }
 
   const sets = expandBlock(entry, members, { ...scope, name });
@@ -252,15 +239,12 @@ function expandOrThrow(original: Entry, scope: Scope): Sets {
   const isOwnSet = (item: StepItem) => item.name === humanizeName(name ?? '');
   if (name && name !== scope.name && !steps.some(isOwnSet) && !/^warm.?up$/i.test(name))
     titles.unshift(humanizeName(name));
-  return mapSteps(sets, (item) =>
-    item === steps[0] || isOwnSet(item)
-      ? {
-          ...item,
-          notes: [...titles, ...notes, ...item.notes],
-          flags: [...entry.flags, ...item.flags],
-        }
-      : item,
-  );
+  if (titles.length + notes.length + entry.flags.length === 0) return sets;
+  return mapSteps(sets, (item) => {
+    if (item !== steps[0] && !isOwnSet(item)) return item;
+    const flags = [...entry.flags, ...item.flags];
+    return { ...item, notes: [...titles, ...notes, ...item.notes], flags };
+  });
 }
 
 /** Expands an exercise or a block into its sets. An unreadable entry is skipped and has none. */

@@ -3,6 +3,7 @@ import type { SkipEntry } from './import-result';
 import {
   DAY_PATTERN,
   humanizeName,
+  isCatalogueName,
   isRestName,
   quoteText,
   SECTION_PATTERN,
@@ -18,6 +19,8 @@ export interface Plan {
   prefix?: string;
   /** True if its key says that its entries are workouts. */
   listsWorkouts?: boolean;
+  /** The exercise of a plan that lists its sets by week. */
+  exerciseName?: string;
 }
 
 const getTitle = (entry: Entry) => entry.name ?? entry.label ?? '';
@@ -81,7 +84,9 @@ export function* findWorkouts(
       entry.error ?? `${quoteText(entry.getText())} is not a workout.`,
     );
 
-  const label = entry.label && [plan.prefix, humanizeName(entry.label)].filter(Boolean).join(' – ');
+  const label =
+    entry.label &&
+    [plan.prefix, humanizeName(entry.label.replaceAll('_', ' '))].filter(Boolean).join(' – ');
   // In "Thursday: 30 min run", the name is the exercise's.
   const isExerciseName = entry.isExerciseName === true || isExercise(entry);
   const name = (isExerciseName ? (label ?? entry.name) : (entry.name ?? label)) ?? plan.name;
@@ -92,9 +97,14 @@ export function* findWorkouts(
   const defaults = { ...plan.defaults, weightUnit, restsSec, ...entry.defaults };
   const prefix = label ?? (WEEK_PATTERN.test(entry.name ?? '') ? entry.name : plan.prefix);
   const listsWorkouts = entry.childKind === 'workouts';
+  const exerciseName = isCatalogueName(getTitle(entry)) ? getTitle(entry) : undefined;
   const isNumbered = entry.children.filter(hasEvidence).length > 1;
   for (const [index, child] of entry.children.entries()) {
     const childName = isNumbered ? `${name} ${index + 1}` : name;
-    yield* findWorkouts(child, { name: childName, prefix, defaults, listsWorkouts }, skipEntry);
+    yield* findWorkouts(
+      child,
+      { name: childName, prefix, defaults, listsWorkouts, exerciseName },
+      skipEntry,
+    );
   }
 }

@@ -56,6 +56,8 @@ describe('an entry', () => {
     ['Squat 3x10 60', '“60” is not read'],
     ['Squat 3x5 @ 8', '“8” is not read'],
     ['Squat 12x3', 'sets × reps'],
+    ['Squat 100', 'is read as reps'],
+    ['{ name: Treadmill, duration: 20 }', 'is read as seconds'],
     ['Squat 40x5', 'has no unit (kg or lb)'],
     ['Squat 1x5 @ 900 kg', 'is left out'],
     ['Plank 3x30', 'is read as seconds'],
@@ -90,6 +92,11 @@ describe('a file', () => {
       'Push day: { Prep: [5 push-ups], Strength: [Bench 1x5] }',
       { 'Push day': 'push-up 5 (Prep), bench-press 5 (Strength)' },
     ],
+    [
+      'Squat: { week1: 1x5, week2: 1x6 }',
+      { 'Squat – Week1': 'squat 5 (Week1)', 'Squat – Week2': 'squat 6 (Week2)' },
+    ],
+    ['exercises: [{ id: ohp, reps: 5 }]', { 'Leg day': 'overhead-press 5' }],
     ['Push: [Bench 1x5]\nPull: [5 pull-ups]', { Push: 'bench-press 5', Pull: 'pull-up 5' }],
     [
       'Week 1: { Monday: [5 squats] }\nWeek 2: { Monday: [6 squats] }',

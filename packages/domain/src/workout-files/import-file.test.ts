@@ -110,6 +110,7 @@ describe('bad input', () => {
     ['cannot be stored', 'a.yml', () => strToU8('name: "a\\0b"\nexercises: [10 squats]')],
     ['longer than 20,000', 'a.yml', () => strToU8(`weight: "1${' '.repeat(80_000)}!"`)],
     ['400,000 words', 'a.zip', () => zipSync({ 'a.yml': strToU8('- a\n'.repeat(140_000)) })],
+    ['120,000 keys and values', 'a.yml', () => strToU8(`[${'a,'.repeat(120_001)}]`)],
     ['more than 100 errors', 'a.yml', () => strToU8(`[${','.repeat(1000)}]`)],
     ['5,000 entries', 'a.yml', () => strToU8(`exercises:\n${'- a\n'.repeat(5001)}`)],
     ['No workout was found', 'a.yml', () => strToU8('colour: blue')],
@@ -161,7 +162,23 @@ describe('properties', () => {
     const scalar = fc.oneof(
       fc.integer({ min: -2, max: 70 }),
       fc.string({ unit: 'binary' }),
-      fc.constantFrom('squat', '3x10', '1:30', 'tabata', 'amrap', 'rest', '20 kg', null),
+      fc.constantFrom(
+        'squat',
+        '3x10',
+        '1:30',
+        'tabata',
+        'amrap',
+        'rest',
+        '20 kg',
+        'emom',
+        'each side',
+        '2 rounds',
+        '40/20 x 3',
+        '0',
+        '1e9',
+        '0.001s',
+        null,
+      ),
     );
     const { node } = fc.letrec((tie) => ({
       node: fc.oneof(

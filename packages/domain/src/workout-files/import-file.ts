@@ -1,25 +1,9 @@
-import {
-  decodeText,
-  FatalImportError,
-  type FileReader,
-  ImportError,
-  type Progress,
-  readFiles,
-  runToCompletion,
-  scaleProgress,
-  type SkippedEntry,
-} from '../import-files';
+import * as files from '../import-files';
+import { ImportError, type Progress, type SkippedEntry } from '../import-files';
 import type { ImportedWorkout, ImportPreview, ImportResult } from './import-result';
-import {
-  MAX_SKIPPED_ENTRY_COUNT,
-  MAX_TOKEN_COUNT,
-  MAX_WORKOUT_COUNT,
-  TOO_MANY_SKIPPED_MESSAGE,
-  TOO_MANY_TOKENS_MESSAGE,
-  TOO_MANY_WORKOUTS_MESSAGE,
-} from './limits';
+import { checkLimit } from './limits';
 import { humanizeName } from './names';
-import { countTokens, parseYaml } from './parse-yaml';
+import { parseYaml } from './parse-yaml';
 import { readDocument } from './read-document';
 
 /** The share of a file's progress that parsing takes. Reading the workouts takes the rest. */
@@ -33,38 +17,27 @@ function getDefaultWorkoutName(fileName: string): string {
 }
 
 function* readFile(file: string, bytes: Uint8Array): Progress<ImportPreview> {
-  const text = decodeText(bytes);
-  if (countTokens(text) > MAX_TOKEN_COUNT)
-    throw new FatalImportError(`${file}: ${TOO_MANY_TOKENS_MESSAGE}`);
-  const documents = yield* scaleProgress(parseYaml(text), 0, PARSING_FRACTION);
-  const [firstDocument] = documents;
-  if (
-    firstDocument instanceof ImportError &&
-    documents.every((document) => document instanceof ImportError)
-  )
-    throw firstDocument;
+  const parsing = parseYaml(files.decodeText(bytes));
+  const documents = yield* files.scaleProgress(parsing, 0, PARSING_FRACTION);
+  const errors = documents.filter((document) => document instanceof ImportError);
+  if (errors[0] && errors.length === documents.length) throw errors[0];
 
   const workouts: ImportedWorkout[] = [];
   // An alias or a template can lead to the same line many times.
   const skippedEntriesByKey = new Map<string, SkippedEntry>();
   function skipEntry(lineNumber: number | null, reason: string): void {
     skippedEntriesByKey.set(`${lineNumber} ${reason}`, { file, lineNumber, reason });
-    if (skippedEntriesByKey.size > MAX_SKIPPED_ENTRY_COUNT)
-      throw new FatalImportError(TOO_MANY_SKIPPED_MESSAGE);
+    checkLimit('skippedEntries', skippedEntriesByKey.size);
   }
 
-  let hasContent = false;
+  for (const { lineNumber, message } of errors) skipEntry(lineNumber, message);
+  let hasContent = errors.length > 0;
   for (const [index, document] of documents.entries()) {
-    if (document instanceof ImportError) {
-      skipEntry(document.lineNumber, document.message);
-      hasContent = true;
-      continue;
-    }
+    if (document instanceof ImportError) continue;
     const reading = readDocument(document, getDefaultWorkoutName(file), skipEntry);
     let result = reading.next();
     for (; !result.done; result = reading.next()) {
-      if (workouts.push(result.value) > MAX_WORKOUT_COUNT)
-        throw new FatalImportError(TOO_MANY_WORKOUTS_MESSAGE);
+      checkLimit('workouts', workouts.push(result.value));
       yield PARSING_FRACTION + ((1 - PARSING_FRACTION) * index) / documents.length;
     }
     hasContent ||= result.value;
@@ -72,15 +45,11 @@ function* readFile(file: string, bytes: Uint8Array): Progress<ImportPreview> {
   if (!hasContent || workouts.length + skippedEntriesByKey.size === 0)
     throw new ImportError(NO_WORKOUT_MESSAGE);
   const skippedEntries = [...skippedEntriesByKey.values()];
-  return {
-    workouts,
-    skippedEntries: skippedEntries.sort(
-      (first, second) => (first.lineNumber ?? 0) - (second.lineNumber ?? 0),
-    ),
-  };
+  skippedEntries.sort((first, second) => (first.lineNumber ?? 0) - (second.lineNumber ?? 0));
+  return { workouts, skippedEntries };
 }
 
-export const WORKOUT_FILE_READER: FileReader<ImportPreview> = {
+export const WORKOUT_FILE_READER: files.FileReader<ImportPreview> = {
   findSkipReason: (name) => (/\.ya?ml$/i.test(name) ? null : 'It is not a .yml or .yaml file.'),
   readFile,
 };
@@ -97,10 +66,10 @@ export function mergeWorkoutFiles(
 
 /** Imports a YAML file or a zip of them. Bad input gives `{ error }`; it never throws. */
 export function* importFileInSteps(name: string, bytes: Uint8Array): Progress<ImportResult> {
-  const result = yield* readFiles(name, bytes, WORKOUT_FILE_READER);
+  const result = yield* files.readFiles(name, bytes, WORKOUT_FILE_READER);
   return 'error' in result ? result : mergeWorkoutFiles(result.contents, result.skippedFiles);
 }
 
 export function importFile(name: string, bytes: Uint8Array): ImportResult {
-  return runToCompletion(importFileInSteps(name, bytes));
+  return files.runToCompletion(importFileInSteps(name, bytes));
 }

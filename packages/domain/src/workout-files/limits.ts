@@ -1,20 +1,31 @@
-/** Words, numbers, punctuation marks and line breaks of one file. They bound its nodes before parsing. */
-export const MAX_TOKEN_COUNT = 400_000;
-export const MAX_SCALAR_LENGTH = 20_000;
-export const MAX_NESTING_DEPTH = 40;
-/** The number of nodes that aliases, and that references, may add to one document. */
-export const MAX_REFERENCED_NODE_COUNT = 50_000;
-export const MAX_SYNTAX_ERROR_COUNT = 100;
-export const MAX_WORKOUT_COUNT = 10_000;
-export const MAX_SKIPPED_ENTRY_COUNT = 5000;
+import { FatalImportError, ImportError } from '../import-files/import-error';
 
-export const TOO_MANY_TOKENS_MESSAGE =
-  'It has more than 400,000 words and symbols. Split it into smaller files.';
-export const SCALAR_TOO_LONG_MESSAGE = 'A value is longer than 20,000 characters.';
-export const NESTING_MESSAGE = `The file is nested more than ${MAX_NESTING_DEPTH} levels deep.`;
-export const TOO_MANY_REFERENCES_MESSAGE =
-  'The file’s aliases or references repeat too much content.';
-export const TOO_MANY_WORKOUTS_MESSAGE =
-  'The file has more than 10,000 workouts. Split it into smaller files.';
-export const TOO_MANY_SKIPPED_MESSAGE = 'More than 5,000 entries of the file cannot be read.';
-export const TOO_MANY_ERRORS_MESSAGE = `This is not valid YAML: it has more than ${MAX_SYNTAX_ERROR_COUNT} errors.`;
+function defineLimit(max: number, describe: (max: string) => string) {
+  return { max, message: describe(String(max).replace(/000$/, ',000')) };
+}
+
+/** The limits of one file, each with the message that the user sees. */
+export const LIMITS = {
+  /** Words, numbers, punctuation marks and line breaks, which are counted before parsing. */
+  tokens: defineLimit(400_000, (max) => `The file has more than ${max} words and symbols.`),
+  scalars: defineLimit(120_000, (max) => `The file has more than ${max} keys and values.`),
+  scalarLength: defineLimit(20_000, (max) => `A value is longer than ${max} characters.`),
+  knownKeys: defineLimit(200, (max) => `An entry has more than ${max} properties.`),
+  depth: defineLimit(40, (max) => `The file is nested more than ${max} levels deep.`),
+  /** The nodes that aliases, and that references, add to one document. */
+  repeatedNodes: defineLimit(50_000, () => 'The file’s aliases or references repeat too much.'),
+  syntaxErrors: defineLimit(
+    100,
+    (max) => `This is not valid YAML: it has more than ${max} errors.`,
+  ),
+  workouts: defineLimit(10_000, (max) => `The file has more than ${max} workouts.`),
+  skippedEntries: defineLimit(5000, (max) => `More than ${max} entries cannot be read.`),
+};
+
+export function checkLimit(name: keyof typeof LIMITS, count: number, lineNumber?: number): void {
+  const { max, message } = LIMITS[name];
+  if (count <= max) return;
+  // These take long to reach, so they end the import of a whole zip.
+  const isFatal = ['tokens', 'scalars', 'workouts', 'skippedEntries'].includes(name);
+  throw isFatal ? new FatalImportError(message) : new ImportError(message, lineNumber);
+}

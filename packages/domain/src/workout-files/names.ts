@@ -22,10 +22,10 @@ export const SET_NAME_PATTERN =
 
 export const isRestName = (name?: string) => REST_NAME_PATTERN.test(name ?? '');
 
-export function findSection(name: string): Pick<Facts, 'section'> {
+export const findSection = memoize((name): Pick<Facts, 'section'> => {
   if (WARM_UP_PATTERN.test(name)) return { section: 'warmUp' };
   return COOL_DOWN_PATTERN.test(name) ? { section: 'coolDown' } : {};
-}
+});
 
 /** Turns an identifier such as `wall_ball` into "Wall ball", and capitalises any other name. */
 export function humanizeName(name: string): string {

@@ -17,11 +17,12 @@ const isQuantity = ({ values }: Token) => values.length > 0;
 const isPunctuation = ({ kind }: Token) => PUNCTUATION_KINDS.includes(kind);
 const isFiller = (token: Token) => isPunctuation(token) || JOINING_WORD_PATTERN.test(token.text);
 
-export const normalizeLine = (text: string) =>
-  text
-    .normalize()
-    .replace(/(\s|\*\*)+/g, ' ')
-    .trim();
+/** Converts only full-width letters and digits, because NFKC would also make "1½" into "11⁄2". */
+export function normalizeLine(text: string): string {
+  const narrowText = text.replace(/[\uff01-\uff5e]/g, (letter) => letter.normalize('NFKC'));
+  return narrowText.replace(/(\s|\*\*)+/g, ' ').trim();
+}
+
 export const describeUnread = (text: string) =>
   `${quoteText(text)} is not read as reps, a time or a weight.`;
 
@@ -67,7 +68,8 @@ export function readPhrases(line: string, phrases: readonly Phrase[], canHaveNam
   function flushLeftovers(): void {
     if (leftovers.length === 0) return;
     const nameCount = canHaveName && !reading.name ? countNameTokens(line, leftovers) : 0;
-    if (nameCount > 0) reading.name = joinTokens(line, leftovers.splice(0, nameCount), isFiller);
+    const name = joinTokens(line, leftovers.splice(0, nameCount), isFiller);
+    if (name) reading.name = name;
     const note = joinTokens(line, leftovers);
     if (note) reading.notes.push(note);
     if (leftovers.splice(0).some(isQuantity)) reading.flags.push(describeUnread(note));

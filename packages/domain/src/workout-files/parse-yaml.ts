@@ -1,39 +1,10 @@
-import {
-  Composer,
-  type Document,
-  isAlias,
-  isMap,
-  isScalar,
-  Lexer,
-  LineCounter,
-  type ParsedNode,
-  Parser,
-  type YAMLMap,
-} from 'yaml';
+import * as yaml from 'yaml';
 
 import { isStorableText } from '../common/schemas';
 import { catchImportError, ImportError } from '../import-files/import-error';
-import {
-  MAX_NESTING_DEPTH,
-  MAX_REFERENCED_NODE_COUNT,
-  MAX_SCALAR_LENGTH,
-  MAX_SYNTAX_ERROR_COUNT,
-  MAX_TOKEN_COUNT,
-  NESTING_MESSAGE,
-  SCALAR_TOO_LONG_MESSAGE,
-  TOO_MANY_ERRORS_MESSAGE,
-  TOO_MANY_REFERENCES_MESSAGE,
-} from './limits';
-import {
-  createListNode,
-  createMapNode,
-  createPair,
-  createTextNode,
-  formatNode,
-  getPairs,
-  type Pair,
-  type TreeNode,
-} from './tree';
+import { checkLimit, LIMITS } from './limits';
+import * as tree from './tree';
+import type { Pair, TreeNode } from './tree';
 
 const STANDARD_TAG_PATTERN = /^(!|tag:yaml\.org,2002:(str|int|float|bool|null|map|seq|timestamp))$/;
 const NULL_PATTERN = /^(~|null|Null|NULL)$/;
@@ -41,26 +12,14 @@ const NULL_PATTERN = /^(~|null|Null|NULL)$/;
 const INDICATOR_PATTERN = /^[,&!"']/;
 const PROGRESS_INTERVAL_CHARACTERS = 16_384;
 
-/**
- * Counts words, numbers, punctuation marks and line breaks, up to just above `MAX_TOKEN_COUNT`.
- * It is much faster than parsing. Throws `ImportError` at a word or a run of spaces that no value may hold.
- */
-export function countTokens(text: string): number {
-  const pattern = new RegExp(
-    `[a-zA-Z\\u0080-\\uffff]{1,${MAX_SCALAR_LENGTH + 1}}|\\d{1,20}|\\r\\n|[^ ]`,
-    'g',
-  );
-  let tokenCount = 0;
-  for (
-    let offset = 0;
-    tokenCount <= MAX_TOKEN_COUNT && pattern.test(text);
-    offset = pattern.lastIndex
-  ) {
-    if (pattern.lastIndex - offset > MAX_SCALAR_LENGTH)
-      throw new ImportError(SCALAR_TOO_LONG_MESSAGE);
-    tokenCount += 1;
+/** Checks the limits that need no parsing, which is far slower. */
+function checkTokens(text: string): void {
+  const word = `[a-zA-Z\\u0080-\\uffff]{1,${LIMITS.scalarLength.max + 1}}`;
+  const pattern = new RegExp(`${word}|\\d{1,20}|\\r\\n|[^ ]`, 'g');
+  for (let count = 1, offset = 0; pattern.test(text); count += 1, offset = pattern.lastIndex) {
+    checkLimit('scalarLength', pattern.lastIndex - offset);
+    checkLimit('tokens', count);
   }
-  return tokenCount;
 }
 
 /** Undoes what pasting from a web page or a chat adds. Line numbers do not change. */
@@ -72,12 +31,7 @@ function cleanPastedText(text: string): string {
   );
 }
 
-/** Lists the pairs that a `<<` key merges from one mapping or from a list of mappings. */
-function listMergedPairs(value: TreeNode): Pair[] {
-  return value.kind === 'list' ? value.items.flatMap(getPairs) : getPairs(value);
-}
-
-function convertDocument(document: Document.Parsed, lineCounter: LineCounter): TreeNode {
+function convertDocument(document: yaml.Document.Parsed, lineCounter: yaml.LineCounter): TreeNode {
   const anchorsByName = new Map<string, { node: TreeNode; height: number }>();
   let referencedNodeCount = 0;
   let deepestLevel = 0;
@@ -87,22 +41,22 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): T
     if (anchor === undefined)
       throw new ImportError(`The alias *${name} has no anchor before it.`, lineNumber);
     referencedNodeCount += anchor.node.nodeCount;
-    if (referencedNodeCount > MAX_REFERENCED_NODE_COUNT)
-      throw new ImportError(TOO_MANY_REFERENCES_MESSAGE, lineNumber);
+    checkLimit('repeatedNodes', referencedNodeCount, lineNumber);
     deepestLevel = Math.max(deepestLevel, level + anchor.height);
-    if (deepestLevel > MAX_NESTING_DEPTH) throw new ImportError(NESTING_MESSAGE, lineNumber);
+    checkLimit('depth', deepestLevel, lineNumber);
     return anchor.node;
   }
 
-  function convertPairs(map: YAMLMap.Parsed, lineNumber: number, level: number): Pair[] {
+  function convertPairs(map: yaml.YAMLMap.Parsed, lineNumber: number, level: number): Pair[] {
     const ownPairs: Pair[] = [];
-    const mergeValues: TreeNode[] = [];
+    let mergeValues: TreeNode[] = [];
     for (const item of map.items) {
       const keyNode = convertNode(item.key, lineNumber, level);
-      const key = formatNode(keyNode);
+      const key = tree.formatNode(keyNode);
       const value = convertNode(item.value, keyNode.lineNumber, level);
-      if (key === '<<') mergeValues.push(value);
-      else ownPairs.push(createPair(key, value, keyNode.lineNumber));
+      if (key === '<<')
+        mergeValues = mergeValues.concat(value.kind === 'list' ? value.items : value);
+      else ownPairs.push(tree.createPair(key, value, keyNode.lineNumber));
     }
 
     // A mapping from exercise names to targets can name an exercise or a rest more than once.
@@ -113,37 +67,45 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): T
         throw new ImportError(`The key “${key}” appears twice in one entry.`, keyLineNumber);
       keys.add(key);
     }
-    for (const pair of mergeValues.flatMap(listMergedPairs)) {
+    for (const pair of mergeValues.flatMap(tree.getPairs)) {
       if (!keys.has(pair.key)) ownPairs.push(pair);
       keys.add(pair.key);
     }
     return ownPairs;
   }
 
-  function convertContent(node: ParsedNode, lineNumber: number, level: number): TreeNode {
-    if (isAlias(node)) return resolveAlias(node.source, lineNumber, level);
+  function convertContent(node: yaml.ParsedNode, lineNumber: number, level: number): TreeNode {
+    if (yaml.isAlias(node)) return resolveAlias(node.source, lineNumber, level);
     if (node.tag !== undefined && !STANDARD_TAG_PATTERN.test(node.tag)) {
       return { kind: 'unknown-tag', tag: node.tag, lineNumber, nodeCount: 1 };
     }
-    if (isScalar(node)) {
+    if (yaml.isScalar(node)) {
       const isNull = node.type === 'PLAIN' && NULL_PATTERN.test(node.source);
-      if (node.source.length > MAX_SCALAR_LENGTH)
-        throw new ImportError(SCALAR_TOO_LONG_MESSAGE, lineNumber);
+      checkLimit('scalarLength', node.source.length, lineNumber);
       if (node.type === 'QUOTE_DOUBLE' && !isStorableText(node.source))
         throw new ImportError('A value holds characters that cannot be stored.', lineNumber);
-      return createTextNode(isNull ? '' : node.source.trim(), lineNumber, node.type !== 'PLAIN');
+      return tree.createTextNode(
+        isNull ? '' : node.source.trim(),
+        lineNumber,
+        node.type !== 'PLAIN',
+      );
     }
-    if (isMap(node)) return createMapNode(convertPairs(node, lineNumber, level + 1), lineNumber);
+    if (yaml.isMap(node))
+      return tree.createMapNode(convertPairs(node, lineNumber, level + 1), lineNumber);
     const items = node.items.map((item) => convertNode(item, lineNumber, level + 1));
-    return createListNode(items, lineNumber);
+    return tree.createListNode(items, lineNumber);
   }
 
-  function convertNode(node: ParsedNode | null, parentLineNumber: number, level: number): TreeNode {
-    if (node === null) return createTextNode('', parentLineNumber);
+  function convertNode(
+    node: yaml.ParsedNode | null,
+    parentLineNumber: number,
+    level: number,
+  ): TreeNode {
+    if (node === null) return tree.createTextNode('', parentLineNumber);
     const outerDeepestLevel = deepestLevel;
     deepestLevel = level;
     const treeNode = convertContent(node, lineCounter.linePos(node.range[0]).line, level);
-    if (!isAlias(node) && node.anchor !== undefined)
+    if (!yaml.isAlias(node) && node.anchor !== undefined)
       anchorsByName.set(node.anchor, { node: treeNode, height: deepestLevel - level });
     deepestLevel = Math.max(deepestLevel, outerDeepestLevel);
     return treeNode;
@@ -163,37 +125,31 @@ function convertDocument(document: Document.Parsed, lineCounter: LineCounter): T
  * It yields the parsed fraction at intervals, so that a caller can show progress.
  */
 export function* parseYaml(text: string): Generator<number, (TreeNode | ImportError)[]> {
-  const lineCounter = new LineCounter();
+  checkTokens(text);
+  const lineCounter = new yaml.LineCounter();
   lineCounter.addNewLine(0);
-  const parser = new Parser(lineCounter.addNewLine);
+  const parser = new yaml.Parser(lineCounter.addNewLine);
   // The failsafe schema keeps `1:30` and `010` as text. The library's own key check is quadratic.
-  const composer = new Composer({ schema: 'failsafe', uniqueKeys: false });
+  const composer = new yaml.Composer({ schema: 'failsafe', uniqueKeys: false });
   const trees: (TreeNode | ImportError)[] = [];
-  const addDocuments = (documents: Iterable<Document.Parsed>) => {
+  const addDocuments = (documents: Iterable<yaml.Document.Parsed>) => {
     for (const document of documents)
       trees.push(catchImportError(() => convertDocument(document, lineCounter)));
   };
 
   let nextProgressOffset = PROGRESS_INTERVAL_CHARACTERS;
-  let previousLexeme = '';
-  let errorCount = 0;
-  for (const lexeme of new Lexer().lex(cleanPastedText(text))) {
+  let [previousLexeme, errorCount, scalarCount] = ['', 0, 0];
+  for (const lexeme of new yaml.Lexer().lex(cleanPastedText(text))) {
     for (const token of parser.next(lexeme)) {
       if (token.type === 'error') errorCount += 1;
       addDocuments(composer.next(token));
     }
     // The composer allocates an Error for each misplaced indicator, and has no limit of its own.
-    if (
-      INDICATOR_PATTERN.test(lexeme) &&
-      INDICATOR_PATTERN.test(previousLexeme) &&
-      lexeme[0] === previousLexeme[0]
-    )
-      errorCount += 1;
+    if (lexeme[0] === previousLexeme[0] && INDICATOR_PATTERN.test(lexeme)) errorCount += 1;
     if (lexeme.trim() !== '') previousLexeme = lexeme;
-    if (errorCount > MAX_SYNTAX_ERROR_COUNT)
-      return [new ImportError(TOO_MANY_ERRORS_MESSAGE, lineCounter.lineStarts.length)];
-    if (parser.stack.length > MAX_NESTING_DEPTH)
-      return [new ImportError(NESTING_MESSAGE, lineCounter.lineStarts.length)];
+    if (lexeme === yaml.CST.SCALAR) checkLimit('scalars', (scalarCount += 1));
+    if (errorCount > 0) checkLimit('syntaxErrors', errorCount, lineCounter.lineStarts.length);
+    checkLimit('depth', parser.stack.length, lineCounter.lineStarts.length);
     if (parser.offset >= nextProgressOffset) {
       nextProgressOffset = parser.offset + PROGRESS_INTERVAL_CHARACTERS;
       yield parser.offset / text.length;

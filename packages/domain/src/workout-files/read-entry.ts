@@ -9,6 +9,7 @@ import {
   hasTarget,
   raiseEvidence,
 } from './entry';
+import { checkLimit } from './limits';
 import { findSection, isCatalogueName, quoteText } from './names';
 import { parseHeading } from './parse-line';
 import { addProperty, addVariant, findSiblingUnit, readTargetFromName } from './read-property';
@@ -51,11 +52,18 @@ function isInstructionList({ key, value }: Pair, pairs: readonly Pair[]): boolea
   return pairs.some(isNamePair) && pairs.some(isTargetPair) && value.items.every(isProse);
 }
 
+/** True for the list in `{superset: […], sets: 3, rest: 90}`. */
+function isOwnSuperset({ field, key, value }: Pair, pairs: readonly Pair[]): boolean {
+  const isSuperset = field === 'superset' && value.kind === 'list' && !/s$/i.test(key);
+  return isSuperset && pairs.some(isValuePair) && !findPair(pairs, 'steps');
+}
+
 /** True for `[{sets: 3}, {reps: 10}]`, which is one mapping that is written as a list. */
 function isSplitMap(items: readonly TreeNode[]): boolean {
-  const pairs = items.flatMap((item) => (item.nodeCount === 3 ? getPairs(item) : []));
+  const pairs = items.flatMap((item) => (getPairs(item).length === 1 ? getPairs(item) : []));
   const properties = pairs.filter(
-    (pair) => isValuePair(pair) || hasField(pair, 'name note remark'),
+    (pair) =>
+      pair.value.kind === 'text' && (isValuePair(pair) || hasField(pair, 'name note remark')),
   );
   return items.length > 1 && new Set(properties.map(({ field }) => field)).size === items.length;
 }
@@ -165,23 +173,12 @@ function addPair(entry: Entry, pair: Pair, pairs: readonly Pair[], references: R
     if (field === 'format') applyHeading(entry, pair.key);
     addPairs(entry, inlinedPairs, references);
   } else if (field === 'defaults' || field === 'restBetweenExercises') {
-    const settings =
-      field === 'defaults'
-        ? { ...pair, field: 'settings' as const }
-        : { ...pair, field: 'rest' as const };
-    entry.defaults = {
-      ...entry.defaults,
-      ...readEntry(createMapNode([settings], lineNumber), references).facts,
-    };
+    const settings: Pair = { ...pair, field: field === 'defaults' ? 'settings' : 'rest' };
+    const { facts } = readEntry(createMapNode([settings], lineNumber), references);
+    entry.defaults = { ...entry.defaults, ...facts };
   } else if (field === 'steps' || field === 'workouts') addItems(entry, pair, field, references);
   else if (field === 'setList') addItems(entry, pair, 'sets', references);
-  else if (
-    field === 'superset' &&
-    value.kind === 'list' &&
-    pairs.some(isValuePair) &&
-    !findPair(pairs, 'steps')
-  ) {
-    // `{superset: […], sets: 3, rest: 90}`
+  else if (isOwnSuperset(pair, pairs)) {
     addItems(entry, pair, 'steps', references);
     entry.facts.isInterleaved = true;
   } else addChildren(entry, [readChild(pair, references)]);
@@ -201,6 +198,7 @@ function addPairs(entry: Entry, pairs: readonly Pair[], references: References):
 }
 
 function readMap(entry: Entry, pairs: readonly Pair[], references: References): Entry {
+  checkLimit('knownKeys', pairs.filter(({ field }) => field !== null).length);
   const error = catchImportError(() =>
     references.applyTo(pairs, (all) => addPairs(entry, all, references)),
   );
@@ -211,17 +209,15 @@ function readMap(entry: Entry, pairs: readonly Pair[], references: References): 
   if (facts.targets) entry.error = undefined;
   const hasPrescription =
     hasTarget(facts) || facts.setCount !== undefined || entry.error !== undefined;
-  if (
-    hasPrescription &&
-    !entry.name &&
-    pairs[0]?.field === null &&
-    findText(pairs[0].value) === ''
-  ) {
+  const startsWithName = pairs[0]?.field === null && findText(pairs[0].value) === '';
+  if (hasPrescription && startsWithName && !entry.name) {
     // `- Squat:` with its properties at the same indentation
-    entry.name = pairs[0].key;
+    entry.name = pairs[0]?.key;
     children.shift();
   }
 
+  const id = findText(pairs.find(({ key }) => key === 'id')?.value) ?? undefined;
+  if (hasPrescription && isCatalogueName(id)) entry.name ??= id;
   const hasMembers = children.some((child) => !child.hasUnknownKey || hasEvidence(child));
   if (!hasMembers) readTargetFromName(entry);
   const heading = entry.name ?? entry.label ?? '';
@@ -236,10 +232,7 @@ function readMap(entry: Entry, pairs: readonly Pair[], references: References): 
 
 /** Puts `warmup` first and `cooldown` last, because some tools sort a mapping's keys. */
 function sortSections(pairs: readonly Pair[]): Pair[] {
-  const getOrder = ({ key, field }: Pair) =>
-    SECTION_ORDER[
-      (field === null || field === 'warmUp' ? findSection(key).section : undefined) ?? 'main'
-    ];
+  const getOrder = ({ key }: Pair) => SECTION_ORDER[findSection(key).section ?? 'main'];
   return [...pairs].sort((first, second) => getOrder(first) - getOrder(second));
 }
 
@@ -257,12 +250,8 @@ export function readEntry(node: TreeNode, references: References): Entry {
   const text = findText(node);
   if (text !== null) return readText(text, node.lineNumber);
   const entry = createEntry(node.lineNumber, () => formatNode(node));
-  if (node.kind === 'unknown-tag')
-    return {
-      ...entry,
-      error: `The tag ${node.tag} is not supported.`,
-      evidence: EVIDENCE.probable,
-    };
+  if (node.kind === 'unknown-tag') entry.error = `The tag ${node.tag} is not supported.`;
+  if (entry.error) return { ...entry, evidence: EVIDENCE.probable };
   if (node.kind !== 'list') return readMap(entry, sortSections(getPairs(node)), references);
   if (isSplitMap(node.items)) return readMap(entry, node.items.flatMap(getPairs), references);
   const items = node.items.filter((item) => findText(item) !== '');

@@ -7,13 +7,11 @@ import {
   getAmount,
   getDurationSec,
   hasTarget,
+  MAX_BARE_REP_COUNT,
   raiseEvidence,
 } from './entry';
 import { DAY_PATTERN, findSection, isCatalogueName, isRestName, quoteText } from './names';
 import { MARKER_PATTERN, parseHeading, parseLine } from './parse-line';
-
-/** Beside an exercise's key, a larger number without a unit is more likely a weight than reps. */
-const MAX_BARE_REP_COUNT = 50;
 
 function rateLine(name: string | undefined, facts: Facts): number {
   const isExercise = isCatalogueName(name) || facts.setCount !== undefined;
@@ -104,6 +102,8 @@ export function readLabelledText(key: string, text: string, lineNumber: number):
     entry.notes.unshift(name);
     entry.name = undefined;
   }
+  if (!isExercise && getAmount(entry.facts) && !entry.facts.setCount && !entry.name)
+    entry.flags.push(`${quoteText(`${key}: ${text}`)} is read as an exercise.`);
   const isWeight = (getAmount(entry.facts) ?? 0) > MAX_BARE_REP_COUNT && !entry.facts.setCount;
   if (isExercise && !isWeight) raiseEvidence(entry, rateLine(key, entry.facts));
   else if (entry.evidence === EVIDENCE.probable && !isLabel) entry.evidence = EVIDENCE.none;

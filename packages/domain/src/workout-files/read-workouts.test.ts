@@ -16,6 +16,7 @@ describe('a workout', () => {
     ['name: Cindy\nAMRAP 20 min: [5 pull-ups]', { name: 'Cindy', amrapCapSec: 1200 }],
     ['type: AMRAP 12\nexercises: [5 pull-ups]', { amrapCapSec: 720 }],
     ['type: amrap\ncap: 600\nrest: 15\nexercises: [5 pull-ups]', { steps: [{ restSec: 15 }] }],
+    ['type: Ｔａｂａｔａ\nexercises: [burpees]', { format: 'tabata' }],
     ['tabata: [burpees, squats]', { format: 'tabata' }],
     ['type: tabata\nexercise: burpees', { format: 'tabata', steps: [{ exerciseId: 'burpee' }] }],
     ['type: tabata\nsettings: { rounds: 4 }\nexercises: [burpees]', { tabata: { roundCount: 4 } }],

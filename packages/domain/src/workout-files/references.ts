@@ -1,9 +1,5 @@
 import { ImportError } from '../import-files/import-error';
-import {
-  MAX_NESTING_DEPTH,
-  MAX_REFERENCED_NODE_COUNT,
-  TOO_MANY_REFERENCES_MESSAGE,
-} from './limits';
+import { checkLimit } from './limits';
 import { quoteText } from './names';
 import { findPair, formatNode, getPairs, type Pair, type TreeNode } from './tree';
 
@@ -40,8 +36,8 @@ export function createReferences(root: TreeNode) {
       if (node === undefined) throw new ImportError(`The file does not define ${quoteText(id)}.`);
       unusedTemplates.delete(node);
       referencedNodeCount += node.nodeCount;
-      if (referencedNodeCount > MAX_REFERENCED_NODE_COUNT || depth >= MAX_NESTING_DEPTH)
-        throw new ImportError(TOO_MANY_REFERENCES_MESSAGE);
+      checkLimit('repeatedNodes', referencedNodeCount);
+      checkLimit('depth', depth);
 
       const isMissing = ({ field }: Pair) =>
         field === null || field === 'steps' || !findPair(pairs, field);

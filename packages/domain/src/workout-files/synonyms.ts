@@ -31,7 +31,7 @@ const SYNONYMS = {
   reps: 'reps rep repetitions repeticiones wiederholungen repcount plannedrepcount reprange repsrange repscheme repstarget repsmin repmin minreps repsperset numreps numberofreps count',
   repsPerSide: 'repsperside repseachside repsperleg repsperarm',
   duration: 'duration time hold holdtime length dauer duración durée',
-  work: 'work worktime workduration on interval',
+  work: 'work worktime workduration on ontime onduration exercisetime exerciseduration interval',
   /** A target whose kind follows from its text, from `unit` or `type`, or from the exercise. */
   amount:
     'amount value quantity target goal scheme prescription volume setsreps setsxreps endconditionvalue durationvalue',
@@ -41,7 +41,7 @@ const SYNONYMS = {
   rounds:
     'rounds round roundcount numrounds numberofrounds totalrounds repeat repeats repeatcount times cycles iterations numberofiterations loops runden rondas',
   perSide: 'perside eachside isperside bothsides sides',
-  rest: 'rest resttime restduration restperiod restinterval restbetweensets restbetween restday recovery recover pause break off descanso repos',
+  rest: 'rest resttime restduration restperiod restinterval restbetweensets restbetween restday recovery recover pause break off offtime offduration descanso repos',
   restAfter: 'restafter restafterexercise restbetweenrounds restafterround roundrest',
   restBetweenExercises: 'restbetweenexercises restbetweensteps',
   weight: 'weight weights load plannedweight resistance assistance gewicht peso poids',
@@ -60,7 +60,7 @@ const SYNONYMS = {
   remark:
     'rpe rir tempo intensity effort pace power zone cadence heartrate hr percent percentage percent1rm percentage1rm weightpercent progression progress alternative alternatives substitutions variations',
   metadata:
-    'meta metadata tags goals muscle muscles musclegroup musclegroups primarymuscles secondarymuscles category glossary author coach athlete source license personalrecords bodymeasurements bodyweight bodyweightkg exportsource telemetry laps splits sportsegments devices trainingdays daysperweek targets reviews overview summary progressionrules athleteprofile profile level difficulty frequency order index setnumber phase prs ispr modality status completed location image video icon color vars variables sessionlength totalduration estimatedduration estimatedtime',
+    'meta metadata tags goals muscle muscles musclegroup musclegroups primarymuscles secondarymuscles category glossary author coach athlete source license personalrecords bodymeasurements bodyweight bodyweightkg exportsource telemetry laps splits sportsegments devices trainingdays daysperweek sessionsperweek durationweeks targets reviews overview summary progressionrules athleteprofile profile level difficulty frequency order index setnumber phase prs ispr modality status completed location image video icon color vars variables sessionlength totalduration estimatedduration estimatedtime',
 };
 
 export type Field = keyof typeof SYNONYMS;

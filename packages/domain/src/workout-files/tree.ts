@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import { type Field, type KeyMeaning, resolveKey } from './synonyms';
 
 export interface Pair extends KeyMeaning {
@@ -6,7 +7,7 @@ export interface Pair extends KeyMeaning {
   lineNumber: number;
 }
 
-/** A YAML node with its aliases resolved. `nodeCount` includes the node itself. */
+/** A YAML node with its aliases resolved. `nodeCount` includes it, and each 50 characters of text. */
 export type TreeNode = { lineNumber: number; nodeCount: number } & (
   | { kind: 'text'; text: string; isQuoted: boolean }
   | { kind: 'list'; items: TreeNode[] }
@@ -15,7 +16,7 @@ export type TreeNode = { lineNumber: number; nodeCount: number } & (
 );
 
 export function createTextNode(text: string, lineNumber: number, isQuoted = false): TreeNode {
-  return { kind: 'text', text, isQuoted, lineNumber, nodeCount: 1 };
+  return { kind: 'text', text, isQuoted, lineNumber, nodeCount: Math.ceil((text.length + 1) / 50) };
 }
 
 export function createListNode(items: TreeNode[], lineNumber: number): TreeNode {
@@ -37,9 +38,11 @@ export function getPairs(node: TreeNode | undefined): Pair[] {
   return node?.kind === 'map' ? node.pairs : [];
 }
 
+const splitFields = memoize((fields) => fields.split(' '));
+
 /** `fields` are separated by spaces. */
 export function hasField({ field }: Pair, fields: string): boolean {
-  return ` ${fields} `.includes(` ${field} `);
+  return field !== null && splitFields(fields).includes(field);
 }
 
 export function findPair(pairs: readonly Pair[], field: Field): Pair | undefined {

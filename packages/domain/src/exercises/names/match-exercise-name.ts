@@ -65,20 +65,44 @@ function getPatterns(): NamePattern[] {
   return cachedPatterns;
 }
 
+let cachedIndexesByTerm: Map<string, number[]> | undefined;
+
+/** Returns the indexes of the patterns whose first required term is `term`. */
+function listPatternIndexes(term: string): number[] {
+  if (cachedIndexesByTerm === undefined) {
+    cachedIndexesByTerm = new Map();
+    for (const [index, { requiredTerms }] of getPatterns().entries()) {
+      const firstTerm = requiredTerms[0] ?? '';
+      cachedIndexesByTerm.set(firstTerm, [...(cachedIndexesByTerm.get(firstTerm) ?? []), index]);
+    }
+  }
+  return cachedIndexesByTerm.get(term) ?? [];
+}
+
 function findByTerms(terms: readonly string[]): CatalogueExercise | null {
-  const pattern = getPatterns().find(
-    ({ requiredTerms, optionalTerms }) =>
-      requiredTerms.every((term) => terms.includes(term)) &&
-      terms.every((term) => requiredTerms.includes(term) || optionalTerms.has(term)),
-  );
+  const indexes = [...new Set(terms)]
+    .flatMap(listPatternIndexes)
+    .sort((first, second) => first - second);
+  const pattern = indexes
+    .flatMap((index) => getPatterns()[index] ?? [])
+    .find(
+      ({ requiredTerms, optionalTerms }) =>
+        requiredTerms.every((term) => terms.includes(term)) &&
+        terms.every((term) => requiredTerms.includes(term) || optionalTerms.has(term)),
+    );
   return pattern?.exercise ?? null;
 }
+
+let cachedExercisesByWord: Map<string, CatalogueExercise> | undefined;
 
 /** Finds an id that is written as one word, such as "JumpingJacks". */
 function findByJoinedName(name: string): CatalogueExercise | null {
   const [word, ...otherWords] = splitIntoWords(name);
   if (otherWords.length > 0) return null;
-  return EXERCISES.find(({ id }) => word === convertToSingular(id.replaceAll('-', ''))) ?? null;
+  cachedExercisesByWord ??= new Map(
+    EXERCISES.map((exercise) => [convertToSingular(exercise.id.replaceAll('-', '')), exercise]),
+  );
+  return cachedExercisesByWord.get(word ?? '') ?? null;
 }
 
 /**
