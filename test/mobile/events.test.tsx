@@ -88,6 +88,19 @@ describe('the event editor', () => {
     return phone;
   }
 
+  test('keeps a field that another phone has changed since it opened', async () => {
+    const { backend, user, launchApp } = await createPhoneInSplit();
+    const { id } = backend.map.saveEvent(randomUUID(), user.id, buildEventInput(new Date()));
+    await launchApp(`/events/edit?id=${id}`);
+    await fillField('Title', 'Spring half');
+    backend.map.saveEvent(id, user.id, buildEventInput(new Date(), { distanceKm: 42 }));
+
+    await pressControl('Save changes');
+    await advanceTime();
+
+    expect(backend.map.listEventRows()).toMatchObject([{ title: 'Spring half', distanceKm: 42 }]);
+  });
+
   test('rejects a start earlier today', async () => {
     const today = getDateAfter(new Date(), 0);
     await publishEvent(today, async () => jest.setSystemTime(new Date(`${today}T09:01`)));

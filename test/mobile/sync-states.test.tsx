@@ -17,9 +17,14 @@ async function returnToForeground({ fakes }): Promise<void> {
 
 describe('a new phone', () => {
   /** Launches a phone without local data, whose server responds to `pullCount` pulls only. */
-  async function launchNewPhone(url: string, pullCount: number, profileFields = {}) {
+  async function launchNewPhone(
+    url: string,
+    pullCount: number,
+    { profileFields = {}, firstSession = buildSession() } = {},
+  ) {
     const { backend, database, fakes, store, user, launchApp } = await createSignedInPhone();
-    for (let index = 0; index < 250; index += 1) {
+    backend.saveRecord(user.id, 'sessions', firstSession);
+    for (let index = 1; index < 250; index += 1) {
       backend.saveRecord(user.id, 'recordings', buildRecording());
       backend.saveRecord(user.id, 'sessions', buildSession());
     }
@@ -59,8 +64,15 @@ describe('a new phone', () => {
     expect(store.list('sessions')).toHaveLength(250);
   });
 
+  test('says on the summary of a run that its route is arriving', async () => {
+    const run = buildSession({ kind: 'outdoor', sport: 'running', distanceM: 5000 });
+    await launchNewPhone(`/summary/${run.id}`, 1, { firstSession: run });
+
+    expect(await screen.findByText('The route is still arriving')).toBeOnTheScreen();
+  });
+
   test('asks for an update instead of replacing a profile that it cannot read', async () => {
-    await launchNewPhone('/', 1, { firstWeekday: 'future-weekday' });
+    await launchNewPhone('/', 1, { profileFields: { firstWeekday: 'future-weekday' } });
 
     expect(await screen.findByRole('heading', { name: 'Update the app' })).toBeOnTheScreen();
   });

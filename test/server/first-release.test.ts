@@ -2,11 +2,11 @@ import { getLeaderboardEndpoint, listCompetitionsEndpoint } from '@fitness/domai
 import { getEventEndpoint, searchEventsEndpoint } from '@fitness/domain/events';
 import { listFriendsEndpoint } from '@fitness/domain/friends';
 import { searchMarkersEndpoint } from '@fitness/domain/map';
-import { TABLE_DEFINITIONS } from '@fitness/domain/sync';
+import { pushWritesEndpoint, TABLE_DEFINITIONS } from '@fitness/domain/sync';
 import { importFile } from '@fitness/domain/workout-files';
 import { searchSharedWorkoutsEndpoint } from '@fitness/domain/workouts';
 import pg from 'pg';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 
 import { createHttpTransport } from '@/data/api/http-transport';
 import { migrateDatabase } from '../../apps/server/src/database/migrate';
@@ -71,8 +71,10 @@ async function restoreReleasedDatabase() {
   return database.url;
 }
 
-async function startUpgradedServer() {
+/** `statement` changes the released database before the upgrade. */
+async function startUpgradedServer(statement = '') {
   const databaseUrl = await restoreReleasedDatabase();
+  await runQuery(databaseUrl, statement);
   await migrateDatabase(databaseUrl);
   return setUpTestServer({
     environment: { DATABASE_URL: databaseUrl, TOKEN_SECRET: RELEASED_TOKEN_SECRET },
@@ -246,6 +248,44 @@ describe('a phone that was upgraded with pending writes', async () => {
 
     expect(store.get('sessions', id).stepResults).toMatchObject([{ repCount: 7 }]);
     expect(recordings).toContainEqual(upgradedPhone.store.get('recordings', id));
+  });
+});
+
+async function syncUpgradedPhone(transport) {
+  const storage = createStorage();
+  await restoreReleasedPhone(storage, 'phone-in-run.sql');
+  await openSyncedAccount(await launchHeadlessApp(transport, storage));
+}
+
+describe('an upgraded phone, when the server has a backup from before its last sync', async () => {
+  const server = await startUpgradedServer(`
+    delete from bookmarks;
+    update workouts set document = jsonb_set(document, '{isPublic}', 'true') where revision = 3;
+    update users set sync_revision = 3 where id = '${RELEASED_USER.id}';
+  `);
+  await syncUpgradedPhone(createHttpTransport(await server.listen()));
+  const { store } = await signInOnNewPhone(server);
+
+  test('uploads the records that the backup lacks', () => {
+    expect(store.list('bookmarks')).not.toEqual([]);
+  });
+
+  test('unshares a workout that is shared in the backup', () => {
+    const workout = store.list('workouts').find(({ format }) => format === 'tabata');
+
+    expect(workout.isPublic).toBe(false);
+  });
+});
+
+describe('an upgraded phone that is behind the server', async () => {
+  const server = await startUpgradedServer();
+  const transport = createHttpTransport(await server.listen());
+  const send = vi.spyOn(transport, 'send');
+  await syncUpgradedPhone(transport);
+  const paths = send.mock.calls.map(([request]) => request.path);
+
+  test('uploads nothing', () => {
+    expect(paths).not.toContain(pushWritesEndpoint.path);
   });
 });
 

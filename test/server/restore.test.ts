@@ -119,6 +119,24 @@ describe('after a restore of the server', () => {
     expect(await listOnServer(phone, 'recordings')).toEqual([]);
   });
 
+  test('a phone that keeps editing a deleted session does not bring it back', async () => {
+    const deletingPhone = await createUserPhone();
+    const { id } = await saveAndSync(deletingPhone, 'sessions', buildSession());
+    const editingPhone = await addSecondPhone(deletingPhone);
+    const restoreBackup = await server.createBackup();
+    getStore(deletingPhone).remove('sessions', id);
+    await deletingPhone.sync();
+
+    await restoreBackup();
+    const store = getStore(editingPhone);
+    await saveAndSync(editingPhone, 'sessions', { id, note: 'Before the replay' });
+    await deletingPhone.sync();
+    store.save('sessions', { ...store.get('sessions', id), note: 'After the replay' });
+    await editingPhone.sync();
+
+    expect(await listOnServer(editingPhone, 'sessions')).toEqual([]);
+  });
+
   test('an account that was created after the backup keeps its history', async () => {
     const restoreBackup = await server.createBackup();
     const phone = await createUserPhone();

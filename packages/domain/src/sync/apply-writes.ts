@@ -124,15 +124,21 @@ function createIncomingRecord(
   };
 }
 
+/** A write without `baseRevision` counts as knowing the record's fields, but not its deletion. */
+function getBaseRevision(stored: StoredRecord | undefined, { baseRevision }: SyncWrite): number {
+  if (stored?.document) return baseRevision ?? stored.revision;
+  // A replayed deletion keeps its old version, so only the tombstone's revision shows who has seen it.
+  return baseRevision !== undefined && baseRevision >= (stored?.revision ?? 0) ? baseRevision : 0;
+}
+
 function mergeWrite(records: RecordSet, deviceId: string, write: SyncWrite): VersionedRecord {
   const parent = findRecord(records, getParentKey(write));
   if (parent?.document === null) return parent;
 
   const stored = findRecord(records, write);
-  // A caller that names no base knows the record's fields, but not its deletion.
-  const { baseRevision = stored?.document ? stored.revision : 0 } = write;
   const revision = records.nextRevision;
-  const version = { revision, baseRevision: Math.min(baseRevision, revision - 1), deviceId };
+  const baseRevision = Math.min(getBaseRevision(stored, write), revision - 1);
+  const version = { revision, baseRevision, deviceId };
   const incoming = createIncomingRecord(stored, write, version);
   const { document, fieldVersions } = stored
     ? mergeRecords(TABLE_DEFINITIONS[write.table], stored, incoming)

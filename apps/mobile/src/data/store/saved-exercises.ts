@@ -2,6 +2,7 @@ import {
   createSavedExerciseReference,
   CUSTOM_EXERCISE_ID,
   type ExerciseReference,
+  getExerciseKey,
   getSavedExerciseKey,
   replaceExerciseReferences,
   type SavedExercise,
@@ -28,15 +29,22 @@ export function createSavedExercises(
   }
 
   function updateReferences(exerciseKeys: readonly string[], reference: ExerciseReference): void {
+    const replaceIn = <Item extends ExerciseReference>(items: readonly Item[]) =>
+      replaceExerciseReferences(items, exerciseKeys, reference);
+    const hasReference = (items: readonly ExerciseReference[]) =>
+      items.some((item) => exerciseKeys.includes(getExerciseKey(item)));
+
     for (const workout of selectWithCustomExercise('workouts')) {
-      const steps = replaceExerciseReferences(workout.steps, exerciseKeys, reference);
-      if (steps.some((step, index) => step !== workout.steps[index]))
-        writes.save('workouts', { ...workout, steps });
+      if (hasReference(workout.steps))
+        writes.save('workouts', { ...workout, steps: replaceIn(workout.steps) });
     }
     for (const session of selectWithCustomExercise('sessions')) {
-      const stepResults = replaceExerciseReferences(session.stepResults, exerciseKeys, reference);
-      if (stepResults.some((result, index) => result !== session.stepResults[index]))
-        writes.save('sessions', setStepResults(session, stepResults));
+      const { stepResults, editedSteps } = session;
+      if (!hasReference([...stepResults, ...(editedSteps ?? [])])) continue;
+      writes.save('sessions', {
+        ...setStepResults(session, replaceIn(stepResults)),
+        editedSteps: editedSteps && replaceIn(editedSteps),
+      });
     }
   }
 

@@ -5,6 +5,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { createUnauthorizedError } from '../../security/access-tokens';
 
+/** The first release counted revisions from 1. Every later revision is above this one. */
+const MAX_COUNTED_REVISION = 1e15;
+
 function createDeletedUserError(userId: string): ApiError {
   return createUnauthorizedError(`user ${userId} is deleted`);
 }
@@ -44,32 +47,34 @@ export async function reserveRevisions(
   return { firstRevision: checkpoint - revisionCount + 1, checkpoint };
 }
 
-/** Returns the user's latest checkpoint up to `maxRevision`, or 0 if there is none. */
+/**
+ * Selects the user's latest checkpoint up to `maxRevision`, or 0 if there is none. The first release
+ * recorded no checkpoints, so each revision up to the last one that it counted is one.
+ */
+export function selectCheckpoint(userId: string, maxRevision = Number.MAX_SAFE_INTEGER) {
+  return sql<number>`greatest(
+    (select max(revision) from sync_checkpoints
+      where user_id = ${userId} and revision <= ${maxRevision}),
+    (select ${maxRevision}::bigint from sync_checkpoints
+      where user_id = ${userId} and revision between ${maxRevision} and ${MAX_COUNTED_REVISION}),
+    0
+  )`;
+}
+
 export async function findCheckpoint(
   database: Database,
   userId: string,
-  maxRevision = Number.MAX_SAFE_INTEGER,
+  maxRevision?: number,
 ): Promise<number> {
-  const row = await database
-    .selectFrom('syncCheckpoints')
-    .select('revision')
-    .where('userId', '=', userId)
-    .where('revision', '<=', maxRevision)
-    .orderBy('revision', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row?.revision ?? 0;
+  const { checkpoint } = await database
+    .selectNoFrom(selectCheckpoint(userId, maxRevision).as('checkpoint'))
+    .executeTakeFirstOrThrow();
+  return checkpoint;
 }
 
-/** Throws if a device has seen a commit that the database lacks, as it does after a restore. */
-export async function assertKnownCheckpoint(
-  database: Database,
-  userId: string,
-  checkpoint: number,
-): Promise<void> {
-  if (checkpoint === 0 || (await findCheckpoint(database, userId, checkpoint)) === checkpoint)
-    return;
-  throw new ApiError(
+/** The error for a device that has seen a commit that the database lacks, as after a restore. */
+export function createUnknownCheckpointError(checkpoint: number): ApiError {
+  return new ApiError(
     409,
     'unknown_checkpoint' satisfies SyncErrorCode,
     `checkpoint ${checkpoint} is not in the user's history`,

@@ -10,7 +10,7 @@ import {
 import type { ServerContext } from '../../context';
 import { isInvalidDataError } from '../../database/errors';
 import type { ServerFeature } from '../../feature';
-import { assertKnownCheckpoint, findCheckpoint, reserveRevisions } from './checkpoints';
+import { createUnknownCheckpointError, findCheckpoint, reserveRevisions } from './checkpoints';
 import { findStoredRecords, upsertRecords } from './repository';
 
 type PushResult = EndpointResponse<typeof pushWritesEndpoint>;
@@ -81,6 +81,8 @@ export async function pushWrites(
   features: readonly ServerFeature[],
   push: Push & { checkpoint: number },
 ): Promise<PushResult> {
-  await assertKnownCheckpoint(context.database, push.userId, push.checkpoint);
+  const { userId, checkpoint } = push;
+  if (checkpoint > 0 && (await findCheckpoint(context.database, userId, checkpoint)) !== checkpoint)
+    throw createUnknownCheckpointError(checkpoint);
   return commitOrRejectWrites(context, features, push);
 }

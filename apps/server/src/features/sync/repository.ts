@@ -12,6 +12,7 @@ import {
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { selectCheckpoint } from './checkpoints';
 
 /** Bounds the memory of a push whose small writes name large records. */
 const MAX_MERGED_BYTES = 32 * 1024 * 1024;
@@ -86,20 +87,29 @@ export async function upsertRecords(
 }
 
 interface PageOptions {
+  /** At least one. */
   cursors: readonly TableCursor[];
+  /** The latest commit that the device has seen. */
+  checkpoint: number;
   /** Orders by the position in `cursors` first, and then by revision. */
   isOrderedByTable: boolean;
   limit: number;
   maxBytes: number;
 }
 
-/** Reads all tables in one statement, and so from one snapshot. */
-export async function listChanges(
+interface PageRow {
+  latestCheckpoint: number;
+  isCheckpointKnown: boolean;
+  /** Null in the only row of a page without changes. */
+  isInPage: boolean | null;
+}
+
+/** Reads all tables and the checkpoint in one statement, and so from one snapshot. */
+export async function readPage(
   database: Database,
   userId: string,
-  { cursors, isOrderedByTable, limit, maxBytes }: PageOptions,
-): Promise<{ changes: SyncChange[]; hasMore: boolean }> {
-  if (cursors.length === 0) return { changes: [], hasMore: false };
+  { cursors, checkpoint, isOrderedByTable, limit, maxBytes }: PageOptions,
+) {
   const candidateCount = limit + 1;
   const tableQueries = cursors.map(
     ({ table, afterRevision }, index) => sql`(
@@ -110,22 +120,28 @@ export async function listChanges(
       order by revision limit ${candidateCount}
     )`,
   );
-  const { rows } = await sql<Row<SyncChange & { isInPage: boolean }>>`
-    select "table", id as record_id, revision, field_versions, is_in_page,
+  const { rows } = await sql<Row<SyncChange> & PageRow>`
+    with checkpoints as materialized (
+      select ${selectCheckpoint(userId)} as latest_checkpoint,
+        ${selectCheckpoint(userId, checkpoint)} = ${checkpoint} as is_checkpoint_known
+    )
+    select checkpoints.*, "table", id as record_id, revision, field_versions, is_in_page,
       case when is_in_page then document end as document
-    from (
+    from checkpoints left join (
       select *, row_number() over page_order = 1
         or (row_number() over page_order <= ${limit} and sum(document_bytes) over page_order <= ${maxBytes})
         as is_in_page
       from (${sql.join(tableQueries, sql` union all `)}) as changes
       window page_order as (order by table_index, revision)
       order by table_index, revision limit ${candidateCount}
-    ) as candidates
+    ) as candidates on true
     order by table_index, revision
   `.execute(database);
 
-  const changes = rows.filter((row) => row.isInPage).map(addMissingVersions);
-  return { changes, hasMore: changes.length < rows.length };
+  const { latestCheckpoint, isCheckpointKnown } = rows[0] as PageRow;
+  const changes = rows.filter((row) => row.isInPage).map(addMissingVersions<SyncChange>);
+  const hasMore = rows.some((row) => row.isInPage === false);
+  return { changes, hasMore, checkpoint: latestCheckpoint, isCheckpointKnown };
 }
 
 /** Leaves out a record that is missing, deleted or another user's. */

@@ -10,8 +10,8 @@ import {
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { assertKnownCheckpoint, findCheckpoint, reserveRevisions } from './checkpoints';
-import { findRecord, findStoredRecords, listChanges, upsertRecords } from './repository';
+import { createUnknownCheckpointError, reserveRevisions } from './checkpoints';
+import { findRecord, findStoredRecords, readPage, upsertRecords } from './repository';
 
 /** A pull page ends at this size, unless its first record alone is larger. */
 const MAX_PULL_PAGE_BYTES = 128 * 1024;
@@ -21,22 +21,23 @@ export async function pullChanges(
   userId: string,
   query: EndpointRequest<typeof pullChangesEndpoint>['query'],
 ) {
-  const { afterRevision, cursors, limit } = query;
-  const page = await listChanges(database, userId, {
-    cursors:
-      cursors === undefined
-        ? SYNC_TABLES.map((table) => ({ table, afterRevision }))
-        : parseCursors(cursors),
-    isOrderedByTable: cursors !== undefined,
+  const { afterRevision, checkpoint, limit } = query;
+  const cursors =
+    query.cursors === undefined
+      ? SYNC_TABLES.map((table) => ({ table, afterRevision }))
+      : parseCursors(query.cursors);
+  if (cursors.length === 0)
+    throw new ApiError(400, 'invalid_request', 'query.cursors: must name a known table');
+
+  const { isCheckpointKnown, ...page } = await readPage(database, userId, {
+    cursors,
+    checkpoint,
+    isOrderedByTable: query.cursors !== undefined,
     limit,
     maxBytes: MAX_PULL_PAGE_BYTES,
   });
-  // Read after the page, so that it covers every change of the page.
-  const checkpoint = await findCheckpoint(database, userId);
-  if (checkpoint !== query.checkpoint) {
-    await assertKnownCheckpoint(database, userId, query.checkpoint);
-  }
-  return { ...page, checkpoint };
+  if (!isCheckpointKnown) throw createUnknownCheckpointError(checkpoint);
+  return page;
 }
 
 /** Writes a record on the server's behalf. The user's phones receive it with their next pull. */

@@ -6,11 +6,15 @@ function selectSetting(key: string): string {
 
 const LAST_REVISION = `coalesce(${selectSetting('sync.lastRevision')}, 0)`;
 
-/** An existing record's versions are unknown, so they precede every version that the server has. */
+/** An existing record includes every write up to the last pulled revision. */
+const FIELD_VERSIONS = `json_object('id', json_object(
+  'revision', ${LAST_REVISION}, 'baseRevision', ${LAST_REVISION}, 'deviceId', 'server'
+))`;
+
 function migrateTable(tableName: string): string {
   return `
     INSERT INTO record_versions
-      SELECT '${tableName}', id, ${LAST_REVISION}, '{"id":{"revision":0,"baseRevision":0,"deviceId":"server"}}'
+      SELECT '${tableName}', id, ${LAST_REVISION}, ${FIELD_VERSIONS}
       FROM ${tableName};
     INSERT INTO sync_cursors
       SELECT '${tableName}', ${LAST_REVISION}, TRUE FROM settings WHERE key = 'sync.lastSyncedAt';
@@ -64,5 +68,6 @@ export const SYNC_VERSIONS_MIGRATION = `
   DROP TABLE previous_outbox;
 
   ${TABLE_NAMES.map(migrateTable).join('')}
-  DELETE FROM settings WHERE key IN ('sync.deviceId', 'sync.lastRevision');
+  UPDATE settings SET key = 'sync.checkpoint' WHERE key = 'sync.lastRevision';
+  DELETE FROM settings WHERE key = 'sync.deviceId';
 `;
