@@ -49,7 +49,7 @@ function rotateToCamera([x, y, z]: Point, viewAngleDeg: number): Point {
 }
 
 /** For a camera that looks up, higher points are further away. */
-function tiltPoint([x, y, z]: Point, tiltDeg: number): Point {
+export function tiltPoint([x, y, z]: Point, tiltDeg: number): Point {
   const sine = Math.sin((tiltDeg * Math.PI) / 180);
   const cosine = Math.cos((tiltDeg * Math.PI) / 180);
   return [x, y * cosine + z * sine, z * cosine - y * sine];

@@ -51,7 +51,7 @@ export const CORE_MOTIONS = {
     startPose: V_SIT_POSE,
     path: [
       derivePose(V_SIT_POSE, {
-        torsoTwist: 50,
+        torsoTwist: 52,
         left: { forearm: [100, -65] },
         right: { forearm: [100, 20] },
       }),

@@ -9,6 +9,4 @@ export interface Attempt {
   side: SideSelection;
   /** Null if the cycle was too short or in another posture. */
   rep: Rep | null;
-  /** True for a rep at an exercising pace that has the exercise's signature. */
-  isTypical: boolean;
 }

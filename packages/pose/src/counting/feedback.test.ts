@@ -100,6 +100,21 @@ describe('form cues', () => {
     ).toEqual([]);
   });
 
+  test('a twitch that is too brief for an attempt gets none', () => {
+    const frames = generateExerciseTrace('squat', {
+      repCount: 1,
+      amplitude: 0.4,
+      repDurationMs: 400,
+    });
+    expect(findCues('squat', frames)).toEqual([]);
+  });
+
+  test('a large movement in another posture gets none', () => {
+    expect(findCues('hanging-knee-raise', generateExerciseTrace('squat', { repCount: 1 }))).toEqual(
+      [],
+    );
+  });
+
   test('walking gets none', () => {
     expect(findCues('lunge', generateWalkingTrace({ durationMs: 5000 }))).toEqual([]);
   });

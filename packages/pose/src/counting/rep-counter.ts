@@ -3,17 +3,14 @@ import { getExerciseDefinition, type CountedExerciseId } from './exercises';
 import { findFormCue } from './form-cue';
 import { checkFraming, createFramingDebouncer } from './framing';
 import { RepDetector } from './rep-detector';
-import type { RepCounter, RepCounterOptions } from './types';
+import type { RepCounter } from './types';
 
 const MIN_CUE_INTERVAL_MS = 8000;
 
-export function createRepCounter(
-  exerciseId: CountedExerciseId,
-  { isStrict = false }: RepCounterOptions = {},
-): RepCounter {
+export function createRepCounter(exerciseId: CountedExerciseId): RepCounter {
   const definition = getExerciseDefinition(exerciseId);
   const trackBody = createBodyTracker();
-  const detector = new RepDetector(exerciseId, isStrict);
+  const detector = new RepDetector(definition);
   const debounceFraming = createFramingDebouncer();
   let lastCueMs = -Infinity;
 

@@ -11,7 +11,7 @@ import type { OpeningCycleFinder } from './opening-cycle';
 import { createSignalFilter } from './signal-filter';
 
 const FILTER_SETTINGS = {
-  normal: { medianWindowMs: 140, timeConstantMs: 35 },
+  normal: { medianWindowMs: 140, timeConstantMs: 40 },
   fast: { medianWindowMs: 70, timeConstantMs: 15 },
 };
 

@@ -9,7 +9,7 @@ export type FramingStatus =
 export type FormCue = 'go-lower' | 'go-higher' | 'lift-hips';
 
 export interface Rep {
-  /** The timestamp of the frame that completed the rep. */
+  /** The timestamp of the frame that completed the rep. A set's first rep can be reported later. */
   timestampMs: number;
   durationMs: number;
   /** From 0 to 1, where 1 is the exercise's full range of motion. */
@@ -18,7 +18,7 @@ export interface Rep {
 }
 
 export interface RepCounterUpdate {
-  /** The rep that this frame completed. */
+  /** The rep that this frame completed or confirmed. */
   rep: Rep | null;
   /** From 0 at the start pose to 1 at the exercise's full range. */
   rangeOfMotion: number;
@@ -27,11 +27,6 @@ export interface RepCounterUpdate {
   framing: FramingStatus;
   /** Set on a single frame, and rate-limited. */
   cue: FormCue | null;
-}
-
-export interface RepCounterOptions {
-  /** Replaces the adaptive threshold with the competition's fixed one. */
-  isStrict?: boolean;
 }
 
 /** Holds the state of one set. Create a new counter for each step and after a pause. */

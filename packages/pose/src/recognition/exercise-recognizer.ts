@@ -1,9 +1,9 @@
-import { createBodyTracker } from '../counting/body';
+import { createBodyTracker, type Body } from '../counting/body';
 import type { CountedExerciseId } from '../counting/exercises';
 import type { Rep } from '../counting/types';
 import type { PoseFrame } from '../landmarks/pose-frame';
 import { Candidate } from './candidate';
-import { RECOGNIZED_EXERCISE_IDS } from './recognized-exercises';
+import { RECOGNIZED_EXERCISE_IDS } from './signatures';
 
 export interface RecognizedSet {
   /** Counts the recognizer's sets from 0. */
@@ -21,6 +21,20 @@ export interface ExerciseRecognizer {
 const MIN_REP_COUNT = 2;
 /** A set ends when no rep completes for this long. */
 const SET_TIMEOUT_MS = 10_000;
+
+/** Passes a frame to `candidates`, and returns those that complete a typical rep with it. */
+function findMatches(
+  candidates: readonly Candidate[],
+  body: Body | null,
+  timestampMs: number,
+): Candidate[] {
+  const reps = candidates.map((candidate) => candidate.addFrame(body, timestampMs));
+  reps.forEach((rep, index) => {
+    if (rep === null) return;
+    for (const laterCandidate of candidates.slice(index + 1)) laterCandidate.demoteRepsDuring(rep);
+  });
+  return candidates.filter((_, index) => reps[index] !== null);
+}
 
 /** Runs a counter for each exercise, and starts a set with the first that counts two typical reps. */
 export function createExerciseRecognizer(): ExerciseRecognizer {
@@ -40,8 +54,7 @@ export function createExerciseRecognizer(): ExerciseRecognizer {
     update(frame) {
       const { timestampMs } = frame;
       if (Math.abs(timestampMs - lastRepMs) > SET_TIMEOUT_MS) set = null;
-      const body = trackBody(frame);
-      const matches = candidates.filter((candidate) => candidate.addFrame(body, timestampMs));
+      const matches = findMatches(candidates, trackBody(frame), timestampMs);
 
       const current = matches.find(({ exerciseId }) => exerciseId === set?.exerciseId);
       const next = matches.find((candidate) => candidate.countTypicalReps() >= MIN_REP_COUNT);

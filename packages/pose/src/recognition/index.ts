@@ -1,3 +1,3 @@
 export { createExerciseRecognizer, findMainExercise, findSets } from './exercise-recognizer';
 export type { ExerciseRecognizer, RecognizedSet } from './exercise-recognizer';
-export { RECOGNIZED_EXERCISE_IDS } from './recognized-exercises';
+export { RECOGNIZED_EXERCISE_IDS } from './signatures';

@@ -85,6 +85,13 @@ export const ARM_EXERCISES = {
     bestCameraView: 'side',
     partialRepCue: 'go-lower',
   },
-  'lateral-raise': { ...ARM_RAISE, bestCameraView: 'front' },
+  'lateral-raise': {
+    ...ARM_RAISE,
+    posture: {
+      ...ARM_RAISE.posture,
+      atPeak: [...ARM_RAISE.posture.atPeak, { measure: wristSeparation, min: 0.45 }],
+    },
+    bestCameraView: 'front',
+  },
   'front-raise': { ...ARM_RAISE, bestCameraView: 'side' },
 } satisfies Record<string, ExerciseDefinition>;

@@ -49,7 +49,7 @@ export const CARDIO_EXERCISES = {
       { measure: measureHeight('shoulder', 'ankle'), start: 1.25, full: 0.4 },
     ],
     requiredJoints: ['shoulder', 'hip'],
-    minRange: 0.55,
+    minRange: 0.45,
     returnFraction: 0.75,
     sides: 'together',
     posture: {
@@ -62,13 +62,20 @@ export const CARDIO_EXERCISES = {
     partialRepCue: 'go-lower',
   },
   'high-knees': {
-    signal: [{ measure: thighElevation, start: -0.95, full: -0.05 }],
+    signal: [
+      { measure: thighElevation, start: -0.95, full: -0.05 },
+      { measure: hipAngle, start: 170, full: 90 },
+    ],
     requiredJoints: ['hip', 'knee'],
-    minRange: 0.47,
+    minRange: 0.48,
     sides: 'separate',
     posture: {
       always: [UPRIGHT],
-      atPeak: [ONE_LEG_STRAIGHT, { measure: measureAsymmetry(thighElevation), min: 0.3 }],
+      atPeak: [
+        ONE_LEG_STRAIGHT,
+        { measure: measureAsymmetry(hipAngle), min: 22 },
+        { measure: kneeAngle, max: 115 },
+      ],
     },
     isFast: true,
     isCountedAtPeak: true,

@@ -35,6 +35,8 @@ export const wristSeparation = measureSeparation('wrist');
 export const straighterKneeAngle = measureLargerSide(kneeAngle);
 export const straighterHipAngle = measureLargerSide(hipAngle);
 export const shinAsymmetry = measureAsymmetry(shinElevation);
+export const higherElbowElevation = measureLargerSide(upperArmElevation);
+export const higherForearmElevation = measureLargerSide(forearmElevation);
 export const higherArmElevation = measureLargerSide(armElevation);
 export const kneeAsymmetry = measureAsymmetry(kneeAngle);
 export const bentKneeAngle = measureSmallerSide(kneeAngle);
@@ -53,7 +55,6 @@ export const TORSO_STILL: Condition = { measure: hipAngle, min: -30, max: 30, if
 /** Wide enough for an incline push-up under a tilted camera. */
 export const HORIZONTAL: Condition = { measure: bodyElevation, max: 0.8 };
 export const HANDS_DOWN: Condition = { measure: armElevation, max: 0.1 };
-export const FOREARMS_UP: Condition = { measure: measureLargerSide(forearmElevation), min: -0.3 };
 export const FEET_LEVEL: Condition = { measure: shinAsymmetry, max: 0.45 };
 export const LEGS_STILL: Condition = { measure: kneeAngle, min: -22, max: 22, ifVisible: 'ankle' };
 export const FEET_STILL: Condition = {

@@ -1,14 +1,10 @@
-import {
-  measureDistanceToCenter,
-  measureLargerSide,
-  measureLead,
-  measureSmallerSide,
-} from '../measures';
+import { measureDistanceToCenter, measureLargerSide, measureLead } from '../measures';
 import {
   hipAngle,
   hipHeight,
   HIPS_NOT_SINKING,
   SHOULDERS_ABOVE_HIPS,
+  straighterHipAngle,
   thighElevation,
   torsoElevation,
   UPRIGHT,
@@ -19,13 +15,16 @@ const LYING: Condition = { measure: torsoElevation, max: 0.7 };
 const KNEES_UP: Condition = { measure: measureLargerSide(thighElevation), min: -0.1 };
 
 const HANGING_RAISE = {
-  signal: [{ measure: thighElevation, start: -0.95, full: 0.1 }],
+  signal: [
+    { measure: thighElevation, start: -0.95, full: 0.1 },
+    { measure: hipAngle, start: 170, full: 85 },
+  ],
   requiredJoints: ['hip', 'knee'],
-  minRange: 0.5,
+  minRange: 0.45,
   sides: 'together',
   posture: {
     always: [UPRIGHT],
-    atPeak: [{ measure: measureSmallerSide(thighElevation), min: -0.6 }],
+    atPeak: [{ measure: straighterHipAngle, max: 135 }],
     change: [HIPS_NOT_SINKING],
   },
   bestCameraView: 'side',
@@ -49,7 +48,10 @@ export const CORE_EXERCISES = {
     partialRepCue: 'go-higher',
   },
   crunch: {
-    signal: [{ measure: torsoElevation, start: 0, full: 0.35 }],
+    signal: [
+      { measure: torsoElevation, start: 0, full: 0.35 },
+      { measure: hipAngle, start: 125, full: 100 },
+    ],
     requiredJoints: ['shoulder', 'hip'],
     minRange: 0.3,
     sides: 'together',

@@ -40,7 +40,7 @@ export interface ExerciseDefinition {
   minRange: number;
   /** The fraction of its range by which a rep must come back to count. Defaults to 0.45. */
   returnFraction?: number;
-  /** The rep ends at its peak, as a press does at lockout. */
+  /** Reps after the first count at their peak, as a press does at lockout. */
   isCountedAtPeak?: boolean;
   /** `together` merges both sides into one signal; `separate` counts each side by itself. */
   sides: 'together' | 'separate';

@@ -11,10 +11,13 @@ import {
   shoulderAltitude,
   thighElevation,
   UPRIGHT,
+  wristSeparation,
 } from './common';
 import type { Condition, ExerciseDefinition } from './exercise-definition';
 
 const ARMS_HANGING: Condition = { measure: armElevation, max: -0.5 };
+/** Picking something up usually changes the distance between the hands. */
+const GRIP_FIXED: Condition = { measure: wristSeparation, min: -0.18, max: 0.18 };
 
 const HIP_EXTENSION = {
   signal: [
@@ -43,7 +46,12 @@ export const HINGE_EXERCISES = {
     requiredJoints: ['shoulder', 'hip'],
     minRange: 0.36,
     sides: 'together',
-    posture: { always: [ON_FEET], atStart: [ARMS_HANGING], atPeak: [ARMS_HANGING] },
+    posture: {
+      always: [ON_FEET],
+      atStart: [ARMS_HANGING],
+      atPeak: [ARMS_HANGING],
+      change: [GRIP_FIXED],
+    },
     // Bending down to the bar is not the end of a rep.
     startAtPeak: 'never',
     bestCameraView: 'side',
@@ -56,7 +64,8 @@ export const HINGE_EXERCISES = {
     posture: {
       always: [{ measure: bodyElevation, min: 0.15 }],
       atStart: [UPRIGHT],
-      atPeak: [FEET_LEVEL, { measure: kneeAngle, min: 90 }, { measure: armElevation, max: -0.6 }],
+      atPeak: [FEET_LEVEL, { measure: kneeAngle, min: 90 }, ARMS_HANGING],
+      change: [GRIP_FIXED],
     },
     bestCameraView: 'side',
     partialRepCue: 'go-lower',
@@ -67,12 +76,12 @@ export const HINGE_EXERCISES = {
       { measure: hipAngle, start: 100, full: 170 },
     ],
     requiredJoints: ['shoulder', 'hip'],
-    minRange: 0.45,
+    minRange: 0.4,
     sides: 'together',
     posture: {
       always: [],
       atStart: [{ measure: armElevation, max: -0.3 }],
-      atPeak: [{ measure: armElevation, min: -0.65 }],
+      atPeak: [{ measure: armElevation, min: -0.8 }],
       change: [{ measure: hipAngle, min: 5 }],
     },
     isCountedAtPeak: true,

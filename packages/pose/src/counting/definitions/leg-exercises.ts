@@ -28,8 +28,7 @@ const SQUAT = {
     { measure: hipAngle, start: 170, full: 70 },
   ],
   requiredJoints: ['hip', 'knee'],
-  minRange: 0.32,
-  returnFraction: 0.5,
+  minRange: 0.3,
   sides: 'together',
   posture: {
     always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
@@ -73,7 +72,6 @@ export const LEG_EXERCISES = {
     ],
     requiredJoints: ['hip', 'knee'],
     minRange: 0.4,
-    returnFraction: 0.5,
     sides: 'separate',
     posture: {
       always: [SHOULDERS_ABOVE_HIPS, ON_FEET],
@@ -101,7 +99,6 @@ export const LEG_EXERCISES = {
       atPeak: [
         { measure: ankleSeparation, min: 0.5 },
         { measure: kneeAsymmetry, min: 30 },
-        { measure: higherHipHeight, max: 0.72 },
       ],
       change: [HIPS_NOT_RISING],
     },
@@ -111,11 +108,11 @@ export const LEG_EXERCISES = {
   'step-up': {
     signal: [{ measure: hipAltitude, start: 0, full: 0.35 }],
     requiredJoints: ['hip', 'knee'],
-    minRange: 0.45,
+    minRange: 0.4,
     sides: 'together',
     posture: {
       always: [SHOULDERS_ABOVE_HIPS],
-      atStart: [{ measure: higherHipHeight, min: 0.6 }],
+      atStart: [{ measure: straighterKneeAngle, min: 135 }],
       atPeak: [{ measure: straighterKneeAngle, min: 140 }],
     },
     isCountedAtPeak: true,
@@ -131,6 +128,7 @@ export const LEG_EXERCISES = {
       atStart: [
         { measure: hipHeight, max: 0.3 },
         { measure: hipAngle, max: 150 },
+        { measure: kneeAsymmetry, max: 40 },
       ],
     },
     startAtPeak: 'always',

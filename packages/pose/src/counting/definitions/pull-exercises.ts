@@ -1,9 +1,10 @@
+import { measureLargerSide } from '../measures';
 import {
   armElevation,
   bodyElevation,
-  FEET_STILL,
   forearmElevation,
-  FOREARMS_UP,
+  higherElbowElevation,
+  higherForearmElevation,
   hipAngle,
   HIPS_NOT_SINKING,
   shoulderAltitude,
@@ -25,7 +26,10 @@ const VERTICAL_PULL = {
   posture: {
     always: [SHOULDERS_ABOVE_HIPS],
     atStart: [{ measure: armElevation, min: 0.3 }],
-    atPeak: [{ measure: upperArmElevation, max: 0.7 }, FOREARMS_UP],
+    atPeak: [
+      { measure: upperArmElevation, max: 0.7 },
+      { measure: higherForearmElevation, min: -0.7 },
+    ],
   },
   bestCameraView: 'front',
 } satisfies ExerciseDefinition;
@@ -39,20 +43,20 @@ export const PULL_EXERCISES = {
   'lat-pulldown': { ...VERTICAL_PULL, isCountedAtPeak: true, partialRepCue: 'go-lower' },
   'dumbbell-row': {
     signal: [
-      { measure: upperArmElevation, start: -0.95, full: -0.1 },
-      { measure: wristHeight, start: -0.5, full: -0.22 },
+      { measure: higherElbowElevation, start: -0.95, full: -0.1 },
+      { measure: measureLargerSide(wristHeight), start: -0.5, full: -0.22 },
     ],
     requiredJoints: ['shoulder', 'elbow'],
-    minRange: 0.2,
+    minRange: 0.27,
     sides: 'together',
     posture: {
       always: [{ measure: bodyElevation, min: 0.15 }],
-      atStart: [{ measure: hipAngle, max: 168 }],
+      atStart: [{ measure: hipAngle, max: 160 }],
       atPeak: [
         { measure: armElevation, max: -0.15 },
         { measure: forearmElevation, max: 0.1 },
       ],
-      change: [TORSO_STILL, FEET_STILL, { measure: shoulderAltitude, min: -0.12, max: 0.2 }],
+      change: [TORSO_STILL, { measure: shoulderAltitude, min: -0.12, max: 0.2 }],
     },
     isCountedAtPeak: true,
     bestCameraView: 'side',

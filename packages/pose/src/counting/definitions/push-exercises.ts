@@ -4,27 +4,28 @@ import {
   armReach,
   elbowAngle,
   forearmElevation,
-  FOREARMS_UP,
   HANDS_DOWN,
   higherArmElevation,
+  higherForearmElevation,
   hipAngle,
   HORIZONTAL,
   shoulderAltitude,
+  SHOULDERS_ABOVE_HIPS,
   torsoElevation,
   upperArmElevation,
   UPRIGHT,
   wristHeight,
 } from './common';
-import type { ExerciseDefinition } from './exercise-definition';
+import type { Condition, ExerciseDefinition } from './exercise-definition';
 
-const PUSH_UP_SIGNAL = [
-  { measure: wristHeight, start: -0.48, full: -0.2 },
-  { measure: elbowAngle, start: 165, full: 85 },
-];
+const FOREARMS_UP: Condition = { measure: higherForearmElevation, min: -0.3 };
 
 export const PUSH_EXERCISES = {
   'push-up': {
-    signal: PUSH_UP_SIGNAL,
+    signal: [
+      { measure: wristHeight, start: -0.48, full: -0.2 },
+      { measure: elbowAngle, start: 165, full: 85 },
+    ],
     requiredJoints: ['shoulder', 'elbow'],
     minRange: 0.27,
     sides: 'together',
@@ -65,13 +66,13 @@ export const PUSH_EXERCISES = {
     minRange: 0.35,
     sides: 'together',
     posture: {
-      always: [UPRIGHT, { measure: forearmElevation, min: -0.3 }],
+      always: [UPRIGHT, { measure: forearmElevation, min: -0.5 }],
       atStart: [
         { measure: armElevation, min: -0.6, max: 0.7 },
         { measure: elbowAngle, min: 120 },
       ],
       atPeak: [{ measure: armElevation, min: -0.6 }],
-      change: [{ measure: wristHeight, min: -0.15, max: 0.15 }],
+      change: [{ measure: wristHeight, min: -0.22, max: 0.22 }],
     },
     bestCameraView: 'side',
   },
@@ -84,7 +85,7 @@ export const PUSH_EXERCISES = {
     minRange: 0.35,
     sides: 'together',
     posture: {
-      always: [UPRIGHT],
+      always: [SHOULDERS_ABOVE_HIPS],
       atStart: [{ measure: armElevation, max: -0.6 }],
       change: [
         { measure: elbowAngle, max: -12 },

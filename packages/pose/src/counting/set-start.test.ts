@@ -1,0 +1,110 @@
+import { describe, expect, test } from 'vitest';
+
+import { STANDING_POSE, swapSides } from '../../../../dev/pose-generator/body-pose';
+import {
+  createRepKeyframes,
+  generateExerciseTrace,
+} from '../../../../dev/pose-generator/generate-trace';
+import { findReps } from './find-reps';
+import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from './test-support';
+
+const SQUAT_POSE = getPeakPose('squat');
+const createSquats = (repCount: number) => createRepKeyframes('squat', { repCount });
+
+describe('a rep that is under way on the first frame', () => {
+  const startLate = (startMs: number, options = {}) =>
+    generateExerciseTrace('squat', { repCount: 2, holdMs: 0, ...options }).filter(
+      ({ timestampMs }) => timestampMs >= startMs,
+    );
+
+  test('counts when the next one follows', () => {
+    expect(findReps('squat', startLate(1000))).toHaveLength(2);
+  });
+
+  test('keeps its own timestamp', () => {
+    expect(findReps('squat', startLate(1000))[0]?.timestampMs).toBeLessThanOrEqual(2200);
+  });
+
+  test('counts if the model needs 0.5 s to find the body', () => {
+    const frames = startLate(400, { occlusions: [{ startMs: 0, endMs: 900 }] });
+    expect(findReps('squat', frames)).toHaveLength(2);
+  });
+
+  test('does not count if only its end was seen', () => {
+    expect(findReps('squat', startLate(1800))).toHaveLength(1);
+  });
+
+  test('counts when the next one is on the other side', () => {
+    const leftPose = { ...STANDING_POSE, left: getPeakPose('bicep-curl').left };
+    const frames = renderKeyframes([
+      moveTo(leftPose, 0),
+      STAND,
+      moveTo(swapSides(leftPose)),
+      STAND,
+    ]);
+    expect(findReps('bicep-curl', frames)).toHaveLength(2);
+  });
+
+  test('makes the set count returns, so that ending at the peak adds no rep', () => {
+    const peak = moveTo(getPeakPose('bicep-curl'));
+    const frames = renderKeyframes([moveTo(peak.pose, 0), STAND, peak, STAND, peak, peak]);
+    expect(findReps('bicep-curl', frames)).toHaveLength(2);
+  });
+
+  test('may be a triceps extension whose weight is held behind the head', () => {
+    const frames = renderKeyframes([
+      moveTo(getPeakPose('triceps-extension'), 4000),
+      moveTo(getStartPose('triceps-extension')),
+      ...createRepKeyframes('triceps-extension', { repCount: 1 }),
+    ]);
+    expect(findReps('triceps-extension', frames)).toHaveLength(2);
+  });
+});
+
+describe('getting into position', () => {
+  test.each(['squat', 'lunge'] as const)('standing up from a chair is no %s', (exerciseId) => {
+    expect(findReps(exerciseId, renderKeyframes([moveTo(SQUAT_POSE, 0), STAND, STAND]))).toEqual(
+      [],
+    );
+  });
+
+  test('standing up after sitting for 3 s adds no squat to the set', () => {
+    const frames = renderKeyframes([moveTo(SQUAT_POSE, 3000), STAND, ...createSquats(2)]);
+    expect(findReps('squat', frames)).toHaveLength(2);
+  });
+
+  test('bending to the bar and standing up without it add no deadlift', () => {
+    const lifts = createRepKeyframes('deadlift', { repCount: 2 });
+    const bend = moveTo(getStartPose('deadlift'));
+    const frames = renderKeyframes([moveTo(STANDING_POSE, 0), bend, ...lifts, STAND, STAND]);
+    expect(findReps('deadlift', frames)).toHaveLength(2);
+  });
+});
+
+describe('a shallow first rep', () => {
+  const countRaises = (amplitude: number) =>
+    findReps('lateral-raise', generateExerciseTrace('lateral-raise', { repCount: 1, amplitude }))
+      .length;
+  const createShallowCrunch = () => createRepKeyframes('crunch', { repCount: 1, amplitude: 0.4 });
+  const countCrunches = (restMs: number, repCount: number) => {
+    const rest = moveTo(getStartPose('crunch'), restMs);
+    const crunches = Array.from({ length: repCount }, () => [rest, ...createShallowCrunch()]);
+    return findReps('crunch', renderKeyframes([...crunches.flat(), moveTo(rest.pose)])).length;
+  };
+
+  test('does not count alone', () => {
+    expect(countCrunches(500, 1)).toBe(0);
+  });
+
+  test('counts with a second one', () => {
+    expect(countCrunches(500, 2)).toBe(2);
+  });
+
+  test('does not count with one that comes 4 s later', () => {
+    expect(countCrunches(4000, 2)).toBe(0);
+  });
+
+  test('needs no second one from three quarters of the full range', () => {
+    expect(countRaises(0.85)).toBe(1);
+  });
+});
