@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sumBy } from '@fitness/domain/common';
 import { summarizeHeartRate } from '@fitness/domain/heart-rate';
 import { computeRouteDistanceM } from '@fitness/domain/routes';
 import {
@@ -9,14 +8,13 @@ import {
   type Recording,
   type RoutePoint,
   type Session,
-  type StepResult,
 } from '@fitness/domain/sessions';
 import type { Step, Workout } from '@fitness/domain/workouts';
 
 import { getCoursePosition } from '../fakes/sample-course';
+import { performSteps } from './sample-sets';
 
 const SAMPLE_INTERVAL_SEC = 4;
-const REP_DURATION_SEC = 2.5;
 
 export interface RecordedSession {
   session: Session;
@@ -59,34 +57,12 @@ function recordSession(
   return { session, recording: { id, heartRateSamples, routePoints } };
 }
 
-function performStep(step: Step, effort: number): StepResult {
-  const repCount = Math.round((step.targetReps ?? 0) * effort);
-  const weightKg = Math.round((step.plannedWeightKg ?? 0) * effort);
-  return {
-    exerciseId: step.exerciseId,
-    customName: null,
-    targetReps: step.targetReps,
-    targetSec: step.targetSec,
-    repCount,
-    cameraRepCount: repCount,
-    manualRepCount: 0,
-    durationSec: Math.round(
-      step.targetSec === null ? repCount * REP_DURATION_SEC : step.targetSec * effort,
-    ),
-    isSkipped: false,
-    weightEntries: weightKg > 0 ? [{ weightKg, repCount, scannedCode: null }] : [],
-    meanDepth: repCount > 0 ? 0.86 : null,
-    meanRepDurationMs: repCount > 0 ? REP_DURATION_SEC * 1000 : null,
-  };
-}
-
-/** `effort` is the fraction of each target and planned weight that was achieved. */
 export function recordWorkoutSession(
   start: Date,
   workout: Workout,
   effort: number,
 ): RecordedSession {
-  const stepResults = workout.steps.map((step) => performStep(step, effort));
+  const { stepResults, activeSec } = performSteps(workout.steps, effort);
   return recordSession(start, 132, {
     kind: 'workout',
     sport: 'bodyweight',
@@ -94,21 +70,19 @@ export function recordWorkoutSession(
     workoutName: workout.name,
     workoutFormat: workout.format,
     levelScale: 1,
-    activeSec:
-      sumBy(stepResults, ({ durationSec }) => durationSec) +
-      sumBy(workout.steps, ({ restSec }) => restSec),
+    activeSec,
     stepResults,
     tonnageKg: computeTonnageKg(stepResults),
   });
 }
 
 export function recordQuickSession(start: Date, step: Step): RecordedSession {
-  const stepResult = { ...performStep(step, 1), targetReps: null };
+  const { stepResults, activeSec } = performSteps([step], 1);
   return recordSession(start, 150, {
     kind: 'workout',
     sport: 'bodyweight',
-    activeSec: stepResult.durationSec,
-    stepResults: [stepResult],
+    activeSec,
+    stepResults: stepResults.map((stepResult) => ({ ...stepResult, targetReps: null })),
   });
 }
 

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createExerciseReference } from '@fitness/domain/exercises';
+import {
+  createExerciseReference,
+  createSavedExerciseReference,
+  type SavedExercise,
+} from '@fitness/domain/exercises';
 import {
   createRepStep,
   createTimedStep,
@@ -10,20 +14,42 @@ import {
   type Workout,
 } from '@fitness/domain/workouts';
 
-function createSets(
-  setCount: number,
-  exerciseId: string,
-  repCount: number,
-  plannedWeightKg: number | null = null,
-): Step[] {
-  const step = createRepStep(createExerciseReference(exerciseId), repCount, {
-    restSec: 60,
+const SUPERSET_ROUND_COUNT = 3;
+
+/** An exercise that the catalogue lacks. */
+export const OWN_EXERCISE: SavedExercise = {
+  id: randomUUID(),
+  name: 'Pendulum squat',
+  type: 'machine',
+  primaryMuscles: ['quads'],
+  secondaryMuscles: ['glutes'],
+};
+
+function createSet(exerciseId: string, repCount: number, plannedWeightKg?: number): Step {
+  return createRepStep(createExerciseReference(exerciseId), repCount, {
+    restSec: 90,
     plannedWeightKg,
   });
-  return Array.from({ length: setCount }, () => step);
 }
 
-export function createSampleWorkout(name: string, steps: Step[]): Workout {
+function repeatSet(setCount: number, step: Step): Step[] {
+  return Array<Step>(setCount).fill(step);
+}
+
+function createWarmUpSet(exerciseId: string, plannedWeightKg: number): Step {
+  return { ...createSet(exerciseId, 10, plannedWeightKg), isWarmUp: true };
+}
+
+function createSuperset(firstStep: Step, secondStep: Step): Step[] {
+  const supersetId = firstStep.exerciseId;
+  const round = [
+    { ...firstStep, supersetId, restSec: 0 },
+    { ...secondStep, supersetId },
+  ];
+  return Array<Step[]>(SUPERSET_ROUND_COUNT).fill(round).flat();
+}
+
+function createSampleWorkout(name: string, steps: Step[]): Workout {
   const identity = {
     id: randomUUID(),
     source: 'created',
@@ -34,20 +60,31 @@ export function createSampleWorkout(name: string, steps: Step[]): Workout {
 
 export function createSampleWorkouts(): Workout[] {
   const plank = createTimedStep(createExerciseReference('plank'), 60, { restSec: 30 });
+  const pendulumSquat = createRepStep(createSavedExerciseReference(OWN_EXERCISE), 10, {
+    restSec: 90,
+    plannedWeightKg: 40,
+  });
   return [
-    createSampleWorkout('Leg day strength', [
-      ...createSets(3, 'squat', 15, 20),
-      ...createSets(2, 'lunge', 20),
+    createSampleWorkout('Leg day', [
+      createWarmUpSet('back-squat', 50),
+      ...repeatSet(4, createSet('back-squat', 6, 100)),
+      ...repeatSet(3, createSet('romanian-deadlift', 8, 80)),
+      ...repeatSet(3, pendulumSquat),
+      ...repeatSet(2, createSet('lunge', 20)),
     ]),
-    createSampleWorkout('Push and press', [
-      ...createSets(3, 'push-up', 15),
-      ...createSets(3, 'shoulder-press', 10, 16),
+    createSampleWorkout('Push day', [
+      createWarmUpSet('bench-press', 40),
+      ...repeatSet(4, createSet('bench-press', 8, 80)),
+      ...createSuperset(createSet('lateral-raise', 12, 10), createSet('face-pull', 15, 20)),
+      ...repeatSet(3, createSet('shoulder-press', 10, 22)),
+      ...repeatSet(2, createSet('push-up', 20)),
+    ]),
+    createSampleWorkout('Pull day', [
+      createWarmUpSet('barbell-row', 30),
+      ...repeatSet(4, createSet('barbell-row', 8, 70)),
+      ...repeatSet(3, createSet('pull-up', 10)),
+      ...createSuperset(createSet('bicep-curl', 12, 14), createSet('sit-up', 20)),
       plank,
-    ]),
-    createSampleWorkout('Back and arms', [
-      ...createSets(3, 'dumbbell-row', 12, 18),
-      ...createSets(3, 'bicep-curl', 12, 10),
-      ...createSets(2, 'sit-up', 20),
     ]),
   ];
 }

@@ -33,7 +33,7 @@ interface CompetitionPlan {
   recordAttempt: (start: Date, entrantIndex: number) => RecordedSession;
 }
 
-/** Creates a competition that started three days ago, and submits one attempt of each entrant. */
+/** Creates a competition that started three days ago, with one attempt of each entrant. */
 async function seedCompetition(
   { now, setClock }: SeedContext,
   plan: CompetitionPlan,
@@ -66,7 +66,9 @@ async function seedCompetition(
     const attempt = plan.recordAttempt(subHours(now, 26 + entrantIndex), entrantIndex);
     await entrant.call(joinCompetitionEndpoint, { params });
     await saveRecordedSession(entrant, attempt);
-    await entrant.call(submitEntryEndpoint, { params, body: { sessionId: attempt.session.id } });
+    // A total counts every session without a submission.
+    if (settings.scoring === 'best')
+      await entrant.call(submitEntryEndpoint, { params, body: { sessionId: attempt.session.id } });
   }
 }
 
@@ -102,6 +104,19 @@ export async function seedCompetitions(context: SeedContext): Promise<void> {
     remainingDayCount: 12,
     entrants: athletes.slice(0, 6),
     recordAttempt: (start, index) => recordRun(start, 5300, 3.9 - 0.17 * index),
+  });
+  await seedCompetition(context, {
+    owner: organiser,
+    settings: {
+      title: '50 km in 30 days',
+      sport: 'running',
+      metric: 'distance',
+      scoring: 'total',
+      goalValue: 50_000,
+    },
+    remainingDayCount: 27,
+    entrants: [...athletes.slice(6), demoUser],
+    recordAttempt: (start, index) => recordRun(start, 11_000 - 1500 * index, 3),
   });
   await seedCompetition(context, {
     owner: organiser,

@@ -31,7 +31,7 @@ test('stats', async ({ page }) => {
 
   await pressButton(page, 'See all: Personal records');
   await captureState(page, 'records--populated');
-  await pressButton(page, /^Squat, Heaviest weight/);
+  await pressButton(page, /^Bench press, Heaviest weight/);
   await captureState(page, 'exercise--records', ['small']);
   await selectOption(page, 'History');
   await captureState(page, 'exercise--history');
