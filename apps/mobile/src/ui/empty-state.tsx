@@ -17,7 +17,7 @@ interface EmptyStateProps {
   icon?: Icon;
   /** Replaces the icon. It should be about 130 wide. */
   illustration?: ReactNode;
-  /** Replaces the icon and its glow with a full-width picture of what will be there. */
+  /** A full-width picture of what will be there. A short window prefers the icon or illustration. */
   preview?: ReactNode;
   /** Shrinks the illustration to keep the actions in view. A short window always does. */
   isCompact?: boolean;
@@ -37,11 +37,13 @@ export function EmptyState({
   color = colors.accent,
   children,
 }: EmptyStateProps) {
-  const isSmall = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isSmall = isShortWindow || isCompact;
+  const isPreviewShown = preview && !(isShortWindow && (illustration ?? IconComponent));
   const scale = isSmall ? COMPACT_SCALE : 1;
   return (
     <Column gap={isSmall ? spacing.md : spacing.xl} justify="center" style={styles.container}>
-      {preview ? (
+      {isPreviewShown ? (
         <View aria-hidden>{preview}</View>
       ) : (
         <Glow size={Math.round((illustration ? 176 : 132) * scale)} color={color}>

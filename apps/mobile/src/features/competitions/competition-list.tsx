@@ -22,6 +22,7 @@ import { Column } from '@/ui/stack';
 import { CompetitionRow } from './competition-row';
 import { FriendRequestsLink, FriendsLink } from './friends/friends-link';
 import { InvitationCard } from './invitation-card';
+import { PodiumPreview } from './podium-preview';
 import { competitionKeys, useInvitations } from './queries';
 
 export type ListScope = Exclude<CompetitionScope, 'invited'>;
@@ -56,7 +57,7 @@ export function openCompetitionEditor(): void {
 
 function EmptyList({ scope, onBrowsePublic }: { scope: ListScope; onBrowsePublic: () => void }) {
   return (
-    <EmptyState {...EMPTY_STATES[scope]}>
+    <EmptyState preview={<PodiumPreview />} {...EMPTY_STATES[scope]}>
       {scope === 'friends' ? (
         <Button
           label="Add friends"

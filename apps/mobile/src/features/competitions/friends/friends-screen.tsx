@@ -13,6 +13,7 @@ import { Skeleton } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
 import { AddFriendForm } from './add-friend-form';
 import { FriendCodeCard } from './friend-code-card';
+import { FriendsPreview } from './friends-preview';
 import { PersonRow, type Relation } from './person-row';
 import { useFriendList } from './queries';
 
@@ -56,6 +57,7 @@ export function FriendsScreen() {
     return (
       <EmptyState
         icon={Users}
+        preview={<FriendsPreview />}
         title="No friends yet"
         message="Share your code or enter theirs, then challenge each other."
       />

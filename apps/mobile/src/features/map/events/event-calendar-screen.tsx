@@ -34,6 +34,7 @@ import {
   useToday,
 } from './event-queries';
 import { EventRow } from './event-row';
+import { EventsPreview } from './events-preview';
 
 const DAY_MARKS = {
   events: { description: 'has events', color: colors.running },
@@ -95,6 +96,7 @@ export function EventCalendarScreen() {
         isCompact
         icon={CalendarDays}
         color={colors.running}
+        preview={<EventsPreview />}
         title="No events"
         message={
           hasFilter

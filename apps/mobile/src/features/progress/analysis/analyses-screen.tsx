@@ -7,6 +7,7 @@ import { NavigationHeader } from '@/ui/header';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
 import { colors } from '@/ui/tokens';
 import { AnalyseButton } from './analyse-button';
+import { AnalysesPreview } from './analyses-preview';
 import { AnalysisCard } from './analysis-card';
 
 const listAnalyses = (store: LocalStore) => store.analyses.listAnalyses();
@@ -22,6 +23,7 @@ export function AnalysesScreen() {
           <EmptyState
             icon={Sparkles}
             color={colors.analysis}
+            preview={<AnalysesPreview />}
             title="No analyses yet"
             message="Each analysis that you run is kept here."
           />

@@ -4,8 +4,9 @@ import { createExerciseReference } from '@fitness/domain/exercises';
 
 import { ExerciseTile } from '@/components/exercises';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/stack';
-import { colors, radii, spacing } from '@/ui/tokens';
+import { PREVIEW_TILE_SIZE, PreviewRow } from '@/ui/preview-shapes';
+import { Row } from '@/ui/stack';
+import { colors, radii } from '@/ui/tokens';
 
 const { accent: workout, running: run, surfaceRaised: rest } = colors;
 const WEEKS = [
@@ -25,19 +26,15 @@ export function HistoryPreview() {
           ))}
         </Row>
       ))}
-      <Row>
-        <ExerciseTile exercise={createExerciseReference('squat')} size={44} />
-        <Column gap={spacing.sm} isFlexible>
-          <View style={[styles.line, styles.title]} />
-          <View style={styles.line} />
-        </Column>
-      </Row>
+      <PreviewRow
+        leading={
+          <ExerciseTile exercise={createExerciseReference('squat')} size={PREVIEW_TILE_SIZE} />
+        }
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   day: { width: 22, height: 22, borderRadius: radii.pill },
-  line: { width: '45%', height: 8, borderRadius: radii.pill, backgroundColor: rest },
-  title: { width: '70%', backgroundColor: colors.border },
 });

@@ -14,6 +14,7 @@ import { Row } from '@/ui/stack';
 import { colors } from '@/ui/tokens';
 import { describePerformance } from './describe-performance';
 import { ProgressChart } from './progress-chart';
+import { RecordsPreview } from './records-preview';
 
 const SESSION_COUNT = 12;
 
@@ -44,6 +45,7 @@ export function ProgressScreen() {
         <EmptyState
           icon={Medal}
           color={colors.record}
+          preview={<RecordsPreview />}
           title="No results yet"
           message="Finish a session to see your progress."
         />

@@ -11,6 +11,7 @@ import { ListGroup } from '@/ui/list-row';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
 import { colors } from '@/ui/tokens';
 import { RecordRow } from './record-row';
+import { RecordsPreview } from './records-preview';
 
 const listPersonalRecords = (store: LocalStore) => store.performances.listPersonalRecords();
 
@@ -30,6 +31,7 @@ export function RecordsScreen() {
           <EmptyState
             icon={Medal}
             color={colors.record}
+            preview={<RecordsPreview />}
             title="No records yet"
             message="Your best sets, lifts and distances appear here."
           >

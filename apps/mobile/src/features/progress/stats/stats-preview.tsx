@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { MuscleMap } from '@/components/exercises';
 import { Card } from '@/ui/card';
+import { PreviewColumns } from '@/ui/preview-shapes';
 import { Row } from '@/ui/stack';
 import { colors } from '@/ui/tokens';
 
@@ -14,21 +13,9 @@ export function StatsPreview() {
   return (
     <Card>
       <Row align="flex-end">
-        <Row gap={6} align="flex-end" isFlexible>
-          {COLUMN_FRACTIONS.map((fraction, index) => (
-            <View
-              key={index}
-              style={[styles.column, fraction > 0 && styles.filled, { height: fraction * HEIGHT }]}
-            />
-          ))}
-        </Row>
+        <PreviewColumns fractions={COLUMN_FRACTIONS} height={HEIGHT} color={colors.accent} />
         <MuscleMap setCounts={SET_COUNTS} height={HEIGHT} />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, minHeight: 5, borderRadius: 6, backgroundColor: colors.surfaceRaised },
-  filled: { backgroundColor: colors.accent },
-});

@@ -28,6 +28,7 @@ import { Column } from '@/ui/stack';
 import { useDebouncedValue } from '@/utilities/use-debounced-value';
 import { type FilterProps, LibraryFilters, NoMatchState } from './library-filters';
 import { StarterCarousel } from './starter-carousel';
+import { WorkoutsPreview } from './workouts-preview';
 
 const CARD_HEIGHT = 116;
 
@@ -116,6 +117,7 @@ function EmptyResults({ search, isFiltered, onFilterChange }: EmptyResultsProps)
   return (
     <EmptyState
       icon={Users}
+      preview={<WorkoutsPreview />}
       title="Nothing shared yet"
       message="Be the first: build a workout and tap Save & Share."
     >

@@ -18,6 +18,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { ScreenList } from '@/ui/screen';
 import { colors } from '@/ui/tokens';
 import { type FilterProps, LibraryFilters, NoMatchState } from './library-filters';
+import { WorkoutsPreview } from './workouts-preview';
 
 const UNSYNCED_NOTE = { text: 'Not synced', icon: CloudOff };
 const SHARED_NOTE = { text: 'Shared', icon: Globe };
@@ -75,6 +76,7 @@ function EmptyLibrary({ onBrowseCommunity }: Pick<OwnWorkoutListProps, 'onBrowse
           color={colors.accent}
         />
       }
+      preview={<WorkoutsPreview />}
       title="No workouts yet"
       message="Build your own, import a plan, or begin with a ready-made one."
     >
