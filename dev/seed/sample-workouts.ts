@@ -19,7 +19,7 @@ const SUPERSET_ROUND_COUNT = 3;
 /** An exercise that the catalogue lacks. */
 export const OWN_EXERCISE: SavedExercise = {
   id: randomUUID(),
-  name: 'Pendulum squat',
+  name: 'V-squat machine',
   type: 'machine',
   primaryMuscles: ['quads'],
   secondaryMuscles: ['glutes'],
@@ -60,7 +60,7 @@ function createSampleWorkout(name: string, steps: Step[]): Workout {
 
 export function createSampleWorkouts(): Workout[] {
   const plank = createTimedStep(createExerciseReference('plank'), 60, { restSec: 30 });
-  const pendulumSquat = createRepStep(createSavedExerciseReference(OWN_EXERCISE), 10, {
+  const ownSet = createRepStep(createSavedExerciseReference(OWN_EXERCISE), 10, {
     restSec: 90,
     plannedWeightKg: 40,
   });
@@ -69,7 +69,7 @@ export function createSampleWorkouts(): Workout[] {
       createWarmUpSet('back-squat', 50),
       ...repeatSet(4, createSet('back-squat', 6, 100)),
       ...repeatSet(3, createSet('romanian-deadlift', 8, 80)),
-      ...repeatSet(3, pendulumSquat),
+      ...repeatSet(3, ownSet),
       ...repeatSet(2, createSet('lunge', 20)),
     ]),
     createSampleWorkout('Push day', [
