@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/root';
 import { createPreviewServices, type PreviewServices } from './create-services';
+import { emulateFontScale } from './font-scale';
 
 declare global {
   interface Window {
@@ -9,6 +10,7 @@ declare global {
     fakes: PreviewServices;
     /** A test sets these before the page loads. */
     apiUrl?: string;
+    fontScale?: number;
     configureFakes?: ((fakes: PreviewServices) => void)[];
   }
 }
@@ -36,6 +38,7 @@ async function startPreview(): Promise<void> {
   for (const configure of window.configureFakes ?? []) configure(services);
 
   cancelClicksAfterDrags();
+  if (window.fontScale) emulateFontScale(window.fontScale);
   const { DialogHost } = services.dialogs;
   registerRootComponent(() => (
     <>

@@ -7,10 +7,13 @@ import type { ThrowawayStack } from '../../server/throwaway-stack';
 import { alignBrowserClock } from './clock';
 import type { TestUser } from './users';
 
-/** Points the preview in `page` at `stack`, and gives it the server's date. */
+/** Points the preview in `page` at `stack`, with the server's date and any FONT_SCALE. */
 export async function connectPage(page: Page, stack: ThrowawayStack): Promise<void> {
   await alignBrowserClock(page.context());
-  await page.addInitScript((apiUrl) => Object.assign(window, { apiUrl }), stack.url);
+  await page.addInitScript((settings) => Object.assign(window, settings), {
+    apiUrl: stack.url,
+    fontScale: Number(process.env.FONT_SCALE),
+  });
 }
 
 /** Runs `configure` in the page before the app starts, on every later load. It captures nothing. */
