@@ -13,7 +13,7 @@ const DISTRICT_FEATURE_CODE = 'PPLX';
 
 /** Excludes airport codes, which are upper case, and machine transliterations, which are lower case. */
 const LATIN_NAME_PATTERN = String.raw`(?=\p{Script=Latin})\p{Lu}.*\p{Ll}`;
-/** The Unicode scripts of the ISO 15924 codes that stand for several or for a variant. */
+/** The Unicode scripts of the ISO 15924 codes that denote several scripts or a variant. */
 const UNICODE_SCRIPTS: Record<string, string[]> = {
   Hans: ['Han'],
   Hant: ['Han'],

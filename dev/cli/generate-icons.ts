@@ -8,7 +8,7 @@ import { colors } from '@/ui/tokens';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../apps/mobile/assets');
 const SIZE = 1024;
 
-/** A squatting figure inside the corners of a viewfinder, centred on the canvas. */
+/** A squatting figure inside the corners of a viewfinder, centered on the canvas. */
 function drawMark(color: string, scale: number): string {
   const corners = [0, 90, 180, 270].map(
     (angle) =>

@@ -57,7 +57,7 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
     trace?.frames.map((frame) => ({ ...frame, width: trace.width, height: trace.height })),
   );
   let permission: CameraPermission = 'granted';
-  let promptAnswer: CameraPermission = 'granted';
+  let promptResponse: CameraPermission = 'granted';
   let view: ActiveView | null = null;
   let reach: Reach | null = null;
   let code: string | null = null;
@@ -129,7 +129,7 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
   const camera: CameraService = {
     getPermission: async () => permission,
     async requestPermission() {
-      if (permission === 'undetermined') permission = promptAnswer;
+      if (permission === 'undetermined') permission = promptResponse;
       return permission;
     },
     isScannerReportingUsage: false,
@@ -138,10 +138,10 @@ export function createFakeCamera({ isAutoplayEnabled = false, trace }: FakeCamer
 
   return {
     ...camera,
-    /** `answer` is what the user chooses when an undetermined permission is requested. */
-    setPermission(nextPermission: CameraPermission, answer: CameraPermission = 'granted') {
+    /** `response` is what the user chooses when an undetermined permission is requested. */
+    setPermission(nextPermission: CameraPermission, response: CameraPermission = 'granted') {
       permission = nextPermission;
-      promptAnswer = answer;
+      promptResponse = response;
     },
     isCapturing: () => view !== null,
     getFacing: () => view?.facing,

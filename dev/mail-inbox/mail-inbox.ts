@@ -14,7 +14,7 @@ const MAX_MAIL_COUNT = 1000;
 
 export interface MailInbox {
   smtpUrl: string;
-  /** Lists the mail. `GET /code?email=` answers `{ code }` with that address's latest code. */
+  /** Lists the mail. `GET /code?email=` responds with `{ code }`, that address's latest code. */
   pageUrl: string;
   mails: readonly ReceivedMail[];
   close(): Promise<void>;

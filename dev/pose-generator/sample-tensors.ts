@@ -28,7 +28,7 @@ interface SampleLandmarks {
   position?: Point;
 }
 
-/** The anchor of the cell at the centre of the 7×7 layer, which is the centre of the image. */
+/** The anchor of the cell at the center of the 7×7 layer, which is the center of the image. */
 export const CENTER_ANCHOR_INDEX = 28 * 28 * 2 + 14 * 14 * 2 + 24 * 6;
 
 /** An upright person whose region is the whole image. */

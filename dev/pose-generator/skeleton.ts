@@ -75,7 +75,7 @@ export function getMidpoint(points: readonly Point[], joint: 'Ankle' | 'Hip' | '
 
 const ANCHOR_JOINTS = { ankles: 'Ankle', hips: 'Hip', wrists: 'Wrist', bar: 'Wrist' } as const;
 
-/** Returns the position of each landmark, by forward kinematics from the hip centre. */
+/** Returns the position of each landmark, by forward kinematics from the hip center. */
 export function createSkeleton(pose: BodyPose, anchor: Anchor): Point[] {
   const points: Point[] = [];
   createLimbs(pose, 'left', points);

@@ -5,7 +5,7 @@ const KEY_PREFIX = 'unsaved-snapshot/';
 const IS_BINARY_STRING = true;
 
 /**
- * Stores database files so that a commit survives an immediate reload, as it does on a phone.
+ * Stores database files so that a commit persists across an immediate reload, as it does on a phone.
  * Unloading aborts pending IndexedDB writes, so their snapshots go to the synchronous localStorage.
  */
 export function createSnapshotStorage() {

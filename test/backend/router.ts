@@ -73,7 +73,7 @@ export function createRouter() {
   return {
     transport,
     revokedUserIds,
-    /** Registers or replaces the handler of `endpoint`. A handler throws `ApiError` to refuse. */
+    /** Registers or replaces the handler of `endpoint`. A handler throws `ApiError` to reject a request. */
     handle<Definition extends Endpoint>(endpoint: Definition, handler: Handler<Definition>): void {
       handlersByEndpoint.set(endpoint, handler);
     },

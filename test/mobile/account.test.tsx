@@ -40,7 +40,7 @@ describe('sign-in', () => {
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
-  test('continues the queue after a refused token and a new sign-in', async () => {
+  test('continues the queue after a rejected token and a new sign-in', async () => {
     const { backend, user, store, launchApp } = await createSignedInPhone();
     store.save('workouts', buildWorkout());
     backend.revokedUserIds.add(user.id);
@@ -98,7 +98,7 @@ describe('Profile', () => {
     expect(await screen.findByText('1 change not synced')).toBeOnTheScreen();
   });
 
-  test('shows a refused write with its reason', async () => {
+  test('shows a rejected write with its reason', async () => {
     const { backend, store, launchApp } = await createSignedInPhone();
     store.save('workouts', buildWorkout());
     backend.handle(pushWritesEndpoint, ({ body }) => ({

@@ -59,12 +59,12 @@ beforeEach(() => {
 
 describe('permission', () => {
   it.each(['granted', 'denied'] as const)(
-    'is %s when the prompt is answered so',
-    async (answer) => {
+    'is %s when the prompt has that response',
+    async (response) => {
       const camera = createFakeCamera();
-      camera.setPermission('undetermined', answer);
+      camera.setPermission('undetermined', response);
       await renderCamera(camera);
-      expect(getStatus()).toBe(answer);
+      expect(getStatus()).toBe(response);
     },
   );
 
@@ -78,7 +78,7 @@ describe('permission', () => {
     expect(getStatus()).toBe('granted');
   });
 
-  it('is not requested again when Android reports a refusal as undetermined', async () => {
+  it('is not requested again when Android reports a denial as undetermined', async () => {
     const camera = createFakeCamera();
     camera.setPermission('undetermined', 'denied');
     const { setForeground } = await renderCamera(camera);

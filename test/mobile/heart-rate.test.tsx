@@ -29,7 +29,7 @@ async function emitBpm({ fakes }: Phone, bpm: number, durationSec = 1) {
 }
 
 describe('pairing', () => {
-  it('remembers the chosen monitor after a restart', async () => {
+  it('persists the chosen monitor after a restart', async () => {
     const phone = await createSignedInPhone();
     await searchForMonitors(phone);
     await pressControl('Armband 91C7');
@@ -38,7 +38,7 @@ describe('pairing', () => {
     expect(screen.getByLabelText('Heart rate: 88 bpm')).toBeOnTheScreen();
   });
 
-  it('disconnects a forgotten monitor', async () => {
+  it('disconnects an unpaired monitor', async () => {
     const phone = await createPairedPhone();
     await phone.launchApp('/profile/heart-rate');
     await pressControl('Forget monitor');
@@ -112,7 +112,7 @@ describe('during a session', () => {
     ]);
   });
 
-  it('keeps showing the heart rate while the database refuses writes', async () => {
+  it('keeps showing the heart rate while the database rejects writes', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     const phone = await startRun();
     phone.database.run('PRAGMA query_only = ON');

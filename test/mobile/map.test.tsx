@@ -100,7 +100,7 @@ describe('the map', () => {
     expect(screen.getByText('Shady')).toBeOnTheScreen();
   });
 
-  test('with location denied, remembers the chosen city after a restart', async () => {
+  test('with location denied, persists the chosen city after a restart', async () => {
     const phone = await createSignedInPhone();
     phone.fakes.location.setPermission('denied');
     await phone.launchApp('/map');

@@ -166,7 +166,7 @@ describe('reminders', () => {
 describe('variants', () => {
   const workout = buildWorkout({ steps: [buildStep({ exerciseId: 'push-up' })] });
 
-  it('offers the easier one after partial reps, and remembers it', async () => {
+  it('offers the easier one after partial reps, and persists the choice', async () => {
     const phone = await createSignedInPhone();
     await startWorkout(phone, workout);
     await performPartialPushUps(phone);

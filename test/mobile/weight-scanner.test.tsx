@@ -48,7 +48,7 @@ describe('the back camera', () => {
     expect(phone.fakes.camera.getFacing()).toBe('back');
   });
 
-  test('hands over to the front camera after a scan, so that the set is counted', async () => {
+  test('switches to the front camera after a scan, so that the set is counted', async () => {
     await scanCode(phone, '20kg');
     await performReps(phone, 'squat', 3);
 

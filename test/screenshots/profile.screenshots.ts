@@ -41,7 +41,7 @@ test('sync status', async ({ page, createUser }) => {
   );
   await page.evaluate(() => window.fakes.network.setOnline(true));
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureState(page, 'sync--refused');
+  await captureState(page, 'sync--rejected');
 
   await page.unrouteAll();
   await pressButton(page, 'Try again');

@@ -50,7 +50,7 @@ export async function openLeaderboardSocket(server: TestServer) {
   };
 }
 
-/** Subscribes as `user`, or without authentication for null, and waits for the server's answer. */
+/** Subscribes as `user`, or without authentication for null, and waits for the server's response. */
 export async function subscribeAs(
   server: TestServer,
   user: TestUser | null,

@@ -61,7 +61,7 @@ test(
   },
 );
 
-test('the built server refuses to start without its secrets', () => {
+test('the built server does not start without its secrets', () => {
   expect(
     runEntry('main', { ...environment, TOKEN_SECRET: '', SIGN_IN_CODE_SECRET: '' }),
   ).toMatchObject({

@@ -33,7 +33,7 @@ async function getHealthStatus(): Promise<number> {
 }
 
 describe('PostgreSQL outage', () => {
-  test('the health check answers 503', async () => {
+  test('the health check responds with 503', async () => {
     await databaseProxy.stop();
 
     expect(await getHealthStatus()).toBe(503);
@@ -79,7 +79,7 @@ describe('PostgreSQL outage', () => {
 });
 
 describe('SMTP outage', () => {
-  test('a code request answers 503', async () => {
+  test('a code request responds with 503', async () => {
     await smtpProxy.stop();
 
     await expect(

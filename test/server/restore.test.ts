@@ -119,7 +119,7 @@ describe('after a restore of the server', () => {
     expect(await listOnServer(phone, 'recordings')).toEqual([]);
   });
 
-  test('a phone that keeps editing a deleted session does not bring it back', async () => {
+  test('a phone that keeps editing a deleted session does not restore it', async () => {
     const deletingPhone = await createUserPhone();
     const { id } = await saveAndSync(deletingPhone, 'sessions', buildSession());
     const editingPhone = await addSecondPhone(deletingPhone);

@@ -26,7 +26,7 @@ export function getBuiltEntryPath(name: 'main' | 'moderate'): string {
   return path.join(SERVER_DIRECTORY, 'dist', `${name}.js`);
 }
 
-/** Runs Node with `environment` and a free PORT, and resolves once `/health` answers there. */
+/** Runs Node with `environment` and a free PORT, and resolves once `/health` responds there. */
 export async function startServerProcess(
   environment: Record<string, string>,
   nodeArguments = [getBuiltEntryPath('main')],

@@ -4,7 +4,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 interface TcpProxy {
   /** `targetUrl` with the proxy's address. */
   url: string;
-  /** Closes every connection and refuses new ones, as a stopped server does. */
+  /** Closes every connection and rejects new ones, as a stopped server does. */
   stop(): Promise<void>;
   /** Keeps every connection open and forwards nothing, as a frozen server does. */
   freeze(): void;

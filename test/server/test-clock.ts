@@ -5,7 +5,7 @@ export interface TestClock extends Clock {
   advanceBy(durationMs: number): void;
 }
 
-/** Creates a clock that moves only when told to. */
+/** Creates a clock that advances only on request. */
 export function createTestClock(startTime = '2026-03-04T12:00:00.000Z'): TestClock {
   let nowMs = Date.parse(startTime);
   return {

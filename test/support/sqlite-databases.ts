@@ -14,7 +14,7 @@ export function openSqliteDatabase(filePath = ':memory:'): SqlDatabase {
   };
 }
 
-/** In-memory databases that outlive `close`, as files outlive a restart of the app. */
+/** In-memory databases that persist after `close`, as files persist across a restart of the app. */
 export function createMemoryDatabases(): Databases {
   const databasesByName = new Map<string, SqlDatabase>();
   return {

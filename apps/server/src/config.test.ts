@@ -14,7 +14,7 @@ test.each(Object.keys(ENVIRONMENT))('requires %s', (name) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(`${name} is required`);
 });
 
-test('refuses a short secret without printing it', () => {
+test('rejects a short secret without printing it', () => {
   expect(() => parseConfig({ ...ENVIRONMENT, TOKEN_SECRET: 'hunter' })).toThrow(
     /^(?!.*hunter).*TOKEN_SECRET/,
   );
@@ -25,7 +25,7 @@ test('treats an empty variable as unset', () => {
 });
 
 test.each(['true', '1', '10.0.0.0/99'])(
-  'refuses TRUST_PROXY=%s, which is not an address list',
+  'rejects TRUST_PROXY=%s, which is not an address list',
   (value) => {
     expect(() => parseConfig({ ...ENVIRONMENT, TRUST_PROXY: value })).toThrow('TRUST_PROXY');
   },

@@ -2,7 +2,7 @@ import nodemailer from 'nodemailer';
 
 import type { Config } from './config';
 
-// Below the app's request timeout of 8 s, so that the app receives the server's answer.
+// Below the app's request timeout of 8 s, so that the app receives the server's response.
 const SMTP_TIMEOUT_MS = 5000;
 
 export interface Mail {

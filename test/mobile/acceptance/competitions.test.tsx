@@ -24,7 +24,7 @@ test('acceptance check 7: a submitted session of 40 reps appears on the Live Boa
   ).toBeOnTheScreen();
 });
 
-test('acceptance check 8: a submission to a closed competition is refused', async () => {
+test('acceptance check 8: a submission to a closed competition is rejected', async () => {
   await openSummaryOf40Reps(addMs(new Date(), -HOUR_MS));
 
   await pressControl('Submit to competition');

@@ -7,7 +7,7 @@ import { createMemoryDatabases } from '../../support/sqlite-databases';
 
 export const EMAIL = 'athlete@example.test';
 
-/** Answers in the backend's place, or returns undefined to let `request` through. */
+/** Responds instead of the backend, or returns undefined to forward `request`. */
 type Interceptor = (request: HttpRequest) => Promise<HttpResponse> | undefined;
 
 export function advanceTimers(durationMs = 0): Promise<void> {
@@ -21,7 +21,7 @@ export async function respondWithError(statusCode: number): Promise<HttpResponse
   };
 }
 
-/** Never answers, and rejects when the request is aborted, as `fetch` does. */
+/** Never responds, and rejects when the request is aborted, as `fetch` does. */
 export function withholdResponse({ signal }: HttpRequest): Promise<HttpResponse> {
   return new Promise((_resolve, reject) =>
     signal.addEventListener('abort', () => reject(new Error('aborted'))),

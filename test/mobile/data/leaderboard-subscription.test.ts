@@ -63,7 +63,7 @@ test('delivers the current board again after the server has restarted', () => {
   expect(snapshots.map((snapshot) => snapshot.leaderboard.participantCount)).toEqual([1, 2]);
 });
 
-test('authenticates with a new token after the old one was refused', () => {
+test('authenticates with a new token after the old one was rejected', () => {
   const { sockets } = createTestSubscription();
 
   sockets[0]?.onClose(SOCKET_CLOSE_CODES.unauthorized);

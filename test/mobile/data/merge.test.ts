@@ -69,7 +69,7 @@ test('sharing on an offline phone does not undo a later unsharing', async () => 
   expect(listOnBothPhones('workouts')).toEqual([workout, workout]);
 });
 
-test('an edit on an offline phone does not bring back a deleted session', async () => {
+test('an edit on an offline phone does not restore a deleted session', async () => {
   const session = await shareRecord('sessions', buildSession());
   await editRecord(otherPhone, 'sessions', session, { tonnageKg: 100 });
   phone.account.store.remove('sessions', session.id);

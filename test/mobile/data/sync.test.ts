@@ -165,8 +165,8 @@ describe('restart', () => {
   });
 });
 
-describe('refused write', () => {
-  function refuseBookmark(statusCode: number): void {
+describe('rejected write', () => {
+  function rejectBookmark(statusCode: number): void {
     phone.intercept(({ bodyText }) =>
       bodyText?.includes(bookmark.id) ? respondWithError(statusCode) : undefined,
     );
@@ -189,7 +189,7 @@ describe('refused write', () => {
 
   test.each([400, 413])('blocks no other write of a batch that gets %i', async (statusCode) => {
     const otherBookmark = buildBookmark();
-    refuseBookmark(statusCode);
+    rejectBookmark(statusCode);
 
     phone.account.store.save('bookmarks', bookmark);
     await saveBookmark(otherBookmark);
@@ -198,7 +198,7 @@ describe('refused write', () => {
   });
 
   test('is not repeated by itself', async () => {
-    refuseBookmark(400);
+    rejectBookmark(400);
     await saveBookmark();
 
     await advanceTimers(600_000);
@@ -207,7 +207,7 @@ describe('refused write', () => {
   });
 
   test('is sent again when the user retries it', async () => {
-    refuseBookmark(400);
+    rejectBookmark(400);
     await saveBookmark();
     phone.intercept(null);
 

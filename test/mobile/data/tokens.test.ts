@@ -70,7 +70,7 @@ describe('expired access token', () => {
   });
 });
 
-describe('refused refresh token', () => {
+describe('rejected refresh token', () => {
   beforeEach(async () => {
     phone.backend.revokedUserIds.add(phone.account.user.id);
     phone.account.store.save('bookmarks', bookmark);

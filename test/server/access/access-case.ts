@@ -21,7 +21,7 @@ interface Arranged<Input> {
 }
 
 interface CaseBase {
-  /** Tells apart several cases of one route. */
+  /** Distinguishes several cases of one route. */
   description?: string;
 }
 

@@ -27,13 +27,13 @@ function findFault(
   if (statusCode >= 500) return fault;
   if (!mutation.isAlwaysInvalid) return null;
 
-  // The router refuses a long path segment before any field is validated.
+  // The router rejects a long path segment before any field is validated.
   if (mutation.fieldPath.startsWith('params') && mutation.label === 'long text') {
     return statusCode >= 400 ? null : fault;
   }
-  const isRefused = statusCode === 400 || body.includes('"rejections":[{');
+  const isRejected = statusCode === 400 || body.includes('"rejections":[{');
   const fieldName = mutation.fieldPath.replace(/^body\.writes\.0\./, '');
-  return isRefused && body.includes(fieldName) ? null : fault;
+  return isRejected && body.includes(fieldName) ? null : fault;
 }
 
 describe('each malformed field gets a 4xx that names it', () => {

@@ -28,7 +28,7 @@ export function createFaultyNetwork(getServerUrl: () => string, faults: FaultInj
     }
     if (faults.shouldInject('duplicated requests', FAULT_PROBABILITY)) heldRequests.push(request);
     if (faults.shouldInject('5xx and 429 responses', FAULT_PROBABILITY)) {
-      // A gateway can answer with an error whether or not the server has applied the request.
+      // A gateway can respond with an error whether or not the server has applied the request.
       if (faults.getRandomIndex(2) === 0) await deliverRequest(request);
       const statusCode =
         ERROR_STATUS_CODES[faults.getRandomIndex(ERROR_STATUS_CODES.length)] ?? 500;

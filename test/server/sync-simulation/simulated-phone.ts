@@ -156,7 +156,7 @@ export async function startSimulatedPhone(options: PhoneOptions) {
       await closeApp();
       await copyFile(filePath, `${filePath}.backup`);
       return async () => {
-        // What has not reached the server is lost with the phone, and is no fault of sync.
+        // What has not reached the server is lost with the phone, and is not a sync fault.
         await faults.runWithoutFaults(syncPhone);
         await closeApp();
         await copyFile(`${filePath}.backup`, filePath);

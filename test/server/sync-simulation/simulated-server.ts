@@ -11,7 +11,7 @@ import { SIMULATED_TABLES } from './expected-records';
 
 export type SimulatedServer = Awaited<ReturnType<typeof startSimulatedServer>>;
 
-/** Records each committed write, so that one that is applied twice shows. A replay is no write. */
+/** Records each committed write, so that one that is applied twice shows. A replay is not a write. */
 const CHANGE_LOG_STATEMENTS = sql`
   create table applied_changes (record_id uuid, sequence_numbers jsonb);
   create function log_applied_change() returns trigger language plpgsql as $$

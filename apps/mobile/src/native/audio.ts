@@ -30,7 +30,7 @@ export function createNativeAudio(): Audio {
       context ??= createContext(audioLibrary);
       if (isActive) await context.resume();
     } catch (error) {
-      // iOS refuses the audio session during a phone call. The workout continues without sound.
+      // iOS rejects the audio session during a phone call. The workout continues without sound.
       console.warn('Audio activation failed', error);
     }
   }

@@ -56,7 +56,7 @@ function createTapFilter(onChange: (lastTap: Tap | null) => void) {
 const TapFilterContext = createContext<ReturnType<typeof createTapFilter> | null>(null);
 
 /**
- * Makes a double tap do one thing. After a tap, a transparent view covers its position, so the second
+ * Makes a double tap trigger one action. After a tap, a transparent view covers its position, so the second
  * tap reaches nothing that appeared there, be it a control, an input or a map. Controls also ask the
  * filter, because a second tap can be hit-tested before that view is mounted.
  */

@@ -41,7 +41,7 @@ interface NavigationHeaderProps {
   children?: ReactNode;
 }
 
-/** The header of a pushed screen: Back, a centred title and optional buttons. */
+/** The header of a pushed screen: Back, a centered title and optional buttons. */
 export function NavigationHeader({
   title,
   center,

@@ -9,7 +9,7 @@ interface IconTileProps {
   size?: number;
 }
 
-/** An icon on a rounded square that is tinted with the icon's colour. */
+/** An icon on a rounded square that is tinted with the icon's color. */
 export function IconTile({ icon: IconComponent, color = colors.accent, size = 40 }: IconTileProps) {
   return (
     <View

@@ -3,7 +3,7 @@ import { TextInput as NativeTextInput, type TextInputProps } from 'react-native'
 
 import { colors } from './tokens';
 
-/** The base of every text input, with the app's keyboard and colours. */
+/** The base of every text input, with the app's keyboard and colors. */
 export function TextInput({
   value,
   onChangeText,

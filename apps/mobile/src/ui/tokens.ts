@@ -5,7 +5,7 @@ export const colors = {
   border: '#2C343D',
   text: '#F5F7F9',
   textMuted: '#A0A9B4',
-  /** Text and icons on any of the bright colours below. */
+  /** Text and icons on any of the bright colors below. */
   textOnColor: '#0A0C0F',
   scrim: 'rgba(4, 5, 7, 0.72)',
   accent: '#CBF64B',

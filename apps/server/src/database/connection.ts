@@ -21,7 +21,7 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 // The default parser returns midnight in the process's time zone, which shifts the date.
 typeParsers.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
-/** Creates a pool that survives a lost connection: the next query opens a new one. */
+/** Creates a pool that recovers from a lost connection: the next query opens a new one. */
 export function createPool(config: Config, logger: Logger, options: pg.PoolConfig = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,

@@ -19,7 +19,7 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
   return NETWORK_CODE_PATTERN.test(code) || CONNECTION_MESSAGE_PATTERN.test(error.message);
 }
 
-/** Returns whether PostgreSQL refused a statement's values, so that a retry would fail too. */
+/** Returns whether PostgreSQL rejected a statement's values, so that a retry would fail too. */
 export function isInvalidDataError(error: unknown): error is pg.DatabaseError {
   return error instanceof pg.DatabaseError && INVALID_DATA_STATE_PATTERN.test(error.code ?? '');
 }

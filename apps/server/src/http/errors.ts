@@ -23,7 +23,7 @@ function convertToApiError(error: FastifyError): ApiError {
   return new ApiError(500, 'internal_error', 'internal server error');
 }
 
-/** Answers every error as `{ errorCode, message }`. The cause of a 5xx goes to the log alone. */
+/** Responds to every error with `{ errorCode, message }`. The cause of a 5xx goes to the log alone. */
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,

@@ -27,8 +27,8 @@ function requestCode(target: TestServer, email: string, forwardedFor = '203.0.11
   });
 }
 
-/** Sends 5 requests in parallel, one more than the limit per IP address, and counts the refusals. */
-async function countRefusals(target: TestServer, getForwardedFor: (index: number) => string) {
+/** Sends 5 requests in parallel, one more than the limit per IP address, and counts the rejections. */
+async function countRejections(target: TestServer, getForwardedFor: (index: number) => string) {
   const responses = await Promise.all(
     Array.from({ length: 5 }, (_, index) =>
       requestCode(target, generateEmail(), getForwardedFor(index)),
@@ -45,7 +45,7 @@ describe('per email address', () => {
     return email;
   }
 
-  test('answers 429 with the seconds left in the window', async () => {
+  test('responds with 429 and the seconds left in the window', async () => {
     const email = await exhaustHourlyLimit();
     server.clock.advanceBy(HOUR_MS - 90_000);
 
@@ -88,25 +88,25 @@ describe('per email address', () => {
 
 describe('per IP address', () => {
   test('ignores X-Forwarded-For without TRUST_PROXY', async () => {
-    expect(await countRefusals(server, (index) => `203.0.113.${index}`)).toBe(1);
+    expect(await countRejections(server, (index) => `203.0.113.${index}`)).toBe(1);
   });
 
   test('counts the clients behind a trusted proxy separately', async () => {
-    expect(await countRefusals(proxiedServer, (index) => `203.0.113.${index}`)).toBe(0);
+    expect(await countRejections(proxiedServer, (index) => `203.0.113.${index}`)).toBe(0);
   });
 
   test('ignores the addresses that a client prepends to X-Forwarded-For', async () => {
-    expect(await countRefusals(proxiedServer, (index) => `198.51.100.${index}, 203.0.113.1`)).toBe(
-      1,
-    );
+    expect(
+      await countRejections(proxiedServer, (index) => `198.51.100.${index}, 203.0.113.1`),
+    ).toBe(1);
   });
 
   test('counts an IPv6 /64 as one address', async () => {
-    expect(await countRefusals(proxiedServer, (index) => `2001:db8::${index}`)).toBe(1);
+    expect(await countRejections(proxiedServer, (index) => `2001:db8::${index}`)).toBe(1);
   });
 
   test('limits guesses at the codes of many addresses', async () => {
-    await countRefusals(server, () => '203.0.113.1');
+    await countRejections(server, () => '203.0.113.1');
 
     const body = { email: generateEmail(), code: '000000' };
 

@@ -7,7 +7,7 @@ import { createUserLookup } from './user-lookup';
 
 const server = await setUpTestServer();
 
-test('calls that share a query each get the answer for their own user', async () => {
+test('calls that share a query each get the result for their own user', async () => {
   const user = await server.createUser();
   const doesUserExist = createUserLookup(server.database);
 

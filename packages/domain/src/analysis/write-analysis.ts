@@ -36,7 +36,7 @@ function describeCurrentWeek(request: AnalysisRequest): string {
   return `This week so far: ${joinPhrases(totals.map(describeTotal), 'and')}.`;
 }
 
-/** Writes one sentence a line from fixed templates. The last line is the one thing to do next. */
+/** Writes one sentence a line from fixed templates. The last line is the next step. */
 export function writeAnalysis(request: AnalysisRequest): Pick<Analysis, 'text' | 'nextStep'> {
   const findings = [
     ...listTrendFindings(request),

@@ -18,7 +18,7 @@ export type Equipment =
 
 /**
  * What the weight of a set means. `external`: the load, which every set has. `bodyweight`: an
- * optional added load. `assistance`: not a load; it is no tonnage, and less of it is better.
+ * optional added load. `assistance`: not a load; it adds no tonnage, and less of it is better.
  */
 export type LoadType = 'external' | 'bodyweight' | 'assistance';
 

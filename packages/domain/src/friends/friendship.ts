@@ -32,7 +32,7 @@ export function createUnknownFriendCodeError(): ApiError {
   return createFriendError('unknown_friend_code', 'friendCode matches no user');
 }
 
-/** Returns the friendship to store for a friend request, or throws the `ApiError` that refuses it. */
+/** Returns the friendship to store for a friend request, or throws the `ApiError` that rejects it. */
 export function resolveFriendRequest(context: FriendRequestContext): Friendship {
   const { requesterId, recipientId, existingFriendship, blockerIds, friendshipCount } = context;
   if (requesterId === recipientId) {

@@ -48,7 +48,7 @@ describe('limitHeartRateSamples', () => {
     expect(limitHeartRateSamples(createSamples(120, 0, 100))).toHaveLength(100);
   });
 
-  it('thins a 12-hour session over its whole duration', () => {
+  it('downsamples a 12-hour session over its whole duration', () => {
     const samples = limitHeartRateSamples(createSamples(120, 0, 43_200));
     expect(samples.length).toBeLessThanOrEqual(MAX_HEART_RATE_SAMPLE_COUNT);
     expect(samples.at(-1)?.offsetMs).toBe(43_198_000);

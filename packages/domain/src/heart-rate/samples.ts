@@ -41,7 +41,7 @@ export function summarizeHeartRate(
   };
 }
 
-/** Thins `samples` evenly to the number that a recording can hold. */
+/** Downsamples `samples` evenly to the number that a recording can hold. */
 export function limitHeartRateSamples(samples: readonly HeartRateSample[]): HeartRateSample[] {
   const stride = Math.ceil(samples.length / MAX_HEART_RATE_SAMPLE_COUNT);
   return samples.filter((_, index) => index % stride === 0);

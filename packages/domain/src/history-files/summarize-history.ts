@@ -22,7 +22,7 @@ export function summarizeHistory({ sessions, activities }: History, dateOrder: D
   };
 }
 
-/** Finds an example of each thing that the files leave open, for the user to decide. */
+/** Finds an example of each ambiguity in the files, for the user to decide. */
 export function findOpenQuestions({ sessions, activities }: History) {
   const findUnitlessLoad = ({ loads }: LoggedSet) =>
     loads.find(({ weight, unit }) => weight !== null && unit === null);

@@ -6,7 +6,7 @@ const NEAREST_CITY_RADIUS_M = 30_000;
 
 export interface City extends Coordinates {
   name: string;
-  /** The country, after the state where one is needed to tell cities apart. */
+  /** The country, after the state where one is needed to distinguish cities. */
   region: string;
   /** Its local and foreign names, each as `toCitySearchKey` returns it. */
   alternateKeys?: readonly string[];

@@ -68,7 +68,7 @@ export const searchMarkersEndpoint = defineEndpoint({
     today: calendarDateSchema,
   }),
   response: z.object({
-    /** At most `MAX_MARKER_COUNT_PER_KIND` of each kind: those nearest to the centre. */
+    /** At most `MAX_MARKER_COUNT_PER_KIND` of each kind: those nearest to the center. */
     markers: z.array(sharedMarkerSchema),
     /** Cover all markers of each kind that exceeds the limit, including those in `markers`. */
     aggregates: z.array(markerAggregateSchema),

@@ -26,7 +26,7 @@ export const planGoalSchema = z.enum([
 ]);
 export type PlanGoal = z.infer<typeof planGoalSchema>;
 
-/** `gym` stands for all equipment. */
+/** `gym` means all equipment. */
 export const planEquipmentSchema = z.enum(['dumbbell', 'band', 'pull-up-bar', 'gym']);
 export type PlanEquipment = z.infer<typeof planEquipmentSchema>;
 

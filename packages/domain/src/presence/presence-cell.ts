@@ -8,7 +8,7 @@ const ROW_HEIGHT_DEG = 180 / ROW_COUNT;
 const COORDINATE_DECIMAL_COUNT = 6;
 
 /**
- * Returns the centre of the grid cell that contains `coordinates`. A row has fewer columns the
+ * Returns the center of the grid cell that contains `coordinates`. A row has fewer columns the
  * closer it is to a pole, so a cell is about 1 km wide at every latitude.
  */
 export function snapToPresenceCell({ lat, lng }: Coordinates): Coordinates {

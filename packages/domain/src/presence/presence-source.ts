@@ -3,7 +3,7 @@ import type { Coordinates } from '../common/schemas';
 import type { RoutePoint } from '../sessions/recording';
 import type { Session } from '../sessions/session';
 
-/** After this delay, the phone's position no longer tells where a session took place. */
+/** After this delay, the phone's position no longer indicates where a session took place. */
 const MAX_REPORT_DELAY_MS = 5 * 60_000;
 
 /** Returns whether `session` has just been recorded, and not discarded, restored or typed in. */

@@ -60,7 +60,7 @@ function listCandidateTimesMs(fix: LocationFix, batch: FixBatch, anchor: FixAnch
 
 /**
  * Replaces the reported timestamps of a batch with session time. A receiver's clock can be off by any
- * amount and can jump, so it is believed only if it places the batch between the previous fix and the
+ * amount and can jump, so it is accepted only if it places the batch between the previous fix and the
  * delivery. Otherwise the batch ends at its delivery. Pass the returned anchor to the next call.
  */
 export function convertFixTimes(

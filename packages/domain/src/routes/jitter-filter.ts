@@ -19,7 +19,7 @@ const MIN_BEND_CHORD_M = 8;
 const SPIKE_TOLERANCE_M = 15;
 const MAX_ACCELERATION_MPS2 = 4;
 
-/** Consecutive fixes that cannot be told apart from one position. */
+/** Consecutive fixes that cannot be distinguished from one position. */
 interface Cluster {
   mean: LocationFix;
   fixCount: number;

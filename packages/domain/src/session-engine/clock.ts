@@ -75,7 +75,7 @@ function pauseIdleSetTable(state: SessionState): SessionState {
   };
 }
 
-/** A hold that was never held is no work. */
+/** A hold that never started does not count as work. */
 function endIdleSet(state: SessionState): SessionState {
   return abandonSet(
     state,

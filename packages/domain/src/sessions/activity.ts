@@ -17,7 +17,7 @@ export function isSetDone(result: StepResult): boolean {
   return result.repCount > 0 || isTimedSet(result);
 }
 
-/** Lists the sets that were done and are no warm-up. Only these set records and train a muscle. */
+/** Lists the sets that were done and are not warm-ups. Only these set records and train a muscle. */
 export function listWorkingSets(stepResults: readonly StepResult[]): StepResult[] {
   return stepResults.filter((result) => !result.isWarmUp && isSetDone(result));
 }

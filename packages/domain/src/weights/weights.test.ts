@@ -55,7 +55,7 @@ describe('addToLoad', () => {
     expect(addToLoad(load, 2.5)).toEqual({ weightKg: 22.5, scannedCode: '20kg' });
   });
 
-  it('refuses a sum above 500 kg', () => {
+  it('rejects a sum above 500 kg', () => {
     expect(addToLoad(load, 481)).toBeNull();
   });
 });

@@ -87,7 +87,7 @@ function listValues(text) {
 test('every scalar is in a step, a name, a note, a metadata key or the skipped list', () => {
   fc.assert(
     fc.property(node, (content) => {
-      // The first line is no entry, so that no skipped line can stand for the whole file.
+      // The first line is not an entry, so that a skipped line cannot represent the whole file.
       const text = fillPlaceholders(
         stringify(
           { author: 'Me', exercises: ['10 burpees'], plan: content },

@@ -12,7 +12,7 @@ export interface Target {
 /** What a line or a mapping states. A list holds one value for all sets, or one for each. */
 export interface Facts {
   targets?: Target[];
-  /** A `value` of 0 is no weight. */
+  /** A `value` of 0 means no weight. */
   weights?: { value: number; unit?: WeightUnit }[];
   restsSec?: number[];
   setCount?: number;
@@ -73,7 +73,7 @@ export interface Entry extends Reading {
   type?: string;
   /** What applies to each exercise in the entry, whatever its rounds. */
   defaults?: Facts;
-  /** True under a key that is no synonym, where it can be an exercise or any other property. */
+  /** True under a key that is not a synonym, where it can be an exercise or any other property. */
   hasUnknownKey?: boolean;
   /** The reason to skip the entry. */
   error?: string;

@@ -84,7 +84,7 @@ export function readText(text: string, lineNumber: number): Entry {
 /** Reads `key: text`. The key is the exercise ("Squat: 3x10") or a label ("Core: Plank 30s"). */
 export function readLabelledText(key: string, text: string, lineNumber: number): Entry {
   const [{ facts: keyFacts }] = parseLine(key);
-  // The number in "Day 1" is no target.
+  // The number in "Day 1" is not a target.
   const isKeyLine =
     getAmount(keyFacts) === undefined ? hasTarget(keyFacts) : /^\d+ ?x? \D/.test(key);
   if (isKeyLine || keyFacts.setCount || MARKER_PATTERN.test(key))

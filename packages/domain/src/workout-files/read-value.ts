@@ -61,7 +61,7 @@ function parseValue(field: Field, text: string): Reading | null {
   const tokens = tokenize(line, kind === 'time' && !/\d{3}/.test(line));
 
   const [number, ...otherNumbers] = tokens.filter(({ values }) => values.length > 0);
-  // `rounds: 21-15-9` are reps, and the numbers of "RPE 8" and "0.6 * squat" are no weights.
+  // `rounds: 21-15-9` are reps, and the numbers of "RPE 8" and "0.6 * squat" are not weights.
   const hasOtherMeaning =
     ((kind === 'sets' || kind === 'rounds') && number?.values.length !== 1) ||
     tokens.some((token) => token.kind === 'effort' || (kind === 'weight' && token.kind === 'x'));

@@ -8,7 +8,7 @@ type CameraStatus = 'loading' | CameraPermission | 'failed';
 export interface CameraState {
   /** 'undetermined' lasts while the system prompt is open. */
   status: CameraStatus;
-  /** Starts again after a failure or a refusal, and prompts if the system still allows it. */
+  /** Starts again after a failure or a denial, and prompts if the system still allows it. */
   retry: () => void;
   reportFailure: (error: unknown) => void;
 }
@@ -31,7 +31,7 @@ export function useCamera(): CameraState {
 
   useEffect(() => {
     if (status !== 'denied') return;
-    // Android reports 'undetermined' after one refusal; accepting that would prompt in a loop.
+    // Android reports 'undetermined' after one denial; accepting that would prompt in a loop.
     const acceptGrant = (permission: CameraPermission) => {
       if (permission === 'granted') setStatus(permission);
     };

@@ -30,7 +30,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** In drawing order. */
 const MOVING_LAYERS = ['farLimbs', 'body', 'equipment'] as const;
 
-// Equipment overlaps the figure, so it needs a colour of its own.
+// Equipment overlaps the figure, so it needs a color of its own.
 const EQUIPMENT_COLOR = '#DDE3EA';
 
 function getLayerFill(layer: keyof FigureLayers | 'scenery', figureColor: string) {

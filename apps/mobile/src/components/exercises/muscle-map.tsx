@@ -29,7 +29,7 @@ const SLUGS_BY_MUSCLE: Record<Muscle, Slug> = {
   calves: 'calves',
 };
 
-/** The library's own colour of a part overrides `defaultFill`, so every part needs an entry. */
+/** The library's own color of a part overrides `defaultFill`, so every part needs an entry. */
 const OTHER_SLUGS: Slug[] = [
   'head',
   'hair',

@@ -13,7 +13,7 @@ import { CityList } from './city-list';
 import { useUserLocation } from './use-user-location';
 
 interface CitySheetProps {
-  /** Receives the chosen city, which is also remembered, or the phone's position. */
+  /** Receives the chosen city, which is also persisted, or the phone's position. */
   onSelect: (coordinates: Coordinates) => void;
   onClose: () => void;
 }

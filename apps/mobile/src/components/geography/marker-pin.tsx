@@ -10,7 +10,7 @@ const PIN_WIDTH = 44;
 const PIN_HEIGHT = 48;
 const PIN_PATH = 'M22 46.5C19.5 41 4.5 34 4.5 19.5a17.5 17.5 0 0 1 35 0C39.5 34 24.5 41 22 46.5Z';
 
-/** A teardrop whose tip is at the bottom centre. */
+/** A teardrop whose tip is at the bottom center. */
 export function MarkerPin({ kind }: { kind: MarkerKind }) {
   const { icon: IconComponent, color } = MARKER_APPEARANCES[kind];
   return (
@@ -31,7 +31,7 @@ export function MarkerPin({ kind }: { kind: MarkerKind }) {
   );
 }
 
-/** Puts a pin's tip on the centre of its parent. */
+/** Puts a pin's tip on the center of its parent. */
 export function CenteredPin({ kind }: { kind: MarkerKind }) {
   return (
     <View style={styles.centeredPin}>

@@ -55,7 +55,7 @@ it('resets the delay once a packet arrives', () => {
   expect(measureReconnectDelayMs(monitor)).toBe(1000);
 });
 
-it('reports a device that never answers as unreachable', () => {
+it('reports a device that never responds as unreachable', () => {
   const { getReading } = connectStrap();
   jest.advanceTimersByTime(15_000);
   expect(getReading()).toEqual({ status: 'unreachable' });

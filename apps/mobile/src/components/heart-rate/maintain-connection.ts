@@ -9,7 +9,7 @@ import type { BluetoothState, HeartRateMonitorService } from '@/services/heart-r
 
 export type BluetoothProblem = Exclude<BluetoothState, 'on'>;
 
-/** `unreachable` is a device that has not answered yet; `lost` is one that has stopped. */
+/** `unreachable` is a device that has not responded yet; `lost` is one that has stopped. */
 export type HeartRateStatus =
   'connecting' | 'unreachable' | 'lost' | 'noContact' | BluetoothProblem;
 
@@ -23,7 +23,7 @@ export function maintainConnection(
 ): () => void {
   let bluetoothState: BluetoothState | undefined;
   let failureCount = 0;
-  let hasAnswered = false;
+  let hasResponded = false;
   let closeConnection: (() => void) | undefined;
   /** The timeout of the next packet while connected, and the next attempt otherwise. */
   let connectionTimer: ReturnType<typeof setTimeout> | undefined;
@@ -43,7 +43,7 @@ export function maintainConnection(
       connectMonitor,
       computeReconnectDelayMs(failureCount, Math.random()),
     );
-    onReading({ status: hasAnswered ? 'lost' : 'unreachable' });
+    onReading({ status: hasResponded ? 'lost' : 'unreachable' });
   }
 
   function restartPacketTimeout() {
@@ -57,7 +57,7 @@ export function maintainConnection(
     const measurement = parseHeartRatePacket(packet);
     if (!measurement) return;
 
-    hasAnswered = true;
+    hasResponded = true;
     clearTimeout(staleTimer);
     staleTimer = setTimeout(() => onReading({ status: 'lost' }), MAX_READING_AGE_MS);
     onReading(

@@ -7,7 +7,7 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface LeaveGuardOptions {
   isEnabled: boolean;
-  /** Tells the user what ending the session does. */
+  /** Describes what ending the session does. */
   message: string;
   /** Ends the session. The guard itself does not navigate. */
   onConfirm: () => void;

@@ -53,7 +53,7 @@ async function sendWithTimeout(
 
 /** A body in another format comes from a proxy or a captive portal, and says nothing about the request. */
 export function parseResponse({ statusCode, bodyText }: HttpResponse): unknown {
-  // A proxy's size limit refuses the same request every time, as the API's does.
+  // A proxy's size limit rejects the same request every time, as the API's does.
   if (statusCode === 413)
     throw new ApiError(statusCode, 'payload_too_large', 'request body is too large');
 

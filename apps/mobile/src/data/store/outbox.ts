@@ -6,7 +6,7 @@ import type { StoreConnection } from './connection';
 /** A write that the server has not acknowledged. Its document is the record's current one. */
 export interface OutboxRow extends RecordKey {
   sequenceNumber: number;
-  /** Null stands for the launch that sends the write. */
+  /** Null means the launch that sends the write. */
   deviceId: string | null;
   /** Null is the whole record, and `id` its creation. */
   changedFields: string[] | null;

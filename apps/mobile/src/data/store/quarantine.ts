@@ -29,7 +29,7 @@ export function quarantineCorruptRecords(database: SqlDatabase, table: SyncTable
       for (const name of ['outbox', 'record_versions']) {
         database.run(`DELETE FROM ${name} WHERE table_name = ? AND record_id = ?`, [table, id]);
       }
-      // The next pull brings back the server's copy.
+      // The next pull restores the server's copy.
       database.run('DELETE FROM sync_cursors WHERE table_name = ?', [table]);
     }
   });

@@ -87,7 +87,7 @@ export function createServerRecords(connection: StoreConnection, outbox: Outbox)
       saveRecordVersion(database, record, record);
     },
 
-    /** Releases from the quarantine the records that this release has learnt to read. */
+    /** Releases from the quarantine the records that this release supports. */
     restoreSupportedRecords(): void {
       for (const key of quarantine.listUnsupportedRecords()) {
         const document = findUnsupportedDocument(key);

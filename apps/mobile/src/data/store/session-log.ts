@@ -49,7 +49,7 @@ export function createSessionLog({ database, runTransaction, notifyChange }: Sto
       );
   }
 
-  /** Tells subscribers that no screen runs the session any more, so that they can offer to resume it. */
+  /** Notifies subscribers that no screen runs the session any more, so that they can offer to resume it. */
   function releaseSessionLog(): void {
     notifyChange(SESSION_LOG_TOPIC);
   }

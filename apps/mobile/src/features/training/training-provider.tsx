@@ -17,7 +17,7 @@ function findSessionNoun(store: LocalStore): string | null {
   return readSetting(store, ROUND_SETTING) && 'bubble game';
 }
 
-/** Keeps a run or ride recording, and tells Sign out about any session in progress. */
+/** Keeps a run or ride recording, and reports any session in progress to Sign out. */
 export function TrainingProvider({ children }: { children: ReactNode }) {
   const { store } = useAccount();
   const findNoun = useCallback(() => findSessionNoun(store), [store]);

@@ -74,7 +74,7 @@ function describeTargets(sets: readonly Step[], hasSetCount: boolean): string {
   return hasSetCount ? `${sets.length} × ${targetText}` : targetText;
 }
 
-/** In a superset, the rounds stand for the number of sets. */
+/** In a superset, the round count replaces the set count. */
 export function describeSets(
   sets: readonly Step[],
   { format, levelScale, weightUnit }: TargetContext,

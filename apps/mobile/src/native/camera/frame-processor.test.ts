@@ -111,7 +111,7 @@ function setUpProcessor({ minIntervalMs = 0, orientation = 'right' } = {}) {
     runLandmarkModel,
     captureFrame,
     runScheduledCalls,
-    /** Captures a frame at each timestamp, in seconds, while the JavaScript thread keeps up. */
+    /** Captures a frame at each timestamp, in seconds, without a backlog on the JavaScript thread. */
     processFrames(...timestamps: number[]) {
       for (const timestamp of timestamps) {
         captureFrame(timestamp);

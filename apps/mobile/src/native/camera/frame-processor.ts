@@ -28,7 +28,7 @@ interface FrameThreadState {
 }
 
 declare global {
-  /** Exists only on the frame thread's runtime, where it outlives each frame callback. */
+  /** Exists only on the frame thread's runtime, where it persists across frame callbacks. */
   var frameThreadState: FrameThreadState | undefined;
 }
 

@@ -1,4 +1,4 @@
 export interface AccountTables {
-  /** Lets a phone tell a deleted account from one that a restored backup lacks. */
+  /** Lets a phone distinguish a deleted account from one that a restored backup lacks. */
   deletedAccounts: { userIdHash: string };
 }

@@ -57,7 +57,7 @@ describe('accounts', () => {
   });
 
   test.each(['a@example.test\r\nBcc: b@example.test', 'a@example.test, b@example.test'])(
-    'refuses the address %j, which would add a recipient',
+    'rejects the address %j, which would add a recipient',
     async (email) => {
       await expect(requestSignInCode(server, email)).rejects.toMatchObject({ statusCode: 400 });
     },
@@ -65,13 +65,13 @@ describe('accounts', () => {
 });
 
 describe('codes', () => {
-  test('refuses a wrong code', async () => {
+  test('rejects a wrong code', async () => {
     const guesses = await sendWrongGuesses(await requestSignInCode(server), 1);
 
     expect(guesses).toMatchObject([{ reason: INVALID_CODE }]);
   });
 
-  test("refuses another address's code", async () => {
+  test("rejects another address's code", async () => {
     const { code } = await requestSignInCode(server);
 
     await expect(verifyCode({ email: generateEmail(), code })).rejects.toMatchObject(INVALID_CODE);
@@ -84,14 +84,14 @@ describe('codes', () => {
     await expect(verifyCode(body)).resolves.toHaveProperty('tokens');
   });
 
-  test('refuses a code after 10 minutes', async () => {
+  test('rejects a code after 10 minutes', async () => {
     const body = await requestSignInCode(server);
     server.clock.advanceBy(10 * MINUTE_MS);
 
     await expect(verifyCode(body)).rejects.toMatchObject(INVALID_CODE);
   });
 
-  test('refuses a used code', async () => {
+  test('rejects a used code', async () => {
     const body = await requestSignInCode(server);
     await verifyCode(body);
 
@@ -106,7 +106,7 @@ describe('codes', () => {
     expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
   });
 
-  test('refuses a code that a newer one has replaced', async () => {
+  test('rejects a code that a newer one has replaced', async () => {
     const body = await requestSignInCode(server);
     await requestSignInCode(server, body.email);
 
@@ -120,14 +120,14 @@ describe('codes', () => {
     await expect(verifyCode(body)).resolves.toHaveProperty('tokens');
   });
 
-  test('refuses the right code at the sixth attempt', async () => {
+  test('rejects the right code at the sixth attempt', async () => {
     const body = await requestSignInCode(server);
     await sendWrongGuesses(body, 5);
 
     await expect(verifyCode(body)).rejects.toMatchObject(INVALID_CODE);
   });
 
-  test('refuses the right code after 50 parallel guesses', async () => {
+  test('rejects the right code after 50 parallel guesses', async () => {
     const body = await requestSignInCode(server);
     await sendWrongGuesses(body, 50);
 

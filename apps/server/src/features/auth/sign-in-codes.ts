@@ -85,7 +85,7 @@ export async function sendSignInCode(
   await replaceSignInCode(database, { ...computeHashes(config, email, code), expiresAt });
 }
 
-/** Consumes `code`. Every cause of refusal gets the same error. */
+/** Consumes `code`. Every cause of rejection gets the same error. */
 export async function redeemSignInCode(
   context: ServerContext,
   { email, code }: { email: string; code: string },

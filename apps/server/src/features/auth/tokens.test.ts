@@ -47,7 +47,7 @@ describe('access token', () => {
   test.each([
     ['signed with another secret', { key: 'another-secret-of-sufficient-length' }],
     ['unsigned', { algorithm: 'none' }],
-  ] as const)('is refused when %s', async (_, signerOptions) => {
+  ] as const)('is rejected when %s', async (_, signerOptions) => {
     const user = await server.createUser();
 
     const accessToken = createSigner(signerOptions)({ sub: user.id, exp: 2 ** 32 });
@@ -84,7 +84,7 @@ describe('refresh token', () => {
     expect((await refreshTokens(tokens)).refreshToken).toBe(lostTokens.refreshToken);
   });
 
-  test('is refused once its successor has been used', async () => {
+  test('is rejected once its successor has been used', async () => {
     const { tokens } = await signIn(server);
     await refreshTokens(await refreshTokens(tokens));
 
@@ -100,7 +100,7 @@ describe('refresh token', () => {
     await expect(refreshTokens(latestTokens)).rejects.toMatchObject(UNAUTHORIZED);
   });
 
-  test('is refused with an altered generation', async () => {
+  test('is rejected with an altered generation', async () => {
     const { tokens } = await signIn(server);
 
     const refreshToken = tokens.refreshToken.replace('.0.', '.1.');
@@ -115,7 +115,7 @@ describe('refresh token', () => {
     await expect(refreshTokens(tokens)).rejects.toMatchObject(UNAUTHORIZED);
   });
 
-  test('is refused after revocation', async () => {
+  test('is rejected after revocation', async () => {
     const { tokens } = await signIn(server);
 
     await server.anonymous.call(revokeRefreshTokenEndpoint, { body: tokens });
@@ -123,7 +123,7 @@ describe('refresh token', () => {
     await expect(refreshTokens(tokens)).rejects.toMatchObject(UNAUTHORIZED);
   });
 
-  test("survives the revocation of another device's token", async () => {
+  test("stays valid after the revocation of another device's token", async () => {
     const firstDevice = await signIn(server);
     const secondDevice = await signIn(server, firstDevice.user.email);
 

@@ -98,7 +98,7 @@ describe('organising', () => {
     expect(await listTitles()).toEqual(['New title']);
   });
 
-  it('refuses a date that has passed everywhere', async () => {
+  it('rejects a date that has passed everywhere', async () => {
     await expect(saveEvent({ date: '2026-03-03' })).rejects.toMatchObject({
       errorCode: 'event_date_in_past',
     });
@@ -156,7 +156,7 @@ describe('organising', () => {
     expect(await listTitles({ fromDate: '2026-03-03' })).toEqual(['Evening run']);
   });
 
-  it('refuses to edit a cancelled event', async () => {
+  it('rejects an edit of a cancelled event', async () => {
     const event = await saveEvent();
     await organiser.call(cancelEventEndpoint, event);
 
@@ -198,7 +198,7 @@ describe('taking part', () => {
     });
   });
 
-  it('refuses to join a past event', async () => {
+  it('rejects joining a past event', async () => {
     const event = await saveEvent({ date: TODAY });
     server.clock.setTime('2026-03-05T12:00:00Z');
 

@@ -73,19 +73,19 @@ describe('a friend request', () => {
     });
   });
 
-  test("is refused for the user's own code", async () => {
+  test("is rejected for the user's own code", async () => {
     await expect(sendRequest(first, first.friendCode)).rejects.toMatchObject({
       errorCode: 'own_friend_code',
     });
   });
 
-  test('is refused for an unknown code', async () => {
+  test('is rejected for an unknown code', async () => {
     await expect(sendRequest(first, '00000000')).rejects.toMatchObject({
       errorCode: 'unknown_friend_code',
     });
   });
 
-  test('is refused while the same request is pending', async () => {
+  test('is rejected while the same request is pending', async () => {
     await sendRequest(first, second.friendCode);
 
     await expect(sendRequest(first, second.friendCode)).rejects.toMatchObject({
@@ -93,7 +93,7 @@ describe('a friend request', () => {
     });
   });
 
-  test('is refused between friends', async () => {
+  test('is rejected between friends', async () => {
     await makeFriends(first, second);
 
     await expect(sendRequest(second, first.friendCode)).rejects.toMatchObject({
@@ -124,7 +124,7 @@ describe('a block', () => {
     });
   });
 
-  test('refuses a request from the blocker', async () => {
+  test('rejects a request from the blocker', async () => {
     await expect(sendRequest(first, second.friendCode)).rejects.toMatchObject({
       errorCode: 'user_blocked',
     });

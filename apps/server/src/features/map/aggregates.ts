@@ -32,7 +32,7 @@ function getGridLevel(bounds: Bounds): number {
   return clampToRange(gridLevel, GRID_LEVEL_RANGE);
 }
 
-/** Sums the rows of `source`, each of which stands for `weight` markers, by grid square. */
+/** Sums the rows of `source`, each of which represents `weight` markers, by grid square. */
 function aggregateOnGrid(
   kind: SharedMarkerKind,
   gridLevel: number,

@@ -48,7 +48,7 @@ function publishCompetition(fields: Partial<CompetitionSettings> = {}) {
   return organiser.call(saveCompetitionEndpoint, { params: { id: randomUUID() }, body });
 }
 
-/** A line of locations on the equator, centred on longitude 0. */
+/** A line of locations on the equator, centered on longitude 0. */
 function createLine(spanDeg: number): Coordinates[] {
   return Array.from({ length: DENSE_MARKER_COUNT }, (_, index) => ({
     lat: 0,
@@ -100,7 +100,7 @@ describe('a sparse viewport', () => {
 });
 
 describe('a dense viewport', () => {
-  it('returns only the markers that are nearest to the centre', async () => {
+  it('returns only the markers that are nearest to the center', async () => {
     await insertEvents(createLine(200));
 
     const longitudes = (await searchMarkers(WORLD)).markers.map((marker) => Math.abs(marker.lng));

@@ -121,7 +121,7 @@ describe('the threshold', () => {
 });
 
 describe('a report', () => {
-  it('is refused while sharing is off', async () => {
+  it('is rejected while sharing is off', async () => {
     await expect(reportCell(viewer)).rejects.toMatchObject({ errorCode: 'sharing_disabled' });
   });
 

@@ -29,7 +29,7 @@ const REWRITTEN_TALLY_COUNT = 32;
 /**
  * PostgreSQL stores the writing transaction's id with each row and appends rows in order. Either
  * would match a single changed tally to the contributor's other writes. So the tally is deleted
- * and inserted again at a random index in a run of others, from which it cannot be told apart.
+ * and inserted again at a random index in a run of others, from which it cannot be distinguished.
  */
 async function incrementTally(transaction: Database, day: string, point: PresencePoint) {
   const { cell, sport } = point;
@@ -55,7 +55,7 @@ async function incrementTally(transaction: Database, day: string, point: Presenc
   await rewriteTallies(transaction, tallies.slice(startIndex, startIndex + REWRITTEN_TALLY_COUNT));
 }
 
-/** Counts the first point of the day from the user's mailbox. The result does not tell whether this was it. */
+/** Counts the first point of the day from the user's mailbox. The result does not reveal whether the point was counted. */
 export async function reportPresence(
   { database, clock, config }: ServerContext,
   userId: string,

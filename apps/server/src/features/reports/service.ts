@@ -6,7 +6,7 @@ import { upsertReport, userExists } from './repository';
 
 const REPORT_LIMIT: RateLimit = { name: 'reports per user', maxRequestCount: 30, windowSec: 3600 };
 
-/** Stores `report`. The caller does not learn whether the content exists. */
+/** Stores `report`. The response does not reveal whether the content exists. */
 export async function reportContent(
   context: ServerContext,
   reporterId: string,

@@ -136,13 +136,13 @@ describe('rejections', () => {
     expect(await listNames(user)).toEqual(['before', 'after']);
   });
 
-  test('a write that PostgreSQL refuses blocks no other write', async () => {
-    await sql`alter table bookmarks add check (document ->> 'name' <> 'refused')`.execute(
+  test('a write that PostgreSQL rejects blocks no other write', async () => {
+    await sql`alter table bookmarks add check (document ->> 'name' <> 'rejected')`.execute(
       server.database,
     );
     const user = await server.createUser();
 
-    const rejections = await pushWrites(user, [buildWrite(1, 'refused'), buildWrite(2, 'after')]);
+    const rejections = await pushWrites(user, [buildWrite(1, 'rejected'), buildWrite(2, 'after')]);
 
     expect({ rejections, names: await listNames(user) }).toMatchObject({
       rejections: [{ sequenceNumber: 1 }],

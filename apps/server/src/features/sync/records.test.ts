@@ -20,7 +20,7 @@ test('returns a pushed session unchanged', async () => {
   expect(await user.call(getSessionEndpoint, { params: { id: session.id } })).toEqual(session);
 });
 
-test('answers 404 for a deleted session', async () => {
+test('responds with 404 for a deleted session', async () => {
   const user = await server.createUser();
   const session = await user.saveRecord('sessions', buildSession());
   await user.deleteRecord('sessions', session.id);

@@ -66,7 +66,7 @@ const SEA_LAYER = {
   paint: { 'fill-color': WATER, 'fill-antialias': false },
 };
 
-/** The world outline has no roads or labels, so a stroke sets its land off from the sea. */
+/** The world outline has no roads or labels, so a stroke separates its land from the sea. */
 const COASTLINE_LAYER = {
   id: 'coastline',
   type: 'line',

@@ -13,7 +13,7 @@ import { decodeTile, encodeTile, TILE_EXTENT } from './vector-tile';
 
 const GZIP_HEADERS = { 'accept-encoding': 'gzip' };
 
-/** A tile whose left half is land named `name`, with a place at the centre of its top left quarter. */
+/** A tile whose left half is land named `name`, with a place at the center of its top left quarter. */
 function createTile(name: string): Promise<Buffer> {
   const half = TILE_EXTENT / 2;
   const ring: Point[] = [
@@ -118,7 +118,7 @@ describe('with a tile store', async () => {
     );
   });
 
-  it('answers 304 to a current ETag', async () => {
+  it('responds with 304 to a current ETag', async () => {
     const { etag } = (await requestPath('tiles/8/0/0.mvt')).headers;
 
     expect((await requestPath('tiles/8/0/0.mvt', { 'if-none-match': etag })).statusCode).toBe(304);
@@ -132,7 +132,7 @@ describe('with a tile store', async () => {
     ['fonts/Noto%20Sans%20Regular/0-255.pbf', 'glyphs'],
     ['fonts/Noto%20Sans%20Regular/256-511.pbf', ''],
     ['sprites/dark@2x.json', '{}'],
-  ])('answers %s with "%s"', async (path, body) => {
+  ])('responds to %s with "%s"', async (path, body) => {
     expect(await requestPath(path)).toMatchObject({ statusCode: 200, body });
   });
 
@@ -143,7 +143,7 @@ describe('with a tile store', async () => {
     'tiles/a/0/0.mvt',
     'fonts/..%2F/secret.pbf',
     'sprites/..%2Fsecret.pbf',
-  ])('refuses %s', async (path) => {
+  ])('rejects %s', async (path) => {
     expect((await requestPath(path)).statusCode).toBe(400);
   });
 

@@ -22,7 +22,7 @@ const NO_HEADER_MESSAGE =
 const ROWS_PER_STEP = 50;
 const MAX_LOAD_COUNT = 1000;
 
-/** Collects rows into sessions. `reportAdjustment` tells the user about a value that was changed. */
+/** Collects rows into sessions. `reportAdjustment` reports a value that was changed. */
 function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
   const sessionsByKey = new Map<string, LoggedSession>();
   /** The note of a "Note" row, which belongs to the set after it. */

@@ -83,7 +83,7 @@ function describeDistance(getCell: GetCell, layout: Layout): string | null {
   return `Distance: ${parseDecimal(cell) ?? cell}${unit ? ` ${unit}` : ''}`;
 }
 
-/** Returns the set without the row's own note. Throws `ImportError` if the row is no set. */
+/** Returns the set without the row's own note. Throws `ImportError` if the row is not a set. */
 export function readSet(getCell: GetCell, layout: Layout, exerciseName: string): LoggedSet {
   if (/^not ?started$/i.test(getCell('status'))) throw new ImportError('The set was not started.');
   const repCount = readRepCount(getCell);

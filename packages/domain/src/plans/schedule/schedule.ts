@@ -52,7 +52,7 @@ function listRequestedDays(plan: TrainingPlan, weekStart: DayNumber) {
     .sort((first, second) => first.day - second.day);
 }
 
-/** Each session of the week stands for the earliest training day, whenever it was done. */
+/** Each session of the week is assigned to the earliest training day, whenever it was done. */
 function listOpenDays(plan: TrainingPlan, weekStart: DayNumber, sessionDays: readonly DayNumber[]) {
   const firstDay = parseDay(plan.weekdaysChangedOn);
   return listRequestedDays(plan, weekStart)

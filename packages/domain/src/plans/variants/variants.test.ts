@@ -16,7 +16,7 @@ describe('chooseVariant', () => {
     expect(choices['push-up']).toBe('incline-push-up');
   });
 
-  it('forgets a choice after the step back', () => {
+  it('clears a choice after the step back', () => {
     const choices = chooseVariant({ 'push-up': 'knee-push-up' }, 'knee-push-up', 'push-up');
 
     expect(choices['push-up']).toBeUndefined();

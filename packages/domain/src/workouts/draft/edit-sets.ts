@@ -53,7 +53,7 @@ export function toggleWarmUp({ isWarmUp, ...step }: Step): Step {
 
 /**
  * Returns `exercise` with `setCount` working sets, by repeating or removing its last ones. Typing
- * "12" passes through 1, so sets that were removed just before come back with their values.
+ * "12" passes through 1, so sets that were removed just before are restored with their values.
  */
 export function resizeWorkingSets(exercise: DraftExercise, setCount: number): DraftExercise {
   const knownSets = [...listWorkingSets(exercise), ...(exercise.truncatedSets ?? [])];

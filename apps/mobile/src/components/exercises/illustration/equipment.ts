@@ -15,11 +15,11 @@ import type { ArmJoints, Skeleton } from './skeleton';
 const CURVE_SEGMENT_COUNT = 16;
 const PAD_RADIUS = 4.2;
 
-function createCrossbar(centre: Point, angle: number, halfLength: number, radius: number): Capsule {
+function createCrossbar(center: Point, angle: number, halfLength: number, radius: number): Capsule {
   'worklet';
   return createCapsule(
-    movePoint(centre, angle, -halfLength),
-    movePoint(centre, angle, halfLength),
+    movePoint(center, angle, -halfLength),
+    movePoint(center, angle, halfLength),
     radius,
   );
 }
@@ -54,17 +54,17 @@ function createKettlebell(wrist: Point, angle: number): Capsule[] {
 }
 
 /** A barbell from the side is its nearest plate. */
-function createBarbellPlate(centre: Point): Capsule[] {
+function createBarbellPlate(center: Point): Capsule[] {
   'worklet';
-  return createCurve((fraction) => movePoint(centre, fraction * 360, 5.4), 3.6);
+  return createCurve((fraction) => movePoint(center, fraction * 360, 5.4), 3.6);
 }
 
-function createBarbellFromFront(centre: Point): Capsule[] {
+function createBarbellFromFront(center: Point): Capsule[] {
   'worklet';
   const createPlate = (x: number, halfHeight: number) =>
-    createCrossbar(addPoints(centre, [x, 0]), 0, halfHeight, 1.7);
+    createCrossbar(addPoints(center, [x, 0]), 0, halfHeight, 1.7);
   return [
-    createCrossbar(centre, 90, 36, 1),
+    createCrossbar(center, 90, 36, 1),
     createPlate(-27, 7),
     createPlate(27, 7),
     createPlate(-31, 4.5),
@@ -74,11 +74,11 @@ function createBarbellFromFront(centre: Point): Capsule[] {
 
 function createRope({ near, far }: Skeleton, ropeHeight: number): Capsule[] {
   'worklet';
-  const centre = getMidpoint(near.wrist, far.wrist);
-  const halfWidth = near.wrist[0] - centre[0];
+  const center = getMidpoint(near.wrist, far.wrist);
+  const halfWidth = near.wrist[0] - center[0];
   return createCurve(
     (fraction) =>
-      addPoints(centre, [
+      addPoints(center, [
         halfWidth * Math.cos(fraction * Math.PI),
         ropeHeight * Math.sin(fraction * Math.PI),
       ]),
@@ -93,7 +93,7 @@ function createHeldEquipment(
 ): Capsule[] {
   'worklet';
   const { near, far } = skeleton;
-  const handCentre = getMidpoint(near.wrist, far.wrist);
+  const handCenter = getMidpoint(near.wrist, far.wrist);
   const isFrontView = animation.view === 'front';
   switch (animation.equipment) {
     case 'dumbbell':
@@ -107,7 +107,7 @@ function createHeldEquipment(
     case 'kettlebells':
       return [...createKettlebell(near.wrist, 0), ...createKettlebell(far.wrist, 0)];
     case 'barbell':
-      return isFrontView ? createBarbellFromFront(handCentre) : createBarbellPlate(near.wrist);
+      return isFrontView ? createBarbellFromFront(handCenter) : createBarbellPlate(near.wrist);
     case 'landmine': {
       const barAngle = computeAngle(near.wrist, animation.cableOrigins?.[0] ?? near.ankle);
       return [createCrossbar(movePoint(near.wrist, barAngle, 8), barAngle + 90, 6.5, 2)];
@@ -115,7 +115,7 @@ function createHeldEquipment(
     case 'plate':
       return createCurve((fraction) => movePoint(near.wrist, fraction * 360, 3.8), 2.4);
     case 'bar':
-      return [createCrossbar(handCentre, 90, 29, 1.3)];
+      return [createCrossbar(handCenter, 90, 29, 1.3)];
     case 'band':
       return [createCapsule(near.wrist, far.wrist, 1.1)];
     case 'rope':

@@ -74,7 +74,7 @@ export function createScenery(animation: FigureAnimation): Capsule[] {
   return lines.flatMap(({ points, radius }) => createPolyline(points, radius));
 }
 
-/** Returns a square SVG viewBox that is centred on the scenery and on the figure in all `poses`. */
+/** Returns a square SVG viewBox that is centered on the scenery and on the figure in all `poses`. */
 export function computeViewBox(animation: FigureAnimation, poses: readonly Pose[]): string {
   const figureCapsules = poses
     .map((pose) => createFigureLayers(animation, pose))
@@ -89,12 +89,12 @@ export function computeViewBox(animation: FigureAnimation, poses: readonly Pose[
     ]);
     const min = Math.min(...edges);
     const max = Math.max(...edges);
-    return { centre: (min + max) / 2, length: max - min };
+    return { center: (min + max) / 2, length: max - min };
   };
   const x = computeExtent(0);
   const y = computeExtent(1);
   const size = Math.max(MIN_VIEW_BOX_SIZE, x.length, y.length) + 2 * VIEW_BOX_PADDING;
-  return [x.centre - size / 2, -y.centre - size / 2, size, size]
+  return [x.center - size / 2, -y.center - size / 2, size, size]
     .map((value) => value.toFixed(1))
     .join(' ');
 }

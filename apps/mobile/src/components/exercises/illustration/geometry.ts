@@ -43,9 +43,9 @@ export function createCapsule(
   return { from, to, fromRadius, toRadius: toRadius ?? fromRadius };
 }
 
-export function createCircle(centre: Point, radius: number): Capsule {
+export function createCircle(center: Point, radius: number): Capsule {
   'worklet';
-  return createCapsule(centre, centre, radius);
+  return createCapsule(center, center, radius);
 }
 
 export function createPolyline(points: readonly Point[], radius: number): Capsule[] {
@@ -66,11 +66,11 @@ function formatCapsule({ from, to, fromRadius, toRadius }: Capsule): string {
   const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
   const tangentAngle =
     length === 0 ? 90 : Math.acos((fromRadius - toRadius) / length) / RADIANS_PER_DEGREE;
-  const formatOutlinePoint = (centre: Point, radius: number, angle: number) =>
-    formatPoint(movePoint(centre, axisAngle + angle, radius));
+  const formatOutlinePoint = (center: Point, radius: number, angle: number) =>
+    formatPoint(movePoint(center, axisAngle + angle, radius));
   // Each cap is two arcs: one arc of about 180 degrees is unstable under coordinate rounding.
-  const formatArc = (centre: Point, radius: number, angle: number) =>
-    `A${radius} ${radius} 0 0 0 ${formatOutlinePoint(centre, radius, angle)}`;
+  const formatArc = (center: Point, radius: number, angle: number) =>
+    `A${radius} ${radius} 0 0 0 ${formatOutlinePoint(center, radius, angle)}`;
   return (
     `M${formatOutlinePoint(from, fromRadius, tangentAngle)}` +
     formatArc(from, fromRadius, 180) +

@@ -92,7 +92,7 @@ export function computeSkeleton(animation: FigureAnimation, pose: Pose): Skeleto
   'worklet';
   const view = animation.view ?? 'side';
   const anchor = computeJoints(pose, view, [0, 0]).near[animation.anchor];
-  // A front view stays centred on its pelvis, so the anchor fixes its height only.
+  // A front view stays centered on its pelvis, so the anchor fixes its height only.
   const x = view === 'front' ? pose.offset[0] : pose.offset[0] - anchor[0];
   return computeJoints(pose, view, [x, pose.offset[1] - anchor[1]]);
 }

@@ -28,7 +28,7 @@ export function PairingScreen() {
     setSearchCount(0);
   }
 
-  async function forgetDevice(device: HeartRateDevice) {
+  async function unpairDevice(device: HeartRateDevice) {
     const isConfirmed = await dialogs.confirm({
       title: `Forget ${getDeviceName(device)}?`,
       message: 'Your sessions keep their heart rate. You can pair it again at any time.',
@@ -49,7 +49,7 @@ export function PairingScreen() {
           label="Forget monitor"
           variant="destructive"
           isCompact
-          onPress={() => void forgetDevice(pairedDevice)}
+          onPress={() => void unpairDevice(pairedDevice)}
         />
       </Screen>
     );

@@ -22,7 +22,7 @@ interface DetailSheetProps {
   onClose: () => void;
 }
 
-/** The sheet of a marker that stands for a competition or an event. */
+/** The sheet of a marker of a competition or an event. */
 export function DetailSheet(props: DetailSheetProps) {
   const { title, summary, details, error, joinButton, href, onRetry, onClose } = props;
   const hasFailed = !details && error !== null;

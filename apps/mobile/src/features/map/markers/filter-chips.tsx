@@ -13,7 +13,7 @@ interface FilterChipsProps {
   onChange: (hiddenKinds: MarkerKind[]) => void;
 }
 
-/** One toggle for each kind. Unlike `Chip`, it keeps its colour, so it is also the map's legend. */
+/** One toggle for each kind. Unlike `Chip`, it keeps its color, so it is also the map's legend. */
 export function FilterChips({ hiddenKinds, onChange }: FilterChipsProps) {
   return (
     <ChipRow>

@@ -10,7 +10,7 @@ import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 
 interface LocationPromptProps {
-  /** False once the system has answered and no position came of it. */
+  /** False once the system has responded without a position. */
   canAsk: boolean;
   onLocate: () => void;
   onChooseCity: () => void;

@@ -79,7 +79,7 @@ export function updateActivity(
 
 /**
  * Pauses an activity that a killed process left behind. Call it before recording anything. A reboot
- * always pauses it, because only the wall clock could tell how long the phone was off.
+ * always pauses it, because only the wall clock could measure how long the phone was off.
  */
 export function recoverStoredActivity(store: LocalStore, clock: Clock): void {
   const heartbeatMs = readSetting(store, HEARTBEAT_SETTING);

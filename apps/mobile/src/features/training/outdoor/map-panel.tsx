@@ -13,7 +13,7 @@ import { colors, radii, spacing } from '@/ui/tokens';
 /** The map is redrawn at each fix, so its cost must not grow with the route. */
 const MAX_DRAWN_POINT_COUNT = 1000;
 
-function thinPoints(points: readonly RoutePoint[]): RoutePoint[] {
+function downsamplePoints(points: readonly RoutePoint[]): RoutePoint[] {
   const stride = Math.ceil(points.length / MAX_DRAWN_POINT_COUNT);
   return points.filter(
     (_, index) =>
@@ -31,7 +31,7 @@ interface MapPanelProps {
 
 /** The live map. It takes the height that the rest of the screen leaves. */
 export function MapPanel({ routePoints, currentPosition, color, status }: MapPanelProps) {
-  const drawnPoints = useMemo(() => thinPoints(routePoints), [routePoints]);
+  const drawnPoints = useMemo(() => downsamplePoints(routePoints), [routePoints]);
   // Most of a run passes behind a locked screen, where drawing would only cost battery.
   const isMapShown = useIsForeground() && (currentPosition !== null || routePoints.length > 0);
   return (

@@ -64,7 +64,7 @@ export function useEasierOffer(runner: SessionRunner, view: SetView, coach: Coac
     if (newView.phase !== 'work' || !endsWithPartialReps(newView.upcomingSet)) return;
     offerEasierVariant(newView.upcomingSet);
   });
-  // The change is handled after the runner has told all its listeners, because it can dispatch.
+  // The change is handled after the runner has notified all its listeners, because it can dispatch.
   useEffect(
     () => runner.subscribe((change) => void Promise.resolve().then(() => handleViewChange(change))),
     [runner],

@@ -35,7 +35,7 @@ function NewWorkoutEditor() {
 }
 
 function StoredWorkoutEditor({ workoutId }: { workoutId: string }) {
-  // The first value is kept, so that the editor can tell the user's edits from synced ones.
+  // The first value is kept, so that the editor can distinguish the user's edits from synced ones.
   const [workout] = useState(useRecord('workouts', workoutId));
   return workout === null ? (
     <MissingWorkoutScreen />

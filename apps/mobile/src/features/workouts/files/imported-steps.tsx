@@ -15,7 +15,7 @@ import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 
-/** Shows each conversion of the given steps once. The index null stands for the workout. */
+/** Shows each conversion of the given steps once. The index null means the workout. */
 function Conversions({
   workout,
   stepIndexes,

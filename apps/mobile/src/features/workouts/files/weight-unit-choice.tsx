@@ -12,7 +12,7 @@ interface WeightUnitChoiceProps {
   /** Null until the user has chosen a unit. */
   value: WeightUnit | null;
   onChange: (value: WeightUnit | null) => void;
-  /** A weight of the file, which helps the user to tell its unit. */
+  /** A weight of the file, which helps the user to identify its unit. */
   example: string;
   /** Offers to import without the weights. */
   isOptional?: boolean;

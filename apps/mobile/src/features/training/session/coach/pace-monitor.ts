@@ -9,7 +9,7 @@ import type { Step } from '@fitness/domain/workouts';
 
 import type { ViewChange } from '@/features/training/session/session-runner';
 
-/** A user who keeps their own pace is told so once in this time. */
+/** A user who keeps their own pace gets at most one hint in this interval. */
 const MIN_HINT_INTERVAL_MS = 30_000;
 
 export function getTempo(step: Step): Tempo {

@@ -12,7 +12,7 @@ import { colors, sizes, spacing } from '@/ui/tokens';
 interface GroupSummaryProps {
   group: SetGroup;
   overline: string;
-  /** The colour of the overline and the picture. */
+  /** The color of the overline and the picture. */
   color?: string;
   icon: Icon;
   onPress: () => void;

@@ -10,7 +10,7 @@ import { IconButton } from '@/ui/button';
 import { SwitchRow } from '@/ui/list-row';
 import type { SessionViewProps } from './view-props';
 
-/** Returns a function that turns the camera on or off, and remembers that for the workout. */
+/** Returns a function that turns the camera on or off, and persists the choice for the workout. */
 function useToggleCamera(runner: SessionRunner): () => void {
   const writeToStore = useStoreWrite();
   return () => {

@@ -7,7 +7,7 @@ interface FittedSquareProps {
   children: (size: number) => ReactNode;
 }
 
-/** Takes its parent's remaining space and centres square content in it. */
+/** Takes its parent's remaining space and centers square content in it. */
 export function FittedSquare({ maxSize, children }: FittedSquareProps) {
   const [availableSize, setAvailableSize] = useState(maxSize);
   return (
