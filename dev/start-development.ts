@@ -3,6 +3,7 @@ import path from 'node:path';
 import { resolveCallerPath } from './caller-path';
 import { ConfigError } from '../apps/server/src/config';
 import { startMailInbox } from './mail-inbox/mail-inbox';
+import { createFakePushService } from './push-service/fake-push-service';
 import { getDevelopmentDatabaseUrl } from './server/databases';
 import { startDevServer } from './server/dev-server';
 import { runExpoProcesses } from './server/expo-processes';
@@ -47,6 +48,7 @@ async function runDevelopment(): Promise<void> {
     pagePort: await findFreePort(PREFERRED_PORTS.inbox),
     onMail: ({ to, subject }) => console.log(`[inbox] To ${to}: ${subject}`),
   });
+  const { client: pushClient } = createFakePushService(({ to, title, body }) => console.log(`[push] To ${to}: ${title}: ${body}`));
   const host = process.env.HOST || DEFAULT_HOST;
   const previewPort = await findFreePort(PREFERRED_PORTS.preview);
   const previewOrigin = `http://localhost:${previewPort}`;
@@ -61,7 +63,7 @@ async function runDevelopment(): Promise<void> {
       DATABASE_URL: getDevelopmentDatabaseUrl(),
       TILE_DIRECTORY: resolvePathVariable('TILE_DIRECTORY'),
     },
-    { poseTrace, allowedOrigins: [previewOrigin, `http://127.0.0.1:${previewPort}`] },
+    { poseTrace, pushClient, allowedOrigins: [previewOrigin, `http://127.0.0.1:${previewPort}`] },
   );
 
   const networkHostname = getNetworkHostname(host);

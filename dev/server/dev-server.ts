@@ -3,6 +3,7 @@ import fastifyCors from '@fastify/cors';
 import { parseConfig } from '../../apps/server/src/config';
 import type { ContextOptions } from '../../apps/server/src/context';
 import { createServer, type Server } from '../../apps/server/src/server';
+import { createFakePushService } from '../push-service/fake-push-service';
 import { createDatabaseIfMissing } from './databases';
 import { DEVELOPMENT_ENVIRONMENT } from './environment';
 import { getLocalHostname } from './network';
@@ -21,7 +22,7 @@ export interface DevServerOptions extends ContextOptions {
 
 /**
  * Starts the real server with `environment` over the development settings. It adds CORS, which only
- * the browser preview needs, and creates the database if it is missing.
+ * the browser preview needs, sends push messages to a fake, and creates the database if it is missing.
  */
 export async function startDevServer(
   environment: Record<string, string | undefined>,
@@ -30,7 +31,7 @@ export async function startDevServer(
   const config = parseConfig({ ...DEVELOPMENT_ENVIRONMENT, ...environment });
   await createDatabaseIfMissing(config.DATABASE_URL);
 
-  const server = createServer(config, contextOptions);
+  const server = createServer(config, { pushClient: createFakePushService().client, ...contextOptions });
   server.app.register(fastifyCors, {
     origin: allowedOrigins,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],

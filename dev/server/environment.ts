@@ -9,6 +9,8 @@ export const DEVELOPMENT_ENVIRONMENT = {
   PRIVACY_POLICY_URL: 'https://fitness.test/privacy',
   TERMS_URL: 'https://fitness.test/terms',
   CONTACT_EMAIL: 'help@fitness.test',
+  APP_STORE_URL: 'https://fitness.test/app-store',
+  PLAY_STORE_URL: 'https://fitness.test/play-store',
   ...generateSecrets(),
   PORT: '0',
   LOG_LEVEL: 'error',

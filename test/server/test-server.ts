@@ -12,6 +12,7 @@ import {
 import type { Database } from '../../apps/server/src/database/connection';
 import { JOBS } from '../../apps/server/src/features';
 import type { Mail } from '../../apps/server/src/mailer';
+import { createFakePushService, type FakePushService, type ReceivedPushMessage } from '../../dev/push-service/fake-push-service';
 import { DEVELOPMENT_ENVIRONMENT, UNLIMITED_ENVIRONMENT } from '../../dev/server/environment';
 import { createTestClient, type TestClient } from './test-client';
 import { createTestClock, type TestClock } from './test-clock';
@@ -28,6 +29,8 @@ export interface TestServer {
   /** Every route, as `METHOD /path`. */
   routes: string[];
   sentMails: Mail[];
+  pushService: FakePushService;
+  pushMessages: ReceivedPushMessage[];
   logLines: string[];
   anonymous: TestClient;
   createUser(profileFields?: Partial<Profile>): Promise<TestUser>;
@@ -58,9 +61,12 @@ export async function setUpTestServer(options: TestServerOptions = {}): Promise<
   const routes: string[] = [];
   const sentMails: Mail[] = [];
   const logLines: string[] = [];
+  const pushMessages: ReceivedPushMessage[] = [];
+  const pushService = createFakePushService((message) => pushMessages.push(message));
   const context = createContext(config, {
     clock,
     mailer: options.mailer ?? { sendMail: async (mail) => void sentMails.push(mail) },
+    pushClient: pushService.client,
     logDestination: {
       write(line) {
         logLines.push(line);
@@ -89,6 +95,8 @@ export async function setUpTestServer(options: TestServerOptions = {}): Promise<
     clock,
     routes,
     sentMails,
+    pushService,
+    pushMessages,
     logLines,
     anonymous: createTestClient(app),
     createUser: (profileFields) => createTestUser({ app, context }, profileFields),

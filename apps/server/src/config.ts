@@ -10,10 +10,11 @@ const addressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'must be an IP address or a CIDR range',
 );
-const addressListSchema = z
+const listSchema = z.string().transform((text) => text.trim().split(/\s*,\s*/));
+const fingerprintSchema = z
   .string()
-  .transform((text) => text.trim().split(/\s*,\s*/))
-  .pipe(z.array(addressSchema));
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be a SHA-256 fingerprint with colons');
 
 const variablesSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -26,11 +27,17 @@ const variablesSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  TRUST_PROXY: addressListSchema.optional(),
+  TRUST_PROXY: listSchema.pipe(z.array(addressSchema)).optional(),
   TILE_DIRECTORY: z.string().optional(),
   PRIVACY_POLICY_URL: webUrlSchema.optional(),
   TERMS_URL: webUrlSchema.optional(),
   CONTACT_EMAIL: emailSchema.optional(),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  IOS_APP_ID: z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be TEAM_ID.BUNDLE_ID').optional(),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).optional(),
+  APP_STORE_URL: webUrlSchema.optional(),
+  PLAY_STORE_URL: webUrlSchema.optional(),
   REVIEW_ACCOUNT_EMAIL: emailSchema.optional(),
   REVIEW_ACCOUNT_CODE: signInCodeSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

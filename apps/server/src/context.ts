@@ -1,3 +1,4 @@
+import { Expo } from 'expo-server-sdk';
 import type { DestinationStream, Logger } from 'pino';
 
 import { type Clock, systemClock } from './clock';
@@ -13,6 +14,7 @@ export interface ServerContext {
   database: Database;
   clock: Clock;
   mailer: Mailer;
+  pushClient: Expo;
   logger: Logger;
   accessTokens: AccessTokens;
 }
@@ -20,13 +22,15 @@ export interface ServerContext {
 export interface ContextOptions {
   clock?: Clock;
   mailer?: Mailer;
+  pushClient?: Expo;
   logDestination?: DestinationStream;
 }
 
 export function createContext(config: Config, options: ContextOptions = {}): ServerContext {
   const { clock = systemClock, mailer = createSmtpMailer(config) } = options;
+  const pushClient = options.pushClient ?? new Expo({ accessToken: config.EXPO_ACCESS_TOKEN });
   const logger = createLogger(config, options.logDestination);
   const database = createDatabase(config, logger);
   const accessTokens = createAccessTokens(config.TOKEN_SECRET, database, clock);
-  return { config, database, clock, mailer, logger, accessTokens };
+  return { config, database, clock, mailer, pushClient, logger, accessTokens };
 }

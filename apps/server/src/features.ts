@@ -7,7 +7,9 @@ import { eventsFeature } from './features/events/feature';
 import { friendsFeature } from './features/friends/feature';
 import { healthFeature } from './features/health/feature';
 import { limitsFeature } from './features/limits/feature';
+import { linksFeature } from './features/links/feature';
 import { mapFeature } from './features/map/feature';
+import { notificationsFeature } from './features/notifications/feature';
 import { operatorFeature } from './features/operator/feature';
 import { presenceFeature } from './features/presence/feature';
 import { reportsFeature } from './features/reports/feature';
@@ -23,7 +25,9 @@ const productFeatures = [
   friendsFeature,
   healthFeature,
   limitsFeature,
+  linksFeature,
   mapFeature,
+  notificationsFeature,
   operatorFeature,
   presenceFeature,
   reportsFeature,

@@ -7,7 +7,9 @@ import { authAccessCases } from './cases/auth';
 import { competitionsAccessCases } from './cases/competitions';
 import { eventsAccessCases } from './cases/events';
 import { friendsAccessCases } from './cases/friends';
+import { linksAccessCases } from './cases/links';
 import { mapAccessCases } from './cases/map';
+import { notificationsAccessCases } from './cases/notifications';
 import { presenceAccessCases } from './cases/presence';
 import { reportsAccessCases } from './cases/reports';
 import { serviceAccessCases } from './cases/service';
@@ -22,7 +24,9 @@ export const ACCESS_CASES: AccessCase[] = [
   ...competitionsAccessCases,
   ...eventsAccessCases,
   ...friendsAccessCases,
+  ...linksAccessCases,
   ...mapAccessCases,
+  ...notificationsAccessCases,
   ...presenceAccessCases,
   ...reportsAccessCases,
   ...serviceAccessCases,

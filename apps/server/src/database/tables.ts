@@ -6,6 +6,7 @@ import type { EventsTables } from '../features/events/tables';
 import type { FriendsTables } from '../features/friends/tables';
 import type { LimitsTables } from '../features/limits/tables';
 import type { MapTables } from '../features/map/tables';
+import type { NotificationsTables } from '../features/notifications/tables';
 import type { PresenceTables } from '../features/presence/tables';
 import type { ReportsTables } from '../features/reports/tables';
 import type { SyncTables } from '../features/sync/tables';
@@ -21,6 +22,7 @@ export type Tables = AccountTables &
   FriendsTables &
   LimitsTables &
   MapTables &
+  NotificationsTables &
   PresenceTables &
   RateLimitTables &
   ReportsTables &

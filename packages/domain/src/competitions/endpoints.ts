@@ -76,6 +76,8 @@ export const saveCompetitionEndpoint = defineEndpoint({
     inviteeIds: inviteeIdsSchema,
     /** The invitees to take off a draft. */
     removedInviteeIds: inviteeIdsSchema.optional(),
+    /** On a change to invite-only, removes everybody but the owner's friends. */
+    removesStrangers: z.boolean().optional(),
   }),
   response: competitionSchema,
 });

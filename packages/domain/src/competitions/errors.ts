@@ -29,6 +29,7 @@ export type CompetitionErrorCode =
   | 'not_joined'
   | 'entry_removed'
   | 'not_a_friend'
+  | 'removed_by_organiser'
   | 'session_not_found';
 
 export function createCompetitionError(errorCode: CompetitionErrorCode, message: string): ApiError {

@@ -6,6 +6,7 @@ export * from './errors';
 export * from './evaluate-attempt';
 export * from './leaderboard';
 export * from './lifecycle';
+export * from './organiser-endpoints';
 export * from './race';
 export * from './ranking';
 export * from './settings';

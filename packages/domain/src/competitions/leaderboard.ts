@@ -16,6 +16,8 @@ export type EntryResult = z.infer<typeof entryResultSchema>;
 const leaderboardRowSchema = entryResultSchema.extend({
   userId: idSchema,
   displayName: z.string(),
+  /** Set across a block. `userId` and `displayName` are then placeholders. */
+  isAnonymous: z.boolean().optional(),
   rank: z.int(),
 });
 export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;

@@ -6,7 +6,8 @@ import { createTextSchema, idSchema } from '../common/schemas';
 
 export const REPORT_NOTE_MAX_LENGTH = 500;
 
-const contentTypeSchema = z.enum(['workout', 'competition', 'event']);
+/** The report of a `user` has that user's id as both `contentId` and `authorId`. */
+const contentTypeSchema = z.enum(['workout', 'competition', 'event', 'user']);
 export type ContentType = z.infer<typeof contentTypeSchema>;
 
 export const reportReasonSchema = z.enum(['spam', 'offensive', 'unsafe', 'other']);
@@ -24,7 +25,7 @@ export type Report = z.infer<typeof reportSchema>;
 export const reportContentEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/reports',
-  summary: 'Report shared content to the operator',
+  summary: 'Report shared content or a user to the operator',
   body: reportSchema,
   response: emptyResponseSchema,
 });

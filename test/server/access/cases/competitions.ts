@@ -1,6 +1,7 @@
 import {
   cancelCompetitionEndpoint,
   competitionSettingsSchema,
+  countStrangersEndpoint,
   deleteCompetitionEndpoint,
   getCompetitionEndpoint,
   getLeaderboardEndpoint,
@@ -12,10 +13,13 @@ import {
   listParticipantsEndpoint,
   listReferenceEntriesEndpoint,
   listSessionEntriesEndpoint,
+  removeEntryEndpoint,
+  removeParticipantEndpoint,
   saveCompetitionEndpoint,
   SOCKET_CLOSE_CODES,
   submitEntryEndpoint,
 } from '@fitness/domain/competitions';
+import { createCompetitionLinkEndpoint, revokeCompetitionLinkEndpoint } from '@fitness/domain/links';
 
 import { buildRepSession } from '../../../competition-factories';
 import { buildWorkout } from '../../../factories';
@@ -86,6 +90,20 @@ const socketCase: AccessCase = {
 
 export const competitionsAccessCases: AccessCase[] = [
   ...listCases,
+  ...[createCompetitionLinkEndpoint, revokeCompetitionLinkEndpoint, countStrangersEndpoint].map((endpoint) =>
+    defineAccessCase({ endpoint, expected: OWNER_ONLY, arrange: arrangeInviteOnly }),
+  ),
+  ...[removeParticipantEndpoint, removeEntryEndpoint].map((endpoint) =>
+    defineAccessCase({
+      endpoint,
+      expected: OWNER_ONLY,
+      async arrange(actors, server) {
+        const { id } = await saveInviteOnly(actors, server);
+        await actors.invitee.call(joinCompetitionEndpoint, { params: { id } });
+        return { input: { params: { id, userId: actors.invitee.id } } };
+      },
+    }),
+  ),
   socketCase,
   defineAccessCase({
     endpoint: getCompetitionEndpoint,

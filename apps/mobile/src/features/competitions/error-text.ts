@@ -10,6 +10,7 @@ export const COMPETITION_ERROR_TEXTS: Record<CompetitionErrorCode, string> = {
   competition_limit_reached: 'You organise too many competitions. End or delete one first.',
   rules_locked: 'The competition is live now, so its rules cannot change.',
   not_joined: 'Join the competition first.',
+  removed_by_organiser: 'The organiser removed you from this competition.',
   not_a_friend: 'Only your friends can be invited.',
   session_not_found: 'This session has not synced yet. Check Sync in your profile.',
   session_not_finished: 'The session was too short to count.',

@@ -16,6 +16,8 @@ import { deletedAccountsMigration } from './0015-deleted-accounts';
 import { exercisesMigration } from './0016-exercises';
 import { competitionTotalsMigration } from './0017-competition-totals';
 import { plansMigration } from './0018-plans';
+import { notificationsMigration } from './0019-notifications';
+import { competitionAccessMigration } from './0020-competition-access';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -37,4 +39,6 @@ export const MIGRATIONS = {
   '0016-exercises': exercisesMigration,
   '0017-competition-totals': competitionTotalsMigration,
   '0018-plans': plansMigration,
+  '0019-notifications': notificationsMigration,
+  '0020-competition-access': competitionAccessMigration,
 };

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
 import { refreshTokensEndpoint } from '@fitness/domain/auth';
-import { joinCompetitionEndpoint } from '@fitness/domain/competitions';
+import { joinCompetitionEndpoint, removeEntryEndpoint, removeParticipantEndpoint } from '@fitness/domain/competitions';
 import { joinEventEndpoint, saveEventEndpoint } from '@fitness/domain/events';
 import { blockUserEndpoint } from '@fitness/domain/friends';
+import { createCompetitionLinkEndpoint } from '@fitness/domain/links';
+import { switchNotificationKindEndpoint } from '@fitness/domain/notifications';
 import { reportContentEndpoint } from '@fitness/domain/reports';
 import { getProfileEndpoint } from '@fitness/domain/sync';
 import { describe, expect, test } from 'vitest';
@@ -24,13 +26,30 @@ import {
 } from '../../../../../test/server/competitions';
 import { findTablesContaining } from '../../../../../test/server/find-stored-text';
 import { makeFriends } from '../../../../../test/server/make-friends';
+import { receiveFriendRequest, registerPhone } from '../../../../../test/server/notifications';
 import { signIn } from '../../../../../test/server/sign-in';
 import { setUpTestServer } from '../../../../../test/server/test-server';
+import type { TestUser } from '../../../../../test/server/test-user';
 import { waitForLockWaiter } from '../../../../../test/server/wait-for-lock-waiter';
 import { createTokenPair } from '../auth';
 import { findRecord, saveRecord } from '../sync';
 
 const server = await setUpTestServer();
+
+async function removeFromCompetition(user: TestUser, owner: TestUser): Promise<void> {
+  const competition = await saveTestCompetition(server, owner);
+  const params = { id: competition.id, userId: user.id };
+  await user.call(joinCompetitionEndpoint, { params });
+  await submitReps(user, competition, 20);
+  await owner.call(removeEntryEndpoint, { params });
+  await owner.call(removeParticipantEndpoint, { params });
+}
+
+async function setUpNotifications(user: TestUser): Promise<void> {
+  await registerPhone(user);
+  await receiveFriendRequest(server, user);
+  await user.call(switchNotificationKindEndpoint, { params: { kind: 'result' }, body: { isEnabled: false } });
+}
 
 /** Creates a user who has used every feature, and a friend who shares a competition with them. */
 async function createActiveUser() {
@@ -41,6 +60,9 @@ async function createActiveUser() {
   await makeFriends(user, friend);
   await submitReps(user, competition, 40);
   await submitReps(friend, competition, 30);
+  await user.call(createCompetitionLinkEndpoint, { params: { id: competition.id } });
+  await removeFromCompetition(user, friend);
+  await setUpNotifications(user);
 
   const workout = await user.saveRecord('workouts', buildWorkout({ isPublic: true }));
   await user.saveRecord('recordings', buildRecording());

@@ -10,6 +10,10 @@ import {
   type VisibleCompetition,
 } from './repository';
 
+export function getCallerKey(request: { userId: string; params: { id: string } }): ParticipantKey {
+  return { competitionId: request.params.id, userId: request.userId };
+}
+
 /** Throws the same 404 for a competition that is invisible to the user as for a missing one. */
 export async function getVisibleCompetition(
   { database, clock }: ServerContext,

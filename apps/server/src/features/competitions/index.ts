@@ -1,1 +1,2 @@
+export { findLinkedTitle } from './links/repository';
 export { isCompetitionOpenAt, isCompetitionVisibleTo } from './visibility';

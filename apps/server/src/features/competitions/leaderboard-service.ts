@@ -12,6 +12,7 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { findRecord } from '../sync';
 import { getVisibleCompetition } from './access';
+import { anonymizeRows, readAnonymousIds } from './anonymous-rows';
 import { readEntries } from './entries/repository';
 import { findFirstHolderId, readLeaderboard } from './leaderboard-repository';
 import type { ParticipantKey } from './participant-repository';
@@ -19,7 +20,8 @@ import type { ParticipantKey } from './participant-repository';
 export async function getLeaderboard({ database, clock }: ServerContext, key: ParticipantKey) {
   const snapshot = await readLeaderboard(database, key, clock.now());
   if (!snapshot) throw createCompetitionNotFoundError(key.competitionId);
-  return snapshot;
+  const anonymousIds = (await readAnonymousIds(database, snapshot.leaderboard)).get(key.userId);
+  return { ...snapshot, leaderboard: anonymizeRows(snapshot.leaderboard, anonymousIds) };
 }
 
 /** Returns the rep times of the participant's best entry, or none if its session is gone. */

@@ -1,4 +1,4 @@
-import type { Participant } from '@fitness/domain/competitions';
+import type { Participant, ParticipantStatus } from '@fitness/domain/competitions';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
@@ -24,22 +24,27 @@ export async function upsertJoinedParticipant(
 }
 
 /**
- * Skips a user who is already invited or joined. It also skips a user across a block with the
- * owner, without an error, which would reveal the block to the inviter.
+ * Returns the newly invited users. It skips those who are invited, joined or removed, and those
+ * across a block with the owner, without an error, which would reveal the block to the inviter.
  */
 export async function insertInvitations(
   database: Database,
-  competitionId: string,
+  { competitionId, userId: inviterId }: ParticipantKey,
   userIds: readonly string[],
-): Promise<void> {
-  await sql`
-    insert into competition_participants (competition_id, user_id, status)
-    select competitions.id, invitee_id, 'invited'
+): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    insert into competition_participants (competition_id, user_id, status, inviter_id)
+    select competitions.id, invitee_id, 'invited', ${inviterId}
     from competitions, unnest(${userIds}::uuid[]) as invitee_id
     where competitions.id = ${competitionId}
       and not ${isBlockedBetween(sql.ref('inviteeId'), sql.ref('competitions.ownerId'))}
+      and not exists (
+        select from removed_participants where user_id = invitee_id and competition_id = competitions.id
+      )
     on conflict do nothing
+    returning user_id
   `.execute(database);
+  return rows.map((row) => row.userId);
 }
 
 export async function deleteInvitations(
@@ -70,17 +75,20 @@ export async function countMembers(
   return memberCount;
 }
 
-/** The foreign key deletes the participant's entries too. */
-export async function deleteParticipant(database: Database, key: ParticipantKey): Promise<void> {
-  await database
+/** Returns the status that the user had. The foreign key deletes their entries too. */
+export async function deleteParticipant(database: Database, key: ParticipantKey): Promise<ParticipantStatus | undefined> {
+  const participant = await database
     .deleteFrom('competitionParticipants')
     .where(({ and }) => and(key))
-    .execute();
+    .returning('status')
+    .executeTakeFirst();
+  return participant?.status;
 }
 
+/** Leaves out the users who are across a block from the viewer. */
 export async function listParticipantPage(
   database: Database,
-  competitionId: string,
+  { competitionId, userId: viewerId }: ParticipantKey,
   {
     cursor,
     limit,
@@ -91,7 +99,8 @@ export async function listParticipantPage(
     .selectFrom('competitionParticipants')
     .select(['userId as id', 'status'])
     .select(selectDisplayName('competitionParticipants.userId').as('displayName'))
-    .where('competitionId', '=', competitionId);
+    .where('competitionId', '=', competitionId)
+    .where(({ not, ref }) => not(isBlockedBetween(viewerId, ref('competitionParticipants.userId'))));
   if (!includesInvitees) query = query.where('status', '=', 'joined');
   if (cursor) query = query.where('userId', '>', cursor);
 

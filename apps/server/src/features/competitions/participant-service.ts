@@ -10,6 +10,8 @@ import type { ServerContext } from '../../context';
 import { listFriendIds } from '../friends';
 import { getCompetitionWithRank, getVisibleCompetition, runUserTransaction } from './access';
 import { enterEarlierSessions } from './entries/follow-sessions';
+import { notifyInvitees } from './notifications/invitations';
+import { deleteRemovals, listRemovals } from './organiser/repository';
 import {
   countMembers,
   deleteParticipant,
@@ -18,16 +20,25 @@ import {
   type ParticipantKey,
   upsertJoinedParticipant,
 } from './participant-repository';
+import type { VisibleCompetition } from './repository';
+
+/** Joins a user who has access to `competition`. It must run in that user's transaction. */
+export async function admitParticipant(context: ServerContext, competition: VisibleCompetition, userId: string): Promise<void> {
+  const key = { competitionId: competition.id, userId };
+  assertNotEnded(competition, context.clock.now().getTime());
+  const removals = await listRemovals(context.database, userId);
+  if (removals.some(({ competitionId }) => competitionId === competition.id)) {
+    throw createCompetitionError('removed_by_organiser', `user was removed from competition ${competition.id}`);
+  }
+  await upsertJoinedParticipant(context.database, key);
+  await enterEarlierSessions(context, key);
+}
 
 export async function joinCompetition(
   serverContext: ServerContext,
   key: ParticipantKey,
 ): Promise<Competition> {
-  await runUserTransaction(serverContext, key.userId, async (context) => {
-    assertNotEnded(await getVisibleCompetition(context, key), context.clock.now().getTime());
-    await upsertJoinedParticipant(context.database, key);
-    await enterEarlierSessions(context, key);
-  });
+  await runUserTransaction(serverContext, key.userId, async (context) => admitParticipant(context, await getVisibleCompetition(context, key), key.userId));
   return getCompetitionWithRank(serverContext, key);
 }
 
@@ -59,7 +70,9 @@ export async function inviteFriends(
     );
   }
   const memberCount = await countMembers(context.database, competition.id, inviteeIds);
-  await insertInvitations(context.database, competition.id, inviteeIds);
+  if (competition.owner?.id === key.userId) await deleteRemovals(context.database, competition.id, inviteeIds);
+  const invitedIds = await insertInvitations(context.database, key, inviteeIds);
+  if (competition.state !== 'draft') await notifyInvitees(context, competition.id, invitedIds);
   return { invitedCount: new Set(inviteeIds).size - memberCount };
 }
 
@@ -70,5 +83,5 @@ export async function listParticipants(
 ) {
   const competition = await getVisibleCompetition(context, key);
   const includesInvitees = competition.owner?.id === key.userId;
-  return listParticipantPage(context.database, competition.id, { ...page, includesInvitees });
+  return listParticipantPage(context.database, key, { ...page, includesInvitees });
 }

@@ -9,8 +9,9 @@ import {
 import { type InferResult, type Selectable, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { selectDisplayName } from '../friends';
+import { isBlockedBetween, selectDisplayName } from '../friends';
 import { selectStanding } from './leaderboard-repository';
+import { isLinkedBy } from './links/repository';
 import type { CompetitionsTables } from './tables';
 import { isCompetitionOpenAt, isCompetitionVisibleTo } from './visibility';
 
@@ -23,8 +24,8 @@ const DRAFT_INVITEE_IDS = sql<string[]>`array(
     and invitee.status = 'invited'
 )`;
 
-/** Selects the competitions that are visible to the user, joined with the user's row as `own`. */
-export function selectVisibleCompetitions(database: Database, userId: string) {
+/** Selects every competition, joined with the user's row as `own`. */
+function selectCompetitions(database: Database, userId: string) {
   return database
     .selectFrom('competitions')
     .leftJoin('competitionParticipants as own', (join) =>
@@ -32,8 +33,11 @@ export function selectVisibleCompetitions(database: Database, userId: string) {
     )
     .selectAll('competitions')
     .select(['own.status as ownStatus', DRAFT_INVITEE_IDS.as('draftInviteeIds')])
-    .select(selectDisplayName('competitions.ownerId').as('ownerName'))
-    .where(isCompetitionVisibleTo(userId));
+    .select(selectDisplayName('competitions.ownerId').as('ownerName'));
+}
+
+export function selectVisibleCompetitions(database: Database, userId: string) {
+  return selectCompetitions(database, userId).where(isCompetitionVisibleTo(userId));
 }
 
 type CompetitionRow = InferResult<ReturnType<typeof selectVisibleCompetitions>>[number];
@@ -77,6 +81,16 @@ export async function findCompetitionWithRank(
   const row = await selectVisibleCompetitions(database, userId)
     .select(selectStanding(userId).as('ownStanding'))
     .where('competitions.id', '=', competitionId)
+    .executeTakeFirst();
+  return row && convertRowToCompetition(row, now);
+}
+
+/** A link also opens an invite-only competition, but not across a block with its owner. */
+export async function findLinkedCompetition(database: Database, userId: string, token: string, now: Date): Promise<Competition | undefined> {
+  const row = await selectCompetitions(database, userId)
+    .select(selectStanding(userId).as('ownStanding'))
+    .where(isLinkedBy(token))
+    .where(({ not, ref }) => not(isBlockedBetween(userId, ref('competitions.ownerId'))))
     .executeTakeFirst();
   return row && convertRowToCompetition(row, now);
 }

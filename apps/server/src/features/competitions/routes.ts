@@ -16,12 +16,13 @@ import {
 
 import type { ServerContext } from '../../context';
 import type { Router } from '../../http/router';
-import { getCompetitionWithRank } from './access';
+import { getCallerKey, getCompetitionWithRank } from './access';
 import { listSessionEntries, submitEntry } from './entries/service';
 import { getLeaderboard, listReferenceEntries } from './leaderboard-service';
+import { registerLinkRoutes } from './links/routes';
 import { listCompetitions } from './list-repository';
 import { registerLeaderboardSocket } from './live/socket-route';
-import type { ParticipantKey } from './participant-repository';
+import { registerOrganiserRoutes } from './organiser/routes';
 import {
   inviteFriends,
   joinCompetition,
@@ -30,53 +31,51 @@ import {
 } from './participant-service';
 import { cancelCompetition, deleteDraft, saveCompetition } from './service';
 
-function getKey(request: { userId: string; params: { id: string } }): ParticipantKey {
-  return { competitionId: request.params.id, userId: request.userId };
-}
-
 export function registerCompetitionsRoutes(router: Router, context: ServerContext): void {
   router.registerEndpoint(listCompetitionsEndpoint, ({ userId, query }) =>
     listCompetitions(context.database, userId, query, context.clock.now()),
   );
   router.registerEndpoint(getCompetitionEndpoint, (request) =>
-    getCompetitionWithRank(context, getKey(request)),
+    getCompetitionWithRank(context, getCallerKey(request)),
   );
   router.registerEndpoint(saveCompetitionEndpoint, (request) =>
-    saveCompetition(context, getKey(request), request.body),
+    saveCompetition(context, getCallerKey(request), request.body),
   );
   router.registerEndpoint(deleteCompetitionEndpoint, async (request) => {
-    await deleteDraft(context, getKey(request));
+    await deleteDraft(context, getCallerKey(request));
     return {};
   });
   router.registerEndpoint(cancelCompetitionEndpoint, (request) =>
-    cancelCompetition(context, getKey(request)),
+    cancelCompetition(context, getCallerKey(request)),
   );
 
   router.registerEndpoint(joinCompetitionEndpoint, (request) =>
-    joinCompetition(context, getKey(request)),
+    joinCompetition(context, getCallerKey(request)),
   );
   router.registerEndpoint(leaveCompetitionEndpoint, async (request) => {
-    await leaveCompetition(context, getKey(request));
+    await leaveCompetition(context, getCallerKey(request));
     return {};
   });
   router.registerEndpoint(inviteFriendsEndpoint, (request) =>
-    inviteFriends(context, getKey(request), request.body.inviteeIds),
+    inviteFriends(context, getCallerKey(request), request.body.inviteeIds),
   );
   router.registerEndpoint(listParticipantsEndpoint, (request) =>
-    listParticipants(context, getKey(request), request.query),
+    listParticipants(context, getCallerKey(request), request.query),
   );
 
   router.registerEndpoint(submitEntryEndpoint, (request) =>
-    submitEntry(context, getKey(request), request.body.sessionId),
+    submitEntry(context, getCallerKey(request), request.body.sessionId),
   );
   router.registerEndpoint(getLeaderboardEndpoint, (request) =>
-    getLeaderboard(context, getKey(request)),
+    getLeaderboard(context, getCallerKey(request)),
   );
   router.registerEndpoint(listSessionEntriesEndpoint, async ({ userId, params }) => ({
     entries: await listSessionEntries(context, userId, params.id),
   }));
   router.registerEndpoint(listReferenceEntriesEndpoint, async (request) => ({
-    referenceEntries: await listReferenceEntries(context, getKey(request)),
+    referenceEntries: await listReferenceEntries(context, getCallerKey(request)),
   }));
+  registerLinkRoutes(router, context);
+  registerOrganiserRoutes(router, context);
   registerLeaderboardSocket(router.app, context);
 }

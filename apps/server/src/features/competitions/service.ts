@@ -18,6 +18,9 @@ import {
   getVisibleCompetition,
   runUserTransaction,
 } from './access';
+import { announceCancellation, announceSave } from './notifications/announcements';
+import { notifyInvitees } from './notifications/invitations';
+import { restrictAccess } from './organiser/service';
 import {
   deleteInvitations,
   type ParticipantKey,
@@ -92,8 +95,15 @@ export function saveCompetition(
     if (existing?.state === 'draft') {
       await pruneDraftInvitees(context, userId, existing, request.removedInviteeIds);
     }
+    if (existing?.visibility === 'public' && competition.visibility === 'invite') {
+      await restrictAccess(context, key, request);
+    }
     if (request.inviteeIds.length > 0) await inviteFriends(context, key, request.inviteeIds);
-    if (!request.isDraft) await scheduleStateUpdates(database, competitionId, competition);
+    if (!request.isDraft) {
+      await scheduleStateUpdates(database, competitionId, competition);
+      await announceSave(context, competitionId, existing, competition);
+      if (existing?.state === 'draft') await notifyInvitees(context, competitionId);
+    }
     return getCompetitionWithRank(context, key);
   });
 }
@@ -111,6 +121,7 @@ export function cancelCompetition(
     }
     assertNotEnded(competition, context.clock.now().getTime());
     await markCompetitionCancelled(context.database, competition.id);
+    await announceCancellation(context, competition.id);
     return getCompetitionWithRank(context, key);
   });
 }

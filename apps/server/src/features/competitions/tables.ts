@@ -9,6 +9,9 @@ import type {
 import type { Sport } from '@fitness/domain/common';
 import type { Generated } from 'kysely';
 
+/** What all participants of a competition are told at once. */
+export type AnnouncementKind = 'starting' | 'endingSoon' | 'result' | 'changed' | 'cancelled';
+
 export interface CompetitionsTables {
   competitions: {
     id: string;
@@ -42,6 +45,7 @@ export interface CompetitionsTables {
     competitionId: string;
     userId: string;
     status: ParticipantStatus;
+    inviterId: string | null;
     /** See `computeSortValue`. Its absolute value is the result's `metricValue`. */
     sortValue: number | null;
     hasManualReps: Generated<boolean>;
@@ -61,4 +65,11 @@ export interface CompetitionsTables {
   };
   /** The sessions that an organiser has removed from a competition. */
   removedEntries: { userId: string; competitionId: string; sessionId: string };
+  /** The users whom an organiser has removed and not invited since. */
+  removedParticipants: { userId: string; competitionId: string };
+  competitionLinks: { competitionId: string; token: string };
+  /** The announcements that are still to be sent. */
+  competitionAnnouncements: { competitionId: string; kind: AnnouncementKind; dueAt: Date };
+  /** A trigger appends a row for each change of a `sortValue`. */
+  resultChanges: { id: Generated<number>; competitionId: string; userId: string; previousSortValue: number | null };
 }

@@ -5,8 +5,6 @@ import { isNotHidden } from '../reports';
 
 /** The SQL condition that the user may know of the current row of `competitions`. */
 export function isCompetitionVisibleTo(userId: UserIdOperand): RawBuilder<boolean> {
-  const isOpenToUser = sql`competitions.visibility = 'public'
-    and not ${isBlockedBetween(userId, sql.ref('competitions.ownerId'))}`;
   // A scalar subquery is always a look-up by primary key; `exists` can become a full hashed scan.
   const isInvitedOrJoined = sql`(
     select status from competition_participants as membership
@@ -15,7 +13,8 @@ export function isCompetitionVisibleTo(userId: UserIdOperand): RawBuilder<boolea
   return sql<boolean>`(
     competitions.owner_id is not distinct from ${userId}
     or competitions.state <> 'draft'
-      and (${isOpenToUser} or ${isInvitedOrJoined})
+      and (competitions.visibility = 'public' or ${isInvitedOrJoined})
+      and not ${isBlockedBetween(userId, sql.ref('competitions.ownerId'))}
       and ${isNotHidden('competition')}
   )`;
 }

@@ -1,1 +1,1 @@
-export { selectVisibleEvents } from './queries';
+export { isEventVisibleTo, selectVisibleEvents } from './queries';

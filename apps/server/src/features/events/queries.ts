@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { isWithinRadius } from '../../database/geography';
-import { isBlockedBetween, selectDisplayName } from '../friends';
+import { isBlockedBetween, selectDisplayName, type UserIdOperand } from '../friends';
 import { isNotHidden } from '../reports';
 
 /** The sort key of a list of events, which an index covers. */
@@ -19,12 +19,16 @@ function isJoinedBy(userId: string) {
   return sql<boolean>`events.id in (select event_id from event_participants where user_id = ${userId})`;
 }
 
-/** Selects the events that are neither hidden by the operator nor across a block from `userId`. */
+/** The SQL condition that the current event is neither hidden by the operator nor across a block. */
+export function isEventVisibleTo(userId: UserIdOperand) {
+  return sql<boolean>`(
+    (events.organiser_id = ${userId} or ${isNotHidden('event')})
+    and not ${isBlockedBetween(userId, sql.ref('events.organiserId'))}
+  )`;
+}
+
 export function selectVisibleEvents(database: Database, userId: string) {
-  return database
-    .selectFrom('events')
-    .where((row) => row.or([row('events.organiserId', '=', userId), isNotHidden('event')]))
-    .where((row) => row.not(isBlockedBetween(userId, row.ref('events.organiserId'))));
+  return database.selectFrom('events').where(isEventVisibleTo(userId));
 }
 
 type EventQuery = ReturnType<typeof selectVisibleEvents>;

@@ -36,12 +36,15 @@ export async function countUpcomingEvents(database: Database, organiserId: strin
   return eventCount;
 }
 
-export async function cancelUpcomingEvents(database: Database, organiserId: string, today: string) {
-  await database
+/** Returns the events that were not cancelled before. */
+export function cancelUpcomingEvents(database: Database, organiserId: string, today: string) {
+  return database
     .updateTable('events')
     .set({ isCancelled: true })
     .where('organiserId', '=', organiserId)
     .where('date', '>=', today)
+    .where('isCancelled', '=', false)
+    .returning('id')
     .execute();
 }
 
@@ -59,6 +62,10 @@ export async function deleteParticipant(database: Database, eventId: string, use
     .where('eventId', '=', eventId)
     .where('userId', '=', userId)
     .execute();
+}
+
+export function listParticipants(database: Database, eventId: string) {
+  return database.selectFrom('eventParticipants').select('userId').where('eventId', '=', eventId).execute();
 }
 
 export function listOrganisedEvents(database: Database, organiserId: string) {

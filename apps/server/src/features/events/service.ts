@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { ApiError, type EndpointRequest } from '@fitness/domain/api';
 import { calendarDateSchema, idSchema } from '@fitness/domain/common';
 import {
@@ -18,6 +20,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { createPage, formatCursor, parseCursor } from '../../database/page';
 import { authorizePublication } from '../limits';
+import { notifyUsers } from '../notifications';
 import { lockUser } from '../sync';
 import { type EventCursor, findEvent, listEvents } from './queries';
 import {
@@ -26,6 +29,7 @@ import {
   deleteParticipant,
   insertEvent,
   insertParticipant,
+  listParticipants,
   updateEvent,
 } from './repository';
 
@@ -60,6 +64,11 @@ function assertFutureStart({ clock }: ServerContext, input: EventInput): void {
 function assertOrganiser(event: RunningEvent, userId: string): void {
   if (event.organiser?.id === userId) return;
   throw new ApiError(403, 'forbidden', `the caller is not the organiser of event ${event.id}`);
+}
+
+async function notifyParticipants(context: ServerContext, kind: 'changed' | 'cancelled', eventId: string, organiserId: string): Promise<void> {
+  const participants = await listParticipants(context.database, eventId);
+  await notifyUsers(context, { kind, eventId }, participants.filter(({ userId }) => userId !== organiserId));
 }
 
 export async function getEvent({ database }: ServerContext, userId: string, eventId: string) {
@@ -113,8 +122,11 @@ export async function saveEvent(
       texts: [input.title, input.description],
       isNew: !event,
     });
-    if (event) await updateEvent(transaction, eventId, input);
-    else await createEvent(transactionContext, userId, eventId, input);
+    if (!event) return createEvent(transactionContext, userId, eventId, input);
+    await updateEvent(transaction, eventId, input);
+    if (!isDeepStrictEqual(event, await findEvent(transaction, userId, eventId))) {
+      await notifyParticipants(transactionContext, 'changed', eventId, userId);
+    }
   });
   return getEvent(context, userId, eventId);
 }
@@ -124,7 +136,10 @@ export async function cancelEvent(context: ServerContext, userId: string, eventI
   assertOrganiser(event, userId);
   if (event.isCancelled) return event;
   assertUpcoming(context, event);
-  await updateEvent(context.database, eventId, { isCancelled: true });
+  await context.database.transaction().execute(async (transaction) => {
+    await updateEvent(transaction, eventId, { isCancelled: true });
+    await notifyParticipants({ ...context, database: transaction }, 'cancelled', eventId, userId);
+  });
   return { ...event, isCancelled: true };
 }
 
@@ -140,6 +155,8 @@ export async function leaveEvent(context: ServerContext, userId: string, eventId
 }
 
 /** Nobody could change or cancel the events of a deleted organiser later. */
-export function cancelEventsOfOrganiser(context: ServerContext, userId: string): Promise<void> {
-  return cancelUpcomingEvents(context.database, userId, getToday(context));
+export async function cancelEventsOfOrganiser(context: ServerContext, userId: string): Promise<void> {
+  for (const { id } of await cancelUpcomingEvents(context.database, userId, getToday(context))) {
+    await notifyParticipants(context, 'cancelled', id, userId);
+  }
 }

@@ -20,7 +20,7 @@ export function isBlockedBetween(
 }
 
 /** A subquery of the ids of the user's accepted friends. */
-export function selectFriendIds(userId: string): RawBuilder<string> {
+export function selectFriendIds(userId: UserIdOperand): RawBuilder<string> {
   return sql<string>`(
     select recipient_id from friendships where requester_id = ${userId} and status = 'accepted'
     union all

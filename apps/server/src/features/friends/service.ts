@@ -10,6 +10,7 @@ import {
 
 import type { ServerContext } from '../../context';
 import { enforceRateLimit, type RateLimit } from '../../security/rate-limits';
+import { notifyUsers } from '../notifications';
 import {
   countFriendships,
   deleteFriendship,
@@ -64,6 +65,9 @@ export async function requestFriendship(
       ),
     });
     await upsertFriendship(transaction, friendship, context.clock.now());
+    if (friendship.status === 'pending') {
+      await notifyUsers({ ...context, database: transaction }, { kind: 'friendRequest' }, [{ userId: recipient.id, actorId: userId }]);
+    }
     return { user: recipient, status: friendship.status };
   });
 }

@@ -12,6 +12,9 @@ const contentText = sql<string | null>`
       from workouts where user_id = reports.author_id and id = reports.content_id and document is not null
     )
     when 'competition' then (select title from competitions where id = reports.content_id)
+    when 'user' then (
+      select document ->> 'displayName' from profiles where user_id = reports.author_id and id = user_id
+    )
     when 'event' then (
       select concat_ws(' / ', title, nullif(description, '')) from events where id = reports.content_id
     )
@@ -61,6 +64,9 @@ export async function dismissReport(
 /** Hides the content from everyone but its author, also after an edit, and resolves its reports. */
 export async function hideReportedContent(context: ServerContext, reportId: string): Promise<void> {
   const content = await getReportedContent(context.database, reportId);
+  if (content.contentType === 'user') {
+    throw new Error(`report ${reportId} is about a user, who can be suspended but not hidden`);
+  }
   await context.database
     .insertInto('hiddenContent')
     .values({ ...content, hiddenAt: context.clock.now() })

@@ -1,7 +1,9 @@
 import type { ContentType } from '@fitness/domain/reports';
 import { type RawBuilder, sql } from 'kysely';
 
-const COLUMNS_BY_CONTENT_TYPE: Record<ContentType, { id: string; authorId: string }> = {
+type HideableType = Exclude<ContentType, 'user'>;
+
+const COLUMNS_BY_CONTENT_TYPE: Record<HideableType, { id: string; authorId: string }> = {
   workout: { id: 'workouts.id', authorId: 'workouts.userId' },
   competition: { id: 'competitions.id', authorId: 'competitions.ownerId' },
   event: { id: 'events.id', authorId: 'events.organiserId' },
@@ -13,7 +15,7 @@ export function isNotSuspended(userIdColumn: string): RawBuilder<boolean> {
 }
 
 /** The SQL condition that the operator has neither hidden the current row nor suspended its author. */
-export function isNotHidden(contentType: ContentType): RawBuilder<boolean> {
+export function isNotHidden(contentType: HideableType): RawBuilder<boolean> {
   const columns = COLUMNS_BY_CONTENT_TYPE[contentType];
   // A workout's id is unique only among its owner's records.
   const hasAuthor =

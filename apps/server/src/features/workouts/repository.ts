@@ -85,3 +85,18 @@ export function findSharedWorkout(
   const candidates = selectShared(database).where('userId', '=', authorId).where('id', '=', id);
   return selectVisible(database, viewerId, candidates).executeTakeFirst();
 }
+
+/** Applies no block, because the viewer is unknown. */
+export async function findSharedWorkoutName(
+  database: Database,
+  { authorId, id }: { authorId: string; id: string },
+): Promise<string | undefined> {
+  const row = await selectShared(database)
+    .clearSelect()
+    .select(sql<string>`document ->> 'name'`.as('name'))
+    .where('userId', '=', authorId)
+    .where('id', '=', id)
+    .where(isNotHidden('workout'))
+    .executeTakeFirst();
+  return row?.name;
+}

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
+  type Leaderboard,
   type LeaderboardRow,
   type Metric,
   Ranking,
@@ -9,6 +10,7 @@ import {
 
 import type { ServerContext } from '../../../context';
 import { DEFAULT_DISPLAY_NAME } from '../../friends';
+import { anonymizeRows, readAnonymousIds } from '../anonymous-rows';
 import {
   findLeaderboardHeader,
   listViewerIds,
@@ -48,7 +50,7 @@ export class LeaderboardChannel {
   private needsReload = true;
   private isRefreshing = false;
   private ranking: Ranking | undefined;
-  private leaderboardMessage = Buffer.alloc(0);
+  private leaderboardMessage: Buffer | undefined;
 
   constructor(
     private readonly context: ServerContext,
@@ -113,13 +115,23 @@ export class LeaderboardChannel {
     const ranking = await this.updateRanking(competition.metric, [...changedUserIds]);
 
     const leaderboard = { ...competition.header, rows: await this.readTopRows(ranking) };
-    const message = Buffer.from(
-      serializeMessage({ type: 'leaderboard', competitionId, leaderboard }),
-    );
-    if (!message.equals(this.leaderboardMessage)) this.leaderboardMessage = message;
+    const anonymousIdsByViewerId = await readAnonymousIds(database, leaderboard);
+    this.leaderboardMessage = this.serializeLeaderboard(leaderboard, this.leaderboardMessage);
     for (const [subscriber, delivery] of deliveries) {
-      if (this.deliveries.get(subscriber) === delivery) this.deliver(subscriber, delivery, ranking);
+      if (this.deliveries.get(subscriber) !== delivery) continue;
+      const anonymousIds = anonymousIdsByViewerId.get(subscriber.userId);
+      const message = anonymousIds
+        ? this.serializeLeaderboard(anonymizeRows(leaderboard, anonymousIds), delivery.leaderboardMessage)
+        : this.leaderboardMessage;
+      this.deliver(subscriber, delivery, message, ranking);
     }
+  }
+
+  /** Returns `previousMessage` itself if it is equal, so that deliveries compare by identity. */
+  private serializeLeaderboard(leaderboard: Leaderboard, previousMessage?: Buffer): Buffer {
+    const { competitionId } = this;
+    const message = Buffer.from(serializeMessage({ type: 'leaderboard', competitionId, leaderboard }));
+    return previousMessage?.equals(message) ? previousMessage : message;
   }
 
   private async removeUnauthorizedSubscribers(subscribers: readonly Subscriber[]): Promise<void> {
@@ -155,8 +167,8 @@ export class LeaderboardChannel {
     }));
   }
 
-  private deliver(subscriber: Subscriber, delivery: Delivery, ranking: Ranking): void {
-    const { competitionId, leaderboardMessage } = this;
+  private deliver(subscriber: Subscriber, delivery: Delivery, leaderboardMessage: Buffer, ranking: Ranking): void {
+    const { competitionId } = this;
     const standing = ranking.getStanding(subscriber.userId);
     const standingMessage = serializeMessage({ type: 'standing', competitionId, standing });
     const messages = [

@@ -1,0 +1,18 @@
+import { countStrangersEndpoint, removeEntryEndpoint, removeParticipantEndpoint } from '@fitness/domain/competitions';
+
+import type { ServerContext } from '../../../context';
+import type { Router } from '../../../http/router';
+import { getCallerKey } from '../access';
+import { getStrangerCount, removeParticipant, removeResult } from './service';
+
+export function registerOrganiserRoutes(router: Router, context: ServerContext): void {
+  router.registerEndpoint(removeParticipantEndpoint, async (request) => {
+    await removeParticipant(context, getCallerKey(request), request.params.userId);
+    return {};
+  });
+  router.registerEndpoint(removeEntryEndpoint, async (request) => {
+    await removeResult(context, getCallerKey(request), request.params.userId);
+    return {};
+  });
+  router.registerEndpoint(countStrangersEndpoint, (request) => getStrangerCount(context, getCallerKey(request)));
+}

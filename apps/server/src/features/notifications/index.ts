@@ -1,0 +1,1 @@
+export { notifyUsers, type Recipient } from './notify-users';

@@ -1,0 +1,1 @@
+export { findSharedWorkoutName } from './repository';

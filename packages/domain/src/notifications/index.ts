@@ -1,0 +1,3 @@
+export * from './describe-notification';
+export * from './endpoints';
+export * from './notification';
