@@ -5,6 +5,7 @@ const MODULE_DIRECTORY = 'apps/[^/]+/src/(?:features|components)/[^/]+';
 /** An area imports only the areas before it, so the areas form no cycle. */
 const AREAS = [
   'account',
+  'notifications',
   'training',
   'workouts',
   'plans',

@@ -9,6 +9,7 @@ import { createEmitter } from '@/utilities/emitter';
 export function createFakeNotifications() {
   const scheduledById = new Map<string, LocalNotification>();
   const taps = createEmitter<string>();
+  const pushToken = `ExponentPushToken[${Math.random().toString(36).slice(2)}]`;
   let permission: NotificationPermission = 'undetermined';
   let promptResult: NotificationPermission = 'granted';
 
@@ -18,6 +19,7 @@ export function createFakeNotifications() {
       if (permission === 'undetermined') permission = promptResult;
       return permission;
     },
+    getPushToken: async () => pushToken,
     schedule: async (notification) => void scheduledById.set(notification.id, notification),
     cancel: async (id) => void scheduledById.delete(id),
     listScheduledIds: async () => [...scheduledById.keys()],

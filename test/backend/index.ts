@@ -1,17 +1,22 @@
 import { addCompetitionHandlers } from './competitions';
 import { createBackendCore } from './core';
 import { addFriendHandlers } from './friends';
+import { addLinkHandlers } from './links';
 import { addMapHandlers } from './map';
+import { addNotificationHandlers } from './notifications';
 import { addWorkoutHandlers } from './workouts';
 
 /** The backend of the component tests: tables in memory, and calls into the domain package. */
 export function createMemoryBackend() {
   const core = createBackendCore();
+  const competitions = addCompetitionHandlers(core);
   return {
     ...core,
     friends: addFriendHandlers(core),
     workouts: addWorkoutHandlers(core),
-    competitions: addCompetitionHandlers(core),
+    competitions,
+    links: addLinkHandlers(core, competitions),
+    notifications: addNotificationHandlers(core),
     map: addMapHandlers(core),
   };
 }

@@ -16,9 +16,10 @@ describe('Friends', () => {
     await phone.launchApp('/friends');
 
     await pressControl('Share your friend code');
+    await pressControl('Send link');
 
     expect(phone.fakes.files.getSharedTexts()).toEqual([
-      expect.stringContaining(phone.user.friendCode),
+      expect.stringContaining(`http://localhost/link/friend/${phone.user.friendCode}`),
     ]);
   });
 

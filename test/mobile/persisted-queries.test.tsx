@@ -47,6 +47,11 @@ const FRIENDS = {
       status: 'accepted',
     }),
 };
+const INBOX = {
+  query: 'the inbox',
+  open: () => phone.launchApp('/notifications'),
+  publish: (title: string) => phone.backend.notifications.addNotification({ title }),
+};
 const EVENT = {
   query: 'an event',
   open: () => phone.launchApp(`/events/${EVENT_ID}`),
@@ -82,7 +87,7 @@ function failRequests() {
   return jest.spyOn(phone.fakes.transport, 'send').mockRejectedValue(new Error('connection reset'));
 }
 
-describe.each([COMMUNITY, COMPETITIONS, FRIENDS, EVENT, ...OVERVIEWS])(
+describe.each([COMMUNITY, COMPETITIONS, FRIENDS, INBOX, EVENT, ...OVERVIEWS])(
   'after a restart, $query',
   (subject) => {
     beforeEach(() => loadAndPersist(subject));
@@ -106,7 +111,7 @@ describe.each([COMMUNITY, COMPETITIONS, FRIENDS, EVENT, ...OVERVIEWS])(
 );
 
 describe('a failed refresh', () => {
-  test.each([COMMUNITY, COMPETITIONS, FRIENDS, EVENT, ...HOME_QUERIES])(
+  test.each([COMMUNITY, COMPETITIONS, FRIENDS, INBOX, EVENT, ...HOME_QUERIES])(
     'of $query is shown',
     async (subject) => {
       await loadAndPersist(subject);

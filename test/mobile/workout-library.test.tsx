@@ -158,10 +158,11 @@ describe("the detail of the user's own workout", () => {
   it('sends a link to the shared workout', async () => {
     const { fakes, user, workout } = await openOwnWorkout({ isPublic: true });
     await pressControl('Share');
-    await pressControl('Send a link');
+    await pressControl('Link and QR code');
+    await pressControl('Send link');
 
     expect(fakes.files.getSharedTexts()).toEqual([
-      expect.stringContaining(`workouts/${workout.id}?authorId=${user.id}`),
+      expect.stringContaining(`http://localhost/link/workout/${user.id}/${workout.id}`),
     ]);
   });
 

@@ -95,6 +95,11 @@ export function createNativeNotifications(): Notifications {
       enqueueOperation(() => ExpoNotifications.requestPermissionsAsync()).then(({ granted }) =>
         granted ? 'granted' : 'denied',
       ),
+    // It can wait for a connection, so it queues only for the channels that a push message needs.
+    getPushToken: async () => {
+      await enqueueOperation(() => Promise.resolve());
+      return (await ExpoNotifications.getExpoPushTokenAsync()).data;
+    },
     schedule: (notification) =>
       enqueueOperation(async () => {
         const { id, title, body, path } = notification;

@@ -23,6 +23,8 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   /** Shows the system prompt if the system still allows it. */
   requestPermission(): Promise<NotificationPermission>;
+  /** Returns the phone's Expo push token. It needs the permission and a connection. */
+  getPushToken(): Promise<string>;
   schedule(notification: LocalNotification): Promise<void>;
   /** Removes the notification, whether it is pending or delivered. */
   cancel(id: string): Promise<void>;

@@ -6,12 +6,14 @@ import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator, useAuthState } from '@/data/auth/auth-context';
 import { useRecord } from '@/data/hooks';
 import { OnboardingScreen, PresenceReporter } from '@/features/account';
+import { PushTokenRegistration } from '@/features/notifications';
 import { ReminderScheduler } from '@/features/plans';
 import { TrainingProvider, useIsRecordingActivity } from '@/features/training';
 import { ActionSheetProvider } from '@/ui/action-sheet';
 import { SheetHost } from '@/ui/sheet';
 import { AccountProvider } from './account-provider';
 import { NotificationRouter } from './notification-router';
+import { PendingLinkRouter } from './pending-link-router';
 
 const CAMERA_ROUTE_NAMES = ['session', 'bubble'];
 const RECORDER_ROUTE_NAMES = [...CAMERA_ROUTE_NAMES, 'outdoor'];
@@ -49,6 +51,8 @@ function AccountStack() {
       <ReminderScheduler />
       <Stack screenOptions={getScreenOptions} />
       <NotificationRouter />
+      <PendingLinkRouter />
+      <PushTokenRegistration />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AuthContext, useAuthState } from '@/data/auth/auth-context';
+import { PushTokenRevocation } from '@/features/notifications';
 import { useServices } from '@/services/services-context';
 import { DoubleTapGuard } from '@/ui/double-tap-guard';
 import { setUses24HourClock } from '@/ui/format';
@@ -74,6 +75,7 @@ export function RootLayout() {
       <StatusBar style="light" />
       <ThemeProvider value={NAVIGATION_THEME}>
         <AuthContext value={authenticator}>
+          <PushTokenRevocation />
           <ToastProvider>
             <DoubleTapGuard>
               <RootStack />

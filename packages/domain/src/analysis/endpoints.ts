@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineEndpoint } from '../api/endpoint';
 import { createTextSchema, idSchema } from '../common/schemas';
+import { timeZoneSchema } from '../common/time-zone';
 import { distanceUnitSchema, weightUnitSchema } from '../common/units';
 import { firstWeekdaySchema, fitnessLevelSchema } from '../profile/profile';
 import { heartRateBpmSchema } from '../sessions/session';
@@ -39,19 +40,10 @@ const weeklyTotalsSchema = z.object({
 });
 export type WeeklyTotals = z.infer<typeof weeklyTotalsSchema>;
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 const analysisRequestSchema = z.object({
   /** A request that repeats the id of a saved analysis returns it, and uses up no run. */
   id: idSchema.optional(),
-  timeZone: createTextSchema(1, 64).refine(isTimeZone, 'must be an IANA time zone'),
+  timeZone: timeZoneSchema,
   firstWeekday: firstWeekdaySchema,
   fitnessLevel: fitnessLevelSchema,
   distanceUnit: distanceUnitSchema,

@@ -1,10 +1,6 @@
-import { renderSVG } from 'uqr';
-
+import { createQrCodeSvg } from '../common/qr-code';
 import type { WeightUnit } from '../common/units';
 import { formatWeightCode } from './weight-code';
-
-/** ISO/IEC 18004 requires a margin of four modules. */
-const QUIET_ZONE_MODULE_COUNT = 4;
 
 const SHEET_STYLE = `
   @page { margin: 12mm; }
@@ -16,7 +12,7 @@ const SHEET_STYLE = `
 
 /** Returns a weight's QR code as SVG, with the error correction that survives most scratches. */
 export function createWeightCodeSvg(weight: number, unit: WeightUnit): string {
-  return renderSVG(formatWeightCode(weight, unit), { ecc: 'H', border: QUIET_ZONE_MODULE_COUNT });
+  return createQrCodeSvg(formatWeightCode(weight, unit), 'H');
 }
 
 /** Returns a printable HTML document with `copyCount` labels for each of `weights`. */

@@ -1,1 +1,2 @@
 export { ReportSheet } from './report-sheet';
+export { useUserActions } from './use-user-actions';

@@ -4,7 +4,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useForm } from 'react-hook-form';
 
-import { blockUserEndpoint } from '@fitness/domain/friends';
 import { type Report, reportContentEndpoint, reportSchema } from '@fitness/domain/reports';
 
 import { useAccount } from '@/data/account/account-context';
@@ -14,9 +13,9 @@ import { EmptyState } from '@/ui/empty-state';
 import { getErrorMessage } from '@/ui/error-message';
 import { FieldError } from '@/ui/field-error';
 import { Sheet } from '@/ui/sheet';
-import { useShowToast } from '@/ui/toast';
 import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
 import { ReportFields } from './report-fields';
+import { useBlockUser } from './use-block-user';
 
 type ReportTarget = Pick<Report, 'contentType' | 'contentId' | 'authorId'> & {
   authorName: string;
@@ -29,16 +28,15 @@ interface ReportSheetProps<Target> {
   onBlocked?: () => void;
 }
 
-/** Reports shared content and offers to block its author. It is open while `target` is set. */
+/** Reports content or a user, and offers to block them. It is open while `target` is set. */
 export function ReportSheet({ target, ...props }: ReportSheetProps<ReportTarget | null>) {
   return target === null ? null : <OpenReportSheet target={target} {...props} />;
 }
 
 function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<ReportTarget>) {
   const { authorName, ...content } = target;
-  const { api, queryClient } = useAccount();
+  const { api } = useAccount();
   const { dialogs } = useServices();
-  const showToast = useShowToast();
   const { control, getValues, handleSubmit } = useForm<Report>({
     resolver: zodResolver(reportSchema),
     defaultValues: { ...content, note: '' },
@@ -46,14 +44,9 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
   const report = useMutation({
     mutationFn: (body: Report) => api.call(reportContentEndpoint, { body }),
   });
-  const block = useMutation({
-    mutationFn: () => api.call(blockUserEndpoint, { params: { id: content.authorId } }),
-    onSuccess() {
-      showToast(`${authorName} is blocked`);
-      onClose();
-      onBlocked?.();
-      void queryClient.invalidateQueries();
-    },
+  const { confirmBlock, isBlocking } = useBlockUser(() => {
+    onClose();
+    onBlocked?.();
   });
   const submitReport = handleSubmit((body) => report.mutate(body));
 
@@ -62,21 +55,10 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
     if (!hasUnsentNote || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
   }
 
-  async function confirmBlock(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: `Block ${authorName}?`,
-      message:
-        'You will no longer see what the other shares, and any friendship ends. You can undo this under Friends.',
-      confirmLabel: 'Block',
-      isDestructive: true,
-    });
-    if (isConfirmed) block.mutate();
-  }
-
-  const error = report.error ?? block.error;
+  const { error } = report;
   return (
     <Sheet
-      title={`Report ${content.contentType}`}
+      title={`Report ${content.contentType === 'user' ? authorName : content.contentType}`}
       onClose={() => void confirmClose()}
       footer={
         <>
@@ -96,8 +78,8 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
             icon={Ban}
             variant="destructive"
             isCompact
-            isLoading={block.isPending}
-            onPress={() => void confirmBlock()}
+            isLoading={isBlocking}
+            onPress={() => void confirmBlock({ id: content.authorId, displayName: authorName })}
           />
         </>
       }
@@ -106,7 +88,7 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
         <EmptyState
           icon={CircleCheck}
           title="Report sent"
-          message="Thank you. It is anonymous to the author."
+          message="Thank you. They do not learn who reported them."
         />
       ) : (
         <ReportFields control={control} />

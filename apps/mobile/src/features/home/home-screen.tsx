@@ -18,6 +18,7 @@ import { useLocalQuery, useProfile, useSetting } from '@/data/hooks';
 import { useIsHistoryDownloading } from '@/data/sync/sync-hooks';
 import { PLAN_REQUEST_SETTING } from '@/features/account';
 import { useJoinedCompetitions } from '@/features/competitions';
+import { InboxButton } from '@/features/notifications';
 import { useActivePlan, useToday } from '@/features/plans';
 import { ResumeBubbleCard, ResumeOutdoorCard, ResumeSessionCard } from '@/features/training';
 import { IconButton } from '@/ui/button';
@@ -105,6 +106,7 @@ export function HomeScreen() {
       title="Today"
     >
       {data.streakWeekCount > 0 && <StreakChip weekCount={data.streakWeekCount} />}
+      <InboxButton />
       <IconButton label="Profile" icon={User} onPress={() => router.push('/profile')} />
     </TitleHeader>
   );

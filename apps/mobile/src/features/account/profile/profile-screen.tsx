@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -62,6 +63,7 @@ export function ProfileScreen() {
           subtitle={`Your code is ${user.friendCode}`}
           onPress={() => router.push('/friends')}
         />
+        <ListRow icon={Bell} iconColor={colors.game} title="Notifications" subtitle="Choose what you hear about" onPress={() => router.push('/notifications/settings')} />
         <SyncStatusRow />
       </ListGroup>
 

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import LinkIcon from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { requestSignInCodeEndpoint } from '@fitness/domain/auth';
 
+import { usePendingLink } from '@/components/links';
 import { useAuthenticator } from '@/data/auth/auth-context';
 import { OperatorLinkBar } from '@/features/account/operator-links/operator-link-bar';
 import { Button } from '@/ui/button';
@@ -21,6 +23,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, isExpired, isAccountDeleted }: EmailStepProps) {
   const authenticator = useAuthenticator();
+  const pendingLink = usePendingLink();
   const [requestError, setRequestError] = useState<unknown>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(requestSignInCodeEndpoint.body),
@@ -47,6 +50,9 @@ export function EmailStep({ initialEmail, isExpired, isAccountDeleted }: EmailSt
           title="Your account is deleted"
           message="Its data has been erased from this phone."
         />
+      )}
+      {pendingLink && requestError === null && (
+        <Notice icon={LinkIcon} message="Sign in with your email, and your link opens right after." />
       )}
       <Controller
         control={control}

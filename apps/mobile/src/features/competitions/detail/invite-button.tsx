@@ -20,9 +20,9 @@ function InviteSheet({ competitionId, onClose }: { competitionId: string; onClos
   const invitation = useMutation({
     mutationFn: () =>
       api.call(inviteFriendsEndpoint, { params: { id: competitionId }, body: { inviteeIds } }),
-    onSuccess() {
+    onSuccess({ invitedCount }) {
       onClose();
-      showToast(`Invited ${friendCountText}`);
+      showToast(invitedCount === 0 ? 'They are already invited or taking part' : `Invited ${formatCount(invitedCount, 'friend')}`);
     },
   });
 

@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,9 +7,11 @@ import { type Competition, listParticipantsEndpoint } from '@fitness/domain/comp
 
 import { useAccount } from '@/data/account/account-context';
 import { loadNextPage, usePagedQuery } from '@/data/use-paged-query';
+import { useParticipantMenu } from '@/features/competitions/participants/use-participant-menu';
 import { competitionKeys } from '@/features/competitions/queries';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorState, StaleDataNotice } from '@/ui/error-state';
 import { NextPageFooter } from '@/ui/next-page-footer';
@@ -28,6 +31,7 @@ export function ParticipantsSheet({
 }) {
   const { api, user } = useAccount();
   const { id, owner } = competition;
+  const { showMenu, reportSheet } = useParticipantMenu(competition);
   const query = usePagedQuery({
     queryKey: competitionKeys.getParticipantsKey(id),
     fetchPage: (cursor) =>
@@ -57,6 +61,7 @@ export function ParticipantsSheet({
             </Text>
             {item.id === owner?.id && <Badge label="Organiser" color={colors.record} />}
             {item.status === 'invited' && <Badge label="Invited" />}
+            {item.id !== user.id && <IconButton label={`More options for ${item.displayName}`} icon={Ellipsis} variant="plain" onPress={() => showMenu(item)} />}
           </Row>
         )}
         ListHeaderComponent={
@@ -66,6 +71,7 @@ export function ParticipantsSheet({
         ListEmptyComponent={renderPlaceholder()}
         onEndReached={() => loadNextPage(query)}
       />
+      {reportSheet}
     </Sheet>
   );
 }

@@ -5,20 +5,23 @@ import { Keyboard } from 'react-native';
 
 import { FRIEND_CODE_LENGTH, requestFriendshipEndpoint } from '@fitness/domain/friends';
 
+import { useOfferPush } from '@/features/notifications';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/stack';
 import { TextField } from '@/ui/text-field';
 import { useShowToast } from '@/ui/toast';
 import { getFriendErrorText, useRequestFriendship } from './queries';
 
-export function AddFriendForm() {
+/** `linkedCode` comes from a friend's link, and leaves one tap to send the request. */
+export function AddFriendForm({ linkedCode = '' }: { linkedCode?: string }) {
   const form = useForm({
     resolver: zodResolver(requestFriendshipEndpoint.body),
-    defaultValues: { friendCode: '' },
+    defaultValues: { friendCode: linkedCode },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'friendCode' });
   const request = useRequestFriendship();
   const showToast = useShowToast();
+  const offerPush = useOfferPush();
 
   const submit = form.handleSubmit(({ friendCode }) =>
     request.mutate(friendCode, {
@@ -28,7 +31,8 @@ export function AddFriendForm() {
           status === 'accepted' ? `You and ${name} are now friends` : `Request sent to ${name}`,
         );
         Keyboard.dismiss();
-        form.reset();
+        form.reset({ friendCode: '' });
+        offerPush();
       },
     }),
   );

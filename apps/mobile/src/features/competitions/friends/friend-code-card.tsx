@@ -1,29 +1,22 @@
-import Share2 from 'lucide-react-native/icons/share-2';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FRIEND_CODE_LENGTH } from '@fitness/domain/friends';
 
+import { LinkSheet } from '@/components/links';
 import { useAccount } from '@/data/account/account-context';
-import { useServices } from '@/services/services-context';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useShowToast } from '@/ui/toast';
 import { colors, sizes, spacing } from '@/ui/tokens';
 
 const GROUP_LENGTH = FRIEND_CODE_LENGTH / 2;
 
 export function FriendCodeCard() {
   const { friendCode } = useAccount().user;
-  const { files } = useServices();
-  const showToast = useShowToast();
-
-  function shareCode(): void {
-    files
-      .shareText(`Train with me! Add me under Friends with my code ${friendCode}`)
-      .catch(() => showToast('Could not open the share sheet.', 'error'));
-  }
+  const [isSharing, setIsSharing] = useState(false);
 
   return (
     <Card style={styles.card}>
@@ -44,11 +37,14 @@ export function FriendCodeCard() {
       </Column>
       <IconButton
         label="Share your friend code"
-        icon={Share2}
+        icon={QrCode}
         variant="dark"
         size={sizes.button}
-        onPress={shareCode}
+        onPress={() => setIsSharing(true)}
       />
+      {isSharing && (
+        <LinkSheet title="Your friend link" link={{ type: 'friend', friendCode }} description="Let a friend scan this with their camera, or send them the link." message="Train with me! Add me as a friend:" onClose={() => setIsSharing(false)} />
+      )}
     </Card>
   );
 }

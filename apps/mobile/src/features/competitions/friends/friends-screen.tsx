@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
@@ -49,6 +50,7 @@ function renderItem({ item }: { item: Item }): ReactElement {
 }
 
 export function FriendsScreen() {
+  const { friendCode } = useLocalSearchParams<{ friendCode?: string }>();
   const query = useFriendList({ refetchInterval: POLL_INTERVAL_MS });
 
   function renderPlaceholder(): ReactElement {
@@ -72,7 +74,7 @@ export function FriendsScreen() {
         ListHeaderComponent={
           <Column>
             <FriendCodeCard />
-            <AddFriendForm />
+            <AddFriendForm linkedCode={friendCode} />
             <StaleDataNotice
               query={query}
               message="Adding and changing friends needs a connection."

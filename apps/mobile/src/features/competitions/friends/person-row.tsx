@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import type { FriendList, PublicUser } from '@fitness/domain/friends';
 
+import { useUserActions } from '@/components/reports';
 import type { Confirmation } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
 import { useShowActionSheet } from '@/ui/action-sheet';
@@ -32,16 +32,6 @@ function createRemovalConfirmation(name: string): Confirmation {
   };
 }
 
-function createBlockConfirmation(name: string): Confirmation {
-  return {
-    title: `Block ${name}?`,
-    message:
-      'They cannot send you requests or invitations, and you stop seeing what the other shares. They are not told.',
-    confirmLabel: 'Block',
-    isDestructive: true,
-  };
-}
-
 export function PersonRow({ person, relation }: { person: PublicUser; relation: Relation }) {
   const { id, displayName: name } = person;
   const { dialogs } = useServices();
@@ -49,13 +39,14 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
   const showToast = useShowToast();
   const isNarrow = useIsNarrowWindow();
   const showActionSheet = useShowActionSheet();
+  const { listUserActions, reportSheet } = useUserActions();
 
   function runAction(action: FriendAction): void {
     mutation.mutate(action, { onError: (error) => showToast(getFriendErrorText(error), 'error') });
   }
 
-  async function confirmAction(action: FriendAction, confirmation: Confirmation): Promise<void> {
-    if (await dialogs.confirm(confirmation)) runAction(action);
+  async function confirmRemoval(): Promise<void> {
+    if (await dialogs.confirm(createRemovalConfirmation(name))) runAction('remove');
   }
 
   function showMenu(): void {
@@ -63,15 +54,10 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
       label: 'Remove friend',
       icon: UserMinus,
       isDestructive: true,
-      onPress: () => void confirmAction('remove', createRemovalConfirmation(name)),
+      onPress: () => void confirmRemoval(),
     };
-    const block = {
-      label: 'Block',
-      icon: Ban,
-      isDestructive: true,
-      onPress: () => void confirmAction('block', createBlockConfirmation(name)),
-    };
-    showActionSheet({ title: name, actions: relation === 'friends' ? [removal, block] : [block] });
+    const actions = [...(relation === 'friends' ? [removal] : []), ...listUserActions(person)];
+    showActionSheet({ title: name, actions });
   }
 
   function renderTextButton(label: string, action: FriendAction) {
@@ -130,6 +116,7 @@ export function PersonRow({ person, relation }: { person: PublicUser; relation: 
           />
         </Row>
       )}
+      {reportSheet}
     </Card>
   );
 }

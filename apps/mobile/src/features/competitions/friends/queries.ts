@@ -2,7 +2,6 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   acceptFriendshipEndpoint,
-  blockUserEndpoint,
   deleteFriendshipEndpoint,
   type FriendErrorCode,
   listFriendsEndpoint,
@@ -15,20 +14,18 @@ import { getErrorMessage } from '@/ui/error-message';
 
 const FRIENDS_QUERY_KEY = ['friends'];
 
-const ERROR_TEXTS: Record<FriendErrorCode, string> = {
+const ERROR_TEXTS: Record<Exclude<FriendErrorCode, 'block_limit_reached'>, string> = {
   own_friend_code: 'That is your own code. Ask your friend for theirs.',
   unknown_friend_code: 'Nobody has that code. Check it and try again.',
   already_friends: 'You are already friends.',
   already_requested: 'You have already sent them a request.',
   user_blocked: 'You blocked this person. Unblock them first.',
   friendship_limit_reached: 'One of you has reached the limit of friends.',
-  block_limit_reached: 'You have reached the limit of blocked people.',
 };
 
 const ENDPOINTS_BY_ACTION = {
   accept: acceptFriendshipEndpoint,
   remove: deleteFriendshipEndpoint,
-  block: blockUserEndpoint,
   unblock: unblockUserEndpoint,
 };
 

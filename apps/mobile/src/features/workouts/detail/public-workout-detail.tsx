@@ -19,8 +19,9 @@ import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { navigateBack } from '@/ui/navigate-back';
 import { ActionTile } from './action-tile';
-import { useDuplicateWorkout, useSendWorkoutLink } from './use-workout-actions';
+import { useDuplicateWorkout } from './use-workout-actions';
 import { WorkoutDetail } from './workout-detail';
+import { WorkoutLinkSheet } from './workout-link-sheet';
 
 export function StarterWorkoutDetail({ starter }: { starter: StarterWorkout }) {
   const profile = useProfile();
@@ -88,7 +89,7 @@ function PublicWorkoutDetail({
 }: PublicWorkoutDetailProps) {
   const [levelScale, setLevelScale] = useState(initialLevelScale);
   const duplicateWorkout = useDuplicateWorkout();
-  const sendWorkoutLink = useSendWorkoutLink();
+  const [isSharing, setIsSharing] = useState(false);
   return (
     <WorkoutDetail
       workout={workout}
@@ -110,8 +111,8 @@ function PublicWorkoutDetail({
           <ActionTile
             label="Share"
             icon={Share2}
-            onPress={() => sendWorkoutLink(workout, authorId)}
-          />
+            onPress={() => setIsSharing(true)} />
+{isSharing && <WorkoutLinkSheet workout={workout} authorId={authorId} onClose={() => setIsSharing(false)} />}
         </>
       }
     />

@@ -1,6 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Link from 'lucide-react-native/icons/link';
 import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
 
 import type { Workout } from '@fitness/domain/workouts';
 
@@ -14,14 +15,15 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 import { ShareRejectionNotice } from './share-rejection-notice';
-import { useSendWorkoutLink } from './use-workout-actions';
+import { WorkoutLinkSheet } from './workout-link-sheet';
 
 /** Shares the user's own workout with the community, or stops sharing it. */
 export function ShareSheet({ workout, onClose }: { workout: Workout; onClose: () => void }) {
   const { user } = useAccount();
   const { displayName } = useProfile();
   const saveWorkout = useSaveWorkout();
-  const sendWorkoutLink = useSendWorkoutLink();
+  const [isLinkShown, setIsLinkShown] = useState(false);
+  if (isLinkShown) return <WorkoutLinkSheet workout={workout} authorId={user.id} onClose={onClose} />;
   return (
     <Sheet
       title={workout.isPublic ? 'Shared' : 'Share workout'}
@@ -30,10 +32,10 @@ export function ShareSheet({ workout, onClose }: { workout: Workout; onClose: ()
         workout.isPublic ? (
           <>
             <Button
-              label="Send a link"
+              label="Link and QR code"
               icon={Link}
               variant="accent"
-              onPress={() => sendWorkoutLink(workout, user.id)}
+              onPress={() => setIsLinkShown(true)}
             />
             <Button
               label="Stop sharing"

@@ -1,9 +1,7 @@
-import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
 
 import {
   getWorkoutDefinition,
-  type Workout,
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
@@ -25,18 +23,5 @@ export function useDuplicateWorkout() {
     haptics.play('success');
     showToast('Copy added to your workouts');
     router.replace(`/workouts/${id}`);
-  };
-}
-
-/** Returns a function that opens the share sheet with a link. A starter workout has no `authorId`. */
-export function useSendWorkoutLink() {
-  const { files } = useServices();
-  const showToast = useShowToast();
-  return (workout: Workout, authorId?: string) => {
-    const queryString = authorId === undefined ? '' : `?authorId=${authorId}`;
-    const url = createURL(`workouts/${workout.id}`) + queryString;
-    files
-      .shareText(`Try the workout “${workout.name}”: ${url}`)
-      .catch(() => showToast('The link could not be shared.', 'error'));
   };
 }

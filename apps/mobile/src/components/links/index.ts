@@ -1,0 +1,2 @@
+export { LinkSheet } from './link-sheet';
+export { clearPendingLink, savePendingLink, usePendingLink } from './pending-link';

@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import Eraser from 'lucide-react-native/icons/eraser';
+import MailX from 'lucide-react-native/icons/mail-x';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+
+import {
+  type Competition,
+  getCompetitionState,
+  type Participant,
+  removeEntryEndpoint,
+  removeParticipantEndpoint,
+} from '@fitness/domain/competitions';
+
+import { useUserActions } from '@/components/reports';
+import { useAccount } from '@/data/account/account-context';
+import { getCompetitionErrorText } from '@/features/competitions/error-text';
+import { refreshCompetitions } from '@/features/competitions/queries';
+import { useServices } from '@/services/services-context';
+import { useShowActionSheet } from '@/ui/action-sheet';
+import { useShowToast } from '@/ui/toast';
+
+const ENTRY_REMOVAL = { endpoint: removeEntryEndpoint, icon: Eraser, confirmLabel: 'Remove' };
+
+const ORGANISER_ACTIONS = {
+  best: {
+    ...ENTRY_REMOVAL,
+    label: 'Remove entry',
+    message: 'This attempt no longer counts, for good. Their next best one takes its place.',
+  },
+  total: {
+    ...ENTRY_REMOVAL,
+    label: 'Remove total',
+    message: 'Their sessions so far no longer count, for good. They start again from zero.',
+  },
+  joined: {
+    endpoint: removeParticipantEndpoint,
+    icon: UserMinus,
+    label: 'Remove from competition',
+    message: 'Their entries are removed, and they can only come back if you invite them.',
+    confirmLabel: 'Remove',
+  },
+  invited: {
+    endpoint: removeParticipantEndpoint,
+    icon: MailX,
+    label: 'Withdraw invitation',
+    message: 'The invitation disappears from their app.',
+    confirmLabel: 'Withdraw',
+  },
+};
+type OrganiserAction = (typeof ORGANISER_ACTIONS)[keyof typeof ORGANISER_ACTIONS];
+
+type MenuTarget = Participant & { hasResult?: boolean };
+
+function listOrganiserActions(competition: Competition, { status, hasResult }: MenuTarget): OrganiserAction[] {
+  const state = getCompetitionState(competition, Date.now());
+  if (state === 'closed' || state === 'cancelled') return [];
+  return [...(hasResult ? [ORGANISER_ACTIONS[competition.scoring]] : []), ORGANISER_ACTIONS[status]];
+}
+
+/** The menu of another user's row: the organiser's tools, then Report and Block. */
+export function useParticipantMenu(competition: Competition) {
+  const { api, queryClient, user } = useAccount();
+  const { dialogs } = useServices();
+  const showActionSheet = useShowActionSheet();
+  const showToast = useShowToast();
+  const { listUserActions, reportSheet } = useUserActions();
+  const removal = useMutation({
+    mutationFn: ({ endpoint, userId }: OrganiserAction & { userId: string }) =>
+      api.call(endpoint, { params: { id: competition.id, userId } }),
+    onError: (error) => showToast(getCompetitionErrorText(error), 'error'),
+    onSettled: () => refreshCompetitions(queryClient),
+  });
+
+  async function confirmAction(action: OrganiserAction, { id, displayName }: MenuTarget): Promise<void> {
+    const { label, message, confirmLabel } = action;
+    const confirmation = { title: `${label}: ${displayName}?`, message, confirmLabel, isDestructive: true };
+    if (await dialogs.confirm(confirmation)) removal.mutate({ ...action, userId: id });
+  }
+
+  function showMenu(target: MenuTarget): void {
+    const isOwner = competition.owner?.id === user.id;
+    const organiserActions = (isOwner ? listOrganiserActions(competition, target) : []).map((action) => ({
+      label: action.label,
+      icon: action.icon,
+      isDestructive: true,
+      onPress: () => void confirmAction(action, target),
+    }));
+    showActionSheet({ title: target.displayName, actions: [...organiserActions, ...listUserActions(target)] });
+  }
+
+  return { showMenu, reportSheet };
+}
