@@ -67,7 +67,7 @@ describe('the push token', () => {
     expect(listPushUserIds()).toEqual([phone.user.id]);
     act(() => phone.fakes.network.setOnline(isOnline));
     await pressControl('Sign out');
-    if (screen.queryByTestId('confirmation')) await answerConfirmation('Sign out');
+    await answerConfirmation('Sign out');
     await advanceTime(100);
   }
 
