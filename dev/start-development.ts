@@ -48,7 +48,9 @@ async function runDevelopment(): Promise<void> {
     pagePort: await findFreePort(PREFERRED_PORTS.inbox),
     onMail: ({ to, subject }) => console.log(`[inbox] To ${to}: ${subject}`),
   });
-  const { client: pushClient } = createFakePushService(({ to, title, body }) => console.log(`[push] To ${to}: ${title}: ${body}`));
+  const { client: pushClient } = createFakePushService(({ to, title, body }) =>
+    console.log(`[push] To ${to}: ${title}: ${body}`),
+  );
   const host = process.env.HOST || DEFAULT_HOST;
   const previewPort = await findFreePort(PREFERRED_PORTS.preview);
   const previewOrigin = `http://localhost:${previewPort}`;

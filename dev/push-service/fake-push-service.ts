@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 
-import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
+import {
+  Expo,
+  type ExpoPushErrorReceipt,
+  type ExpoPushMessage,
+  type ExpoPushReceipt,
+} from 'expo-server-sdk';
 import { MockAgent } from 'undici';
 
 const ORIGIN = 'https://exp.host';
@@ -21,7 +26,9 @@ interface TokenBehavior {
 
 /** The SDK compresses a body over 1 kB. */
 function parseBody<Body>(body: unknown): Body {
-  return JSON.parse(typeof body === 'string' ? body : gunzipSync(body as Uint8Array).toString()) as Body;
+  return JSON.parse(
+    typeof body === 'string' ? body : gunzipSync(body as Uint8Array).toString(),
+  ) as Body;
 }
 
 function createRequestError(statusCode: number, code: string, details?: object) {
@@ -48,9 +55,11 @@ export function createFakePushService(onMessage?: (message: ReceivedPushMessage)
   }
 
   function handleSend(messages: ReceivedPushMessage[]) {
-    if (messages.length > MAX_MESSAGE_COUNT) return createRequestError(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
+    if (messages.length > MAX_MESSAGE_COUNT)
+      return createRequestError(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
     const tokensByProject: Record<string, string[]> = {};
-    for (const { to } of messages) (tokensByProject[behaviors.get(to)?.project ?? OWN_PROJECT] ??= []).push(to);
+    for (const { to } of messages)
+      (tokensByProject[behaviors.get(to)?.project ?? OWN_PROJECT] ??= []).push(to);
     if (Object.keys(tokensByProject).length > 1) {
       return createRequestError(400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', tokensByProject);
     }
@@ -72,12 +81,17 @@ export function createFakePushService(onMessage?: (message: ReceivedPushMessage)
   const agent = new MockAgent();
   agent.disableNetConnect();
 
-  function addRoute<Body>(name: string, handleBody: (body: Body) => { statusCode: number; data: object }) {
+  function addRoute<Body>(
+    name: string,
+    handleBody: (body: Body) => { statusCode: number; data: object },
+  ) {
     agent
       .get(ORIGIN)
       .intercept({ method: 'POST', path: `/--/api/v2/push/${name}` })
       .reply<object>(({ body }) =>
-        outageStatusCode === null ? handleBody(parseBody<Body>(body)) : createRequestError(outageStatusCode, 'UNAVAILABLE'),
+        outageStatusCode === null
+          ? handleBody(parseBody<Body>(body))
+          : createRequestError(outageStatusCode, 'UNAVAILABLE'),
       )
       .persist();
   }
@@ -86,7 +100,8 @@ export function createFakePushService(onMessage?: (message: ReceivedPushMessage)
 
   return {
     client: new Expo({ httpAgent: agent, retryMinTimeout: 1 }),
-    setTokenBehavior: (pushToken: string, behavior: TokenBehavior) => void behaviors.set(pushToken, behavior),
+    setTokenBehavior: (pushToken: string, behavior: TokenBehavior) =>
+      void behaviors.set(pushToken, behavior),
     /** Responds to every request with `statusCode`, until it is set to null. */
     setOutage: (statusCode: number | null) => void (outageStatusCode = statusCode),
   };

@@ -31,7 +31,10 @@ export async function startDevServer(
   const config = parseConfig({ ...DEVELOPMENT_ENVIRONMENT, ...environment });
   await createDatabaseIfMissing(config.DATABASE_URL);
 
-  const server = createServer(config, { pushClient: createFakePushService().client, ...contextOptions });
+  const server = createServer(config, {
+    pushClient: createFakePushService().client,
+    ...contextOptions,
+  });
   server.app.register(fastifyCors, {
     origin: allowedOrigins,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],

@@ -11,7 +11,10 @@ import {
 import type { addCompetitionHandlers } from './competitions';
 import type { BackendCore } from './core';
 
-export function addLinkHandlers(core: BackendCore, competitions: ReturnType<typeof addCompetitionHandlers>) {
+export function addLinkHandlers(
+  core: BackendCore,
+  competitions: ReturnType<typeof addCompetitionHandlers>,
+) {
   const tokensByCompetitionId = new Map<string, string>();
 
   function createLink(competitionId: string): string {
@@ -31,7 +34,9 @@ export function addLinkHandlers(core: BackendCore, competitions: ReturnType<type
     tokensByCompetitionId.delete(params.id);
     return {};
   });
-  core.handle(getLinkedCompetitionEndpoint, ({ userId, params }) => competitions.readCompetition(getCompetitionId(params.token), userId));
+  core.handle(getLinkedCompetitionEndpoint, ({ userId, params }) =>
+    competitions.readCompetition(getCompetitionId(params.token), userId),
+  );
   core.handle(joinLinkedCompetitionEndpoint, ({ userId, params }) => {
     const competitionId = getCompetitionId(params.token);
     competitions.setStatus(competitionId, userId, 'joined');

@@ -34,7 +34,9 @@ export function addNotificationHandlers(core: BackendCore) {
   }
 
   core.handle(listNotificationsEndpoint, () => ({ items: inbox, nextCursor: null }));
-  core.handle(countUnreadNotificationsEndpoint, () => ({ unreadCount: inbox.filter(({ isRead }) => !isRead).length }));
+  core.handle(countUnreadNotificationsEndpoint, () => ({
+    unreadCount: inbox.filter(({ isRead }) => !isRead).length,
+  }));
   core.handle(markNotificationsReadEndpoint, ({ body }) => {
     for (const item of inbox) item.isRead ||= item.createdAt <= body.latestCreatedAt;
     return {};

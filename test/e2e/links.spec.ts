@@ -3,7 +3,11 @@ import { createCompetitionLinkEndpoint, formatLinkPath } from '@fitness/domain/l
 import { completeOnboarding, expect, generateEmail, pressButton, signIn, test } from './fixtures';
 import { createCompetition } from './support/competitions';
 
-test('a newcomer joins an invite-only competition from its link', async ({ page, stack, createUser }) => {
+test('a newcomer joins an invite-only competition from its link', async ({
+  page,
+  stack,
+  createUser,
+}) => {
   const owner = await createUser();
   const id = await createCompetition(stack, owner, { visibility: 'invite' });
   const { token } = await owner.call(createCompetitionLinkEndpoint, { params: { id } });

@@ -18,7 +18,10 @@ let linkPath: string;
 beforeEach(async () => {
   phone = await createSignedInPhone();
   competitionId = addCompetition(phone, { title: 'Office squats', visibility: 'invite' });
-  linkPath = formatLinkPath({ type: 'competition', token: phone.backend.links.createLink(competitionId) });
+  linkPath = formatLinkPath({
+    type: 'competition',
+    token: phone.backend.links.createLink(competitionId),
+  });
 });
 
 describe("a competition's link", () => {

@@ -1,6 +1,10 @@
 import { cancelCompetitionEndpoint } from '@fitness/domain/competitions';
 import { requestFriendshipEndpoint } from '@fitness/domain/friends';
-import { createCompetitionLinkEndpoint, formatLinkPath, revokeCompetitionLinkEndpoint } from '@fitness/domain/links';
+import {
+  createCompetitionLinkEndpoint,
+  formatLinkPath,
+  revokeCompetitionLinkEndpoint,
+} from '@fitness/domain/links';
 
 import { notifyUsers } from '../../apps/server/src/features/notifications';
 import { buildRepSession, HOUR_MS } from '../competition-factories';
@@ -10,20 +14,32 @@ import { makeFriends } from '../server/make-friends';
 import { captureState } from './capture';
 
 test('inbox', async ({ page, stack, createUser }) => {
-  const [user, friend, requester] = await Promise.all(['A', 'B', 'C'].map((suffix) => createUser({ displayName: `Athlete ${suffix}` })));
+  const [user, friend, requester] = await Promise.all(
+    ['A', 'B', 'C'].map((suffix) => createUser({ displayName: `Athlete ${suffix}` })),
+  );
   await openApp(page, user, '/notifications');
   await expect(page.getByText('Nothing new')).toBeVisible();
   await captureState(page, 'inbox--empty');
 
   await makeFriends(user, friend);
-  const competitionId = await createCompetition(stack, friend, { title: 'The longest squat showdown of the whole autumn' });
+  const competitionId = await createCompetition(stack, friend, {
+    title: 'The longest squat showdown of the whole autumn',
+  });
   const cancelledId = await createCompetition(stack, friend, { title: 'Rainy 5K' });
   await friend.call(cancelCompetitionEndpoint, { params: { id: cancelledId } });
-  await notifyUsers(stack.context, { kind: 'cancelled', competitionId: cancelledId }, [{ userId: user.id }]);
+  await notifyUsers(stack.context, { kind: 'cancelled', competitionId: cancelledId }, [
+    { userId: user.id },
+  ]);
   for (const kind of ['starting', 'overtaken', 'endingSoon', 'result'] as const) {
-    await notifyUsers(stack.context, { kind, competitionId }, [{ userId: user.id, actorId: friend.id, rank: 2 }]);
+    await notifyUsers(stack.context, { kind, competitionId }, [
+      { userId: user.id, actorId: friend.id, rank: 2 },
+    ]);
   }
-  await stack.context.database.updateTable('notifications').set({ isRead: true }).where('userId', '=', user.id).execute();
+  await stack.context.database
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('userId', '=', user.id)
+    .execute();
   await createCompetition(stack, friend, { title: 'Office push-ups', inviteeIds: [user.id] });
   await requester.call(requestFriendshipEndpoint, { body: { friendCode: user.friendCode } });
   await user.saveRecord('sessions', buildRepSession(new Date(Date.now() - HOUR_MS), 30));
@@ -42,8 +58,17 @@ test('inbox', async ({ page, stack, createUser }) => {
 
 test('links', async ({ page, stack, createUser }) => {
   const [user, owner] = await Promise.all([createUser(), createUser({ displayName: 'Athlete B' })]);
-  const params = { id: await createCompetition(stack, owner, { title: 'Office squats', visibility: 'invite', exerciseId: 'squat' }) };
-  const linkPath = formatLinkPath({ type: 'competition', ...(await owner.call(createCompetitionLinkEndpoint, { params })) });
+  const params = {
+    id: await createCompetition(stack, owner, {
+      title: 'Office squats',
+      visibility: 'invite',
+      exerciseId: 'squat',
+    }),
+  };
+  const linkPath = formatLinkPath({
+    type: 'competition',
+    ...(await owner.call(createCompetitionLinkEndpoint, { params })),
+  });
   await page.goto(linkPath);
   await expect(page.getByText(/your link opens right after/)).toBeVisible();
   await captureState(page, 'link--sign-in', ['small']);
@@ -66,7 +91,9 @@ test('links', async ({ page, stack, createUser }) => {
 });
 
 test('organiser tools', async ({ page, stack, createUser }) => {
-  const [owner, friend, stranger] = await Promise.all(['A', 'B', 'C'].map((suffix) => createUser({ displayName: `Athlete ${suffix}` })));
+  const [owner, friend, stranger] = await Promise.all(
+    ['A', 'B', 'C'].map((suffix) => createUser({ displayName: `Athlete ${suffix}` })),
+  );
   await makeFriends(owner, friend);
   const privateId = await createCompetition(stack, owner, { visibility: 'invite' });
   await openApp(page, owner, `/competitions/${privateId}`);
@@ -84,7 +111,9 @@ test('organiser tools', async ({ page, stack, createUser }) => {
   await pressButton(page, 'More options for Athlete B');
   await captureState(page, 'organiser--participants');
 
-  const upcomingId = await createCompetition(stack, owner, { startsAt: new Date(Date.now() + HOUR_MS).toISOString() });
+  const upcomingId = await createCompetition(stack, owner, {
+    startsAt: new Date(Date.now() + HOUR_MS).toISOString(),
+  });
   await joinCompetition(stranger, upcomingId);
   await page.goto(`/competitions/edit?id=${upcomingId}`);
   await page.getByRole('radio', { name: 'Invite only' }).click();

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { requestFriendshipEndpoint } from '@fitness/domain/friends';
-import { listNotificationsEndpoint, registerPushTokenEndpoint } from '@fitness/domain/notifications';
+import {
+  listNotificationsEndpoint,
+  registerPushTokenEndpoint,
+} from '@fitness/domain/notifications';
 
 import type { TestServer } from './test-server';
 import type { TestUser } from './test-user';
@@ -18,7 +21,11 @@ export async function registerPhone(user: TestUser, timeZone = 'UTC'): Promise<s
 }
 
 /** Returns the new user who has asked to be a friend of `recipient`. */
-export async function receiveFriendRequest(server: TestServer, recipient: TestUser, displayName = 'Athlete B'): Promise<TestUser> {
+export async function receiveFriendRequest(
+  server: TestServer,
+  recipient: TestUser,
+  displayName = 'Athlete B',
+): Promise<TestUser> {
   const requester = await server.createUser({ displayName });
   await requester.call(requestFriendshipEndpoint, { body: { friendCode: recipient.friendCode } });
   return requester;

@@ -12,7 +12,11 @@ import {
 import type { Database } from '../../apps/server/src/database/connection';
 import { JOBS } from '../../apps/server/src/features';
 import type { Mail } from '../../apps/server/src/mailer';
-import { createFakePushService, type FakePushService, type ReceivedPushMessage } from '../../dev/push-service/fake-push-service';
+import {
+  createFakePushService,
+  type FakePushService,
+  type ReceivedPushMessage,
+} from '../../dev/push-service/fake-push-service';
 import { DEVELOPMENT_ENVIRONMENT, UNLIMITED_ENVIRONMENT } from '../../dev/server/environment';
 import { createTestClient, type TestClient } from './test-client';
 import { createTestClock, type TestClock } from './test-clock';

@@ -33,7 +33,10 @@ const variablesSchema = z.object({
   TERMS_URL: webUrlSchema.optional(),
   CONTACT_EMAIL: emailSchema.optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
-  IOS_APP_ID: z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be TEAM_ID.BUNDLE_ID').optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be TEAM_ID.BUNDLE_ID')
+    .optional(),
   ANDROID_PACKAGE: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).optional(),
   APP_STORE_URL: webUrlSchema.optional(),

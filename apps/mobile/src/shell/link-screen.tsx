@@ -20,7 +20,9 @@ export function LinkScreen() {
     if (link === null) return;
     if (router.canGoBack()) router.back();
     else router.replace(authenticator.getState().status === 'signedIn' ? '/' : '/sign-in');
-    savePendingLink(secureStorage, link).catch((error: unknown) => console.warn('storing the link failed', error));
+    savePendingLink(secureStorage, link).catch((error: unknown) =>
+      console.warn('storing the link failed', error),
+    );
   }, [authenticator, path, secureStorage]);
 
   return parseLinkPath(path) === null ? <NotFoundScreen /> : null;

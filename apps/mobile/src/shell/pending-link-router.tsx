@@ -26,7 +26,9 @@ export function PendingLinkRouter() {
   useEffect(() => {
     if (link === null) return;
     router.push(getRoute(link));
-    clearPendingLink(secureStorage).catch((error: unknown) => console.warn('clearing the link failed', error));
+    clearPendingLink(secureStorage).catch((error: unknown) =>
+      console.warn('clearing the link failed', error),
+    );
   }, [link, secureStorage]);
   return null;
 }

@@ -9,4 +9,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const timeZoneSchema = createTextSchema(1, 64).refine(isTimeZone, 'must be an IANA time zone');
+export const timeZoneSchema = createTextSchema(1, 64).refine(
+  isTimeZone,
+  'must be an IANA time zone',
+);

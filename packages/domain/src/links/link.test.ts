@@ -14,7 +14,10 @@ test.each<Link>([
 });
 
 test('accepts a retyped friend link', () => {
-  expect(parseLinkPath('/link/friend/acde-3467/')).toEqual({ type: 'friend', friendCode: 'ACDE3467' });
+  expect(parseLinkPath('/link/friend/acde-3467/')).toEqual({
+    type: 'friend',
+    friendCode: 'ACDE3467',
+  });
 });
 
 test.each(['/link/', '/link/competition/a1a1', `/link/workout/${ID}`, '/friend/ACDE3467'])(

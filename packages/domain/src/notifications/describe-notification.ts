@@ -21,11 +21,15 @@ function describeBody(facts: NotificationFacts): string {
   const { kind, actorName, subject } = facts;
   switch (kind) {
     case 'invitation':
-      return actorName === null ? 'You are invited to compete.' : `${actorName} invited you to compete.`;
+      return actorName === null
+        ? 'You are invited to compete.'
+        : `${actorName} invited you to compete.`;
     case 'friendRequest':
       return `${actorName} wants to be your friend.`;
     case 'overtaken':
-      return actorName === null ? 'You dropped out of the top three.' : `${actorName} overtook you.`;
+      return actorName === null
+        ? 'You dropped out of the top three.'
+        : `${actorName} overtook you.`;
     case 'starting':
       return 'It has started. Good luck!';
     case 'endingSoon':

@@ -19,7 +19,10 @@ import {
   SOCKET_CLOSE_CODES,
   submitEntryEndpoint,
 } from '@fitness/domain/competitions';
-import { createCompetitionLinkEndpoint, revokeCompetitionLinkEndpoint } from '@fitness/domain/links';
+import {
+  createCompetitionLinkEndpoint,
+  revokeCompetitionLinkEndpoint,
+} from '@fitness/domain/links';
 
 import { buildRepSession } from '../../../competition-factories';
 import { buildWorkout } from '../../../factories';
@@ -90,8 +93,8 @@ const socketCase: AccessCase = {
 
 export const competitionsAccessCases: AccessCase[] = [
   ...listCases,
-  ...[createCompetitionLinkEndpoint, revokeCompetitionLinkEndpoint, countStrangersEndpoint].map((endpoint) =>
-    defineAccessCase({ endpoint, expected: OWNER_ONLY, arrange: arrangeInviteOnly }),
+  ...[createCompetitionLinkEndpoint, revokeCompetitionLinkEndpoint, countStrangersEndpoint].map(
+    (endpoint) => defineAccessCase({ endpoint, expected: OWNER_ONLY, arrange: arrangeInviteOnly }),
   ),
   ...[removeParticipantEndpoint, removeEntryEndpoint].map((endpoint) =>
     defineAccessCase({

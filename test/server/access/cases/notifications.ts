@@ -15,7 +15,10 @@ import { defineAccessCase, expectForAllRoles, expectForSignedInRoles } from '../
 const OWNER_ONLY = { ...expectForSignedInRoles('hidden'), owner: 'visible' } as const;
 
 function muteResults(user: TestUser) {
-  return user.call(switchNotificationKindEndpoint, { params: { kind: 'result' }, body: { isEnabled: false } });
+  return user.call(switchNotificationKindEndpoint, {
+    params: { kind: 'result' },
+    body: { isEnabled: false },
+  });
 }
 
 export const notificationsAccessCases = [
@@ -24,7 +27,10 @@ export const notificationsAccessCases = [
     expected: OWNER_ONLY,
     async arrange({ owner }, server) {
       await receiveFriendRequest(server, owner, 'Requester');
-      return { input: { query: { limit: 50, cursor: `2100-01-01T00:00:00.000Z_${owner.id}` } }, marker: 'Requester' };
+      return {
+        input: { query: { limit: 50, cursor: `2100-01-01T00:00:00.000Z_${owner.id}` } },
+        marker: 'Requester',
+      };
     },
   }),
   defineAccessCase({
@@ -38,7 +44,9 @@ export const notificationsAccessCases = [
   defineAccessCase({
     endpoint: markNotificationsReadEndpoint,
     expected: expectForSignedInRoles(200),
-    arrange: async (_actors, server) => ({ input: { body: { latestCreatedAt: server.clock.now().toISOString() } } }),
+    arrange: async (_actors, server) => ({
+      input: { body: { latestCreatedAt: server.clock.now().toISOString() } },
+    }),
   }),
   defineAccessCase({
     endpoint: getNotificationSettingsEndpoint,
@@ -53,13 +61,18 @@ export const notificationsAccessCases = [
     expected: OWNER_ONLY,
     async arrange({ owner }) {
       await muteResults(owner);
-      return { input: { params: { kind: 'starting' }, body: { isEnabled: false } }, marker: '"result"' } as const;
+      return {
+        input: { params: { kind: 'starting' }, body: { isEnabled: false } },
+        marker: '"result"',
+      } as const;
     },
   }),
   defineAccessCase({
     endpoint: registerPushTokenEndpoint,
     expected: expectForSignedInRoles(200),
-    arrange: async () => ({ input: { body: { pushToken: generatePushToken(), timeZone: 'Europe/Berlin' } } }),
+    arrange: async () => ({
+      input: { body: { pushToken: generatePushToken(), timeZone: 'Europe/Berlin' } },
+    }),
   }),
   defineAccessCase({
     endpoint: revokePushTokenEndpoint,

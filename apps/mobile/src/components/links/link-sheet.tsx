@@ -33,13 +33,23 @@ interface LinkSheetProps {
 }
 
 /** Shows a link as a QR code, and sends it through the system's share sheet. */
-export function LinkSheet({ title, link, description, message, placeholder, children, onClose }: LinkSheetProps) {
+export function LinkSheet({
+  title,
+  link,
+  description,
+  message,
+  placeholder,
+  children,
+  onClose,
+}: LinkSheetProps) {
   const { files, transport } = useServices();
   const showToast = useShowToast();
   const url = link && transport.baseUrl + formatLinkPath(link);
 
   function sendLink(): void {
-    files.shareText(`${message} ${url}`).catch(() => showToast('The link could not be shared.', 'error'));
+    files
+      .shareText(`${message} ${url}`)
+      .catch(() => showToast('The link could not be shared.', 'error'));
   }
 
   return (
@@ -48,7 +58,13 @@ export function LinkSheet({ title, link, description, message, placeholder, chil
       onClose={onClose}
       footer={
         <>
-          <Button label="Send link" icon={Share2} variant="accent" isDisabled={!url} onPress={sendLink} />
+          <Button
+            label="Send link"
+            icon={Share2}
+            variant="accent"
+            isDisabled={!url}
+            onPress={sendLink}
+          />
           {children}
         </>
       }

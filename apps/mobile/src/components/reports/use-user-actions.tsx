@@ -21,7 +21,12 @@ export function useUserActions() {
 
   const reportSheet = reportedUser && (
     <ReportSheet
-      target={{ contentType: 'user', contentId: reportedUser.id, authorId: reportedUser.id, authorName: reportedUser.displayName }}
+      target={{
+        contentType: 'user',
+        contentId: reportedUser.id,
+        authorId: reportedUser.id,
+        authorName: reportedUser.displayName,
+      }}
       onClose={() => setReportedUser(null)}
     />
   );

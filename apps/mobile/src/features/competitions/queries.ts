@@ -13,6 +13,7 @@ import {
 
 import { useAccount } from '@/data/account/account-context';
 import type { ApiClient } from '@/data/api/api-client';
+import { useOfferPush } from '@/features/notifications';
 import { useNow } from '@/utilities/use-now';
 
 const OVERVIEW_PAGE_SIZE = 50;
@@ -90,8 +91,10 @@ export function useCompetition(competitionId: string) {
 /** Joins a competition, or accepts the invitation to it. */
 export function useJoinCompetition() {
   const { api, queryClient } = useAccount();
+  const offerPush = useOfferPush();
   return useMutation({
     mutationFn: (id: string) => api.call(joinCompetitionEndpoint, { params: { id } }),
+    onSuccess: offerPush,
     onSettled: (competition) => refreshCompetitions(queryClient, competition),
   });
 }

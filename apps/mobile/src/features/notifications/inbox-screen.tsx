@@ -32,7 +32,11 @@ export function InboxScreen() {
     if (query.isPending) return <Skeleton rowHeight={ROW_HEIGHT} />;
     if (!query.data) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     return (
-      <EmptyState icon={Bell} title="Nothing new" message="Invitations, friend requests and results arrive here.">
+      <EmptyState
+        icon={Bell}
+        title="Nothing new"
+        message="Invitations, friend requests and results arrive here."
+      >
         <Button label="Find a competition" onPress={() => router.dismissTo('/compete')} />
       </EmptyState>
     );
@@ -40,7 +44,11 @@ export function InboxScreen() {
 
   const header = (
     <NavigationHeader title="Notifications">
-      <IconButton label="Notification settings" icon={Settings} onPress={() => router.push('/notifications/settings')} />
+      <IconButton
+        label="Notification settings"
+        icon={Settings}
+        onPress={() => router.push('/notifications/settings')}
+      />
     </NavigationHeader>
   );
   return (

@@ -20,12 +20,52 @@ interface KindAppearance {
 }
 
 export const KIND_APPEARANCES: Record<NotificationKind, KindAppearance> = {
-  invitation: { icon: MailOpen, color: colors.accent, label: 'Invitations', description: 'A friend invites you to compete' },
-  friendRequest: { icon: UserPlus, color: colors.rest, label: 'Friend requests', description: 'Someone adds your code' },
-  overtaken: { icon: TrendingDown, color: colors.game, label: 'Overtaken', description: 'By a friend, or out of the top three' },
-  starting: { icon: Flag, color: colors.accent, label: 'Starting', description: 'Your competition goes live' },
-  endingSoon: { icon: Hourglass, color: colors.warning, label: 'Ending soon', description: 'The last day or hour' },
-  result: { icon: Trophy, color: colors.record, label: 'Results', description: 'Where you finished' },
-  changed: { icon: Pencil, color: colors.rest, label: 'Changes', description: 'To your competitions and events' },
-  cancelled: { icon: CircleX, color: colors.error, label: 'Cancellations', description: 'Of your competitions and events' },
+  invitation: {
+    icon: MailOpen,
+    color: colors.accent,
+    label: 'Invitations',
+    description: 'A friend invites you to compete',
+  },
+  friendRequest: {
+    icon: UserPlus,
+    color: colors.rest,
+    label: 'Friend requests',
+    description: 'Someone adds your code',
+  },
+  overtaken: {
+    icon: TrendingDown,
+    color: colors.game,
+    label: 'Overtaken',
+    description: 'By a friend, or out of the top three',
+  },
+  starting: {
+    icon: Flag,
+    color: colors.accent,
+    label: 'Starting',
+    description: 'Your competition goes live',
+  },
+  endingSoon: {
+    icon: Hourglass,
+    color: colors.warning,
+    label: 'Ending soon',
+    description: 'The last day or hour',
+  },
+  result: {
+    icon: Trophy,
+    color: colors.record,
+    label: 'Results',
+    description: 'Where you finished',
+  },
+  changed: {
+    icon: Pencil,
+    color: colors.rest,
+    label: 'Changes',
+    description: 'To your competitions and events',
+  },
+  cancelled: {
+    icon: CircleX,
+    color: colors.error,
+    label: 'Cancellations',
+    description: 'Of your competitions and events',
+  },
 };

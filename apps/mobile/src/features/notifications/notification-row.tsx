@@ -41,7 +41,12 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, paddingRight: spacing.lg },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    paddingRight: spacing.lg,
+  },
   title: { flex: 1 },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.live },
 });

@@ -10,7 +10,11 @@ const PUSH_OFFERED_SETTING: Setting<boolean> = { key: 'isPushOffered', defaultVa
 /** Like every query, it is read again in the foreground, and so after a visit to Settings. */
 export function useNotificationPermission() {
   const { notifications } = useServices();
-  return useQuery({ queryKey: PERMISSION_QUERY_KEY, queryFn: () => notifications.getPermission(), staleTime: 0 }).data;
+  return useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: () => notifications.getPermission(),
+    staleTime: 0,
+  }).data;
 }
 
 export function useRequestPermission(): () => void {

@@ -16,7 +16,11 @@ export async function revokePushToken({ secureStorage, transport }: Services): P
 }
 
 /** Sends the phone's token and time zone. A sign-out during the request revokes the token again. */
-export async function registerPushToken(services: Services, api: ApiClient, isSignedIn: () => boolean): Promise<void> {
+export async function registerPushToken(
+  services: Services,
+  api: ApiClient,
+  isSignedIn: () => boolean,
+): Promise<void> {
   const { notifications, secureStorage } = services;
   const pushToken = await notifications.getPushToken();
   if (!isSignedIn()) return;

@@ -39,20 +39,26 @@ export function useInbox() {
 export function useMarkRead() {
   const { api, queryClient } = useAccount();
   return useMutation({
-    mutationFn: (latestCreatedAt: string) => api.call(markNotificationsReadEndpoint, { body: { latestCreatedAt } }),
+    mutationFn: (latestCreatedAt: string) =>
+      api.call(markNotificationsReadEndpoint, { body: { latestCreatedAt } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: UNREAD_COUNT_KEY }),
   });
 }
 
 export function useNotificationSettings() {
   const { api } = useAccount();
-  return useQuery({ queryKey: SETTINGS_KEY, queryFn: () => api.call(getNotificationSettingsEndpoint, {}), staleTime: 0 });
+  return useQuery({
+    queryKey: SETTINGS_KEY,
+    queryFn: () => api.call(getNotificationSettingsEndpoint, {}),
+    staleTime: 0,
+  });
 }
 
 export function useSwitchKind(kind: NotificationKind) {
   const { api, queryClient } = useAccount();
   return useMutation({
-    mutationFn: (isEnabled: boolean) => api.call(switchNotificationKindEndpoint, { params: { kind }, body: { isEnabled } }),
+    mutationFn: (isEnabled: boolean) =>
+      api.call(switchNotificationKindEndpoint, { params: { kind }, body: { isEnabled } }),
     onSuccess: (settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
     // One request at a time, so that the last response holds every change.
     scope: { id: 'notification-settings' },

@@ -2,7 +2,11 @@ import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
 import Moon from 'lucide-react-native/icons/moon';
 
-import { type NotificationKind, notificationKindSchema, QUIET_HOURS } from '@fitness/domain/notifications';
+import {
+  type NotificationKind,
+  notificationKindSchema,
+  QUIET_HOURS,
+} from '@fitness/domain/notifications';
 
 import { getErrorMessage } from '@/ui/error-message';
 import { ErrorState, StaleDataNotice } from '@/ui/error-state';
@@ -32,7 +36,9 @@ function KindSwitch({ kind, isEnabled }: { kind: NotificationKind; isEnabled: bo
       title={label}
       subtitle={description}
       value={mutation.isPending ? mutation.variables : isEnabled}
-      onChange={(value) => mutation.mutate(value, { onError: (error) => showToast(getErrorMessage(error), 'error') })}
+      onChange={(value) =>
+        mutation.mutate(value, { onError: (error) => showToast(getErrorMessage(error), 'error') })
+      }
     />
   );
 }
@@ -44,7 +50,12 @@ export function NotificationSettingsScreen() {
     <Screen header={<NavigationHeader title="Notify me about" />}>
       <PushPermissionRow />
       <StaleDataNotice query={query} message="Changes need a connection." />
-      {!data && (error ? <ErrorState error={error} onRetry={() => void query.refetch()} /> : <Skeleton rowCount={6} rowHeight={58} />)}
+      {!data &&
+        (error ? (
+          <ErrorState error={error} onRetry={() => void query.refetch()} />
+        ) : (
+          <Skeleton rowCount={6} rowHeight={58} />
+        ))}
       {data && (
         <>
           <ListGroup>

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteAccountEndpoint, exportAccountEndpoint } from '@fitness/domain/account';
 import { refreshTokensEndpoint } from '@fitness/domain/auth';
-import { joinCompetitionEndpoint, removeEntryEndpoint, removeParticipantEndpoint } from '@fitness/domain/competitions';
+import {
+  joinCompetitionEndpoint,
+  removeEntryEndpoint,
+  removeParticipantEndpoint,
+} from '@fitness/domain/competitions';
 import { joinEventEndpoint, saveEventEndpoint } from '@fitness/domain/events';
 import { blockUserEndpoint } from '@fitness/domain/friends';
 import { createCompetitionLinkEndpoint } from '@fitness/domain/links';
@@ -48,7 +52,10 @@ async function removeFromCompetition(user: TestUser, owner: TestUser): Promise<v
 async function setUpNotifications(user: TestUser): Promise<void> {
   await registerPhone(user);
   await receiveFriendRequest(server, user);
-  await user.call(switchNotificationKindEndpoint, { params: { kind: 'result' }, body: { isEnabled: false } });
+  await user.call(switchNotificationKindEndpoint, {
+    params: { kind: 'result' },
+    body: { isEnabled: false },
+  });
 }
 
 /** Creates a user who has used every feature, and a friend who shares a competition with them. */

@@ -9,7 +9,12 @@ import {
 import { blockUserEndpoint, unblockUserEndpoint } from '@fitness/domain/friends';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { createParticipant, readRanks, saveTestCompetition, submitReps } from '../../../../../test/server/competitions';
+import {
+  createParticipant,
+  readRanks,
+  saveTestCompetition,
+  submitReps,
+} from '../../../../../test/server/competitions';
 import { subscribeAs } from '../../../../../test/server/leaderboard-client';
 import { makeFriends } from '../../../../../test/server/make-friends';
 import { setUpTestServer } from '../../../../../test/server/test-server';
@@ -21,7 +26,8 @@ let participant: TestUser;
 let competition: Competition;
 let params: { id: string };
 
-const blockUser = (blocker: TestUser, { id }: TestUser) => blocker.call(blockUserEndpoint, { params: { id } });
+const blockUser = (blocker: TestUser, { id }: TestUser) =>
+  blocker.call(blockUserEndpoint, { params: { id } });
 
 async function listOwnCompetitions(user: TestUser, scope = 'mine') {
   return (await user.call(listCompetitionsEndpoint, { query: { scope } })).items;
@@ -42,7 +48,10 @@ describe.each([
   test('removes the participant from an open competition', async () => {
     await block();
 
-    expect([await readRanks(owner, competition), await listOwnCompetitions(participant)]).toEqual([[], []]);
+    expect([await readRanks(owner, competition), await listOwnCompetitions(participant)]).toEqual([
+      [],
+      [],
+    ]);
   });
 
   test('keeps the results of a closed competition', async () => {
@@ -58,7 +67,9 @@ describe.each([
 
     await block();
 
-    await expect(participant.call(getCompetitionEndpoint, { params })).rejects.toMatchObject({ statusCode: 404 });
+    await expect(participant.call(getCompetitionEndpoint, { params })).rejects.toMatchObject({
+      statusCode: 404,
+    });
   });
 });
 
@@ -77,7 +88,11 @@ describe("in a third person's competition", () => {
 
   async function readRows(viewer: TestUser) {
     const { rows } = (await viewer.call(getLeaderboardEndpoint, { params })).leaderboard;
-    return rows.map((row) => [row.rank, row.displayName, [participant.id, rival.id].includes(row.userId)]);
+    return rows.map((row) => [
+      row.rank,
+      row.displayName,
+      [participant.id, rival.id].includes(row.userId),
+    ]);
   }
 
   beforeEach(async () => {
@@ -89,9 +104,18 @@ describe("in a third person's competition", () => {
     await blockUser(rival, participant);
 
     expect(await Promise.all([rival, participant, owner].map(readRows))).toEqual([
-      [[1, 'Athlete', false], [2, 'Athlete C', true]],
-      [[1, 'Athlete B', true], [2, 'Athlete', false]],
-      [[1, 'Athlete B', true], [2, 'Athlete C', true]],
+      [
+        [1, 'Athlete', false],
+        [2, 'Athlete C', true],
+      ],
+      [
+        [1, 'Athlete B', true],
+        [2, 'Athlete', false],
+      ],
+      [
+        [1, 'Athlete B', true],
+        [2, 'Athlete C', true],
+      ],
     ]);
   });
 
@@ -112,6 +136,9 @@ describe("in a third person's competition", () => {
     await rival.call(unblockUserEndpoint, { params: { id: participant.id } });
     const unblocked = await client.waitForLeaderboard(({ rows }) => !rows[0].isAnonymous);
 
-    expect([blocked.rows[0].displayName, unblocked.rows[0].displayName]).toEqual(['Athlete', 'Athlete B']);
+    expect([blocked.rows[0].displayName, unblocked.rows[0].displayName]).toEqual([
+      'Athlete',
+      'Athlete B',
+    ]);
   });
 });

@@ -76,7 +76,10 @@ export async function countMembers(
 }
 
 /** Returns the status that the user had. The foreign key deletes their entries too. */
-export async function deleteParticipant(database: Database, key: ParticipantKey): Promise<ParticipantStatus | undefined> {
+export async function deleteParticipant(
+  database: Database,
+  key: ParticipantKey,
+): Promise<ParticipantStatus | undefined> {
   const participant = await database
     .deleteFrom('competitionParticipants')
     .where(({ and }) => and(key))
@@ -100,7 +103,9 @@ export async function listParticipantPage(
     .select(['userId as id', 'status'])
     .select(selectDisplayName('competitionParticipants.userId').as('displayName'))
     .where('competitionId', '=', competitionId)
-    .where(({ not, ref }) => not(isBlockedBetween(viewerId, ref('competitionParticipants.userId'))));
+    .where(({ not, ref }) =>
+      not(isBlockedBetween(viewerId, ref('competitionParticipants.userId'))),
+    );
   if (!includesInvitees) query = query.where('status', '=', 'joined');
   if (cursor) query = query.where('userId', '>', cursor);
 

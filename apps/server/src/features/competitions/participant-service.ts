@@ -23,12 +23,19 @@ import {
 import type { VisibleCompetition } from './repository';
 
 /** Joins a user who has access to `competition`. It must run in that user's transaction. */
-export async function admitParticipant(context: ServerContext, competition: VisibleCompetition, userId: string): Promise<void> {
+export async function admitParticipant(
+  context: ServerContext,
+  competition: VisibleCompetition,
+  userId: string,
+): Promise<void> {
   const key = { competitionId: competition.id, userId };
   assertNotEnded(competition, context.clock.now().getTime());
   const removals = await listRemovals(context.database, userId);
   if (removals.some(({ competitionId }) => competitionId === competition.id)) {
-    throw createCompetitionError('removed_by_organiser', `user was removed from competition ${competition.id}`);
+    throw createCompetitionError(
+      'removed_by_organiser',
+      `user was removed from competition ${competition.id}`,
+    );
   }
   await upsertJoinedParticipant(context.database, key);
   await enterEarlierSessions(context, key);
@@ -38,7 +45,9 @@ export async function joinCompetition(
   serverContext: ServerContext,
   key: ParticipantKey,
 ): Promise<Competition> {
-  await runUserTransaction(serverContext, key.userId, async (context) => admitParticipant(context, await getVisibleCompetition(context, key), key.userId));
+  await runUserTransaction(serverContext, key.userId, async (context) =>
+    admitParticipant(context, await getVisibleCompetition(context, key), key.userId),
+  );
   return getCompetitionWithRank(serverContext, key);
 }
 
@@ -70,7 +79,8 @@ export async function inviteFriends(
     );
   }
   const memberCount = await countMembers(context.database, competition.id, inviteeIds);
-  if (competition.owner?.id === key.userId) await deleteRemovals(context.database, competition.id, inviteeIds);
+  if (competition.owner?.id === key.userId)
+    await deleteRemovals(context.database, competition.id, inviteeIds);
   const invitedIds = await insertInvitations(context.database, key, inviteeIds);
   if (competition.state !== 'draft') await notifyInvitees(context, competition.id, invitedIds);
   return { invitedCount: new Set(inviteeIds).size - memberCount };

@@ -86,7 +86,12 @@ export async function findCompetitionWithRank(
 }
 
 /** A link also opens an invite-only competition, but not across a block with its owner. */
-export async function findLinkedCompetition(database: Database, userId: string, token: string, now: Date): Promise<Competition | undefined> {
+export async function findLinkedCompetition(
+  database: Database,
+  userId: string,
+  token: string,
+  now: Date,
+): Promise<Competition | undefined> {
   const row = await selectCompetitions(database, userId)
     .select(selectStanding(userId).as('ownStanding'))
     .where(isLinkedBy(token))

@@ -71,5 +71,10 @@ export interface CompetitionsTables {
   /** The announcements that are still to be sent. */
   competitionAnnouncements: { competitionId: string; kind: AnnouncementKind; dueAt: Date };
   /** A trigger appends a row for each change of a `sortValue`. */
-  resultChanges: { id: Generated<number>; competitionId: string; userId: string; previousSortValue: number | null };
+  resultChanges: {
+    id: Generated<number>;
+    competitionId: string;
+    userId: string;
+    previousSortValue: number | null;
+  };
 }

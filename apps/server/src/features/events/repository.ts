@@ -65,7 +65,11 @@ export async function deleteParticipant(database: Database, eventId: string, use
 }
 
 export function listParticipants(database: Database, eventId: string) {
-  return database.selectFrom('eventParticipants').select('userId').where('eventId', '=', eventId).execute();
+  return database
+    .selectFrom('eventParticipants')
+    .select('userId')
+    .where('eventId', '=', eventId)
+    .execute();
 }
 
 export function listOrganisedEvents(database: Database, organiserId: string) {

@@ -66,9 +66,18 @@ function assertOrganiser(event: RunningEvent, userId: string): void {
   throw new ApiError(403, 'forbidden', `the caller is not the organiser of event ${event.id}`);
 }
 
-async function notifyParticipants(context: ServerContext, kind: 'changed' | 'cancelled', eventId: string, organiserId: string): Promise<void> {
+async function notifyParticipants(
+  context: ServerContext,
+  kind: 'changed' | 'cancelled',
+  eventId: string,
+  organiserId: string,
+): Promise<void> {
   const participants = await listParticipants(context.database, eventId);
-  await notifyUsers(context, { kind, eventId }, participants.filter(({ userId }) => userId !== organiserId));
+  await notifyUsers(
+    context,
+    { kind, eventId },
+    participants.filter(({ userId }) => userId !== organiserId),
+  );
 }
 
 export async function getEvent({ database }: ServerContext, userId: string, eventId: string) {
@@ -155,7 +164,10 @@ export async function leaveEvent(context: ServerContext, userId: string, eventId
 }
 
 /** Nobody could change or cancel the events of a deleted organiser later. */
-export async function cancelEventsOfOrganiser(context: ServerContext, userId: string): Promise<void> {
+export async function cancelEventsOfOrganiser(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
   for (const { id } of await cancelUpcomingEvents(context.database, userId, getToday(context))) {
     await notifyParticipants(context, 'cancelled', id, userId);
   }

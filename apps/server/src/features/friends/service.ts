@@ -66,7 +66,9 @@ export async function requestFriendship(
     });
     await upsertFriendship(transaction, friendship, context.clock.now());
     if (friendship.status === 'pending') {
-      await notifyUsers({ ...context, database: transaction }, { kind: 'friendRequest' }, [{ userId: recipient.id, actorId: userId }]);
+      await notifyUsers({ ...context, database: transaction }, { kind: 'friendRequest' }, [
+        { userId: recipient.id, actorId: userId },
+      ]);
     }
     return { user: recipient, status: friendship.status };
   });

@@ -9,7 +9,10 @@ export function createAppleAssociation({ IOS_APP_ID }: Config): object {
 }
 
 /** Returns the statements by which Android verifies app links, or none without both settings. */
-export function createAssetLinks({ ANDROID_PACKAGE, ANDROID_CERTIFICATE_FINGERPRINTS }: Config): object[] {
+export function createAssetLinks({
+  ANDROID_PACKAGE,
+  ANDROID_CERTIFICATE_FINGERPRINTS,
+}: Config): object[] {
   if (!ANDROID_PACKAGE || !ANDROID_CERTIFICATE_FINGERPRINTS) return [];
   return [
     {

@@ -1,4 +1,9 @@
-import { createCompetitionLinkEndpoint, formatLinkPath, type Link, revokeCompetitionLinkEndpoint } from '@fitness/domain/links';
+import {
+  createCompetitionLinkEndpoint,
+  formatLinkPath,
+  type Link,
+  revokeCompetitionLinkEndpoint,
+} from '@fitness/domain/links';
 import { describe, expect, test } from 'vitest';
 
 import appConfig from '../../../../mobile/app.json' with { type: 'json' };
@@ -30,7 +35,11 @@ test('serves the association file of universal links', async () => {
 
   expect([response.headers['content-type'], response.json()]).toEqual([
     expect.stringContaining('application/json'),
-    { applinks: { details: [{ appIDs: ['ABCDE12345.com.example.app'], components: [{ '/': '/link/*' }] }] } },
+    {
+      applinks: {
+        details: [{ appIDs: ['ABCDE12345.com.example.app'], components: [{ '/': '/link/*' }] }],
+      },
+    },
   ]);
 });
 
@@ -38,7 +47,11 @@ test('serves the statement of app links', async () => {
   expect((await server.app.inject('/.well-known/assetlinks.json')).json()).toEqual([
     {
       relation: ['delegate_permission/common.handle_all_urls'],
-      target: { namespace: 'android_app', package_name: 'com.example.app', sha256_cert_fingerprints: [FINGERPRINT] },
+      target: {
+        namespace: 'android_app',
+        package_name: 'com.example.app',
+        sha256_cert_fingerprints: [FINGERPRINT],
+      },
     },
   ]);
 });
@@ -47,12 +60,17 @@ describe('the page', () => {
   test('of two competitions differs only in the title and the token', async () => {
     const { link } = await createInviteLink('First title');
     const otherOwner = await server.createUser();
-    const { id } = await saveTestCompetition(server, otherOwner, { title: 'Other title', exerciseId: 'squat' });
+    const { id } = await saveTestCompetition(server, otherOwner, {
+      title: 'Other title',
+      exerciseId: 'squat',
+    });
     const { token } = await otherOwner.call(createCompetitionLinkEndpoint, { params: { id } });
 
     const otherPage = (await openLink({ type: 'competition', token })).body;
 
-    expect((await openLink(link)).body).toBe(otherPage.replaceAll('Other title', 'First title').replace(token, link.token));
+    expect((await openLink(link)).body).toBe(
+      otherPage.replaceAll('Other title', 'First title').replace(token, link.token),
+    );
   });
 
   test('shows a title as text', async () => {
@@ -60,7 +78,10 @@ describe('the page', () => {
 
     const { body } = await openLink(link);
 
-    expect([body.includes('<b>'), body.includes('<h1>&quot;&gt;&lt;b&gt;Reps')]).toEqual([false, true]);
+    expect([body.includes('<b>'), body.includes('<h1>&quot;&gt;&lt;b&gt;Reps')]).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test('links to the app and both stores', async () => {
@@ -77,12 +98,23 @@ describe('the page', () => {
     const { id, link } = await createInviteLink('Secret');
     await owner.call(revokeCompetitionLinkEndpoint, { params: { id } });
 
-    expect(await openLink(link)).toMatchObject({ statusCode: 404, body: (await server.app.inject('/link/unknown')).body });
+    expect(await openLink(link)).toMatchObject({
+      statusCode: 404,
+      body: (await server.app.inject('/link/unknown')).body,
+    });
   });
 
-  test.each([true, false])('of a workout with isPublic %s names it accordingly', async (isPublic) => {
-    const { id } = await owner.saveRecord('workouts', buildWorkout({ name: 'Leg day', isPublic }));
+  test.each([true, false])(
+    'of a workout with isPublic %s names it accordingly',
+    async (isPublic) => {
+      const { id } = await owner.saveRecord(
+        'workouts',
+        buildWorkout({ name: 'Leg day', isPublic }),
+      );
 
-    expect((await openLink({ type: 'workout', authorId: owner.id, id })).body.includes('Leg day')).toBe(isPublic);
-  });
+      expect(
+        (await openLink({ type: 'workout', authorId: owner.id, id })).body.includes('Leg day'),
+      ).toBe(isPublic);
+    },
+  );
 });

@@ -27,7 +27,10 @@ export async function findPageContent(database: Database, link: Link): Promise<P
     }
     case 'workout':
     case 'starter': {
-      const title = link.type === 'starter' ? findStarterWorkout(link.id)?.name : await findSharedWorkoutName(database, link);
+      const title =
+        link.type === 'starter'
+          ? findStarterWorkout(link.id)?.name
+          : await findSharedWorkoutName(database, link);
       const description = 'Open it in the app to train, while your camera counts the reps.';
       return title === undefined ? null : { label: 'Shared workout', title, description };
     }

@@ -11,7 +11,11 @@ export const notificationsFeature: ServerFeature = {
   jobs: [
     sendPushMessagesJob,
     checkPushReceiptsJob,
-    { name: 'delete-expired-notifications', schedule: '20 * * * *', run: deleteExpiredNotifications },
+    {
+      name: 'delete-expired-notifications',
+      schedule: '20 * * * *',
+      run: deleteExpiredNotifications,
+    },
   ],
   exportUserData: async ({ database }, userId) => ({
     notifications: await listStoredNotifications(database, userId),

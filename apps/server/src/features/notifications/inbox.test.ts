@@ -27,7 +27,12 @@ test('lists a friend request with its route', async () => {
   await receiveFriendRequest(server, user);
 
   expect((await user.call(listNotificationsEndpoint, { query: {} })).items).toMatchObject([
-    { kind: 'friendRequest', body: 'Athlete B wants to be your friend.', path: '/friends', isRead: false },
+    {
+      kind: 'friendRequest',
+      body: 'Athlete B wants to be your friend.',
+      path: '/friends',
+      isRead: false,
+    },
   ]);
 });
 
@@ -46,7 +51,9 @@ test('pages through notifications of the same time', async () => {
   for (const name of ['B', 'C', 'D']) await receiveFriendRequest(server, user, `Athlete ${name}`);
 
   const first = await user.call(listNotificationsEndpoint, { query: { limit: 2 } });
-  const second = await user.call(listNotificationsEndpoint, { query: { cursor: first.nextCursor } });
+  const second = await user.call(listNotificationsEndpoint, {
+    query: { cursor: first.nextCursor },
+  });
 
   expect([...first.items, ...second.items].map((item) => item.body)).toEqual(await readInbox(user));
 });
@@ -85,7 +92,10 @@ describe('a joined event', () => {
   let organiser: TestUser;
   let params: { id: string };
   const saveEvent = (fields = {}) =>
-    organiser.call(saveEventEndpoint, { params, body: { ...buildEventInput(server.clock.now()), ...fields } });
+    organiser.call(saveEventEndpoint, {
+      params,
+      body: { ...buildEventInput(server.clock.now()), ...fields },
+    });
 
   beforeEach(async () => {
     organiser = await server.createUser();
@@ -116,7 +126,7 @@ describe('a joined event', () => {
     expect(await readInbox(user)).toEqual(['This event is cancelled.']);
   });
 
-  test("announces nothing from a blocked organiser", async () => {
+  test('announces nothing from a blocked organiser', async () => {
     await user.call(blockUserEndpoint, { params: { id: organiser.id } });
 
     await saveEvent({ title: 'Unwanted text' });

@@ -74,7 +74,9 @@ export async function listNotifications(
   let query = selectVisibleNotifications(database).where('notifications.userId', '=', userId);
   if (cursor) {
     const [createdAt, id] = parseCursor(cursor, cursorSchema);
-    query = query.where(sql<boolean>`(notifications.created_at, notifications.id) < (${createdAt}, ${id})`);
+    query = query.where(
+      sql<boolean>`(notifications.created_at, notifications.id) < (${createdAt}, ${id})`,
+    );
   }
   const rows = await query.limit(limit + 1).execute();
   return createPage(rows.map(convertRowToNotification), limit, ({ createdAt, id }) =>
@@ -107,7 +109,10 @@ export async function markNotificationsRead(
     .execute();
 }
 
-export async function deleteExpiredNotifications({ database, clock }: ServerContext): Promise<void> {
+export async function deleteExpiredNotifications({
+  database,
+  clock,
+}: ServerContext): Promise<void> {
   const oldestKept = new Date(clock.now().getTime() - RETENTION_MS);
   await database.deleteFrom('notifications').where('createdAt', '<', oldestKept).execute();
 }

@@ -2,7 +2,10 @@ import type { NotificationKind } from '@fitness/domain/notifications';
 
 import type { Database } from '../../database/connection';
 
-export async function listMutedKinds(database: Database, userId: string): Promise<NotificationKind[]> {
+export async function listMutedKinds(
+  database: Database,
+  userId: string,
+): Promise<NotificationKind[]> {
   const rows = await database
     .selectFrom('mutedNotificationKinds')
     .select('kind')
@@ -12,7 +15,11 @@ export async function listMutedKinds(database: Database, userId: string): Promis
 }
 
 /** Also cancels the kind's pending push messages, such as those that wait for the morning. */
-export async function muteKind(database: Database, userId: string, kind: NotificationKind): Promise<void> {
+export async function muteKind(
+  database: Database,
+  userId: string,
+  kind: NotificationKind,
+): Promise<void> {
   await database
     .insertInto('mutedNotificationKinds')
     .values({ userId, kind })
@@ -25,7 +32,11 @@ export async function muteKind(database: Database, userId: string, kind: Notific
     .execute();
 }
 
-export async function unmuteKind(database: Database, userId: string, kind: NotificationKind): Promise<void> {
+export async function unmuteKind(
+  database: Database,
+  userId: string,
+  kind: NotificationKind,
+): Promise<void> {
   await database
     .deleteFrom('mutedNotificationKinds')
     .where(({ and }) => and({ userId, kind }))

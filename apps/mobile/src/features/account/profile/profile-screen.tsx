@@ -63,7 +63,13 @@ export function ProfileScreen() {
           subtitle={`Your code is ${user.friendCode}`}
           onPress={() => router.push('/friends')}
         />
-        <ListRow icon={Bell} iconColor={colors.game} title="Notifications" subtitle="Choose what you hear about" onPress={() => router.push('/notifications/settings')} />
+        <ListRow
+          icon={Bell}
+          iconColor={colors.game}
+          title="Notifications"
+          subtitle="Choose what you hear about"
+          onPress={() => router.push('/notifications/settings')}
+        />
         <SyncStatusRow />
       </ListGroup>
 

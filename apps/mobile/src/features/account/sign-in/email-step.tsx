@@ -52,7 +52,10 @@ export function EmailStep({ initialEmail, isExpired, isAccountDeleted }: EmailSt
         />
       )}
       {pendingLink && requestError === null && (
-        <Notice icon={LinkIcon} message="Sign in with your email, and your link opens right after." />
+        <Notice
+          icon={LinkIcon}
+          message="Sign in with your email, and your link opens right after."
+        />
       )}
       <Controller
         control={control}

@@ -7,6 +7,7 @@ import { canInviteFriends, type Competition, isOpenState } from '@fitness/domain
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { describeGoal, describeStatus } from '@/features/competitions/competition-text';
+import { ShareButton } from '@/features/competitions/join/share-button';
 import { competitionKeys, useCompetition } from '@/features/competitions/queries';
 import { useIsOnline } from '@/services/device-hooks';
 import { Badge } from '@/ui/badge';
@@ -107,6 +108,7 @@ export function CompetitionDetail({
           {!hasEnded && canInviteFriends(competition, userId) && (
             <InviteButton competitionId={id} />
           )}
+          {!hasEnded && <ShareButton competition={competition} />}
         </NavigationHeader>
       }
       footer={

@@ -22,7 +22,11 @@ function InviteSheet({ competitionId, onClose }: { competitionId: string; onClos
       api.call(inviteFriendsEndpoint, { params: { id: competitionId }, body: { inviteeIds } }),
     onSuccess({ invitedCount }) {
       onClose();
-      showToast(invitedCount === 0 ? 'They are already invited or taking part' : `Invited ${formatCount(invitedCount, 'friend')}`);
+      showToast(
+        invitedCount === 0
+          ? 'They are already invited or taking part'
+          : `Invited ${formatCount(invitedCount, 'friend')}`,
+      );
     },
   });
 

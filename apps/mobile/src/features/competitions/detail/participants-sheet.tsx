@@ -61,7 +61,14 @@ export function ParticipantsSheet({
             </Text>
             {item.id === owner?.id && <Badge label="Organiser" color={colors.record} />}
             {item.status === 'invited' && <Badge label="Invited" />}
-            {item.id !== user.id && <IconButton label={`More options for ${item.displayName}`} icon={Ellipsis} variant="plain" onPress={() => showMenu(item)} />}
+            {item.id !== user.id && (
+              <IconButton
+                label={`More options for ${item.displayName}`}
+                icon={Ellipsis}
+                variant="plain"
+                onPress={() => showMenu(item)}
+              />
+            )}
           </Row>
         )}
         ListHeaderComponent={

@@ -43,7 +43,13 @@ export function FriendCodeCard() {
         onPress={() => setIsSharing(true)}
       />
       {isSharing && (
-        <LinkSheet title="Your friend link" link={{ type: 'friend', friendCode }} description="Let a friend scan this with their camera, or send them the link." message="Train with me! Add me as a friend:" onClose={() => setIsSharing(false)} />
+        <LinkSheet
+          title="Your friend link"
+          link={{ type: 'friend', friendCode }}
+          description="Let a friend scan this with their camera, or send them the link."
+          message="Train with me! Add me as a friend:"
+          onClose={() => setIsSharing(false)}
+        />
       )}
     </Card>
   );

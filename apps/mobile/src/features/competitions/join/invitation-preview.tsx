@@ -4,7 +4,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type Competition, isOpenState } from '@fitness/domain/competitions';
 
 import { useProfile } from '@/data/hooks';
-import { describeGoal, describeRules, describeStatus } from '@/features/competitions/competition-text';
+import {
+  describeGoal,
+  describeRules,
+  describeStatus,
+} from '@/features/competitions/competition-text';
 import { CompetitionTile } from '@/features/competitions/competition-tile';
 import { getCompetitionErrorText } from '@/features/competitions/error-text';
 import { Badge } from '@/ui/badge';
@@ -26,7 +30,12 @@ interface InvitationPreviewProps {
 }
 
 /** What the holder of a link sees of an invite-only competition: its rules, and no participant. */
-export function InvitationPreview({ competition, isJoining, error, onJoin }: InvitationPreviewProps) {
+export function InvitationPreview({
+  competition,
+  isJoining,
+  error,
+  onJoin,
+}: InvitationPreviewProps) {
   const { distanceUnit } = useProfile();
   const { state, text, color } = describeStatus(competition, useNow());
   const { title, owner, participantCount, startsAt, endsAt } = competition;
@@ -43,8 +52,16 @@ export function InvitationPreview({ competition, isJoining, error, onJoin }: Inv
     <Notice message="This competition is over, so nobody can join it any more." />
   );
   return (
-    <Screen header={<NavigationHeader center={<Badge label={text} color={color} hasDot={state === 'live'} />} />} footer={footer}>
-      <TitleHeader overline={owner ? `${owner.displayName} invites you` : 'You are invited'} title={title} />
+    <Screen
+      header={
+        <NavigationHeader center={<Badge label={text} color={color} hasDot={state === 'live'} />} />
+      }
+      footer={footer}
+    >
+      <TitleHeader
+        overline={owner ? `${owner.displayName} invites you` : 'You are invited'}
+        title={title}
+      />
       <ListGroup>
         <ListRow
           leading={<CompetitionTile rules={competition} />}
@@ -53,8 +70,16 @@ export function InvitationPreview({ competition, isJoining, error, onJoin }: Inv
         />
       </ListGroup>
       <ListGroup>
-        <ListRow icon={CalendarClock} title={`Until ${formatDate(new Date(endsAt))}`} subtitle={`From ${formatDate(new Date(startsAt))}`} />
-        <ListRow icon={Lock} title="Invite only" subtitle={`${formatCount(participantCount, 'participant')} so far`} />
+        <ListRow
+          icon={CalendarClock}
+          title={`Until ${formatDate(new Date(endsAt))}`}
+          subtitle={`From ${formatDate(new Date(startsAt))}`}
+        />
+        <ListRow
+          icon={Lock}
+          title="Invite only"
+          subtitle={`${formatCount(participantCount, 'participant')} so far`}
+        />
       </ListGroup>
     </Screen>
   );

@@ -47,7 +47,12 @@ export function JoinScreen() {
   if (isMissingRecordError(error) || isMissingRecordError(joining.error)) {
     return (
       <Screen header={<NavigationHeader />}>
-        <EmptyState icon={Unlink} color={colors.textMuted} title="This link no longer works" message="Ask the person who sent it for a new one.">
+        <EmptyState
+          icon={Unlink}
+          color={colors.textMuted}
+          title="This link no longer works"
+          message="Ask the person who sent it for a new one."
+        >
           <Button label="Go back" onPress={navigateBack} />
         </EmptyState>
       </Screen>
@@ -61,5 +66,12 @@ export function JoinScreen() {
     );
   }
   if (canOpenDetail(data, user.id)) return <Redirect href={`/competitions/${data.id}`} />;
-  return <InvitationPreview competition={data} isJoining={joining.isPending} error={joining.error} onJoin={() => joining.mutate()} />;
+  return (
+    <InvitationPreview
+      competition={data}
+      isJoining={joining.isPending}
+      error={joining.error}
+      onJoin={() => joining.mutate()}
+    />
+  );
 }

@@ -3,7 +3,10 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 
 import type { Competition } from '@fitness/domain/competitions';
-import { createCompetitionLinkEndpoint, revokeCompetitionLinkEndpoint } from '@fitness/domain/links';
+import {
+  createCompetitionLinkEndpoint,
+  revokeCompetitionLinkEndpoint,
+} from '@fitness/domain/links';
 
 import { LinkSheet } from '@/components/links';
 import { useAccount } from '@/data/account/account-context';
@@ -36,7 +39,8 @@ function ShareSheet({ competition, onClose }: { competition: Competition; onClos
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: 'Reset the link?',
-      message: 'The old link and QR code stop working, and you get new ones. Those who joined stay.',
+      message:
+        'The old link and QR code stop working, and you get new ones. Those who joined stay.',
       confirmLabel: 'Reset',
       isDestructive: true,
     });
@@ -53,7 +57,13 @@ function ShareSheet({ competition, onClose }: { competition: Competition; onClos
       onClose={onClose}
     >
       {isInviteOnly && data && (
-        <Button label="Reset link" variant="destructive" isCompact isLoading={revocation.isPending} onPress={() => void confirmRevocation()} />
+        <Button
+          label="Reset link"
+          variant="destructive"
+          isCompact
+          isLoading={revocation.isPending}
+          onPress={() => void confirmRevocation()}
+        />
       )}
     </LinkSheet>
   );

@@ -51,10 +51,16 @@ type OrganiserAction = (typeof ORGANISER_ACTIONS)[keyof typeof ORGANISER_ACTIONS
 
 type MenuTarget = Participant & { hasResult?: boolean };
 
-function listOrganiserActions(competition: Competition, { status, hasResult }: MenuTarget): OrganiserAction[] {
+function listOrganiserActions(
+  competition: Competition,
+  { status, hasResult }: MenuTarget,
+): OrganiserAction[] {
   const state = getCompetitionState(competition, Date.now());
   if (state === 'closed' || state === 'cancelled') return [];
-  return [...(hasResult ? [ORGANISER_ACTIONS[competition.scoring]] : []), ORGANISER_ACTIONS[status]];
+  return [
+    ...(hasResult ? [ORGANISER_ACTIONS[competition.scoring]] : []),
+    ORGANISER_ACTIONS[status],
+  ];
 }
 
 /** The menu of another user's row: the organiser's tools, then Report and Block. */
@@ -71,21 +77,34 @@ export function useParticipantMenu(competition: Competition) {
     onSettled: () => refreshCompetitions(queryClient),
   });
 
-  async function confirmAction(action: OrganiserAction, { id, displayName }: MenuTarget): Promise<void> {
+  async function confirmAction(
+    action: OrganiserAction,
+    { id, displayName }: MenuTarget,
+  ): Promise<void> {
     const { label, message, confirmLabel } = action;
-    const confirmation = { title: `${label}: ${displayName}?`, message, confirmLabel, isDestructive: true };
+    const confirmation = {
+      title: `${label}: ${displayName}?`,
+      message,
+      confirmLabel,
+      isDestructive: true,
+    };
     if (await dialogs.confirm(confirmation)) removal.mutate({ ...action, userId: id });
   }
 
   function showMenu(target: MenuTarget): void {
     const isOwner = competition.owner?.id === user.id;
-    const organiserActions = (isOwner ? listOrganiserActions(competition, target) : []).map((action) => ({
-      label: action.label,
-      icon: action.icon,
-      isDestructive: true,
-      onPress: () => void confirmAction(action, target),
-    }));
-    showActionSheet({ title: target.displayName, actions: [...organiserActions, ...listUserActions(target)] });
+    const organiserActions = (isOwner ? listOrganiserActions(competition, target) : []).map(
+      (action) => ({
+        label: action.label,
+        icon: action.icon,
+        isDestructive: true,
+        onPress: () => void confirmAction(action, target),
+      }),
+    );
+    showActionSheet({
+      title: target.displayName,
+      actions: [...organiserActions, ...listUserActions(target)],
+    });
   }
 
   return { showMenu, reportSheet };

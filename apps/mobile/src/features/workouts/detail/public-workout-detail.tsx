@@ -108,11 +108,14 @@ function PublicWorkoutDetail({
             icon={Copy}
             onPress={() => duplicateWorkout({ ...workout, levelScale })}
           />
-          <ActionTile
-            label="Share"
-            icon={Share2}
-            onPress={() => setIsSharing(true)} />
-{isSharing && <WorkoutLinkSheet workout={workout} authorId={authorId} onClose={() => setIsSharing(false)} />}
+          <ActionTile label="Share" icon={Share2} onPress={() => setIsSharing(true)} />
+          {isSharing && (
+            <WorkoutLinkSheet
+              workout={workout}
+              authorId={authorId}
+              onClose={() => setIsSharing(false)}
+            />
+          )}
         </>
       }
     />

@@ -23,7 +23,8 @@ export function ShareSheet({ workout, onClose }: { workout: Workout; onClose: ()
   const { displayName } = useProfile();
   const saveWorkout = useSaveWorkout();
   const [isLinkShown, setIsLinkShown] = useState(false);
-  if (isLinkShown) return <WorkoutLinkSheet workout={workout} authorId={user.id} onClose={onClose} />;
+  if (isLinkShown)
+    return <WorkoutLinkSheet workout={workout} authorId={user.id} onClose={onClose} />;
   return (
     <Sheet
       title={workout.isPublic ? 'Shared' : 'Share workout'}

@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 
-import {
-  getWorkoutDefinition,
-  type WorkoutDefinition,
-} from '@fitness/domain/workouts';
+import { getWorkoutDefinition, type WorkoutDefinition } from '@fitness/domain/workouts';
 
 import { useSaveWorkout } from '@/features/workouts/use-save-workout';
 import { useServices } from '@/services/services-context';

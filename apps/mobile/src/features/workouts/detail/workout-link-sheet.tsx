@@ -9,7 +9,11 @@ interface WorkoutLinkSheetProps {
   onClose: () => void;
 }
 
-export function WorkoutLinkSheet({ workout: { id, name }, authorId, onClose }: WorkoutLinkSheetProps) {
+export function WorkoutLinkSheet({
+  workout: { id, name },
+  authorId,
+  onClose,
+}: WorkoutLinkSheetProps) {
   return (
     <LinkSheet
       title="Workout link"

@@ -21,8 +21,10 @@ let holder: TestUser;
 let competition: Competition;
 let params: { token: string };
 
-const createLink = ({ id } = competition) => owner.call(createCompetitionLinkEndpoint, { params: { id } });
-const revokeLink = () => owner.call(revokeCompetitionLinkEndpoint, { params: { id: competition.id } });
+const createLink = ({ id } = competition) =>
+  owner.call(createCompetitionLinkEndpoint, { params: { id } });
+const revokeLink = () =>
+  owner.call(revokeCompetitionLinkEndpoint, { params: { id: competition.id } });
 const joinByLink = () => holder.call(joinLinkedCompetitionEndpoint, { params });
 const readById = () => holder.call(getCompetitionEndpoint, { params: { id: competition.id } });
 
@@ -48,7 +50,10 @@ test('stays the same until it is revoked', async () => {
   const repeatedLink = await createLink();
   await revokeLink();
 
-  expect([repeatedLink.token, (await createLink()).token]).toEqual([params.token, expect.not.stringMatching(params.token)]);
+  expect([repeatedLink.token, (await createLink()).token]).toEqual([
+    params.token,
+    expect.not.stringMatching(params.token),
+  ]);
 });
 
 test.each([

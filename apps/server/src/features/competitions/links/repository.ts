@@ -11,8 +11,15 @@ export function isLinkedBy(token: string): RawBuilder<boolean> {
   )`;
 }
 
-export async function findLinkedTitle(database: Database, token: string): Promise<string | undefined> {
-  const row = await database.selectFrom('competitions').select('title').where(isLinkedBy(token)).executeTakeFirst();
+export async function findLinkedTitle(
+  database: Database,
+  token: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('competitions')
+    .select('title')
+    .where(isLinkedBy(token))
+    .executeTakeFirst();
   return row?.title;
 }
 
@@ -27,7 +34,10 @@ export function upsertLink(database: Database, competitionId: string, token: str
 }
 
 export async function deleteLink(database: Database, competitionId: string): Promise<void> {
-  await database.deleteFrom('competitionLinks').where('competitionId', '=', competitionId).execute();
+  await database
+    .deleteFrom('competitionLinks')
+    .where('competitionId', '=', competitionId)
+    .execute();
 }
 
 export function listOwnedLinks(database: Database, ownerId: string) {

@@ -11,7 +11,9 @@ import { getCallerKey } from '../access';
 import { createLink, getLinkedCompetition, joinLinkedCompetition, revokeLink } from './service';
 
 export function registerLinkRoutes(router: Router, context: ServerContext): void {
-  router.registerEndpoint(createCompetitionLinkEndpoint, (request) => createLink(context, getCallerKey(request)));
+  router.registerEndpoint(createCompetitionLinkEndpoint, (request) =>
+    createLink(context, getCallerKey(request)),
+  );
   router.registerEndpoint(revokeCompetitionLinkEndpoint, async (request) => {
     await revokeLink(context, getCallerKey(request));
     return {};

@@ -4,7 +4,12 @@ import { ApiError } from '@fitness/domain/api';
 import type { Competition } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../../context';
-import { assertOwner, getCompetitionWithRank, getVisibleCompetition, runUserTransaction } from '../access';
+import {
+  assertOwner,
+  getCompetitionWithRank,
+  getVisibleCompetition,
+  runUserTransaction,
+} from '../access';
 import type { ParticipantKey } from '../participant-repository';
 import { admitParticipant } from '../participant-service';
 import { findLinkedCompetition } from '../repository';
@@ -12,13 +17,20 @@ import { deleteLink, upsertLink } from './repository';
 
 const TOKEN_BYTE_COUNT = 16;
 
-export async function createLink(context: ServerContext, key: ParticipantKey): Promise<{ token: string }> {
+export async function createLink(
+  context: ServerContext,
+  key: ParticipantKey,
+): Promise<{ token: string }> {
   const competition = await getVisibleCompetition(context, key);
   if (competition.visibility === 'invite') assertOwner(competition, key.userId);
   if (competition.state === 'draft') {
     throw new ApiError(400, 'invalid_request', 'params.id is a draft, which has no link');
   }
-  return upsertLink(context.database, competition.id, randomBytes(TOKEN_BYTE_COUNT).toString('hex'));
+  return upsertLink(
+    context.database,
+    competition.id,
+    randomBytes(TOKEN_BYTE_COUNT).toString('hex'),
+  );
 }
 
 export async function revokeLink(context: ServerContext, key: ParticipantKey): Promise<void> {
@@ -36,7 +48,11 @@ export async function getLinkedCompetition(
   return competition;
 }
 
-export function joinLinkedCompetition(serverContext: ServerContext, userId: string, token: string): Promise<Competition> {
+export function joinLinkedCompetition(
+  serverContext: ServerContext,
+  userId: string,
+  token: string,
+): Promise<Competition> {
   return runUserTransaction(serverContext, userId, async (context) => {
     const competition = await getLinkedCompetition(context, userId, token);
     await admitParticipant(context, competition, userId);

@@ -121,7 +121,10 @@ export class LeaderboardChannel {
       if (this.deliveries.get(subscriber) !== delivery) continue;
       const anonymousIds = anonymousIdsByViewerId.get(subscriber.userId);
       const message = anonymousIds
-        ? this.serializeLeaderboard(anonymizeRows(leaderboard, anonymousIds), delivery.leaderboardMessage)
+        ? this.serializeLeaderboard(
+            anonymizeRows(leaderboard, anonymousIds),
+            delivery.leaderboardMessage,
+          )
         : this.leaderboardMessage;
       this.deliver(subscriber, delivery, message, ranking);
     }
@@ -130,7 +133,9 @@ export class LeaderboardChannel {
   /** Returns `previousMessage` itself if it is equal, so that deliveries compare by identity. */
   private serializeLeaderboard(leaderboard: Leaderboard, previousMessage?: Buffer): Buffer {
     const { competitionId } = this;
-    const message = Buffer.from(serializeMessage({ type: 'leaderboard', competitionId, leaderboard }));
+    const message = Buffer.from(
+      serializeMessage({ type: 'leaderboard', competitionId, leaderboard }),
+    );
     return previousMessage?.equals(message) ? previousMessage : message;
   }
 
@@ -167,7 +172,12 @@ export class LeaderboardChannel {
     }));
   }
 
-  private deliver(subscriber: Subscriber, delivery: Delivery, leaderboardMessage: Buffer, ranking: Ranking): void {
+  private deliver(
+    subscriber: Subscriber,
+    delivery: Delivery,
+    leaderboardMessage: Buffer,
+    ranking: Ranking,
+  ): void {
     const { competitionId } = this;
     const standing = ranking.getStanding(subscriber.userId);
     const standingMessage = serializeMessage({ type: 'standing', competitionId, standing });

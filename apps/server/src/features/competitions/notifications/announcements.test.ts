@@ -2,7 +2,11 @@ import { cancelCompetitionEndpoint, inviteFriendsEndpoint } from '@fitness/domai
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { addMs, HOUR_MS } from '../../../../../../test/competition-factories';
-import { createParticipant, saveTestCompetition, submitReps } from '../../../../../../test/server/competitions';
+import {
+  createParticipant,
+  saveTestCompetition,
+  submitReps,
+} from '../../../../../../test/server/competitions';
 import { makeFriends } from '../../../../../../test/server/make-friends';
 import { readInbox } from '../../../../../../test/server/notifications';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
@@ -47,7 +51,10 @@ describe('an invitation', () => {
 
     await saveTestCompetition(server, owner, { id });
 
-    expect([draftInbox, await readInbox(friend)]).toEqual([[], ['Athlete A invited you to compete.']]);
+    expect([draftInbox, await readInbox(friend)]).toEqual([
+      [],
+      ['Athlete A invited you to compete.'],
+    ]);
   });
 });
 
@@ -82,17 +89,26 @@ test('announces a postponed start at its new time only', async () => {
 });
 
 test.each([
-  [[30, 20], ['You won!', 'You finished #2. See the results.']],
-  [[30, 30], ['You tied for first place!', 'You tied for first place!']],
+  [
+    [30, 20],
+    ['You won!', 'You finished #2. See the results.'],
+  ],
+  [
+    [30, 30],
+    ['You tied for first place!', 'You tied for first place!'],
+  ],
 ])('tells the participants with %j reps their result', async (repCounts, expected) => {
   const competition = await saveTestCompetition(server, owner);
   const users = [owner, await createParticipant(server, competition)];
-  for (const [index, user] of users.entries()) await submitReps(user, competition, repCounts[index]);
+  for (const [index, user] of users.entries())
+    await submitReps(user, competition, repCounts[index]);
   await announceAfter(47);
 
   await announceAfter(1);
 
-  expect(await Promise.all(users.map(async (user) => (await readInbox(user))[0]))).toEqual(expected);
+  expect(await Promise.all(users.map(async (user) => (await readInbox(user))[0]))).toEqual(
+    expected,
+  );
 });
 
 test.each([

@@ -31,7 +31,12 @@ function listScheduledAnnouncements({ startsAt, endsAt }: CompetitionSettings) {
   ] as const;
 }
 
-async function queueAnnouncement(database: Database, competitionId: string, kind: AnnouncementKind, dueAt: Date) {
+async function queueAnnouncement(
+  database: Database,
+  competitionId: string,
+  kind: AnnouncementKind,
+  dueAt: Date,
+) {
   await database
     .insertInto('competitionAnnouncements')
     .values({ competitionId, kind, dueAt })
@@ -53,7 +58,8 @@ export async function announceSave(
   const now = clock.now();
   await deleteAnnouncements(database, competitionId).where('dueAt', '>', now).execute();
   for (const { kind, dueAtMs } of listScheduledAnnouncements(saved)) {
-    if (dueAtMs > now.getTime()) await queueAnnouncement(database, competitionId, kind, new Date(dueAtMs));
+    if (dueAtMs > now.getTime())
+      await queueAnnouncement(database, competitionId, kind, new Date(dueAtMs));
   }
   if (!previous || previous.state === 'draft') return;
   const [previousSettings, savedSettings] = [previous, saved].map((competition) =>
@@ -64,12 +70,19 @@ export async function announceSave(
   }
 }
 
-export async function announceCancellation({ database, clock }: ServerContext, competitionId: string): Promise<void> {
+export async function announceCancellation(
+  { database, clock }: ServerContext,
+  competitionId: string,
+): Promise<void> {
   await deleteAnnouncements(database, competitionId).execute();
   await queueAnnouncement(database, competitionId, 'cancelled', clock.now());
 }
 
-async function listRecipients(database: Database, competitionId: string, kind: AnnouncementKind): Promise<Recipient[]> {
+async function listRecipients(
+  database: Database,
+  competitionId: string,
+  kind: AnnouncementKind,
+): Promise<Recipient[]> {
   const { ownerId, metric } = await database
     .selectFrom('competitions')
     .select(['ownerId', 'metric'])
@@ -81,12 +94,17 @@ async function listRecipients(database: Database, competitionId: string, kind: A
     .where('competitionId', '=', competitionId)
     .where('status', '=', 'joined')
     .execute();
-  if (kind === 'changed' || kind === 'cancelled') return participants.filter(({ userId }) => userId !== ownerId);
+  if (kind === 'changed' || kind === 'cancelled')
+    return participants.filter(({ userId }) => userId !== ownerId);
   if (kind !== 'result') return participants;
 
   const ranking = new Ranking(metric, await readResults(database, competitionId));
   const isSharedWin = ranking.listTopRows()[1]?.rank === 1;
-  return participants.map(({ userId }) => ({ userId, rank: ranking.getStanding(userId)?.rank, isSharedWin }));
+  return participants.map(({ userId }) => ({
+    userId,
+    rank: ranking.getStanding(userId)?.rank,
+    isSharedWin,
+  }));
 }
 
 /** Notifies the participants of the oldest due announcement. Returns false if none is due. */

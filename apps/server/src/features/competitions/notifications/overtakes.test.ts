@@ -3,7 +3,12 @@ import { listNotificationsEndpoint } from '@fitness/domain/notifications';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildRepSession, HOUR_MS } from '../../../../../../test/competition-factories';
-import { createParticipant, saveTestCompetition, submitAttempt, submitReps } from '../../../../../../test/server/competitions';
+import {
+  createParticipant,
+  saveTestCompetition,
+  submitAttempt,
+  submitReps,
+} from '../../../../../../test/server/competitions';
 import { makeFriends } from '../../../../../../test/server/make-friends';
 import { readInbox } from '../../../../../../test/server/notifications';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
@@ -76,7 +81,9 @@ describe('a friend', () => {
     await submitAsFriend(33);
 
     const { items } = await user.call(listNotificationsEndpoint, { query: {} });
-    expect(items.map((item) => item.createdAt === server.clock.now().toISOString())).toEqual([expected]);
+    expect(items.map((item) => item.createdAt === server.clock.now().toISOString())).toEqual([
+      expected,
+    ]);
   });
 
   test('who extends their lead causes nothing', async () => {

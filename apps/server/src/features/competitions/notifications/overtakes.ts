@@ -52,11 +52,19 @@ export const notifyOvertakenJob: Job = {
   name: 'notify-overtaken-participants',
   schedule: '* * * * *',
   async run(context) {
-    const changes = await context.database.selectFrom('resultChanges').select('competitionId').distinct().execute();
+    const changes = await context.database
+      .selectFrom('resultChanges')
+      .select('competitionId')
+      .distinct()
+      .execute();
     for (const { competitionId } of changes) {
       await context.database.transaction().execute(async (transaction) => {
         const recipients = await takeOvertakenUsers(transaction, competitionId);
-        await notifyUsers({ ...context, database: transaction }, { kind: 'overtaken', competitionId }, recipients);
+        await notifyUsers(
+          { ...context, database: transaction },
+          { kind: 'overtaken', competitionId },
+          recipients,
+        );
       });
     }
   },

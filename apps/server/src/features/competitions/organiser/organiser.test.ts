@@ -8,11 +8,19 @@ import {
   removeParticipantEndpoint,
   saveCompetitionEndpoint,
 } from '@fitness/domain/competitions';
-import { createCompetitionLinkEndpoint, joinLinkedCompetitionEndpoint } from '@fitness/domain/links';
+import {
+  createCompetitionLinkEndpoint,
+  joinLinkedCompetitionEndpoint,
+} from '@fitness/domain/links';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { addMs, HOUR_MS } from '../../../../../../test/competition-factories';
-import { createParticipant, readRanks, saveTestCompetition, submitReps } from '../../../../../../test/server/competitions';
+import {
+  createParticipant,
+  readRanks,
+  saveTestCompetition,
+  submitReps,
+} from '../../../../../../test/server/competitions';
 import { makeFriends } from '../../../../../../test/server/make-friends';
 import { readInbox } from '../../../../../../test/server/notifications';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
@@ -24,12 +32,16 @@ let friend: TestUser;
 let competition: Competition;
 let params: { id: string };
 
-const removeFriend = (endpoint = removeParticipantEndpoint) => owner.call(endpoint, { params: { ...params, userId: friend.id } });
-const inviteFriend = (inviter = owner) => inviter.call(inviteFriendsEndpoint, { params, body: { inviteeIds: [friend.id] } });
+const removeFriend = (endpoint = removeParticipantEndpoint) =>
+  owner.call(endpoint, { params: { ...params, userId: friend.id } });
+const inviteFriend = (inviter = owner) =>
+  inviter.call(inviteFriendsEndpoint, { params, body: { inviteeIds: [friend.id] } });
 const joinAsFriend = () => friend.call(joinCompetitionEndpoint, { params });
 
 async function listMemberIds(): Promise<string[]> {
-  return (await owner.call(listParticipantsEndpoint, { params, query: {} })).items.map(({ id }) => id);
+  return (await owner.call(listParticipantsEndpoint, { params, query: {} })).items.map(
+    ({ id }) => id,
+  );
 }
 
 beforeEach(async () => {
@@ -54,7 +66,10 @@ describe('a removed participant', () => {
     ['its id', () => joinAsFriend()],
     [
       'its link',
-      async () => friend.call(joinLinkedCompetitionEndpoint, { params: await owner.call(createCompetitionLinkEndpoint, { params }) }),
+      async () =>
+        friend.call(joinLinkedCompetitionEndpoint, {
+          params: await owner.call(createCompetitionLinkEndpoint, { params }),
+        }),
     ],
   ])('cannot join the competition again by %s', async (_, join) => {
     await expect(join()).rejects.toMatchObject({ errorCode: 'removed_by_organiser' });
@@ -94,18 +109,23 @@ test("a removed entry gives way to the participant's next best", async () => {
   expect(await readRanks(owner, competition)).toEqual([[1, 20]]);
 });
 
-test.each([removeParticipantEndpoint, removeEntryEndpoint])('$path changes no final result', async (endpoint) => {
-  await joinAsFriend();
-  server.clock.setTime(competition.endsAt);
+test.each([removeParticipantEndpoint, removeEntryEndpoint])(
+  '$path changes no final result',
+  async (endpoint) => {
+    await joinAsFriend();
+    server.clock.setTime(competition.endsAt);
 
-  await expect(removeFriend(endpoint)).rejects.toMatchObject({ errorCode: 'competition_closed' });
-});
+    await expect(removeFriend(endpoint)).rejects.toMatchObject({ errorCode: 'competition_closed' });
+  },
+);
 
 describe('before a change to invite-only', () => {
   let stranger: TestUser;
 
   beforeEach(async () => {
-    competition = await saveTestCompetition(server, owner, { startsAt: addMs(server.clock.now(), HOUR_MS) });
+    competition = await saveTestCompetition(server, owner, {
+      startsAt: addMs(server.clock.now(), HOUR_MS),
+    });
     params = { id: competition.id };
     stranger = await createParticipant(server, competition);
     await joinAsFriend();
@@ -118,7 +138,10 @@ describe('before a change to invite-only', () => {
   test.each([true, false])('removesStrangers: %s decides who stays', async (removesStrangers) => {
     const settings = { ...competition, visibility: 'invite' };
 
-    await owner.call(saveCompetitionEndpoint, { params, body: { settings, isDraft: false, inviteeIds: [], removesStrangers } });
+    await owner.call(saveCompetitionEndpoint, {
+      params,
+      body: { settings, isDraft: false, inviteeIds: [], removesStrangers },
+    });
 
     const expectedIds = [owner.id, friend.id, ...(removesStrangers ? [] : [stranger.id])];
     expect(await listMemberIds()).toEqual(expectedIds.sort());

@@ -12,7 +12,11 @@ export async function insertRemoval(database: Database, key: ParticipantKey): Pr
     .execute();
 }
 
-export async function deleteRemovals(database: Database, competitionId: string, userIds: readonly string[]): Promise<void> {
+export async function deleteRemovals(
+  database: Database,
+  competitionId: string,
+  userIds: readonly string[],
+): Promise<void> {
   await database
     .deleteFrom('removedParticipants')
     .where('competitionId', '=', competitionId)
@@ -21,7 +25,11 @@ export async function deleteRemovals(database: Database, competitionId: string, 
 }
 
 export function listRemovals(database: Database, userId: string) {
-  return database.selectFrom('removedParticipants').select('competitionId').where('userId', '=', userId).execute();
+  return database
+    .selectFrom('removedParticipants')
+    .select('competitionId')
+    .where('userId', '=', userId)
+    .execute();
 }
 
 /** The SQL condition that the current participant is neither the owner nor a friend of theirs. */

@@ -1,4 +1,8 @@
-import { countStrangersEndpoint, removeEntryEndpoint, removeParticipantEndpoint } from '@fitness/domain/competitions';
+import {
+  countStrangersEndpoint,
+  removeEntryEndpoint,
+  removeParticipantEndpoint,
+} from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../../context';
 import type { Router } from '../../../http/router';
@@ -14,5 +18,7 @@ export function registerOrganiserRoutes(router: Router, context: ServerContext):
     await removeResult(context, getCallerKey(request), request.params.userId);
     return {};
   });
-  router.registerEndpoint(countStrangersEndpoint, (request) => getStrangerCount(context, getCallerKey(request)));
+  router.registerEndpoint(countStrangersEndpoint, (request) =>
+    getStrangerCount(context, getCallerKey(request)),
+  );
 }

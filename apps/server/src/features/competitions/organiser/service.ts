@@ -15,7 +15,11 @@ async function getOwnedCompetition(context: ServerContext, ownerKey: Participant
 }
 
 /** Withdraws an invitation, or removes a participant, who then cannot join again uninvited. */
-export async function removeParticipant(context: ServerContext, ownerKey: ParticipantKey, userId: string): Promise<void> {
+export async function removeParticipant(
+  context: ServerContext,
+  ownerKey: ParticipantKey,
+  userId: string,
+): Promise<void> {
   assertNotEnded(await getOwnedCompetition(context, ownerKey), context.clock.now().getTime());
   if (userId === ownerKey.userId) {
     throw new ApiError(400, 'invalid_request', "params.userId must differ from the caller's id");
@@ -26,7 +30,11 @@ export async function removeParticipant(context: ServerContext, ownerKey: Partic
   });
 }
 
-export async function removeResult(context: ServerContext, ownerKey: ParticipantKey, userId: string): Promise<void> {
+export async function removeResult(
+  context: ServerContext,
+  ownerKey: ParticipantKey,
+  userId: string,
+): Promise<void> {
   assertLive(await getOwnedCompetition(context, ownerKey), context.clock.now().getTime());
   await removeEntries(context, { ...ownerKey, userId });
 }

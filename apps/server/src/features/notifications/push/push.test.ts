@@ -49,7 +49,12 @@ describe('a message', () => {
     await receiveFriendRequest(server, user);
 
     expect(await sendMessages()).toMatchObject([
-      { to: pushToken, body: 'Athlete B wants to be your friend.', data: { path: '/friends' }, channelId: 'social' },
+      {
+        to: pushToken,
+        body: 'Athlete B wants to be your friend.',
+        data: { path: '/friends' },
+        channelId: 'social',
+      },
     ]);
   });
 
@@ -58,14 +63,19 @@ describe('a message', () => {
 
     await receiveFriendRequest(server, user);
 
-    const { rows } = await sql`select task_identifier from graphile_worker.jobs`.execute(server.database);
+    const { rows } = await sql`select task_identifier from graphile_worker.jobs`.execute(
+      server.database,
+    );
     expect(rows).toEqual([{ taskIdentifier: 'send-push-messages' }]);
   });
 
   test('is sent once by concurrent and later jobs', async () => {
     await receiveFriendRequest(server, user);
 
-    const messages = [...(await Promise.all([sendMessages(), sendMessages()])), await sendMessages(60 * MINUTE_MS)];
+    const messages = [
+      ...(await Promise.all([sendMessages(), sendMessages()])),
+      await sendMessages(60 * MINUTE_MS),
+    ];
 
     expect(messages.flat()).toHaveLength(1);
   });
@@ -74,14 +84,22 @@ describe('a message', () => {
     await receiveFriendRequest(server, user);
     await receiveFriendRequest(server, user);
 
-    expect(await sendMessages()).toMatchObject([{ title: '2 new notifications', data: { path: '/notifications' } }]);
+    expect(await sendMessages()).toMatchObject([
+      { title: '2 new notifications', data: { path: '/notifications' } },
+    ]);
   });
 
   test('reaches 120 phones, in chunks', async () => {
     const { id } = await saveTestCompetition(server, user);
     const users = await Promise.all(Array.from({ length: 20 }, () => server.createUser()));
-    await Promise.all(users.flatMap((recipient) => Array.from({ length: 6 }, () => registerPhone(recipient))));
-    await notifyUsers(server.context, { kind: 'starting', competitionId: id }, users.map(({ id: userId }) => ({ userId })));
+    await Promise.all(
+      users.flatMap((recipient) => Array.from({ length: 6 }, () => registerPhone(recipient))),
+    );
+    await notifyUsers(
+      server.context,
+      { kind: 'starting', competitionId: id },
+      users.map(({ id: userId }) => ({ userId })),
+    );
 
     expect(new Set((await sendMessages()).map((message) => message.to)).size).toBe(120);
   });
@@ -102,20 +120,39 @@ describe('at night', () => {
   beforeEach(async () => {
     // 23:00 in Auckland.
     server.clock.setTime('2026-03-05T10:00:00Z');
-    await user.call(registerPushTokenEndpoint, { body: { pushToken, timeZone: 'Pacific/Auckland' } });
+    await user.call(registerPushTokenEndpoint, {
+      body: { pushToken, timeZone: 'Pacific/Auckland' },
+    });
     requester = await receiveFriendRequest(server, user);
   });
 
   test("a message waits until 08:00 in the user's time zone", async () => {
-    const batches = [await sendMessages(), await sendMessages(539 * MINUTE_MS), await sendMessages(MINUTE_MS)];
+    const batches = [
+      await sendMessages(),
+      await sendMessages(539 * MINUTE_MS),
+      await sendMessages(MINUTE_MS),
+    ];
 
     expect(batches.map((messages) => messages.length)).toEqual([0, 0, 1]);
   });
 
   test.each([
-    ['reads it', () => user.call(markNotificationsReadEndpoint, { body: { latestCreatedAt: server.clock.now().toISOString() } })],
+    [
+      'reads it',
+      () =>
+        user.call(markNotificationsReadEndpoint, {
+          body: { latestCreatedAt: server.clock.now().toISOString() },
+        }),
+    ],
     ['blocks its sender', () => user.call(blockUserEndpoint, { params: { id: requester.id } })],
-    ['mutes its kind', () => user.call(switchNotificationKindEndpoint, { params: { kind: 'friendRequest' }, body: { isEnabled: false } })],
+    [
+      'mutes its kind',
+      () =>
+        user.call(switchNotificationKindEndpoint, {
+          params: { kind: 'friendRequest' },
+          body: { isEnabled: false },
+        }),
+    ],
   ])('a waiting message is dropped if the user %s', async (_, act) => {
     await sendMessages();
 
@@ -127,7 +164,9 @@ describe('at night', () => {
   test('"ending soon" is dropped if the competition ends before the morning', async () => {
     await user.call(blockUserEndpoint, { params: { id: requester.id } });
     const { id } = await saveTestCompetition(server, user, { endsAt: '2026-03-05T11:00:00.000Z' });
-    await notifyUsers(server.context, { kind: 'endingSoon', competitionId: id }, [{ userId: user.id }]);
+    await notifyUsers(server.context, { kind: 'endingSoon', competitionId: id }, [
+      { userId: user.id },
+    ]);
     await sendMessages();
 
     expect(await sendMessages(540 * MINUTE_MS)).toEqual([]);
@@ -139,9 +178,12 @@ test.each([
   ['2026-03-28T21:00:00Z', '2026-03-29T06:00:00.000Z'],
   ['2026-03-29T05:59:00Z', '2026-03-29T06:00:00.000Z'],
   ['2026-03-29T06:00:00Z', undefined],
-])('in the night in which Berlin changes its clocks, quiet hours at %s end at %s', (time, expected) => {
-  expect(findQuietHoursEnd(new Date(time), 'Europe/Berlin')?.toISOString()).toBe(expected);
-});
+])(
+  'in the night in which Berlin changes its clocks, quiet hours at %s end at %s',
+  (time, expected) => {
+    expect(findQuietHoursEnd(new Date(time), 'Europe/Berlin')?.toISOString()).toBe(expected);
+  },
+);
 
 describe('a failure', () => {
   beforeEach(() => receiveFriendRequest(server, user).then(() => undefined));
@@ -159,29 +201,36 @@ describe('a failure', () => {
 
   test('is given up after eight attempts', async () => {
     server.pushService.setOutage(503);
-    for (let attemptIndex = 0; attemptIndex < 8; attemptIndex += 1) await sendMessages(64 * MINUTE_MS);
+    for (let attemptIndex = 0; attemptIndex < 8; attemptIndex += 1)
+      await sendMessages(64 * MINUTE_MS);
     server.pushService.setOutage(null);
 
     expect(await sendMessages(12 * 60 * MINUTE_MS)).toEqual([]);
   });
 
-  test.each(['ticketError', 'receiptError'])('with the %s DeviceNotRegistered deletes the token', async (field) => {
-    server.pushService.setTokenBehavior(pushToken, { [field]: 'DeviceNotRegistered' });
+  test.each(['ticketError', 'receiptError'])(
+    'with the %s DeviceNotRegistered deletes the token',
+    async (field) => {
+      server.pushService.setTokenBehavior(pushToken, { [field]: 'DeviceNotRegistered' });
 
-    await sendMessages();
-    await checkReceipts();
+      await sendMessages();
+      await checkReceipts();
 
-    expect(await listOwnTokens()).toEqual([]);
-  });
+      expect(await listOwnTokens()).toEqual([]);
+    },
+  );
 
-  test.each(['ticketError', 'receiptError'])('with the %s MessageRateExceeded is retried', async (field) => {
-    server.pushService.setTokenBehavior(pushToken, { [field]: 'MessageRateExceeded' });
-    await sendMessages();
-    await checkReceipts();
-    server.pushService.setTokenBehavior(pushToken, {});
+  test.each(['ticketError', 'receiptError'])(
+    'with the %s MessageRateExceeded is retried',
+    async (field) => {
+      server.pushService.setTokenBehavior(pushToken, { [field]: 'MessageRateExceeded' });
+      await sendMessages();
+      await checkReceipts();
+      server.pushService.setTokenBehavior(pushToken, {});
 
-    expect(await sendMessages()).toHaveLength(1);
-  });
+      expect(await sendMessages()).toHaveLength(1);
+    },
+  );
 
   test('is found in a receipt that arrives late', async () => {
     server.pushService.setTokenBehavior(pushToken, { isReceiptPending: true });
@@ -228,6 +277,8 @@ describe('a token', () => {
     const newerTokens = [];
     while (newerTokens.length < 10) newerTokens.push(await registerPhone(user));
 
-    expect((await listOwnTokens()).map((token) => token.pushToken).sort()).toEqual(newerTokens.sort());
+    expect((await listOwnTokens()).map((token) => token.pushToken).sort()).toEqual(
+      newerTokens.sort(),
+    );
   });
 });

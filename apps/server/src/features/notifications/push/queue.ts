@@ -64,12 +64,20 @@ export async function completePushes(database: Database, ids: readonly string[])
   await updateClaimed(database, ids).set({ pushDueAt: null }).execute();
 }
 
-export async function postponePushes(database: Database, ids: readonly string[], dueAt: Date): Promise<void> {
+export async function postponePushes(
+  database: Database,
+  ids: readonly string[],
+  dueAt: Date,
+): Promise<void> {
   await updateClaimed(database, ids).set({ pushDueAt: dueAt, pushAttemptCount: 0 }).execute();
 }
 
 /** Queues completed notifications again, unless they are read or have no attempt left. */
-export async function repeatPushes(database: Database, ids: readonly string[], now: Date): Promise<void> {
+export async function repeatPushes(
+  database: Database,
+  ids: readonly string[],
+  now: Date,
+): Promise<void> {
   await updateClaimed(database, ids)
     .set({ pushDueAt: now })
     .where('isRead', '=', false)

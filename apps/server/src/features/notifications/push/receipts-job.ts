@@ -11,7 +11,10 @@ const RECEIPT_DELAY_MS = 15 * 60_000;
 const RECEIPT_LIFETIME_MS = 24 * 3_600_000;
 
 /** Handles the receipts of one chunk of tickets after `afterId`, and returns the chunk's last id. */
-async function checkReceiptChunk(context: ServerContext, afterId: string): Promise<string | undefined> {
+async function checkReceiptChunk(
+  context: ServerContext,
+  afterId: string,
+): Promise<string | undefined> {
   const { database, clock, pushClient } = context;
   const tickets = await database
     .selectFrom('pushTickets')
@@ -32,7 +35,8 @@ async function checkReceiptChunk(context: ServerContext, afterId: string): Promi
   }
   // A ticket without a receipt stays for the next run.
   const readIds = Object.keys(receipts);
-  if (readIds.length > 0) await database.deleteFrom('pushTickets').where('id', 'in', readIds).execute();
+  if (readIds.length > 0)
+    await database.deleteFrom('pushTickets').where('id', 'in', readIds).execute();
   return tickets.at(-1)?.id;
 }
 

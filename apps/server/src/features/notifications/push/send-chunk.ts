@@ -27,9 +27,14 @@ export async function sendChunk(
     // A request for another project can fail, which must not repeat the messages of this one.
     const results = await Promise.allSettled(
       Object.values(tokensByProject).map((tokens) =>
-        requestTickets(pushClient, messages.filter((message) => tokens.includes(message.to))),
+        requestTickets(
+          pushClient,
+          messages.filter((message) => tokens.includes(message.to)),
+        ),
       ),
     );
-    return new Map(results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])));
+    return new Map(
+      results.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])),
+    );
   }
 }

@@ -24,7 +24,11 @@ interface Delivery {
   notificationIds: string[];
 }
 
-function createMessage(pushToken: string, latest: InboxNotification, earlierCount: number): PushMessage {
+function createMessage(
+  pushToken: string,
+  latest: InboxNotification,
+  earlierCount: number,
+): PushMessage {
   const { title, body, path } = coalesceNotifications(latest, earlierCount);
   return {
     to: pushToken,
@@ -47,7 +51,11 @@ async function planDeliveries(
 ): Promise<Delivery[]> {
   const now = clock.now();
   const userIds = [...new Set(claims.map((claim) => claim.userId))];
-  const notifications = await listPushableNotifications(database, claims.map(({ id }) => id), now);
+  const notifications = await listPushableNotifications(
+    database,
+    claims.map(({ id }) => id),
+    now,
+  );
   const tokens = await listPushTokens(database, userIds);
 
   const deliveries: Delivery[] = [];
@@ -63,14 +71,22 @@ async function planDeliveries(
       continue;
     }
     for (const { pushToken } of userTokens) {
-      deliveries.push({ message: createMessage(pushToken, latest, earlier.length), notificationIds });
+      deliveries.push({
+        message: createMessage(pushToken, latest, earlier.length),
+        notificationIds,
+      });
     }
   }
   return deliveries;
 }
 
 /** Stores nothing if the token was revoked meanwhile. */
-async function insertTicket(database: Database, id: string, delivery: Delivery, now: Date): Promise<void> {
+async function insertTicket(
+  database: Database,
+  id: string,
+  delivery: Delivery,
+  now: Date,
+): Promise<void> {
   await sql`
     insert into push_tickets (id, push_token, notification_ids, created_at)
     select ${id}, push_token, ${delivery.notificationIds}, ${now}
@@ -79,15 +95,19 @@ async function insertTicket(database: Database, id: string, delivery: Delivery, 
 }
 
 /** Returns the deliveries to attempt again. */
-async function sendDeliveries(context: ServerContext, deliveries: readonly Delivery[]): Promise<Delivery[]> {
+async function sendDeliveries(
+  context: ServerContext,
+  deliveries: readonly Delivery[],
+): Promise<Delivery[]> {
   const { database, clock, logger, pushClient } = context;
   const failedDeliveries: Delivery[] = [];
   for (const chunk of pushClient.chunkPushNotifications(deliveries.map(({ message }) => message))) {
     const chunkDeliveries = deliveries.filter(({ message }) => chunk.includes(message));
     const [tickets] = await Promise.all([
-      sendChunk(pushClient, chunkDeliveries.map(({ message }) => message)).catch((error: unknown) =>
-        logger.warn({ err: error }, 'push request failed'),
-      ),
+      sendChunk(
+        pushClient,
+        chunkDeliveries.map(({ message }) => message),
+      ).catch((error: unknown) => logger.warn({ err: error }, 'push request failed')),
       sleep((chunk.length / MAX_MESSAGES_PER_SEC) * 1000),
     ]);
     for (const delivery of chunkDeliveries) {
@@ -116,7 +136,10 @@ export const sendPushMessagesJob: Job = {
 
     const failedDeliveries = await sendDeliveries(context, await planDeliveries(context, claims));
     const failedIds = new Set(failedDeliveries.flatMap((delivery) => delivery.notificationIds));
-    await completePushes(database, claims.map(({ id }) => id).filter((id) => !failedIds.has(id)));
+    await completePushes(
+      database,
+      claims.map(({ id }) => id).filter((id) => !failedIds.has(id)),
+    );
     await enqueueJob(database, { name: SEND_PUSH_JOB_NAME, payload: {}, key: SEND_PUSH_JOB_NAME });
   },
 };
