@@ -75,9 +75,9 @@ test('a friend who was added by code can be challenged, and accepts', async ({
   await pressButton(page, 'Accept Athlete B');
   await pressButton(page, 'Challenge Athlete B');
   await pressButton(page, 'Publish');
-  await expect(page.getByText('Most reps · 1 joined')).toBeVisible();
+  await expect(page.getByText('Most reps · camera counted · 1 joined')).toBeVisible();
   await friendPage.goto('/compete');
   await pressButton(friendPage, 'Accept Push-up challenge');
 
-  await expect(page.getByText('Most reps · 2 joined')).toBeVisible();
+  await expect(page.getByText('Most reps · camera counted · 2 joined')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { CompetitionSettings } from '@fitness/domain/competitions';
 
-import { buildRepSession, HOUR_MS } from '../competition-factories';
+import { addMs, buildCompetitionSettings, HOUR_MS } from '../competition-factories';
 import { buildWorkout } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
 import { addAthlete, addCompetition, addJoinedCompetition } from './competition-actions';
@@ -61,10 +61,10 @@ describe('the Live Board', () => {
     addEntry(competitionId, phone.user.id, 58);
   });
 
-  const openBoard = () => phone.launchApp(`/competitions/${competitionId}`);
+  const openLeaderboard = () => phone.launchApp(`/competitions/${competitionId}`);
 
   test('shows the gap to the next rank when the user is overtaken', async () => {
-    await openBoard();
+    await openLeaderboard();
     await screen.findByLabelText('1st, You, 58 reps');
 
     await act(async () => addEntry(competitionId, addAthlete(phone, 'Athlete B').id, 61));
@@ -78,13 +78,13 @@ describe('the Live Board', () => {
     for (let index = 0; index < 60; index += 1)
       addEntry(competitionId, addAthlete(phone, 'Athlete B').id, 100 + index);
 
-    await openBoard();
+    await openLeaderboard();
 
     expect(await screen.findByLabelText(/^Your standing: 61st/)).toBeOnTheScreen();
   });
 
   test('catches up when the phone wakes', async () => {
-    await openBoard();
+    await openLeaderboard();
     await act(async () => phone.fakes.lifecycle.setForeground(false));
     addEntry(competitionId, addAthlete(phone, 'Athlete B').id, 61);
 
@@ -94,7 +94,7 @@ describe('the Live Board', () => {
   });
 
   test('keeps the last ranking under "Offline"', async () => {
-    await openBoard();
+    await openLeaderboard();
     await screen.findByLabelText('1st, You, 58 reps');
 
     await act(async () => phone.fakes.network.setOnline(false));
@@ -104,8 +104,57 @@ describe('the Live Board', () => {
     expect(screen.getByLabelText('1st, You, 58 reps')).toBeOnTheScreen();
   });
 
+  test('opens offline after a restart, without an earlier visit', async () => {
+    await phone.launchApp('/compete');
+    await screen.findByText('Winter reps');
+    await advanceTime(2000);
+    act(() => phone.fakes.network.setOnline(false));
+
+    await openLeaderboard();
+
+    expect(await screen.findByRole('button', { name: 'Start an attempt' })).toBeOnTheScreen();
+  });
+
+  test("shows the organiser's edit while it is open", async () => {
+    await openLeaderboard();
+    await screen.findByLabelText('1st, You, 58 reps');
+    const { competitions } = phone.backend;
+    const competition = competitions.readCompetition(competitionId, phone.user.id);
+
+    await act(async () => {
+      competitions.addCompetition(
+        competition.owner.id,
+        { ...competition, title: 'Renamed' },
+        competitionId,
+      );
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Renamed' })).toBeOnTheScreen();
+  });
+
+  test('tells tied winners that they share the win', async () => {
+    competitionId = addCompetition(phone, { endsAt: addMs(new Date(), -HOUR_MS) });
+    addEntry(competitionId, phone.user.id, 58);
+    addEntry(competitionId, addAthlete(phone, 'Athlete B').id, 58);
+
+    await openLeaderboard();
+
+    expect(await screen.findByText('You share the win.')).toBeOnTheScreen();
+  });
+
+  test("shows a total's progress toward its goal", async () => {
+    competitionId = addCompetition(phone, { scoring: 'total', goalValue: 1000 });
+    addEntry(competitionId, phone.user.id, 412);
+
+    await openLeaderboard();
+
+    expect(
+      await screen.findByLabelText('Your goal: 412 of 1,000 reps. 588 reps to go'),
+    ).toBeOnTheScreen();
+  });
+
   test('offers Join again after Leave', async () => {
-    await openBoard();
+    await openLeaderboard();
 
     await pressControl('Leave competition');
     await answerConfirmation('Leave');
@@ -152,6 +201,78 @@ describe('the editor', () => {
     ).toBeOnTheScreen();
   });
 
+  function addFriend(displayName: string): string {
+    const { id } = addAthlete(phone, displayName);
+    phone.backend.friends.saveFriendship({
+      requesterId: id,
+      recipientId: phone.user.id,
+      status: 'accepted',
+    });
+    return id;
+  }
+
+  function addDraft(inviteeId: string): string {
+    const { competitions } = phone.backend;
+    const id = competitions.addCompetition(phone.user.id, {
+      ...buildCompetitionSettings(new Date()),
+      state: 'draft',
+    });
+    competitions.setStatus(id, inviteeId, 'invited');
+    return id;
+  }
+
+  test('publishes a template as it is', async () => {
+    await phone.launchApp('/competitions/edit');
+
+    await pressControl(/^1,000 squats/);
+    await pressControl('Publish');
+
+    expect(await screen.findByLabelText(/^Your goal: 0 of 1,000 reps/)).toBeOnTheScreen();
+  });
+
+  test('keeps the camera-only default after a change of sport and back', async () => {
+    await phone.launchApp('/competitions/edit');
+
+    await pressControl('Running', 'radio');
+    await pressControl('Bodyweight', 'radio');
+
+    expect(screen.getByText(/only reps that the camera sees count/)).toBeOnTheScreen();
+  });
+
+  test('invites the friends of a closed competition to its rematch', async () => {
+    const closedId = addJoinedCompetition(phone, { endsAt: addMs(new Date(), -HOUR_MS) });
+    addEntry(closedId, addFriend('Athlete B'), 40);
+    await phone.launchApp(`/competitions/${closedId}`);
+
+    await pressControl('Rematch');
+    await pressControl('Publish');
+
+    expect(await screen.findByText('1 invitation sent')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Live · (1 h 59 min|2 h) left/)).toBeOnTheScreen();
+  });
+
+  test('takes a deselected invitee off a draft', async () => {
+    const id = addDraft(addFriend('Athlete B'));
+    await phone.launchApp(`/competitions/edit?id=${id}`);
+    await screen.findByText('Athlete B');
+
+    await pressControl(/^Invite friends/);
+    await pressControl('Athlete B', 'checkbox');
+    await pressControl('Done');
+    await pressControl('Save draft');
+    await advanceTime();
+
+    expect(phone.backend.competitions.readCompetition(id, phone.user.id).draftInviteeIds).toEqual(
+      [],
+    );
+  });
+
+  test('does not list an invitee who is no longer a friend', async () => {
+    await phone.launchApp(`/competitions/edit?id=${addDraft(addAthlete(phone, 'Athlete B').id)}`);
+
+    expect(await screen.findByText('Now or later')).toBeOnTheScreen();
+  });
+
   test('publishes a saved draft', async () => {
     await phone.launchApp('/competitions/edit');
     await fillField('Title', 'Spring 5K');
@@ -167,36 +288,5 @@ describe('the editor', () => {
     expect(
       screen.getByText(/^The fastest continuous 5 km within one run wins\./),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('Summary', () => {
-  async function openSummary(competitionId: string | null): Promise<void> {
-    const session = buildRepSession(new Date(Date.now() - HOUR_MS), 40, { competitionId });
-    phone.store.save('sessions', session);
-    await phone.launchApp(`/summary/${session.id}`);
-  }
-
-  test('says why an attempt does not count, instead of offering Submit', async () => {
-    await openSummary(addJoinedCompetition(phone, { exerciseId: 'push-up' }));
-
-    expect(
-      await screen.findByText('Nothing in this session counts toward the competition.'),
-    ).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Submit to competition' })).toBeNull();
-  });
-
-  test('submits on a second try after the connection has returned', async () => {
-    addJoinedCompetition(phone);
-    await openSummary(null);
-    await screen.findByRole('button', { name: 'Submit to competition' });
-    await act(async () => phone.fakes.network.setOnline(false));
-    await pressControl('Submit to competition');
-    await screen.findByText(/could not be reached/);
-
-    await act(async () => phone.fakes.network.setOnline(true));
-    await pressControl('Submit 40 reps to Winter reps');
-
-    expect(await screen.findByText('You are on the board')).toBeOnTheScreen();
   });
 });

@@ -11,6 +11,9 @@ import {
   type WeightUnit,
 } from '@fitness/domain/common';
 
+const METRE_ROUNDING_MARGIN = 0.499;
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
 const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** 1240.56 with `maxDecimalCount` 1 gives "1,240.6". */
@@ -25,6 +28,12 @@ export function formatNumber(value: number, maxDecimalCount = 0): string {
 /** "1 rep", "12 reps". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "1st", "12th", "1,022nd". */
+export function formatOrdinal(rank: number): string {
+  const isTeen = Math.floor(rank / 10) % 10 === 1;
+  return formatNumber(rank) + (isTeen ? 'th' : (ORDINAL_SUFFIXES[rank % 10] ?? 'th'));
 }
 
 /** "0:31", "14:08", "1:02:45". */
@@ -60,12 +69,25 @@ export function getWeightQuantity(weightKg: number, unit: WeightUnit): Quantity 
   return { value: formatNumber(weight, weight >= 1000 ? 0 : 2), unit };
 }
 
-export function getDistanceQuantity(
+/** For a distance that was chosen, such as a course. It is rounded to the nearest digit. */
+export function getNominalDistanceQuantity(
   distanceM: number,
   unit: DistanceUnit,
   maxDecimalCount = 2,
 ): Quantity {
   return { value: formatNumber(convertFromMetres(distanceM, unit), maxDecimalCount), unit };
+}
+
+/** For a distance that was covered. It is rounded down, so that 4,997 m never reads "5 km". */
+export function getDistanceQuantity(
+  distanceM: number,
+  unit: DistanceUnit,
+  maxDecimalCount = 2,
+): Quantity {
+  const factor = 10 ** maxDecimalCount;
+  // Distances are stored in whole metres, and 1,609 m stands for a mile.
+  const distance = convertFromMetres(Math.round(distanceM) + METRE_ROUNDING_MARGIN, unit);
+  return { value: formatNumber(Math.floor(distance * factor) / factor, maxDecimalCount), unit };
 }
 
 /** "20 kg", "46.25 lb". */

@@ -37,7 +37,10 @@ const COMPETITIONS: Record<string, Partial<CompetitionSettings>> = {
   'a Tabata': {
     sport: 'hiit',
     metric: 'score',
-    workout: buildWorkout({ format: 'tabata', tabata: { workSec: 10, restSec: 10, roundCount: 4 } }),
+    workout: buildWorkout({
+      format: 'tabata',
+      tabata: { workSec: 10, restSec: 10, roundCount: 4 },
+    }),
   },
   'an AMRAP': {
     sport: 'hiit',
@@ -55,7 +58,11 @@ const COMPETITIONS: Record<string, Partial<CompetitionSettings>> = {
 
 /** Reps come between whole seconds, so that none coincides with another event. */
 const repsArbitrary = fc
-  .array(fc.tuple(fc.constantFrom(1, 1, 1, 2, 9), fc.nat(11)), { minLength: 15, maxLength: 70, size: 'max' })
+  .array(fc.tuple(fc.constantFrom(1, 1, 1, 2, 9), fc.nat(11)), {
+    minLength: 15,
+    maxLength: 70,
+    size: 'max',
+  })
   .map((reps) => {
     let offsetMs = 250;
     return reps.map(([gapSec, validity]): TimedAction => {
@@ -71,7 +78,17 @@ const actionArbitrary = fc.oneof(
   {
     weight: 6,
     arbitrary: fc.record({
-      type: fc.constantFrom('skip', 'previous', 'extendRest', 'pause', 'resume', 'manualRep', 'removeRep', 'startTimer', 'end'),
+      type: fc.constantFrom(
+        'skip',
+        'previous',
+        'extendRest',
+        'pause',
+        'resume',
+        'manualRep',
+        'removeRep',
+        'startTimer',
+        'end',
+      ),
     }),
   },
   fc.record({ type: fc.constantFrom('selectSet', 'logSet'), setId: setIdArbitrary }),
@@ -164,7 +181,10 @@ function computeScore(rules: CompetitionSettings, session: Session): number {
 }
 
 describe.each(Object.entries(COMPETITIONS))('%s under the camera-only rule', (_name, fields) => {
-  const rules = buildCompetitionSettings(new Date(START_TIME_MS), { ...fields, isCameraOnly: true });
+  const rules = buildCompetitionSettings(new Date(START_TIME_MS), {
+    ...fields,
+    isCameraOnly: true,
+  });
 
   test('no events or edits beat an honest attempt with the same camera reps', () => {
     let acceptedCount = 0;
@@ -190,15 +210,25 @@ describe.each(Object.entries(COMPETITIONS))('%s under the camera-only rule', (_n
     const reps = Array.from({ length: 140 }, (_, index): TimedAction => ({
       type: 'cameraRep',
       offsetMs: index * 1000 + 250,
+      ageMs: 800,
       durationMs: 900,
       depth: 1,
     }));
-    const property = fc.property(fc.integer({ min: 1, max: 60 }), fc.constantFrom('pause', 'extendRest', 'previous'), (offsetSec, type) => {
-      const offsetMs = offsetSec * 1000;
-      const actions = [{ type, offsetMs }, { type: 'resume', offsetMs: offsetMs + 5000 }];
+    const property = fc.property(
+      fc.integer({ min: 1, max: 60 }),
+      fc.constantFrom('pause', 'extendRest', 'previous'),
+      (offsetSec, type) => {
+        const offsetMs = offsetSec * 1000;
+        const actions = [
+          { type, offsetMs },
+          { type: 'resume', offsetMs: offsetMs + 5000 },
+        ];
 
-      expect(computeScore(rules, recordSession(rules, true, [...reps, ...actions]))).toBeLessThan(Infinity);
-    });
+        expect(computeScore(rules, recordSession(rules, true, [...reps, ...actions]))).toBeLessThan(
+          Infinity,
+        );
+      },
+    );
 
     fc.assert(property, { seed: 1, numRuns: 30 });
   });

@@ -10,10 +10,6 @@ export const DURATION_TOLERANCE_SEC = 2;
 /** Each side of an alternating exercise can count once in 0.4 s. */
 const MAX_REPS_PER_SEC = 5;
 const MAX_POPS_PER_SEC = 6;
-/** The counter can report a few reps late and at once, so the rate is measured over this many. */
-const REP_RATE_WINDOW_COUNT = 30;
-const MIN_REP_WINDOW_MS =
-  (REP_RATE_WINDOW_COUNT / MAX_REPS_PER_SEC - DURATION_TOLERANCE_SEC) * 1000;
 
 const MAX_SPRINT_DISTANCE_M = 1500;
 /** Mean speeds in m/s: just above the running world records, and a fast descent by bicycle. */
@@ -33,16 +29,12 @@ function isPlausibleStep({ repCount, cameraRepCount, manualRepCount, durationSec
   );
 }
 
-/** Returns whether the step's camera reps are in order, within `elapsedMs` and at a possible rate. */
+/** Returns whether the step's camera reps are in order and within `elapsedMs`. */
 function hasPlausibleRepTimes({ cameraReps = [] }: StepResult, elapsedMs: number): boolean {
   const maxOffsetMs = elapsedMs + DURATION_TOLERANCE_SEC * 1000;
-  return cameraReps.every(({ offsetMs }, index) => {
-    const windowEndMs = cameraReps[index + REP_RATE_WINDOW_COUNT]?.offsetMs ?? Infinity;
-    return (
-      offsetMs <= (cameraReps[index + 1]?.offsetMs ?? maxOffsetMs) &&
-      windowEndMs - offsetMs >= MIN_REP_WINDOW_MS
-    );
-  });
+  return cameraReps.every(
+    ({ offsetMs }, index) => offsetMs <= (cameraReps[index + 1]?.offsetMs ?? maxOffsetMs),
+  );
 }
 
 function isPlausibleBubbleRound({ activeSec, score }: Session): boolean {

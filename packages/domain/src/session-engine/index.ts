@@ -4,6 +4,7 @@ export { createSessionPlan, type SessionRequest } from './plan';
 export { reduceSession, REST_EXTENSION_SEC } from './reducer';
 export { getEndedSession, listStepResults } from './result';
 export {
+  canCountByHand,
   canEditSets,
   canPause,
   getStepKind,

@@ -21,8 +21,10 @@ function addCameraRep(state: SessionState, rep: LogAction & { type: 'cameraRep' 
   const { isValid, invalidReason, ageMs = 0 } = rep;
   if (isValid === false && isAttempt(state.plan)) return state;
   const previousOffsetMs = set.cameraReps?.at(-1)?.offsetMs ?? 0;
+  // A rep that ended just before its set began must not be dated into the rest.
+  const offsetMs = Math.round(state.elapsedMs - Math.min(ageMs, state.workMs));
   const cameraRep = {
-    offsetMs: Math.max(previousOffsetMs, Math.round(state.elapsedMs - ageMs)),
+    offsetMs: Math.max(previousOffsetMs, offsetMs),
     durationMs: Math.round(rep.durationMs),
     depth: roundToDecimals(rep.depth, 2),
     ...(isValid !== undefined && { isValid }),

@@ -8,7 +8,7 @@ import { createOpenSet } from '../workouts/create-step';
 import { expandWorkout } from '../workouts/expand-workout';
 import type { Step, WorkoutDefinition } from '../workouts/workout';
 import { isScoredFormat } from './rules';
-import type { SessionPlan } from './types';
+import type { AttemptRules, SessionPlan } from './types';
 
 type Workout = WorkoutDefinition & { id: string };
 
@@ -17,7 +17,7 @@ export type SessionRequest = (
   | { exerciseId: string }
   | { isEmpty: true }
   | { isFreeTraining: true }
-) & { attempt?: { competitionId: string; sport: Sport } };
+) & { attempt?: { competitionId: string; sport: Sport; rules?: AttemptRules } };
 
 /** A step that was stored while the camera could not count its exercise runs as a rep step. */
 function convertToRepStep(step: Step): Step {
@@ -47,6 +47,7 @@ export function createSessionPlan(sessionId: string, request: SessionRequest): S
     sessionId,
     sport: attempt?.sport ?? 'bodyweight',
     competitionId: attempt?.competitionId ?? null,
+    ...(attempt?.rules && { attemptRules: attempt.rules }),
     workout: null,
     steps: [],
     capSec: null,

@@ -41,6 +41,10 @@ export function isAttempt(plan: SessionPlan): boolean {
   return plan.competitionId !== null;
 }
 
+export function canCountByHand({ attemptRules }: SessionPlan): boolean {
+  return attemptRules?.isCameraOnly !== true;
+}
+
 /** A pause against a clock would be free rest. */
 export function canPause(plan: SessionPlan): boolean {
   return !(isAttempt(plan) && hasWorkoutClock(plan));

@@ -9,12 +9,20 @@ import type { Step, WorkoutFormat } from '../workouts/workout';
 /** By exercise key. */
 export type SessionHistory = Readonly<Record<string, ExerciseHistory>>;
 
+/** Which reps of an attempt count. */
+export interface AttemptRules {
+  isCameraOnly: boolean;
+  /** Null if every exercise counts. */
+  exerciseId: string | null;
+}
+
 /** What a session starts from. It is stored as JSON, so a new field must be optional. */
 export interface SessionPlan {
   sessionId: string;
   sport: Sport;
   /** Set for a competition attempt. */
   competitionId: string | null;
+  attemptRules?: AttemptRules;
   /** Null for a quick session and for one that starts empty. */
   workout: { id: string; name: string; format: WorkoutFormat; levelScale: number } | null;
   /** Expanded and scaled. */

@@ -13,6 +13,7 @@ import { colors, radii, spacing } from '@/ui/tokens';
 import { useNow } from '@/utilities/use-now';
 import { describeGoal, describeStatus } from './competition-text';
 import { CompetitionTile } from './competition-tile';
+import { describeTotal, TotalProgress } from './total-progress';
 
 export function openCompetition(competitionId: string): void {
   router.navigate(`/competitions/${competitionId}`);
@@ -53,29 +54,33 @@ export function CompetitionSummary({ competition }: { competition: Competition }
 export function CompetitionRow({ competition }: { competition: Competition }) {
   const { id, title, ownRank, participantCount } = competition;
   const status = describeStatus(competition, useNow());
+  const totalText = describeTotal(competition, useProfile().distanceUnit);
   const [number, caption] =
     ownRank === null
       ? [formatNumber(participantCount), 'joined']
       : [formatNumber(ownRank), `of ${formatNumber(participantCount)}`];
   return (
     <TouchableCard
-      label={`${title}, ${status.text}, ${ownRank === null ? '' : 'rank '}${number} ${caption}`}
+      label={`${title}, ${status.text}, ${ownRank === null ? '' : 'rank '}${number} ${caption}${totalText === null ? '' : `, ${totalText}`}`}
       onPress={() => openCompetition(id)}
       style={styles.card}
     >
-      <CompetitionSummary competition={competition} />
-      <Column gap={0} align="center" style={styles.count}>
-        <Text variant="numberSmall" color={ownRank === null ? colors.text : colors.accent}>
-          {ownRank === null ? number : `#${number}`}
-        </Text>
-        <Text variant="caption">{caption}</Text>
-      </Column>
+      <Row>
+        <CompetitionSummary competition={competition} />
+        <Column gap={0} align="center" style={styles.count}>
+          <Text variant="numberSmall" color={ownRank === null ? colors.text : colors.accent}>
+            {ownRank === null ? number : `#${number}`}
+          </Text>
+          <Text variant="caption">{caption}</Text>
+        </Column>
+      </Row>
+      <TotalProgress competition={competition} />
     </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  card: { padding: spacing.md },
   shrinkable: { flexShrink: 1 },
   liveDot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.live },
   count: { minWidth: 44 },

@@ -8,18 +8,11 @@ import {
 } from '@fitness/domain/competitions';
 import { createExerciseReference, getExerciseName } from '@fitness/domain/exercises';
 
-import {
-  formatClock,
-  formatCount,
-  formatDayAndMonth,
-  formatDistance,
-  formatNumber,
-  getDistanceQuantity,
-} from '@/ui/format';
+import { formatDayAndMonth } from '@/ui/format';
 import { colors } from '@/ui/tokens';
+import { formatTargetValue } from './metric-text';
 
 const MINUTES_PER_DAY = 24 * 60;
-const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 const STATE_APPEARANCES: Record<CompetitionState, { label: string; color: string }> = {
   draft: { label: 'Draft', color: colors.warning },
@@ -28,12 +21,6 @@ const STATE_APPEARANCES: Record<CompetitionState, { label: string; color: string
   closed: { label: 'Closed', color: colors.textMuted },
   cancelled: { label: 'Cancelled', color: colors.textMuted },
 };
-
-/** "1st", "12th", "1,022nd". */
-export function formatOrdinal(rank: number): string {
-  const isTeen = Math.floor(rank / 10) % 10 === 1;
-  return formatNumber(rank) + (isTeen ? 'th' : (ORDINAL_SUFFIXES[rank % 10] ?? 'th'));
-}
 
 /** "2 d 4 h", "3 h 5 min", "12 min". */
 function formatTimeUntil(timestamp: string, now: Date): string {
@@ -60,29 +47,11 @@ export function describeStatus(schedule: CompetitionSchedule, now: Date) {
   return { state, label, color, detail: details[state], text: label + details[state] };
 }
 
-/** The number alone, as the leaderboard shows it: "58", "24:10", "5.13". */
-export function formatMetricNumber(
-  metric: Metric,
-  metricValue: number,
-  unit: DistanceUnit,
-): string {
-  if (metric === 'time') return formatClock(metricValue);
-  return metric === 'distance'
-    ? getDistanceQuantity(metricValue, unit).value
-    : formatNumber(metricValue);
-}
-
-/** "58 reps", "24:10", "5.13 km", "41 points". */
-export function formatMetricValue(metric: Metric, metricValue: number, unit: DistanceUnit): string {
-  if (metric === 'time') return formatClock(metricValue);
-  if (metric === 'distance') return formatDistance(metricValue, unit);
-  return formatCount(metricValue, metric === 'reps' ? 'rep' : 'point');
-}
-
 /** A short form of the rules: "Most reps", "Fastest 5 km". */
 export function describeGoal(rules: CompetitionRules, unit: DistanceUnit): string {
   const { metric, targetDistanceM } = rules;
-  if (targetDistanceM) return `Fastest ${formatDistance(targetDistanceM, unit)}`;
+  if (targetDistanceM) return `Fastest ${formatTargetValue('distance', targetDistanceM, unit)}`;
+  if (rules.scoring === 'total') return metric === 'reps' ? 'Total reps' : 'Total distance';
   const goals: Record<Metric, string> = {
     reps: 'Most reps',
     time: 'Fastest time',
@@ -95,29 +64,40 @@ export function describeGoal(rules: CompetitionRules, unit: DistanceUnit): strin
 function describeWinCondition(rules: CompetitionRules, unit: DistanceUnit): string {
   const { workout, exerciseId, targetDistanceM } = rules;
   const activity = rules.sport === 'cycling' ? 'ride' : 'run';
+  const isTotal = rules.scoring === 'total';
   const workoutName = workout ? `“${workout.name}”` : 'the workout';
   switch (rules.metric) {
     case 'reps': {
       const exerciseName = exerciseId && getExerciseName(createExerciseReference(exerciseId));
       const reps = exerciseName ? `${exerciseName.toLowerCase()} reps` : 'reps';
-      return `Most ${reps} in one session${workout ? ` of ${workoutName}` : ''} wins`;
+      return `Most ${reps} ${isTotal ? 'across all sessions' : 'in one session'}${workout ? ` of ${workoutName}` : ''} wins`;
     }
     case 'score':
       return workout
         ? `Highest score in ${workoutName} wins, at one point a rep`
         : 'Most bubbles popped in one full-body bubble game wins';
     case 'distance':
-      return `The longest single ${activity} wins`;
+      return isTotal
+        ? `The longest distance across all ${activity}s wins`
+        : `The longest single ${activity} wins`;
     case 'time':
       if (rules.sport === 'running' || rules.sport === 'cycling') {
-        const distance = targetDistanceM ? formatDistance(targetDistanceM, unit) : 'distance';
+        const distance = targetDistanceM
+          ? formatTargetValue('distance', targetDistanceM, unit)
+          : 'distance';
         return `The fastest continuous ${distance} within one ${activity} wins`;
       }
       return `The fastest time to complete ${workoutName} wins, pauses included and no step skipped`;
   }
 }
 
-/** States the rules in one sentence. */
 export function describeRules(rules: CompetitionRules, unit: DistanceUnit): string {
-  return `${describeWinCondition(rules, unit)}${rules.isCameraOnly ? '; only reps that the camera sees count' : ''}.`;
+  const { metric, goalValue, isCameraOnly, isImportAllowed } = rules;
+  return [
+    `${describeWinCondition(rules, unit)}${isCameraOnly ? '; only reps that the camera sees count' : ''}.`,
+    goalValue && `The goal is ${formatTargetValue(metric, goalValue, unit)} each.`,
+    isImportAllowed && 'Imported sessions count, and are marked.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -10,4 +10,5 @@ export {
   useJoinedCompetitions,
   useOverviewQuery,
 } from './queries';
-export { SubmitToCompetitionButton } from './submit-to-competition-button';
+export { CompetitionResults } from './summary/competition-results';
+export { SubmitToCompetitionButton } from './summary/submit-to-competition-button';

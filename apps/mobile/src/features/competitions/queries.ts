@@ -80,11 +80,17 @@ export function useInvitations(): Competition[] {
   return data.filter((competition) => isOpenAt(competition, now));
 }
 
+/** Starts from the persisted list of the user's competitions, so that a joined one opens offline. */
 export function useCompetition(competitionId: string) {
-  const { api } = useAccount();
+  const { api, queryClient } = useAccount();
+  const overview = queryClient.getQueryState(createOverviewQuery(api, 'mine').queryKey);
   return useQuery({
     queryKey: competitionKeys.getDetailKey(competitionId),
     queryFn: () => api.call(getCompetitionEndpoint, { params: { id: competitionId } }),
+    initialData: overview?.data?.find((competition) => competition.id === competitionId),
+    initialDataUpdatedAt: overview?.dataUpdatedAt,
+    staleTime: 0,
+    meta: { isPersisted: true },
   });
 }
 

@@ -7,6 +7,7 @@ export { IntervalsCard } from './outdoor/intervals-card';
 export { ResumeOutdoorCard } from './outdoor/resume-outdoor-card';
 export { getRateQuantity, SPORT_TEXTS } from './outdoor/route-format';
 export { RouteSummaryCard } from './outdoor/route-summary-card';
+export { useStartOutdoorAttempt } from './outdoor/use-start-outdoor-attempt';
 export { ResumeSessionCard } from './session/resume-session-card';
 export { useStartSession } from './session/use-start-session';
 export { TrainingProvider } from './training-provider';

@@ -8,6 +8,7 @@ import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { describeGoal, describeStatus } from '@/features/competitions/competition-text';
 import { ShareButton } from '@/features/competitions/join/share-button';
+import { chooseMetricFormat, type MetricFormat } from '@/features/competitions/metric-text';
 import { competitionKeys, useCompetition } from '@/features/competitions/queries';
 import { useIsOnline } from '@/services/device-hooks';
 import { Badge } from '@/ui/badge';
@@ -23,10 +24,11 @@ import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 import { useNow } from '@/utilities/use-now';
 import { CompetitionFacts } from './competition-facts';
+import { GoalCard } from './goal-card';
 import { InviteButton } from './invite-button';
 import { LeaderboardView } from './leaderboard-view';
 import { OwnStanding } from './own-standing';
-import { PrimaryAction } from './primary-action';
+import { hasPrimaryAction, PrimaryAction } from './primary-action';
 import { SecondaryActions } from './secondary-actions';
 import { useLeaderboard } from './use-leaderboard';
 
@@ -40,12 +42,14 @@ function describeCompetition(competition: Competition, unit: DistanceUnit): stri
   ].join(' · ');
 }
 
-interface BoardSectionProps {
+interface LeaderboardSectionProps {
   competition: Competition;
-  board: ReturnType<typeof useLeaderboard>;
+  leaderboardQuery: ReturnType<typeof useLeaderboard>;
+  format: MetricFormat;
 }
 
-function BoardSection({ competition, board: { snapshot, error, refetch } }: BoardSectionProps) {
+function LeaderboardSection({ competition, leaderboardQuery, format }: LeaderboardSectionProps) {
+  const { snapshot, error, refetch } = leaderboardQuery;
   const isOnline = useIsOnline();
   const isClosed = competition.state === 'closed';
   if (!snapshot) {
@@ -69,9 +73,9 @@ function BoardSection({ competition, board: { snapshot, error, refetch } }: Boar
       {isClosed && <SectionHeader title="Final results" />}
       <LeaderboardView
         rows={snapshot.leaderboard.rows}
-        metric={competition.metric}
+        format={format}
         emptyMessage={
-          isClosed ? 'Nobody submitted an entry.' : 'No entries yet. The first one takes the lead.'
+          isClosed ? 'Nobody had an entry.' : 'No entries yet. The first one takes the lead.'
         }
       />
     </>
@@ -86,18 +90,26 @@ export function CompetitionDetail({
   const { queryClient } = useAccount();
   const { id: userId, distanceUnit } = useProfile();
   const query = useCompetition(loadedCompetition.id);
-  const board = useLeaderboard(loadedCompetition.id);
+  const leaderboardQuery = useLeaderboard(loadedCompetition.id);
   const {
     state,
     text: statusText,
     color: statusColor,
   } = describeStatus(loadedCompetition, useNow(CLOCK_INTERVAL_MS));
-  const { participantCount } = board.snapshot?.leaderboard ?? loadedCompetition;
+  const { snapshot } = leaderboardQuery;
+  const { participantCount } = snapshot?.leaderboard ?? loadedCompetition;
   const competition = { ...loadedCompetition, state, participantCount };
-  const { id, title, metric } = competition;
-  const hasBoard = state === 'live' || state === 'closed';
+  const { id, title, metric, goalValue } = competition;
+  const hasLeaderboard = state === 'live' || state === 'closed';
   const hasEnded = state !== 'draft' && !isOpenState(state);
-  const standing = hasBoard ? board.snapshot?.standing : null;
+  const rows = snapshot?.leaderboard.rows ?? [];
+  const latestStanding = snapshot ? snapshot.standing : competition.ownStanding;
+  const standing = hasLeaderboard ? latestStanding : null;
+  const format = chooseMetricFormat(
+    metric,
+    distanceUnit,
+    [...rows, standing, standing?.next].flatMap((result) => result?.metricValue ?? []),
+  );
 
   return (
     <Screen
@@ -112,9 +124,16 @@ export function CompetitionDetail({
         </NavigationHeader>
       }
       footer={
-        (standing || !hasEnded) && (
+        (standing || hasPrimaryAction(competition)) && (
           <>
-            {standing && <OwnStanding metric={metric} standing={standing} isFinal={hasEnded} />}
+            {standing && (
+              <OwnStanding
+                standing={standing}
+                format={format}
+                isFinal={hasEnded}
+                isLeadShared={rows[1]?.rank === 1}
+              />
+            )}
             <PrimaryAction competition={competition} />
           </>
         )
@@ -134,8 +153,20 @@ export function CompetitionDetail({
           color={colors.warning}
         />
       )}
-      {hasBoard ? (
-        <BoardSection competition={competition} board={board} />
+      {hasLeaderboard && goalValue !== null && competition.ownStatus === 'joined' && (
+        <GoalCard
+          format={format}
+          goalValue={goalValue}
+          totalValue={standing?.metricValue ?? 0}
+          isFinal={hasEnded}
+        />
+      )}
+      {hasLeaderboard ? (
+        <LeaderboardSection
+          competition={competition}
+          leaderboardQuery={leaderboardQuery}
+          format={format}
+        />
       ) : (
         <StaleDataNotice query={query} message="Changes need a connection." />
       )}

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import type { Competition } from '@fitness/domain/competitions';
+import type { Competition, Scoring } from '@fitness/domain/competitions';
 
 import { LocationPreview } from '@/components/geography';
 import { useProfile } from '@/data/hooks';
@@ -16,6 +16,11 @@ import { SectionHeader } from '@/ui/section-header';
 import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 import { describeLinkedWorkout, LinkedWorkoutSheet } from './linked-workout-sheet';
 import { ParticipantsSheet } from './participants-sheet';
+
+const SCORING_TEXTS: Record<Scoring, string> = {
+  best: 'Your best attempt counts.',
+  total: 'Each session is added when it syncs.',
+};
 
 function formatTimestamp(timestamp: string): string {
   const date = new Date(timestamp);
@@ -44,7 +49,7 @@ export function CompetitionFacts({ competition }: { competition: Competition }) 
           icon={sport.icon}
           iconColor={sport.color}
           title={describeGoal(competition, distanceUnit)}
-          subtitle={`${describeRules(competition, distanceUnit)} Your best attempt counts.`}
+          subtitle={`${describeRules(competition, distanceUnit)} ${SCORING_TEXTS[competition.scoring]}`}
         />
         {workout && (
           <ListRow

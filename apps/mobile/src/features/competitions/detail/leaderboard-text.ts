@@ -2,14 +2,15 @@ import type { DistanceUnit } from '@fitness/domain/common';
 import {
   computeGapToNextRank,
   type LeaderboardRow,
-  type Metric,
   type Standing,
 } from '@fitness/domain/competitions';
 
-import { formatMetricValue, formatOrdinal } from '@/features/competitions/competition-text';
-import { formatClock, formatCount, formatDistance } from '@/ui/format';
-
-const MIN_SHOWN_GAP_M = 20;
+import {
+  formatMetricGap,
+  formatMetricValue,
+  type MetricFormat,
+} from '@/features/competitions/metric-text';
+import { formatCount, formatOrdinal } from '@/ui/format';
 
 /** A row as the screen shows it. */
 export interface DisplayRow extends LeaderboardRow {
@@ -20,36 +21,50 @@ export interface DisplayRow extends LeaderboardRow {
   unit: DistanceUnit | undefined;
   /** Accessible name. */
   label: string;
-  /** Ranks gained since the board was opened; negative for ranks lost. */
+  /** Ranks gained since the leaderboard was opened; negative for ranks lost. */
   rankChange: number;
 }
 
-export function describeRow(row: LeaderboardRow, metric: Metric, unit: DistanceUnit): string {
-  const value = formatMetricValue(metric, row.metricValue, unit);
-  return `${formatOrdinal(row.rank)}, ${row.displayName}, ${value}${row.hasManualReps ? ', with manual reps' : ''}`;
+export function describeRow(row: LeaderboardRow, format: MetricFormat): string {
+  return [
+    formatOrdinal(row.rank),
+    row.displayName,
+    formatMetricValue(format, row.metricValue),
+    ...(row.hasManualReps ? ['with manual reps'] : []),
+    ...(row.hasImportedActivity ? ['with imported sessions'] : []),
+  ].join(', ');
 }
 
-function formatGap(metric: Metric, gap: number, unit: DistanceUnit): string {
-  switch (metric) {
+function formatImprovement(format: MetricFormat, gap: number): string {
+  switch (format.metric) {
     case 'reps':
       return formatCount(gap, 'more rep');
     case 'score':
       return formatCount(gap, 'more point');
     case 'time':
-      return `${gap < 60 ? `${gap} s` : formatClock(gap)} faster`;
+      return `${formatMetricGap(format, gap)} faster`;
     case 'distance':
-      // A smaller gap would round to 0 km or 0 mi.
-      return `${formatDistance(Math.max(gap, MIN_SHOWN_GAP_M), unit)} more`;
+      return `${formatMetricGap(format, gap)} more`;
   }
 }
 
+export interface StandingContext {
+  format: MetricFormat;
+  isFinal: boolean;
+  /** Several participants have rank 1. */
+  isLeadShared: boolean;
+}
+
 /** Returns a sentence in two parts, such as "4 more reps" and "takes 2nd place". */
-export function describeGap(
-  metric: Metric,
+export function describeStanding(
   standing: Standing,
-  unit: DistanceUnit,
+  { format, isFinal, isLeadShared }: StandingContext,
 ): [string, string] {
   const gap = computeGapToNextRank(standing);
-  if (gap === null || standing.next === null) return ['You lead', 'the board'];
-  return [formatGap(metric, gap, unit), `takes ${formatOrdinal(standing.next.rank)} place`];
+  if (gap === null || standing.next === null) {
+    if (isFinal) return [isLeadShared ? 'You share the win.' : 'You won.', 'Well done'];
+    return isLeadShared ? ['You share', 'the lead'] : ['You lead', 'the board'];
+  }
+  if (isFinal) return [`You finished ${formatOrdinal(standing.rank)}.`, 'Well done'];
+  return [formatImprovement(format, gap), `takes ${formatOrdinal(standing.next.rank)} place`];
 }

@@ -1,49 +1,44 @@
-import Hand from 'lucide-react-native/icons/hand';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
-import type { LeaderboardRow, Metric } from '@fitness/domain/competitions';
+import type { LeaderboardRow } from '@fitness/domain/competitions';
 
 import { useProfile } from '@/data/hooks';
-import { formatMetricNumber } from '@/features/competitions/competition-text';
+import { formatMetricNumber, type MetricFormat } from '@/features/competitions/metric-text';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
+import { EntryMarksLegend } from './entry-marks';
 import { describeRow, type DisplayRow } from './leaderboard-text';
 import { Podium, PODIUM_ROW_COUNT } from './podium';
 import { RankedRow } from './ranked-row';
 
 const COLLAPSED_ROW_COUNT = 10;
 
-function useDisplayRows(rows: readonly LeaderboardRow[], metric: Metric): DisplayRow[] {
-  const { id: userId, distanceUnit } = useProfile();
+function useDisplayRows(rows: readonly LeaderboardRow[], format: MetricFormat): DisplayRow[] {
+  const { id: userId } = useProfile();
   const [initialRanks] = useState(() => new Map(rows.map((row) => [row.userId, row.rank])));
   return rows.map((row) => ({
     ...row,
     isOwn: row.userId === userId,
-    valueText: formatMetricNumber(metric, row.metricValue, distanceUnit),
-    unit: metric === 'distance' ? distanceUnit : undefined,
-    label: describeRow(
-      row.userId === userId ? { ...row, displayName: 'You' } : row,
-      metric,
-      distanceUnit,
-    ),
+    valueText: formatMetricNumber(format, row.metricValue),
+    unit: format.metric === 'distance' ? format.unit : undefined,
+    label: describeRow(row.userId === userId ? { ...row, displayName: 'You' } : row, format),
     rankChange: (initialRanks.get(row.userId) ?? row.rank) - row.rank,
   }));
 }
 
 interface LeaderboardViewProps {
   rows: readonly LeaderboardRow[];
-  metric: Metric;
+  format: MetricFormat;
   emptyMessage: string;
 }
 
-export function LeaderboardView({ rows, metric, emptyMessage }: LeaderboardViewProps) {
+export function LeaderboardView({ rows, format, emptyMessage }: LeaderboardViewProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const allRows = useDisplayRows(rows, metric);
+  const allRows = useDisplayRows(rows, format);
   const shownRows = isExpanded ? allRows : allRows.slice(0, COLLAPSED_ROW_COUNT);
 
   return (
@@ -69,12 +64,7 @@ export function LeaderboardView({ rows, metric, emptyMessage }: LeaderboardViewP
           )}
         </Card>
       )}
-      {shownRows.some((row) => row.hasManualReps) && (
-        <Row gap={6} justify="center">
-          <Hand size={13} color={colors.textMuted} />
-          <Text variant="caption">Includes reps counted by hand</Text>
-        </Row>
-      )}
+      <EntryMarksLegend entries={shownRows} />
     </LayoutAnimationConfig>
   );
 }

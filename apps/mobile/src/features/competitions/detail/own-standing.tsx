@@ -1,32 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Metric, Standing } from '@fitness/domain/competitions';
+import type { Standing } from '@fitness/domain/competitions';
 
-import { useProfile } from '@/data/hooks';
-import {
-  formatMetricNumber,
-  formatMetricValue,
-  formatOrdinal,
-} from '@/features/competitions/competition-text';
+import { formatMetricNumber, formatMetricValue } from '@/features/competitions/metric-text';
+import { formatOrdinal } from '@/ui/format';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
-import { describeGap } from './leaderboard-text';
-
-interface OwnStandingProps {
-  metric: Metric;
-  standing: Standing;
-  isFinal: boolean;
-}
+import { describeStanding, type StandingContext } from './leaderboard-text';
 
 /** The user's own row, which stays on screen at any rank and scroll position. */
-export function OwnStanding({ metric, standing, isFinal }: OwnStandingProps) {
-  const { distanceUnit } = useProfile();
+export function OwnStanding({ standing, ...context }: StandingContext & { standing: Standing }) {
   const rankText = formatOrdinal(standing.rank);
-  const valueText = formatMetricValue(metric, standing.metricValue, distanceUnit);
-  const finalText = standing.rank === 1 ? 'You won.' : `You finished ${rankText}.`;
-  const [highlight, remainder] = isFinal
-    ? [finalText, 'Well done']
-    : describeGap(metric, standing, distanceUnit);
+  const valueText = formatMetricValue(context.format, standing.metricValue);
+  const [highlight, remainder] = describeStanding(standing, context);
 
   return (
     <View
@@ -45,9 +31,7 @@ export function OwnStanding({ metric, standing, isFinal }: OwnStandingProps) {
         </Text>{' '}
         {remainder}
       </Text>
-      <Text variant="numberSmall">
-        {formatMetricNumber(metric, standing.metricValue, distanceUnit)}
-      </Text>
+      <Text variant="numberSmall">{formatMetricNumber(context.format, standing.metricValue)}</Text>
     </View>
   );
 }

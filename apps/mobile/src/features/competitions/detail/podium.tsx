@@ -1,13 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import Hand from 'lucide-react-native/icons/hand';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
-import { formatOrdinal } from '@/features/competitions/competition-text';
 import { Avatar } from '@/ui/avatar';
+import { formatOrdinal } from '@/ui/format';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
+import { EntryMarks } from './entry-marks';
 import type { DisplayRow } from './leaderboard-text';
 
 /** Row indexes from left to right. */
@@ -69,7 +69,7 @@ function OccupiedPosition({ row }: { row: DisplayRow }) {
         <Text variant="captionStrong" color={colors.text} numberOfLines={1} style={styles.name}>
           {row.isOwn ? 'You' : row.displayName}
         </Text>
-        {row.hasManualReps && <Hand size={13} color={colors.textMuted} />}
+        <EntryMarks entry={row} />
       </Row>
       <Pedestal rank={row.rank} color={color} valueText={row.valueText} unit={row.unit} />
     </Animated.View>

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trophy from 'lucide-react-native/icons/trophy';
 
-import { type Competition, isOpenState } from '@fitness/domain/competitions';
+import type { Competition } from '@fitness/domain/competitions';
 
 import { getCompetitionErrorText } from '@/features/competitions/error-text';
 import { useJoinCompetition } from '@/features/competitions/queries';
@@ -20,7 +21,12 @@ export function openEditor(competitionId: string): void {
   router.navigate({ pathname: '/competitions/edit', params: { id: competitionId } });
 }
 
-/** The next step for the user in the competition's state. An ended competition has none. */
+/** An ended competition has no next step, apart from a rematch for its participants. */
+export function hasPrimaryAction({ state, ownStatus }: Competition): boolean {
+  return state === 'closed' ? ownStatus === 'joined' : state !== 'cancelled';
+}
+
+/** The next step for the user in the competition's state. */
 export function PrimaryAction({ competition }: { competition: Competition }) {
   const { id, state, ownStatus } = competition;
   const { haptics } = useServices();
@@ -45,7 +51,12 @@ export function PrimaryAction({ competition }: { competition: Competition }) {
       />
     );
   }
-  if (!isOpenState(state)) return null;
+  if (!hasPrimaryAction(competition)) return null;
+  if (state === 'closed') {
+    const openRematch = () =>
+      router.navigate({ pathname: '/competitions/edit', params: { rematchId: id } });
+    return <Button label="Rematch" icon={Repeat} variant="accent" onPress={openRematch} />;
+  }
   if (ownStatus !== 'joined') {
     const label = ownStatus === 'invited' ? 'Accept and join' : 'Join';
     return (
@@ -63,7 +74,7 @@ export function PrimaryAction({ competition }: { competition: Competition }) {
     return (
       <Notice
         title="You are in"
-        message={`Attempts count from ${formatDate(start)}, ${formatTime(start)}`}
+        message={`Sessions count from ${formatDate(start)}, ${formatTime(start)}`}
         icon={CircleCheck}
         color={colors.accent}
       />
@@ -71,7 +82,7 @@ export function PrimaryAction({ competition }: { competition: Competition }) {
   }
   return (
     <Button
-      label="Start an attempt"
+      label={competition.scoring === 'total' ? 'Add to your total' : 'Start an attempt'}
       icon={Play}
       variant="accent"
       onPress={() => startAttempt(competition)}

@@ -1,6 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Hand from 'lucide-react-native/icons/hand';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
@@ -8,6 +7,7 @@ import { Avatar } from '@/ui/avatar';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
+import { EntryMarks } from './entry-marks';
 import type { DisplayRow } from './leaderboard-text';
 
 function RankChange({ rankChange }: { rankChange: number }) {
@@ -45,7 +45,7 @@ export function RankedRow({ row }: { row: DisplayRow }) {
         <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {row.isOwn ? 'You' : row.displayName}
         </Text>
-        {row.hasManualReps && <Hand size={14} color={colors.textMuted} />}
+        <EntryMarks entry={row} />
       </Row>
       {row.rankChange !== 0 && <RankChange rankChange={row.rankChange} />}
       <Text variant="numberSmall">

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { type Competition, getLeaderboardEndpoint } from '@fitness/domain/competitions';
 
@@ -10,7 +10,7 @@ import { useIsForeground, useIsOnline } from '@/services/device-hooks';
 import { useServices } from '@/services/services-context';
 import { type LeaderboardSnapshot, subscribeToLeaderboard } from './leaderboard-subscription';
 
-/** Keeps the board current on a network that blocks WebSockets. */
+/** Keeps the leaderboard current on a network that blocks WebSockets. */
 const FALLBACK_POLL_INTERVAL_MS = 15_000;
 
 /** Returns the socket's latest snapshot, or null without a connection. */
@@ -28,14 +28,7 @@ function useLiveSnapshot(competitionId: string): LeaderboardSnapshot | null {
         transport,
         api,
         competitionId,
-        onSnapshot(newSnapshot) {
-          setSnapshot(newSnapshot);
-          const cached = queryClient.getQueryData<Competition>(
-            competitionKeys.getDetailKey(competitionId),
-          );
-          if (cached && cached.state !== newSnapshot.leaderboard.state)
-            refreshCompetitions(queryClient);
-        },
+        onSnapshot: setSnapshot,
         onDisconnect(lastSnapshot) {
           setSnapshot(null);
           queryClient.setQueryData(competitionKeys.getLeaderboardKey(competitionId), lastSnapshot);
@@ -51,7 +44,7 @@ function useLiveSnapshot(competitionId: string): LeaderboardSnapshot | null {
 
 /** Follows the leaderboard while the screen is visible, and keeps its last state otherwise. */
 export function useLeaderboard(competitionId: string) {
-  const { api } = useAccount();
+  const { api, queryClient } = useAccount();
   const liveSnapshot = useLiveSnapshot(competitionId);
   const { data, error, refetch } = useQuery({
     queryKey: competitionKeys.getLeaderboardKey(competitionId),
@@ -59,6 +52,20 @@ export function useLeaderboard(competitionId: string) {
     enabled: liveSnapshot === null,
     staleTime: 0,
     refetchInterval: FALLBACK_POLL_INTERVAL_MS,
+    meta: { isPersisted: true },
   });
-  return { snapshot: liveSnapshot ?? data, error: liveSnapshot ? null : error, refetch };
+  const snapshot = liveSnapshot ?? data;
+
+  // The leaderboard is how an open screen learns of the organiser's edits.
+  const { state, revision } = snapshot?.leaderboard ?? {};
+  useEffect(() => {
+    const cached = queryClient.getQueryData<Competition>(
+      competitionKeys.getDetailKey(competitionId),
+    );
+    if (state && cached && (cached.state !== state || cached.revision !== revision)) {
+      refreshCompetitions(queryClient);
+    }
+  }, [competitionId, queryClient, state, revision]);
+
+  return { snapshot, error: liveSnapshot ? null : error, refetch };
 }

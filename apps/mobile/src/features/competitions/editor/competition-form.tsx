@@ -17,6 +17,7 @@ import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { describeRules } from '@/features/competitions/competition-text';
 import { getCompetitionErrorText } from '@/features/competitions/error-text';
+import { useFriendList } from '@/features/competitions/friends/queries';
 import { refreshCompetitions } from '@/features/competitions/queries';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
@@ -32,10 +33,14 @@ import { TextField } from '@/ui/text-field';
 import { useShowToast } from '@/ui/toast';
 import { useConfirmLeave } from '@/ui/use-confirm-leave';
 import { useNow } from '@/utilities/use-now';
-import { createInitialValues, readInitialValues } from './initial-values';
 import { InviteesField } from './invitees-field';
 import { DisciplineFields, PeriodFields, VisibilityField } from './rule-fields';
-import { type SettingsErrors, useCompetitionForm } from './use-competition-form';
+import { TemplateRow } from './template-row';
+import {
+  type CompetitionFormValues,
+  type SettingsErrors,
+  useCompetitionForm,
+} from './use-competition-form';
 
 type SaveRequest = EndpointInput<typeof saveCompetitionEndpoint>['body'];
 
@@ -74,27 +79,35 @@ function useSaveCompetition(existing: Competition | undefined, allowLeave: () =>
 }
 
 interface CompetitionFormProps {
+  title: string;
+  getInitialValues: (now: Date) => CompetitionFormValues;
   /** Omit it to create a competition. */
   existing?: Competition;
-  /** The friend whom a new competition challenges. */
-  friendId?: string;
+  hasTemplates?: boolean;
 }
 
-export function CompetitionForm({ existing, friendId }: CompetitionFormProps) {
-  const { store } = useAccount();
+export function CompetitionForm({
+  title: screenTitle,
+  getInitialValues,
+  existing,
+  hasTemplates,
+}: CompetitionFormProps) {
+  const friendList = useFriendList();
   const { distanceUnit } = useProfile();
   const showToast = useShowToast();
   const now = useNow();
   const state = existing ? getCompetitionState(existing, now.getTime()) : 'draft';
   const lockedRules = existing && state !== 'draft' && state !== 'upcoming' ? existing : undefined;
-  const [initialValues] = useState(() =>
-    existing ? readInitialValues(store, existing) : createInitialValues(now, friendId),
-  );
+  const [initialValues] = useState(() => getInitialValues(now));
   const { fieldsProps, inviteesField, isDirty, handleSubmit } = useCompetitionForm(
     initialValues,
     lockedRules !== undefined,
   );
   const { settings, errors, onChange } = fieldsProps;
+  // A friend can be removed while a draft or this form still lists them.
+  const inviteeIds = inviteesField.value.filter(
+    (inviteeId) => friendList.data?.friends.some((friend) => friend.id === inviteeId) ?? true,
+  );
   const mutation = useSaveCompetition(existing, useConfirmLeave(isDirty));
 
   function renderSaveButton(label: string, isDraft: boolean) {
@@ -103,7 +116,13 @@ export function CompetitionForm({ existing, friendId }: CompetitionFormProps) {
         // The competition may have become live while its rules were being edited.
         const { title, location } = values.settings;
         const savedSettings = lockedRules ? { ...lockedRules, title, location } : values.settings;
-        mutation.mutate({ ...values, settings: savedSettings, isDraft });
+        const removedInviteeIds = existing?.draftInviteeIds.filter(
+          (id) => !inviteeIds.includes(id),
+        );
+        mutation.mutate(
+          { settings: savedSettings, isDraft, inviteeIds, removedInviteeIds },
+          { onError: () => void friendList.refetch() },
+        );
       },
       (formErrors) => showToast(getFirstErrorText(formErrors.settings), 'error'),
     );
@@ -122,7 +141,7 @@ export function CompetitionForm({ existing, friendId }: CompetitionFormProps) {
 
   return (
     <Screen
-      header={<NavigationHeader title={existing ? 'Edit competition' : 'New competition'} />}
+      header={<NavigationHeader title={screenTitle} />}
       footer={
         <Row>
           {state === 'draft' && renderSaveButton('Save draft', true)}
@@ -131,6 +150,7 @@ export function CompetitionForm({ existing, friendId }: CompetitionFormProps) {
       }
     >
       <OfflineNotice message="Saving a competition needs a connection." />
+      {hasTemplates && <TemplateRow {...fieldsProps} />}
       <TextField
         label="Title"
         placeholder="Name your competition"
@@ -158,7 +178,7 @@ export function CompetitionForm({ existing, friendId }: CompetitionFormProps) {
           <VisibilityField {...fieldsProps} />
         </>
       )}
-      {!existing && <InviteesField value={inviteesField.value} onChange={inviteesField.onChange} />}
+      {state === 'draft' && <InviteesField value={inviteeIds} onChange={inviteesField.onChange} />}
       <LocationPicker
         label="Place"
         isOptional

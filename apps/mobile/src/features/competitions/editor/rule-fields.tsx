@@ -1,3 +1,5 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+
 import {
   getApplicableRules,
   type Metric,
@@ -7,10 +9,12 @@ import {
 
 import { Card } from '@/ui/card';
 import { DateTimeField } from '@/ui/date-time-field';
+import { ListGroup, SwitchRow } from '@/ui/list-row';
 import { SectionHeader } from '@/ui/section-header';
 import { type Option, SegmentedControl } from '@/ui/segmented-control';
 import { useNow } from '@/utilities/use-now';
 import { IndoorRuleFields } from './indoor-rule-fields';
+import { ScoringFields } from './scoring-fields';
 import { SportField } from './sport-field';
 import { TargetDistanceField } from './target-distance-field';
 import type { SettingsFieldsProps } from './use-competition-form';
@@ -42,8 +46,20 @@ export function DisciplineFields(props: SettingsFieldsProps) {
         value={settings.metric}
         onChange={(metric) => onChange({ metric })}
       />
+      {applicable.scoring && <ScoringFields {...props} />}
       {applicable.targetDistanceM && <TargetDistanceField {...props} />}
       {applicable.workout && <IndoorRuleFields {...props} />}
+      {applicable.isImportAllowed && (
+        <ListGroup>
+          <SwitchRow
+            icon={FileDown}
+            title="Allow imported sessions"
+            subtitle="From a watch or another app"
+            value={settings.isImportAllowed}
+            onChange={(isImportAllowed) => onChange({ isImportAllowed })}
+          />
+        </ListGroup>
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { convertFromMetres, convertToMetres, roundToDecimals } from '@fitness/do
 import { TARGET_DISTANCE_M_RANGE } from '@fitness/domain/competitions';
 
 import { useProfile } from '@/data/hooks';
+import { formatTargetValue } from '@/features/competitions/metric-text';
 import { Chip, ChipRow } from '@/ui/chip';
 import { formatDistance } from '@/ui/format';
 import { NumberField } from '@/ui/number-field';
@@ -24,7 +25,7 @@ export function TargetDistanceField({ settings, errors, onChange }: SettingsFiel
         value={targetDistanceM && roundToDecimals(convertFromMetres(targetDistanceM, unit), 3)}
         error={
           errors.targetDistanceM &&
-          `Enter a distance from ${formatDistance(min, unit)} to ${formatDistance(max, unit, 0)}.`
+          `Enter a distance from ${formatTargetValue('distance', min, unit)} to ${formatDistance(max, unit, 0)}.`
         }
         onChange={(distance) =>
           onChange({ targetDistanceM: distance && Math.round(convertToMetres(distance, unit)) })

@@ -6,6 +6,7 @@ import {
   type CompetitionSettings,
   competitionSettingsSchema,
   findSettingsViolations,
+  getApplicableRules,
   normalizeRules,
   saveCompetitionEndpoint,
   type SettingsRule,
@@ -47,6 +48,18 @@ export interface SettingsFieldsProps {
   onChange: (change: Partial<CompetitionSettings>) => void;
 }
 
+/** A goal does not carry over to another metric, and the camera-only rule starts switched on. */
+function applyChange(
+  previous: CompetitionSettings,
+  change: Partial<CompetitionSettings>,
+): CompetitionSettings {
+  const isCameraOnly = previous.isCameraOnly || !getApplicableRules(previous).isCameraOnly;
+  const settings = { ...previous, isCameraOnly, ...change };
+  const rules = normalizeRules(settings);
+  const isGoalOutdated = rules.metric !== previous.metric && change.goalValue === undefined;
+  return { ...settings, ...rules, ...(isGoalOutdated && { goalValue: null }) };
+}
+
 /** The settings are one field, because a change of one rule can reset others. */
 export function useCompetitionForm(initialValues: CompetitionFormValues, areRulesLocked: boolean) {
   const { control, formState, handleSubmit } = useForm({
@@ -60,8 +73,7 @@ export function useCompetitionForm(initialValues: CompetitionFormValues, areRule
     settings: settingsField.value,
     errors: formState.errors.settings ?? {},
     onChange(change) {
-      const settings = { ...settingsField.value, ...change };
-      settingsField.onChange({ ...settings, ...normalizeRules(settings) });
+      settingsField.onChange(applyChange(settingsField.value, change));
     },
   };
   return { fieldsProps, inviteesField, isDirty: formState.isDirty, handleSubmit };

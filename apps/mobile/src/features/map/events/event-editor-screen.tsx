@@ -22,6 +22,7 @@ import { OfflineNotice } from '@/ui/error-state';
 import { FieldError } from '@/ui/field-error';
 import { NavigationHeader } from '@/ui/header';
 import { navigateBack } from '@/ui/navigate-back';
+import { RecordLoader } from '@/ui/record-loader';
 import { Screen } from '@/ui/screen';
 import { useShowToast } from '@/ui/toast';
 import { useConfirmLeave } from '@/ui/use-confirm-leave';
@@ -35,9 +36,8 @@ import {
   StartField,
   TitleField,
 } from './event-fields';
-import { EventLoader } from './event-loader';
-import { useEventMutation } from './event-queries';
-import { getEventErrorText } from './event-text';
+import { useEventMutation, useEvent } from './event-queries';
+import { getEventErrorText, EVENT_NOT_FOUND } from './event-text';
 
 const DEFAULT_DISTANCE_KM = 10;
 
@@ -111,19 +111,21 @@ function EventForm({ existingEventId, defaultValues }: EventFormProps) {
   );
 }
 
+function ExistingEventEditor({ eventId }: { eventId: string }) {
+  return (
+    <RecordLoader query={useEvent(eventId)} title="Event" notFound={EVENT_NOT_FOUND}>
+      {(event) => (
+        <EventForm existingEventId={eventId} defaultValues={eventInputSchema.parse(event)} />
+      )}
+    </RecordLoader>
+  );
+}
+
 export function EventEditorScreen() {
   const { id, date } = useLocalSearchParams<{ id?: string; date?: string }>();
   const tomorrow = toCalendarDate(addDays(useNow(), 1));
 
-  if (id) {
-    return (
-      <EventLoader eventId={id}>
-        {(event) => (
-          <EventForm existingEventId={id} defaultValues={eventInputSchema.parse(event)} />
-        )}
-      </EventLoader>
-    );
-  }
+  if (id) return <ExistingEventEditor eventId={id} />;
   const defaultValues = {
     title: '',
     description: '',

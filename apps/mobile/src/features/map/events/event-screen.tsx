@@ -26,6 +26,7 @@ import { NavigationHeader, TitleHeader } from '@/ui/header';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { navigateBack } from '@/ui/navigate-back';
 import { Notice } from '@/ui/notice';
+import { RecordLoader } from '@/ui/record-loader';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
@@ -33,9 +34,8 @@ import { colors } from '@/ui/tokens';
 import { EventActions } from './event-actions';
 import { EventBadge } from './event-badge';
 import { EventFacts } from './event-facts';
-import { EventLoader } from './event-loader';
-import { type EventQuery, useEventMutation, useToday } from './event-queries';
-import { getEventErrorText } from './event-text';
+import { type EventQuery, useEventMutation, useToday, useEvent } from './event-queries';
+import { getEventErrorText, EVENT_NOT_FOUND } from './event-text';
 import { ParticipationButton } from './participation-button';
 
 function CancelEventButton({ event }: { event: RunningEvent }) {
@@ -161,9 +161,10 @@ function EventDetail({ event, query }: EventDetailProps) {
 
 export function EventScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useEvent(id);
   return (
-    <EventLoader eventId={id}>
-      {(event, query) => <EventDetail event={event} query={query} />}
-    </EventLoader>
+    <RecordLoader query={query} title="Event" notFound={EVENT_NOT_FOUND}>
+      {(event) => <EventDetail event={event} query={query} />}
+    </RecordLoader>
   );
 }

@@ -1,3 +1,5 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+
 import { convertToMetres, type DistanceUnit } from '@fitness/domain/common';
 import {
   type EventErrorCode,
@@ -11,9 +13,18 @@ import {
   formatDate,
   formatQuantity,
   formatTime,
-  getDistanceQuantity,
+  getNominalDistanceQuantity,
   type Quantity,
 } from '@/ui/format';
+import type { NotFoundContent } from '@/ui/record-loader';
+import { colors } from '@/ui/tokens';
+
+export const EVENT_NOT_FOUND: NotFoundContent = {
+  icon: CalendarX,
+  color: colors.running,
+  title: 'Event not found',
+  message: 'This event is no longer available.',
+};
 
 export const PAST_START_MESSAGE = 'Choose a start in the future.';
 
@@ -29,7 +40,7 @@ export function getEventErrorText(error: unknown): string {
 }
 
 export function getCourseQuantity(distanceKm: number, unit: DistanceUnit): Quantity {
-  return getDistanceQuantity(convertToMetres(distanceKm, 'km'), unit, 1);
+  return getNominalDistanceQuantity(convertToMetres(distanceKm, 'km'), unit, 1);
 }
 
 /** "10 km run". */

@@ -14,7 +14,7 @@ import { getSessionTitle, hasActivity, type Session } from '@fitness/domain/sess
 import { groupByExercise } from '@fitness/domain/workouts';
 
 import { useLocalQuery } from '@/data/hooks';
-import { SubmitToCompetitionButton } from '@/features/competitions';
+import { CompetitionResults, SubmitToCompetitionButton } from '@/features/competitions';
 import { HarderVariantCard, PlanFeedbackCard } from '@/features/plans';
 import { AnalyseButton } from '@/features/progress/analysis/analyse-button';
 import { useRepeatSession } from '@/features/progress/history/use-repeat-session';
@@ -115,6 +115,7 @@ export function FinishedSummary({ session, onDelete }: FinishedSummaryProps) {
             message="This session does not count toward your stats or your streak."
           />
         )}
+        <CompetitionResults session={session} />
         <PlanFeedbackCard session={session} />
         {records.length > 0 && <NewRecordsCard records={records} />}
         {note !== undefined && <Notice icon={NotebookPen} message={note} />}

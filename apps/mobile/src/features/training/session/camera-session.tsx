@@ -8,6 +8,7 @@ import { CountdownOverlay, HudFrame } from '@/components/hud';
 import { useEasierOffer } from '@/features/training/variants/use-easier-offer';
 import { type Coach, useFramingSpeech } from './coach/use-coach';
 import { useInvalidRep } from './coach/use-invalid-rep';
+import { useRace } from './race/use-race';
 import { findTimedHoldId, useHoldTiming } from './use-hold-timing';
 import { usePoseCounting } from './use-pose-counting';
 import { useSetScanner } from './use-set-scanner';
@@ -35,6 +36,7 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
   const holdTiming = useHoldTiming(runner, coach.showHint);
   const holdId = findTimedHoldId(view);
   const { framing, handlePoseFrame } = holdId === null ? counting : holdTiming;
+  const race = useRace(runner, coach.offerCue);
   const scanner = useSetScanner(runner, view);
 
   const exercise = getExercise(view.upcomingStep);
@@ -78,13 +80,14 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
       );
     }
     if (view.status === 'ready')
-      return <GetReadyView {...viewProps} camera={camera} framing={relevantFraming} />;
+      return <GetReadyView {...viewProps} camera={camera} framing={relevantFraming} race={race} />;
     if (view.phase !== 'work') return <RestView {...viewProps} easierOffer={offer} />;
     return (
       <StepView
         {...viewProps}
         camera={camera}
         framing={relevantFraming}
+        race={race}
         motion={counting.motion}
         invalidRepText={invalidRep.notice?.text ?? null}
         easierOffer={offer}

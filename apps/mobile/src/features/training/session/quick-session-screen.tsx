@@ -9,7 +9,16 @@ import { ScreenFrame } from '@/ui/screen';
 import { QuickStartOptions } from './free/quick-start-options';
 import { useStartSession } from './use-start-session';
 
-const attemptSchema = z.object({ competitionId: idSchema, sport: sportSchema });
+const attemptSchema = z
+  .object({
+    competitionId: idSchema,
+    sport: sportSchema,
+    isCameraOnly: z.stringbool().catch(false),
+  })
+  .transform(({ isCameraOnly, ...attempt }) => ({
+    ...attempt,
+    rules: { isCameraOnly, exerciseId: null },
+  }));
 
 export function QuickSessionScreen() {
   const attempt = attemptSchema.safeParse(useLocalSearchParams()).data;

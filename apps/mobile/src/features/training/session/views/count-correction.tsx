@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { getExercise } from '@fitness/domain/exercises';
+import { canCountByHand } from '@fitness/domain/session-engine';
 
 import { IconButton } from '@/ui/button';
 import { formatCount } from '@/ui/format';
@@ -19,7 +20,7 @@ export function CountCorrection({
   onEdit,
 }: SetViewProps & { isOnColor?: boolean; onEdit?: () => void }) {
   const set = view.phase === 'work' ? view.upcomingSet : view.lastSet;
-  if (set === null || !getExercise(set.step).hasReps) return null;
+  if (set === null || !getExercise(set.step).hasReps || !canCountByHand(runner.plan)) return null;
   const variant = isOnColor ? 'tinted' : 'secondary';
   return (
     <Row gap={spacing.sm}>

@@ -1,18 +1,22 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import Play from 'lucide-react-native/icons/play';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { getExercise, isCameraCounted } from '@fitness/domain/exercises';
-import { isAttempt, isMeasuredByTime } from '@fitness/domain/session-engine';
+import { canCountByHand, isAttempt, isMeasuredByTime } from '@fitness/domain/session-engine';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import type { CameraState } from '@/components/camera';
 import { getPhonePlacement } from '@/components/exercises';
 import { FramingPrompt, GetReadyFrame, useAutoStart, useHudLayout } from '@/components/hud';
+import { ReferenceChoice } from '@/features/training/session/race/race-views';
+import type { Race } from '@/features/training/session/race/use-race';
 import { getPlanTitle } from '@/features/training/session/session-text';
 import { findTimedHoldId } from '@/features/training/session/use-hold-timing';
 import { Button } from '@/ui/button';
 import { Glow } from '@/ui/glow';
+import type { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, sizes, spacing } from '@/ui/tokens';
@@ -25,34 +29,60 @@ import type { WeightedViewProps } from './view-props';
 interface GetReadyViewProps extends WeightedViewProps {
   camera: CameraState;
   framing: FramingStatus | null;
+  race: Race | null;
 }
 
-function NoCameraStatus({ title, message }: { title: string; message: string }) {
+interface NoCameraStatusProps {
+  title: string;
+  message: string;
+  icon?: Icon;
+}
+
+function NoCameraStatus({ title, message, icon: IconComponent = Timer }: NoCameraStatusProps) {
   const { isCompact } = useHudLayout();
   return (
     <Column gap={spacing.lg}>
       {!isCompact && (
         <Glow size={120} color={colors.accent}>
-          <Timer size={52} color={colors.accent} strokeWidth={1.5} />
+          <IconComponent size={52} color={colors.accent} strokeWidth={1.5} />
         </Glow>
       )}
       <Column gap={2} align="center">
         <Text variant="titleSmall">{title}</Text>
-        <Text color={colors.textMuted}>{message}</Text>
+        <Text color={colors.textMuted} isCentered>
+          {message}
+        </Text>
       </Column>
     </Column>
   );
 }
 
-export function GetReadyView({ runner, view, camera, framing, onWeightPress }: GetReadyViewProps) {
+export function GetReadyView({
+  runner,
+  view,
+  camera,
+  framing,
+  race,
+  onWeightPress,
+}: GetReadyViewProps) {
   const exercise = getExercise(view.upcomingStep);
   const isOnCamera = exercise.poseModelKey !== null || findTimedHoldId(view) !== null;
   const hasStandards =
     isAttempt(runner.plan) && !view.isTimerMode && runner.plan.steps.some(isCameraCounted);
+  const isCameraMissing = view.isTimerMode && !canCountByHand(runner.plan);
   const startCountdown = () => runner.dispatch({ type: 'start' });
   useAutoStart(framing === 'ok', startCountdown);
 
   function renderStatus() {
+    if (isCameraMissing) {
+      return (
+        <NoCameraStatus
+          icon={CameraOff}
+          title="Camera needed"
+          message="This competition counts only reps that the camera sees."
+        />
+      );
+    }
     if (!isOnCamera) {
       return isMeasuredByTime(runner.plan, view.upcomingStep) ? (
         <NoCameraStatus title="Timed step" message="Start when you are ready." />
@@ -75,7 +105,10 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
       isOpaque={!isOnCamera}
       onClose={() => runner.dispatch({ type: 'end' })}
     >
-      {view.isTimerMode && !view.isCameraOff && <TimerModeNotice camera={camera} />}
+      {view.isTimerMode && !view.isCameraOff && (
+        <TimerModeNotice camera={camera} plan={runner.plan} />
+      )}
+      {race && !isCameraMissing && <ReferenceChoice race={race} />}
       {hasStandards ? (
         <AttemptStandards steps={runner.plan.steps} />
       ) : (
@@ -99,7 +132,14 @@ export function GetReadyView({ runner, view, camera, framing, onWeightPress }: G
           icon={ScanQrCode}
           onPress={onWeightPress}
         />
-        <Button label="Start" icon={Play} variant="accent" isFlexible onPress={startCountdown} />
+        <Button
+          label="Start"
+          icon={Play}
+          variant="accent"
+          isFlexible
+          isDisabled={isCameraMissing}
+          onPress={startCountdown}
+        />
       </Row>
     </GetReadyFrame>
   );

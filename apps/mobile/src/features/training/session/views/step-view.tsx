@@ -5,7 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getExercise } from '@fitness/domain/exercises';
-import { getShownSet, getStepKind } from '@fitness/domain/session-engine';
+import { canCountByHand, getShownSet, getStepKind } from '@fitness/domain/session-engine';
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import type { CameraState } from '@/components/camera';
@@ -13,6 +13,8 @@ import { ExerciseIllustration } from '@/components/exercises';
 import { FRAMING_TEXTS, HudButton, HudFrame, Instruction, useHudLayout } from '@/components/hud';
 import { useProfile } from '@/data/hooks';
 import { getTempo } from '@/features/training/session/coach/pace-monitor';
+import { RaceBar, RaceGap } from '@/features/training/session/race/race-views';
+import type { Race } from '@/features/training/session/race/use-race';
 import { describeTarget } from '@/features/training/session/session-text';
 import { hasSeveralSteps } from '@/features/training/session/set-groups';
 import { findTimedHoldId } from '@/features/training/session/use-hold-timing';
@@ -39,6 +41,7 @@ interface StepViewProps extends WeightedViewProps {
   camera: CameraState;
   framing: FramingStatus | null;
   motion: MotionValues;
+  race: Race | null;
   hintText: string | null;
   easierOffer: EasierOffer | null;
   /** Why an attempt did not count the last rep. */
@@ -148,13 +151,17 @@ function SetEndButton({ runner, view, openSheet }: StepViewProps) {
 }
 
 export function StepView(props: StepViewProps) {
-  const { runner, view, camera, onWeightPress } = props;
+  const { runner, view, camera, race, onWeightPress } = props;
   const { isLandscape } = useHudLayout();
   const isCounted = getExercise(view.upcomingStep).poseModelKey !== null;
   const isOnCamera = isCounted || findTimedHoldId(view) !== null;
-  const hasManualButtons = isCounted && view.isTimerMode;
+  const isCameraMissing = isCounted && view.isTimerMode;
+  const hasManualButtons = isCameraMissing && canCountByHand(runner.plan);
 
-  const notice = hasManualButtons && !view.isCameraOff && <TimerModeNotice camera={camera} />;
+  const notice = isCameraMissing && !view.isCameraOff && (
+    <TimerModeNotice camera={camera} plan={runner.plan} />
+  );
+  const raceBar = race && <RaceBar race={race} />;
   // An uncounted set counts up, except against an EMOM's interval.
   const intervalSec =
     !isCounted && runner.plan.intervalSec !== undefined ? view.capRemainingSec : null;
@@ -164,7 +171,12 @@ export function StepView(props: StepViewProps) {
       isShowingReps={isCounted}
     />
   );
-  const pulse = <MetronomePulse key={view.upcomingSet.id} {...getTempo(view.upcomingStep)} />;
+  const pace = (
+    <Column gap={spacing.sm} style={styles.transparentToTouch}>
+      {race && <RaceGap race={race} />}
+      <MetronomePulse key={view.upcomingSet.id} {...getTempo(view.upcomingStep)} />
+    </Column>
+  );
   let stage = isOnCamera ? <CameraStage {...props} /> : <UncountedStage {...props} />;
   if (hasManualButtons) stage = <ManualRepButtons runner={runner} view={view} />;
   const controls = (
@@ -202,24 +214,24 @@ export function StepView(props: StepViewProps) {
       {isLandscape ? (
         <Row isFlexible align="stretch" gap={spacing.xl} style={styles.transparentToTouch}>
           <Column isFlexible style={styles.transparentToTouch}>
-            {notice}
+            {notice || raceBar}
             {readout}
           </Column>
           <Column style={[styles.landscapeColumn, styles.transparentToTouch]}>
             <Row isFlexible align="stretch" style={styles.transparentToTouch}>
               {stage}
-              <Column justify="flex-end">{pulse}</Column>
+              <Column justify="flex-end">{pace}</Column>
             </Row>
             {controls}
           </Column>
         </Row>
       ) : (
         <>
-          {notice}
+          {notice || raceBar}
           {!hasManualButtons && stage}
           <Row align="flex-end" style={[styles.readoutRow, styles.transparentToTouch]}>
             {readout}
-            {pulse}
+            {pace}
           </Row>
           {hasManualButtons && stage}
           {controls}

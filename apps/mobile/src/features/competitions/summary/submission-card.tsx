@@ -14,17 +14,18 @@ import {
 
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
+import { CompetitionSummary } from '@/features/competitions/competition-row';
+import { getCompetitionErrorText } from '@/features/competitions/error-text';
+import { formatMetricValue } from '@/features/competitions/metric-text';
+import { refreshCompetitions } from '@/features/competitions/queries';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { formatOrdinal } from '@/ui/format';
 import { Notice } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
-import { CompetitionSummary } from './competition-row';
-import { formatMetricValue, formatOrdinal } from './competition-text';
-import { getCompetitionErrorText } from './error-text';
-import { refreshCompetitions } from './queries';
 
 function useSubmitEntry(competitionId: string, sessionId: string) {
   const { api, sync, queryClient } = useAccount();
@@ -50,7 +51,10 @@ interface SubmissionResultProps {
 
 function SubmissionResult({ competition, entry, standing }: SubmissionResultProps) {
   const { distanceUnit } = useProfile();
-  const bestValue = formatMetricValue(competition.metric, standing.metricValue, distanceUnit);
+  const bestValue = formatMetricValue(
+    { metric: competition.metric, unit: distanceUnit },
+    standing.metricValue,
+  );
   const isBest = entry.metricValue === standing.metricValue;
   return (
     <Animated.View
@@ -76,7 +80,7 @@ function SubmissionResult({ competition, entry, standing }: SubmissionResultProp
 interface SubmissionCardProps {
   competition: Competition;
   sessionId: string;
-  /** The value that the phone computed, shown until the server answers. */
+  /** The value that the phone computed, shown until the server responds. */
   expectedEntry: EntryResult;
   shouldSubmitOnMount: boolean;
   onOpenLeaderboard: () => void;
@@ -91,8 +95,8 @@ export function SubmissionCard({
 }: SubmissionCardProps) {
   const { distanceUnit } = useProfile();
   const { mutate, data, error, isPending } = useSubmitEntry(competition.id, sessionId);
-  const submitLabel = `Submit ${formatMetricValue(competition.metric, expectedEntry.metricValue, distanceUnit)}`;
-  const isAnswered = data !== undefined || (error instanceof ApiError && error.statusCode === 409);
+  const submitLabel = `Submit ${formatMetricValue({ metric: competition.metric, unit: distanceUnit }, expectedEntry.metricValue)}`;
+  const hasResponse = data !== undefined || (error instanceof ApiError && error.statusCode === 409);
 
   useEffect(() => {
     if (shouldSubmitOnMount) mutate();
@@ -107,7 +111,7 @@ export function SubmissionCard({
       {error && (
         <Notice message={getCompetitionErrorText(error)} icon={CircleAlert} color={colors.error} />
       )}
-      {isAnswered ? (
+      {hasResponse ? (
         <Button
           label="View board"
           accessibilityLabel={`View board of ${competition.title}`}

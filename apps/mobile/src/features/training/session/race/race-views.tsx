@@ -1,0 +1,133 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ReferenceEntry } from '@fitness/domain/competitions';
+
+import { useHudLayout } from '@/components/hud';
+import { FillBar } from '@/ui/fill-bar';
+import { formatOrdinal } from '@/ui/format';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Column, Row } from '@/ui/stack';
+import { createDisplayStyle, Text } from '@/ui/text';
+import { colors, radii, spacing } from '@/ui/tokens';
+import { describeRaceGap } from './gap-announcer';
+import type { Race } from './use-race';
+
+function getReferenceName({ kind, rank }: ReferenceEntry): string {
+  return kind === 'own' ? 'Your best' : `${formatOrdinal(rank)} place`;
+}
+
+interface LaneProps {
+  name: string;
+  repCount: number;
+  maxRepCount: number;
+  color: string;
+}
+
+function Lane({ name, repCount, maxRepCount, color }: LaneProps) {
+  const { isCompact } = useHudLayout();
+  return (
+    <Row>
+      <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
+        {name}
+      </Text>
+      <Column isFlexible>
+        <FillBar fraction={repCount / maxRepCount} color={color} height={12} />
+      </Column>
+      <Text
+        allowFontScaling={false}
+        style={[createDisplayStyle(isCompact ? 22 : 30), styles.count]}
+      >
+        {repCount}
+      </Text>
+    </Row>
+  );
+}
+
+/** Both rep counts at the same elapsed time, on the scale of the reference's final count. */
+export function RaceBar({
+  race: { referenceEntry, ownRepCount, referenceRepCount },
+}: {
+  race: Race;
+}) {
+  const name = getReferenceName(referenceEntry);
+  const maxRepCount = Math.max(ownRepCount, referenceEntry.repOffsetsMs.length);
+  const gapText = describeRaceGap(ownRepCount - referenceRepCount);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`You ${ownRepCount}, ${name} ${referenceRepCount}: ${gapText}`}
+      style={styles.bar}
+    >
+      <Lane name="You" repCount={ownRepCount} maxRepCount={maxRepCount} color={colors.accent} />
+      <Lane
+        name={name}
+        repCount={referenceRepCount}
+        maxRepCount={maxRepCount}
+        color={colors.game}
+      />
+    </View>
+  );
+}
+
+/** The gap, large enough to read from the floor. `RaceBar` gives it to screen readers. */
+export function RaceGap({ race }: { race: Race }) {
+  const { isCompact } = useHudLayout();
+  const repGap = race.ownRepCount - race.referenceRepCount;
+  const { sign, label, color } =
+    repGap < 0
+      ? { sign: '−', label: 'behind', color: colors.warning }
+      : {
+          sign: repGap > 0 ? '+' : '',
+          label: repGap > 0 ? 'ahead' : 'level',
+          color: colors.accent,
+        };
+  return (
+    <View aria-hidden style={styles.gap}>
+      <Text color={color} allowFontScaling={false} style={createDisplayStyle(isCompact ? 40 : 56)}>
+        {sign}
+        {Math.abs(repGap)}
+      </Text>
+      <Text variant="bodyStrong">{label}</Text>
+    </View>
+  );
+}
+
+/** Names the entry that the attempt will race, and offers the others. */
+export function ReferenceChoice({ race }: { race: Race }) {
+  const { referenceEntries, referenceEntry, selectReference } = race;
+  if (referenceEntries.length === 1) {
+    return (
+      <Text variant="bodyStrong" isCentered>
+        You race {getReferenceName(referenceEntry).toLowerCase()}, rep for rep
+      </Text>
+    );
+  }
+  return (
+    <Column gap={spacing.xs}>
+      <Text variant="label">Race against</Text>
+      <SegmentedControl
+        label="Race against"
+        options={referenceEntries.map((entry) => ({
+          value: entry.kind,
+          label: getReferenceName(entry),
+        }))}
+        value={referenceEntry.kind}
+        onChange={selectReference}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  name: { width: 80 },
+  count: { minWidth: 40, textAlign: 'right' },
+  gap: { alignItems: 'center', pointerEvents: 'none' },
+});
