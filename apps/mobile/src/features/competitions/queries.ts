@@ -1,4 +1,4 @@
-import { type QueryClient, queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { type InfiniteData, type QueryClient, queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   type Competition,
@@ -80,15 +80,20 @@ export function useInvitations(): Competition[] {
   return data.filter((competition) => isOpenAt(competition, now));
 }
 
-/** Starts from the persisted list of the user's competitions, so that a joined one opens offline. */
+function findListedCompetition(queryClient: QueryClient, id: string): Competition | undefined {
+  return queryClient
+    .getQueriesData<Competition[] | InfiniteData<{ items: Competition[] }>>({ queryKey: competitionKeys.lists })
+    .flatMap(([, data = []]) => (Array.isArray(data) ? data : data.pages.flatMap((page) => page.items)))
+    .find((competition) => competition.id === id);
+}
+
+/** Starts from the persisted lists, so that a joined one opens offline. */
 export function useCompetition(competitionId: string) {
   const { api, queryClient } = useAccount();
-  const overview = queryClient.getQueryState(createOverviewQuery(api, 'mine').queryKey);
   return useQuery({
     queryKey: competitionKeys.getDetailKey(competitionId),
     queryFn: () => api.call(getCompetitionEndpoint, { params: { id: competitionId } }),
-    initialData: overview?.data?.find((competition) => competition.id === competitionId),
-    initialDataUpdatedAt: overview?.dataUpdatedAt,
+    initialData: () => findListedCompetition(queryClient, competitionId),
     staleTime: 0,
     meta: { isPersisted: true },
   });
