@@ -69,7 +69,7 @@ export function getWeightQuantity(weightKg: number, unit: WeightUnit): Quantity 
   return { value: formatNumber(weight, weight >= 1000 ? 0 : 2), unit };
 }
 
-/** For a distance that was chosen, such as a course. It is rounded to the nearest digit. */
+/** For a distance that is no result, such as a course. It is rounded to the nearest digit. */
 export function getNominalDistanceQuantity(
   distanceM: number,
   unit: DistanceUnit,

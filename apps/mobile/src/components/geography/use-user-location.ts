@@ -12,7 +12,7 @@ import { useProfile, useSetting } from '@/data/hooks';
 import type { Setting } from '@/data/store/settings';
 import type { LocationPermission } from '@/services/location';
 import { useServices } from '@/services/services-context';
-import { formatDistance } from '@/ui/format';
+import { formatQuantity, getNominalDistanceQuantity } from '@/ui/format';
 
 const CHOSEN_CITY_SETTING: Setting<City | null> = { key: 'map.chosenCity', defaultValue: null };
 const QUERY_KEY = ['userLocation'];
@@ -70,7 +70,9 @@ export function useUserLocation() {
 /** "<0.1 km", "0.4 km", "2.1 mi", "258 km". */
 export function formatProximity(distanceM: number, unit: DistanceUnit): string {
   if (convertFromMetres(distanceM, unit) < 0.1) return `<0.1 ${unit}`;
-  return formatDistance(distanceM, unit, distanceM < WHOLE_UNIT_DISTANCE_M ? 1 : 0);
+  return formatQuantity(
+    getNominalDistanceQuantity(distanceM, unit, distanceM < WHOLE_UNIT_DISTANCE_M ? 1 : 0),
+  );
 }
 
 /** "2.1 km away", "2.1 km from Split", or null when the user's whereabouts are unknown. */

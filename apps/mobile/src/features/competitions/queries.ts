@@ -1,4 +1,10 @@
-import { type InfiniteData, type QueryClient, queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  queryOptions,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 
 import {
   type Competition,
@@ -82,8 +88,12 @@ export function useInvitations(): Competition[] {
 
 function findListedCompetition(queryClient: QueryClient, id: string): Competition | undefined {
   return queryClient
-    .getQueriesData<Competition[] | InfiniteData<{ items: Competition[] }>>({ queryKey: competitionKeys.lists })
-    .flatMap(([, data = []]) => (Array.isArray(data) ? data : data.pages.flatMap((page) => page.items)))
+    .getQueriesData<Competition[] | InfiniteData<{ items: Competition[] }>>({
+      queryKey: competitionKeys.lists,
+    })
+    .flatMap(([, data = []]) =>
+      Array.isArray(data) ? data : data.pages.flatMap((page) => page.items),
+    )
     .find((competition) => competition.id === id);
 }
 
