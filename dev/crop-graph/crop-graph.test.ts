@@ -69,7 +69,8 @@ describe.each([
 
 it('is black past the edge of an image that has no letterbox', async () => {
   const values = await cropRegion(createRegion({ x: 0, y: 260 }, { x: 0, y: 180 }));
-  expect([127, 128].map((column) => readPixel(values, column, 50).isBlack)).toEqual([true, false]);
+  expect(readPixel(values, 127, 50).isBlack).toBe(true);
+  expect(readPixel(values, 128, 50).isBlack).toBe(false);
 });
 
 it('is black for a region that is wholly outside the image', async () => {
@@ -84,5 +85,6 @@ it.each([
   const letterbox = { ...NO_LETTERBOX, offsetY: 200 };
   const values = await cropRegion(UPRIGHT_REGION, { modelName, letterbox });
   const [letterboxBlue, centerBlue] = [values[2], values[values.length / 2 + 2]];
-  expect([letterboxBlue, centerBlue]).toEqual([minValue, expect.closeTo(1, 5)]);
+  expect(letterboxBlue).toBe(minValue);
+  expect(centerBlue).toBeCloseTo(1, 5);
 });

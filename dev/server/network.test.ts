@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import type { NetworkInterfaceInfo } from 'node:os';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { findFreePort, findLanAddress, getLocalHostname, getNetworkHostname } from './network';
 
@@ -24,15 +24,21 @@ test('selects the loopback address without a network', () => {
   expect(findLanAddress({ lo: buildInterface('127.0.0.1', true) })).toBe('127.0.0.1');
 });
 
-test.each([
+describe.each([
   ['0.0.0.0', '127.0.0.1', '192.168.1.20'],
   ['127.0.0.1', '127.0.0.1', '127.0.0.1'],
   ['10.0.0.7', '10.0.0.7', '10.0.0.7'],
   ['::1', '[::1]', '[::1]'],
-])('a server on %s has the hostname %s here and %s on a phone', (host, ...expectedHostnames) => {
-  const interfaces = { wlan0: buildInterface('192.168.1.20') };
+])('a server on %s', (host, localHostname, networkHostname) => {
+  test(`has the local hostname ${localHostname}`, () => {
+    expect(getLocalHostname(host)).toBe(localHostname);
+  });
 
-  expect([getLocalHostname(host), getNetworkHostname(host, interfaces)]).toEqual(expectedHostnames);
+  test(`has the hostname ${networkHostname} on a phone`, () => {
+    const interfaces = { wlan0: buildInterface('192.168.1.20') };
+
+    expect(getNetworkHostname(host, interfaces)).toBe(networkHostname);
+  });
 });
 
 test('selects another port when the preferred one is in use', async () => {

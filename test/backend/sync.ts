@@ -7,8 +7,10 @@ import {
   pullChangesEndpoint,
   pushWritesEndpoint,
   type StoredRecord,
+  type SyncDocument,
   type SyncRecord,
   type SyncTable,
+  TABLE_DEFINITIONS,
 } from '@fitness/domain/sync';
 
 import type { createRouter } from './router';
@@ -49,17 +51,27 @@ export function registerSync(router: ReturnType<typeof createRouter>) {
     return { changes: changes.slice(0, query.limit), hasMore, checkpoint };
   });
 
+  function storeRecord(userId: string, table: SyncTable, record: SyncDocument & { id: string }) {
+    const records = getRecords(userId);
+    const key = formatRecordKey({ table, recordId: record.id });
+    checkpoint += 1;
+    records.set(key, createServerRecord(table, record, records.get(key), checkpoint));
+  }
+
   return {
+    /** Throws if the real server would reject `record`. */
     saveRecord<Table extends SyncTable>(
       userId: string,
       table: Table,
       record: SyncRecord<Table>,
     ): void {
-      const records = getRecords(userId);
-      const key = formatRecordKey({ table, recordId: record.id });
-      checkpoint += 1;
-      records.set(key, createServerRecord(table, record, records.get(key), checkpoint));
+      storeRecord(userId, table, {
+        ...TABLE_DEFINITIONS[table].schema.parse(record),
+        id: record.id,
+      });
     },
+    /** Stores `record` without validation, as the server of a newer release would accept it. */
+    saveNewerRecord: storeRecord,
     listRecords<Table extends SyncTable>(userId: string, table: Table): SyncRecord<Table>[] {
       return listTableRecords(userId, table).flatMap(({ document }) =>
         document === null ? [] : [document as SyncRecord<Table>],

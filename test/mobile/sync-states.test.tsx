@@ -28,7 +28,7 @@ describe('a new phone', () => {
       backend.saveRecord(user.id, 'recordings', buildRecording());
       backend.saveRecord(user.id, 'sessions', buildSession());
     }
-    backend.saveRecord(user.id, 'profiles', {
+    backend.saveNewerRecord(user.id, 'profiles', {
       ...store.get('profiles', user.id),
       ...profileFields,
     });
@@ -80,7 +80,7 @@ describe('a new phone', () => {
 
 test('Home asks for an update when a record is from a newer release', async () => {
   const { backend, user, launchApp } = await createSignedInPhone();
-  backend.saveRecord(user.id, 'sessions', buildSession({ sport: 'future-sport' }));
+  backend.saveNewerRecord(user.id, 'sessions', buildSession({ sport: 'future-sport' }));
 
   await launchApp();
 

@@ -67,7 +67,15 @@ describe('an unknown table', () => {
 
     const store = await runRelease(OLDER_DEFINITIONS);
 
-    expect([store.list('bookmarks'), store.list('sessions')]).toEqual([[], [session]]);
+    expect(store.list('sessions')).toEqual([session]);
+  });
+
+  test('is skipped', async () => {
+    await user.saveRecord('bookmarks', buildBookmark());
+
+    const store = await runRelease(OLDER_DEFINITIONS);
+
+    expect(store.list('bookmarks')).toEqual([]);
   });
 
   test('is pulled after an update', async () => {
@@ -90,10 +98,8 @@ describe('an unknown field', () => {
     );
 
     const expected = { ...user.profile, weightUnit: 'lb' };
-    expect([store.get('profiles', user.id), await findOnServer('profiles', user)]).toEqual([
-      expected,
-      expected,
-    ]);
+    expect(store.get('profiles', user.id)).toEqual(expected);
+    expect(await findOnServer('profiles', user)).toEqual(expected);
   });
 
   test('is kept inside an edited step result', async () => {
@@ -125,10 +131,16 @@ describe('a record with an unknown enum value', () => {
 
     const store = await runRelease(TABLE_DEFINITIONS);
 
-    expect([store.list('sessions'), store.quarantine.listUnsupportedRecords()]).toEqual([
-      [session],
-      [],
-    ]);
+    expect(store.list('sessions')).toEqual([session]);
+  });
+
+  test('leaves the quarantine after an update', async () => {
+    await user.saveRecord('sessions', buildSession({ sport: 'cycling' }));
+    await runRelease(OLDER_DEFINITIONS);
+
+    const store = await runRelease(TABLE_DEFINITIONS);
+
+    expect(store.quarantine.listUnsupportedRecords()).toEqual([]);
   });
 
   test('stays usable if it is the profile, and an edit keeps that value', async () => {

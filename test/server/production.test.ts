@@ -87,7 +87,8 @@ test('on SIGTERM the built server finishes the request in progress and exits wit
 
   const [response] = await once(request, 'response');
   response.resume();
-  expect([response.statusCode, await exit]).toEqual([200, 0]);
+  expect(response.statusCode).toBe(200);
+  expect(await exit).toBe(0);
 });
 
 test('the built moderation command reports an unknown report id', () => {

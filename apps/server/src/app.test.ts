@@ -26,10 +26,8 @@ describe('errors', () => {
   ])('%s gets %i in the error format', async (_, statusCode, sendRequest) => {
     const response = await sendRequest();
 
-    expect([response.statusCode, response.json()]).toEqual([
-      statusCode,
-      { errorCode: expect.any(String), message: expect.any(String) },
-    ]);
+    expect(response.statusCode).toBe(statusCode);
+    expect(response.json()).toEqual({ errorCode: expect.any(String), message: expect.any(String) });
   });
 });
 

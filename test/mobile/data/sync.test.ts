@@ -87,18 +87,16 @@ describe('retry', () => {
     expect(phone.listServerBookmarks()).toEqual([bookmark]);
   });
 
-  test('abandons a request after 8 s', async () => {
+  test.each([
+    ['syncing', 7999],
+    ['failed', 8000],
+  ])('is %s after %i ms without a response', async (expectedStatus, durationMs) => {
     phone.intercept(withholdResponse);
     await saveBookmark();
 
-    await advanceTimers(7999);
-    const statusBeforeTimeout = phone.account.sync.getActivity().status;
-    await advanceTimers(1);
+    await advanceTimers(durationMs);
 
-    expect([statusBeforeTimeout, phone.account.sync.getActivity().status]).toEqual([
-      'syncing',
-      'failed',
-    ]);
+    expect(phone.account.sync.getActivity().status).toBe(expectedStatus);
   });
 
   test('doubles the delay up to 60 s, with jitter in its upper half', async () => {

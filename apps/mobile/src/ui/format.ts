@@ -7,28 +7,16 @@ import {
   convertFromKilograms,
   convertFromMetres,
   type DistanceUnit,
-  roundToDecimals,
+  formatNumber,
   type WeightUnit,
 } from '@fitness/domain/common';
+
+export { formatCount, formatNumber } from '@fitness/domain/common';
 
 const METRE_ROUNDING_MARGIN = 0.499;
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 const padToTwoDigits = (value: number) => String(value).padStart(2, '0');
-
-/** 1240.56 with `maxDecimalCount` 1 gives "1,240.6". */
-export function formatNumber(value: number, maxDecimalCount = 0): string {
-  const [integerPart = '', fractionPart] = String(roundToDecimals(value, maxDecimalCount)).split(
-    '.',
-  );
-  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
-  return fractionPart === undefined ? groupedPart : `${groupedPart}.${fractionPart}`;
-}
-
-/** "1 rep", "12 reps". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}
 
 /** "1st", "12th", "1,022nd". */
 export function formatOrdinal(rank: number): string {

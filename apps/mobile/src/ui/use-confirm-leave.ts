@@ -33,3 +33,13 @@ export function useConfirmLeave(hasUnsavedChanges: boolean): () => void {
     isLeaveAllowed.current = true;
   }, []);
 }
+
+/** Returns a function that calls `onClose`, after a confirmation if a sheet has unsaved changes. */
+export function useConfirmClose(
+  onClose: () => void,
+): (hasUnsavedChanges: boolean) => Promise<void> {
+  const { dialogs } = useServices();
+  return async (hasUnsavedChanges) => {
+    if (!hasUnsavedChanges || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
+  };
+}

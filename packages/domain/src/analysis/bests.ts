@@ -1,9 +1,9 @@
-import { roundToDecimals } from '../common/numbers';
+import { formatCount, roundToDecimals } from '../common/numbers';
 import { convertFromKilograms, convertToMetres } from '../common/units';
 import { findExercise } from '../exercises/catalogue/exercises';
 import { isBetterSet } from './best-set';
 import type { AnalysisRequest, BestSet, WeeklyTotals } from './endpoints';
-import { type Finding, formatAmount, formatValue, PRIORITIES } from './finding';
+import { type Finding, formatValue, PRIORITIES } from './finding';
 
 const STALL_WEEK_COUNT = 3;
 
@@ -38,7 +38,7 @@ function describeSet(
   { weightUnit = 'kg' }: AnalysisRequest,
   { weightKg, repCount }: BestSet,
 ): string {
-  if (weightKg === null) return formatAmount(repCount, 'rep');
+  if (weightKg === null) return formatCount(repCount, 'rep');
   const weight = roundToDecimals(convertFromKilograms(weightKg, weightUnit), 2);
   return `${formatValue(weight)} ${weightUnit} × ${formatValue(repCount)}`;
 }

@@ -108,10 +108,8 @@ const CHECKS = [
       const [previousMinutes, previousSeconds, minutes, seconds] = parseNumbers(sentence);
       const [pace, previousPace] = weeks.flatMap((week) => week.bestPaceSecPerKm ?? []);
       expect(pace).toBeLessThan(previousPace);
-      expect([minutes * 60 + seconds, previousMinutes * 60 + previousSeconds]).toEqual([
-        pace,
-        previousPace,
-      ]);
+      expect(minutes * 60 + seconds).toBe(pace);
+      expect(previousMinutes * 60 + previousSeconds).toBe(previousPace);
     },
   ],
   [

@@ -1,3 +1,4 @@
+import { formatNumber } from '../common/numbers';
 import type { NextStep } from './analysis';
 import type { AnalysisRequest, WeeklyTotals } from './endpoints';
 
@@ -43,11 +44,7 @@ export function getWeeklyTotals(request: AnalysisRequest, weekOffset: number): W
 }
 
 export function formatValue(value: number): string {
-  return value.toLocaleString('en-US');
-}
-
-export function formatAmount(amount: number, singular: string, plural = `${singular}s`): string {
-  return `${formatValue(amount)} ${amount === 1 ? singular : plural}`;
+  return formatNumber(value, 2);
 }
 
 export function joinPhrases(phrases: readonly string[], conjunction: string): string {

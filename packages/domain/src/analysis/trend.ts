@@ -1,8 +1,8 @@
+import { formatCount } from '../common/numbers';
 import type { AnalysisRequest } from './endpoints';
 import {
   type Advice,
   type Finding,
-  formatAmount,
   formatValue,
   getWeeklyTotals,
   joinPhrases,
@@ -71,7 +71,7 @@ function findSessionCountAdvice(request: AnalysisRequest): Advice | undefined {
   const missingCount = sessionCount - getWeeklyTotals(request, 0).sessionCount;
   if (missingCount <= 0) return undefined;
   return {
-    text: `fit in ${formatAmount(missingCount, 'more session')} to reach last week's ${formatValue(sessionCount)}`,
+    text: `fit in ${formatCount(missingCount, 'more session')} to reach last week's ${formatValue(sessionCount)}`,
     nextStep: REPEAT_LAST_SESSION,
     priority: PRIORITIES.routine,
   };
@@ -98,7 +98,7 @@ function findFreshStart(request: AnalysisRequest): Finding {
   const breakText =
     emptyWeekCount === -1
       ? `at least ${request.weeks.length - 1} weeks`
-      : formatAmount(emptyWeekCount, 'week');
+      : formatCount(emptyWeekCount, 'week');
   const sentences = [`You are back after ${breakText} without a session.`];
   if (emptyWeekCount !== -1 && emptyWeekCount < MIN_BREAK_WEEK_COUNT) return { sentences };
   const text = 'keep your next session lighter than before the break';

@@ -1,9 +1,9 @@
+import { formatCount } from '../common/numbers';
 import type { Analysis } from './analysis';
 import { findFasterPace, findRisingLift, findStalledLift } from './bests';
 import type { AnalysisRequest } from './endpoints';
 import {
   type Advice,
-  formatAmount,
   getWeeklyTotals,
   joinPhrases,
   PRIORITIES,
@@ -24,9 +24,9 @@ const DEFAULT_ADVICE: Advice = {
 };
 
 function describeTotal({ name, value, unit }: Measure): string {
-  if (name === 'sessions') return formatAmount(value, 'session');
-  if (name === 'reps') return formatAmount(value, 'rep');
-  if (name === 'active time') return formatAmount(value, 'active minute');
+  if (name === 'sessions') return formatCount(value, 'session');
+  if (name === 'reps') return formatCount(value, 'rep');
+  if (name === 'active time') return formatCount(value, 'active minute');
   return name === 'tonnage' ? `${formatMeasure(value, unit)} lifted` : formatMeasure(value, unit);
 }
 

@@ -163,7 +163,8 @@ describe('spawning', () => {
     );
     const countBubbles = (timestampMs: number) =>
       listBubbles(advanceTestField(field, timestampMs, STANDING_PLAYER).field).length;
-    expect([countBubbles(599), countBubbles(600)]).toEqual([0, 1]);
+    expect(countBubbles(599)).toBe(0);
+    expect(countBubbles(600)).toBe(1);
   });
 
   it('removes the bubbles when the phone is rotated', () => {

@@ -20,3 +20,16 @@ export function roundToDecimals(value: number, decimalCount: number): number {
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
+
+/** 1240.56 with `maxDecimalCount` 1 gives "1,240.6". */
+export function formatNumber(value: number, maxDecimalCount = 0): string {
+  const roundedText = String(roundToDecimals(value, maxDecimalCount));
+  const [integerPart = '', fractionPart] = roundedText.split('.');
+  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
+  return fractionPart === undefined ? groupedPart : `${groupedPart}.${fractionPart}`;
+}
+
+/** "1 rep", "12 reps". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}

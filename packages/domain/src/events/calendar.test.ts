@@ -29,11 +29,16 @@ describe('getMonthRange', () => {
 
 describe('getMonthWeeks', () => {
   it.each([
-    ['monday', '2026-12-28', 5],
-    ['sunday', '2026-12-27', 6],
-  ] as const)('starts weeks on %s', (firstWeekday, expectedFirstDate, expectedWeekCount) => {
-    const weeks = getMonthWeeks('2027-01-10', firstWeekday);
+    ['monday', '2026-12-28'],
+    ['sunday', '2026-12-27'],
+  ] as const)('starts on the %s %s', (firstWeekday, expectedDate) => {
+    expect(getMonthWeeks('2027-01-10', firstWeekday)[0]?.[0]).toBe(expectedDate);
+  });
 
-    expect([weeks[0]?.[0], weeks.length]).toEqual([expectedFirstDate, expectedWeekCount]);
+  it.each([
+    ['monday', 5],
+    ['sunday', 6],
+  ] as const)('covers the month from a %s with %i weeks', (firstWeekday, expectedWeekCount) => {
+    expect(getMonthWeeks('2027-01-10', firstWeekday)).toHaveLength(expectedWeekCount);
   });
 });

@@ -20,7 +20,7 @@ import { FieldError } from '@/ui/field-error';
 import { Sheet } from '@/ui/sheet';
 import { Row } from '@/ui/stack';
 import { sizes } from '@/ui/tokens';
-import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
+import { useConfirmClose } from '@/ui/use-confirm-leave';
 import { SavedExerciseFields } from './saved-exercise-fields';
 
 interface SavedExerciseSheetProps {
@@ -48,6 +48,7 @@ export function SavedExerciseSheet({
   const { store } = useAccount();
   const writeToStore = useStoreWrite();
   const { device, dialogs, haptics } = useServices();
+  const confirmClose = useConfirmClose(onClose);
   const [defaultValues] = useState<SavedExercise>(
     () =>
       original ?? {
@@ -96,10 +97,6 @@ export function SavedExerciseSheet({
     onClose();
   }
 
-  async function confirmClose(): Promise<void> {
-    if (!isDirty || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
-  }
-
   const footer = (
     <>
       <FieldError message={errors.root?.message} />
@@ -126,7 +123,7 @@ export function SavedExerciseSheet({
     <Sheet
       title={original ? 'Edit exercise' : 'New exercise'}
       footer={footer}
-      onClose={() => void confirmClose()}
+      onClose={() => void confirmClose(isDirty)}
     >
       <SavedExerciseFields control={control} />
     </Sheet>

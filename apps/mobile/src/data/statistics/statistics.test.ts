@@ -64,14 +64,20 @@ test.each([
   },
 );
 
-test('counts a discarded session nowhere', () => {
-  const store = createStoreWith([buildSession({ state: 'discarded' })]);
+describe('a discarded session', () => {
+  const createStore = () => createStoreWith([buildSession({ state: 'discarded' })]);
 
-  expect([
-    store.totals.readTotals(WEEK).sessionCount,
-    store.performances.listPersonalRecords().length,
-    store.totals.countStreakWeeks(WEEK),
-  ]).toEqual([0, 0, 0]);
+  test('is in no total', () => {
+    expect(createStore().totals.readTotals(WEEK).sessionCount).toBe(0);
+  });
+
+  test('sets no personal record', () => {
+    expect(createStore().performances.listPersonalRecords()).toEqual([]);
+  });
+
+  test('starts no streak', () => {
+    expect(createStore().totals.countStreakWeeks(WEEK)).toBe(0);
+  });
 });
 
 test('weights the average heart rate by the active time of sessions that have one', () => {

@@ -57,23 +57,27 @@ async function renderView(props = {}) {
   return view;
 }
 
-it('processes frames on the CPU when the GPU delegate fails to load', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.mocked(loadPoseModels).mockImplementation(async (accelerator) => {
-    if (accelerator === 'gpu') throw new Error('no delegate');
-    return {} as never;
+describe('when the GPU delegate fails to load', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.mocked(loadPoseModels).mockImplementation(async (accelerator) => {
+      if (accelerator === 'gpu') throw new Error('no delegate');
+      return {} as never;
+    });
   });
-  await renderView();
-  expect([
-    jest.mocked(loadPoseModels).mock.calls,
-    jest.mocked(useFrameOutput).mock.lastCall?.[0].onFrame,
-  ]).toEqual([
-    [
+
+  it('loads the models on the CPU', async () => {
+    await renderView();
+    expect(jest.mocked(loadPoseModels).mock.calls).toEqual([
       ['gpu', 'full'],
       ['cpu', 'full'],
-    ],
-    expect.any(Function),
-  ]);
+    ]);
+  });
+
+  it('processes frames', async () => {
+    await renderView();
+    expect(jest.mocked(useFrameOutput).mock.lastCall?.[0].onFrame).toEqual(expect.any(Function));
+  });
 });
 
 it('loads the models without a delegate on iOS', async () => {
@@ -89,15 +93,16 @@ it('reports an error when the resizer cannot be created', async () => {
 
 it('disposes the resizer when the capture stops', async () => {
   const view = await renderView();
-  const countWhileActive = openResizerCount;
+  expect(openResizerCount).toBe(1);
   view.rerender(<PoseCameraView {...PROPS} isActive={false} />);
-  expect([countWhileActive, openResizerCount]).toEqual([1, 0]);
+  expect(openResizerCount).toBe(0);
 });
 
 it('disposes a resizer that becomes ready after the view was unmounted', async () => {
   render(<PoseCameraView {...PROPS} />).unmount();
   await act(async () => undefined);
-  expect([jest.mocked(createResizer).mock.calls.length, openResizerCount]).toEqual([1, 0]);
+  expect(createResizer).toHaveBeenCalledTimes(1);
+  expect(openResizerCount).toBe(0);
 });
 
 it.each([
@@ -203,9 +208,8 @@ describe('scanning on Android', () => {
   it('disposes the images of a failed scan', async () => {
     scanner.scanCodesInImageAsync.mockRejectedValue(new Error('ML Kit failed'));
     await renderView({ isScanning: true });
-    expect([scanner.scanCodesInImageAsync.mock.calls.length, undisposedImages.size]).toEqual([
-      1, 0,
-    ]);
+    expect(scanner.scanCodesInImageAsync).toHaveBeenCalledTimes(1);
+    expect(undisposedImages.size).toBe(0);
   });
 
   it('disposes the scanner when scanning ends', async () => {

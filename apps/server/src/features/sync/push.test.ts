@@ -144,10 +144,8 @@ describe('rejections', () => {
 
     const rejections = await pushWrites(user, [buildWrite(1, 'rejected'), buildWrite(2, 'after')]);
 
-    expect({ rejections, names: await listNames(user) }).toMatchObject({
-      rejections: [{ sequenceNumber: 1 }],
-      names: ['after'],
-    });
+    expect(rejections).toMatchObject([{ sequenceNumber: 1 }]);
+    expect(await listNames(user)).toEqual(['after']);
   });
 
   test.each([

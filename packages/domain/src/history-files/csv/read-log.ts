@@ -1,3 +1,4 @@
+import { formatNumber } from '../../common/numbers';
 import { CUSTOM_NAME_MAX_LENGTH } from '../../exercises/custom-exercise';
 import { catchImportError, ImportError, type Progress } from '../../import-files';
 import { MAX_STEP_RESULT_COUNT } from '../../sessions/session';
@@ -88,9 +89,7 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
       return;
     }
     if (session.sets.length === MAX_STEP_RESULT_COUNT)
-      throw new ImportError(
-        `A session holds at most ${MAX_STEP_RESULT_COUNT.toLocaleString('en-US')} sets.`,
-      );
+      throw new ImportError(`A session holds at most ${formatNumber(MAX_STEP_RESULT_COUNT)} sets.`);
 
     // Hevy repeats an exercise's note on each of its rows.
     const noteKey = `${sessionKey}\n${exerciseName}\n${getCell('note')}`;
@@ -156,7 +155,7 @@ export function* readLog(file: string, fileText: string): Progress<History> {
       MAX_SKIPPED_ROW_COUNT
     )
       throw new ImportError(
-        `More than ${MAX_SKIPPED_ROW_COUNT.toLocaleString('en-US')} rows cannot be read. ${error.message}`,
+        `More than ${formatNumber(MAX_SKIPPED_ROW_COUNT)} rows cannot be read. ${error.message}`,
         lineNumber,
       );
   }

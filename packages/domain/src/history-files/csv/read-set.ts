@@ -1,4 +1,4 @@
-import { parseDecimal } from '../../common/numbers';
+import { formatNumber, parseDecimal } from '../../common/numbers';
 import { findExercise } from '../../exercises/catalogue/exercises';
 import { CUSTOM_EXERCISE_TYPES } from '../../exercises/custom-exercise';
 import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../../exercises/exercise-reference';
@@ -47,7 +47,7 @@ function readExportedExercise(getCell: GetCell, name: string): ExerciseReference
 function readRepCount(getCell: GetCell): number {
   const repCount = parseNumberCell(getCell('reps'), 'rep count') ?? 0;
   if (repCount < 0 || repCount > ENTERED_REP_COUNT_RANGE.max)
-    throw new ImportError(`${repCount.toLocaleString('en-US')} reps looks like a typo.`);
+    throw new ImportError(`${formatNumber(repCount)} reps looks like a typo.`);
   return Math.floor(repCount);
 }
 

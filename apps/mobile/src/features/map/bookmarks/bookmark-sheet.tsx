@@ -23,7 +23,7 @@ import { Text } from '@/ui/text';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
 import { UnsyncedBadge } from '@/ui/unsynced-badge';
-import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
+import { useConfirmClose } from '@/ui/use-confirm-leave';
 import { BookmarkFields } from './bookmark-fields';
 
 interface BookmarkSheetProps {
@@ -39,6 +39,7 @@ export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: Boo
   const { store } = useAccount();
   const writeToStore = useStoreWrite();
   const { dialogs, haptics } = useServices();
+  const confirmClose = useConfirmClose(onClose);
   const showToast = useShowToast();
   const [isEditing, setIsEditing] = useState(isNew);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -82,10 +83,6 @@ export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: Boo
     if (isConfirmed && writeToStore(() => store.remove('bookmarks', bookmark.id))) onClose();
   }
 
-  async function confirmClose(): Promise<void> {
-    if (!isDirty || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
-  }
-
   const footer = isEditing ? (
     <>
       <FieldError message={errors.root?.message} />
@@ -109,7 +106,7 @@ export function BookmarkSheet({ bookmark, isNew = false, onSaved, onClose }: Boo
     <Sheet
       title={isEditing ? editorTitle : bookmark.name}
       footer={footer}
-      onClose={() => void confirmClose()}
+      onClose={() => void confirmClose(isDirty)}
     >
       <MarkerSummary kind="bookmark" coordinates={{ lat, lng }} title="Only you see this">
         {isEditing ? (

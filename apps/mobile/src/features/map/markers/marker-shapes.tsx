@@ -5,7 +5,7 @@ import { sumBy } from '@fitness/domain/common';
 import { MARKER_KINDS, type MarkerCluster } from '@fitness/domain/map';
 
 import { MARKER_APPEARANCES } from '@/components/geography';
-import { formatNumber } from '@/ui/format';
+import { formatCompactNumber } from '@/ui/format';
 import { createDisplayStyle, Text } from '@/ui/text';
 import { colors, radii, withOpacity } from '@/ui/tokens';
 
@@ -29,11 +29,6 @@ export function PresenceGlow() {
   );
 }
 
-/** "950", "1.2k", "43k". */
-function formatCompactCount(count: number): string {
-  return count < 1000 ? String(count) : `${formatNumber(count / 1000, count < 10_000 ? 1 : 0)}k`;
-}
-
 /** The count inside a ring that shows the share of each kind. */
 export function ClusterRing({ cluster }: { cluster: MarkerCluster }) {
   const kinds = MARKER_KINDS.filter((kind) => cluster.countByKind[kind] > 0);
@@ -45,7 +40,7 @@ export function ClusterRing({ cluster }: { cluster: MarkerCluster }) {
     length: 2 * gap + (sharedLength * cluster.countByKind[kind]) / cluster.markerCount,
   }));
   const center = { cx: CLUSTER_SIZE / 2, cy: CLUSTER_SIZE / 2 };
-  const countText = formatCompactCount(cluster.markerCount);
+  const countText = formatCompactNumber(cluster.markerCount);
 
   return (
     <View style={styles.cluster}>

@@ -9,11 +9,10 @@ import {
 } from '@fitness/domain/sessions';
 import { groupByExercise } from '@fitness/domain/workouts';
 
-import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
+import { useConfirmClose } from '@/ui/use-confirm-leave';
 import { SetTable } from './set-table';
 import { useSaveSessionEdit } from './use-save-session-edit';
 
@@ -25,7 +24,7 @@ interface ExerciseSetsSheetProps {
 
 /** Corrects the sets of one exercise of a past session. */
 export function ExerciseSetsSheet({ session, exercise, onClose }: ExerciseSetsSheetProps) {
-  const { dialogs } = useServices();
+  const confirmClose = useConfirmClose(onClose);
   const saveEdit = useSaveSessionEdit();
   const [original] = useState(session);
   const [originalSets] = useState(() => original.stepResults.map(createSetDraft));
@@ -41,14 +40,10 @@ export function ExerciseSetsSheet({ session, exercise, onClose }: ExerciseSetsSh
     if (saveEdit(original, applySetDrafts(original, sets))) onClose();
   }
 
-  async function confirmClose(): Promise<void> {
-    if (sets === originalSets || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
-  }
-
   return (
     <Sheet
       title={getExerciseName(exercise)}
-      onClose={() => void confirmClose()}
+      onClose={() => void confirmClose(sets !== originalSets)}
       footer={<Button label="Save" variant="accent" onPress={saveSets} />}
     >
       {exerciseSets ? (
