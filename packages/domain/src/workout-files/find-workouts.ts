@@ -76,7 +76,7 @@ export function* findWorkouts(
   entry: Entry,
   plan: Plan,
   skipEntry: SkipEntry,
-): Generator<[Entry, Plan]> {
+): Generator<[Entry, Plan], void> {
   if (isRestDay(entry)) return;
   if (!hasEvidence(entry) || (entry.error && isExercise(entry)))
     return skipEntry(
@@ -90,7 +90,10 @@ export function* findWorkouts(
   // In "Thursday: 30 min run", the name is the exercise's.
   const isExerciseName = entry.isExerciseName === true || isExercise(entry);
   const name = (isExerciseName ? (label ?? entry.name) : (entry.name ?? label)) ?? plan.name;
-  if (isWorkout(entry, plan)) return yield [entry, { ...plan, name }];
+  if (isWorkout(entry, plan)) {
+    yield [entry, { ...plan, name }];
+    return;
+  }
 
   for (const flag of entry.flags) skipEntry(entry.lineNumber, flag);
   const { weightUnit = plan.defaults.weightUnit, restsSec = plan.defaults.restsSec } = entry.facts;

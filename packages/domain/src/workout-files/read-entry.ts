@@ -162,7 +162,7 @@ function findInlinedPairs({ field, value }: Pair): Pair[] | null {
 }
 
 function addPair(entry: Entry, pair: Pair, pairs: readonly Pair[], references: References): void {
-  const { field, value, lineNumber } = pair;
+  const { field, lineNumber } = pair;
   if (hasField(pair, 'metadata library reference templates variant') || isEmptyPair(pair)) return;
   if (addProperty(entry, isInstructionList(pair, pairs) ? { ...pair, field: 'note' } : pair))
     return;
