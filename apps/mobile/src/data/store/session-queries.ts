@@ -32,12 +32,14 @@ export function createSessionQueries({ database }: StoreConnection) {
     listWorkoutSessions: (workoutId: string, maxCount: number) =>
       selectSessions('workout_id = ?', [workoutId], maxCount),
 
-    /** Lists the sessions of any of `workoutIds` that started at `startedAt` or later. */
-    listSessionsOfWorkouts: (workoutIds: readonly string[], startedAt: string, maxCount: number) =>
-      selectSessions(
-        'workout_id IN (SELECT value FROM json_each(?)) AND started_at >= ?',
+    /** Lists the sessions of any of `workoutIds`, since `startedAt`, in which something was done. */
+    listStartsOfWorkouts: (workoutIds: readonly string[], startedAt: string) =>
+      database.select<{ id: string; workoutId: string; startedAtMs: number }>(
+        `SELECT id, workout_id AS workoutId, started_at_ms AS startedAtMs
+         FROM sessions JOIN session_totals ON session_id = id
+         WHERE workout_id IN (SELECT value FROM json_each(?)) AND state = 'finished' AND started_at >= ?
+         ORDER BY started_at DESC, id`,
         [JSON.stringify(workoutIds), new Date(startedAt).toISOString()],
-        maxCount,
       ),
 
     /** Lists the sessions in which the exercise with `exerciseKey` has a set with reps or time. */

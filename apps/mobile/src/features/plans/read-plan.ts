@@ -5,6 +5,8 @@ import {
   type DayNumber,
   deriveProgress,
   findActivePlan,
+  FITNESS_TEST,
+  getDayNumber,
   listPlanWorkoutIds,
   listTrainingDays,
   type PlanContext,
@@ -15,22 +17,26 @@ import {
   type TrainingDay,
   type TrainingPlan,
 } from '@fitness/domain/plans';
-import { hasActivity, type Session } from '@fitness/domain/sessions';
+import type { Session } from '@fitness/domain/sessions';
 import { findStarterWorkout, getStarterLevelScale } from '@fitness/domain/workouts';
 import type { Profile } from '@fitness/domain/profile';
 
 import type { LocalStore } from '@/data/store/local-store';
 
-/** Four years of five workouts a week. */
-const MAX_SESSION_COUNT = 1040;
+/** Each session records its own targets, so the progress follows from the latest ones alone. */
+const LATEST_SESSION_COUNT = 40;
 
 export const PLAN_TOPICS = ['plans', 'sessions', 'workouts'];
 
 export interface PlanHistory {
   plan: TrainingPlan;
   context: PlanContext;
-  /** Oldest first. */
+  /** The latest ones, oldest first. */
   sessions: Session[];
+  /** The day of every workout that is done, oldest first. */
+  doneDays: DayNumber[];
+  /** As of the last session. */
+  progress: PlanProgress;
 }
 
 export interface ScheduledWorkout extends TrainingDay {
@@ -39,6 +45,7 @@ export interface ScheduledWorkout extends TrainingDay {
 
 export interface ActivePlan extends PlanHistory {
   today: DayNumber;
+  /** As of `today`. */
   progress: PlanProgress;
   /** From today to the end of the fourth week. */
   schedule: ScheduledWorkout[];
@@ -56,11 +63,13 @@ export function readPlanHistory(store: LocalStore, profile: Profile): PlanHistor
   const plan = findActivePlan(store.list('plans'));
   if (plan === null) return null;
   const workoutIds = plan.workoutIds.filter((id) => findRotationWorkout(store, id, profile));
-  const sessions = store.sessions
-    .listSessionsOfWorkouts(listPlanWorkoutIds(plan), plan.createdAt, MAX_SESSION_COUNT)
-    .filter(hasActivity)
-    .reverse();
-  return { plan, context: createPlanContext({ ...plan, workoutIds }, profile), sessions };
+  const context = createPlanContext({ ...plan, workoutIds }, profile);
+  const starts = store.sessions.listStartsOfWorkouts(listPlanWorkoutIds(plan), plan.createdAt).reverse();
+  const sessions = starts.slice(-LATEST_SESSION_COUNT).flatMap(({ id }) => store.get('sessions', id) ?? []);
+  const doneDays = starts
+    .filter(({ workoutId }) => workoutId !== FITNESS_TEST.id)
+    .map(({ startedAtMs }) => getDayNumber(new Date(startedAtMs)));
+  return { plan, context, sessions, doneDays, progress: deriveProgress(context, sessions, doneDays) };
 }
 
 export function readActivePlan(
@@ -70,8 +79,8 @@ export function readActivePlan(
 ): ActivePlan | null {
   const history = readPlanHistory(store, profile);
   if (history === null) return null;
-  const { context, sessions } = history;
-  const progress = advanceToDay(context, deriveProgress(context, sessions), today);
+  const { context } = history;
+  const progress = advanceToDay(context, history.progress, today);
   const schedule = listTrainingDays(context, progress, today, BLOCK_WEEK_COUNT).flatMap(
     (trainingDay) => {
       const workout =

@@ -5,6 +5,7 @@ import { createPlanFixture, MONDAY } from '../../../../../test/support/plan-fixt
 import { getLocalDate } from '../schedule/days';
 import { changePlanSettings, setExerciseExcluded } from '../training-plan';
 import { FITNESS_TEST } from '../workouts/fitness-test';
+import { deriveProgress, getSessionDay } from './derive-progress';
 
 const [WEDNESDAY, FRIDAY] = [MONDAY + 2, MONDAY + 4];
 
@@ -78,6 +79,18 @@ describe('after a session', () => {
 
     expect(getPushChange(fixture, WEDNESDAY).target).toBe(7);
   });
+});
+
+it('derives the same work and week from the latest 40 of 72 sessions', () => {
+  const fixture = createPlanFixture({ goal: 'fitness', equipment: ['dumbbell'] });
+  for (let index = 0; index < 72; index++)
+    fixture.train(MONDAY + 7 * Math.floor(index / 3) + 2 * (index % 3), index % 5 === 0 ? 0.7 : 1);
+  const { context } = fixture.open(MONDAY);
+  const { prescriptions, weekIndex } = deriveProgress(context, fixture.sessions);
+
+  const progress = deriveProgress(context, fixture.sessions.slice(-40), fixture.sessions.map(getSessionDay));
+
+  expect(progress).toMatchObject({ prescriptions, weekIndex });
 });
 
 describe('a break', () => {

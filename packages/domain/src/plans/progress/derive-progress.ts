@@ -87,10 +87,16 @@ export function applySession(
   };
 }
 
-/** @param sessions The finished sessions of the plan, oldest first. */
-export function deriveProgress(context: PlanContext, sessions: readonly Session[]): PlanProgress {
-  return sessions.reduce(
-    (progress, session) => applySession(context, progress, session),
-    createInitialProgress(context),
-  );
+/**
+ * @param sessions The finished sessions of the plan, or the latest of them, oldest first.
+ * @param doneDays The days of all its workouts. The weeks before `sessions` count toward the block.
+ */
+export function deriveProgress(context: PlanContext, sessions: readonly Session[], doneDays: readonly DayNumber[] = []): PlanProgress {
+  const findWeekStart = (day: DayNumber) => getWeekStart(day, context.firstWeekday);
+  const firstWeekStart = sessions[0] ? findWeekStart(getSessionDay(sessions[0])) : -Infinity;
+  const weekIndex = new Set(doneDays.filter((day) => day < firstWeekStart).map(findWeekStart)).size;
+  return sessions.reduce((progress, session) => applySession(context, progress, session), {
+    ...createInitialProgress(context),
+    weekIndex,
+  });
 }

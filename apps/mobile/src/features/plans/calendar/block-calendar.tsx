@@ -1,9 +1,7 @@
 import {
   BLOCK_WEEK_COUNT,
   DAYS_PER_WEEK,
-  FITNESS_TEST,
   getLocalDate,
-  getSessionDay,
   getWeekStart,
 } from '@fitness/domain/plans';
 
@@ -18,10 +16,7 @@ import { WeekdayLetters, WeekStrip } from './week-strip';
 
 /** The four weeks of the current block. A week without a session is not one of them. */
 export function BlockCalendar({ activePlan }: { activePlan: ActivePlan }) {
-  const { plan, context, progress, sessions, schedule, today } = activePlan;
-  const doneDays = sessions
-    .filter(({ workoutId }) => workoutId !== FITNESS_TEST.id)
-    .map(getSessionDay);
+  const { plan, context, progress, doneDays, schedule, today } = activePlan;
   const plannedDays = schedule.map(({ day }) => day);
   const weekStarts = [
     ...new Set([...doneDays, ...plannedDays].map((day) => getWeekStart(day, context.firstWeekday))),

@@ -25,6 +25,7 @@ const RUN_REASON_TEXTS: Record<ChangeReason, string> = {
   missed: 'The run ended before its last interval',
   'met-once': 'Finish this run once more to move up',
   'met-twice': 'You finished this run twice',
+  hardest: 'You run without a break now. Keep going until you reach 5 km',
 };
 
 export interface ChangeDescription {

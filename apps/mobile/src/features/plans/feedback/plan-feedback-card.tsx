@@ -4,7 +4,7 @@ import Equal from 'lucide-react-native/icons/equal';
 import { useCallback } from 'react';
 
 import {
-  deriveProgress,
+  
   FITNESS_TEST,
   isGeneratedWorkout,
   listSessionTracks,
@@ -45,7 +45,7 @@ function readChanges(
   const history = readPlanHistory(store, profile);
   const session = history?.sessions.at(-1);
   if (!history || session?.id !== sessionId) return null;
-  const { trackChanges, runChange } = deriveProgress(history.context, history.sessions);
+  const { trackChanges, runChange } = history.progress;
   if (runChange) return [describeRunChange(runChange)];
   const isTest = session.workoutId === FITNESS_TEST.id;
   return listSessionTracks(history.context, session)
