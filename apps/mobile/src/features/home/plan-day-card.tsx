@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { countMuscleSets, getExercise } from '@fitness/domain/exercises';
+import { getExercise } from '@fitness/domain/exercises';
 import { isPlanRun } from '@fitness/domain/plans';
 
 import { ExerciseIllustration, ExerciseTile, MuscleMap } from '@/components/exercises';
@@ -32,9 +32,8 @@ function renderPicture({ workout }: ScheduledWorkout, size: number) {
         color={colors.textOnColor}
       />
     );
-  const setCounts = countMuscleSets(
-    workout.steps.filter((step) => !step.isWarmUp).map(getExercise),
-  );
+  const muscles = workout.steps.flatMap((step) => (step.isWarmUp ? [] : getExercise(step).primaryMuscles));
+  const setCounts = Object.fromEntries(muscles.map((muscle) => [muscle, 1]));
   return <MuscleMap setCounts={setCounts} height={size * FIGURE_HEIGHT_RATIO} isOnAccent />;
 }
 

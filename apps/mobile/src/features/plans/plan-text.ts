@@ -24,22 +24,22 @@ import { summarizeWorkout } from '@fitness/domain/workouts';
 
 import { getCoverExercise } from '@/features/workouts';
 import { formatCount, formatDate, formatDuration } from '@/ui/format';
-import { describeChange, hasChanged } from './feedback/change-text';
+import { describeChange, describeRunChange, hasChanged } from './feedback/change-text';
 import type { ActivePlan, ScheduledWorkout } from './read-plan';
 
 export const GOAL_TEXTS: Record<PlanGoal, { title: string; description: string }> = {
   'first-push-up': {
     title: 'First push-up',
-    description: 'From the wall to the floor, step by step',
+    description: 'From the wall to the floor',
   },
   'first-pull-up': { title: 'First pull-up', description: 'From hanging to chin over the bar' },
-  fitness: { title: 'General fitness', description: 'A bit of everything, for the whole body' },
+  fitness: { title: 'General fitness', description: 'A bit of everything' },
   strength: { title: 'Strength', description: 'Harder sets, longer rests' },
   conditioning: { title: 'Conditioning', description: 'Circuits that raise your pulse' },
-  'first-5k': { title: 'First 5K', description: 'Run and walk, with a voice to guide you' },
+  'first-5k': { title: 'First 5K', description: 'Spoken run and walk intervals' },
   rotation: {
     title: 'My own rotation',
-    description: 'Schedule the workouts that you already have',
+    description: 'Schedule your own workouts',
   },
 };
 
@@ -96,6 +96,8 @@ export function describeNews(
   if (day !== originalDay) return `Moved from ${formatWeekday(originalDay)}`;
   if (layout && getSetCount(layout, isLightWeek(weekIndex)) < layout.setCount)
     return 'A lighter week: one set less of each exercise';
+  const runChange = progress.runChange && describeRunChange(progress.runChange);
+  if (runChange && runChange.direction !== 'same') return `${runChange.title}: ${runChange.detail}`;
   const [change] = changes;
   return change ? `${change.after.exercise.name}: ${describeChange(change, weightUnit)}` : null;
 }

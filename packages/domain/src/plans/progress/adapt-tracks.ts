@@ -4,7 +4,7 @@ import type { Session } from '../../sessions/session';
 import { assessTrack } from '../workouts/fitness-test';
 import { getSetCount, type WorkoutLayout } from '../workouts/layout';
 import { getPrescription, type Prescription, type Prescriptions } from '../workouts/prescription';
-import type { Track } from '../workouts/tracks';
+import { GOAL_TRACK_IDS, type Track } from '../workouts/tracks';
 import { judgeTrack, type TrackOutcome } from './outcome';
 import {
   type ChangeReason,
@@ -50,6 +50,10 @@ function fitsWeek(
 ) {
   if (track.range.unit !== 'reps') return true;
   if (candidate.target <= getPrescription(progress.prescriptions, track).target) return true;
+  // While the goal's exercise waits for room in the week, no other takes that room.
+  const goalTrackId = GOAL_TRACK_IDS[context.plan.goal];
+  const isGoalWaiting = goalTrackId && progress.trackChanges[goalTrackId]?.reason === 'weekly-limit';
+  if (isGoalWaiting && track.id !== goalTrackId) return false;
   const prescriptions = { ...progress.prescriptions, [track.id]: candidate };
   return fitsVolumeLimit(progress.volumeHistory, {
     weekVolumes: listRepVolumes(context, prescriptions, isLightWeek(progress.weekIndex)),

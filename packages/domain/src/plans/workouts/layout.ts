@@ -3,7 +3,7 @@ import type { Exercise } from '../../exercises/exercise';
 import type { ExerciseId } from '../../exercises/catalogue/exercises';
 import type { PlanGoal, TrainingPlan } from '../training-plan';
 import { listCycleTemplates, type WorkoutTemplate } from './templates';
-import { listAllowedExercises, resolveTrack, type Track, type TrackId, TRACKS } from './tracks';
+import { GOAL_TRACK_IDS, listAllowedExercises, resolveTrack, type Track, type TrackId, TRACKS } from './tracks';
 
 const MIN_EXERCISE_COUNT = 4;
 const SET_COUNT_RANGE = { min: 2, max: 4 };
@@ -19,12 +19,7 @@ const WARM_UP_IDS: ExerciseId[] = [
   'walk',
 ];
 
-/** The tracks that open each workout of their region. */
-const LEADING_TRACK_IDS: Partial<Record<PlanGoal, TrackId[]>> = {
-  'first-push-up': ['push'],
-  'first-pull-up': ['pull'],
-  conditioning: ['burpee', 'climber'],
-};
+const CONDITIONING_TRACK_IDS: TrackId[] = ['burpee', 'climber'];
 
 /** The time of one set with its rest. */
 const SET_SLOT_SEC: Partial<Record<PlanGoal, number>> = { strength: 120, conditioning: 60 };
@@ -40,7 +35,9 @@ export interface WorkoutLayout {
 }
 
 function listTemplateTracks(plan: TrainingPlan, template: WorkoutTemplate): Track[] {
-  const leadingIds = (LEADING_TRACK_IDS[plan.goal] ?? []).filter((id) =>
+  // The tracks of the goal open each workout of their region.
+  const goalIds = plan.goal === 'conditioning' ? CONDITIONING_TRACK_IDS : [GOAL_TRACK_IDS[plan.goal] ?? []].flat();
+  const leadingIds = goalIds.filter((id) =>
     template.regions.includes(TRACKS[id].region),
   );
   const tracks = [...leadingIds, ...template.trackIds].flatMap(

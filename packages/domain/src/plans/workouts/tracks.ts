@@ -2,7 +2,7 @@ import { findExercise, type ExerciseId } from '../../exercises/catalogue/exercis
 import { DIFFICULTY_ORDERS } from '../../exercises/difficulty-order';
 import type { Exercise } from '../../exercises/exercise';
 import type { FitnessLevel } from '../../profile/profile';
-import type { TrainingPlan } from '../training-plan';
+import type { PlanGoal, TrainingPlan } from '../training-plan';
 
 /** No two regions share a primary muscle. */
 export type BodyRegion = 'upper' | 'lower' | 'core';
@@ -122,6 +122,12 @@ export const TRACKS = {
 export type TrackId = keyof typeof TRACKS;
 export const TRACK_IDS = Object.keys(TRACKS) as TrackId[];
 
+/** The track whose basic exercise is the goal. */
+export const GOAL_TRACK_IDS: Partial<Record<PlanGoal, TrackId>> = {
+  'first-push-up': 'push',
+  'first-pull-up': 'pull',
+};
+
 /** A track as one plan runs it. */
 export interface Track {
   id: TrackId;
@@ -165,9 +171,7 @@ export function resolveTrack(plan: TrainingPlan, id: TrackId): Track | null {
     const liftRange = lift.loadType === 'external' ? WEIGHTED_REPS : HIGH_REPS;
     return { id, exercises: [lift], startExercise: lift, range: liftRange };
   }
-  const isFirstPushUp = plan.goal === 'first-push-up' && id === 'push';
-  const isFirstPullUp = plan.goal === 'first-pull-up' && id === 'pull';
-  const level = isFirstPushUp || isFirstPullUp ? 'beginner' : plan.level;
+  const level = GOAL_TRACK_IDS[plan.goal] === id ? 'beginner' : plan.level;
   const startExercise = findNearestVariant(id, exercises, startIds?.[level] ?? '');
   return startExercise ? { id, exercises, startExercise, range } : null;
 }

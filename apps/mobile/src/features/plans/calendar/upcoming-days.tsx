@@ -29,7 +29,7 @@ export function UpcomingDays({ activePlan }: { activePlan: ActivePlan }) {
   const weekStart = getWeekStart(today, context.firstWeekday);
   return (
     <>
-      <SectionHeader title="Coming up" detail="Tap a day to move or skip it" />
+      <SectionHeader title="Coming up" detail="Tap to move or skip" />
       <ListGroup>
         {schedule
           .filter(({ day }, index) => index === 0 || day < weekStart + 2 * DAYS_PER_WEEK)

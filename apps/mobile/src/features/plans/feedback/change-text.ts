@@ -13,7 +13,7 @@ const REASON_TEXTS: Record<ChangeReason, string> = {
   missed: 'The sets ended well before the target',
   'too-easy': 'You found it too easy',
   'too-hard': 'You found it too hard',
-  'weekly-limit': 'This week has grown enough, so the next step waits',
+  'weekly-limit': 'Held, so that your week grows gently',
   hardest: 'This is the highest step of the plan',
   'variant-changed': 'You changed to this variant',
   break: 'You took a break',

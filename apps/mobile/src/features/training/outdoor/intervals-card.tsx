@@ -55,11 +55,11 @@ export function IntervalsCard({ intervals }: IntervalsProps) {
   return (
     <Card>
       <IntervalChart intervals={intervals} />
-      <Row align="flex-start" justify="space-between" gap={spacing.sm} style={styles.legend}>
+      <Row align="flex-start" gap={0} style={styles.legend}>
         {[...intervalsByPhase.values()].map(({ phase, durationSec }) => {
           const count = intervals.filter((interval) => interval.phase === phase).length;
           return (
-            <Column key={phase} gap={0} accessible>
+            <Column key={phase} gap={0} accessible style={styles.legendItem}>
               <Text variant="label">{PHASE_LABELS[phase]}</Text>
               <Text variant="numberSmall" color={getPhaseColor(phase)}>
                 {count > 1 ? `${count} × ` : ''}
@@ -100,6 +100,7 @@ export function CurrentIntervalCard({
 const styles = StyleSheet.create({
   bar: { borderRadius: 3 },
   upcoming: { opacity: 0.3 },
-  legend: { flexWrap: 'wrap' },
+  legend: { flexWrap: 'wrap', rowGap: spacing.sm },
+  legendItem: { width: '50%' },
   current: { gap: spacing.xs, paddingVertical: spacing.md },
 });
