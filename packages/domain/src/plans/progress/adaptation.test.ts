@@ -85,7 +85,7 @@ it('derives the same work and week from the latest 40 of 72 sessions', () => {
   const fixture = createPlanFixture({ goal: 'fitness', equipment: ['dumbbell'] });
   for (let index = 0; index < 72; index++)
     fixture.train(MONDAY + 7 * Math.floor(index / 3) + 2 * (index % 3), index % 5 === 0 ? 0.7 : 1);
-  const { context } = fixture.open(MONDAY);
+  const { context } = fixture.open(MONDAY + 168);
   const { prescriptions, weekIndex } = deriveProgress(context, fixture.sessions);
 
   const progress = deriveProgress(context, fixture.sessions.slice(-40), fixture.sessions.map(getSessionDay));
