@@ -13,6 +13,7 @@ import { beginFirstStep, skipTime, startWorkout } from './session-actions';
 import { sleepPhone } from './time';
 
 const DAY_MS = 86_400_000;
+const SYNC_MS = 5000;
 
 /** The tests start on a Wednesday, which is the first of the plan's days. */
 async function createPhoneWithPlan(settings = {}) {
@@ -149,6 +150,18 @@ describe('reminders', () => {
     await createPlan(phone);
     await pressControl('End plan');
     await answerConfirmation('End plan');
+    await advanceTime();
+
+    expect(listReminderTimes(phone)).toEqual([]);
+  });
+
+  it('end at sign-out', async () => {
+    const phone = await createSignedInPhone();
+    await createPlan(phone);
+    await advanceTime(SYNC_MS);
+    await phone.launchApp('/profile');
+    await pressControl('Sign out');
+    await answerConfirmation('Sign out');
     await advanceTime();
 
     expect(listReminderTimes(phone)).toEqual([]);

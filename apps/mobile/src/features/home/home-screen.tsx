@@ -2,14 +2,7 @@ import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import { useCallback, useEffect, useMemo } from 'react';
 
-import {
-  findChosenPath,
-  findPlanPath,
-  FITNESS_TEST,
-  getLocalDate,
-  getSessionDay,
-} from '@fitness/domain/plans';
-import { hasActivity } from '@fitness/domain/sessions';
+import { findChosenPath, findPlanPath, getLocalDate, hasTrainedOn } from '@fitness/domain/plans';
 import { suggestWorkout } from '@fitness/domain/suggestions';
 
 import { SyncNotices } from '@/components/sync';
@@ -82,12 +75,7 @@ export function HomeScreen() {
     !activePlan &&
     data.ownWorkouts.length === 0 &&
     data.recentSessions.length === 0;
-  const hasTrainedToday = data.recentSessions.some(
-    (session) =>
-      getSessionDay(session) === today &&
-      hasActivity(session) &&
-      session.workoutId !== FITNESS_TEST.id,
-  );
+  const hasTrainedToday = hasTrainedOn(today, data.recentSessions);
   const variantPath =
     activePlan && activePlan.context.tracks.length > 0
       ? findPlanPath(activePlan.context, activePlan.progress)

@@ -32,7 +32,9 @@ function renderPicture({ workout }: ScheduledWorkout, size: number) {
         color={colors.textOnColor}
       />
     );
-  const muscles = workout.steps.flatMap((step) => (step.isWarmUp ? [] : getExercise(step).primaryMuscles));
+  const muscles = workout.steps.flatMap((step) =>
+    step.isWarmUp ? [] : getExercise(step).primaryMuscles,
+  );
   const setCounts = Object.fromEntries(muscles.map((muscle) => [muscle, 1]));
   return <MuscleMap setCounts={setCounts} height={size * FIGURE_HEIGHT_RATIO} isOnAccent />;
 }

@@ -64,12 +64,22 @@ export function readPlanHistory(store: LocalStore, profile: Profile): PlanHistor
   if (plan === null) return null;
   const workoutIds = plan.workoutIds.filter((id) => findRotationWorkout(store, id, profile));
   const context = createPlanContext({ ...plan, workoutIds }, profile);
-  const starts = store.sessions.listStartsOfWorkouts(listPlanWorkoutIds(plan), plan.createdAt).reverse();
-  const sessions = starts.slice(-LATEST_SESSION_COUNT).flatMap(({ id }) => store.get('sessions', id) ?? []);
+  const starts = store.sessions
+    .listStartsOfWorkouts(listPlanWorkoutIds(plan), plan.createdAt)
+    .reverse();
+  const sessions = starts
+    .slice(-LATEST_SESSION_COUNT)
+    .flatMap(({ id }) => store.get('sessions', id) ?? []);
   const doneDays = starts
     .filter(({ workoutId }) => workoutId !== FITNESS_TEST.id)
     .map(({ startedAtMs }) => getDayNumber(new Date(startedAtMs)));
-  return { plan, context, sessions, doneDays, progress: deriveProgress(context, sessions, doneDays) };
+  return {
+    plan,
+    context,
+    sessions,
+    doneDays,
+    progress: deriveProgress(context, sessions, doneDays),
+  };
 }
 
 export function readActivePlan(

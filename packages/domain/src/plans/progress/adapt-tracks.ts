@@ -52,7 +52,8 @@ function fitsWeek(
   if (candidate.target <= getPrescription(progress.prescriptions, track).target) return true;
   // While the goal's exercise waits for room in the week, no other takes that room.
   const goalTrackId = GOAL_TRACK_IDS[context.plan.goal];
-  const isGoalWaiting = goalTrackId && progress.trackChanges[goalTrackId]?.reason === 'weekly-limit';
+  const isGoalWaiting =
+    goalTrackId && progress.trackChanges[goalTrackId]?.reason === 'weekly-limit';
   if (isGoalWaiting && track.id !== goalTrackId) return false;
   const prescriptions = { ...progress.prescriptions, [track.id]: candidate };
   return fitsVolumeLimit(progress.volumeHistory, {

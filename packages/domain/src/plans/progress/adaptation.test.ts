@@ -88,7 +88,11 @@ it('derives the same work and week from the latest 40 of 72 sessions', () => {
   const { context } = fixture.open(MONDAY + 168);
   const { prescriptions, weekIndex } = deriveProgress(context, fixture.sessions);
 
-  const progress = deriveProgress(context, fixture.sessions.slice(-40), fixture.sessions.map(getSessionDay));
+  const progress = deriveProgress(
+    context,
+    fixture.sessions.slice(-40),
+    fixture.sessions.map(getSessionDay),
+  );
 
   expect(progress).toMatchObject({ prescriptions, weekIndex });
 });

@@ -1,3 +1,4 @@
+import { hasActivity } from '../../sessions/activity';
 import type { Session } from '../../sessions/session';
 import { type DayNumber, getDayNumber, getWeekStart } from '../schedule/days';
 import type { TrainingPlan } from '../training-plan';
@@ -30,6 +31,16 @@ export function isGeneratedWorkout(workoutId: string | null): boolean {
 
 export function getSessionDay(session: Session): DayNumber {
   return getDayNumber(new Date(session.startedAt));
+}
+
+/** Counts any kind of session, but not the fitness test. */
+export function hasTrainedOn(day: DayNumber, sessions: readonly Session[]): boolean {
+  return sessions.some(
+    (session) =>
+      getSessionDay(session) === day &&
+      hasActivity(session) &&
+      session.workoutId !== FITNESS_TEST.id,
+  );
 }
 
 function enterWeek(context: PlanContext, progress: PlanProgress, day: DayNumber): PlanProgress {
@@ -91,7 +102,11 @@ export function applySession(
  * @param sessions The finished sessions of the plan, or the latest of them, oldest first.
  * @param doneDays The days of all its workouts. The weeks before `sessions` count toward the block.
  */
-export function deriveProgress(context: PlanContext, sessions: readonly Session[], doneDays: readonly DayNumber[] = []): PlanProgress {
+export function deriveProgress(
+  context: PlanContext,
+  sessions: readonly Session[],
+  doneDays: readonly DayNumber[] = [],
+): PlanProgress {
   const findWeekStart = (day: DayNumber) => getWeekStart(day, context.firstWeekday);
   const firstWeekStart = sessions[0] ? findWeekStart(getSessionDay(sessions[0])) : -Infinity;
   const weekIndex = new Set(doneDays.filter((day) => day < firstWeekStart).map(findWeekStart)).size;

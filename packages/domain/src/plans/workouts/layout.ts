@@ -3,7 +3,14 @@ import type { Exercise } from '../../exercises/exercise';
 import type { ExerciseId } from '../../exercises/catalogue/exercises';
 import type { PlanGoal, TrainingPlan } from '../training-plan';
 import { listCycleTemplates, type WorkoutTemplate } from './templates';
-import { GOAL_TRACK_IDS, listAllowedExercises, resolveTrack, type Track, type TrackId, TRACKS } from './tracks';
+import {
+  GOAL_TRACK_IDS,
+  listAllowedExercises,
+  resolveTrack,
+  type Track,
+  type TrackId,
+  TRACKS,
+} from './tracks';
 
 const MIN_EXERCISE_COUNT = 4;
 const SET_COUNT_RANGE = { min: 2, max: 4 };
@@ -36,10 +43,11 @@ export interface WorkoutLayout {
 
 function listTemplateTracks(plan: TrainingPlan, template: WorkoutTemplate): Track[] {
   // The tracks of the goal open each workout of their region.
-  const goalIds = plan.goal === 'conditioning' ? CONDITIONING_TRACK_IDS : [GOAL_TRACK_IDS[plan.goal] ?? []].flat();
-  const leadingIds = goalIds.filter((id) =>
-    template.regions.includes(TRACKS[id].region),
-  );
+  const goalIds =
+    plan.goal === 'conditioning'
+      ? CONDITIONING_TRACK_IDS
+      : [GOAL_TRACK_IDS[plan.goal] ?? []].flat();
+  const leadingIds = goalIds.filter((id) => template.regions.includes(TRACKS[id].region));
   const tracks = [...leadingIds, ...template.trackIds].flatMap(
     // A row keeps pushing and pulling in balance where there is nothing to pull on.
     (id) => resolveTrack(plan, id) ?? (id === 'pull' ? resolveTrack(plan, 'row') : null) ?? [],

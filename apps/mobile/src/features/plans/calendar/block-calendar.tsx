@@ -1,9 +1,4 @@
-import {
-  BLOCK_WEEK_COUNT,
-  DAYS_PER_WEEK,
-  getLocalDate,
-  getWeekStart,
-} from '@fitness/domain/plans';
+import { BLOCK_WEEK_COUNT, DAYS_PER_WEEK, getLocalDate, getWeekStart } from '@fitness/domain/plans';
 
 import { describeWeek } from '@/features/plans/plan-text';
 import type { ActivePlan } from '@/features/plans/read-plan';

@@ -80,7 +80,12 @@ export function WorkoutActions({ activePlan, scheduled }: WorkoutActionsProps) {
         icon={CalendarClock}
         onPress={moveTargets.length === 0 ? undefined : showMoveTargets}
       />
-      <ListRow title="Skip this day" icon={CalendarX} trailing={false} onPress={() => changeDay(null)} />
+      <ListRow
+        title="Skip this day"
+        icon={CalendarX}
+        trailing={false}
+        onPress={() => changeDay(null)}
+      />
       {steps.length > 0 && (
         <ListRow title="Leave out an exercise" icon={Ban} onPress={showExercises} />
       )}

@@ -3,12 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Equal from 'lucide-react-native/icons/equal';
 import { useCallback } from 'react';
 
-import {
-  
-  FITNESS_TEST,
-  isGeneratedWorkout,
-  listSessionTracks,
-} from '@fitness/domain/plans';
+import { FITNESS_TEST, isGeneratedWorkout, listSessionTracks } from '@fitness/domain/plans';
 import type { Profile } from '@fitness/domain/profile';
 import type { EffortRating, Session } from '@fitness/domain/sessions';
 

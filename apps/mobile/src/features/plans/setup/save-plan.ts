@@ -3,12 +3,14 @@ import {
   createTrainingPlan,
   findActivePlan,
   getDayNumber,
-  getSessionDay,
+  hasTrainedOn,
   type PlanSettings,
   requiresNewPlan,
 } from '@fitness/domain/plans';
 
 import type { LocalStore } from '@/data/store/local-store';
+
+const RECENT_SESSION_COUNT = 5;
 
 /** Also ends a plan that another phone created at the same time, which would otherwise take over. */
 export function endPlans(store: LocalStore): void {
@@ -29,7 +31,10 @@ export function savePlanSettings(
     return;
   }
   const today = getDayNumber(now);
-  const hasTrainedToday = store.sessions.listRecentSessions(1).map(getSessionDay).includes(today);
+  const hasTrainedToday = hasTrainedOn(
+    today,
+    store.sessions.listRecentSessions(RECENT_SESSION_COUNT),
+  );
   endPlans(store);
   store.save(
     'plans',
