@@ -4,7 +4,7 @@ import type { Analyser } from '@/services/analyser';
 
 const CANNED_TEXT = 'You trained steadily this week.\nNext: add one short session.';
 
-/** Returns canned text, or throws the error given to `failWith`. */
+/** Returns fixed text, or throws the error given to `failWith`. */
 export function createFakeAnalyser(generateId: () => string) {
   let failure: Error | null = null;
   let nextStep: NextStep = { action: 'repeatLastSession' };

@@ -33,7 +33,7 @@ import {
 const SET_HOLD_MS = 600;
 
 export interface FakeCameraOptions {
-  /** Whether the figure performs the view's `movementId` unasked. Otherwise it stands still. */
+  /** Whether the figure performs the view's `movementId` automatically. Otherwise it stands still. */
   isAutoplayEnabled?: boolean;
   /** A recorded trace that autoplay uses instead of generated ones. */
   trace?: Size & { frames: Omit<PoseFrame, 'width' | 'height'>[] };

@@ -5,7 +5,7 @@ import type {
 } from '@/services/notifications';
 import { createEmitter } from '@/utilities/emitter';
 
-/** Records what is scheduled and delivers nothing. The user allows the prompt unless told not to. */
+/** Records what is scheduled and delivers nothing. The permission prompt is granted by default. */
 export function createFakeNotifications() {
   const scheduledById = new Map<string, LocalNotification>();
   const taps = createEmitter<string>();

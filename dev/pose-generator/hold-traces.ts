@@ -28,16 +28,17 @@ export const HOLD_BODY_POSES: Record<HoldId, BodyPose> = {
 function rollFrame(frame: PoseFrame, angleDeg: number): PoseFrame {
   const sine = Math.sin((angleDeg * Math.PI) / 180);
   const cosine = Math.cos((angleDeg * Math.PI) / 180);
-  const rotate = (x: number, y: number) => [x * cosine - y * sine, x * sine + y * cosine] as const;
+  const rotatePoint = (x: number, y: number) =>
+    [x * cosine - y * sine, x * sine + y * cosine] as const;
   const { width, height, landmarks, worldLandmarks } = frame;
   return {
     ...frame,
     landmarks:
       landmarks?.map(([x, y, z, visibility]) => {
-        const [pixelX, pixelY] = rotate((x - 0.5) * width, (y - 0.5) * height);
+        const [pixelX, pixelY] = rotatePoint((x - 0.5) * width, (y - 0.5) * height);
         return [0.5 + pixelX / width, 0.5 + pixelY / height, z, visibility];
       }) ?? null,
-    worldLandmarks: worldLandmarks?.map(([x, y, z]) => [...rotate(x, y), z]) ?? null,
+    worldLandmarks: worldLandmarks?.map(([x, y, z]) => [...rotatePoint(x, y), z]) ?? null,
   };
 }
 

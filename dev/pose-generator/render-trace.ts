@@ -55,12 +55,12 @@ export function tiltPoint([x, y, z]: Point, tiltDeg: number): Point {
   return [x, y * cosine + z * sine, z * cosine - y * sine];
 }
 
-/** Returns a pinhole projection to image fractions that centres `points` and fits them. */
+/** Returns a pinhole projection to image fractions that centers `points` and fits them. */
 function createProjection(points: readonly Point[], zoom: number): (point: Point) => Point {
   const measureAxis = (axis: 0 | 1 | 2) => {
     const values = points.map((point) => point[axis]);
     const [min, max] = [Math.min(...values), Math.max(...values)];
-    return { centre: (min + max) / 2, size: max - min };
+    return { center: (min + max) / 2, size: max - min };
   };
   const [xAxis, yAxis, zAxis] = [measureAxis(0), measureAxis(1), measureAxis(2)];
   const pixelsPerM =
@@ -70,11 +70,11 @@ function createProjection(points: readonly Point[], zoom: number): (point: Point
       (FILL_FRACTION.height * FRAME_SIZE.height) / yAxis.size,
     );
   return ([x, y, z]) => {
-    const scale = (pixelsPerM * CAMERA_DISTANCE_M) / (CAMERA_DISTANCE_M + z - zAxis.centre);
+    const scale = (pixelsPerM * CAMERA_DISTANCE_M) / (CAMERA_DISTANCE_M + z - zAxis.center);
     return [
-      0.5 + ((x - xAxis.centre) * scale) / FRAME_SIZE.width,
-      0.5 + ((y - yAxis.centre) * scale) / FRAME_SIZE.height,
-      ((z - zAxis.centre) * scale) / FRAME_SIZE.width,
+      0.5 + ((x - xAxis.center) * scale) / FRAME_SIZE.width,
+      0.5 + ((y - yAxis.center) * scale) / FRAME_SIZE.height,
+      ((z - zAxis.center) * scale) / FRAME_SIZE.width,
     ];
   };
 }

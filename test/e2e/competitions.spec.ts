@@ -41,7 +41,7 @@ test("acceptance check 7: a session of 40 reps appears on another user's Live Bo
   });
 });
 
-test('acceptance check 8: a submission to a closed competition is refused', async ({
+test('acceptance check 8: a submission to a closed competition is rejected', async ({
   page,
   stack,
   createUser,

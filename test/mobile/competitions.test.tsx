@@ -83,7 +83,7 @@ describe('the Live Board', () => {
     expect(await screen.findByLabelText(/^Your standing: 61st/)).toBeOnTheScreen();
   });
 
-  test('catches up when the phone wakes', async () => {
+  test('reloads when the app returns to the foreground', async () => {
     await openLeaderboard();
     await act(async () => phone.fakes.lifecycle.setForeground(false));
     addEntry(competitionId, addAthlete(phone, 'Athlete B').id, 61);

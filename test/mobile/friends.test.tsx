@@ -26,7 +26,7 @@ describe('Friends', () => {
   test.each([
     ['abc', 'A friend code has 8 letters and digits.'],
     ['00000000', 'Nobody has that code. Check it and try again.'],
-  ])('explains why the code %s is refused', async (code, expectedText) => {
+  ])('explains why the code %s is rejected', async (code, expectedText) => {
     await phone.launchApp('/friends');
 
     await fillField('Add by friend code', code);

@@ -143,7 +143,7 @@ describe('an open editor', () => {
 });
 
 describe('damaged storage', () => {
-  test('a corrupt pending record is set aside and blocks no other write', async () => {
+  test('a corrupt pending record is quarantined and blocks no other write', async () => {
     const { backend, database, store, user, launchApp } = await createSignedInPhone();
     const [corrupt, intact] = [buildBookmark(), buildBookmark()];
     for (const bookmark of [corrupt, intact]) store.save('bookmarks', bookmark);

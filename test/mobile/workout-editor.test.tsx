@@ -20,9 +20,9 @@ async function openEditor(
   phone.store.save('workouts', workout);
   await phone.launchApp(`/workouts/${workout.id}`);
   await pressControl('Edit');
-  return async (buttonName = 'Save', answer?: string) => {
+  return async (buttonName = 'Save', buttonLabel?: string) => {
     await pressControl(buttonName);
-    if (answer !== undefined) await answerConfirmation(answer);
+    if (buttonLabel !== undefined) await answerConfirmation(buttonLabel);
     return phone.store.get('workouts', workout.id);
   };
 }
@@ -83,9 +83,9 @@ describe('the editor', () => {
   it.each([
     ['Share', true],
     ['Not now', false],
-  ])('asks on Save & Share, and "%s" gives isPublic %s', async (answer, isPublic) => {
+  ])('asks on Save & Share, and "%s" gives isPublic %s', async (buttonLabel, isPublic) => {
     const saveWorkout = await openEditor();
-    expect(await saveWorkout('Save & Share', answer)).toMatchObject({ isPublic });
+    expect(await saveWorkout('Save & Share', buttonLabel)).toMatchObject({ isPublic });
   });
 
   it('saves an EMOM with its settings', async () => {

@@ -35,15 +35,20 @@ export interface Simulation {
 
 /** Returns what the user does on a training day, or null if they do not train. */
 function chooseEffort(persona: Persona, weekIndex: number, getRandom: () => number) {
-  const rate = (rating: EffortRating, probability: number) =>
+  const sampleRating = (rating: EffortRating, probability: number) =>
     getRandom() < probability ? rating : undefined;
-  if (persona === 'thrives') return { fraction: 1, rating: rate('too-easy', 0.3) };
+  if (persona === 'thrives') return { fraction: 1, rating: sampleRating('too-easy', 0.3) };
   if (persona === 'stalls') {
     const isMissing = weekIndex >= 2 && getRandom() < 0.6;
-    return { fraction: isMissing ? 0.3 + getRandom() * 0.4 : 1, rating: rate('too-hard', 0.1) };
+    return {
+      fraction: isMissing ? 0.3 + getRandom() * 0.4 : 1,
+      rating: sampleRating('too-hard', 0.1),
+    };
   }
   const isOnBreak = weekIndex === 5 || weekIndex === 6;
-  return isOnBreak || getRandom() < 0.35 ? null : { fraction: 1, rating: rate('right', 0.5) };
+  return isOnBreak || getRandom() < 0.35
+    ? null
+    : { fraction: 1, rating: sampleRating('right', 0.5) };
 }
 
 /** Opens the plan on each day of 12 weeks, and trains as `persona` does when a workout is due. */

@@ -56,7 +56,7 @@ test('stats', async ({ page }) => {
 
 test('analysis', async ({ page }) => {
   const analysisUrl = `**${createAnalysisEndpoint.path}`;
-  const refuseAnalysis = (status, errorCode) =>
+  const rejectAnalysis = (status, errorCode) =>
     page.route(analysisUrl, (route) =>
       route.fulfill({
         status,
@@ -71,11 +71,11 @@ test('analysis', async ({ page }) => {
   await captureState(page, 'analysis--offline');
 
   await page.evaluate(() => window.fakes.network.setOnline(true));
-  await refuseAnalysis(500, 'internal_error');
+  await rejectAnalysis(500, 'internal_error');
   await pressButton(page, 'Retry');
   await captureState(page, 'analysis--error');
 
-  await refuseAnalysis(429, 'analysis_limit_reached');
+  await rejectAnalysis(429, 'analysis_limit_reached');
   await pressButton(page, 'Retry');
   await captureState(page, 'analysis--limit-reached');
 

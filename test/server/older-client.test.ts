@@ -45,7 +45,7 @@ beforeEach(async () => {
   migrateDatabase(database, ACCOUNT_MIGRATIONS);
 });
 
-/** Launches a release on the phone's database, runs `operation` between two syncs, and quits. */
+/** Launches a release on the phone's database, runs `operation` between two syncs, and exits. */
 async function runRelease(tableDefinitions, operation = (_store) => {}) {
   const deviceId = randomUUID();
   const store = createLocalStore(database, { deviceId, tableDefinitions });

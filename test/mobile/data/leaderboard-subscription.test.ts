@@ -41,7 +41,7 @@ function createTestSubscription() {
   const receiveMessage = (message: ServerMessage) =>
     sockets.at(-1)?.onMessage(JSON.stringify(message));
 
-  function receiveBoard(participantCount: number): void {
+  function receiveLeaderboard(participantCount: number): void {
     receiveMessage({
       type: 'leaderboard',
       competitionId: COMPETITION_ID,
@@ -49,16 +49,16 @@ function createTestSubscription() {
     });
     receiveMessage({ type: 'standing', competitionId: COMPETITION_ID, standing: null });
   }
-  return { sockets, snapshots, unsubscribe, receive: receiveMessage, receiveBoard };
+  return { sockets, snapshots, unsubscribe, receive: receiveMessage, receiveLeaderboard };
 }
 
 test('delivers the current board again after the server has restarted', () => {
-  const { sockets, snapshots, receiveBoard } = createTestSubscription();
-  receiveBoard(1);
+  const { sockets, snapshots, receiveLeaderboard } = createTestSubscription();
+  receiveLeaderboard(1);
 
   sockets[0]?.onClose(ABNORMAL_CLOSE_CODE);
   jest.advanceTimersByTime(FIRST_RECONNECT_DELAY_MS);
-  receiveBoard(2);
+  receiveLeaderboard(2);
 
   expect(snapshots.map((snapshot) => snapshot.leaderboard.participantCount)).toEqual([1, 2]);
 });
@@ -88,8 +88,8 @@ test('keeps a socket that delivers heartbeats', () => {
 });
 
 test('replaces a socket that misses a heartbeat', () => {
-  const { sockets, receiveBoard } = createTestSubscription();
-  receiveBoard(1);
+  const { sockets, receiveLeaderboard } = createTestSubscription();
+  receiveLeaderboard(1);
 
   jest.advanceTimersByTime(HEARTBEAT_INTERVAL_MS + 11_000);
 

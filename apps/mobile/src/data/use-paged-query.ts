@@ -20,7 +20,7 @@ interface PagedQueryOptions<Item> {
   keepsPreviousItems?: boolean;
 }
 
-/** Reads a list that the server pages by cursor, anew on each mount. `data` holds the items of all pages. */
+/** Reads a list that the server pages by cursor, from the first page on each mount. `data` holds the items of all pages. */
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>) {
   const { queryKey, fetchPage, isPersisted = false, keepsPreviousItems } = options;
   return useInfiniteQuery({

@@ -28,7 +28,7 @@ function getScreenOptions({ route }: { route: { name: string } }): NativeStackNa
   };
 }
 
-/** Returns to Sign-in when the refresh token is refused, but not during a session or its summary. */
+/** Returns to Sign-in when the refresh token is rejected, but not during a session or its summary. */
 function ExpiryRedirect() {
   const authenticator = useAuthenticator();
   const segments: string[] = useSegments();

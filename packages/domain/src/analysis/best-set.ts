@@ -3,7 +3,7 @@ import type { BestSet } from './endpoints';
 
 /** Compares by estimated one-rep max, and sets without a weight by their reps. */
 export function isBetterSet(set: BestSet, otherSet: BestSet): boolean {
-  const estimate = ({ weightKg, repCount }: BestSet) =>
+  const estimateMaxKg = ({ weightKg, repCount }: BestSet) =>
     estimateOneRepMaxKg(weightKg ?? 0, repCount);
-  return (estimate(set) - estimate(otherSet) || set.repCount - otherSet.repCount) > 0;
+  return (estimateMaxKg(set) - estimateMaxKg(otherSet) || set.repCount - otherSet.repCount) > 0;
 }

@@ -56,7 +56,7 @@ export function findNeglectedMuscleGroups(request: AnalysisRequest): Finding | n
   const trainedGroups = new Set(exercises.flatMap((exercise) => exercise?.muscleGroups ?? []));
   const neglected = MAIN_MUSCLE_GROUPS.filter(({ group }) => !trainedGroups.has(group));
   const [firstNeglected] = neglected;
-  // Somebody who only runs, rides or plays has no strength routine to balance.
+  // A user who only runs, rides or plays has no strength routine to balance.
   if (firstNeglected === undefined || neglected.length === MAIN_MUSCLE_GROUPS.length) return null;
   const groupNames = neglected.map(({ group }) => group);
   return {

@@ -91,7 +91,7 @@ test('names neglected muscle groups', () => {
   );
 });
 
-test('welcomes a return after a break', () => {
+test('reports a return after a break', () => {
   expect(analyseRepCounts(200, 0, 0, 0, 300)).toContain(
     'You are back after 3 weeks without a session.',
   );

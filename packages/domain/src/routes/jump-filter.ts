@@ -7,7 +7,7 @@ const MAX_SPEED_MPS: Record<OutdoorSport, number> = { running: 8.5, cycling: 32 
 /** How far two correct fixes can be apart beyond the movement between them. It also admits sprints. */
 const POSITION_TOLERANCE_M = 30;
 
-/** This many fixes that agree with each other outweigh the position before them. */
+/** This many fixes that agree with each other override the position before them. */
 const CONFIRMATION_FIX_COUNT = 5;
 
 interface JumpFilterResult {

@@ -65,7 +65,7 @@ export interface SetView extends BaseView {
 }
 
 /**
- * What the user sees and hears. Times are whole seconds and objects keep their identity until they
+ * The state that the screen and the audio cues present. Times are whole seconds and objects keep their identity until they
  * change, so a shallow comparison of two views detects whether anything visible has changed.
  */
 export type SessionView = SetView | (BaseView & { phase: 'idle' });

@@ -8,7 +8,7 @@ import { hasActivity, listWorkingSets } from '../sessions/activity';
 import type { Session, StepResult } from '../sessions/session';
 import { estimateOneRepMaxKg } from './one-rep-max';
 
-/** The measures of an exercise's records, the most telling one first. */
+/** The measures of an exercise's records, the most significant one first. */
 export const EXERCISE_METRICS = [
   'oneRepMaxKg',
   'assistanceKg',

@@ -10,7 +10,7 @@ const SHEET_STYLE = `
   svg { display: block; width: 100%; }
   figcaption { font-size: 7mm; font-weight: 700; }`;
 
-/** Returns a weight's QR code as SVG, with the error correction that survives most scratches. */
+/** Returns a weight's QR code as SVG, with the error correction that tolerates most scratches. */
 export function createWeightCodeSvg(weight: number, unit: WeightUnit): string {
   return createQrCodeSvg(formatWeightCode(weight, unit), 'H');
 }

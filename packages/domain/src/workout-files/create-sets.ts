@@ -12,7 +12,7 @@ const ENDURANCE_MOVEMENT_IDS = ['run', 'walk', 'cycling', 'rowing', 'stair-climb
 /** A larger time without a unit is too long to be minutes. */
 const MAX_BARE_MINUTES = 120;
 
-/** A step with what the file said about it. `name` is the exercise's name in the file. */
+/** A step with its attributes from the file. `name` is the exercise's name in the file. */
 export interface StepItem extends Omit<Reading, 'facts'> {
   step: workouts.Step;
   name: string;

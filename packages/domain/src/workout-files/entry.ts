@@ -46,14 +46,14 @@ export interface Reading {
   name?: string;
   facts: Facts;
   notes: string[];
-  /** A message for each doubtful or inexact reading, which the preview shows. */
+  /** A message for each ambiguous or inexact reading, which the preview shows. */
   flags: string[];
 }
 
 /** A larger number without a unit can be a weight as well as reps. */
 export const MAX_BARE_REP_COUNT = 50;
 
-/** How sure it is that an entry holds exercises. The values are ordered. */
+/** The confidence that an entry contains exercises. The values are ordered. */
 export const EVIDENCE = { none: 0, probable: 1, certain: 2 };
 
 /** A node of a file: a plan, a workout, a block, an exercise or a set, as its position decides. */

@@ -46,7 +46,7 @@ export function convertFormatToRounds(entry: Entry, memberCount: number): Entry 
   return { ...entry, facts, flags: [...entry.flags, flag], notes: [title, ...entry.notes] };
 }
 
-/** Reads the settings of a workout's format, and adds a message to `flags` for each doubt. */
+/** Reads the settings of a workout's format, and adds a message to `flags` for each ambiguity. */
 export function readFormat(
   facts: Facts,
   steps: Step[],

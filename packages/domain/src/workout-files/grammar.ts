@@ -8,8 +8,8 @@ const MAX_SMALL_COUNT = 10;
 /** A rest or a time below this, without a unit, is minutes. */
 export const MIN_BARE_SEC = 5;
 
-/** One way to read a phrase. `doubt` completes a message that starts with the phrase. */
-export type Meaning = Facts & { doubt?: string; isNote?: boolean };
+/** One way to read a phrase. `ambiguity` completes a message that starts with the phrase. */
+export type Meaning = Facts & { ambiguity?: string; isNote?: boolean };
 
 /** Consecutive tokens that rules matched, or one token without meanings. */
 export interface Phrase {
@@ -35,7 +35,7 @@ function readRest({ kind, values, text }: Token): Meaning {
   // After "rest", `2m` is a time and `400m` a jog.
   if (kind === 'distance') return /^1?\d ?m$/i.test(text) ? { restsSec } : { isNote: true };
   const isMinutes = kind === 'count' && values.some((value) => value > 0 && value < MIN_BARE_SEC);
-  return isMinutes ? { restsSec, doubt: 'is read as minutes' } : { restsSec: values };
+  return isMinutes ? { restsSec, ambiguity: 'is read as minutes' } : { restsSec: values };
 }
 
 function readFormat({ kind, text }: Token): Meaning {
@@ -93,14 +93,14 @@ const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
   [
     'count|weight:weight x count|reps:target x count:sets',
     isLoadFirst,
-    { doubt: 'is read as weight × reps × sets' },
+    { ambiguity: 'is read as weight × reps × sets' },
   ],
   ['count:sets x count|reps:target x count|weight:weight'],
-  ['count:work slash count:rest x count:sets', null, { doubt: 'is read as work and rest' }],
+  ['count:work slash count:rest x count:sets', null, { ambiguity: 'is read as work and rest' }],
   ['count|time:work slash count|time:rest x count:sets'],
   ['count:sets x count|time:work slash time:rest'],
   ['count:weight x count|reps|max:target', isLoad],
-  ['count:sets x count:target', isLarge, { doubt: 'is read as sets × reps' }],
+  ['count:sets x count:target', isLarge, { ambiguity: 'is read as sets × reps' }],
   [`count|sets:sets x ${TARGET}`],
   [`sets:sets of ${TARGET}`],
   ['count|reps|time|distance:target x sets:sets'],
@@ -130,7 +130,7 @@ const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
   ['count effort', ([, keyword]) => /^r/i.test(keyword?.text ?? ''), NOTE],
   ['at time|intensity|distance', null, NOTE],
   ['intensity', notAfter(undefined), NOTE],
-  ['count|weight slash weight:weight', null, { doubt: 'is read as its second weight' }],
+  ['count|weight slash weight:weight', null, { ambiguity: 'is read as its second weight' }],
   ['weight:weight'],
   ['at count:weight', (tokens, next) => isLarge(tokens) && next?.kind !== 'slash'],
   ['reps|distance:target'],

@@ -63,7 +63,7 @@ describe('a zip', () => {
     expect(importFile('plans.zip', zip).workouts[0].definition.name).toBe('Früh');
   });
 
-  test('is not misled by a name that holds the signature of a directory entry', () => {
+  test('reads a name that contains the signature of a directory entry', () => {
     const zip = zipSync({
       'a.yml': WORKOUT_BYTES,
       [`PK\x01\x02${'b'.repeat(40)}.yml`]: WORKOUT_BYTES,

@@ -59,35 +59,35 @@ export function readPhrases(line: string, phrases: readonly Phrase[], canHaveNam
   const isNew = (meaning: Meaning) => Object.keys(meaning).every((key) => !(key in reading.facts));
   for (const phrase of [...phrases].sort((first, second) => first.priority - second.priority)) {
     const meaning = phrase.meanings.find(isNew);
-    const { doubt: _doubt, isNote: _isNote, ...facts } = meaning ?? {};
+    const { ambiguity: _doubt, isNote: _isNote, ...facts } = meaning ?? {};
     Object.assign(reading.facts, facts);
     if (meaning) meaningsByPhrase.set(phrase, meaning);
   }
 
-  const leftovers: Token[] = [];
-  function flushLeftovers(): void {
-    if (leftovers.length === 0) return;
-    const nameCount = canHaveName && !reading.name ? countNameTokens(line, leftovers) : 0;
-    const name = joinTokens(line, leftovers.splice(0, nameCount), isFiller);
+  const unmatchedTokens: Token[] = [];
+  function flushUnmatchedTokens(): void {
+    if (unmatchedTokens.length === 0) return;
+    const nameCount = canHaveName && !reading.name ? countNameTokens(line, unmatchedTokens) : 0;
+    const name = joinTokens(line, unmatchedTokens.splice(0, nameCount), isFiller);
     if (name) reading.name = name;
-    const note = joinTokens(line, leftovers);
+    const note = joinTokens(line, unmatchedTokens);
     if (note) reading.notes.push(note);
-    if (leftovers.splice(0).some(isQuantity)) reading.flags.push(describeUnread(note));
+    if (unmatchedTokens.splice(0).some(isQuantity)) reading.flags.push(describeUnread(note));
   }
   for (const phrase of phrases) {
     const meaning = meaningsByPhrase.get(phrase);
     if (meaning === undefined) {
-      leftovers.push(...phrase.tokens);
+      unmatchedTokens.push(...phrase.tokens);
       continue;
     }
-    flushLeftovers();
+    flushUnmatchedTokens();
     const text = joinTokens(line, phrase.tokens);
     const isRange = !meaning.distance && phrase.tokens.some((token) => token.isRange);
-    const doubt = meaning.doubt ?? (isRange ? 'is read as its lower bound' : null);
+    const ambiguity = meaning.ambiguity ?? (isRange ? 'is read as its lower bound' : null);
     if (meaning.isNote) reading.notes.push(text);
-    else if (doubt) reading.flags.push(`${quoteText(text)} ${doubt}.`);
+    else if (ambiguity) reading.flags.push(`${quoteText(text)} ${ambiguity}.`);
   }
-  flushLeftovers();
+  flushUnmatchedTokens();
   return reading;
 }
 

@@ -85,7 +85,7 @@ function parseNumber(text: string): number {
 /** Splits a line with single spaces. `m` is metres unless `isMinuteAbbreviated`. */
 export function tokenize(line: string, isMinuteAbbreviated = false): Token[] {
   let offset = 0;
-  function consume(pattern: RegExp): RegExpExecArray | null {
+  function consumePattern(pattern: RegExp): RegExpExecArray | null {
     pattern.lastIndex = offset;
     const match = pattern.exec(line);
     offset += match?.[0].length ?? 0;
@@ -93,7 +93,7 @@ export function tokenize(line: string, isMinuteAbbreviated = false): Token[] {
   }
   /** Returns the key of the alternative that matches. */
   function consumeKey(pattern: RegExp, patternsByKey: object): string | undefined {
-    const match = consume(pattern);
+    const match = consumePattern(pattern);
     if (isMinuteAbbreviated && pattern === UNIT_PATTERN && match?.[0].trim() === 'm') return 'min';
     return match ? Object.keys(patternsByKey).find((_key, index) => match[index + 1]) : undefined;
   }
@@ -101,12 +101,13 @@ export function tokenize(line: string, isMinuteAbbreviated = false): Token[] {
   function readQuantity([text, seriesText]: RegExpExecArray): Omit<Token, 'text' | 'start'> {
     let numbers = (seriesText?.split(/[-–,/]/) ?? [text]).map(parseNumber);
     let unit = consumeKey(UNIT_PATTERN, UNITS);
-    const bound = seriesText || unit === 'sets' || unit === 'reps' ? null : consume(BOUND_PATTERN);
+    const bound =
+      seriesText || unit === 'sets' || unit === 'reps' ? null : consumePattern(BOUND_PATTERN);
     const boundText = bound?.[1] ?? bound?.[2];
     if (boundText && !unit) numbers = [Math.min(...numbers, parseNumber(boundText))];
     const boundUnit = bound ? consumeKey(UNIT_PATTERN, UNITS) : undefined;
     unit ??= boundUnit;
-    if (!unit && consume(SUFFIX_PATTERN)) return { kind: 'word', values: [] };
+    if (!unit && consumePattern(SUFFIX_PATTERN)) return { kind: 'word', values: [] };
 
     const isRange = bound !== null;
     if (unit === 'kg' || unit === 'lb') return { kind: 'weight', values: numbers, isRange, unit };
@@ -115,7 +116,7 @@ export function tokenize(line: string, isMinuteAbbreviated = false): Token[] {
     if (unitSec === undefined) return { kind: unit ?? 'count', values: numbers, isRange };
     const factor = isClock ? Math.max(1, unitSec / 60) : unitSec;
     const [, count = 0, isMinutes, bareCount = 0] =
-      (factor >= 60 && consume(SMALLER_TIME_PATTERN)) || [];
+      (factor >= 60 && consumePattern(SMALLER_TIME_PATTERN)) || [];
     const extraSec = Number(count) * (isMinutes ? 60 : 1) + (Number(bareCount) * factor) / 60;
     return { kind: 'time', values: numbers.map((number) => number * factor + extraSec), isRange };
   }
@@ -123,9 +124,9 @@ export function tokenize(line: string, isMinuteAbbreviated = false): Token[] {
   const tokens: Token[] = [];
   for (; offset < line.length; offset += line[offset] === ' ' ? 1 : 0) {
     const start = offset;
-    const numbers = consume(NUMBERS_PATTERN);
+    const numbers = consumePattern(NUMBERS_PATTERN);
     const keyword = numbers ? undefined : consumeKey(KEYWORD_PATTERN, KEYWORDS);
-    if (offset === start) consume(WORD_PATTERN);
+    if (offset === start) consumePattern(WORD_PATTERN);
     const token = numbers ? readQuantity(numbers) : { kind: keyword ?? 'word', values: [] };
     tokens.push({ ...token, start, text: line.slice(start, offset) });
   }

@@ -75,7 +75,7 @@ export function formatProximity(distanceM: number, unit: DistanceUnit): string {
   );
 }
 
-/** "2.1 km away", "2.1 km from Split", or null when the user's whereabouts are unknown. */
+/** "2.1 km away", "2.1 km from Split", or null when the user's location is unknown. */
 export function useProximityText(coordinates: Coordinates): string | null {
   const { distanceUnit } = useProfile();
   const { origin, position, chosenCity } = useUserLocation();

@@ -12,4 +12,4 @@ export { ResumeSessionCard } from './session/resume-session-card';
 export { useStartSession } from './session/use-start-session';
 export { TrainingProvider } from './training-provider';
 export { describeSet } from './weights/describe-set';
-export { useRememberVariant } from './variants/use-remember-variant';
+export { useSaveVariantChoice } from './variants/use-save-variant-choice';

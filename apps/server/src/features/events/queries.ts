@@ -105,7 +105,7 @@ export function listEventDays(
     .where('date', '>=', firstDate)
     .where('date', '<=', lastDate);
   const joinedDates = events.where(isJoinedBy(userId));
-  // Without a filter, the first event of each day answers; reading them all grows with the world.
+  // Without a filter, the first event of each day is sufficient; reading them all grows with the world.
   const hasEvents =
     filter.near || filter.isJoinedOnly
       ? sql<boolean>`day in ${events}`

@@ -6,7 +6,7 @@ import type { PageContent } from './page-content';
 
 const APP_NAME = 'AI Fitness Tracking';
 
-/** The colours are those of LOOK.md. */
+/** The colors are those of LOOK.md. */
 const STYLE = `
   body { margin: 0; background: #0A0C0F; color: #F5F7F9; font: 17px/1.45 system-ui, sans-serif; }
   main { max-width: 420px; margin: 0 auto; padding: 12vh 20px 40px; }

@@ -2,7 +2,7 @@ import type { Report } from '@fitness/domain/reports';
 
 import type { Database } from '../../database/connection';
 
-export async function userExists(database: Database, userId: string): Promise<boolean> {
+export async function isExistingUser(database: Database, userId: string): Promise<boolean> {
   return (
     (await database.selectFrom('users').select('id').where('id', '=', userId).execute()).length > 0
   );

@@ -2,7 +2,7 @@ import type { Report } from '@fitness/domain/reports';
 
 import type { ServerContext } from '../../context';
 import { enforceRateLimit, type RateLimit } from '../../security/rate-limits';
-import { upsertReport, userExists } from './repository';
+import { upsertReport, isExistingUser } from './repository';
 
 const REPORT_LIMIT: RateLimit = { name: 'reports per user', maxRequestCount: 30, windowSec: 3600 };
 
@@ -13,7 +13,7 @@ export async function reportContent(
   report: Report,
 ): Promise<void> {
   await enforceRateLimit(context, REPORT_LIMIT, reporterId);
-  if (await userExists(context.database, report.authorId)) {
+  if (await isExistingUser(context.database, report.authorId)) {
     await upsertReport(context.database, reporterId, report, context.clock.now());
   }
 }

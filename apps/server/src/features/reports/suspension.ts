@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { userExists } from './repository';
+import { isExistingUser } from './repository';
 
 export async function isSuspended(database: Database, userId: string): Promise<boolean> {
   const suspension = await database
@@ -26,7 +26,7 @@ async function refreshLeaderboards(database: Database, userId: string): Promise<
 }
 
 async function assertUserExists(database: Database, userId: string): Promise<void> {
-  if (!(await userExists(database, userId))) throw new Error(`user ${userId} does not exist`);
+  if (!(await isExistingUser(database, userId))) throw new Error(`user ${userId} does not exist`);
 }
 
 /** Hides the user's name and shared content from everyone else, and resolves the reports about it. */

@@ -5,7 +5,7 @@ import type { Prescription } from '../workouts/prescription';
 import type { Track } from '../workouts/tracks';
 
 const WEIGHT_REDUCTION_FRACTION = 0.1;
-/** With a smaller share of its lowest workable target, a variant is out of reach. */
+/** With a smaller share of its lowest target, a variant is too hard. */
 const MIN_REACHABLE_FRACTION = 0.6;
 
 function findVariant({ exercises }: Track, { exercise }: Prescription, offset: number) {

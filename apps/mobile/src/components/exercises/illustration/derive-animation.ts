@@ -57,9 +57,9 @@ export function updateKeyframes(
   animation: FigureAnimation,
   getFields: (keyframe: Keyframe) => Partial<Keyframe>,
 ): FigureAnimation {
-  const update = (keyframe: Keyframe) => ({ ...keyframe, ...getFields(keyframe) });
+  const updateKeyframe = (keyframe: Keyframe) => ({ ...keyframe, ...getFields(keyframe) });
   const [first, ...others] = animation.keyframes;
-  return { ...animation, keyframes: [update(first), ...others.map(update)] };
+  return { ...animation, keyframes: [updateKeyframe(first), ...others.map(updateKeyframe)] };
 }
 
 /** Fixes both arms at `arm`, whose angles are relative to an upright torso. */

@@ -22,7 +22,7 @@ export function OnboardingScreen() {
   const isDownloaded = useIsDownloaded('profiles');
   const isUnsupported = useUnsupportedRecords().some(({ table }) => table === 'profiles');
 
-  // Sync is idle here if a corrupt profile was set aside after the last pull.
+  // Sync is idle here if a corrupt profile was quarantined after the last pull.
   const isPullNeeded = !isDownloaded && activity.status === 'idle';
   useEffect(() => {
     if (isPullNeeded) sync.requestSync();

@@ -63,7 +63,7 @@ export function EventCalendarScreen() {
   const [isJoinedOnly, setIsJoinedOnly] = useState(false);
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
 
-  // The server learns the position to 1 km only.
+  // The server receives the position rounded to 1 km.
   const near = isNearbyOnly && origin ? snapToPresenceCell(origin) : undefined;
   const hasFilter = near !== undefined || isJoinedOnly;
   const { title, range } = getAgendaScope(month, selectedDate, today);

@@ -15,7 +15,7 @@ import type { Session } from '@fitness/domain/sessions';
 import { ExerciseTile } from '@/components/exercises';
 import { useLocalQuery, useProfile } from '@/data/hooks';
 import type { LocalStore } from '@/data/store/local-store';
-import { useRememberVariant } from '@/features/training';
+import { useSaveVariantChoice } from '@/features/training';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/stack';
@@ -37,7 +37,7 @@ function readOffer(store: LocalStore, session: Session) {
 /** Offers the next variant of an exercise whose target the user has met twice. */
 export function HarderVariantCard({ session }: { session: Session }) {
   const { variantChoices } = useProfile();
-  const rememberVariant = useRememberVariant();
+  const saveVariantChoice = useSaveVariantChoice();
   const offer = useLocalQuery(
     ['sessions'],
     useCallback((store) => readOffer(store, session), [session]),
@@ -65,8 +65,8 @@ export function HarderVariantCard({ session }: { session: Session }) {
         isCompact
         onPress={() =>
           isAccepted
-            ? rememberVariant(variant.id, exerciseId)
-            : rememberVariant(exerciseId, variant.id)
+            ? saveVariantChoice(variant.id, exerciseId)
+            : saveVariantChoice(exerciseId, variant.id)
         }
       />
     </Card>

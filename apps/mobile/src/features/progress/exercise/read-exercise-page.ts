@@ -35,7 +35,7 @@ export function readExercisePage(
       ? createSavedExerciseReference(savedExercise)
       : { ...exercise, customTraits: records[0]?.exercise?.customTraits },
     savedExercise,
-    /** One item for each metric that has a record, the most telling one first. */
+    /** One item for each metric that has a record, the most significant one first. */
     progress,
     sessions: store.sessions.listExerciseSessions(exerciseKey, maxSessionCount),
   };

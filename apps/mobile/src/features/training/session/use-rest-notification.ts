@@ -35,14 +35,14 @@ function usePermissionPrompt(hasTimer: boolean, isSetTable: boolean): void {
   const [hasAsked, setHasAsked] = useSetting(HAS_ASKED_SETTING);
   useEffect(() => {
     if (!hasTimer || hasAsked) return;
-    function askPermission(): void {
+    function requestPermission(): void {
       notifications
         .requestPermission()
         .then(() => setHasAsked(true))
         .catch(logFailure);
     }
-    if (isSetTable) return askPermission();
-    return lifecycle.subscribe((isForeground) => isForeground && askPermission());
+    if (isSetTable) return requestPermission();
+    return lifecycle.subscribe((isForeground) => isForeground && requestPermission());
   }, [hasTimer, isSetTable, hasAsked, setHasAsked, lifecycle, notifications]);
 }
 

@@ -17,13 +17,13 @@ import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { readSessionHistory } from '@/features/training/session/read-session-history';
 import type { SessionRunner } from '@/features/training/session/session-runner';
-import { useRememberVariant } from './use-remember-variant';
+import { useSaveVariantChoice } from './use-save-variant-choice';
 
 /** Finds and takes the easier or harder variant of an exercise of the session. */
 export function useChangeVariant(runner: SessionRunner) {
   const { store } = useAccount();
   const { weightUnit } = useProfile();
-  const rememberVariant = useRememberVariant();
+  const saveVariantChoice = useSaveVariantChoice();
   const isPlanSession = isGeneratedWorkout(runner.plan.workout?.id ?? null);
 
   /** A plan's session offers only what its equipment and exclusions allow. */
@@ -43,7 +43,7 @@ export function useChangeVariant(runner: SessionRunner) {
     const sets = runner.getView().sets.filter(({ step }) => step.exerciseId === exerciseId);
     const history = readSessionHistory(store, [createDefaultStep(exercise)], null, weightUnit);
     runner.dispatch({ type: 'swapExercise', setIds: sets.map(({ id }) => id), exercise, history });
-    rememberVariant(exerciseId, variant.id);
+    saveVariantChoice(exerciseId, variant.id);
 
     const view = runner.getView();
     if (view.phase !== 'work' || view.isSetTable) return;

@@ -34,7 +34,7 @@ export function useEasierOffer(runner: SessionRunner, view: SetView, coach: Coac
   const offeredIdsRef = useRef(new Set<string>());
   const [offered, setOffered] = useState<{ exerciseId: string; variant: Exercise } | null>(null);
 
-  /** Each exercise gets one offer a session. With a weight, the remedy is less of it. */
+  /** Each exercise gets one offer a session. A weighted exercise needs a lower weight instead. */
   function offerEasierVariant({ step, load }: SessionSet): void {
     const { exerciseId } = step;
     if (load !== null || step.isWarmUp || offeredIdsRef.current.has(exerciseId)) return;

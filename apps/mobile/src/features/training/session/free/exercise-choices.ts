@@ -12,7 +12,7 @@ import type { LocalStore } from '@/data/store/local-store';
 
 const RECENT_SESSION_COUNT = 30;
 
-/** Movements that one camera cannot distinguish from the recognized one, or only barely. */
+/** Movements that one camera cannot distinguish from the recognized one, or only unreliably. */
 const SIMILAR_EXERCISE_IDS: Partial<Record<CountedExerciseId, readonly ExerciseId[]>> = {
   squat: ['jump-squat', 'lunge'],
   lunge: ['step-up', 'squat'],

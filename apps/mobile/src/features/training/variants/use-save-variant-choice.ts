@@ -4,7 +4,7 @@ import { useStoreWrite } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 
 /** Returns a function that makes later workouts use the variant `toId` in place of `fromId`. */
-export function useRememberVariant(): (fromId: string, toId: string) => void {
+export function useSaveVariantChoice(): (fromId: string, toId: string) => void {
   const { user } = useAccount();
   const writeToStore = useStoreWrite();
   return (fromId, toId) =>
