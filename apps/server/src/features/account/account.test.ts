@@ -19,9 +19,11 @@ import {
   buildAnalysis,
   buildBookmark,
   buildRecording,
+  buildSavedExercise,
   buildWorkout,
 } from '../../../../../test/factories';
 import { buildEventInput } from '../../../../../test/event-factories';
+import { buildPlan } from '../../../../../test/plan-factories';
 import {
   createParticipant,
   readRanks,
@@ -74,6 +76,8 @@ async function createActiveUser() {
   const workout = await user.saveRecord('workouts', buildWorkout({ isPublic: true }));
   await user.saveRecord('recordings', buildRecording());
   await user.saveRecord('bookmarks', buildBookmark());
+  await user.saveRecord('exercises', buildSavedExercise());
+  await user.saveRecord('plans', buildPlan());
   await saveRecord(server.database, 'analyses', user.id, buildAnalysis());
   await server.database
     .insertInto('analysisUsage')
@@ -216,12 +220,14 @@ describe('deletion', () => {
   });
 
   test('a write that overlaps it gets 404', async () => {
-    const competition = await saveTestCompetition(server, await server.createUser());
+    const params = { id: randomUUID() };
+    const organizer = await server.createUser();
+    await organizer.call(saveEventEndpoint, { params, body: buildEventInput(server.clock.now()) });
     const user = await server.createUser();
     const deletion = await server.database.startTransaction().execute();
     await deletion.deleteFrom('users').where('id', '=', user.id).execute();
 
-    const response = user.send(joinCompetitionEndpoint, { params: { id: competition.id } });
+    const response = user.send(joinEventEndpoint, { params });
     await waitForLockWaiter(server.database);
     await deletion.commit().execute();
 
