@@ -83,6 +83,10 @@ function checkAndroidProject(directory: string): void {
     listCaptures(manifest, /<uses-native-library android:name="([^"]+)" android:required="false"/g),
     ANDROID_GPU_LIBRARIES,
   );
+  reportCheck(
+    "android: the server's links open the app",
+    /android:autoVerify="true"(?:(?!<\/intent-filter>).)*android:pathPrefix="\/link\/"/s.test(manifest),
+  );
 
   const properties = readFileSync(path.join(directory, 'gradle.properties'), 'utf8');
   const [minSdkVersion] = listCaptures(properties, /^android\.minSdkVersion=(\d+)/gm);
@@ -94,10 +98,15 @@ function checkAndroidProject(directory: string): void {
 
 function checkIosProject(directory: string): void {
   const projectName = readdirSync(directory).find((name) => name.endsWith('.xcodeproj')) ?? '';
-  const plist = readFileSync(
-    path.join(directory, path.parse(projectName).name, 'Info.plist'),
-    'utf8',
+  const { name: targetName } = path.parse(projectName);
+  const readTargetFile = (name: string) => readFileSync(path.join(directory, targetName, name), 'utf8');
+  const entitlements = readTargetFile(`${targetName}.entitlements`);
+  reportCheck(
+    'ios: the app is entitled to push and universal links',
+    entitlements.includes('aps-environment') && entitlements.includes('applinks:'),
   );
+
+  const plist = readTargetFile('Info.plist');
   const descriptionPattern = /<key>(\w+UsageDescription)<\/key>\s*<string>[^<]+</g;
   checkItems(
     'ios: usage descriptions',

@@ -14,6 +14,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -99,4 +100,21 @@ it('reports the tap that launched the app once', () => {
   notifications.subscribeToTaps(listener)();
 
   expect(listener.mock.calls).toEqual([['/session']]);
+});
+
+it("returns Expo's push token", async () => {
+  const { library, notifications } = setUpNotifications();
+  library.getExpoPushTokenAsync.mockResolvedValue({ type: 'expo', data: 'ExponentPushToken[abc]' });
+
+  expect(await notifications.getPushToken()).toBe('ExponentPushToken[abc]');
+});
+
+it('schedules a notification while the push token waits for a connection', async () => {
+  const { library, notifications } = setUpNotifications();
+  library.getExpoPushTokenAsync.mockReturnValue(new Promise(() => undefined));
+
+  void notifications.getPushToken();
+  await notifications.schedule(NOTIFICATION);
+
+  expect(await notifications.listScheduledIds()).toEqual(['rest']);
 });

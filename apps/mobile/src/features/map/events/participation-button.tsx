@@ -8,6 +8,7 @@ import {
 } from '@fitness/domain/events';
 
 import { useAccount } from '@/data/account/account-context';
+import { useOfferPush } from '@/features/notifications';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';
@@ -18,11 +19,17 @@ import { getEventErrorText } from './event-text';
 export function ParticipationButton({ event }: { event: RunningEvent }) {
   const { api } = useAccount();
   const { haptics } = useServices();
+  const offerPush = useOfferPush();
   const state = getEventState(event, useToday());
   const mutation = useEventMutation(() =>
     api.call(event.isJoined ? leaveEventEndpoint : joinEventEndpoint, { params: { id: event.id } }),
   );
   if (state === 'past' || (state === 'cancelled' && !event.isJoined)) return null;
+
+  function handleSuccess(): void {
+    haptics.play('success');
+    if (!event.isJoined) offerPush();
+  }
 
   const leaveLabel = event.isCancelled ? 'Remove from my events' : 'Leave event';
   return (
@@ -33,7 +40,7 @@ export function ParticipationButton({ event }: { event: RunningEvent }) {
         icon={event.isJoined ? undefined : Plus}
         variant={event.isJoined ? 'secondary' : 'accent'}
         isLoading={mutation.isPending}
-        onPress={() => mutation.mutate(undefined, { onSuccess: () => haptics.play('success') })}
+        onPress={() => mutation.mutate(undefined, { onSuccess: handleSuccess })}
       />
     </>
   );
