@@ -12,6 +12,7 @@ import { NextPageFooter } from '@/ui/next-page-footer';
 import { ScreenFrame, ScreenList } from '@/ui/screen';
 import { Skeleton } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
+import { InboxPreview } from './inbox-preview';
 import { NotificationRow } from './notification-row';
 import { PushPermissionRow } from './push-permission-row';
 import { useInbox, useMarkRead } from './queries';
@@ -33,7 +34,7 @@ export function InboxScreen() {
     if (!query.data) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     return (
       <EmptyState
-        icon={Bell}
+        icon={Bell} preview={<InboxPreview />}
         title="Nothing new"
         message="Invitations, friend requests and results arrive here."
       >

@@ -40,7 +40,7 @@ const READ_ENDPOINTS = {
   event: getEventEndpoint,
 };
 
-const PUBLISHERS: Record<ContentType, (id: string) => Promise<unknown>> = {
+const PUBLISHERS: Record<keyof typeof READ_ENDPOINTS, (id: string) => Promise<unknown>> = {
   workout: (id) => author.saveRecord('workouts', buildWorkout({ id, name: TITLE, isPublic: true })),
   competition: (id) => saveTestCompetition(server, author, { id, title: TITLE }),
   event: (id) =>
@@ -192,4 +192,20 @@ test('the 31st report in an hour gets 429', async () => {
   expect((await reporter.send(reportContentEndpoint, { body: buildReport() })).statusCode).toBe(
     429,
   );
+});
+
+describe('a report of a user', () => {
+  beforeEach(async () => {
+    await reporter.call(reportContentEndpoint, { body: buildReport({ contentType: 'user', contentId: author.id }) });
+  });
+
+  test('shows the operator their display name', async () => {
+    expect(await listOpenReports(context)).toMatchObject([{ authorId: author.id, contentText: author.profile.displayName }]);
+  });
+
+  test('points the operator from hiding to suspending', async () => {
+    const [{ id }] = await listOpenReports(context);
+
+    await expect(hideReportedContent(context, id)).rejects.toThrow('can be suspended');
+  });
 });

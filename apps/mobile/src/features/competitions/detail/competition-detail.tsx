@@ -9,6 +9,7 @@ import { useProfile } from '@/data/hooks';
 import { describeGoal, describeStatus } from '@/features/competitions/competition-text';
 import { ShareButton } from '@/features/competitions/join/share-button';
 import { chooseMetricFormat, type MetricFormat } from '@/features/competitions/metric-text';
+import { useParticipantMenu } from '@/features/competitions/participants/use-participant-menu';
 import { competitionKeys, useCompetition } from '@/features/competitions/queries';
 import { useIsOnline } from '@/services/device-hooks';
 import { Badge } from '@/ui/badge';
@@ -51,6 +52,7 @@ interface LeaderboardSectionProps {
 function LeaderboardSection({ competition, leaderboardQuery, format }: LeaderboardSectionProps) {
   const { snapshot, error, refetch } = leaderboardQuery;
   const isOnline = useIsOnline();
+  const { showMenu, reportSheet } = useParticipantMenu(competition);
   const isClosed = competition.state === 'closed';
   if (!snapshot) {
     return error ? (
@@ -77,7 +79,8 @@ function LeaderboardSection({ competition, leaderboardQuery, format }: Leaderboa
         emptyMessage={
           isClosed ? 'Nobody had an entry.' : 'No entries yet. The first one takes the lead.'
         }
-      />
+ onRowPress={({ userId, displayName }) => showMenu({ id: userId, displayName, status: 'joined', hasResult: true })} />
+{reportSheet}
     </>
   );
 }

@@ -23,6 +23,8 @@ export interface DisplayRow extends LeaderboardRow {
   label: string;
   /** Ranks gained since the leaderboard was opened; negative for ranks lost. */
   rankChange: number;
+  /** Absent for the user's own row and an anonymous one. */
+  showMenu?: () => void;
 }
 
 export function describeRow(row: LeaderboardRow, format: MetricFormat): string {

@@ -17,7 +17,7 @@ import { RankedRow } from './ranked-row';
 
 const COLLAPSED_ROW_COUNT = 10;
 
-function useDisplayRows(rows: readonly LeaderboardRow[], format: MetricFormat): DisplayRow[] {
+function useDisplayRows({ rows, format, onRowPress }: LeaderboardViewProps): DisplayRow[] {
   const { id: userId } = useProfile();
   const [initialRanks] = useState(() => new Map(rows.map((row) => [row.userId, row.rank])));
   return rows.map((row) => ({
@@ -27,6 +27,7 @@ function useDisplayRows(rows: readonly LeaderboardRow[], format: MetricFormat): 
     unit: format.metric === 'distance' ? format.unit : undefined,
     label: describeRow(row.userId === userId ? { ...row, displayName: 'You' } : row, format),
     rankChange: (initialRanks.get(row.userId) ?? row.rank) - row.rank,
+    showMenu: row.userId === userId || row.isAnonymous ? undefined : () => onRowPress(row),
   }));
 }
 
@@ -34,11 +35,13 @@ interface LeaderboardViewProps {
   rows: readonly LeaderboardRow[];
   format: MetricFormat;
   emptyMessage: string;
+  onRowPress: (row: LeaderboardRow) => void;
 }
 
-export function LeaderboardView({ rows, format, emptyMessage }: LeaderboardViewProps) {
+export function LeaderboardView(props: LeaderboardViewProps) {
+  const { rows, emptyMessage } = props;
   const [isExpanded, setIsExpanded] = useState(false);
-  const allRows = useDisplayRows(rows, format);
+  const allRows = useDisplayRows(props);
   const shownRows = isExpanded ? allRows : allRows.slice(0, COLLAPSED_ROW_COUNT);
 
   return (

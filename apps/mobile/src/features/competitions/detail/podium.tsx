@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
 import { Avatar } from '@/ui/avatar';
 import { formatOrdinal } from '@/ui/format';
@@ -9,6 +8,7 @@ import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
 import { EntryMarks } from './entry-marks';
 import type { DisplayRow } from './leaderboard-text';
+import { RowFrame } from './row-frame';
 
 /** Row indexes from left to right. */
 const DISPLAY_ORDER = [1, 0, 2];
@@ -56,14 +56,7 @@ function Pedestal({ rank, color, valueText, unit }: PedestalProps) {
 function OccupiedPosition({ row }: { row: DisplayRow }) {
   const color = row.isOwn ? colors.accent : getPedestal(row.rank).color;
   return (
-    <Animated.View
-      layout={LinearTransition}
-      entering={FadeIn}
-      accessible
-      role="group"
-      aria-label={row.label}
-      style={styles.position}
-    >
+    <RowFrame row={row} style={styles.column} contentStyle={styles.position}>
       <Avatar name={row.displayName} size={AVATAR_SIZE} color={color} />
       <Row gap={3} style={styles.nameRow}>
         <Text variant="captionStrong" color={colors.text} numberOfLines={1} style={styles.name}>
@@ -72,13 +65,13 @@ function OccupiedPosition({ row }: { row: DisplayRow }) {
         <EntryMarks entry={row} />
       </Row>
       <Pedestal rank={row.rank} color={color} valueText={row.valueText} unit={row.unit} />
-    </Animated.View>
+    </RowFrame>
   );
 }
 
 function VacantPosition({ rank }: { rank: number }) {
   return (
-    <View aria-hidden style={styles.position}>
+    <View aria-hidden style={[styles.column, styles.position]}>
       <View style={styles.vacantAvatar} />
       <Pedestal rank={rank} color={colors.textMuted} valueText="–" />
     </View>
@@ -101,7 +94,8 @@ export function Podium({ rows }: { rows: readonly DisplayRow[] }) {
 }
 
 const styles = StyleSheet.create({
-  position: { flex: 1, minWidth: 0, alignItems: 'center', gap: 6 },
+  column: { flex: 1, minWidth: 0 },
+  position: { alignItems: 'center', gap: 6 },
   nameRow: { maxWidth: '100%' },
   name: { flexShrink: 1 },
   pedestal: {

@@ -1,7 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
 import { Avatar } from '@/ui/avatar';
 import { Row } from '@/ui/stack';
@@ -9,6 +8,7 @@ import { Text } from '@/ui/text';
 import { colors, radii, spacing, withOpacity } from '@/ui/tokens';
 import { EntryMarks } from './entry-marks';
 import type { DisplayRow } from './leaderboard-text';
+import { RowFrame } from './row-frame';
 
 function RankChange({ rankChange }: { rankChange: number }) {
   const [Arrow, color] = rankChange > 0 ? [ArrowUp, colors.accent] : [ArrowDown, colors.textMuted];
@@ -22,17 +22,10 @@ function RankChange({ rankChange }: { rankChange: number }) {
   );
 }
 
-/** A row below the podium. It slides to its new position when the ranking changes. */
+/** A row below the podium. */
 export function RankedRow({ row }: { row: DisplayRow }) {
   return (
-    <Animated.View
-      layout={LinearTransition}
-      entering={FadeIn}
-      accessible
-      role="group"
-      aria-label={row.label}
-      style={[styles.row, row.isOwn && styles.ownRow]}
-    >
+    <RowFrame row={row} contentStyle={[styles.row, row.isOwn && styles.ownRow]}>
       <Text
         variant="numberSmall"
         color={row.isOwn ? colors.accent : colors.textMuted}
@@ -52,7 +45,7 @@ export function RankedRow({ row }: { row: DisplayRow }) {
         {row.valueText}
         {row.unit && <Text variant="captionStrong"> {row.unit}</Text>}
       </Text>
-    </Animated.View>
+    </RowFrame>
   );
 }
 

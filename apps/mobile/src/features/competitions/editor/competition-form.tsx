@@ -18,7 +18,9 @@ import { useProfile } from '@/data/hooks';
 import { describeRules } from '@/features/competitions/competition-text';
 import { getCompetitionErrorText } from '@/features/competitions/error-text';
 import { useFriendList } from '@/features/competitions/friends/queries';
+import { useStrangerQuestion } from '@/features/competitions/participants/use-stranger-question';
 import { refreshCompetitions } from '@/features/competitions/queries';
+import { useOfferPush } from '@/features/notifications';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { OfflineNotice } from '@/ui/error-state';
@@ -58,6 +60,7 @@ function useSaveCompetition(existing: Competition | undefined, allowLeave: () =>
   const { api, queryClient } = useAccount();
   const { device, haptics } = useServices();
   const showToast = useShowToast();
+  const offerPush = useOfferPush();
   // One id for all tries, so that a retry after a lost response creates no second competition.
   const [id] = useState(() => existing?.id ?? device.generateId());
   return useMutation({
@@ -67,6 +70,7 @@ function useSaveCompetition(existing: Competition | undefined, allowLeave: () =>
       haptics.play('success');
       if (!isDraft && inviteeIds.length > 0)
         showToast(`${formatCount(inviteeIds.length, 'invitation')} sent`);
+      if (!isDraft) offerPush();
       allowLeave();
       if (existing) navigateBack();
       else router.replace(`/competitions/${id}`);
@@ -109,6 +113,7 @@ export function CompetitionForm({
     (inviteeId) => friendList.data?.friends.some((friend) => friend.id === inviteeId) ?? true,
   );
   const mutation = useSaveCompetition(existing, useConfirmLeave(isDirty));
+  const askAboutStrangers = useStrangerQuestion(existing);
 
   function renderSaveButton(label: string, isDraft: boolean) {
     const submit = handleSubmit(
@@ -119,10 +124,10 @@ export function CompetitionForm({
         const removedInviteeIds = existing?.draftInviteeIds.filter(
           (id) => !inviteeIds.includes(id),
         );
-        mutation.mutate(
-          { settings: savedSettings, isDraft, inviteeIds, removedInviteeIds },
+        return askAboutStrangers(savedSettings.visibility, (removesStrangers) => mutation.mutate(
+{ settings: savedSettings, isDraft, inviteeIds, removedInviteeIds, removesStrangers },
           { onError: () => void friendList.refetch() },
-        );
+));
       },
       (formErrors) => showToast(getFirstErrorText(formErrors.settings), 'error'),
     );
