@@ -85,7 +85,9 @@ function checkAndroidProject(directory: string): void {
   );
   reportCheck(
     "android: the server's links open the app",
-    /android:autoVerify="true"(?:(?!<\/intent-filter>).)*android:pathPrefix="\/link\/"/s.test(manifest),
+    /android:autoVerify="true"(?:(?!<\/intent-filter>).)*android:pathPrefix="\/link\/"/s.test(
+      manifest,
+    ),
   );
 
   const properties = readFileSync(path.join(directory, 'gradle.properties'), 'utf8');
@@ -99,7 +101,8 @@ function checkAndroidProject(directory: string): void {
 function checkIosProject(directory: string): void {
   const projectName = readdirSync(directory).find((name) => name.endsWith('.xcodeproj')) ?? '';
   const { name: targetName } = path.parse(projectName);
-  const readTargetFile = (name: string) => readFileSync(path.join(directory, targetName, name), 'utf8');
+  const readTargetFile = (name: string) =>
+    readFileSync(path.join(directory, targetName, name), 'utf8');
   const entitlements = readTargetFile(`${targetName}.entitlements`);
   reportCheck(
     'ios: the app is entitled to push and universal links',

@@ -69,7 +69,10 @@ describe('an organiser', () => {
   ])('who changes to invite-only saves with "%s"', async (label, removesStrangers) => {
     const id = addOwnCompetition(HOUR_MS);
     recordRequests(countStrangersEndpoint, { strangerCount: 2 });
-    const handler = recordRequests(saveCompetitionEndpoint, phone.backend.competitions.readCompetition(id, phone.user.id));
+    const handler = recordRequests(
+      saveCompetitionEndpoint,
+      phone.backend.competitions.readCompetition(id, phone.user.id),
+    );
     await phone.launchApp(`/competitions/edit?id=${id}`);
 
     await pressControl('Invite only', 'radio');
@@ -103,7 +106,11 @@ describe("a participant's menu on a rival's row", () => {
 });
 
 test('a friend request is reported from its row', async () => {
-  phone.backend.friends.saveFriendship({ requesterId: userId, recipientId: phone.user.id, status: 'pending' });
+  phone.backend.friends.saveFriendship({
+    requesterId: userId,
+    recipientId: phone.user.id,
+    status: 'pending',
+  });
   await phone.launchApp('/friends');
 
   await pressControl('More options for Athlete B');
@@ -111,5 +118,7 @@ test('a friend request is reported from its row', async () => {
   await pressControl('Offensive or abusive', 'radio');
   await pressControl('Send report');
 
-  expect(phone.backend.workouts.reports).toMatchObject([{ contentType: 'user', contentId: userId, authorId: userId }]);
+  expect(phone.backend.workouts.reports).toMatchObject([
+    { contentType: 'user', contentId: userId, authorId: userId },
+  ]);
 });

@@ -7,6 +7,11 @@ const PREVIEW_KINDS = ['invitation', 'overtaken', 'result'] as const;
 export function InboxPreview() {
   return PREVIEW_KINDS.map((kind) => {
     const { icon, color } = KIND_APPEARANCES[kind];
-    return <PreviewRow key={kind} leading={<IconTile icon={icon} color={color} size={PREVIEW_TILE_SIZE} />} />;
+    return (
+      <PreviewRow
+        key={kind}
+        leading={<IconTile icon={icon} color={color} size={PREVIEW_TILE_SIZE} />}
+      />
+    );
   });
 }

@@ -34,7 +34,8 @@ export function InboxScreen() {
     if (!query.data) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     return (
       <EmptyState
-        icon={Bell} preview={<InboxPreview />}
+        icon={Bell}
+        preview={<InboxPreview />}
         title="Nothing new"
         message="Invitations, friend requests and results arrive here."
       >

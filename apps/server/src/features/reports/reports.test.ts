@@ -196,11 +196,15 @@ test('the 31st report in an hour gets 429', async () => {
 
 describe('a report of a user', () => {
   beforeEach(async () => {
-    await reporter.call(reportContentEndpoint, { body: buildReport({ contentType: 'user', contentId: author.id }) });
+    await reporter.call(reportContentEndpoint, {
+      body: buildReport({ contentType: 'user', contentId: author.id }),
+    });
   });
 
   test('shows the operator their display name', async () => {
-    expect(await listOpenReports(context)).toMatchObject([{ authorId: author.id, contentText: author.profile.displayName }]);
+    expect(await listOpenReports(context)).toMatchObject([
+      { authorId: author.id, contentText: author.profile.displayName },
+    ]);
   });
 
   test('points the operator from hiding to suspending', async () => {

@@ -79,8 +79,11 @@ function LeaderboardSection({ competition, leaderboardQuery, format }: Leaderboa
         emptyMessage={
           isClosed ? 'Nobody had an entry.' : 'No entries yet. The first one takes the lead.'
         }
- onRowPress={({ userId, displayName }) => showMenu({ id: userId, displayName, status: 'joined', hasResult: true })} />
-{reportSheet}
+        onRowPress={({ userId, displayName }) =>
+          showMenu({ id: userId, displayName, status: 'joined', hasResult: true })
+        }
+      />
+      {reportSheet}
     </>
   );
 }

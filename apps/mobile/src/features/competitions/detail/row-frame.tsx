@@ -18,7 +18,12 @@ export function RowFrame({ row, style, contentStyle, children }: RowFrameProps) 
   return (
     <Animated.View layout={LinearTransition} entering={FadeIn} style={style}>
       {row.showMenu ? (
-        <Touchable label={row.label} accessibilityHint="Shows options" style={contentStyle} onPress={row.showMenu}>
+        <Touchable
+          label={row.label}
+          accessibilityHint="Shows options"
+          style={contentStyle}
+          onPress={row.showMenu}
+        >
           {children}
         </Touchable>
       ) : (

@@ -124,10 +124,12 @@ export function CompetitionForm({
         const removedInviteeIds = existing?.draftInviteeIds.filter(
           (id) => !inviteeIds.includes(id),
         );
-        return askAboutStrangers(savedSettings.visibility, (removesStrangers) => mutation.mutate(
-{ settings: savedSettings, isDraft, inviteeIds, removedInviteeIds, removesStrangers },
-          { onError: () => void friendList.refetch() },
-));
+        return askAboutStrangers(savedSettings.visibility, (removesStrangers) =>
+          mutation.mutate(
+            { settings: savedSettings, isDraft, inviteeIds, removedInviteeIds, removesStrangers },
+            { onError: () => void friendList.refetch() },
+          ),
+        );
       },
       (formErrors) => showToast(getFirstErrorText(formErrors.settings), 'error'),
     );
