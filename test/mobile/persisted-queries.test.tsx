@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@fitness/domain/api';
-import { getEventEndpoint } from '@fitness/domain/events';
+import { getEventEndpoint, searchEventsEndpoint } from '@fitness/domain/events';
 
 import { buildEventInput } from '../event-factories';
 import { buildWorkout } from '../factories';
@@ -142,6 +142,7 @@ test('an event that the server has removed does not return from the cache', asyn
   phone.backend.handle(getEventEndpoint, () => {
     throw new ApiError(404, 'not_found', `event ${EVENT_ID} does not exist`);
   });
+  phone.backend.handle(searchEventsEndpoint, () => ({ items: [], nextCursor: null }));
   await EVENT.open();
   await screen.findByText('Event not found');
   await advanceTime(SETTLE_MS);
