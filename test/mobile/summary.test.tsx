@@ -111,7 +111,7 @@ test('estimates the energy from the body weight', async () => {
   phone.store.save('sessions', session);
   await phone.launchApp(`/summary/${session.id}`);
 
-  expect(screen.getByLabelText('Est. energy: 360 kcal')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Est. energy: 280 kcal')).toBeOnTheScreen();
 });
 
 test('shares the summary as an image', async () => {

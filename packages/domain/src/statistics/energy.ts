@@ -4,9 +4,13 @@ import type { Session } from '../sessions/session';
 /** Running costs about the same for each kilometre at any pace. */
 const RUNNING_KCAL_PER_KG_KM = 1;
 
-/** Metabolic equivalents in kcal per kg and hour. Those of a workout include its rests. */
-const METS = { strength: 4.5, hiit: 8, bubble: 4, running: 8, cycling: 7 };
+/**
+ * Metabolic equivalents in kcal per kg and hour, from the 2011 Compendium of Physical Activities:
+ * resistance training with its rests, vigorous circuits, a moderate video game, jogging and cycling.
+ */
+const METS = { strength: 3.5, hiit: 8, bubble: 3.8, running: 7, cycling: 7.5 };
 const CYCLING_METS_BY_SPEED = [
+  { minKmPerHour: 32, met: 15.8 },
   { minKmPerHour: 26, met: 12 },
   { minKmPerHour: 22.5, met: 10 },
   { minKmPerHour: 19, met: 8 },
