@@ -36,7 +36,10 @@ export async function openAccount(
   const store = createLocalStore(database, { deviceId });
   adoptStore(store, user.id);
   store.serverRecords.restoreSupportedRecords();
-  await store.indexPendingSessions();
+  const indexing = new AbortController();
+  store
+    .indexPendingSessions(indexing.signal)
+    .catch((error: unknown) => console.warn('Session indexing failed', error));
   const { queryClient, closeQueryClient } = await openQueryClient(store);
 
   const api = createApiClient(transport, tokenStore);
@@ -61,6 +64,7 @@ export async function openAccount(
     queryClient,
     async close() {
       for (const unsubscribe of unsubscribers) unsubscribe();
+      indexing.abort();
       closeQueryClient();
       await sync.stop();
       database.close();

@@ -56,6 +56,8 @@ export function createPerformanceQueries({ database }: StoreConnection) {
 
   /** Lists the performances of `session` that beat every earlier one. A first attempt is no record. */
   function listNewRecords(session: Session): Performance[] {
+    // A session that is not indexed yet can hold a better performance.
+    if (database.select('SELECT 1 FROM unindexed_sessions LIMIT 1').length > 0) return [];
     return listPerformances(session)
       .filter(isRecordEligible)
       .filter((performance) => {

@@ -171,16 +171,45 @@ test('counts the working sets of a week for each muscle', () => {
   expect(store.totals.countMuscleSets(WEEK)).toMatchObject({ chest: 4, triceps: 2 });
 });
 
-test('indexes the sessions that were stored before the migration', async () => {
-  const database = openSqliteDatabase();
-  const migrationIndex = ACCOUNT_MIGRATIONS.indexOf(EXERCISE_STATISTICS_MIGRATION);
-  migrateDatabase(database, ACCOUNT_MIGRATIONS.slice(0, migrationIndex));
-  const session = buildSession();
-  database.run('INSERT INTO sessions VALUES (?, ?)', [session.id, JSON.stringify(session)]);
+describe('sessions that were stored before the migration', () => {
+  /** One session a day, the latest first. The oldest has the most reps. */
+  function openMigratedStore(sessionCount) {
+    const database = openSqliteDatabase();
+    const migrationIndex = ACCOUNT_MIGRATIONS.indexOf(EXERCISE_STATISTICS_MIGRATION);
+    migrateDatabase(database, ACCOUNT_MIGRATIONS.slice(0, migrationIndex));
+    for (let index = 0; index < sessionCount; index += 1) {
+      const session = buildSession({
+        startedAt: new Date(WEEK.start.getTime() - index * 86_400_000).toISOString(),
+        stepResults: [buildStepResult({ repCount: index + 1 })],
+      });
+      database.run('INSERT INTO sessions VALUES (?, ?)', [session.id, JSON.stringify(session)]);
+    }
+    migrateDatabase(database, ACCOUNT_MIGRATIONS);
+    return createLocalStore(database);
+  }
 
-  migrateDatabase(database, ACCOUNT_MIGRATIONS);
-  const store = createLocalStore(database);
-  await store.indexPendingSessions();
+  function openPartlyIndexedStore() {
+    const store = openMigratedStore(120);
+    const indexing = new AbortController();
+    void store.indexPendingSessions(indexing.signal);
+    indexing.abort();
+    return store;
+  }
 
-  expect(store.totals.countMuscleSets(WEEK)).toMatchObject({ quads: 1 });
+  test('are indexed from the latest, before any wait', () => {
+    expect(openPartlyIndexedStore().totals.countMuscleSets(WEEK)).toMatchObject({ quads: 1 });
+  });
+
+  test('are all indexed after an interruption', async () => {
+    const store = openPartlyIndexedStore();
+    await store.indexPendingSessions();
+
+    expect(store.totals.countFinishedSessions(1000)).toBe(120);
+  });
+
+  test('allow no new record until all are indexed', () => {
+    const session = buildSession({ stepResults: [buildStepResult({ repCount: 100 })] });
+
+    expect(openPartlyIndexedStore().performances.listNewRecords(session)).toEqual([]);
+  });
 });

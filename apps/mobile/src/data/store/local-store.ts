@@ -52,7 +52,7 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
     isSynced: (table: SyncTable, recordId: string) =>
       outbox.listRecordWrites({ table, recordId }).length === 0,
     ...writes,
-    indexPendingSessions: () => indexPendingSessions(connection),
+    indexPendingSessions: (signal?: AbortSignal) => indexPendingSessions(connection, signal),
     replaceUserId: (userId: string) => replaceUserId(connection, userId),
 
     analyses: createAnalysisQueries(connection),
