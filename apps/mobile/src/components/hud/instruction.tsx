@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { createDisplayStyle, Text } from '@/ui/text';
+import { Text } from '@/ui/text';
+import { Title } from '@/ui/title';
 import { colors, radii, spacing } from '@/ui/tokens';
 import { useHudLayout } from './hud-frame';
 
@@ -15,14 +16,9 @@ export function Instruction({ text, detail, color }: InstructionProps) {
   const { isCompact } = useHudLayout();
   return (
     <View accessible role="alert" aria-live="polite" style={styles.scrim}>
-      <Text
-        variant="title"
-        color={color}
-        isCentered
-        style={createDisplayStyle(isCompact ? 44 : 54)}
-      >
+      <Title size={isCompact ? 44 : 54} color={color} isCentered>
         {text}
-      </Text>
+      </Title>
       {detail !== undefined && (
         <Text variant="heading" isCentered>
           {detail}
@@ -35,7 +31,8 @@ export function Instruction({ text, detail, color }: InstructionProps) {
 const styles = StyleSheet.create({
   scrim: {
     alignSelf: 'center',
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 320,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
