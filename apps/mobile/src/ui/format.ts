@@ -57,6 +57,18 @@ export function getWeightQuantity(weightKg: number, unit: WeightUnit): Quantity 
   return { value: formatNumber(weight, weight >= 1000 ? 0 : 2), unit };
 }
 
+/** A sum of weights has no decimals, which would show the rounding of its terms. */
+export function getTonnageQuantity(tonnageKg: number, unit: WeightUnit): Quantity {
+  return { value: formatNumber(convertFromKilograms(tonnageKg, unit)), unit };
+}
+
+/** "840 kg", "5.4 t", "7.3k lb". */
+export function getShortTonnageQuantity(tonnageKg: number, unit: WeightUnit): Quantity {
+  return unit === 'kg' && tonnageKg >= 1000
+    ? { value: formatNumber(tonnageKg / 1000, 1), unit: 't' }
+    : { value: formatCompactNumber(convertFromKilograms(tonnageKg, unit)), unit };
+}
+
 /** For a distance that is no result, such as a course. It is rounded to the nearest digit. */
 export function getNominalDistanceQuantity(
   distanceM: number,

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 
-import { convertFromKilograms, type WeightUnit } from '@fitness/domain/common';
 import { type DayNumber, getDayNumber, getWeeklyGoal, getWeekStart } from '@fitness/domain/plans';
 import type { Profile } from '@fitness/domain/profile';
 import type { Totals } from '@fitness/domain/statistics';
@@ -8,7 +7,7 @@ import type { Totals } from '@fitness/domain/statistics';
 import { useProfile } from '@/data/hooks';
 import { type ActivePlan, WeekdayLetters, WeekStrip } from '@/features/plans';
 import { TouchableCard } from '@/ui/card';
-import { formatCompactNumber, formatNumber, getDistanceQuantity, type Quantity } from '@/ui/format';
+import { formatNumber, getDistanceQuantity, getShortTonnageQuantity } from '@/ui/format';
 import { Metric, type MetricProps } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -18,12 +17,6 @@ import type { HomeData } from './read-home-data';
 /** The training days of a week for a user without a plan. */
 const DEFAULT_WEEKLY_GOAL = 3;
 
-function getTonnageQuantity(tonnageKg: number, unit: WeightUnit): Quantity {
-  if (unit === 'kg' && tonnageKg >= 1000)
-    return { value: formatNumber(tonnageKg / 1000, 1), unit: 't' };
-  return { value: formatCompactNumber(convertFromKilograms(tonnageKg, unit)), unit };
-}
-
 /** The third total is the weight moved, or the distance in a week without weights. */
 function listMetrics(totals: Totals, { weightUnit, distanceUnit }: Profile): MetricProps[] {
   const hasDistanceOnly = totals.tonnageKg === 0 && totals.distanceM > 0;
@@ -32,7 +25,7 @@ function listMetrics(totals: Totals, { weightUnit, distanceUnit }: Profile): Met
     { label: 'Active', value: formatNumber(totals.activeSec / 60), unit: 'min' },
     hasDistanceOnly
       ? { label: 'Distance', ...getDistanceQuantity(totals.distanceM, distanceUnit, 1) }
-      : { label: 'Moved', ...getTonnageQuantity(totals.tonnageKg, weightUnit) },
+      : { label: 'Moved', ...getShortTonnageQuantity(totals.tonnageKg, weightUnit) },
   ];
 }
 

@@ -12,6 +12,7 @@ import {
   formatPastDate,
   formatQuantity,
   getDistanceQuantity,
+  getShortTonnageQuantity,
   type Quantity,
 } from '@/ui/format';
 import { IconTile } from '@/ui/icon-tile';
@@ -26,6 +27,8 @@ function getResult(session: Session, profile: Profile): Quantity | null {
   if (session.kind === 'outdoor')
     return getDistanceQuantity(session.distanceM ?? 0, profile.distanceUnit, 1);
   if (session.kind === 'bubble') return { value: formatNumber(session.score ?? 0), unit: 'popped' };
+  if (session.tonnageKg > 0 && session.score === null)
+    return getShortTonnageQuantity(session.tonnageKg, profile.weightUnit);
   const repCount = computeRepCount(session.stepResults);
   return repCount === 0
     ? null

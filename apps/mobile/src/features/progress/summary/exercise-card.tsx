@@ -24,7 +24,7 @@ import { describeSetPart } from '@/features/progress/sets/describe-set-result';
 import { SetList } from '@/features/progress/sets/set-list';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount, formatNumber, formatWeight } from '@/ui/format';
+import { formatCount, formatNumber, formatQuantity, getTonnageQuantity } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -40,7 +40,10 @@ function describeTotals(results: readonly StepResult[], weightUnit: WeightUnit):
   if (setCount === 0) return 'Nothing logged';
   const tonnageKg = computeTonnageKg(results);
   const repCount = computeRepCount(results);
-  const amount = tonnageKg > 0 ? formatWeight(tonnageKg, weightUnit) : formatCount(repCount, 'rep');
+  const amount =
+    tonnageKg > 0
+      ? formatQuantity(getTonnageQuantity(tonnageKg, weightUnit))
+      : formatCount(repCount, 'rep');
   return [
     formatCount(setCount, 'set'),
     ...(repCount > 0 ? [amount] : []),

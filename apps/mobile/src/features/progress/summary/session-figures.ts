@@ -1,4 +1,4 @@
-import { convertFromKilograms, type WeightUnit } from '@fitness/domain/common';
+import type { WeightUnit } from '@fitness/domain/common';
 import type { Profile } from '@fitness/domain/profile';
 import { computeSpeedMps } from '@fitness/domain/routes';
 import {
@@ -15,7 +15,8 @@ import {
   formatCount,
   formatNumber,
   getDistanceQuantity,
-  getWeightQuantity,
+  getShortTonnageQuantity,
+  getTonnageQuantity,
   type Quantity,
 } from '@/ui/format';
 
@@ -31,14 +32,6 @@ export interface Figure {
 
 const countReps = (session: Session) => computeRepCount(session.stepResults);
 const getRepUnit = (repCount: number) => (repCount === 1 ? 'rep' : 'reps');
-
-/** "840 kg", "5.4 t", "11.9k lb". */
-function getShortWeightQuantity(weightKg: number, unit: WeightUnit): Quantity {
-  const weight = convertFromKilograms(weightKg, unit);
-  if (weight < 1000) return { value: formatNumber(weight), unit };
-  const value = formatNumber(weight / 1000, 1);
-  return unit === 'kg' ? { value, unit: 't' } : { value: `${value}k`, unit };
-}
 
 function listScoreFigures(session: Session): Figure[] {
   if (session.score === null) return [];
@@ -65,8 +58,8 @@ function listWorkoutFigures(session: Session, weightUnit: WeightUnit): Figure[] 
   if (tonnageKg > 0) {
     figures.push({
       label: 'Tonnage',
-      ...getWeightQuantity(tonnageKg, weightUnit),
-      headline: { label: 'You moved', ...getShortWeightQuantity(tonnageKg, weightUnit) },
+      ...getTonnageQuantity(tonnageKg, weightUnit),
+      headline: { label: 'You moved', ...getShortTonnageQuantity(tonnageKg, weightUnit) },
       measure: (other) => other.tonnageKg,
     });
   }
