@@ -37,6 +37,29 @@ describe('editing a past session', () => {
     ]);
   });
 
+  test('changes the RPE of a set', async () => {
+    const phone = await openEditor();
+    await fillField('Squat, set 1, RPE', '8,5');
+
+    expect((await saveSession(phone)).stepResults).toMatchObject([{ rpe: 8.5 }]);
+  });
+
+  test('rejects an RPE above 10', async () => {
+    const phone = await openEditor();
+    await fillField('Squat, set 1, RPE', '11');
+
+    expect(await saveSession(phone)).toEqual(SESSION);
+    expect(screen.getByText('Enter an RPE from 1 to 10, or leave it empty')).toBeOnTheScreen();
+  });
+
+  test('adds a note to an exercise', async () => {
+    const phone = await openEditor();
+    await pressControl('Add note: Squat');
+    await fillField('Note on Squat', ' Wide stance ');
+
+    expect((await saveSession(phone)).stepResults).toMatchObject([{ note: 'Wide stance' }]);
+  });
+
   test('marks a warm-up set', async () => {
     const phone = await openEditor();
     await pressControl('Squat, set 1, warm-up', 'checkbox');

@@ -325,6 +325,18 @@ describe('weights', () => {
     expect(phone.store.list('sessions')).toMatchObject([{ tonnageKg: 60 }]);
   });
 
+  test('saves a weight that is typed while the last set ends', async () => {
+    await startWorkout(phone, buildWorkout({ steps: STEPS.slice(0, 1) }));
+    await skipTime(10_000);
+    await pressControl('Scan weight');
+    await pressControl('Enter weight');
+    await fillField('Weight', '20');
+    await performReps(phone, 'squat', 3);
+    await pressControl('Save');
+
+    expect(phone.store.list('sessions')).toMatchObject([{ tonnageKg: 60 }]);
+  });
+
   test('keeps the set’s sheet open after the rest', async () => {
     await startLegs();
     await performReps(phone, 'squat', 3);

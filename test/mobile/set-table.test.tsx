@@ -99,6 +99,24 @@ test('a swapped exercise is logged, and offered for the workout', async () => {
   ]);
 });
 
+test('a swap offers exercises for the same muscles first', async () => {
+  await pressControl('Session options');
+  await pressControl('Swap Bench press');
+
+  expect(screen.getByRole('heading', { name: 'Same muscles' })).toBeOnTheScreen();
+});
+
+test('a round that is added after a swap leaves out the swapped exercise', async () => {
+  await logSets(8);
+  await pressControl('Session options');
+  await pressControl('Swap Face pull');
+  await pressControl('Squat');
+  await pressControl('Add round');
+
+  expect(screen.getAllByRole('checkbox', { name: /^Face pull set/ })).toHaveLength(1);
+  expect(screen.getAllByRole('checkbox', { name: /^Squat set/ })).toHaveLength(3);
+});
+
 test('an exercise that is moved to the top comes next', async () => {
   await pressControl(/^Up next/);
   await pressControl('Move Lateral raise + Face pull up');
@@ -153,4 +171,18 @@ test('an empty workout logs the exercises that are added', async () => {
   await pressControl('Finish workout');
 
   expect(listStepResults()).toMatchObject([{ repCount: 10 }, { repCount: 10 }, { repCount: 10 }]);
+});
+
+test('a hold is logged with its typed time', async () => {
+  await pressControl('Session options');
+  await pressControl('Swap Bench press');
+  await fillField('Search exercises', 'Plank');
+  await pressControl('Plank');
+  await skipTime(30_000);
+  await pressControl(/^Plank set 1: \d+ seconds/);
+  await fillField('Seconds', '75');
+  await pressControl('Log set');
+  await endWorkout();
+
+  expect(listStepResults()).toMatchObject([{ exerciseId: 'plank', durationSec: 75 }]);
 });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { Profile } from '@fitness/domain/profile';
 import { DEFAULT_EMOM, DEFAULT_TABATA, type Workout } from '@fitness/domain/workouts';
 
-import { buildStep, buildWorkout } from '../factories';
+import { buildSavedExercise, buildStep, buildWorkout } from '../factories';
 import { answerConfirmation, fillField, pressControl } from './actions';
 import { createSignedInPhone } from './create-phone';
 
@@ -295,4 +295,24 @@ describe("an exercise's options", () => {
 
     expect((await saveSteps())?.map((step) => step.exerciseId)).toEqual(expectedIds);
   });
+});
+
+it('follows an own exercise that is renamed while the editor is open', async () => {
+  const phone = await createSignedInPhone();
+  const exercise = buildSavedExercise();
+  phone.store.exercises.saveExercise(exercise);
+  await phone.launchApp('/workouts/edit');
+  await fillField('Name', 'Sleds');
+  await pressControl('Add exercises');
+  await pressControl(exercise.name, 'checkbox');
+  await pressControl('Add 1 exercise');
+  await pressControl('Add exercises');
+  await pressControl(`About ${exercise.name}`);
+  await pressControl('Edit exercise');
+  await fillField('Exercise name', 'Prowler');
+  await pressControl('Save exercise');
+  await pressControl('Close');
+  await pressControl('Save');
+
+  expect(phone.store.list('workouts')[0].steps[0].customName).toBe('Prowler');
 });

@@ -43,6 +43,9 @@ test('empty workout', async ({ page, createUser }) => {
   await pressButton(page, 'Add exercises');
   await page.getByRole('checkbox', { name: 'Plank', exact: true }).first().click();
   await pressButton(page, 'Add 1 exercise');
+  await pressButton(page, /^Plank set 1: \d+ seconds/);
+  await captureState(page, 'set-table--edit-hold');
+  await pressButton(page, 'Save');
   await pressButton(page, 'Start timer');
   await captureState(page, 'set-table--timed-set');
 

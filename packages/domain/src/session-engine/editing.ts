@@ -83,7 +83,8 @@ function swapExercise(
   const swappedSets = state.sets.filter((set) => setIds.includes(set.id));
   const swappedKeys = swappedSets.map((set) => getExerciseKey(set.step));
   const sets = state.sets.map((set) => {
-    if (!swappedSets.includes(set) || isSetStarted(set)) return set;
+    if (!swappedSets.includes(set)) return set;
+    if (isSetStarted(set)) return { ...set, isSwappedOut: true };
     const step = swapStep(state, set.step, exercise);
     return {
       ...createSet(set.id, step, swapStep(state, set.authoredStep, exercise)),
@@ -97,6 +98,24 @@ function swapExercise(
   const isRestarted =
     canEditSets(state.plan) && sets[state.setIndex] !== state.sets[state.setIndex];
   return isRestarted ? selectSet(nextState, state.setIndex) : nextState;
+}
+
+function replaceExercise(
+  state: SessionState,
+  { exerciseKeys, reference }: EditAction & { type: 'replaceExercise' },
+): SessionState {
+  const replaceStep = (step: Step) =>
+    exerciseKeys.includes(getExerciseKey(step)) ? { ...step, ...reference } : step;
+  const sets = state.sets.map((set) => ({
+    ...set,
+    step: replaceStep(set.step),
+    authoredStep: replaceStep(set.authoredStep),
+  }));
+  const exerciseHistory = exerciseKeys.map((key) => state.history[key]).find(Boolean);
+  return addHistory(
+    { ...state, sets, roundSteps: state.roundSteps.map(replaceStep) },
+    exerciseHistory ? { [getExerciseKey(reference)]: exerciseHistory } : {},
+  );
 }
 
 function setWarmUp(state: SessionState, setId: number, isWarmUp: boolean): SessionState {
@@ -125,6 +144,7 @@ export function addHistory(state: SessionState, history: SessionHistory): Sessio
 export function applyEditAction(state: SessionState, action: EditAction): SessionState {
   const { plan, sets } = state;
   if (action.type === 'setNote') return setNote(state, action.setId, action.note.trim());
+  if (action.type === 'replaceExercise') return replaceExercise(state, action);
   if (action.type === 'swapExercise') {
     if (isAttempt(plan)) return state;
     return swapExercise(addHistory(state, action.history), action.setIds, action.exercise);

@@ -14,7 +14,7 @@ export {
   isMeasuredByTime,
   isResting,
 } from './rules';
-export { getShownSet, getUnconfirmedSet, isSetStarted } from './sets';
+export { getShownDurationSec, getShownSet, getUnconfirmedSet, isSetStarted } from './sets';
 export { createSessionState } from './state';
 export { hasLoggedWork } from './transitions';
 export type {

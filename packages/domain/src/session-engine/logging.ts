@@ -2,7 +2,15 @@ import { roundToDecimals } from '../common/numbers';
 import { addRep, changeLastLoad, removeRep, setRepCount } from '../sessions/rep-tally';
 import { MAX_CAMERA_REP_COUNT, type PlannedSet } from '../sessions/session';
 import { createLoad, type Load } from '../weights/load';
-import { getStepKind, isAttempt, isCountingReps, isMeasuredByTime, isSetTable } from './rules';
+import {
+  canEditSets,
+  getStepKind,
+  hasEnded,
+  isAttempt,
+  isCountingReps,
+  isMeasuredByTime,
+  isSetTable,
+} from './rules';
 import { getShownSet } from './sets';
 import { findSetIndex, getSet, replaceSet, resolveState } from './state';
 import { completeSet, leaveSet, selectSet } from './transitions';
@@ -45,10 +53,15 @@ function correctCount(
   return storeCount(state, setIndex, correctedSet);
 }
 
+/** The end of the session also ends the set in progress. */
+function isSetPending(state: SessionState, set: SessionSet): boolean {
+  return set.status === 'pending' && !hasEnded(state);
+}
+
 /** In a pending set the weight applies to the following reps, and in an ended one to the last. */
 function enterLoad(state: SessionState, setIndex: number, load: Load | null): SessionState {
   const set = getSet(state, setIndex);
-  const weighedSet = set.status === 'pending' ? set : changeLastLoad(set, set.load, load);
+  const weighedSet = isSetPending(state, set) ? set : changeLastLoad(set, set.load, load);
   const enteredSet = { ...weighedSet, load, isLoadSuggested: false, entry: { load } };
   return { ...resolveState(replaceSet(state, setIndex, enteredSet)), idleMs: 0 };
 }
@@ -58,11 +71,18 @@ function confirmSet(state: SessionState, setIndex: number, values: PlannedSet): 
   const isSameWeight = getShownSet(getSet(state, setIndex)).weightKg === weightKg;
   const weighedState = isSameWeight ? state : enterLoad(state, setIndex, createLoad(weightKg));
   const set = getSet(weighedState, setIndex);
-  const confirmedSet =
-    set.status === 'pending'
-      ? { ...set, enteredRepCount: repCount }
-      : { ...setRepCount(set, repCount, set.load), isConfirmed: true };
+  const confirmedSet = isSetPending(state, set)
+    ? { ...set, enteredRepCount: repCount }
+    : { ...setRepCount(set, repCount, set.load), isConfirmed: true };
   return { ...replaceSet(weighedState, setIndex, confirmedSet), idleMs: 0 };
+}
+
+function enterDuration(state: SessionState, setIndex: number, durationSec: number): SessionState {
+  const set = getSet(state, setIndex);
+  if (!canEditSets(state.plan) || !isMeasuredByTime(state.plan, set.step)) return state;
+  const step = { ...set.step, targetSec: durationSec };
+  const durationMs = isSetPending(state, set) ? set.durationMs : durationSec * 1000;
+  return { ...replaceSet(state, setIndex, { ...set, step, durationMs }), idleMs: 0 };
 }
 
 /** The set table logs any pending set. Elsewhere a tap ends only a set that nothing else ends. */
@@ -107,6 +127,8 @@ export function applyLogAction(state: SessionState, action: LogAction): SessionS
       return canLogSet(state, setIndex) ? logSet(state, setIndex) : state;
     case 'confirmSet':
       return confirmSet(state, setIndex, action.set);
+    case 'setDuration':
+      return enterDuration(state, setIndex, action.durationSec);
     case 'setRpe':
       return replaceSet(state, setIndex, {
         ...getSet(state, setIndex),

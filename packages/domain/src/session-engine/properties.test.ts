@@ -89,6 +89,7 @@ const setActions = fc
       { type: 'setLoad', setId, load: { weightKg: 33, scannedCode: null } },
       { type: 'confirmSet', setId, set: { repCount: otherId, weightKg: otherId % 2 ? 55 : null } },
       { type: 'setRpe', setId, rpe: 8.5 },
+      { type: 'setDuration', setId, durationSec: otherId },
       { type: 'setNote', setId, note: otherId % 2 ? ' Slow ' : '' },
       { type: 'setWarmUp', setId, isWarmUp: otherId % 2 === 0 },
       { type: 'copySets', setIds: [setId], afterSetId: otherId },

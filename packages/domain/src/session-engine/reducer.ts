@@ -113,6 +113,7 @@ function applyAction(state: SessionState, action: SessionAction): SessionState {
     case 'setLoad':
     case 'logSet':
     case 'confirmSet':
+    case 'setDuration':
     case 'setRpe':
       return applyLogAction(state, action);
     case 'copySets':
@@ -120,6 +121,7 @@ function applyAction(state: SessionState, action: SessionAction): SessionState {
     case 'removeSets':
     case 'moveSets':
     case 'swapExercise':
+    case 'replaceExercise':
     case 'setWarmUp':
     case 'setNote':
       return applyEditAction(state, action);
@@ -132,9 +134,26 @@ function applyAction(state: SessionState, action: SessionAction): SessionState {
   }
 }
 
+/** A finished session takes the values that the user was still entering for a set when it ended. */
+function applyLateEntry(state: SessionState, action: SessionAction): SessionState {
+  switch (action.type) {
+    case 'setLoad':
+    case 'confirmSet':
+    case 'setDuration':
+    case 'setRpe':
+      return state.status === 'finished' && action.setId !== undefined
+        ? applyLogAction(state, action)
+        : state;
+    default:
+      return state;
+  }
+}
+
 /** The session engine. An event that does not apply to the current state only advances the clock. */
 export function reduceSession(state: SessionState, event: SessionEvent): SessionState {
-  if (hasEnded(state)) return state;
+  if (hasEnded(state)) return applyLateEntry(state, event);
   const advancedState = advanceClock(state, event.timestampMs);
-  return hasEnded(advancedState) ? advancedState : applyAction(advancedState, event);
+  return hasEnded(advancedState)
+    ? applyLateEntry(advancedState, event)
+    : applyAction(advancedState, event);
 }

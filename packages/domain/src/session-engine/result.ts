@@ -1,7 +1,7 @@
 import { roundToDecimals, sumBy } from '../common/numbers';
-import { pickExerciseReference } from '../exercises/exercise-reference';
+import { getExercise, pickExerciseReference } from '../exercises/exercise-reference';
 import { createSession } from '../sessions/create-session';
-import type { CameraRep, Session, StepResult } from '../sessions/session';
+import type { CameraRep, Session, StepResult, WeightEntry } from '../sessions/session';
 import { setStepResults } from '../sessions/update-session';
 import { pickStepAnnotations } from '../workouts/create-step';
 import { STEP_COUNT_RANGE } from '../workouts/workout';
@@ -19,6 +19,12 @@ function summarizeCameraReps(cameraReps: CameraRep[]) {
   };
 }
 
+/** A hold or a carry has no reps, so its weight is an entry without any. */
+function listWeightEntries({ step, status, load, weightEntries }: SessionSet): WeightEntry[] {
+  if (getExercise(step).hasReps || weightEntries.length > 0) return weightEntries;
+  return load === null || status === 'skipped' ? [] : [{ ...load, repCount: 0 }];
+}
+
 function createStepResult(plan: SessionPlan, set: SessionSet): StepResult {
   const { step, rpe } = set;
   const { plannedRepCount, plannedWeightKg } = step;
@@ -33,7 +39,7 @@ function createStepResult(plan: SessionPlan, set: SessionSet): StepResult {
     manualRepCount: set.manualRepCount,
     durationSec: Math.round(set.durationMs / 1000),
     isSkipped: set.status === 'skipped',
-    weightEntries: set.weightEntries,
+    weightEntries: listWeightEntries(set),
     ...summarizeCameraReps(set.cameraReps ?? []),
     ...pickStepAnnotations({ ...step, note: set.note ?? step.note }),
     ...(kind === 'planned' && plannedRepCount !== null && { plannedRepCount }),

@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
+import { getExerciseKey } from '../exercises/exercise-reference';
 import { createRepStep, createTimedStep } from '../workouts/create-step';
 import {
   BENCH_PRESS,
   createRequest,
   LUNGE,
   PLANK,
+  SLED_PUSH,
   SQUAT,
   START_TIME_MS,
   startSetTable,
@@ -210,4 +212,47 @@ describe('getUpdatedWorkout', () => {
       getUpdatedWorkout({ ...workout, updatedAt }, runEditedSession(ADD_SQUAT_SET)),
     ).toBeNull();
   });
+});
+
+describe('a set that is measured by time', () => {
+  const carry = createTimedStep({ exerciseId: 'farmers-carry', customName: null }, 30, {
+    plannedWeightKg: 24,
+  });
+
+  it('is logged with the time that was typed for it', () => {
+    const driver = startSetTable(createRequest([carry]));
+    driver.dispatch({ type: 'setDuration', setId: 0, durationSec: 45 });
+    driver.logSets(1);
+
+    expect(driver.endSession().stepResults).toMatchObject([{ durationSec: 45 }]);
+  });
+
+  it('takes a corrected time after it has ended', () => {
+    const driver = startSetTable(createRequest([carry]));
+    driver.logSets(1);
+    driver.dispatch({ type: 'setDuration', setId: 0, durationSec: 20 });
+
+    expect(driver.endSession().stepResults).toMatchObject([{ durationSec: 20 }]);
+  });
+
+  it('logs the weight that it showed, which adds no tonnage', () => {
+    const driver = startSetTable(createRequest([carry]));
+    driver.logSets(1);
+
+    expect(driver.endSession()).toMatchObject({
+      tonnageKg: 0,
+      stepResults: [{ weightEntries: [{ weightKg: 24, repCount: 0 }] }],
+    });
+  });
+});
+
+it('renames the logged and the pending sets of an edited own exercise', () => {
+  const step = createRepStep(SLED_PUSH, 5);
+  const reference = { ...SLED_PUSH, customName: 'Prowler' };
+  const driver = startSetTable(createRequest([step, step]));
+  driver.logSets(1);
+  driver.dispatch({ type: 'replaceExercise', exerciseKeys: [getExerciseKey(step)], reference });
+  driver.logSets(1);
+
+  expect(driver.endSession().stepResults).toMatchObject([reference, reference]);
 });

@@ -49,19 +49,25 @@ function isSameKindOfSet(first: Step, second: Step): boolean {
 /**
  * Gives each set last time's result, and each set that has not been started its weight: the user's
  * entry for it, their entry for the nearest earlier set of the exercise if that set is of the same
- * kind, or the default.
+ * kind, or the default. The sets before `startIndex` stay as they are.
  */
-export function resolveSets(sets: readonly SessionSet[], history: SessionHistory): SessionSet[] {
+export function resolveSets(
+  sets: readonly SessionSet[],
+  history: SessionHistory,
+  startIndex = 0,
+): SessionSet[] {
   const latestEnteredSets = new Map<string, SessionSet>();
-  const setCounts = new Map<string, number>();
+  const warmUpCounts = new Map<string, number>();
+  const workingCounts = new Map<string, number>();
 
-  return sets.map((set) => {
+  return sets.map((set, index) => {
     const { step } = set;
     const exerciseKey = getExerciseKey(step);
-    const countKey = `${step.isWarmUp ? 'warm-up' : 'working'}/${exerciseKey}`;
-    const ordinal = setCounts.get(countKey) ?? 0;
-    setCounts.set(countKey, ordinal + 1);
+    const setCounts = step.isWarmUp ? warmUpCounts : workingCounts;
+    const ordinal = setCounts.get(exerciseKey) ?? 0;
+    setCounts.set(exerciseKey, ordinal + 1);
     if (set.entry) latestEnteredSets.set(exerciseKey, set);
+    if (index < startIndex) return set;
 
     const { weightKg, isSuggested, lastTime } = getDefaultWeight(
       history[exerciseKey],
@@ -97,6 +103,11 @@ function getShownRepCount(set: SessionSet): number {
   if (targetReps !== null) return Math.max(targetReps, set.repCount);
   const isOpenRepSet = step.isOpen === true && getExercise(step).hasReps;
   return set.repCount === 0 && isOpenRepSet ? (set.lastTime?.repCount ?? 0) : set.repCount;
+}
+
+/** Returns the time of a set that is measured by time: its target until it has ended. */
+export function getShownDurationSec({ status, step, durationMs }: SessionSet): number {
+  return status === 'pending' ? (step.targetSec ?? 0) : Math.round(durationMs / 1000);
 }
 
 /** Returns what a set has logged, or what logging it now would log. */

@@ -2,7 +2,7 @@ import { MAX_STEP_RESULT_COUNT } from '../sessions/session';
 import { getFinalState } from '../sessions/totals';
 import { getTransitionSec } from '../workouts/summarize-workout';
 import { canPause, hasFixedIntervals, isSetTable } from './rules';
-import { createSet, EMPTY_RESULT, hasResult } from './sets';
+import { createSet, EMPTY_RESULT, hasResult, resolveSets } from './sets';
 import { getSet, replaceSet, resolveState } from './state';
 import type { SessionSet, SessionState, SetResult } from './types';
 
@@ -69,7 +69,11 @@ function appendRound(state: SessionState): SessionState {
   const { sets, roundSteps, nextSetId } = state;
   const roundSets = roundSteps.map((step, index) => createSet(nextSetId + index, step));
   const allSets = [...sets, ...roundSets].slice(0, MAX_STEP_RESULT_COUNT);
-  return resolveState({ ...state, sets: allSets, nextSetId: nextSetId + roundSets.length });
+  return {
+    ...state,
+    sets: resolveSets(allSets, state.history, sets.length),
+    nextSetId: nextSetId + roundSets.length,
+  };
 }
 
 function getRestMs({ plan }: SessionState, set: SessionSet): number {

@@ -53,6 +53,8 @@ export type LogAction =
   | { type: 'logSet'; setId: number }
   /** Replaces the reps and the weight that a set shows. `setId` defaults to the last set. */
   | { type: 'confirmSet'; set: PlannedSet; setId?: number }
+  /** Replaces the time of a set that is measured by time: its target, or its result once it has ended. */
+  | { type: 'setDuration'; setId: number; durationSec: number }
   | { type: 'setRpe'; setId: number; rpe: number | null };
 
 /** Actions that change the list of sets. */
@@ -65,6 +67,8 @@ export type EditAction =
   | { type: 'moveSets'; setIds: number[]; beforeSetId: number | null }
   /** Sets that have been started keep their exercise. */
   | { type: 'swapExercise'; setIds: number[]; exercise: ExerciseReference; history: SessionHistory }
+  /** The user has edited one of their own exercises. Its sets keep their results. */
+  | { type: 'replaceExercise'; exerciseKeys: readonly string[]; reference: ExerciseReference }
   | { type: 'setWarmUp'; setId: number; isWarmUp: boolean }
   /** A `setId` of null is the session. Blank text removes the note. */
   | { type: 'setNote'; setId: number | null; note: string };
@@ -130,6 +134,8 @@ export interface SessionSet extends SetResult {
   entry?: { load: Load | null };
   /** The reps that the user typed before logging the set. */
   enteredRepCount?: number;
+  /** True if the set was done before its exercise was swapped for another. */
+  isSwappedOut?: boolean;
   lastTime: PastSet | null;
   rpe?: number;
   note?: string;

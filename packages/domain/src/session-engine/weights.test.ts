@@ -158,3 +158,14 @@ describe('one weight a set', () => {
     ]);
   });
 });
+
+it('gives a weight that is entered after the cap to the set that the cap ended', () => {
+  const driver = startSession(
+    createRequest([createRepStep(SQUAT, 5)], { format: 'amrap', amrapCapSec: 60 }),
+  );
+  driver.performReps(3);
+  driver.advanceTime(60);
+  driver.dispatch({ ...createLoadAction(20), setId: 0 });
+
+  expect(driver.endSession().tonnageKg).toBe(60);
+});

@@ -53,11 +53,15 @@ const plannedSetSchema = z.object({ repCount: countSchema, weightKg: weightKgSch
 export type PlannedSet = z.infer<typeof plannedSetSchema>;
 
 export const ENTERED_REP_COUNT_RANGE = { min: 0, max: 5000 };
+export const ENTERED_SET_DURATION_SEC_RANGE = { min: 0, max: 86_400 };
 
 /** A set as the user can type it. */
 export const enteredSetSchema = plannedSetSchema.extend({
   repCount: createIntegerSchema(ENTERED_REP_COUNT_RANGE),
+  /** Absent unless the set is measured by time. */
+  durationSec: createIntegerSchema(ENTERED_SET_DURATION_SEC_RANGE).optional(),
 });
+export type EnteredSet = z.infer<typeof enteredSetSchema>;
 
 const cameraRepSchema = z.object({
   /** The time from the session's `startedAt` to the rep, pauses included. */

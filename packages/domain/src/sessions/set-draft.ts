@@ -1,20 +1,24 @@
 import { z } from 'zod';
 
 import { sumBy } from '../common/numbers';
-import { createIntegerSchema } from '../common/schemas';
+import { createIntegerSchema, createTextSchema } from '../common/schemas';
 import {
   type ExerciseReference,
   getExercise,
   getExerciseKey,
   pickExerciseReference,
 } from '../exercises/exercise-reference';
-import { weightKgSchema } from '../workouts/workout';
+import { NOTE_MAX_LENGTH, weightKgSchema } from '../workouts/workout';
 import { isTimedSet } from './activity';
 import { applySet } from './rep-tally';
-import { ENTERED_REP_COUNT_RANGE, type StepResult, type WeightEntry } from './session';
+import {
+  ENTERED_REP_COUNT_RANGE,
+  ENTERED_SET_DURATION_SEC_RANGE,
+  RPE_RANGE,
+  type StepResult,
+  type WeightEntry,
+} from './session';
 import { computeRepCount } from './totals';
-
-export const ENTERED_SET_DURATION_SEC_RANGE = { min: 0, max: 86_400 };
 
 /** The reps of a set at one weight. A null `repCount` is an empty field. */
 export interface SetPart {
@@ -27,10 +31,13 @@ export interface SetDraft extends ExerciseReference {
   /** The index in the session's `stepResults`, or null for an added set. */
   stepIndex: number | null;
   isWarmUp: boolean;
-  /** One for each weight of the set. A hold has none. */
+  /** One for each weight of the set. A hold has one without reps if it takes a weight. */
   parts: SetPart[];
   /** Absent unless the set is measured by time. Null is an empty field. */
   durationSec?: number | null;
+  rpe?: number;
+  /** Blank text is an empty field. */
+  note?: string;
 }
 
 export const setDraftSchema = z.object({
@@ -41,6 +48,8 @@ export const setDraftSchema = z.object({
     }),
   ),
   durationSec: createIntegerSchema(ENTERED_SET_DURATION_SEC_RANGE).optional(),
+  rpe: z.number().min(RPE_RANGE.min).max(RPE_RANGE.max).optional(),
+  note: createTextSchema(0, NOTE_MAX_LENGTH).optional(),
 });
 
 /** Lists the reps of a set by weight, those without a weight first. It has at least one item. */
@@ -53,31 +62,40 @@ export function listSetParts({ repCount, weightEntries }: StepResult) {
 }
 
 export function createSetDraft(result: StepResult, stepIndex: number | null): SetDraft {
-  const { hasReps } = getExercise(result);
+  const { hasReps, loadType } = getExercise(result);
+  const hasWeight = loadType === 'external' || result.weightEntries.length > 0;
   return {
     ...pickExerciseReference(result),
     stepIndex,
     isWarmUp: result.isWarmUp ?? false,
-    parts: hasReps || result.repCount > 0 ? listSetParts(result) : [],
+    rpe: result.rpe,
+    note: result.note,
+    parts: hasReps || hasWeight || result.repCount > 0 ? listSetParts(result) : [],
     ...((!hasReps || isTimedSet(result)) && { durationSec: result.durationSec }),
   };
 }
 
 export function createEmptySetDraft(reference: ExerciseReference): SetDraft {
-  const values = getExercise(reference).hasReps
+  const { hasReps, loadType } = getExercise(reference);
+  const values = hasReps
     ? { parts: [{ repCount: null, weightKg: null }] }
-    : { parts: [], durationSec: null };
+    : {
+        parts: loadType === 'external' ? [{ repCount: 0, weightKg: null }] : [],
+        durationSec: null,
+      };
   return { ...pickExerciseReference(reference), stepIndex: null, isWarmUp: false, ...values };
 }
 
 /** Returns `set` for another exercise. It keeps its values unless one of the two is a hold. */
 export function changeSetExercise(set: SetDraft, reference: ExerciseReference): SetDraft {
-  const { stepIndex, isWarmUp, parts, durationSec } = set;
+  const { stepIndex, isWarmUp, rpe, note, parts, durationSec } = set;
   const hasSameMeasure = getExercise(set).hasReps === getExercise(reference).hasReps;
   return {
     ...createEmptySetDraft(reference),
     stepIndex,
     isWarmUp,
+    rpe,
+    note,
     ...(hasSameMeasure && { parts, durationSec }),
   };
 }
@@ -87,7 +105,10 @@ export function repeatLastSet(sets: readonly SetDraft[], exerciseKey: string): S
   const lastIndex = sets.map(getExerciseKey).lastIndexOf(exerciseKey);
   return sets.flatMap((set, index) =>
     index === lastIndex
-      ? [set, { ...set, stepIndex: null, isWarmUp: false, parts: set.parts.slice(-1) }]
+      ? [
+          set,
+          { ...set, stepIndex: null, isWarmUp: false, rpe: undefined, parts: set.parts.slice(-1) },
+        ]
       : set,
   );
 }
@@ -110,7 +131,8 @@ function createEmptyStepResult(reference: ExerciseReference): StepResult {
 
 function listWeightEntries(parts: readonly SetPart[], original: StepResult): WeightEntry[] {
   return parts.flatMap(({ repCount, weightKg }) => {
-    if (weightKg === null || !repCount) return [];
+    if (weightKg === null || repCount === null) return [];
+    if (repCount === 0 && getExercise(original).hasReps) return [];
     const originalEntry = original.weightEntries.find((entry) => entry.weightKg === weightKg);
     return { scannedCode: null, ...originalEntry, weightKg, repCount };
   });
@@ -137,12 +159,14 @@ export function applySetDraft(
   set: SetDraft,
   original: StepResult = createEmptyStepResult(set),
 ): StepResult {
-  const { customTraits, isWarmUp, ...otherFields } = original;
+  const { customTraits, isWarmUp, rpe, note, ...otherFields } = original;
   const originalDraft = createSetDraft(original, set.stepIndex);
   let result: StepResult = {
     ...otherFields,
     ...pickExerciseReference(set),
     ...(set.isWarmUp && { isWarmUp: true }),
+    ...(set.rpe !== undefined && { rpe: set.rpe }),
+    ...(set.note?.trim() && { note: set.note.trim() }),
   };
   if (JSON.stringify(set.parts) !== JSON.stringify(originalDraft.parts))
     result = applyParts(result, set.parts);

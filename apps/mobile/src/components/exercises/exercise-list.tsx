@@ -29,6 +29,8 @@ export interface ExerciseListProps {
   isCameraCountedOnly?: boolean;
   /** Lists the user's own exercises, and lets the user create, edit and delete them. */
   isCustomAllowed?: boolean;
+  /** The exercise that the choice replaces. Its alternatives come first. */
+  replaced?: ExerciseReference;
   /** Use it inside a sheet. */
   isOnSurface?: boolean;
   /** The selection in its order. It makes each row a checkbox, and `onSelect` its toggle. */
@@ -46,6 +48,7 @@ export function ExerciseList({
   onSelect,
   isCameraCountedOnly = false,
   isCustomAllowed = false,
+  replaced,
   isOnSurface,
   selectedKeys,
   onSavedExerciseChange,
@@ -60,7 +63,7 @@ export function ExerciseList({
   const [detailReference, setDetailReference] = useState<ExerciseReference | null>(null);
   const [isCreating, setIsCreating] = useState(false);
   const savedExercises = useLocalQuery(['exercises'], listSavedExercises);
-  const items = createListItems(isCustomAllowed ? savedExercises : [], filter);
+  const items = createListItems(isCustomAllowed ? savedExercises : [], filter, replaced);
   const typedName = filter.query.trim();
   const isNameListed = items.some(
     (item) => typeof item !== 'string' && item.name.toLowerCase() === typedName.toLowerCase(),

@@ -8,7 +8,7 @@ import { ExerciseList, type ExerciseListProps } from './exercise-list';
 
 interface ExercisePickerProps extends Pick<
   ExerciseListProps,
-  'onSelect' | 'isCameraCountedOnly' | 'isCustomAllowed'
+  'onSelect' | 'isCameraCountedOnly' | 'isCustomAllowed' | 'replaced'
 > {
   isVisible: boolean;
   /** Also called after a selection. */

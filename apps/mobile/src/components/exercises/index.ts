@@ -10,3 +10,4 @@ export { getPhonePlacement } from './phone-placement';
 export { RepStandardCard } from './rep-standard-card';
 export { SavedExerciseSheet } from './saved-exercise-sheet';
 export { SetNotes, SetNumber } from './set-annotations';
+export { useExerciseReplacement } from './use-exercise-replacement';

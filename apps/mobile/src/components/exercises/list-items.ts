@@ -7,6 +7,7 @@ import {
   type ExerciseReference,
   EXERCISES,
   getExercise,
+  getExerciseKey,
   type SavedExercise,
   searchExercises,
 } from '@fitness/domain/exercises';
@@ -39,6 +40,8 @@ const POPULAR_IDS: readonly ExerciseId[] = [
   'burpee',
 ];
 
+const MAX_ALTERNATIVE_COUNT = 6;
+
 function createListedExercise(reference: ExerciseReference): ListedExercise {
   return { ...getExercise(reference), reference };
 }
@@ -53,15 +56,32 @@ const OTHER_EXERCISES = listExercises(
     .map(({ id }) => id),
 );
 
+/** Lists the exercises with the same main muscle as `reference`, by the muscles that they share. */
+function listAlternatives(reference: ExerciseReference): ListedExercise[] {
+  const { primaryMuscles, secondaryMuscles, hasReps } = getExercise(reference);
+  const countSharedMuscles = (other: Exercise) =>
+    other.primaryMuscles.filter((muscle) => primaryMuscles.includes(muscle)).length +
+    other.secondaryMuscles.filter((muscle) => secondaryMuscles.includes(muscle)).length;
+  return [...POPULAR_EXERCISES, ...OTHER_EXERCISES]
+    .filter((other) => other.primaryMuscles[0] === primaryMuscles[0] && other.hasReps === hasReps)
+    .filter((other) => getExerciseKey(other.reference) !== getExerciseKey(reference))
+    .sort((first, second) => countSharedMuscles(second) - countSharedMuscles(first))
+    .slice(0, MAX_ALTERNATIVE_COUNT);
+}
+
 /** Returns the search results by relevance, or sections if `filter` has no query. */
 export function createListItems(
   savedExercises: readonly SavedExercise[],
   filter: ExerciseFilter,
+  replaced?: ExerciseReference,
 ): ListItem[] {
+  const alternatives = replaced && filter.query.trim() === '' ? listAlternatives(replaced) : [];
+  const isUnlisted = (exercise: ListedExercise) => !alternatives.includes(exercise);
   const sections = {
+    'Same muscles': alternatives,
     'Your exercises': savedExercises.map(createSavedExerciseReference).map(createListedExercise),
-    Popular: POPULAR_EXERCISES,
-    'More, A to Z': OTHER_EXERCISES,
+    Popular: POPULAR_EXERCISES.filter(isUnlisted),
+    'More, A to Z': OTHER_EXERCISES.filter(isUnlisted),
   };
   if (filter.query.trim() !== '') return searchExercises(Object.values(sections).flat(), filter);
   return Object.entries(sections).flatMap(([heading, exercises]) => {

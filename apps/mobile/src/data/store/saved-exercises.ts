@@ -9,15 +9,23 @@ import {
 } from '@fitness/domain/exercises';
 import { setStepResults } from '@fitness/domain/sessions';
 
+import { createEmitter } from '@/utilities/emitter';
 import type { StoreConnection } from './connection';
 import { findDocument, selectDocuments } from './documents';
 import type { createRecordWrites } from './record-writes';
+
+/** `reference` now stands for every exercise with one of `exerciseKeys`. */
+export interface ExerciseReplacement {
+  exerciseKeys: readonly string[];
+  reference: ExerciseReference;
+}
 
 /** The user's own exercises. Two phones can save one name offline; such records count as one. */
 export function createSavedExercises(
   { database, runTransaction }: StoreConnection,
   writes: ReturnType<typeof createRecordWrites>,
 ) {
+  const replacements = createEmitter<ExerciseReplacement>();
   const selectExercises = () => selectDocuments(database, 'exercises', 'ORDER BY id');
   const selectByKey = (exerciseKey: string) =>
     selectExercises().filter((exercise) => getSavedExerciseKey(exercise) === exerciseKey);
@@ -28,7 +36,7 @@ export function createSavedExercises(
     ]);
   }
 
-  function updateReferences(exerciseKeys: readonly string[], reference: ExerciseReference): void {
+  function updateReferences({ exerciseKeys, reference }: ExerciseReplacement): void {
     const replaceIn = <Item extends ExerciseReference>(items: readonly Item[]) =>
       replaceExerciseReferences(items, exerciseKeys, reference);
     const hasReference = (items: readonly ExerciseReference[]) =>
@@ -81,6 +89,7 @@ export function createSavedExercises(
     ): boolean {
       if (original !== null && findDocument(database, 'exercises', original.id) === null)
         return false;
+      let replacement: ExerciseReplacement | undefined;
       runTransaction(() => {
         if (original === null) writes.save('exercises', exercise);
         else writes.saveEdit('exercises', original, exercise);
@@ -88,10 +97,15 @@ export function createSavedExercises(
         const exerciseKeys = [original ?? saved, saved].map(getSavedExerciseKey);
         if (unsavedKey !== undefined) exerciseKeys.push(unsavedKey);
         for (const exerciseKey of exerciseKeys) removeByKey(exerciseKey, saved.id);
-        updateReferences(exerciseKeys, createSavedExerciseReference(saved));
+        replacement = { exerciseKeys, reference: createSavedExerciseReference(saved) };
+        updateReferences(replacement);
       });
+      if (replacement) replacements.emit(replacement);
       return true;
     },
+
+    /** Lets a draft that is not stored yet follow `saveExercise`. */
+    subscribeToReplacements: replacements.subscribe,
 
     /** Workouts and sessions keep their copies. */
     removeExercise(exercise: SavedExercise): void {

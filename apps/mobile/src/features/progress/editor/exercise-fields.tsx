@@ -16,7 +16,12 @@ import {
 } from '@fitness/domain/sessions';
 import { groupByExercise } from '@fitness/domain/workouts';
 
-import { ExercisePicker, ExerciseTile, MultiExercisePicker } from '@/components/exercises';
+import {
+  ExercisePicker,
+  ExerciseTile,
+  MultiExercisePicker,
+  useExerciseReplacement,
+} from '@/components/exercises';
 import { useAccount } from '@/data/account/account-context';
 import type { LocalStore } from '@/data/store/local-store';
 import { useShowActionSheet } from '@/ui/action-sheet';
@@ -34,7 +39,9 @@ function listInitialSets(store: LocalStore, reference: ExerciseReference): SetDr
   const [lastSession] = store.sessions.listExerciseSessions(exerciseKey, 1);
   const lastSets = (lastSession?.stepResults ?? [])
     .filter((result) => getExerciseKey(result) === exerciseKey && isSetDone(result))
-    .map((result) => createSetDraft({ ...result, ...reference }, null));
+    .map((result) =>
+      createSetDraft({ ...result, ...reference, rpe: undefined, note: undefined }, null),
+    );
   return lastSets.length > 0 ? lastSets : [createEmptySetDraft(reference)];
 }
 
@@ -50,6 +57,7 @@ export function ExerciseFields({ sets, isValidated, onChange }: ExerciseFieldsPr
   const showActionSheet = useShowActionSheet();
   const [isAdding, setIsAdding] = useState(false);
   const [replacedKey, setReplacedKey] = useState<string | null>(null);
+  useExerciseReplacement(sets, (replaceIn) => onChange(replaceIn(sets)));
 
   function addExercises(references: ExerciseReference[]): void {
     let newSets = [...sets];
@@ -125,6 +133,7 @@ export function ExerciseFields({ sets, isValidated, onChange }: ExerciseFieldsPr
       <ExercisePicker
         isVisible={replacedKey !== null}
         isCustomAllowed
+        replaced={sets.find((set) => getExerciseKey(set) === replacedKey)}
         onSelect={replaceExercise}
         onClose={() => setReplacedKey(null)}
       />

@@ -20,8 +20,7 @@ import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { DurationFields } from './duration-fields';
 import { ExerciseFields } from './exercise-fields';
-
-const UNSTORABLE_TEXT_ERROR = 'This text has a character that cannot be saved';
+import { UNSTORABLE_TEXT_ERROR } from './set-table';
 
 interface SessionFormProps {
   title: string;

@@ -11,6 +11,7 @@ import {
 import {
   ENTERED_REP_COUNT_RANGE,
   ENTERED_SET_DURATION_SEC_RANGE,
+  RPE_RANGE,
   type SetDraft,
   setDraftSchema,
   type SetPart,
@@ -35,6 +36,7 @@ const describeRange = ({ min, max }: NumberRange) => `${formatNumber(min)} to ${
 function describeError(path: string, weightUnit: WeightUnit): string {
   if (path.endsWith('weightKg'))
     return `Enter ${describeWeightRange(WEIGHT_KG_RANGE, weightUnit)}, or leave it empty`;
+  if (path === 'rpe') return `Enter an RPE from ${describeRange(RPE_RANGE)}, or leave it empty`;
   return path.endsWith('repCount')
     ? `Enter the reps, from ${describeRange(ENTERED_REP_COUNT_RANGE)}`
     : `Enter the seconds, from ${describeRange(ENTERED_SET_DURATION_SEC_RANGE)}`;
@@ -46,6 +48,7 @@ interface SetRowProps {
   set: SetDraft;
   setNumber: number | null;
   weightUnit: WeightUnit;
+  hasRepsColumn: boolean;
   hasDurationColumn: boolean;
   isValidated: boolean;
   onChange: (set: SetDraft) => void;
@@ -54,9 +57,20 @@ interface SetRowProps {
 
 /** One set. It has a line for each of its weights. */
 export function SetRow(props: SetRowProps) {
-  const { label, set, setNumber, weightUnit, hasDurationColumn, onChange, onRemove } = props;
+  const {
+    label,
+    set,
+    setNumber,
+    weightUnit,
+    hasRepsColumn,
+    hasDurationColumn,
+    onChange,
+    onRemove,
+  } = props;
   const issues = props.isValidated ? (setDraftSchema.safeParse(set).error?.issues ?? []) : [];
-  const invalidPaths = issues.map((issue) => issue.path.join('.'));
+  const invalidPaths = issues
+    .map((issue) => issue.path.join('.'))
+    .filter((path) => path !== 'note');
 
   function changePart(partIndex: number, changes: Partial<SetPart>): void {
     const parts = set.parts.map((part, index) =>
@@ -84,12 +98,14 @@ export function SetRow(props: SetRowProps) {
             })
           }
         />
-        <SetCell
-          label={`${partLabel}, reps`}
-          value={repCount}
-          isInvalid={invalidPaths.includes(`parts.${index}.repCount`)}
-          onChange={(value) => changePart(index, { repCount: value })}
-        />
+        {hasRepsColumn && (
+          <SetCell
+            label={`${partLabel}, reps`}
+            value={repCount}
+            isInvalid={invalidPaths.includes(`parts.${index}.repCount`)}
+            onChange={(value) => changePart(index, { repCount: value })}
+          />
+        )}
       </Row>
     );
   }
@@ -107,7 +123,7 @@ export function SetRow(props: SetRowProps) {
           <SetNumber setNumber={setNumber} />
         </Touchable>
         {set.parts.length > 0 && (
-          <Column gap={CELL_GAP} style={styles.parts}>
+          <Column gap={CELL_GAP} style={{ flex: hasRepsColumn ? 2 : 1 }}>
             {set.parts.map(renderPart)}
           </Column>
         )}
@@ -123,6 +139,15 @@ export function SetRow(props: SetRowProps) {
             )}
           </Row>
         )}
+        <Row isFlexible>
+          <SetCell
+            label={`${label}, RPE`}
+            value={set.rpe ?? null}
+            isDecimal
+            isInvalid={invalidPaths.includes('rpe')}
+            onChange={(rpe) => onChange({ ...set, rpe: rpe ?? undefined })}
+          />
+        </Row>
         <IconButton label={`Remove ${label}`} icon={X} variant="plain" onPress={onRemove} />
       </Row>
       <FieldError message={invalidPaths[0] && describeError(invalidPaths[0], weightUnit)} />
@@ -132,5 +157,4 @@ export function SetRow(props: SetRowProps) {
 
 const styles = StyleSheet.create({
   number: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
-  parts: { flex: 2 },
 });

@@ -14,6 +14,7 @@ import {
   formatClock,
   formatNumber,
   formatQuantity,
+  formatWeight,
   getWeightQuantity,
   type Quantity,
 } from '@/ui/format';
@@ -44,8 +45,11 @@ export function describeSetResult(result: StepResult, format: SetFormat): string
   const { hasReps } = getExercise(result);
   // The result of a Tabata round is its reps, even if there were none.
   if (isTimedSet(result) && !(hasReps && format.workoutFormat === 'tabata')) {
-    const { durationSec } = result;
-    return formatQuantity(getHoldQuantity(durationSec));
+    const duration = formatQuantity(getHoldQuantity(result.durationSec));
+    const weightKg = result.weightEntries.at(-1)?.weightKg;
+    return weightKg === undefined
+      ? duration
+      : `${formatWeight(weightKg, format.weightUnit)} × ${duration}`;
   }
   if (!hasReps && !isSetDone(result)) return 'Skipped';
   return listSetParts(result)

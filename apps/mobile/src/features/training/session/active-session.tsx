@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import Check from 'lucide-react-native/icons/check';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasEnded } from '@fitness/domain/session-engine';
 
+import { EmptyState } from '@/ui/empty-state';
 import { colors } from '@/ui/tokens';
 import { CameraSession } from './camera-session';
 import { useCoach } from './coach/use-coach';
@@ -13,17 +15,33 @@ import { SetTableSession } from './table/set-table-session';
 import { useSessionLifecycle } from './use-session-lifecycle';
 import { PausedView } from './views/paused-view';
 
-export function ActiveSession({ runner }: { runner: SessionRunner }) {
+interface ActiveSessionProps {
+  runner: SessionRunner;
+  /** Called once the session has ended and the user is entering nothing for a set. */
+  onEnd: () => void;
+}
+
+export function ActiveSession({ runner, onEnd }: ActiveSessionProps) {
   const view = useSessionLifecycle(runner);
   const coach = useCoach(runner);
   // A sheet belongs to the session and not to a view, so it stays open when a set or a rest ends.
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
-  if (hasEnded(view)) return <View style={styles.screen} />;
+  const isEnteringSet = sheet?.kind === 'set' || sheet?.kind === 'weight';
+  const isOver = hasEnded(view) && !(view.status === 'finished' && isEnteringSet);
+  const handleEnd = useEffectEvent(onEnd);
+  useEffect(() => {
+    if (isOver) handleEnd();
+  }, [isOver]);
+  if (isOver) return <View style={styles.screen} />;
 
   const props = { runner, openSheet: setSheet };
   const isPaused = view.status === 'paused';
 
   function renderSession() {
+    if (hasEnded(view))
+      return (
+        <EmptyState icon={Check} title="Workout complete" message="Save this set to finish." />
+      );
     if (view.isRecognizing) return <FreeTrainingSession {...props} view={view} />;
     if (view.phase === 'idle' || view.isSetTable)
       return !isPaused && <SetTableSession {...props} view={view} />;

@@ -1,7 +1,5 @@
 import { Redirect, router } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
-
-import { hasEnded } from '@fitness/domain/session-engine';
+import { useState } from 'react';
 
 import { SaveFailureScreen } from '@/components/hud';
 import { useAccount } from '@/data/account/account-context';
@@ -27,19 +25,10 @@ function SessionFlow({ runner }: { runner: SessionRunner }) {
     }
   }
 
-  const saveEndedSession = useEffectEvent(() => {
-    if (hasEnded(runner.getView())) saveSession();
-  });
-  useEffect(() => {
-    // The app can have been killed between the last event and the save.
-    queueMicrotask(() => saveEndedSession());
-    return runner.subscribe(() => saveEndedSession());
-  }, [runner]);
-
   return hasSaveFailed ? (
     <SaveFailureScreen onRetry={saveSession} />
   ) : (
-    <ActiveSession runner={runner} />
+    <ActiveSession runner={runner} onEnd={saveSession} />
   );
 }
 

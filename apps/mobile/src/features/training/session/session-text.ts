@@ -55,9 +55,10 @@ export function describeTarget(set: SessionSet, weightUnit: WeightUnit): string 
 /** "Last time 80 kg × 8", or null if the set has no counterpart in the last session. */
 export function describeLastTime({ lastTime }: SessionSet, weightUnit: WeightUnit): string | null {
   if (lastTime === null) return null;
-  return lastTime.repCount === 0
-    ? `Last time ${formatSetDuration(lastTime.durationSec)}`
-    : `Last time ${describeSet(lastTime, weightUnit)}`;
+  const { repCount, durationSec, weightKg } = lastTime;
+  if (repCount > 0) return `Last time ${describeSet(lastTime, weightUnit)}`;
+  const weightText = weightKg === null ? '' : `${formatWeight(weightKg, weightUnit)} × `;
+  return `Last time ${weightText}${formatSetDuration(durationSec)}`;
 }
 
 /** "Set 2 of 4" or "Warm-up". Null for an exercise with a single set, and against a clock. */

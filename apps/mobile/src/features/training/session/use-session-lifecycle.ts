@@ -64,6 +64,14 @@ export function useSessionLifecycle(runner: SessionRunner): SessionView {
 
   useEffect(
     () =>
+      store.exercises.subscribeToReplacements((replacement) =>
+        runner.dispatch({ type: 'replaceExercise', ...replacement }),
+      ),
+    [runner, store],
+  );
+
+  useEffect(
+    () =>
       runner.subscribeToSaveFailures((error) => {
         console.warn('Session event write failed', error);
         showToast(SAVE_FAILURE_MESSAGE, 'error');

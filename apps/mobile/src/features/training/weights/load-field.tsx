@@ -9,6 +9,7 @@ import {
   roundToDecimals,
   type WeightUnit,
 } from '@fitness/domain/common';
+import { type Equipment, getWeightStep } from '@fitness/domain/exercises';
 import { parseWeightCode } from '@fitness/domain/weights';
 import { WEIGHT_KG_RANGE } from '@fitness/domain/workouts';
 
@@ -27,8 +28,8 @@ const UNIT_OPTIONS = [
 
 interface LoadFieldProps extends Pick<TextFieldProps, 'hint' | 'autoFocus' | 'onSubmitEditing'> {
   initialWeightKg: number | null;
-  /** Adds buttons that change the number by this much. */
-  weightStep?: number;
+  /** Adds buttons that change the weight by the smallest step of this equipment. */
+  equipment?: Equipment;
   isInvalid: boolean;
   /** Receives null for no weight, and NaN for text that is not a valid weight. */
   onChange: (weightKg: number | null) => void;
@@ -46,7 +47,7 @@ function convertToFieldValue(weightKg: number | null, unit: WeightUnit): number 
 /** The weight field of a sheet. The text or the switch can name a unit other than the user's. */
 export function LoadField({
   initialWeightKg,
-  weightStep,
+  equipment,
   isInvalid,
   onChange,
   ...props
@@ -96,19 +97,19 @@ export function LoadField({
             isOnSurface
           />
         </View>
-        {weightStep !== undefined && (
+        {equipment !== undefined && (
           <>
             <IconButton
               label="Decrease weight"
               icon={Minus}
               isRepeatable
-              onPress={() => addToWeight(-weightStep)}
+              onPress={() => addToWeight(-getWeightStep(equipment, unit))}
             />
             <IconButton
               label="Increase weight"
               icon={Plus}
               isRepeatable
-              onPress={() => addToWeight(weightStep)}
+              onPress={() => addToWeight(getWeightStep(equipment, unit))}
             />
           </>
         )}

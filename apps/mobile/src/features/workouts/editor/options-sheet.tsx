@@ -129,6 +129,7 @@ function ExerciseSheet({ editor, group, exercise }: SheetProps & { group: DraftG
       <ExercisePicker
         isVisible={isPickerVisible}
         isCustomAllowed
+        replaced={exercise.sets[0]}
         onSelect={(reference) =>
           editor.updateSets(id, 'all', (step) => changeExercise(step, reference))
         }

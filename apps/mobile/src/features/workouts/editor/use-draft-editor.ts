@@ -13,6 +13,7 @@ import {
   type WorkoutDefinition,
 } from '@fitness/domain/workouts';
 
+import { useExerciseReplacement } from '@/components/exercises';
 import type { TargetContext } from '@/features/workouts/describe-sets';
 
 /** The sets whose options sheet is open: all of an exercise, or the one at an index. */
@@ -36,6 +37,14 @@ export function useDraftEditor(initialDefinition: WorkoutDefinition, context: Ta
   const steps = useMemo(
     () => (isUnchanged ? initialDefinition.steps : flattenDraft(draft, format)),
     [isUnchanged, initialDefinition.steps, draft, format],
+  );
+
+  useExerciseReplacement(steps, (replaceIn) =>
+    updateDraft((current) =>
+      current.map((group) =>
+        group.map((exercise) => ({ ...exercise, sets: replaceIn(exercise.sets) })),
+      ),
+    ),
   );
 
   function editExercise(id: number, update: (exercise: DraftExercise) => DraftExercise): void {

@@ -1,22 +1,25 @@
 import Flame from 'lucide-react-native/icons/flame';
 import Trash from 'lucide-react-native/icons/trash-2';
 
-import { getExercise, getWeightStep } from '@fitness/domain/exercises';
+import { getExercise } from '@fitness/domain/exercises';
 import {
   canEditSets,
+  getShownDurationSec,
   getShownSet,
   getUnconfirmedSet,
+  hasEnded,
+  isMeasuredByTime,
   type SessionSet,
 } from '@fitness/domain/session-engine';
-import type { PlannedSet } from '@fitness/domain/sessions';
+import type { EnteredSet } from '@fitness/domain/sessions';
 
-import { useProfile } from '@/data/hooks';
+import { findExerciseRows } from '@/features/training/session/set-groups';
 import type { SessionViewProps } from '@/features/training/session/views/view-props';
-import { SetSheet } from '@/features/training/weights/set-sheet';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
+import { SetFormSheet } from './set-form-sheet';
 import { useRemoveSets } from './use-exercise-actions';
 
 const RPE_VALUES = [6, 7, 7.5, 8, 8.5, 9, 9.5, 10];
@@ -28,30 +31,35 @@ interface EditSetSheetProps extends SessionViewProps {
 }
 
 export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: EditSetSheetProps) {
-  const { weightUnit } = useProfile();
   const removeSets = useRemoveSets(runner);
   const exercise = getExercise(set.step);
   const setId = set.id;
   const isWarmUp = set.step.isWarmUp ?? false;
 
-  function saveSet(values: PlannedSet): void {
+  const isEditable = canEditSets(runner.plan);
+  const initialDurationSec =
+    isEditable && isMeasuredByTime(runner.plan, set.step) ? getShownDurationSec(set) : undefined;
+  const row = findExerciseRows(view.sets, setId).find((other) => other.set === set);
+  const setName = isWarmUp ? 'Warm-up' : `Set ${row?.setNumber}`;
+
+  function saveSet({ durationSec, ...values }: EnteredSet, isLogged = false): void {
     runner.dispatch({ type: 'confirmSet', setId, set: values });
+    if (isLogged) runner.dispatch({ type: 'logSet', setId });
+    if (durationSec !== undefined && durationSec !== initialDurationSec)
+      runner.dispatch({ type: 'setDuration', setId, durationSec });
     onClose();
   }
 
-  function logSet(values: PlannedSet): void {
-    saveSet(values);
-    runner.dispatch({ type: 'logSet', setId });
-  }
-
   return (
-    <SetSheet
-      exerciseName={exercise.name}
-      set={getUnconfirmedSet(set) ?? getShownSet(set)}
-      weightStep={getWeightStep(exercise.equipment, weightUnit)}
+    <SetFormSheet
+      title={isEditable ? `${exercise.name} · ${setName}` : exercise.name}
+      exercise={exercise}
+      set={{ ...(getUnconfirmedSet(set) ?? getShownSet(set)), durationSec: initialDurationSec }}
       isWeightFocused={isWeightFocused}
       onSubmit={saveSet}
-      onLog={set.status === 'pending' ? logSet : undefined}
+      onLog={
+        set.status === 'pending' && !hasEnded(view) ? (values) => saveSet(values, true) : undefined
+      }
       onClose={onClose}
     >
       <Column gap={0}>
@@ -70,7 +78,7 @@ export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: Ed
           ))}
         </ChipRow>
       </Column>
-      {view.isSetTable && canEditSets(runner.plan) && (
+      {view.isSetTable && isEditable && !hasEnded(view) && (
         <Row gap={spacing.sm}>
           <Chip
             label="Warm-up set"
@@ -87,6 +95,6 @@ export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: Ed
           />
         </Row>
       )}
-    </SetSheet>
+    </SetFormSheet>
   );
 }

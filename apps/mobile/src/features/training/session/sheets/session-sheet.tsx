@@ -77,7 +77,15 @@ function SheetOfSet({ runner, view, request, onClose }: SheetProps<SetSheetReque
         />
       );
     case 'swap':
-      return <ExercisePicker isVisible isCustomAllowed onSelect={swapExercise} onClose={onClose} />;
+      return (
+        <ExercisePicker
+          isVisible
+          isCustomAllowed
+          replaced={set.step}
+          onSelect={swapExercise}
+          onClose={onClose}
+        />
+      );
     case 'exercise-note':
       return (
         <NoteSheet

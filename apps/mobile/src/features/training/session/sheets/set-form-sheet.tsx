@@ -2,36 +2,45 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import type { Exercise, LoadType } from '@fitness/domain/exercises';
 import {
   ENTERED_REP_COUNT_RANGE,
+  ENTERED_SET_DURATION_SEC_RANGE,
+  type EnteredSet,
   enteredSetSchema,
-  type PlannedSet,
 } from '@fitness/domain/sessions';
 
+import { LoadField } from '@/features/training/weights/load-field';
 import { Button } from '@/ui/button';
 import { formatNumber } from '@/ui/format';
 import { Sheet } from '@/ui/sheet';
 import { Row } from '@/ui/stack';
 import { Stepper } from '@/ui/stepper';
-import { LoadField } from './load-field';
 
-interface SetSheetProps {
-  exerciseName: string;
-  set: PlannedSet;
-  /** What the buttons beside the weight add or remove, in the user's unit. */
-  weightStep?: number;
+const DURATION_INCREMENT_SEC = 5;
+
+const WEIGHT_HINTS: Record<LoadType, string | undefined> = {
+  external: undefined,
+  bodyweight: 'What you add. Leave it empty for body weight.',
+  assistance: 'The assistance. Less is harder.',
+};
+
+interface SetFormSheetProps {
+  title: string;
+  exercise: Exercise;
+  set: EnteredSet;
   isWeightFocused?: boolean;
-  onSubmit: (set: PlannedSet) => void;
+  onSubmit: (set: EnteredSet) => void;
   /** Adds a main button that saves and logs the set. */
-  onLog?: (set: PlannedSet) => void;
+  onLog?: (set: EnteredSet) => void;
   onClose: () => void;
   /** Further fields. */
   children?: ReactNode;
 }
 
-/** Edits the reps and the weight of one step. */
-export function SetSheet(props: SetSheetProps) {
-  const { exerciseName, set, weightStep, isWeightFocused, onSubmit, onLog, onClose } = props;
+/** Edits the time, the reps and the weight of one set. */
+export function SetFormSheet(props: SetFormSheetProps) {
+  const { title, exercise, set, isWeightFocused, onSubmit, onLog, onClose } = props;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(enteredSetSchema),
     defaultValues: set,
@@ -39,7 +48,7 @@ export function SetSheet(props: SetSheetProps) {
 
   return (
     <Sheet
-      title={exerciseName}
+      title={title}
       onClose={onClose}
       footer={
         <Row gap={10}>
@@ -60,32 +69,53 @@ export function SetSheet(props: SetSheetProps) {
         </Row>
       }
     >
-      <Controller
-        control={control}
-        name="repCount"
-        render={({ field, fieldState }) => (
-          <Stepper
-            label="Reps"
-            range={ENTERED_REP_COUNT_RANGE}
-            value={field.value}
-            onChange={field.onChange}
-            error={
-              fieldState.error &&
-              `Enter a whole number from 0 to ${formatNumber(ENTERED_REP_COUNT_RANGE.max)}`
-            }
-          />
-        )}
-      />
+      {set.durationSec !== undefined && (
+        <Controller
+          control={control}
+          name="durationSec"
+          render={({ field, fieldState }) => (
+            <Stepper
+              label="Seconds"
+              range={ENTERED_SET_DURATION_SEC_RANGE}
+              increment={DURATION_INCREMENT_SEC}
+              value={field.value ?? 0}
+              onChange={field.onChange}
+              error={
+                fieldState.error &&
+                `Enter a whole number from 0 to ${formatNumber(ENTERED_SET_DURATION_SEC_RANGE.max)}`
+              }
+            />
+          )}
+        />
+      )}
+      {exercise.hasReps && (
+        <Controller
+          control={control}
+          name="repCount"
+          render={({ field, fieldState }) => (
+            <Stepper
+              label="Reps"
+              range={ENTERED_REP_COUNT_RANGE}
+              value={field.value}
+              onChange={field.onChange}
+              error={
+                fieldState.error &&
+                `Enter a whole number from 0 to ${formatNumber(ENTERED_REP_COUNT_RANGE.max)}`
+              }
+            />
+          )}
+        />
+      )}
       <Controller
         control={control}
         name="weightKg"
         render={({ field, fieldState }) => (
           <LoadField
             initialWeightKg={set.weightKg}
-            weightStep={weightStep}
+            equipment={exercise.equipment}
             autoFocus={isWeightFocused}
             onChange={field.onChange}
-            hint="Leave it empty for body weight."
+            hint={WEIGHT_HINTS[exercise.loadType]}
             isInvalid={fieldState.invalid}
           />
         )}

@@ -41,11 +41,13 @@ export function useRemoveSets(runner: SessionRunner) {
   return (sets: SessionSet[], onRemoved?: () => void) => void removeSets(sets, onRemoved);
 }
 
-/** Returns a function that repeats the last set of each exercise of a group. */
+/** Returns a function that repeats the last set of each exercise that a group still has. */
 export function useAddSet(runner: SessionRunner): (group: SetGroup) => void {
   const showToast = useShowToast();
   return ({ exercises, sets }) => {
-    const setIds = exercises.flatMap(({ rows }) => rows.slice(-1)).map(({ set }) => set.id);
+    const lastSets = exercises.flatMap(({ rows }) => rows.slice(-1)).map(({ set }) => set);
+    const currentSets = lastSets.filter((set) => !set.isSwappedOut);
+    const setIds = (currentSets.length > 0 ? currentSets : lastSets).map((set) => set.id);
     const lastSet = sets.at(-1);
     if (runner.getView().sets.length + setIds.length > MAX_SESSION_SET_COUNT) {
       showToast(SET_LIMIT_MESSAGE, 'error');

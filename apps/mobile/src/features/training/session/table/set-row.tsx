@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { WeightUnit } from '@fitness/domain/common';
 import { getExercise } from '@fitness/domain/exercises';
-import { getShownSet, isMeasuredByTime } from '@fitness/domain/session-engine';
+import { getShownDurationSec, getShownSet, isMeasuredByTime } from '@fitness/domain/session-engine';
 import type { PastSet } from '@fitness/domain/weights';
 
 import { useProfile } from '@/data/hooks';
@@ -22,9 +22,10 @@ const EMPTY_VALUE = '–';
 
 function formatPastSet(set: PastSet | null, unit: WeightUnit): string {
   if (set === null) return EMPTY_VALUE;
-  if (set.repCount === 0) return formatClock(set.durationSec);
-  if (set.weightKg === null) return formatCount(set.repCount, 'rep');
-  return `${getWeightQuantity(set.weightKg, unit).value} × ${set.repCount}`;
+  const { repCount, durationSec, weightKg } = set;
+  const duration = repCount === 0 ? formatClock(durationSec) : null;
+  if (weightKg === null) return duration ?? formatCount(repCount, 'rep');
+  return `${getWeightQuantity(weightKg, unit).value} × ${duration ?? repCount}`;
 }
 
 interface ValueCellProps {
@@ -104,7 +105,7 @@ export function SetTableRow({
   const isPending = set.status === 'pending';
   const isLogged = !isPending && (set.status === 'done' || set.repCount > 0);
   const isTimed = isMeasuredByTime(runner.plan, set.step) && repCount === 0;
-  const durationSec = isPending ? (set.step.targetSec ?? 0) : Math.round(set.durationMs / 1000);
+  const durationSec = getShownDurationSec(set);
   const needsReps = isPending && repCount === 0 && !isTimed;
   const name = `${getExercise(set.step).name} ${setNumber === null ? 'warm-up' : `set ${setNumber}`}`;
   const cellProps = { isEditable: isPending, isMuted: !isLogged && !isUpcoming };
@@ -202,7 +203,7 @@ const styles = StyleSheet.create({
   },
   filledCell: { backgroundColor: colors.surfaceRaised },
   numberColumn: { width: 30 },
-  lastTimeColumn: { flex: 1 },
+  lastTimeColumn: { flex: 1, paddingLeft: spacing.xs },
   weightColumn: { width: '22%' },
   repsColumn: { width: '17.5%' },
   checkColumn: { width: sizes.touchTarget },
