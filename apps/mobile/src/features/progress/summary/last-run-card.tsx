@@ -3,7 +3,13 @@ import { computeRepCount, type Session } from '@fitness/domain/sessions';
 
 import { useProfile } from '@/data/hooks';
 import { Card } from '@/ui/card';
-import { formatClock, formatNumber, formatPastDate, formatWeight } from '@/ui/format';
+import {
+  formatClock,
+  formatNumber,
+  formatPastDate,
+  formatQuantity,
+  getTonnageQuantity,
+} from '@/ui/format';
 import { SectionHeader } from '@/ui/section-header';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -27,7 +33,7 @@ const MEASURES: Measure[] = [
   {
     label: 'Tonnage',
     getValue: (session) => session.tonnageKg,
-    formatValue: formatWeight,
+    formatValue: (value, unit) => formatQuantity(getTonnageQuantity(value, unit)),
     isGainHighlighted: true,
   },
   { label: 'Duration', getValue: (session) => session.activeSec, formatValue: formatClock },
