@@ -53,7 +53,7 @@ describe('the Compete tab', () => {
   });
 });
 
-describe('the Live Board', () => {
+describe('the live leaderboard', () => {
   let competitionId: string;
 
   beforeEach(() => {

@@ -89,9 +89,9 @@ describe("a competition's link", () => {
     await pressControl('Send link');
 
     const newToken = phone.backend.links.createLink(id);
-    expect([newToken === oldToken, phone.fakes.files.getSharedTexts()]).toEqual([
-      false,
-      [`Join “Office squats”: http://localhost/link/competition/${newToken}`],
+    expect(newToken).not.toBe(oldToken);
+    expect(phone.fakes.files.getSharedTexts()).toEqual([
+      `Join “Office squats”: http://localhost/link/competition/${newToken}`,
     ]);
   });
 });

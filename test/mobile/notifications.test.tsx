@@ -78,7 +78,8 @@ describe('the push token', () => {
     await pressControl(/^Join/);
     await advanceTime(100);
 
-    expect([permissionAtLaunch, listPushUserIds()]).toEqual(['undetermined', [phone.user.id]]);
+    expect(permissionAtLaunch).toEqual('undetermined');
+    expect(listPushUserIds()).toEqual([phone.user.id]);
   });
 
   test('is removed by signing out', async () => {

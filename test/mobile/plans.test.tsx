@@ -199,7 +199,7 @@ describe('variants', () => {
     expect(screen.getByRole('button', { name: 'Switch to knee push-up' })).toBeOnTheScreen();
   });
 
-  it('starts a workout with the remembered one', async () => {
+  it('starts a workout with the persisted choice', async () => {
     const phone = await createSignedInPhone({ variantChoices: { 'push-up': 'knee-push-up' } });
     await startWorkout(phone, workout);
 

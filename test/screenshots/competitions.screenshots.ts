@@ -110,7 +110,7 @@ test('compete', async ({ page, stack, createUser }) => {
   await captureState(page, 'compete--populated', ['small']);
 });
 
-test('live board', async ({ page, stack, createUser }) => {
+test('live leaderboard', async ({ page, stack, createUser }) => {
   const [user, owner] = [await createUser(), await createUser({ displayName: 'Athlete Z' })];
   await makeFriends(user, owner);
   const id = await createCompetition(stack, owner, {

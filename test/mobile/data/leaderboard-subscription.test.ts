@@ -52,7 +52,7 @@ function createTestSubscription() {
   return { sockets, snapshots, unsubscribe, receive: receiveMessage, receiveLeaderboard };
 }
 
-test('delivers the current board again after the server has restarted', () => {
+test('delivers the current leaderboard again after the server has restarted', () => {
   const { sockets, snapshots, receiveLeaderboard } = createTestSubscription();
   receiveLeaderboard(1);
 

@@ -5,7 +5,7 @@ import { useCallback, useRef } from 'react';
 import type { Confirmation } from '@/services/dialogs';
 import { useServices } from '@/services/services-context';
 
-export const DISCARD_CHANGES_CONFIRMATION: Confirmation = {
+const DISCARD_CHANGES_CONFIRMATION: Confirmation = {
   title: 'Discard changes?',
   message: 'What you changed here has not been saved.',
   confirmLabel: 'Discard',

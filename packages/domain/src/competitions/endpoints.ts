@@ -27,7 +27,7 @@ export const MAX_INVITEE_COUNT = 100;
 
 /**
  * - `mine`: owned or joined, open ones first.
- * - `invited`: open, with an invitation that the user has not answered.
+ * - `invited`: open, with an invitation that the user has not accepted or declined.
  * - `friends`: open, and owned or joined by a friend.
  * - `public`: open and public.
  */

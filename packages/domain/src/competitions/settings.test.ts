@@ -104,7 +104,7 @@ describe('resolveCompetitionSave', () => {
     ).toBe(true);
   });
 
-  test('refuses to turn a published competition back into a draft', () => {
+  test('rejects turning a published competition back into a draft', () => {
     const saveSettings = () =>
       resolveCompetitionSave(
         { ...settings, state: 'live' },

@@ -5,7 +5,7 @@ import { leaderboardSchema, standingSchema } from './leaderboard';
 
 export const LEADERBOARD_SOCKET_PATH = '/v1/leaderboards';
 
-/** The server sends a `heartbeat` message at this interval, so a client can detect a dead socket. */
+/** The server sends a `heartbeat` message at this interval, so a client can detect a broken connection. */
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 
 export const SOCKET_CLOSE_CODES = {

@@ -43,18 +43,20 @@ function isDay(entry: Entry): boolean {
   return !isSection(entry) && titles.some((title) => DAY_PATTERN.test(title ?? ''));
 }
 
-function holdsWorkouts({ childKind, children }: Entry): boolean {
+function containsWorkouts({ childKind, children }: Entry): boolean {
   const members = children.filter(hasEvidence);
   // Some files list their exercises under `workouts`.
   const isLift = (member: Entry) =>
     isExercise(member) &&
     (member.facts.setCount ?? !(getDurationSec(member.facts) ?? member.facts.distance));
   if (childKind === 'workouts' && (members.length === 0 || !members.every(isLift))) return true;
-  return childKind !== 'sets' && members.some((member) => isDay(member) || holdsWorkouts(member));
+  return (
+    childKind !== 'sets' && members.some((member) => isDay(member) || containsWorkouts(member))
+  );
 }
 
 function isWorkout(entry: Entry, plan: Plan): boolean {
-  if (holdsWorkouts(entry)) return false;
+  if (containsWorkouts(entry)) return false;
   if (entry.childKind ?? entry.facts.roundCount ?? entry.facts.format ?? isExercise(entry))
     return true;
   const members = entry.children.filter(hasEvidence);

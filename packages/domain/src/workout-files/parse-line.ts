@@ -59,7 +59,7 @@ export function readPhrases(line: string, phrases: readonly Phrase[], canHaveNam
   const isNew = (meaning: Meaning) => Object.keys(meaning).every((key) => !(key in reading.facts));
   for (const phrase of [...phrases].sort((first, second) => first.priority - second.priority)) {
     const meaning = phrase.meanings.find(isNew);
-    const { ambiguity: _doubt, isNote: _isNote, ...facts } = meaning ?? {};
+    const { ambiguity: _ambiguity, isNote: _isNote, ...facts } = meaning ?? {};
     Object.assign(reading.facts, facts);
     if (meaning) meaningsByPhrase.set(phrase, meaning);
   }

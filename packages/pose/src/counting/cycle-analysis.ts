@@ -92,7 +92,7 @@ export function findActiveInterval(cycle: Cycle): Interval {
 }
 
 /**
- * A cycle completes before the body is back, and its slow beginning hides in the noise. Both ends
+ * A cycle completes before the body is back, and its slow beginning is below the noise level. Both ends
  * are extrapolated from the time that it took to reach half its range. At the peak, the return is
  * taken to mirror the way out.
  */

@@ -55,7 +55,7 @@ const START_TOLERANCE = 0.05;
 const PEAK_WINDOW_MS = 200;
 /** Higher than for a rep, so that a hesitation on the way out does not end the cycle. */
 const PARTIAL_RETURN_FRACTION = 0.8;
-/** An outbound cycle forgets older samples, so its start follows a user who rests in another pose. */
+/** An outbound cycle discards older samples, so its start follows a user who rests in another pose. */
 const MAX_OUTBOUND_DURATION_MS = 5000;
 /** Allows a hold at the peak. A longer one is a rest, such as on a chair. */
 const MAX_CYCLE_DURATION_MS = 20_000;

@@ -39,11 +39,9 @@ describe('range of motion', () => {
   );
 
   test('goes from 0 to 1 and back in a full rep', () => {
-    expect([ranges[0], Math.max(...ranges), ranges.at(-1)]).toEqual([
-      expect.closeTo(0, 1),
-      1,
-      expect.closeTo(0, 1),
-    ]);
+    expect(ranges[0]).toBeCloseTo(0, 1);
+    expect(Math.max(...ranges)).toEqual(1);
+    expect(ranges.at(-1)).toBeCloseTo(0, 1);
   });
 
   test('does not jump when the rep registers', () => {

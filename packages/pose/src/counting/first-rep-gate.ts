@@ -9,7 +9,7 @@ const MAX_REST_MS = 2000;
 
 /**
  * Withholds a shallow first rep until a second one follows it. Everyday movement produces single
- * shallow cycles, and seldom two in a row.
+ * shallow cycles, and rarely two in a row.
  */
 export class FirstRepGate {
   private isOpen = false;

@@ -15,21 +15,21 @@ function getPixel({ landmarks, width, height }: PoseFrame, index: number) {
   return { x: x * width, y: y * height };
 }
 
-function getHipCentrePixel(frame: PoseFrame) {
+function getHipCenterPixel(frame: PoseFrame) {
   const left = getPixel(frame, leftHip);
   const right = getPixel(frame, rightHip);
   return { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 };
 }
 
-/** Compares the body's spread around the hip centre in the image with the same spread in metres. */
+/** Compares the body's spread around the hip center in the image with the same spread in metres. */
 export function estimatePixelsPerMetre(frame: PoseFrame): number {
-  const hipCentre = getHipCentrePixel(frame);
+  const hipCenter = getHipCenterPixel(frame);
   let spreadPixels = 0;
   let spreadM = 0;
   for (const index of SCALE_LANDMARK_INDICES) {
     const pixel = getPixel(frame, index);
     const [xM, yM] = frame.worldLandmarks?.[index] ?? [NaN, NaN];
-    spreadPixels += Math.hypot(pixel.x - hipCentre.x, pixel.y - hipCentre.y);
+    spreadPixels += Math.hypot(pixel.x - hipCenter.x, pixel.y - hipCenter.y);
     spreadM += Math.hypot(xM, yM);
   }
   return spreadPixels / spreadM;

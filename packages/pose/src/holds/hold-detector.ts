@@ -18,7 +18,7 @@ interface HoldUpdate {
 
 export interface HoldDetector {
   readonly holdId: HoldId;
-  /** Returns null until the detector has seen enough frames to tell. */
+  /** Returns null until the detector has seen enough frames to decide. */
   update(frame: PoseFrame): HoldUpdate | null;
 }
 

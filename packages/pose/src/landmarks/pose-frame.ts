@@ -1,7 +1,7 @@
 /** `x` and `y` are fractions of the image size, with y down. `visibility` is a probability. */
 export type Landmark = readonly [x: number, y: number, z: number, visibility: number];
 
-/** Metres from the hip centre along the camera's axes: y is down and z points away from it. */
+/** Metres from the hip center along the camera's axes: y is down and z points away from it. */
 export type WorldLandmark = readonly [x: number, y: number, z: number];
 
 /** The pose in one upright camera image. Both lists are null when nobody was detected. */

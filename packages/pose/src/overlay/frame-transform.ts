@@ -26,7 +26,7 @@ export function getUprightSize(bufferSize: Size, orientation: BufferOrientation)
   return isSideways ? { width: height, height: width } : { width, height };
 }
 
-/** Centres a frame in a target: `contain` is the models' letterbox, `cover` the preview's crop. */
+/** Centers a frame in a target: `contain` is the models' letterbox, `cover` the preview's crop. */
 export function createFrameTransform(
   frameSize: Size,
   targetSize: Size,

@@ -36,7 +36,7 @@ describe('createPoseProjector', () => {
     expect(yValues.at(-1)).toBeGreaterThan(440);
   });
 
-  it('starts afresh after a gap', () => {
+  it('resets after a gap', () => {
     const projectPose = createPoseProjector();
     projectPose(createFrame(0, 0.5), SIZE);
     expect(projectPose(createFrame(2000, 0.501), SIZE)[0]?.y).toBeCloseTo(501);

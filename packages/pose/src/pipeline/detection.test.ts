@@ -16,7 +16,7 @@ it('finds nobody when every score is below 0.5', () => {
   expect(decodeTestOutputs([{ ...UPRIGHT_DETECTION, logit: -0.1 }])).toBeNull();
 });
 
-it('centres the region on the hips, with 2.5 times their distance to the scale point', () => {
+it('centers the region on the hips, with 2.5 times their distance to the scale point', () => {
   expect(decodeTestOutputs([UPRIGHT_DETECTION])).toMatchObject({
     center: { x: 256, y: 256 },
     side: expect.closeTo(512),
@@ -28,7 +28,7 @@ it.each([
   [2 * 29, 1.5 / 28, 1.5 / 28],
   [28 * 28 * 2 + 2, 1.5 / 14, 0.5 / 14],
   [2253, 6.5 / 7, 6.5 / 7],
-])('places anchor %i at the centre of its cell', (anchorIndex, x, y) => {
+])('places anchor %i at the center of its cell', (anchorIndex, x, y) => {
   expect(decodeTestOutputs([{ ...UPRIGHT_DETECTION, anchorIndex }])?.center).toEqual({
     x: expect.closeTo(x * 512),
     y: expect.closeTo(y * 512),

@@ -28,7 +28,7 @@ interface Detection {
   scalePoint: Point;
 }
 
-/** Returns the centre of the anchor's grid cell, in image pixels. */
+/** Returns the center of the anchor's grid cell, in image pixels. */
 function getAnchor(anchorIndex: number): Point {
   'worklet';
   let indexInLayer = anchorIndex;

@@ -1,6 +1,6 @@
 import type { Point } from '../overlay/frame-transform';
 
-/** Region side divided by the distance from the hip centre to the scale point above the head. */
+/** Region side divided by the distance from the hip center to the scale point above the head. */
 const REGION_SIDE_RATIO = 2.5;
 
 /** A square of the letterboxed image, in its pixels, that is cropped for a model. */

@@ -5,7 +5,7 @@ export const CHANNEL_COUNT = 3;
 
 export const DETECTOR_INPUT_SIDE = 224;
 export const ANCHOR_COUNT = 2254;
-/** Centre, size and four keypoints. */
+/** Center, size and four keypoints. */
 export const VALUES_PER_BOX = 12;
 
 export const LANDMARK_INPUT_SIDE = 256;

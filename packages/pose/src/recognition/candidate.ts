@@ -7,7 +7,7 @@ import { RepDetector } from '../counting/rep-detector';
 import type { Rep } from '../counting/types';
 import { SIGNATURES } from './signatures';
 
-/** A quicker cycle is a tracking error, and a slower one a stretch or a chore. */
+/** A quicker cycle is a tracking error, and a slower one a stretch or an unrelated movement. */
 const TYPICAL_DURATION_MS = { normal: { min: 500, max: 5500 }, fast: { min: 0, max: 2200 } };
 /** The multiple of the exercise's `minRange` that a typical rep spans. */
 const TYPICAL_RANGE_FACTOR = 1.25;
@@ -55,7 +55,7 @@ export class Candidate {
     return this.pendingReps.splice(0).map(({ rep }) => rep);
   }
 
-  /** Forgets the reps that are mostly before `timestampMs`: another exercise's set explains them. */
+  /** Discards the reps that are mostly before `timestampMs`: another exercise's set explains them. */
   discardRepsBefore(timestampMs: number): void {
     this.pendingReps = this.pendingReps.filter(({ rep }) => getMiddleMs(rep) > timestampMs);
   }

@@ -40,7 +40,7 @@ const ARMS_HANGING: Condition = { measure: higherArmElevation, max: -0.85 };
 const FACE_UP: Condition = { measure: measureLargerSide(thighElevation), min: 0.15 };
 
 /**
- * What a typical rep shows beyond its definition's posture. A definition is lenient, because the
+ * What a typical rep shows beyond its definition's posture. A definition has wide tolerances, because the
  * user has named the exercise, so several counters count one movement. If several signatures match
  * too, the earliest wins.
  *

@@ -52,7 +52,7 @@ function dropsTo(
   return Math.min(...frames.map(measure)) <= fraction * findPlateau(frames.map(reference));
 }
 
-/** The model often errs on the legs of a prone body, so a fault must be visible in most frames. */
+/** The model is often inaccurate for the legs of a prone body, so a fault must be visible in most frames. */
 function hasLegFault(frames: readonly PoseFrame[], isFault: (frame: PoseFrame) => boolean) {
   const faultFrames = frames.filter(
     (frame) => areJointsVisible(frame, ['hip', 'knee', 'ankle']) && isFault(frame),

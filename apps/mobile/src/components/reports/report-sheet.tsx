@@ -7,13 +7,12 @@ import { useForm } from 'react-hook-form';
 import { type Report, reportContentEndpoint, reportSchema } from '@fitness/domain/reports';
 
 import { useAccount } from '@/data/account/account-context';
-import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { getErrorMessage } from '@/ui/error-message';
 import { FieldError } from '@/ui/field-error';
 import { Sheet } from '@/ui/sheet';
-import { DISCARD_CHANGES_CONFIRMATION } from '@/ui/use-confirm-leave';
+import { useConfirmClose } from '@/ui/use-confirm-leave';
 import { ReportFields } from './report-fields';
 import { useBlockUser } from './use-block-user';
 
@@ -36,7 +35,6 @@ export function ReportSheet({ target, ...props }: ReportSheetProps<ReportTarget 
 function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<ReportTarget>) {
   const { authorName, ...content } = target;
   const { api } = useAccount();
-  const { dialogs } = useServices();
   const { control, getValues, handleSubmit } = useForm<Report>({
     resolver: zodResolver(reportSchema),
     defaultValues: { ...content, note: '' },
@@ -50,16 +48,14 @@ function OpenReportSheet({ target, onClose, onBlocked }: ReportSheetProps<Report
   });
   const submitReport = handleSubmit((body) => report.mutate(body));
 
-  async function confirmClose(): Promise<void> {
-    const hasUnsentNote = !report.isSuccess && getValues('note').trim() !== '';
-    if (!hasUnsentNote || (await dialogs.confirm(DISCARD_CHANGES_CONFIRMATION))) onClose();
-  }
+  const confirmClose = useConfirmClose(onClose);
+  const hasUnsentNote = () => !report.isSuccess && getValues('note').trim() !== '';
 
   const { error } = report;
   return (
     <Sheet
       title={`Report ${content.contentType === 'user' ? authorName : content.contentType}`}
-      onClose={() => void confirmClose()}
+      onClose={() => void confirmClose(hasUnsentNote())}
       footer={
         <>
           <FieldError message={error === null ? undefined : getErrorMessage(error)} />

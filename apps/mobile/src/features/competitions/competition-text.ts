@@ -33,7 +33,7 @@ function formatTimeUntil(timestamp: string, now: Date): string {
   return `${minutes} min`;
 }
 
-/** Returns the state at `now` with its label and colour, and `text` such as "Live · 2 d 4 h left". */
+/** Returns the state at `now` with its label and color, and `text` such as "Live · 2 d 4 h left". */
 export function describeStatus(schedule: CompetitionSchedule, now: Date) {
   const state = getCompetitionState(schedule, now.getTime());
   const details: Record<CompetitionState, string> = {

@@ -12,7 +12,7 @@ import {
 } from '@/ui/format';
 
 const DEFAULT_DECIMAL_COUNT = 2;
-/** Enough to tell one metre apart in miles. */
+/** Enough to distinguish one metre in miles. */
 const MAX_DECIMAL_COUNT = 4;
 const MAX_GAP_IN_METRES = 100;
 

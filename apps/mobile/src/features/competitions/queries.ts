@@ -75,7 +75,7 @@ export function useJoinedCompetitions(): Competition[] {
   );
 }
 
-/** Returns the open competitions with an invitation that the user has not answered. */
+/** Returns the open competitions with an invitation that the user has not accepted or declined. */
 export function useInvitations(): Competition[] {
   const { api } = useAccount();
   const now = useNow();

@@ -48,10 +48,8 @@ describe.each([
   test('removes the participant from an open competition', async () => {
     await block();
 
-    expect([await readRanks(owner, competition), await listOwnCompetitions(participant)]).toEqual([
-      [],
-      [],
-    ]);
+    expect(await readRanks(owner, competition)).toEqual([]);
+    expect(await listOwnCompetitions(participant)).toEqual([]);
   });
 
   test('keeps the results of a closed competition', async () => {
@@ -136,9 +134,7 @@ describe("in a third person's competition", () => {
     await rival.call(unblockUserEndpoint, { params: { id: participant.id } });
     const unblocked = await client.waitForLeaderboard(({ rows }) => !rows[0].isAnonymous);
 
-    expect([blocked.rows[0].displayName, unblocked.rows[0].displayName]).toEqual([
-      'Athlete',
-      'Athlete B',
-    ]);
+    expect(blocked.rows[0].displayName).toEqual('Athlete');
+    expect(unblocked.rows[0].displayName).toEqual('Athlete B');
   });
 });

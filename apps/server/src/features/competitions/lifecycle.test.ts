@@ -67,13 +67,13 @@ describe('saving', () => {
     );
   });
 
-  test('refuses a metric that the sport does not have', async () => {
+  test('rejects a metric that the sport does not have', async () => {
     await expect(
       saveTestCompetition(server, owner, { sport: 'running', metric: 'reps' }),
     ).rejects.toThrow('settings.metric');
   });
 
-  test('refuses a change of the rules once live', async () => {
+  test('rejects a change of the rules once live', async () => {
     const competition = await saveTestCompetition(server, owner);
 
     await expect(
@@ -98,7 +98,7 @@ describe('saving', () => {
     expect((await readAs(owner, competition)).workout?.steps).toEqual(workout.steps);
   });
 
-  test('refuses to invite a user who is not a friend', async () => {
+  test('rejects an invitation of a user who is not a friend', async () => {
     const invitees = [await server.createUser()];
 
     await expect(saveTestCompetition(server, owner, { invitees })).rejects.toMatchObject({
@@ -190,7 +190,7 @@ describe('participation', () => {
   });
 
   test.each([joinCompetitionEndpoint, leaveCompetitionEndpoint])(
-    'refuses $method after the end',
+    'rejects $method after the end',
     async (endpoint) => {
       const { id, endsAt } = await saveTestCompetition(server, owner);
       server.clock.setTime(endsAt);

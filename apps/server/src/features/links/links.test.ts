@@ -33,14 +33,12 @@ async function createInviteLink(title: string) {
 test('serves the association file of universal links', async () => {
   const response = await server.app.inject('/.well-known/apple-app-site-association');
 
-  expect([response.headers['content-type'], response.json()]).toEqual([
-    expect.stringContaining('application/json'),
-    {
-      applinks: {
-        details: [{ appIDs: ['ABCDE12345.com.example.app'], components: [{ '/': '/link/*' }] }],
-      },
+  expect(response.headers['content-type']).toContain('application/json');
+  expect(response.json()).toEqual({
+    applinks: {
+      details: [{ appIDs: ['ABCDE12345.com.example.app'], components: [{ '/': '/link/*' }] }],
     },
-  ]);
+  });
 });
 
 test('serves the statement of app links', async () => {
@@ -78,10 +76,8 @@ describe('the page', () => {
 
     const { body } = await openLink(link);
 
-    expect([body.includes('<b>'), body.includes('<h1>&quot;&gt;&lt;b&gt;Reps')]).toEqual([
-      false,
-      true,
-    ]);
+    expect(body).not.toContain('<b>');
+    expect(body).toContain('<h1>&quot;&gt;&lt;b&gt;Reps');
   });
 
   test('links to the app and both stores', async () => {

@@ -35,7 +35,7 @@ export async function findPageContent(database: Database, link: Link): Promise<P
       return title === undefined ? null : { label: 'Shared workout', title, description };
     }
     case 'friend':
-      // The code is not looked up: only the rate-limited API tells whether one exists.
+      // The code is not looked up: only the rate-limited API reveals whether one exists.
       return {
         label: 'Friend code',
         title: link.friendCode,

@@ -20,7 +20,7 @@ const RECIPIENT_ID = sql.ref<string>('notifications.userId');
 const cursorSchema = z.tuple([timestampSchema, idSchema]);
 
 /** False once an invitation or friend request is withdrawn, declined or accepted. */
-const IS_UNANSWERED = sql<boolean>`case notifications.kind
+const IS_PENDING = sql<boolean>`case notifications.kind
   when 'invitation' then (
     select status from competition_participants
     where competition_id = notifications.competition_id and user_id = ${RECIPIENT_ID}
@@ -46,7 +46,7 @@ export function selectVisibleNotifications(database: Database) {
     .where(sql<boolean>`not ${isBlockedBetween(RECIPIENT_ID, sql.ref('notifications.actorId'))}`)
     .where(sql<boolean>`(competitions.id is null or ${isCompetitionVisibleTo(RECIPIENT_ID)})`)
     .where(sql<boolean>`(events.id is null or ${isEventVisibleTo(RECIPIENT_ID)})`)
-    .where(IS_UNANSWERED)
+    .where(IS_PENDING)
     .orderBy('notifications.createdAt', 'desc')
     .orderBy('notifications.id', 'desc');
 }

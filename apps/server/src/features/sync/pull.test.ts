@@ -57,6 +57,14 @@ test('with cursors, lists only the named tables, in their order', async () => {
   expect(changes.map(({ table }) => table)).toEqual(['sessions', 'recordings']);
 });
 
+test('rejects cursors that name no known table', async () => {
+  const user = await server.createUser();
+
+  const response = await user.send(pullChangesEndpoint, { query: { cursors: 'future_table:0' } });
+
+  expect(response.statusCode).toBe(400);
+});
+
 test('reports no more changes when the last page is exactly full', async () => {
   const user = await server.createUser();
   await user.saveRecord('bookmarks', buildBookmark());

@@ -84,7 +84,7 @@ function decideAfterSuccess(
     : { reason: 'met-twice', candidates: [harderStage] };
 }
 
-function decide(
+function decideAdaptation(
   context: PlanContext,
   track: Track,
   { verdict, performed, meanAmount }: TrackOutcome,
@@ -138,7 +138,7 @@ function adaptTrack(
     });
 
   const streak = progress.trackStreaks[track.id] ?? NO_STREAK;
-  const decision = decide(context, track, outcome, streak, session.effortRating);
+  const decision = decideAdaptation(context, track, outcome, streak, session.effortRating);
   const after = decision.candidates.find((candidate) =>
     fitsWeek(context, progress, track, candidate),
   );

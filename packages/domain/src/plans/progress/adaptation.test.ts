@@ -33,7 +33,7 @@ describe('after a session', () => {
     expect(getPushChange(fixture, WEDNESDAY)).toMatchObject({ target, reason });
   });
 
-  it('takes the easier variant when hardly a rep was possible', () => {
+  it('takes the easier variant when almost no rep was completed', () => {
     const fixture = createPlanFixture();
     fixture.train(MONDAY, 0.2);
 
@@ -54,16 +54,25 @@ describe('after a session', () => {
     expect(getPushChange(fixture, WEDNESDAY).exerciseId).toBe('knee-push-up');
   });
 
+  it('keeps the variant when the highest target was met once', () => {
+    const fixture = createPlanFixture();
+    editPushResults(fixture.train(MONDAY), { targetReps: 10, repCount: 10 });
+
+    expect(getPushChange(fixture, WEDNESDAY)).toMatchObject({
+      exerciseId: 'incline-push-up',
+      reason: 'met-once',
+    });
+  });
+
   it('takes the next variant once the highest target was met twice', () => {
     const fixture = createPlanFixture();
     editPushResults(fixture.train(MONDAY), { targetReps: 10, repCount: 10 });
-    const firstChange = getPushChange(fixture, WEDNESDAY);
     fixture.train(WEDNESDAY);
 
-    expect([firstChange, getPushChange(fixture, FRIDAY)]).toMatchObject([
-      { exerciseId: 'incline-push-up', reason: 'met-once' },
-      { exerciseId: 'knee-push-up', reason: 'met-twice' },
-    ]);
+    expect(getPushChange(fixture, FRIDAY)).toMatchObject({
+      exerciseId: 'knee-push-up',
+      reason: 'met-twice',
+    });
   });
 
   it('lowers the weight of a missed lift by about a tenth', () => {

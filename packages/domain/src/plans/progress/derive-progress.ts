@@ -46,7 +46,7 @@ export function hasTrainedOn(day: DayNumber, sessions: readonly Session[]): bool
 function enterWeek(context: PlanContext, progress: PlanProgress, day: DayNumber): PlanProgress {
   const weekStart = getWeekStart(day, context.firstWeekday);
   if (weekStart <= progress.weekStart) return progress;
-  // A week without a session is no week of the plan, but the first always sets the volume limit.
+  // A week without a session does not count as a week of the plan, but the first always sets the volume limit.
   const hasSessions = progress.weekSessionDays.length > 0;
   if (!hasSessions && progress.volumeHistory.highestWeekVolume !== null)
     return { ...progress, weekStart };

@@ -44,7 +44,7 @@ export interface ExerciseDefinition {
   isCountedAtPeak?: boolean;
   /** `together` merges both sides into one signal; `separate` counts each side by itself. */
   sides: 'together' | 'separate';
-  /** What tells this exercise from other movements that drive the same signal. */
+  /** What distinguishes this exercise from other movements that drive the same signal. */
   posture: Posture & {
     /** A frame that violates these is ignored. */
     always: readonly Condition[];

@@ -46,7 +46,7 @@ const SQUAT = {
 
 export const LEG_EXERCISES = {
   squat: SQUAT,
-  // It runs from the squat to the flight, so that standing up from a landing is no rep.
+  // It runs from the squat to the flight, so that standing up from a landing does not count as a rep.
   'jump-squat': {
     signal: [
       { measure: hipAltitude, start: 0, full: 0.5 },

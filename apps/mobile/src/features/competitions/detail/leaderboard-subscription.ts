@@ -44,7 +44,7 @@ function parseServerMessage(text: string): ServerMessage | undefined {
 
 /**
  * Follows a leaderboard until the returned function is called, and reconnects with backoff. The
- * server answers each subscription with the full state, so no message needs to be replayed.
+ * server responds to each subscription with the full state, so no message needs to be replayed.
  */
 export function subscribeToLeaderboard(options: SubscriptionOptions): () => void {
   const { transport, api, competitionId } = options;
@@ -96,7 +96,7 @@ export function subscribeToLeaderboard(options: SubscriptionOptions): () => void
   }
 
   function handleClose(closeCode: number): void {
-    // If the refresh fails or is late, the next attempt is refused too and repeats it.
+    // If the refresh fails or is late, the next attempt is rejected too and repeats it.
     if (closeCode === SOCKET_CLOSE_CODES.unauthorized) api.refreshTokens().catch(() => undefined);
     scheduleReconnect();
   }

@@ -16,7 +16,7 @@ function describeFriendList({ friends, incomingRequests }: FriendList): string {
     : 'Add one by code';
 }
 
-/** Opens the Friends screen. It renders nothing unless a request waits for an answer. */
+/** Opens the Friends screen. It renders nothing unless a request is pending. */
 export function FriendRequestsLink() {
   const requests = useFriendList().data?.incomingRequests ?? [];
   const [firstRequester] = requests;
@@ -34,7 +34,7 @@ export function FriendRequestsLink() {
   );
 }
 
-/** A row that opens the Friends screen and mentions unanswered requests. */
+/** A row that opens the Friends screen and mentions pending requests. */
 export function FriendsLink() {
   const { data } = useFriendList();
   return (

@@ -29,7 +29,7 @@ interface Contribution {
   entry: EntryResult;
 }
 
-/** `pending`: the server has not responded. `missing`: it has no entry for the session. */
+/** `pending`: the server has not accepted or declined. `missing`: it has no entry for the session. */
 type ContributionStatus = SessionEntry['status'] | 'pending' | 'missing';
 
 /** Reads the session's entries once it has synced, and refreshes the totals that they changed. */

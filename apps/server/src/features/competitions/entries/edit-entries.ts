@@ -27,7 +27,7 @@ export interface EntrySet extends Participation {
   removedSessionIds: ReadonlySet<string>;
 }
 
-/** A change of what a leaderboard shows for a user. Null is no result. */
+/** A change of what a leaderboard shows for a user. Null means no result. */
 export interface ResultChange extends Participation {
   previousResult: ParticipantResult | null;
   result: ParticipantResult | null;

@@ -141,7 +141,8 @@ describe('a total', () => {
     const first = await syncReps(20);
     await syncReps(25, { startedAt: addMs(new Date(first.startedAt), 60_000) });
 
-    expect([await readValues(), await readStatuses(first)]).toEqual([[25], ['superseded']]);
+    expect(await readValues()).toEqual([25]);
+    expect(await readStatuses(first)).toEqual(['superseded']);
   });
 
   test('counts the earlier sessions of the period on joining', async () => {
@@ -181,7 +182,8 @@ describe('a total', () => {
     await correctReps(session, 199);
     await rejoin();
 
-    expect([await readValues(), await readStatuses(session)]).toEqual([[15], ['removed']]);
+    expect(await readValues()).toEqual([15]);
+    expect(await readStatuses(session)).toEqual(['removed']);
   });
 
   test('adds a run when its route arrives after the session', async () => {

@@ -46,14 +46,14 @@ test('grants no access by id to a holder who has only read it', async () => {
   await expect(readById()).rejects.toMatchObject(NOT_FOUND);
 });
 
-test('stays the same until it is revoked', async () => {
-  const repeatedLink = await createLink();
+test('stays the same when it is requested again', async () => {
+  expect((await createLink()).token).toBe(params.token);
+});
+
+test('changes after its revocation', async () => {
   await revokeLink();
 
-  expect([repeatedLink.token, (await createLink()).token]).toEqual([
-    params.token,
-    expect.not.stringMatching(params.token),
-  ]);
+  expect((await createLink()).token).not.toBe(params.token);
 });
 
 test.each([

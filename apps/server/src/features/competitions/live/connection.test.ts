@@ -109,7 +109,7 @@ describe('the server closes a socket', () => {
     expect(received.closeCode).toBe(SOCKET_CLOSE_CODES.limitExceeded);
   });
 
-  test('that has not answered a ping by the next heartbeat', async () => {
+  test('that has not responded to a ping by the next heartbeat', async () => {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
     const { client } = await subscribeToNewCompetition();
 

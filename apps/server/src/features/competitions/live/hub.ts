@@ -6,7 +6,7 @@ import {
 } from './change-listener';
 import { LeaderboardChannel, type Subscriber } from './channel';
 
-/** A channel outlives its last subscriber, so that reopening a leaderboard does not reload its ranking. */
+/** A channel persists after its last subscriber leaves, so that reopening a leaderboard does not reload its ranking. */
 const SWEEP_INTERVAL_MS = 30_000;
 const MAX_CONNECTIONS_PER_USER = 10;
 

@@ -51,10 +51,8 @@ describe('an invitation', () => {
 
     await saveTestCompetition(server, owner, { id });
 
-    expect([draftInbox, await readInbox(friend)]).toEqual([
-      [],
-      ['Athlete A invited you to compete.'],
-    ]);
+    expect(draftInbox).toEqual([]);
+    expect(await readInbox(friend)).toEqual(['Athlete A invited you to compete.']);
   });
 });
 
@@ -114,14 +112,15 @@ test.each([
 test.each([
   ['New title', ['The organiser changed this competition. Check the details.']],
   ['Winter reps', []],
-])('a save with the title "%s" tells a participant %j', async (title, expected) => {
+])('a save with the title "%s" sends a participant %j', async (title, expected) => {
   const competition = await saveTestCompetition(server, owner);
   const participant = await createParticipant(server, competition);
 
   await saveTestCompetition(server, owner, { id: competition.id, title });
   await announceAfter(0);
 
-  expect([await readInbox(participant), await readInbox(owner)]).toEqual([expected, []]);
+  expect(await readInbox(participant)).toEqual(expected);
+  expect(await readInbox(owner)).toEqual([]);
 });
 
 test('announces a cancellation, and no result after it', async () => {

@@ -66,7 +66,8 @@ describe('a friend', () => {
     await submitReps(user, competition, 50);
     await submitAsFriend(40);
 
-    expect([await readInbox(user), await readInbox(friend)]).toEqual([[], []]);
+    expect(await readInbox(user)).toEqual([]);
+    expect(await readInbox(friend)).toEqual([]);
   });
 
   test.each([

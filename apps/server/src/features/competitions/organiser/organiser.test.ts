@@ -96,10 +96,11 @@ test('a withdrawn invitation leaves the list and the inbox', async () => {
 
   await removeFriend();
 
-  expect([await listMemberIds(), await readInbox(friend)]).toEqual([[owner.id], []]);
+  expect(await listMemberIds()).toEqual([owner.id]);
+  expect(await readInbox(friend)).toEqual([]);
 });
 
-test("a removed entry gives way to the participant's next best", async () => {
+test("a removed entry is replaced by the participant's next best", async () => {
   await joinAsFriend();
   await submitReps(friend, competition, 20);
   await submitReps(friend, competition, 90);
