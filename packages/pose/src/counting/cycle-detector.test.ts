@@ -4,9 +4,9 @@ import { advanceCycle, createCycleState, type Sample } from './cycle-detector';
 
 const THRESHOLDS = { far: 0.5, returnFraction: 0.6 };
 
-/** Runs the state machine over `values`, which are 250 ms apart. */
-function runValues(values: number[]) {
-  const samples = values.map((value, index) => ({ value, timestampMs: 250 * index }) as Sample);
+/** Runs the state machine over `values`. */
+function runValues(values: number[], intervalMs = 250) {
+  const samples = values.map((value, index) => ({ value, timestampMs: intervalMs * index }) as Sample);
   let state = createCycleState(samples[0]!);
   const phases = [];
   const events = [];
@@ -62,4 +62,9 @@ test('a rest on the way out becomes the start', () => {
 
 test('a cycle times out during a long rest at its peak', () => {
   expect(runValues([0, ...repeatValue(1, 21_000), 0]).events).not.toContain('full');
+});
+
+test('a slow rise at a high frame rate is no peak', () => {
+  const values = Array.from({ length: 50 }, (_, index) => index * 0.02);
+  expect(runValues(values, 33).events).toEqual(['far']);
 });

@@ -10,7 +10,7 @@ const MIN_ACTIVE_DURATION_MS = 250;
 
 /** Returns the advice that `attempt` calls for, if any. */
 export function findFormCue(definition: ExerciseDefinition, attempt: Attempt): FormCue | null {
-  const { minRange, posture, formRule, partialRepCue = null } = definition;
+  const { minRange, formRule, partialRepCue = null } = definition;
   const { cycle, side, rep } = attempt;
   if (rep !== null) {
     return formRule && !hasPosture(cycle, { atPeak: [formRule.condition] }, side)
@@ -21,7 +21,6 @@ export function findFormCue(definition: ExerciseDefinition, attempt: Attempt): F
   const isShallowRep =
     cycle.range >= SHALLOW_RANGE.min * minRange &&
     cycle.range < SHALLOW_RANGE.max * minRange &&
-    endMs - startMs >= MIN_ACTIVE_DURATION_MS &&
-    hasPosture(cycle, { atStart: posture.atStart }, side);
+    endMs - startMs >= MIN_ACTIVE_DURATION_MS;
   return isShallowRep ? partialRepCue : null;
 }

@@ -14,6 +14,7 @@ import {
 import type { Occlusion } from '../../../../dev/pose-generator/render-trace';
 import { LANDMARK_INDEX } from '../landmarks/pose-frame';
 import { findReps } from './find-reps';
+import { createRepCounter } from './rep-counter';
 import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from './test-support';
 
 const SQUAT_POSE = getPeakPose('squat');
@@ -91,6 +92,21 @@ describe('the cycle', () => {
       expect(findReps('squat', frames)).toHaveLength(1);
     },
   );
+
+  test('a timestamp that goes back discards the rep in progress', () => {
+    const descent = renderKeyframes([STAND, moveTo(SQUAT_POSE)], { startTimestampMs: 60_000 });
+    const counter = createRepCounter('squat');
+    for (const frame of descent) counter.update(frame);
+    const [firstFrame] = renderKeyframes([STAND]);
+    expect(counter.update(firstFrame!).rangeOfMotion).toBe(0);
+  });
+
+  test('a pause on the way out adds little to the duration', () => {
+    const pausePose = interpolatePose(STANDING_POSE, SQUAT_POSE, 0.2);
+    const pause = [moveTo(pausePose, 300), moveTo(pausePose, 3000)];
+    const [rep] = findReps('squat', renderKeyframes([STAND, ...pause, moveTo(SQUAT_POSE), STAND]));
+    expect(rep?.durationMs).toBeLessThan(3000);
+  });
 
   test('a bounce at the bottom adds no rep', () => {
     const bounce = [moveTo(interpolatePose(STANDING_POSE, SQUAT_POSE, 0.65)), moveTo(SQUAT_POSE)];
@@ -219,6 +235,15 @@ describe('thresholds', () => {
     expect(
       findReps('squat', renderKeyframes([STAND, ...deepSquats, ...halfSquats, STAND])),
     ).toHaveLength(2);
+  });
+
+  test('the threshold forgets all but the last five reps', () => {
+    const squats = [
+      ...createRepKeyframes('squat', { repCount: 8 }),
+      ...createRepKeyframes('squat', { repCount: 5, amplitude: 0.62 }),
+      ...createRepKeyframes('squat', { repCount: 1, amplitude: 0.52 }),
+    ];
+    expect(findReps('squat', renderKeyframes([STAND, ...squats, STAND]))).toHaveLength(14);
   });
 
   test('the threshold follows a range that shrinks over 30 reps', () => {

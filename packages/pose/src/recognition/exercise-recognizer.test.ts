@@ -121,7 +121,8 @@ describe('starts no set', () => {
   });
 
   test('for jumps of the skeleton', () => {
-    const jump = [...createReps('lateral-raise', 1, { repDurationMs: 300 }), rest(500)];
+    const raised = getPeakPose('lateral-raise');
+    const jump = [moveTo(raised, 0), moveTo(raised, 250), rest(0), rest(700)];
     expect(describeKeyframes(jump, jump, jump)).toEqual([]);
   });
 });
