@@ -11,11 +11,11 @@ import {
   createRepKeyframes,
   generateExerciseTrace,
 } from '../../../../dev/pose-generator/generate-trace';
+import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from '../../../../dev/pose-generator/keyframes';
 import type { Occlusion } from '../../../../dev/pose-generator/render-trace';
 import { LANDMARK_INDEX } from '../landmarks/pose-frame';
 import { findReps } from './find-reps';
 import { createRepCounter } from './rep-counter';
-import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from './test-support';
 
 const SQUAT_POSE = getPeakPose('squat');
 const PLANK_POSE = getStartPose('push-up');

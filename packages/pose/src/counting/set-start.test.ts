@@ -5,8 +5,8 @@ import {
   createRepKeyframes,
   generateExerciseTrace,
 } from '../../../../dev/pose-generator/generate-trace';
+import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from '../../../../dev/pose-generator/keyframes';
 import { findReps } from './find-reps';
-import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from './test-support';
 
 const SQUAT_POSE = getPeakPose('squat');
 const createSquats = (repCount: number) => createRepKeyframes('squat', { repCount });

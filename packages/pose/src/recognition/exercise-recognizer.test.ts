@@ -7,14 +7,14 @@ import {
   generateExerciseTrace,
   generateWalkingTrace,
 } from '../../../../dev/pose-generator/generate-trace';
-import type { CountedExerciseId } from '../counting/exercises';
 import {
   getPeakPose,
   getStartPose,
   moveTo,
   renderKeyframes,
   STAND,
-} from '../counting/test-support';
+} from '../../../../dev/pose-generator/keyframes';
+import type { CountedExerciseId } from '../counting/exercises';
 import type { PoseFrame } from '../landmarks/pose-frame';
 import { createExerciseRecognizer, findMainExercise, findSets } from './exercise-recognizer';
 import { RECOGNIZED_EXERCISE_IDS } from './signatures';

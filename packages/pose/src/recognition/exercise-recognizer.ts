@@ -13,7 +13,7 @@ export interface RecognizedSet {
   reps: readonly Rep[];
 }
 
-export interface ExerciseRecognizer {
+interface ExerciseRecognizer {
   /** `set` is the set in progress, or null. It is the same object until it changes. */
   update(frame: PoseFrame): { set: RecognizedSet | null };
 }

@@ -1,3 +1,2 @@
-export { createExerciseRecognizer, findMainExercise, findSets } from './exercise-recognizer';
-export type { ExerciseRecognizer, RecognizedSet } from './exercise-recognizer';
-export { RECOGNIZED_EXERCISE_IDS } from './signatures';
+export { createExerciseRecognizer, findMainExercise } from './exercise-recognizer';
+export type { RecognizedSet } from './exercise-recognizer';

@@ -1,12 +1,13 @@
+import type { CountedExerciseId } from '@fitness/pose/counting';
+import type { PoseFrame } from '@fitness/pose/landmarks';
+
 import {
   STANDING_POSE,
   type BodyPose,
   type Keyframe,
-} from '../../../../dev/pose-generator/body-pose';
-import { EXERCISE_MOTIONS } from '../../../../dev/pose-generator/exercise-motions';
-import { renderTrace, type RenderOptions } from '../../../../dev/pose-generator/render-trace';
-import type { PoseFrame } from '../landmarks/pose-frame';
-import type { CountedExerciseId } from './exercises';
+} from './body-pose';
+import { EXERCISE_MOTIONS } from './exercise-motions';
+import { renderTrace, type RenderOptions } from './render-trace';
 
 export function getStartPose(exerciseId: CountedExerciseId): BodyPose {
   return EXERCISE_MOTIONS[exerciseId].startPose;
