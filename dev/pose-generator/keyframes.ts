@@ -1,11 +1,7 @@
 import type { CountedExerciseId } from '@fitness/pose/counting';
 import type { PoseFrame } from '@fitness/pose/landmarks';
 
-import {
-  STANDING_POSE,
-  type BodyPose,
-  type Keyframe,
-} from './body-pose';
+import { STANDING_POSE, type BodyPose, type Keyframe } from './body-pose';
 import { EXERCISE_MOTIONS } from './exercise-motions';
 import { renderTrace, type RenderOptions } from './render-trace';
 

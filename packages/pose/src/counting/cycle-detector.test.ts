@@ -6,7 +6,9 @@ const THRESHOLDS = { far: 0.5, returnFraction: 0.6 };
 
 /** Runs the state machine over `values`. */
 function runValues(values: number[], intervalMs = 250) {
-  const samples = values.map((value, index) => ({ value, timestampMs: intervalMs * index }) as Sample);
+  const samples = values.map(
+    (value, index) => ({ value, timestampMs: intervalMs * index }) as Sample,
+  );
   let state = createCycleState(samples[0]!);
   const phases = [];
   const events = [];

@@ -11,7 +11,13 @@ import {
   createRepKeyframes,
   generateExerciseTrace,
 } from '../../../../dev/pose-generator/generate-trace';
-import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from '../../../../dev/pose-generator/keyframes';
+import {
+  getPeakPose,
+  getStartPose,
+  moveTo,
+  renderKeyframes,
+  STAND,
+} from '../../../../dev/pose-generator/keyframes';
 import type { Occlusion } from '../../../../dev/pose-generator/render-trace';
 import { LANDMARK_INDEX } from '../landmarks/pose-frame';
 import { findReps } from './find-reps';

@@ -5,7 +5,13 @@ import {
   createRepKeyframes,
   generateExerciseTrace,
 } from '../../../../dev/pose-generator/generate-trace';
-import { getPeakPose, getStartPose, moveTo, renderKeyframes, STAND } from '../../../../dev/pose-generator/keyframes';
+import {
+  getPeakPose,
+  getStartPose,
+  moveTo,
+  renderKeyframes,
+  STAND,
+} from '../../../../dev/pose-generator/keyframes';
 import { findReps } from './find-reps';
 
 const SQUAT_POSE = getPeakPose('squat');
