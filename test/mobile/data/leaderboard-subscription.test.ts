@@ -45,7 +45,7 @@ function createTestSubscription() {
     receiveMessage({
       type: 'leaderboard',
       competitionId: COMPETITION_ID,
-      leaderboard: { state: 'live', participantCount, rows: [] },
+      leaderboard: { state: 'live', revision: 1, participantCount, rows: [] },
     });
     receiveMessage({ type: 'standing', competitionId: COMPETITION_ID, standing: null });
   }

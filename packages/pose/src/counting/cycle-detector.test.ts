@@ -66,7 +66,7 @@ test('a cycle times out during a long rest at its peak', () => {
   expect(runValues([0, ...repeatValue(1, 21_000), 0]).events).not.toContain('full');
 });
 
-test('a slow rise at a high frame rate is no peak', () => {
+test('a slow rise at a high frame rate does not count as a peak', () => {
   const values = Array.from({ length: 50 }, (_, index) => index * 0.02);
   expect(runValues(values, 33).events).toEqual(['far']);
 });

@@ -45,16 +45,16 @@ describe('movements around a set', () => {
     },
   );
 
-  test('standing up from a held crouch is no squat', () => {
+  test('standing up from a held crouch does not count as a squat', () => {
     expect(findReps('squat', renderKeyframes([moveTo(SQUAT_POSE), STAND, STAND]))).toEqual([]);
   });
 
-  test('standing up from a plank on the first frame is no squat', () => {
+  test('standing up from a plank on the first frame does not count as a squat', () => {
     const standUp = [moveTo(CROUCH_POSE, 400), moveTo(SQUAT_POSE, 300), moveTo(STANDING_POSE, 700)];
     expect(findReps('squat', renderKeyframes([moveTo(PLANK_POSE, 0), ...standUp]))).toEqual([]);
   });
 
-  test('bending forward with soft knees is no squat', () => {
+  test('bending forward with soft knees does not count as a squat', () => {
     const bend = derivePose(STANDING_POSE, {
       torsoPitch: 70,
       both: { thigh: [30, 4], shin: [-10, 0], forearm: [100, 5] },
@@ -62,13 +62,13 @@ describe('movements around a set', () => {
     expect(findReps('squat', renderKeyframes([STAND, moveTo(bend), STAND, STAND]))).toEqual([]);
   });
 
-  test('lying down from sitting is no sit-up', () => {
+  test('lying down from sitting does not count as a sit-up', () => {
     const lieDown = moveTo(getStartPose('sit-up'));
     const frames = renderKeyframes([moveTo(getPeakPose('sit-up'), 0), lieDown, lieDown]);
     expect(findReps('sit-up', frames)).toEqual([]);
   });
 
-  test('raising weights to the shoulders is no shoulder press', () => {
+  test('raising weights to the shoulders does not count as a shoulder press', () => {
     const rack = moveTo(getStartPose('shoulder-press'));
     const presses = createRepKeyframes('shoulder-press', { repCount: 2 });
     expect(
@@ -175,11 +175,11 @@ describe('counting at the peak', () => {
     expect(countPresses([...onePress, moveTo(lockout), moveTo(lockout)])).toBe(2);
   });
 
-  test('reaching overhead once is no press', () => {
+  test('reaching overhead once does not count as a press', () => {
     expect(countPresses([moveTo(rack), moveTo(lockout), moveTo(lockout)])).toBe(0);
   });
 
-  test('coming back to the center after the last twist adds no rep', () => {
+  test('returning to the center after the last twist adds no rep', () => {
     const frames = generateExerciseTrace('russian-twist', { repCount: 4, holdMs: 2000 });
     expect(findReps('russian-twist', frames)).toHaveLength(4);
   });
@@ -212,12 +212,12 @@ describe('posture', () => {
     expect(findReps('bicep-curl', frames)).toHaveLength(1);
   });
 
-  test('a tuck jump is no squat, because the hips rise', () => {
+  test('a tuck jump does not count as a squat, because the hips rise', () => {
     const tuck = derivePose(SQUAT_POSE, { liftM: 0.9 });
     expect(findReps('squat', renderKeyframes([STAND, moveTo(tuck), STAND]))).toEqual([]);
   });
 
-  test('a squat is no hanging knee raise, because the hips sink', () => {
+  test('a squat does not count as a hanging knee raise, because the hips sink', () => {
     const frames = generateExerciseTrace('squat', { repCount: 2 });
     expect(findReps('hanging-knee-raise', frames)).toEqual([]);
   });
@@ -306,7 +306,7 @@ describe('occlusion', () => {
     expect(countSquats({ startMs: 3600, endMs: 4000 })).toBe(3);
   });
 
-  test('a slow rep survives 2 s without tracking at the bottom', () => {
+  test('a slow rep is counted despite 2 s without tracking at the bottom', () => {
     const frames = generateExerciseTrace('squat', {
       repCount: 1,
       repDurationMs: 6000,
@@ -332,7 +332,7 @@ describe('occlusion', () => {
     );
   });
 
-  test('tracking that returns in mid-rep invents no rep', () => {
+  test('tracking that returns in mid-rep adds no rep', () => {
     expect(countSquats({ startMs: 1500, endMs: 5500 })).toBe(0);
   });
 });

@@ -68,11 +68,14 @@ describe('a rep that is under way on the first frame', () => {
 });
 
 describe('getting into position', () => {
-  test.each(['squat', 'lunge'] as const)('standing up from a chair is no %s', (exerciseId) => {
-    expect(findReps(exerciseId, renderKeyframes([moveTo(SQUAT_POSE, 0), STAND, STAND]))).toEqual(
-      [],
-    );
-  });
+  test.each(['squat', 'lunge'] as const)(
+    'standing up from a chair does not count as a %s',
+    (exerciseId) => {
+      expect(findReps(exerciseId, renderKeyframes([moveTo(SQUAT_POSE, 0), STAND, STAND]))).toEqual(
+        [],
+      );
+    },
+  );
 
   test('standing up after sitting for 3 s adds no squat to the set', () => {
     const frames = renderKeyframes([moveTo(SQUAT_POSE, 3000), STAND, ...createSquats(2)]);

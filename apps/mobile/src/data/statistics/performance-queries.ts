@@ -54,7 +54,7 @@ export function createPerformanceQueries({ database }: StoreConnection) {
   /** Lists the best performance of each metric of one exercise key, sport or game mode. */
   const listSubjectRecords = (subject: string) => selectRecords('pair.subject = ?', [subject]);
 
-  /** Lists the performances of `session` that beat every earlier one. A first attempt is no record. */
+  /** Lists the performances of `session` that beat every earlier one. A first attempt is not a record. */
   function listNewRecords(session: Session): Performance[] {
     // A session that is not indexed yet can hold a better performance.
     if (database.select('SELECT 1 FROM unindexed_sessions LIMIT 1').length > 0) return [];
