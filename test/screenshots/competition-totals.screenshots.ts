@@ -52,19 +52,15 @@ test('totals', async ({ page, stack, createUser }) => {
       distanceM,
       source,
     } as const;
-    const { id } = await runner.saveRecord(
-      'sessions',
-      buildRepSession(new Date(Date.now() - 2 * HOUR_MS), 0, run),
-    );
+    const runSession = buildRepSession(new Date(Date.now() - 2 * HOUR_MS), 0, run);
+    await runner.saveRecord('sessions', runSession);
     const routePoints = buildRoutePoints({ distanceM, durationSec: 1000 });
-    await runner.saveRecord('recordings', buildRecording({ id, routePoints }));
+    await runner.saveRecord('recordings', buildRecording({ id: runSession.id, routePoints }));
   }
   await rival.saveRecord('sessions', buildSquats(430));
   await user.saveRecord('sessions', buildSquats(372, 2.5));
-  const session = await user.saveRecord('sessions', {
-    ...buildSquats(40),
-    competitionId: pushUpsId,
-  });
+  const session = { ...buildSquats(40), competitionId: pushUpsId };
+  await user.saveRecord('sessions', session);
 
   await openApp(page, user, `/summary/${session.id}`);
   await expect(page.getByText(/412 of 1,000 reps/)).toBeVisible();
