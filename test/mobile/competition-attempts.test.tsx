@@ -54,7 +54,7 @@ describe('a race', () => {
       ],
     }));
     await openAttempt({ exerciseId: 'squat' });
-    await screen.findByRole('radio', { name: '1st place' });
+    await screen.findByText('Racing 1st place, rep for rep');
   });
 
   test('shows the gap at the same elapsed time', async () => {
@@ -67,7 +67,8 @@ describe('a race', () => {
   });
 
   test('speaks the gap to the chosen reference', async () => {
-    await pressControl('Your best', 'radio');
+    await pressControl('Choose whom to race');
+    await pressControl('Your best');
     await beginFirstStep();
 
     await skipTime(15_500);

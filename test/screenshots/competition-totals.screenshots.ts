@@ -96,7 +96,7 @@ test('race', async ({ page, stack, createUser }) => {
   await openApp(page, user, `/competitions/${id}`);
   await page.evaluate(() => window.fakes.camera.leaveView());
   await pressButton(page, 'Start an attempt');
-  await expect(page.getByRole('radio', { name: 'Your best' })).toBeVisible();
+  await expect(page.getByText('Racing 2nd place, rep for rep')).toBeVisible();
   await captureState(page, 'attempt--reference-choice', ['small', 'landscape']);
 
   await beginFirstStep(page);

@@ -1,18 +1,25 @@
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Swords from 'lucide-react-native/icons/swords';
+import Trophy from 'lucide-react-native/icons/trophy';
+import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReferenceEntry } from '@fitness/domain/competitions';
 
 import { useHudLayout } from '@/components/hud';
+import { useShowActionSheet } from '@/ui/action-sheet';
+import { IconButton } from '@/ui/button';
 import { FillBar } from '@/ui/fill-bar';
 import { formatOrdinal } from '@/ui/format';
-import { SegmentedControl } from '@/ui/segmented-control';
 import { Column, Row } from '@/ui/stack';
 import { createDisplayStyle, Text } from '@/ui/text';
-import { colors, radii, spacing } from '@/ui/tokens';
+import { colors, radii, sizes, spacing } from '@/ui/tokens';
 import { describeRaceGap } from './gap-announcer';
 import type { Race } from './use-race';
 
-function getReferenceName({ kind, rank }: ReferenceEntry): string {
+const REFERENCE_ICONS = { next: ChevronsUp, leader: Trophy, own: User };
+
+export function getReferenceName({ kind, rank }: ReferenceEntry): string {
   return kind === 'own' ? 'Your best' : `${formatOrdinal(rank)} place`;
 }
 
@@ -93,29 +100,22 @@ export function RaceGap({ race }: { race: Race }) {
   );
 }
 
-/** Names the entry that the attempt will race, and offers the others. */
-export function ReferenceChoice({ race }: { race: Race }) {
-  const { referenceEntries, referenceEntry, selectReference } = race;
-  if (referenceEntries.length === 1) {
-    return (
-      <Text variant="bodyStrong" isCentered>
-        You race {getReferenceName(referenceEntry).toLowerCase()}, rep for rep
-      </Text>
-    );
-  }
+/** Offers the other entries to race against. It renders nothing if there is only one. */
+export function ReferenceButton({ race: { referenceEntries, selectReference } }: { race: Race }) {
+  const showActionSheet = useShowActionSheet();
+  if (referenceEntries.length === 1) return null;
+  const actions = referenceEntries.map((entry) => ({
+    label: getReferenceName(entry),
+    icon: REFERENCE_ICONS[entry.kind],
+    onPress: () => selectReference(entry.kind),
+  }));
   return (
-    <Column gap={spacing.xs}>
-      <Text variant="label">Race against</Text>
-      <SegmentedControl
-        label="Race against"
-        options={referenceEntries.map((entry) => ({
-          value: entry.kind,
-          label: getReferenceName(entry),
-        }))}
-        value={referenceEntry.kind}
-        onChange={selectReference}
-      />
-    </Column>
+    <IconButton
+      label="Choose whom to race"
+      icon={Swords}
+      size={sizes.button}
+      onPress={() => showActionSheet({ title: 'Race against', actions })}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import type { FramingStatus } from '@fitness/pose/counting';
 import type { CameraState } from '@/components/camera';
 import { getPhonePlacement } from '@/components/exercises';
 import { FramingPrompt, GetReadyFrame, useAutoStart, useHudLayout } from '@/components/hud';
-import { ReferenceChoice } from '@/features/training/session/race/race-views';
+import { getReferenceName, ReferenceButton } from '@/features/training/session/race/race-views';
 import type { Race } from '@/features/training/session/race/use-race';
 import { getPlanTitle } from '@/features/training/session/session-text';
 import { findTimedHoldId } from '@/features/training/session/use-hold-timing';
@@ -73,6 +73,11 @@ export function GetReadyView({
   const startCountdown = () => runner.dispatch({ type: 'start' });
   useAutoStart(framing === 'ok', startCountdown);
 
+  function getSubtitle(): string {
+    if (race) return `Racing ${getReferenceName(race.referenceEntry).toLowerCase()}, rep for rep`;
+    return isAttempt(runner.plan) ? 'Competition attempt' : getPlanTitle(runner.plan);
+  }
+
   function renderStatus() {
     if (isCameraMissing) {
       return (
@@ -98,9 +103,7 @@ export function GetReadyView({
 
   return (
     <GetReadyFrame
-      subtitle={
-        runner.plan.competitionId === null ? getPlanTitle(runner.plan) : 'Competition attempt'
-      }
+      subtitle={getSubtitle()}
       status={renderStatus()}
       isOpaque={!isOnCamera}
       onClose={() => runner.dispatch({ type: 'end' })}
@@ -108,7 +111,6 @@ export function GetReadyView({
       {view.isTimerMode && !view.isCameraOff && (
         <TimerModeNotice camera={camera} plan={runner.plan} />
       )}
-      {race && !isCameraMissing && <ReferenceChoice race={race} />}
       {hasStandards ? (
         <AttemptStandards steps={runner.plan.steps} />
       ) : (
@@ -125,6 +127,7 @@ export function GetReadyView({
         />
       )}
       <Row gap={10}>
+        {race && <ReferenceButton race={race} />}
         <CameraToggle runner={runner} view={view} size={sizes.button} />
         <Button
           label="Weight"
