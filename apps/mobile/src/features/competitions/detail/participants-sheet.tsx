@@ -47,39 +47,41 @@ export function ParticipantsSheet({
   }
 
   return (
-    <Sheet title="Participants" isFullHeight isExpandable onClose={onClose}>
-      <ScreenList
-        data={query.data}
-        renderItem={({ item }) => (
-          <Row>
-            <Avatar
-              name={item.displayName}
-              color={item.id === user.id ? colors.accent : undefined}
-            />
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-              {item.id === user.id ? 'You' : item.displayName}
-            </Text>
-            {item.id === owner?.id && <Badge label="Organiser" color={colors.record} />}
-            {item.status === 'invited' && <Badge label="Invited" />}
-            {item.id !== user.id && (
-              <IconButton
-                label={`More options for ${item.displayName}`}
-                icon={Ellipsis}
-                variant="plain"
-                onPress={() => showMenu(item)}
+    <>
+      <Sheet title="Participants" isFullHeight isExpandable onClose={onClose}>
+        <ScreenList
+          data={query.data}
+          renderItem={({ item }) => (
+            <Row>
+              <Avatar
+                name={item.displayName}
+                color={item.id === user.id ? colors.accent : undefined}
               />
-            )}
-          </Row>
-        )}
-        ListHeaderComponent={
-          <StaleDataNotice query={query} message="This list may be out of date." />
-        }
-        ListFooterComponent={<NextPageFooter query={query} rowHeight={58} />}
-        ListEmptyComponent={renderPlaceholder()}
-        onEndReached={() => loadNextPage(query)}
-      />
+              <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+                {item.id === user.id ? 'You' : item.displayName}
+              </Text>
+              {item.id === owner?.id && <Badge label="Organiser" color={colors.record} />}
+              {item.status === 'invited' && <Badge label="Invited" />}
+              {item.id !== user.id && (
+                <IconButton
+                  label={`More options for ${item.displayName}`}
+                  icon={Ellipsis}
+                  variant="plain"
+                  onPress={() => showMenu(item)}
+                />
+              )}
+            </Row>
+          )}
+          ListHeaderComponent={
+            <StaleDataNotice query={query} message="This list may be out of date." />
+          }
+          ListFooterComponent={<NextPageFooter query={query} rowHeight={58} />}
+          ListEmptyComponent={renderPlaceholder()}
+          onEndReached={() => loadNextPage(query)}
+        />
+      </Sheet>
       {reportSheet}
-    </Sheet>
+    </>
   );
 }
 
