@@ -106,26 +106,22 @@ function getTimeToDeadlineMs(state: SessionState): number {
   return Math.min(...DEADLINES.map(({ getRemainingMs }) => getRemainingMs(state)));
 }
 
-function addActiveTime(state: SessionState, durationMs: number): SessionState {
+/** `durationMs` must not reach past the next deadline. */
+function addTime(state: SessionState, durationMs: number): SessionState {
+  if (durationMs === 0) return state;
+  const isCountingDown = state.countdownMs > 0;
+  const activeDurationMs = state.status === 'running' && !isCountingDown ? durationMs : 0;
   const isWorking = state.phase === 'work' && !isTimerWaiting(state) && !isHoldReleased(state);
   return {
     ...state,
-    activeMs: state.activeMs + durationMs,
-    workMs: state.workMs + (isWorking ? durationMs : 0),
-    restRemainingMs: Math.max(0, state.restRemainingMs - durationMs),
-    idleMs: state.idleMs + durationMs,
-  };
-}
-
-/** `durationMs` must not reach past the next deadline. */
-function addTime(state: SessionState, durationMs: number): SessionState {
-  const nextState = {
-    ...state,
     clockMs: state.clockMs + durationMs,
     elapsedMs: state.status === 'ready' ? 0 : state.elapsedMs + durationMs,
+    countdownMs: isCountingDown ? state.countdownMs - durationMs : 0,
+    activeMs: state.activeMs + activeDurationMs,
+    workMs: state.workMs + (isWorking ? activeDurationMs : 0),
+    restRemainingMs: Math.max(0, state.restRemainingMs - activeDurationMs),
+    idleMs: state.idleMs + activeDurationMs,
   };
-  if (state.countdownMs > 0) return { ...nextState, countdownMs: state.countdownMs - durationMs };
-  return state.status === 'running' ? addActiveTime(nextState, durationMs) : nextState;
 }
 
 export function startClock(state: SessionState): SessionState {
@@ -143,7 +139,8 @@ function applyDeadline(state: SessionState): SessionState {
  * earlier than the last event, which a stored log with wall-clock timestamps can contain.
  */
 export function advanceClock(initialState: SessionState, timestampMs: number): SessionState {
-  let state = { ...initialState, clockMs: Math.min(initialState.clockMs, timestampMs) };
+  let state =
+    timestampMs < initialState.clockMs ? { ...initialState, clockMs: timestampMs } : initialState;
   while (!hasEnded(state)) {
     const timeToDeadlineMs = getTimeToDeadlineMs(state);
     const availableMs = timestampMs - state.clockMs;

@@ -21,7 +21,6 @@ export const EMPTY_RESULT: SetResult = {
 /** The set has no weight until it has passed through `resolveSets`. */
 export function createSet(id: number, step: Step, authoredStep = step): SessionSet {
   return {
-    ...EMPTY_RESULT,
     id,
     step,
     authoredStep,
@@ -29,6 +28,7 @@ export function createSet(id: number, step: Step, authoredStep = step): SessionS
     isLoadSuggested: false,
     lastTime: null,
     startActiveMs: 0,
+    ...EMPTY_RESULT,
   };
 }
 
