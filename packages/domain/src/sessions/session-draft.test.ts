@@ -223,3 +223,28 @@ describe('splitRecordedSession', () => {
     });
   });
 });
+
+describe('editing the details of a set', () => {
+  function editSet(stepResultFields, changes) {
+    const session = buildSession({ stepResults: [buildStepResult(stepResultFields)] });
+    const draft = createSessionDraft(session);
+    const sets = [{ ...draft.sets[0], ...changes }];
+    return applySessionDraft(session, { ...draft, sets }).stepResults[0];
+  }
+
+  it('removes a blank note', () => {
+    expect(editSet({ note: 'Slow' }, { note: ' ' })).not.toHaveProperty('note');
+  });
+
+  it('keeps the RPE when the reps change', () => {
+    expect(editSet({ rpe: 8 }, { parts: [{ repCount: 4, weightKg: null }] }).rpe).toBe(8);
+  });
+
+  it('gives a carry a weight without reps', () => {
+    const carry = { exerciseId: 'farmers-carry', repCount: 0, durationSec: 30 };
+
+    expect(editSet(carry, { parts: [{ repCount: 0, weightKg: 32 }] }).weightEntries).toMatchObject([
+      { weightKg: 32, repCount: 0 },
+    ]);
+  });
+});
