@@ -99,7 +99,7 @@ test('organiser tools', async ({ page, stack, createUser }) => {
   await openApp(page, owner, `/competitions/${privateId}`);
   await pressButton(page, 'Invite with a link');
   await expect(page.getByLabel('QR code of the link')).toBeVisible();
-  await captureState(page, 'organiser--link', ['small']);
+  await captureState(page, 'organiser--link');
 
   const id = await createCompetition(stack, owner, { inviteeIds: [friend.id] });
   await enterSession(stranger, id, buildRepSession(new Date(Date.now() - HOUR_MS), 90));

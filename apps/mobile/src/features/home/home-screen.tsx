@@ -88,12 +88,13 @@ export function HomeScreen() {
     return suggestion && <SuggestionCard suggestion={suggestion} />;
   }
 
+  const hasStreak = data.streakWeekCount > 0;
   const header = (
     <TitleHeader
-      overline={(isNarrow ? formatDate : formatLongDate)(getLocalDate(today))}
+      overline={(isNarrow || hasStreak ? formatDate : formatLongDate)(getLocalDate(today))}
       title="Today"
     >
-      {data.streakWeekCount > 0 && <StreakChip weekCount={data.streakWeekCount} />}
+      {hasStreak && <StreakChip weekCount={data.streakWeekCount} />}
       <InboxButton />
       <IconButton label="Profile" icon={User} onPress={() => router.push('/profile')} />
     </TitleHeader>

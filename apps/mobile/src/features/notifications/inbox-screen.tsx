@@ -37,7 +37,7 @@ export function InboxScreen() {
         icon={Bell}
         preview={<InboxPreview />}
         title="Nothing new"
-        message="Invitations, friend requests and results arrive here."
+        message="Invitations and results arrive here."
       >
         <Button label="Find a competition" onPress={() => router.dismissTo('/compete')} />
       </EmptyState>

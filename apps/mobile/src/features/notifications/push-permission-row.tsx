@@ -16,9 +16,7 @@ export function PushPermissionRow() {
     <ListGroup>
       <ListRow
         title="Push is off"
-        subtitle={
-          isDenied ? 'Open Settings to allow it' : 'Allow it to hear when you are overtaken'
-        }
+        subtitle={isDenied ? 'Open Settings to allow it' : 'Allow it to get these at once'}
         icon={BellOff}
         iconColor={colors.warning}
         onPress={isDenied ? device.openSettings : requestPermission}
