@@ -55,7 +55,7 @@ export function IntervalsCard({ intervals }: IntervalsProps) {
   return (
     <Card>
       <IntervalChart intervals={intervals} />
-      <Row align="flex-start" gap={0} style={styles.legend}>
+      <Row align="flex-start" gap={spacing.sm} style={styles.legend}>
         {[...intervalsByPhase.values()].map(({ phase, durationSec }) => {
           const count = intervals.filter((interval) => interval.phase === phase).length;
           return (
@@ -100,7 +100,7 @@ export function CurrentIntervalCard({
 const styles = StyleSheet.create({
   bar: { borderRadius: 3 },
   upcoming: { opacity: 0.3 },
-  legend: { flexWrap: 'wrap', rowGap: spacing.sm },
-  legendItem: { width: '50%' },
+  legend: { flexWrap: 'wrap' },
+  legendItem: { width: '47%' },
   current: { gap: spacing.xs, paddingVertical: spacing.md },
 });
