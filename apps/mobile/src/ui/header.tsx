@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { navigateBack } from './navigate-back';
 import { Column, Row } from './stack';
-import { Text } from './text';
+import { MAX_DISPLAY_FONT_SCALE, Text } from './text';
 import { Title, TITLE_SIZES } from './title';
 import { sizes, spacing } from './tokens';
 import { useIsNarrowWindow } from './use-is-narrow-window';
@@ -54,7 +54,13 @@ export function NavigationHeader({
       <View style={styles.center}>
         {center ??
           (title !== undefined && (
-            <Text role="heading" variant="heading" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            >
               {title}
             </Text>
           ))}

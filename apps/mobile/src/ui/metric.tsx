@@ -44,7 +44,7 @@ export function Metric({ label, value, unit, size, isOnColor }: MetricProps) {
       aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
       style={styles.metric}
     >
-      <Text variant="label" color={mutedColor} numberOfLines={1}>
+      <Text variant="label" color={mutedColor} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
       <QuantityText value={value} unit={unit} size={size} isOnColor={isOnColor} />

@@ -7,6 +7,8 @@ import { Touchable } from './touchable';
 
 /** With more options than this, a segment's width follows its label, so that every label fits. */
 const MAX_EQUAL_WIDTH_COUNT = 4;
+/** With more options than this, enlarged labels would touch. */
+const MAX_FULL_SCALE_COUNT = 3;
 
 export interface Option<Value extends string> {
   value: Value;
@@ -56,6 +58,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="captionStrong"
                 color={isSelected ? colors.textOnColor : colors.textMuted}
+                maxFontSizeMultiplier={options.length > MAX_FULL_SCALE_COUNT ? 1.1 : 1.3}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

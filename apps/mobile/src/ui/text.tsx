@@ -50,12 +50,21 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({ variant = 'body', color, isCentered, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  isCentered,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps) {
   const isMuted = variant === 'caption' || variant === 'label';
   const isDisplay = textStyles[variant].fontFamily === fonts.display;
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE}
+      maxFontSizeMultiplier={
+        maxFontSizeMultiplier ?? (isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE)
+      }
       style={[
         textStyles[variant],
         { color: color ?? (isMuted ? colors.textMuted : colors.text) },

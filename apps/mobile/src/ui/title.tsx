@@ -9,6 +9,7 @@ export const TITLE_SIZES = { large: 40, small: 30 } as const;
 interface TitleProps extends Omit<TextProps, 'variant' | 'children' | 'onLayout'> {
   /** The font size where there is room for it. */
   size?: number;
+  maxFontSizeMultiplier?: number;
   children: string;
 }
 
@@ -19,11 +20,12 @@ interface TitleProps extends Omit<TextProps, 'variant' | 'children' | 'onLayout'
 export function Title({
   size = TITLE_SIZES.large,
   numberOfLines = 3,
+  maxFontSizeMultiplier = MAX_DISPLAY_FONT_SCALE,
   style,
   children,
   ...props
 }: TitleProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_DISPLAY_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
   const [width, setWidth] = useState(Infinity);
   const { fontSize, lineCount } = useMemo(
     () =>
@@ -40,6 +42,7 @@ export function Title({
       role="heading"
       variant="title"
       numberOfLines={lineCount}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       // A hidden screen reports a width of 0.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
       style={[createDisplayStyle(fontSize), styles.title, style]}

@@ -11,16 +11,16 @@ interface InstructionProps {
   color: string;
 }
 
-/** A message on a scrim that can be read from across the room. */
+/** A message on a scrim that can be read from across the room, so its headline does not scale. */
 export function Instruction({ text, detail, color }: InstructionProps) {
   const { isCompact } = useHudLayout();
   return (
     <View accessible role="alert" aria-live="polite" style={styles.scrim}>
-      <Title size={isCompact ? 44 : 54} color={color} isCentered>
+      <Title size={isCompact ? 44 : 54} maxFontSizeMultiplier={1} color={color} isCentered>
         {text}
       </Title>
       {detail !== undefined && (
-        <Text variant="heading" isCentered>
+        <Text variant="heading" maxFontSizeMultiplier={isCompact ? 1 : undefined} isCentered>
           {detail}
         </Text>
       )}

@@ -52,6 +52,7 @@ function BestScorePill({ round }: { round: Round }) {
         variant="heading"
         color={isBeaten ? colors.textOnColor : colors.text}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.pillLabel}
       >
         {isBeaten ? 'New best' : label}

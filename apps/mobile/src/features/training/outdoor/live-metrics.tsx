@@ -45,6 +45,7 @@ function MainMetric({ label, value, unit = '', isPaused }: MainMetricProps) {
       <Text
         variant="numberLarge"
         color={isPaused ? colors.textMuted : colors.text}
+        allowFontScaling={false}
         style={valueStyle}
       >
         {value}
