@@ -18,6 +18,22 @@ test('home', async ({ page }) => {
   await captureState(page, 'home--populated-end');
 });
 
+test('inbox, total competition and summary', async ({ page }) => {
+  await pressButton(page, /^Notifications/);
+  await captureState(page, 'inbox--demo');
+  await page.goto('/compete');
+  await pressButton(page, /^50 km in 30 days/);
+  await page.getByText('Athlete G').waitFor();
+  await captureState(page, 'competition--demo-total');
+  await page.goto('/history');
+  await page
+    .getByRole('button', { name: /^Push day/ })
+    .first()
+    .click();
+  await page.getByRole('heading', { name: 'Push day' }).waitFor();
+  await captureState(page, 'summary--demo');
+});
+
 test('stats', async ({ page }) => {
   await page.getByRole('tab', { name: 'Stats' }).click();
   await captureState(page, 'stats--populated', ['small']);
