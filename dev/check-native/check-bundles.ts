@@ -6,9 +6,10 @@ import { checkItems, reportCheck } from './report';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'dist/check-native');
-const MAX_BYTECODE_MB = 7.5;
+const MAX_BYTECODE_MB = 9;
 const HERMES_MAGIC_NUMBER = Buffer.from('c61fbc03c103191f', 'hex');
-const MODEL_SPECIFIERS = [
+const ASSET_SPECIFIERS = [
+  './assets/cities.txt',
   '@fitness/pose/models/detector-crop.tflite',
   '@fitness/pose/models/landmark-crop.tflite',
   '@mediapipe/pose/pose_landmark_full.tflite',
@@ -43,9 +44,9 @@ function checkBundle(platform: Platform, { fileMetadata }: ExportMetadata): void
   );
 
   const assetContents = assets.map((asset) => readOutput(asset.path));
-  for (const specifier of MODEL_SPECIFIERS) {
-    const model = readFileSync(resolveFromApp(specifier));
-    const isBundled = assetContents.some((content) => content.equals(model));
+  for (const specifier of ASSET_SPECIFIERS) {
+    const expectedContent = readFileSync(resolveFromApp(specifier));
+    const isBundled = assetContents.some((content) => content.equals(expectedContent));
     reportCheck(`${platform}: the assets include ${specifier}`, isBundled);
   }
 

@@ -1,9 +1,14 @@
+import { readFileSync } from 'node:fs';
+
 import type { Coordinates } from '@fitness/domain/common';
 import type { MapCamera } from '@fitness/domain/map';
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { MapService, MapViewLine, MapViewProps } from '@/services/map';
+
+/** Relative to the repository's root, where Jest runs. */
+const CITY_LIST_PATH = 'apps/mobile/assets/cities.txt';
 
 interface MountedView {
   /** Moves the camera as a gesture does. */
@@ -79,6 +84,7 @@ export function createFakeMap(): FakeMap {
 
   return {
     MapView,
+    readCityList: () => Promise.resolve(readFileSync(CITY_LIST_PATH, 'utf8')),
     getCamera: () => currentCamera,
     moveCamera: (camera) => getLastView().moveCamera(camera),
     longPress: (coordinates) => getLastView().longPress(coordinates),

@@ -1,6 +1,8 @@
+import { Asset } from 'expo-asset';
 import { lazy, Suspense } from 'react';
 
 import type { MapService, MapViewProps } from '@/services/map';
+import cityListAsset from '../../apps/mobile/assets/cities.txt';
 
 const LazyMapView = lazy(async () => ({ default: (await import('./map-view')).PreviewMapView }));
 
@@ -12,6 +14,11 @@ function MapView(props: MapViewProps) {
   );
 }
 
+async function readCityList(): Promise<string> {
+  const response = await fetch(Asset.fromModule(cityListAsset).uri);
+  return response.text();
+}
+
 export function createPreviewMap(): MapService {
-  return { MapView };
+  return { MapView, readCityList };
 }

@@ -47,4 +47,6 @@ export interface MapViewProps {
 export interface MapService {
   /** Fills its parent. North is always up, and the camera is never tilted. */
   MapView: ComponentType<MapViewProps>;
+  /** Reads `assets/cities.txt`, which is an asset so that it does not enlarge the bytecode. */
+  readCityList(): Promise<string>;
 }

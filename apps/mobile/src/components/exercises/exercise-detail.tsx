@@ -1,20 +1,21 @@
-import Camera from 'lucide-react-native/icons/camera';
-import Check from 'lucide-react-native/icons/check';
-import Timer from 'lucide-react-native/icons/timer';
+import { lazy, Suspense } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { countMuscleSets, type ExerciseReference, getExercise } from '@fitness/domain/exercises';
 
 import { Badge } from '@/ui/badge';
 import { Glow } from '@/ui/glow';
-import { Notice } from '@/ui/notice';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 import { ExerciseIllustration } from './exercise-illustration';
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from './labels';
 import { MuscleMap } from './muscle-map';
-import { getPhonePlacement } from './phone-placement';
+
+// It imports the pose package, which the launch must not load.
+const LoggingNotice = lazy(async () => ({
+  default: (await import('@/components/phone-placement')).LoggingNotice,
+}));
 
 /** The animation, muscles, instructions and phone placement of an exercise. */
 export function ExerciseDetail({ reference }: { reference: ExerciseReference }) {
@@ -49,31 +50,10 @@ export function ExerciseDetail({ reference }: { reference: ExerciseReference }) 
           </Row>
         ))}
       </Column>
-      <LoggingNotice reference={reference} />
+      <Suspense>
+        <LoggingNotice reference={reference} />
+      </Suspense>
     </Column>
-  );
-}
-
-function LoggingNotice({ reference }: { reference: ExerciseReference }) {
-  const phonePlacement = getPhonePlacement(reference);
-  if (phonePlacement !== null) {
-    return (
-      <Notice
-        icon={Camera}
-        color={colors.accent}
-        title={getExercise(reference).hasReps ? 'Camera counts' : 'Camera times'}
-        message={phonePlacement.instruction}
-      />
-    );
-  }
-  return getExercise(reference).hasReps ? (
-    <Notice
-      icon={Check}
-      title="You count"
-      message="The camera does not count this one. One tap logs each set."
-    />
-  ) : (
-    <Notice icon={Timer} title="Timed" message="This one runs on a timer." />
   );
 }
 

@@ -6,8 +6,6 @@ export { ExerciseTile } from './exercise-tile';
 export { EQUIPMENT_LABELS, MUSCLE_GROUP_LABELS, MUSCLE_LABELS } from './labels';
 export { MuscleMap } from './muscle-map';
 export { openExercisePage } from './open-exercise-page';
-export { getPhonePlacement } from './phone-placement';
-export { RepStandardCard } from './rep-standard-card';
 export { SavedExerciseSheet } from './saved-exercise-sheet';
 export { SetNotes, SetNumber } from './set-annotations';
 export { useExerciseReplacement } from './use-exercise-replacement';

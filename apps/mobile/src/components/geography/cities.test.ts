@@ -1,4 +1,12 @@
-import { searchCities } from './cities';
+import { createCitySearch } from '@fitness/domain/map';
+
+import { createFakeMap } from '../../../../../dev/fakes/map';
+import { parseCities } from './cities';
+
+let searchCities;
+beforeAll(async () => {
+  searchCities = createCitySearch(parseCities(await createFakeMap().readCityList()));
+});
 
 it.each([
   ['München', 'Munich'],

@@ -1,27 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
 import type { Coordinates } from '@fitness/domain/common';
-import { type City, createCitySearch, findNearestCity } from '@fitness/domain/map';
+import { type City, findNearestCity } from '@fitness/domain/map';
 
-import cityRows from './cities.json';
+import { useServices } from '@/services/services-context';
 
-let cities: City[] | undefined;
-let citySearch: ((query: string) => City[]) | undefined;
+export function parseCities(text: string): City[] {
+  return text
+    .trimEnd()
+    .split('\n')
+    .map((row) => {
+      const [name = '', region = '', lat, lng, ...alternateKeys] = row.split('|');
+      return { name, region, lat: Number(lat), lng: Number(lng), alternateKeys };
+    });
+}
 
-/** The capitals and large cities from GeoNames, by descending population. Parsed on first use. */
-function getCities(): City[] {
-  cities ??= cityRows.map((row) => {
-    const [name = '', region = '', lat, lng, ...alternateKeys] = row.split('|');
-    return { name, region, lat: Number(lat), lng: Number(lng), alternateKeys };
+/** The capitals and large cities from GeoNames, by descending population. Read on first use. */
+export function useCities() {
+  const { map } = useServices();
+  return useQuery({
+    queryKey: ['cities'],
+    queryFn: async () => parseCities(await map.readCityList()),
+    networkMode: 'always',
+    staleTime: 'static',
   });
-  return cities;
 }
 
-export function searchCities(query: string): City[] {
-  if (query.trim() === '') return getCities();
-  citySearch ??= createCitySearch(getCities());
-  return citySearch(query);
-}
-
-/** Returns the city around `coordinates`, or null far from every listed city. */
-export function findCity(coordinates: Coordinates): City | null {
-  return findNearestCity(getCities(), coordinates);
+/** Returns the city around the coordinates, null far from every city, and undefined while loading. */
+export function useNearestCity({ lat, lng }: Coordinates): City | null | undefined {
+  const { data: cities = [], isPending } = useCities();
+  const city = useMemo(() => findNearestCity(cities, { lat, lng }), [cities, lat, lng]);
+  return isPending ? undefined : city;
 }

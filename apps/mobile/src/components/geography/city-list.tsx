@@ -3,13 +3,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { City } from '@fitness/domain/map';
+import { type City, createCitySearch } from '@fitness/domain/map';
 
 import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
 import { ListRow } from '@/ui/list-row';
 import { ScreenList } from '@/ui/screen';
+import { Skeleton } from '@/ui/skeleton';
 import { colors, spacing } from '@/ui/tokens';
-import { searchCities } from './cities';
+import { useCities } from './cities';
 
 interface CityListProps {
   query: string;
@@ -18,12 +20,19 @@ interface CityListProps {
 }
 
 export function CityList({ query, header, onSelect }: CityListProps) {
-  const cities = useMemo(() => searchCities(query), [query]);
+  const { data: cities, error, refetch } = useCities();
+  const searchCities = useMemo(() => cities && createCitySearch(cities), [cities]);
+  const matches = useMemo(
+    () => (query.trim() === '' ? cities : searchCities?.(query)),
+    [cities, searchCities, query],
+  );
+  if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
+  if (!matches) return <Skeleton rowCount={4} rowHeight={56} />;
   return (
     <ScreenList
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
-      data={cities}
+      data={matches}
       initialNumToRender={14}
       windowSize={5}
       keyExtractor={(city) => `${city.name},${city.lat},${city.lng}`}

@@ -1,5 +1,5 @@
 export { Basemap, type BasemapProps } from './basemap';
-export { findCity } from './cities';
+export { useNearestCity } from './cities';
 export { CitySheet } from './city-sheet';
 export { LocationPicker } from './location-picker';
 export { LocationPickerSheet } from './location-picker-sheet';

@@ -8,7 +8,7 @@ import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing } from '@/ui/tokens';
 import { Basemap } from './basemap';
-import { findCity } from './cities';
+import { useNearestCity } from './cities';
 import { CenteredPin } from './marker-pin';
 import { useBasemap } from './use-basemap';
 import { useProximityText } from './use-user-location';
@@ -26,9 +26,10 @@ function formatCoordinates({ lat, lng }: Coordinates): string {
 }
 
 /** "Split, Croatia", or the coordinates far from every listed city. */
-export function useLocationName({ lat, lng }: Coordinates): string {
-  const city = useMemo(() => findCity({ lat, lng }), [lat, lng]);
-  return city ? `${city.name}, ${city.region}` : formatCoordinates({ lat, lng });
+export function useLocationName(coordinates: Coordinates): string {
+  const city = useNearestCity(coordinates);
+  if (city === undefined) return '…';
+  return city ? `${city.name}, ${city.region}` : formatCoordinates(coordinates);
 }
 
 /** A card with a pin on a still map, the nearest city and the distance from the user. */

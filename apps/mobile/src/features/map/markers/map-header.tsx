@@ -3,11 +3,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo } from 'react';
 
 import type { MapCamera } from '@fitness/domain/map';
 
-import { findCity, MIN_LOCAL_ZOOM } from '@/components/geography';
+import { MIN_LOCAL_ZOOM, useNearestCity } from '@/components/geography';
 import { IconButton } from '@/ui/button';
 import { TitleHeader } from '@/ui/header';
 
@@ -19,10 +18,8 @@ interface MapHeaderProps {
 }
 
 export function MapHeader({ camera, isListShown, onToggleList, onChooseCity }: MapHeaderProps) {
-  const cityName = useMemo(
-    () => (camera.zoom >= MIN_LOCAL_ZOOM ? findCity(camera.center)?.name : undefined),
-    [camera],
-  );
+  const city = useNearestCity(camera.center);
+  const cityName = camera.zoom >= MIN_LOCAL_ZOOM ? city?.name : undefined;
   return (
     <TitleHeader overline={cityName ?? 'Explore'} title="Map">
       <IconButton label="Find a city" icon={Search} onPress={onChooseCity} />

@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { getExerciseKey, isCameraCounted } from '@fitness/domain/exercises';
 import type { Step } from '@fitness/domain/workouts';
 
-import { getPhonePlacement, RepStandardCard } from '@/components/exercises';
 import { useHudLayout } from '@/components/hud';
+import { getPhonePlacement } from '@/components/phone-placement';
 import { spacing } from '@/ui/tokens';
+import { RepStandardCard } from './rep-standard-card';
 
 /** The part of the next card that shows that the row scrolls. */
 const NEXT_CARD_WIDTH = 32;

@@ -8,8 +8,8 @@ import { canCountByHand, isAttempt, isMeasuredByTime } from '@fitness/domain/ses
 import type { FramingStatus } from '@fitness/pose/counting';
 
 import type { CameraState } from '@/components/camera';
-import { getPhonePlacement } from '@/components/exercises';
 import { FramingPrompt, GetReadyFrame, useAutoStart, useHudLayout } from '@/components/hud';
+import { getPhonePlacement } from '@/components/phone-placement';
 import { getReferenceName, ReferenceButton } from '@/features/training/session/race/race-views';
 import type { Race } from '@/features/training/session/race/use-race';
 import { getPlanTitle } from '@/features/training/session/session-text';
@@ -133,6 +133,7 @@ export function GetReadyView({
           label="Weight"
           accessibilityLabel="Set weight"
           icon={ScanQrCode}
+          isFlexible
           onPress={onWeightPress}
         />
         <Button

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { getExerciseName } from '@fitness/domain/exercises';
 import type { SessionHistory, SetView } from '@fitness/domain/session-engine';
 
-import { ExerciseIllustration, getPhonePlacement } from '@/components/exercises';
+import { ExerciseIllustration } from '@/components/exercises';
 import { useHudLayout } from '@/components/hud';
+import { getPhonePlacement } from '@/components/phone-placement';
 import { useProfile } from '@/data/hooks';
 import { describeLastTime, describeTarget } from '@/features/training/session/session-text';
 import { Card } from '@/ui/card';

@@ -9,3 +9,8 @@ declare module '*.data' {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module '*.txt' {
+  const moduleId: number;
+  export default moduleId;
+}

@@ -3,11 +3,11 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type ExerciseReference, getExerciseName } from '@fitness/domain/exercises';
 import { findStandardId, type StandardId } from '@fitness/pose/standards';
 
+import { ExerciseIllustration } from '@/components/exercises';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, radii, spacing } from '@/ui/tokens';
-import { ExerciseIllustration } from './exercise-illustration';
 
 /** The poses of a valid rep, in their order. */
 const REP_ENDS = ['peak', 'start'] as const;

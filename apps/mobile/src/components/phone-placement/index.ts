@@ -1,0 +1,2 @@
+export { LoggingNotice } from './logging-notice';
+export { getPhonePlacement } from './phone-placement';
