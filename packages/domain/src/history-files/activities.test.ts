@@ -52,6 +52,7 @@ const FIT = {
   running: 1,
   cycling: 2,
   swimming: 5,
+  motorcycling: 22,
 };
 
 /** Each session is `[sport, index of its first point]`, lasts 150 s and covers 510 m. */
@@ -151,6 +152,15 @@ describe('a FIT file', () => {
     expect(history.skippedEntries[0].reason).toBe(
       'The activity is “swimming”. The app logs runs and rides.',
     );
+  });
+
+  test('of a motorcycle is not a ride', () => {
+    const bytes = encodeFit([
+      [FIT.motorcycling, 0],
+      [FIT.running, 5],
+    ]);
+
+    expect(readBytes('a.fit', bytes).history.activities).toMatchObject([{ sport: 'running' }]);
   });
 
   test('without a summary is measured from its points', () => {

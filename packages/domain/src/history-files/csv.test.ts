@@ -68,6 +68,28 @@ describe('a Strong export', () => {
     expect(session.stepResults[0].note).toBe('Wide\nSlow');
   });
 
+  test('keeps a Note row that follows the sets with its own exercise', () => {
+    const [session] = importStrong([
+      formatStrongRow(),
+      formatStrongRow({ order: 'Note', weight: '', reps: '', note: 'Wide' }),
+      formatStrongRow({ exercise: 'Squat' }),
+    ]);
+
+    expect(session.stepResults.map(({ note }) => note)).toEqual(['Wide', undefined]);
+  });
+
+  test('keeps a timed set whose order is "Warm up"', () => {
+    const row = formatStrongRow({ exercise: 'Plank', order: 'Warm up', reps: 0, seconds: 30 });
+
+    expect(importStrong([row])[0].stepResults).toMatchObject([{ isWarmUp: true, durationSec: 30 }]);
+  });
+
+  test('reads the Spanish "p. m."', () => {
+    const [session] = importStrong([formatStrongRow({ date: '2025-03-03 6:12 p. m.' })]);
+
+    expect(session.startedAt).toBe(new Date(2025, 2, 3, 18, 12).toISOString());
+  });
+
   test('is read by position in a language without a table of headers', () => {
     const header =
       'Fecha,Nombre,Duración,Ejercicio,Orden,Peso,Repeticiones,Distancia,Segundos,Notas,Notas del día,RPE';

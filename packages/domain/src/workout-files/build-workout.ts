@@ -1,5 +1,5 @@
 import { clampToRange } from '../common/numbers';
-import { ImportError } from '../import-files/import-error';
+import { ImportError, quoteText, shortenText } from '../import-files';
 import * as workouts from '../workouts';
 import { checkInteger, checkStepCount, type StepItem, StepLimitError } from './create-sets';
 import type { Entry } from './entry';
@@ -7,7 +7,7 @@ import { expandEntry, isStepItem, type Item, splitChildren } from './expand-entr
 import type { Plan } from './find-workouts';
 import { getFormatDefaults, readFormat } from './formats';
 import type { ImportedWorkout, SkipEntry } from './import-result';
-import { isCatalogueName, quoteText, shortenText } from './names';
+import { isCatalogueName } from './names';
 
 /** Makes each rest the `restSec` of the step before it. Consecutive rests add up. */
 function attachRests(items: readonly Item[], skipEntry: SkipEntry): StepItem[] {
@@ -49,25 +49,18 @@ function adoptFormat(entry: Entry): Entry {
   const isExercise = splitChildren(block).members.length === 0;
   if (!format || (isExercise && format === 'amrap') || (entry.facts.format ?? format) !== format)
     return entry;
-  const facts = {
-    ...entry.facts,
-    ...(isExercise ? { format, capSec, intervalSec, roundCount } : block.facts),
-  };
+  const formatFacts = isExercise ? { format, capSec, intervalSec, roundCount } : block.facts;
   const plainBlock = { ...block, facts: isExercise ? ownFacts : {} };
-  return {
-    ...entry,
-    facts,
-    children: entry.children.map((child) => (child === member ? plainBlock : child)),
-  };
+  const children = entry.children.map((child) => (child === member ? plainBlock : child));
+  return { ...entry, facts: { ...entry.facts, ...formatFacts }, children };
 }
 
 /** Returns what is left of a workout's entry for its steps, and reports the rest. */
 function extractBody(entry: Entry, hasFormat: boolean, skipEntry: SkipEntry): Entry {
   const { name, label, childKind } = entry;
   const { members, properties } = splitChildren(entry);
-  const facts = hasFormat
-    ? { weightUnit: entry.facts.weightUnit, weights: entry.facts.weights }
-    : entry.facts;
+  const { weightUnit, weights } = entry.facts;
+  const facts = hasFormat ? { weightUnit, weights } : entry.facts;
   const isExercise = childKind ? childKind === 'sets' : isCatalogueName(name ?? label);
   if (isExercise || entry.isExerciseName || members.length === 0)
     return { ...entry, facts, label: name ? undefined : label };
@@ -89,11 +82,8 @@ function buildOrThrow(entry: Entry, plan: Plan, skipEntry: SkipEntry): ImportedW
   const hasFormat =
     facts.format === 'pyramid' ? facts.peakReps !== undefined : Boolean(facts.format);
   const defaults = { ...plan.defaults, ...(hasFormat && getFormatDefaults(facts)) };
-  const sets = expandEntry(extractBody(entry, hasFormat, skipEntry), {
-    defaults,
-    name: plan.exerciseName,
-    skipEntry,
-  });
+  const scope = { defaults, name: plan.exerciseName, skipEntry };
+  const sets = expandEntry(extractBody(entry, hasFormat, skipEntry), scope);
   const items = attachRests(sets.flat(), skipEntry);
   if (checkStepCount(items.length) === 0)
     throw new ImportError('It has no step that could be read.');
@@ -104,30 +94,24 @@ function buildOrThrow(entry: Entry, plan: Plan, skipEntry: SkipEntry): ImportedW
   const flags = name === plan.name ? [] : ['The name is shortened.'];
   if (levelScale !== (facts.levelScale ?? 1)) flags.push(`Its level is limited to ${levelScale}.`);
   const settings = hasFormat && readFormat(facts, steps, flags);
+  const workoutConversions = flags.map((message) => ({ lineNumber, message, stepIndex: null }));
   const stepConversions = items.flatMap(({ lineNumber, flags }, stepIndex) =>
     [...new Set(flags)].map((message) => ({ lineNumber, message, stepIndex })),
   );
   return {
     definition: workouts.createWorkoutDefinition({ name, steps, levelScale, ...settings }),
-    conversions: [
-      ...flags.map((message) => ({ lineNumber, message, stepIndex: null })),
-      ...stepConversions,
-    ],
+    conversions: [...workoutConversions, ...stepConversions],
     stepSources: items.map(({ name, unitlessWeight }) => ({ name, unitlessWeight })),
   };
 }
 
-/** Returns null, and reports why through `skipEntry`, if the workout is skipped as a whole. */
-export function buildWorkout(
-  entry: Entry,
-  plan: Plan,
-  skipEntry: SkipEntry,
-): ImportedWorkout | null {
+/** Returns no workout, and reports why through `skipEntry`, if it is skipped as a whole. */
+export function buildWorkout(entry: Entry, plan: Plan, skipEntry: SkipEntry): ImportedWorkout[] {
   try {
-    return buildOrThrow(adoptFormat(entry), plan, skipEntry);
+    return [buildOrThrow(adoptFormat(entry), plan, skipEntry)];
   } catch (error) {
     if (!(error instanceof ImportError || error instanceof StepLimitError)) throw error;
     skipEntry(entry.lineNumber, `Workout ${quoteText(plan.name)}: ${error.message}`);
-    return null;
+    return [];
   }
 }

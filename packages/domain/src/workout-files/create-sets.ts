@@ -1,24 +1,23 @@
 import type { NumberRange } from '../common/schemas';
 import { CUSTOM_EXERCISE_ID, getExercise } from '../exercises/exercise-reference';
-import { ImportError } from '../import-files/import-error';
+import { ImportError, quoteText, shortenText } from '../import-files';
 import { convertToValidWeightKg } from '../weights/weight-code';
 import * as workouts from '../workouts';
 import { describeUnitlessWeight } from './apply-choices';
 import { getSetValue, MAX_BARE_REP_COUNT, type Reading, type Target } from './entry';
-import { humanizeName, humanizePair, quoteText, resolveExercise, shortenText } from './names';
+import { humanizeName, humanizePair, resolveExercise } from './names';
 
 /** A number without a unit can be minutes or metres for these. */
 const ENDURANCE_MOVEMENT_IDS = ['run', 'walk', 'cycling', 'rowing', 'stair-climber', 'elliptical'];
 /** A larger time without a unit is too long to be minutes. */
 const MAX_BARE_MINUTES = 120;
 
-/** A step with its attributes from the file. `name` is the exercise's name in the file. */
-export interface StepItem extends Omit<Reading, 'facts'> {
+/** An exercise as the file has it. */
+type Source = Reading & { name: string; lineNumber: number };
+export type StepItem = Omit<Source, 'facts'> & {
   step: workouts.Step;
-  name: string;
-  lineNumber: number;
   unitlessWeight: number | null;
-}
+};
 
 /** Skips the whole workout, and not only the entry that exceeds the limit. */
 export class StepLimitError extends Error {
@@ -37,7 +36,7 @@ export function checkStepCount(count: number, unit = 'steps'): number {
 }
 
 /** Decides whether the numbers of a set are reps or seconds. */
-function resolveTarget(name: string, { facts, flags }: Reading, setIndex: number): Target {
+function resolveTarget({ name, facts, flags }: Source, setIndex: number): Target {
   const { durationSec, amount, repCount = amount } = getSetValue(facts.targets, setIndex) ?? {};
   const { id, movementId, hasReps } = getExercise(resolveExercise(name));
   const isEndurance = ENDURANCE_MOVEMENT_IDS.includes(movementId);
@@ -56,27 +55,19 @@ function resolveTarget(name: string, { facts, flags }: Reading, setIndex: number
 }
 
 /** Creates the steps of one set: two for a timed set on each side, and otherwise one. */
-function createSet(
-  name: string,
-  reading: Reading,
-  lineNumber: number,
-  setIndex: number,
-): StepItem[] {
-  const { facts } = reading;
-  const [notes, flags] = [[...reading.notes], [...reading.flags]];
-  const { repCount, durationSec } = resolveTarget(name, { facts, notes, flags }, setIndex);
+function createSet(source: Source, setIndex: number): StepItem[] {
+  const { name, facts, lineNumber } = source;
+  const [notes, flags] = [[...source.notes], [...source.flags]];
+  const { repCount, durationSec } = resolveTarget({ ...source, flags }, setIndex);
   const isDoubled = facts.isPerSide && durationSec === undefined;
   if (isDoubled) notes.unshift(`${repCount ?? 'Once'} per side`);
 
   const { value = 0, unit = facts.weightUnit } = getSetValue(facts.weights, setIndex) ?? {};
   const plannedWeightKg = unit && value > 0 ? convertToValidWeightKg(value, unit) : null;
   const unitlessWeight = !unit && value > 0 ? value : null;
-  if (value > 0 && plannedWeightKg === null)
-    flags.push(
-      unit
-        ? `“${value} ${unit}” is left out as too light or too heavy.`
-        : describeUnitlessWeight(value),
-    );
+  if (unitlessWeight) flags.push(describeUnitlessWeight(value));
+  else if (value > 0 && !plannedWeightKg)
+    flags.push(`“${value} ${unit}” is left out as too light or too heavy.`);
 
   const reference = resolveExercise(name);
   const reps =
@@ -109,10 +100,9 @@ export function createSets(fullName: string, reading: Reading, lineNumber: numbe
   const [facts, notes, flags] = [{ ...reading.facts }, [...reading.notes], [...reading.flags]];
   const name = shortenText(fullName, workouts.NAME_LENGTH_RANGE.max);
   if (name !== fullName) notes.unshift(fullName);
+  const lack = facts.distance ? 'a distance but no reps or time' : 'no reps or time';
   if (!facts.targets && (facts.distance ?? facts.setCount === undefined))
-    throw new ImportError(
-      `${quoteText(name)} has ${facts.distance ? 'a distance but ' : ''}no reps or time.`,
-    );
+    throw new ImportError(`${quoteText(name)} has ${lack}.`);
   if (facts.distance) notes.unshift(humanizePair(facts.distance));
 
   // The reps of `{name: Plank, reps: 3, duration: 30s}` repeat the time.
@@ -122,18 +112,12 @@ export function createSets(fullName: string, reading: Reading, lineNumber: numbe
     Object.assign(facts, { setCount: repCount, targets: [{ durationSec }] });
     flags.push(`The ${repCount} reps are read as sets.`);
   }
-  const listedCount = Math.max(
-    ...[facts.targets, facts.weights, facts.restsSec].map((list) => list?.length ?? 1),
-    1,
-  );
+  const lists = [facts.targets, facts.weights, facts.restsSec];
+  const listedCount = Math.max(1, ...lists.map((list) => list?.length ?? 0));
   const { setCount = listedCount } = facts;
   if (listedCount > 1 && setCount !== listedCount)
     flags.push(`It has ${setCount} sets but values for ${listedCount}.`);
+  const source = { name, facts, notes, flags, lineNumber };
   const length = Math.max(checkStepCount(setCount, 'sets'), checkStepCount(listedCount));
-  const firstSet = createSet(name, { facts, notes, flags }, lineNumber, 0);
-  return Array.from({ length }, (_, index) =>
-    index === 0 || listedCount === 1
-      ? firstSet.map((item) => ({ ...item }))
-      : createSet(name, { facts, notes, flags }, lineNumber, index),
-  );
+  return Array.from({ length }, (_, index) => createSet(source, index));
 }

@@ -32,6 +32,8 @@ export interface Facts {
   isInterleaved?: boolean;
   /** Neighbours with the same id form a superset. */
   groupId?: string;
+  /** The neighbour that forms a superset with the exercise. */
+  partnerName?: string;
   format?: Exclude<WorkoutFormat, 'standard'>;
   capSec?: number;
   intervalSec?: number;

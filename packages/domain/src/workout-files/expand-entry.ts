@@ -1,5 +1,5 @@
 import { getExerciseKey } from '../exercises/exercise-reference';
-import { catchImportError, ImportError } from '../import-files/import-error';
+import { catchImportError, ImportError, quoteText } from '../import-files';
 import { checkStepCount, createSets, type StepItem } from './create-sets';
 import {
   createEntry,
@@ -13,17 +13,18 @@ import {
 } from './entry';
 import { convertFormatToRounds } from './formats';
 import type { SkipEntry } from './import-result';
-import {
-  humanizeName,
-  humanizePair,
-  isCatalogueName,
-  isRestName,
-  quoteText,
-  SET_NAME_PATTERN,
-} from './names';
+import { humanizeName, humanizePair, isCatalogueName, isRestName, resolveExercise } from './names';
+import { describeUnread } from './parse-line';
 
 /** A block's longer time is its length, and not a time for each exercise. */
 const MAX_INHERITED_SEC = 120;
+/** Names a kind of set, and not an exercise. */
+const SET_NAME_PATTERN =
+  /^(warm.?up|working|work(?=.?set)|normal|regular|top|heavy|light|back.?off|drop|failure|amrap|left|right|week)?[ _-]?(sets?)?[ _-]?\d*$/i;
+/** An unknown key with one of these words can change what the exercise prescribes. */
+const PRESCRIPTION_PATTERN =
+  /^[^:]*(sets?(?![a-z])|reps?(?![a-z])|weight|load|rest|hold|round|side|unilateral)[^:]*: (\d|true|yes|each|both)/i;
+const UNPAIRED_MESSAGE = 'The rest of its superset or circuit is unclear, so it is done alone.';
 const SECTION_NAMES = { warmUp: 'Warm-up', coolDown: 'Cool-down' };
 
 export type Item = StepItem | { restSec: number; lineNumber: number; notes: string[] };
@@ -38,6 +39,9 @@ interface Scope {
 }
 
 export const isStepItem = (item: Item): item is StepItem => 'step' in item;
+const listTitles = ({ name, label }: Entry) => [name, label].flatMap((title) => title || []);
+const isWarmUpName = (name: string) => /^warm.?up$/i.test(name);
+const copyItems = (items: Item[]) => items.map((item) => ({ ...item }));
 const listSteps = (sets: Sets) => sets.flat().filter(isStepItem);
 
 /** A phase that is named "Recovery" is a step, since it has a pace of its own. */
@@ -49,7 +53,6 @@ function isRest({ name, label, type, facts }: Entry): boolean {
 
 /** Splits the children into exercises or blocks, and properties such as `grip: wide`. */
 export function splitChildren({ name, label, facts, children, childKind, isExerciseName }: Entry) {
-  if (children.length === 0) return { members: children, properties: children };
   // A warm-up of 10 minutes that only names its drills is one step.
   const isTimedSection =
     facts.section &&
@@ -63,19 +66,15 @@ export function splitChildren({ name, label, facts, children, childKind, isExerc
     isExercise || isTimedSection
       ? child.evidence === EVIDENCE.certain || (child.facts.section && hasEvidence(child))
       : !child.hasUnknownKey || hasEvidence(child) || (isMapOfExercises && hasTarget(child.facts));
-  return {
-    members: children.filter(isMember),
-    properties: children.filter((child) => !isMember(child)),
-  };
+  const properties = children.filter((child) => !isMember(child));
+  return { members: children.filter(isMember), properties };
 }
 
 /** Returns the entry's name or the inherited one, and its other titles as notes. */
-function chooseName({ name, label }: Entry, scope: Scope, type?: string) {
-  const ownName = name ?? label ?? type;
+function chooseName(entry: Entry, scope: Scope, type?: string) {
+  const ownName = entry.name ?? entry.label ?? type;
   const chosenName = SET_NAME_PATTERN.test(ownName ?? '') ? (scope.name ?? ownName) : ownName;
-  const titles = [name, label].flatMap((title) =>
-    title && title !== chosenName && !/^warm.?up$/i.test(title) ? title : [],
-  );
+  const titles = listTitles(entry).filter((text) => text !== chosenName && !isWarmUpName(text));
   return { name: chosenName, titles: titles.map(humanizeName) };
 }
 
@@ -85,9 +84,7 @@ function expandExercise(entry: Entry, scope: Scope, notes: string[]): Sets {
   if (isRest(entry)) {
     const restSec = getDurationSec(ownFacts) ?? getAmount(ownFacts) ?? ownFacts.restsSec?.[0];
     if (restSec === undefined) throw new ImportError('The rest has no time.');
-    const titles = [entry.name, entry.label].flatMap((title) =>
-      title && !isRestName(title) ? title : [],
-    );
+    const titles = listTitles(entry).filter((title) => !isRestName(title));
     return [[{ restSec, lineNumber, notes: [...titles, ...notes, ...flags] }]];
   }
 
@@ -109,18 +106,13 @@ function expandExercise(entry: Entry, scope: Scope, notes: string[]): Sets {
   return sets;
 }
 
-function mapSteps(sets: Sets, changeItem: (item: StepItem) => StepItem): Sets {
-  return sets.map((items) => items.map((item) => (isStepItem(item) ? changeItem(item) : item)));
-}
-
 /** Marks the steps as one superset or circuit, if they are of several exercises. */
 function markSuperset(sets: Sets, lineNumber: number): Sets {
   const keys = new Set(listSteps(sets).map(({ step }) => getExerciseKey(step)));
   // `buildWorkout` replaces this id, which is unique among neighbours, with a letter.
   const supersetId = [lineNumber, ...keys].join();
-  return keys.size < 2
-    ? sets
-    : mapSteps(sets, (item) => ({ ...item, step: { ...item.step, supersetId } }));
+  if (keys.size > 1) for (const { step } of listSteps(sets)) step.supersetId = supersetId;
+  return sets;
 }
 
 /** Takes one set of each member in turn. A rest entry is part of every round. */
@@ -130,22 +122,37 @@ function interleaveSets(members: readonly Sets[]): Sets {
   );
 }
 
-/** Expands each member. Neighbours with the same `groupId` become one interleaved member. */
+const getNameKey = (name = '') => getExerciseKey(resolveExercise(name.toLowerCase()));
+
+function isPairedWith({ facts: { groupId, partnerName } }: Entry, other: Entry): boolean {
+  if (groupId && groupId === other.facts.groupId) return true;
+  return Boolean(partnerName) && getNameKey(partnerName) === getNameKey(other.name ?? other.label);
+}
+
+/** Expands each member. Neighbours that are paired become one interleaved member. */
 function expandMembers(members: readonly Entry[], scope: Scope): Sets[] {
-  const groups: { first: Entry; memberSets: Sets[] }[] = [];
-  let stepCount = 0;
+  const groups: [Entry, ...Entry[]][] = [];
   for (const member of members) {
-    const [sets, group] = [expandEntry(member, scope), groups.at(-1)];
-    stepCount = checkStepCount(stepCount + listSteps(sets).length);
-    if (member.facts.groupId && member.facts.groupId === group?.first.facts.groupId)
-      group.memberSets.push(sets);
-    else groups.push({ first: member, memberSets: [sets] });
+    const group = groups.at(-1);
+    const previous = group?.at(-1);
+    if (previous && (isPairedWith(member, previous) || isPairedWith(previous, member)))
+      group?.push(member);
+    else groups.push([member]);
   }
-  return groups.map(({ first, memberSets }) =>
-    memberSets.length > 1
-      ? markSuperset(interleaveSets(memberSets), first.lineNumber)
-      : memberSets.flat(),
-  );
+  let stepCount = 0;
+  function expandMember(member: Entry): Sets {
+    const sets = expandEntry(member, scope);
+    stepCount = checkStepCount(stepCount + listSteps(sets).length);
+    return sets;
+  }
+  return groups.map(([first, ...others]) => {
+    if (others.length > 0)
+      return markSuperset(interleaveSets([first, ...others].map(expandMember)), first.lineNumber);
+    const { partnerName, isInterleaved } = first.facts;
+    if (partnerName ?? (isInterleaved && !first.children.some(hasEvidence)))
+      first.flags.push(UNPAIRED_MESSAGE);
+    return expandMember(first);
+  });
 }
 
 /** Decides what a block's `sets`, `rounds` and `rest` mean, and what its members inherit. */
@@ -155,38 +162,31 @@ function planBlock({ facts, childKind, defaults }: Entry, members: readonly Entr
   const isSetList = childKind === 'sets' && !hasRestEntry;
   const areSetsRounds =
     isInterleaved || hasRestEntry || (isSetList && facts.setCount !== members.length);
-  const roundCount = facts.roundCount ?? (areSetsRounds ? facts.setCount : undefined);
+  const statedCount = facts.roundCount ?? (areSetsRounds ? facts.setCount : undefined);
+  // The time and rest of intervals and of listed sets are those of each member.
+  const isPerMember = isSetList || facts.isWorkTime;
   const isRestPerRound =
-    (isInterleaved || roundCount) &&
-    !facts.isWorkTime &&
-    !isSetList &&
-    facts.restAfterSec === undefined;
-  const isLength =
-    !isSetList &&
-    !facts.isWorkTime &&
-    (facts.isTimeUnitMissing ?? (getDurationSec(facts) ?? 0) > MAX_INHERITED_SEC);
+    (isInterleaved || statedCount) && !isPerMember && facts.restAfterSec === undefined;
+  const isLength = facts.isTimeUnitMissing ?? (getDurationSec(facts) ?? 0) > MAX_INHERITED_SEC;
 
   const inherited: Facts = { ...scope.defaults };
   const keys: (keyof Facts)[] = ['weights', 'weightUnit', 'isPerSide', 'bpm', 'section'];
-  if (!isLength) keys.push('targets');
+  if (isPerMember || !isLength) keys.push('targets');
   if (!isRestPerRound) keys.push('restsSec');
   if (isSetList || (areSetsRounds && facts.setCount)) inherited.setCount = undefined;
   else keys.push('setCount');
   for (const key of keys)
     if (facts[key] !== undefined) Object.assign(inherited, { [key]: facts[key] });
   const roundRestSec = isRestPerRound ? facts.restsSec?.[0] : facts.restAfterSec;
-  return {
-    isInterleaved,
-    roundCount: checkStepCount(roundCount ?? 1, 'rounds'),
-    roundRestSec,
-    defaults: { ...inherited, ...defaults },
-  };
+  const roundCount = statedCount ?? 1;
+  return { isInterleaved, roundCount, roundRestSec, defaults: { ...inherited, ...defaults } };
 }
 
 /** Repeats or interleaves the members. A warm-up before them and a cool-down after them run once. */
 function expandBlock(entry: Entry, members: readonly Entry[], scope: Scope): Sets {
   const { lineNumber } = entry;
   const { isInterleaved, roundCount, roundRestSec, defaults } = planBlock(entry, members, scope);
+  checkStepCount(roundCount, 'rounds');
   let [start, end] = [0, members.length];
   while (start < end - 1 && members[start]?.facts.section === 'warmUp') start += 1;
   while (start < end - 1 && members[end - 1]?.facts.section === 'coolDown') end -= 1;
@@ -205,7 +205,7 @@ function expandBlock(entry: Entry, members: readonly Entry[], scope: Scope): Set
     rounds = rounds.map((items) => [...items, { restSec: roundRestSec, lineNumber, notes: [] }]);
   // `rounds: 3` only repeats what each exercise of a superset says with `sets: 3`.
   if (rounds.length !== roundCount)
-    rounds = Array.from({ length: roundCount }, () => rounds).flat();
+    rounds = Array.from({ length: roundCount }, () => rounds.map(copyItems)).flat();
   checkStepCount(listSteps(rounds).length);
   if (isInterleaved || roundCount > 1) rounds = markSuperset(rounds, lineNumber);
   return [...expandOnce(members.slice(0, start)), ...rounds, ...expandOnce(members.slice(end))];
@@ -215,7 +215,10 @@ function expandOrThrow(original: Entry, scope: Scope): Sets {
   const { members, properties } = splitChildren(original);
   const entry = original.facts.format ? convertFormatToRounds(original, members.length) : original;
   const { facts, lineNumber } = entry;
-  const notes = [...entry.notes, ...properties.map((property) => humanizePair(property.getText()))];
+  const propertyTexts = properties.map((property) => property.getText());
+  const notes = [...entry.notes, ...propertyTexts.map(humanizePair)];
+  for (const text of propertyTexts)
+    if (PRESCRIPTION_PATTERN.test(text)) entry.flags.push(describeUnread(text));
   if (members.length === 0) return expandExercise(entry, scope, notes);
 
   const { name, titles } = chooseName(entry, scope);
@@ -237,14 +240,13 @@ function expandOrThrow(original: Entry, scope: Scope): Sets {
     throw new ImportError(`${quoteText(entry.getText())} has no step that could be read.`);
   // A block's title and notes go to its first step, and an exercise's to all of its sets.
   const isOwnSet = (item: StepItem) => item.name === humanizeName(name ?? '');
-  if (name && name !== scope.name && !steps.some(isOwnSet) && !/^warm.?up$/i.test(name))
+  if (name && name !== scope.name && !steps.some(isOwnSet) && !isWarmUpName(name))
     titles.unshift(humanizeName(name));
-  if (titles.length + notes.length + entry.flags.length === 0) return sets;
-  return mapSteps(sets, (item) => {
-    if (item !== steps[0] && !isOwnSet(item)) return item;
-    const flags = [...entry.flags, ...item.flags];
-    return { ...item, notes: [...titles, ...notes, ...item.notes], flags };
-  });
+  for (const item of steps.filter((item, index) => index === 0 || isOwnSet(item))) {
+    item.notes = [...titles, ...notes, ...item.notes];
+    item.flags = [...entry.flags, ...item.flags];
+  }
+  return sets;
 }
 
 /** Expands an exercise or a block into its sets. An unreadable entry is skipped and has none. */

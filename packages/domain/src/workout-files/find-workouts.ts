@@ -1,14 +1,12 @@
+import { quoteText } from '../import-files';
 import { type Entry, type Facts, getDurationSec, hasEvidence, hasTarget } from './entry';
 import type { SkipEntry } from './import-result';
-import {
-  DAY_PATTERN,
-  humanizeName,
-  isCatalogueName,
-  isRestName,
-  quoteText,
-  SECTION_PATTERN,
-  WEEK_PATTERN,
-} from './names';
+import { DAY_PATTERN, humanizeName, isCatalogueName, isRestName } from './names';
+
+/** Names a part of a workout. */
+const SECTION_PATTERN =
+  /(?<![a-z])(activation|main|accessor(y|ies)|assistance|(block|part|round|station)[ _-]?[a-z\d]\d?$)/i;
+const WEEK_PATTERN = /^(week|woche|semana|w)[ _-]?\d+/i;
 
 /** What a workout gets from the plan around it. */
 export interface Plan {
@@ -45,11 +43,10 @@ function isDay(entry: Entry): boolean {
 
 function containsWorkouts({ childKind, children }: Entry): boolean {
   const members = children.filter(hasEvidence);
-  // Some files list their exercises under `workouts`.
-  const isLift = (member: Entry) =>
-    isExercise(member) &&
-    (member.facts.setCount ?? !(getDurationSec(member.facts) ?? member.facts.distance));
-  if (childKind === 'workouts' && (members.length === 0 || !members.every(isLift))) return true;
+  // Some files list their exercises under `workouts`: mostly lifts, and at times a run.
+  const isLift = ({ facts }: Entry) => facts.setCount ?? !(getDurationSec(facts) ?? facts.distance);
+  const areLifts = members.every(isExercise) && members.filter(isLift).length > members.length / 2;
+  if (childKind === 'workouts' && !areLifts) return true;
   return (
     childKind !== 'sets' && members.some((member) => isDay(member) || containsWorkouts(member))
   );
@@ -80,11 +77,10 @@ export function* findWorkouts(
   skipEntry: SkipEntry,
 ): Generator<[Entry, Plan], void> {
   if (isRestDay(entry)) return;
-  if (!hasEvidence(entry) || (entry.error && isExercise(entry)))
-    return skipEntry(
-      entry.lineNumber,
-      entry.error ?? `${quoteText(entry.getText())} is not a workout.`,
-    );
+  const { lineNumber, error, getText } = entry;
+  if (error && isExercise(entry)) return skipEntry(lineNumber, error);
+  if (!hasEvidence(entry))
+    return skipEntry(lineNumber, `${quoteText(getText())} is not a workout.`);
 
   const label =
     entry.label &&
@@ -97,7 +93,7 @@ export function* findWorkouts(
     return;
   }
 
-  for (const flag of entry.flags) skipEntry(entry.lineNumber, flag);
+  for (const flag of entry.flags) skipEntry(lineNumber, flag);
   const { weightUnit = plan.defaults.weightUnit, restsSec = plan.defaults.restsSec } = entry.facts;
   const defaults = { ...plan.defaults, weightUnit, restsSec, ...entry.defaults };
   const prefix = label ?? (WEEK_PATTERN.test(entry.name ?? '') ? entry.name : plan.prefix);
@@ -106,10 +102,7 @@ export function* findWorkouts(
   const isNumbered = entry.children.filter(hasEvidence).length > 1;
   for (const [index, child] of entry.children.entries()) {
     const childName = isNumbered ? `${name} ${index + 1}` : name;
-    yield* findWorkouts(
-      child,
-      { name: childName, prefix, defaults, listsWorkouts, exerciseName },
-      skipEntry,
-    );
+    const childPlan = { name: childName, prefix, defaults, listsWorkouts, exerciseName };
+    yield* findWorkouts(child, childPlan, skipEntry);
   }
 }

@@ -17,11 +17,9 @@ function getLengthSec(facts: Facts): number | undefined {
 /** Returns what each exercise of a format has unless it says otherwise. */
 export function getFormatDefaults(facts: Facts): Facts {
   const { format, targets, restsSec, startReps } = facts;
+  const hasReps = targets && !getDurationSec(facts);
   if (format !== 'tabata')
-    return {
-      targets: targets && !getDurationSec(facts) ? targets : [{ repCount: startReps }],
-      restsSec,
-    };
+    return { targets: hasReps ? targets : [{ repCount: startReps }], restsSec };
   const durationSec = getWorkSec(facts) ?? DEFAULT_TABATA.workSec;
   return { targets: [{ durationSec }], restsSec: restsSec ?? [DEFAULT_TABATA.restSec] };
 }
@@ -31,12 +29,8 @@ export function convertFormatToRounds(entry: Entry, memberCount: number): Entry 
   const { format, intervalSec = DEFAULT_EMOM.intervalSec, ...ownFacts } = entry.facts;
   if (!format || format === 'pyramid' || (format === 'amrap' && memberCount === 0)) return entry;
   const lengthSec = getLengthSec(ownFacts);
-  const facts = {
-    ...ownFacts,
-    ...getFormatDefaults(entry.facts),
-    isWorkTime: format === 'tabata',
-    isTimeUnitMissing: false,
-  };
+  const clock = { isWorkTime: format === 'tabata', isTimeUnitMissing: false };
+  const facts = { ...ownFacts, ...getFormatDefaults(entry.facts), ...clock };
   const intervalCount =
     format === 'tabata' ? DEFAULT_TABATA.roundCount : (lengthSec ?? 0) / intervalSec;
   if (format !== 'amrap' && intervalCount > 0 && !facts.setCount)
@@ -46,26 +40,29 @@ export function convertFormatToRounds(entry: Entry, memberCount: number): Entry 
   return { ...entry, facts, flags: [...entry.flags, flag], notes: [title, ...entry.notes] };
 }
 
+type Settings = Partial<WorkoutDefinition>;
+
+function readPyramid({ startReps = 0, peakReps = 0, repIncrement = 1 }: Facts, steps: Step[]) {
+  const { min, max } = workouts.PYRAMID_REPS_RANGE;
+  checkInteger(startReps, { min, max }, 'reps at the start');
+  checkInteger(peakReps, { min: startReps + 1, max }, 'reps at the peak');
+  checkInteger(repIncrement, workouts.PYRAMID_INCREMENT_RANGE, 'reps a level');
+  const pyramid = { startReps, peakReps, repIncrement };
+  checkStepCount(workouts.computePyramidLevels(pyramid).length * steps.length);
+  return pyramid;
+}
+
 /** Reads the settings of a workout's format, and adds a message to `flags` for each ambiguity. */
-export function readFormat(
-  facts: Facts,
-  steps: Step[],
-  flags: string[],
-): Partial<WorkoutDefinition> {
-  const {
-    format,
-    startReps = 0,
-    peakReps = 0,
-    repIncrement = 1,
-    roundCount = facts.setCount,
-  } = facts;
+export function readFormat(facts: Facts, steps: Step[], flags: string[]): Settings {
+  const { format, roundCount = facts.setCount } = facts;
+  if (format === 'pyramid') return { format, pyramid: readPyramid(facts, steps) };
   const lengthSec = getLengthSec(facts);
   if (lengthSec !== undefined && facts.isTimeUnitMissing && format !== 'tabata')
     flags.push(`Its length has no unit and is read as ${lengthSec / 60} minutes.`);
   function fitRounds(count: number): number {
-    if (count < steps.length)
-      flags.push('It has fewer rounds than exercises, so each round covers all of them.');
-    return checkStepCount(count < steps.length ? count * steps.length : count, 'rounds');
+    if (count >= steps.length) return checkStepCount(count, 'rounds');
+    flags.push('It has fewer rounds than exercises, so each round covers all of them.');
+    return checkStepCount(count * steps.length, 'rounds');
   }
 
   if (format === 'tabata') {
@@ -76,10 +73,8 @@ export function readFormat(
     checkInteger(restSec, workouts.TABATA_REST_SEC_RANGE, 'seconds of rest');
     if (steps.some((step) => step.targetSec !== workSec || step.restSec !== restSec))
       flags.push(`Every round is ${workSec} s of work and ${restSec} s of rest.`);
-    return {
-      format,
-      tabata: { workSec, restSec, roundCount: fitRounds(roundCount ?? DEFAULT_TABATA.roundCount) },
-    };
+    const count = roundCount ?? DEFAULT_TABATA.roundCount;
+    return { format, tabata: { workSec, restSec, roundCount: fitRounds(count) } };
   }
   if (format === 'emom') {
     const intervalSec = facts.intervalSec ?? getWorkSec(facts) ?? DEFAULT_EMOM.intervalSec;
@@ -89,21 +84,6 @@ export function readFormat(
     const count = lengthSec ? Math.ceil(lengthSec / intervalSec) : (roundCount ?? steps.length);
     return { format, emom: { intervalSec, roundCount: fitRounds(count) } };
   }
-  if (format === 'amrap') {
-    if (lengthSec === undefined) throw new ImportError('The AMRAP has no time cap.');
-    return {
-      format,
-      amrapCapSec: checkInteger(lengthSec, workouts.AMRAP_CAP_SEC_RANGE, 'seconds'),
-    };
-  }
-  checkInteger(startReps, workouts.PYRAMID_REPS_RANGE, 'reps at the start');
-  checkInteger(
-    peakReps,
-    { ...workouts.PYRAMID_REPS_RANGE, min: startReps + 1 },
-    'reps at the peak',
-  );
-  checkInteger(repIncrement, workouts.PYRAMID_INCREMENT_RANGE, 'reps a level');
-  const pyramid = { startReps, peakReps, repIncrement };
-  checkStepCount(workouts.computePyramidLevels(pyramid).length * steps.length);
-  return { format, pyramid };
+  if (lengthSec === undefined) throw new ImportError('The AMRAP has no time cap.');
+  return { format, amrapCapSec: checkInteger(lengthSec, workouts.AMRAP_CAP_SEC_RANGE, 'seconds') };
 }

@@ -1,4 +1,4 @@
-import type { Facts, Target } from './entry';
+import type { Facts } from './entry';
 import type { Token } from './tokenize';
 
 /** In `40x5`, a larger first number is a weight. */
@@ -25,9 +25,7 @@ const getValue = (token?: Token) => token?.values[0] ?? 0;
 function readTarget({ kind, values, text }: Token): Meaning {
   if (kind === 'distance') return { distance: text };
   const field = kind === 'count' ? 'amount' : kind === 'time' ? 'durationSec' : 'repCount';
-  return {
-    targets: values.length > 0 ? values.map((value): Target => ({ [field]: value })) : [{}],
-  };
+  return { targets: values.length > 0 ? values.map((value) => ({ [field]: value })) : [{}] };
 }
 
 function readRest({ kind, values, text }: Token): Meaning {
@@ -67,34 +65,27 @@ const isLoadFirst: Guard = (tokens) =>
   isLoad(tokens) && getValue(tokens[0]) > getValue(tokens.at(-1));
 const isLarge: Guard = (tokens) => getValue(tokens.find(getValue)) > MAX_SMALL_COUNT;
 const isPair: Guard = (tokens) => getValue(tokens.find(getValue)) === 2;
+const getEnd = (token?: Token) => token && token.start + token.text.length;
+const isNegative: Guard = ([sign, weight], _next, previous) =>
+  sign?.text === '-' && getEnd(sign) === weight?.start && getEnd(previous) !== sign.start;
 const startsPart: Guard = (_tokens, next, previous) =>
   next?.kind === 'word' && ['separator', 'of', 'dash', undefined].includes(previous?.kind);
 /** "30s rest 60s" and "30 min recovery run" start with a target. */
 const endsRest: Guard = ([, keyword], next, previous) =>
   !next?.values.length &&
   !(startsPart([], next, previous) && !previous && keyword?.text !== 'rest');
-const notBefore =
-  (kind: string): Guard =>
-  (_tokens, next) =>
-    next?.kind !== kind;
-const notAfter =
-  (kind?: string): Guard =>
-  (_tokens, _next, previous) =>
-    previous?.kind !== kind;
+const isNotBeforeWord: Guard = (_tokens, next) => next?.kind !== 'word';
 
 const TARGET = 'count|reps|time|distance|max|amrap:target';
 const NOTE = { isNote: true };
+const LOAD_FIRST = { ambiguity: 'is read as weight × reps × sets' };
 
 /**
  * The grammar, which docs/workout-files.md states. A pattern lists token kinds, with `|` between
  * alternatives and the role after `:`. At each token, the longest patterns that match apply.
  */
 const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
-  [
-    'count|weight:weight x count|reps:target x count:sets',
-    isLoadFirst,
-    { ambiguity: 'is read as weight × reps × sets' },
-  ],
+  ['count|weight:weight x count|reps:target x count:sets', isLoadFirst, LOAD_FIRST],
   ['count:sets x count|reps:target x count|weight:weight'],
   ['count:work slash count:rest x count:sets', null, { ambiguity: 'is read as work and rest' }],
   ['count|time:work slash count|time:rest x count:sets'],
@@ -111,9 +102,9 @@ const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
   ['at count x weight:pair', isPair],
   ['count:target x weight:weight'],
   ['count x weight:pair', isPair],
-  ['count|time:work slash time:rest', notBefore('rest')],
+  ['count|time:work slash time:rest', (_tokens, next) => next?.kind !== 'rest'],
   ['amrap|emom:format time:cap'],
-  ['amrap|emom:format count:cap', notBefore('word')],
+  ['amrap|emom:format count:cap', isNotBeforeWord],
   ['amrap|emom:format x|open|dash time:cap'],
   ['time:cap amrap|emom:format'],
   ['emom|tabata:format'],
@@ -126,20 +117,21 @@ const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
   ['rest time|count|distance:rest'],
   ['rest dash time|count|distance:rest'],
   ['time|count|distance:rest rest', endsRest],
-  ['effort count|time', notBefore('x'), NOTE],
+  ['effort count|time', (_tokens, next) => next?.kind !== 'x', NOTE],
   ['count effort', ([, keyword]) => /^r/i.test(keyword?.text ?? ''), NOTE],
   ['at time|intensity|distance', null, NOTE],
-  ['intensity', notAfter(undefined), NOTE],
+  ['intensity', (_tokens, _next, previous) => previous !== undefined, NOTE],
   ['count|weight slash weight:weight', null, { ambiguity: 'is read as its second weight' }],
+  ['dash weight:weight', isNegative, { ambiguity: 'is read as a load, and not as assistance' }],
   ['weight:weight'],
   ['at count:weight', (tokens, next) => isLarge(tokens) && next?.kind !== 'slash'],
   ['reps|distance:target'],
   ['count:target', startsPart],
   ['count|reps|time:target side', null, { isPerSide: true }],
-  ['count|reps|time side', null, NOTE],
-  ['time:work work', notBefore('word')],
+  ['count|reps side', null, NOTE],
+  ['time:work work', isNotBeforeWord],
   ['time:target'],
-  ['count:target', notAfter('at')],
+  ['count:target', (_tokens, _next, previous) => previous?.kind !== 'at'],
   ['count:times x'],
   ['x count:times'],
   ['x count:sets'],
@@ -147,7 +139,7 @@ const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
   ['max|amrap:target'],
   ['side', null, { isPerSide: true }],
   ['superset', null, { isInterleaved: true }],
-  ['warmup', notAfter('word'), { section: 'warmUp' }],
+  ['warmup', (_tokens, _next, previous) => previous?.kind !== 'word', { section: 'warmUp' }],
 ];
 
 const COMPILED_RULES = RULES.map(([pattern, guard, meaning], priority) => {

@@ -95,6 +95,7 @@ describe('bad input', () => {
     { length: 12 },
     (_, level) => `l${level + 1}: &l${level + 1} [${Array(9).fill(`*l${level}`)}]`,
   );
+  const distinctLines = Array.from({ length: 15_001 }, (_, index) => `- Move ${index}`);
   const manyFiles = Object.fromEntries(
     Array.from({ length: 1001 }, (_, index) => [`${index}.yml`, new Uint8Array()]),
   );
@@ -111,6 +112,8 @@ describe('bad input', () => {
     ['longer than 20,000', 'a.yml', () => strToU8(`weight: "1${' '.repeat(80_000)}!"`)],
     ['400,000 words', 'a.zip', () => zipSync({ 'a.yml': strToU8('- a\n'.repeat(140_000)) })],
     ['120,000 keys and values', 'a.yml', () => strToU8(`[${'a,'.repeat(120_001)}]`)],
+    ['15,000 different values', 'a.yml', () => strToU8(distinctLines.join('\n'))],
+    ['10,000 entries', 'a.yml', () => strToU8('- a\n'.repeat(10_001))],
     ['more than 100 errors', 'a.yml', () => strToU8(`[${','.repeat(1000)}]`)],
     ['5,000 entries', 'a.yml', () => strToU8(`exercises:\n${'- a\n'.repeat(5001)}`)],
     ['No workout was found', 'a.yml', () => strToU8('colour: blue')],

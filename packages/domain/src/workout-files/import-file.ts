@@ -65,11 +65,7 @@ export function mergeWorkoutFiles(
 }
 
 /** Imports a YAML file or a zip of them. Bad input gives `{ error }`; it never throws. */
-export function* importFileInSteps(name: string, bytes: Uint8Array): Progress<ImportResult> {
-  const result = yield* files.readFiles(name, bytes, WORKOUT_FILE_READER);
-  return 'error' in result ? result : mergeWorkoutFiles(result.contents, result.skippedFiles);
-}
-
 export function importFile(name: string, bytes: Uint8Array): ImportResult {
-  return files.runToCompletion(importFileInSteps(name, bytes));
+  const result = files.runToCompletion(files.readFiles(name, bytes, WORKOUT_FILE_READER));
+  return 'error' in result ? result : mergeWorkoutFiles(result.contents, result.skippedFiles);
 }

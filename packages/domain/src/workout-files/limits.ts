@@ -1,31 +1,27 @@
+import { formatNumber } from '../common/numbers';
 import { FatalImportError, ImportError } from '../import-files/import-error';
 
-function defineLimit(max: number, describe: (max: string) => string) {
-  return { max, message: describe(String(max).replace(/000$/, ',000')) };
-}
-
-/** The limits of one file, each with the message that the user sees. */
+/** The limits of one file, with the user's message. One that is slow to reach is fatal for a zip. */
 export const LIMITS = {
   /** Words, numbers, punctuation marks and line breaks, which are counted before parsing. */
-  tokens: defineLimit(400_000, (max) => `The file has more than ${max} words and symbols.`),
-  scalars: defineLimit(120_000, (max) => `The file has more than ${max} keys and values.`),
-  scalarLength: defineLimit(20_000, (max) => `A value is longer than ${max} characters.`),
-  knownKeys: defineLimit(200, (max) => `An entry has more than ${max} properties.`),
-  depth: defineLimit(40, (max) => `The file is nested more than ${max} levels deep.`),
+  tokens: { max: 400_000, message: 'The file has more than # words and symbols.', isFatal: true },
+  scalars: { max: 120_000, message: 'The file has more than # keys and values.', isFatal: true },
+  /** Each is parsed and matched against the catalogue, whereas a repeated text is cached. */
+  distinctTexts: { max: 15_000, message: 'The file has over # different values.', isFatal: true },
+  workouts: { max: 10_000, message: 'The file has more than # workouts.', isFatal: true },
+  skippedEntries: { max: 5000, message: 'More than # entries cannot be read.', isFatal: true },
+  items: { max: 10_000, message: 'A list or mapping has more than # entries.', isFatal: true },
+  scalarLength: { max: 20_000, message: 'A value is longer than # characters.' },
+  knownKeys: { max: 200, message: 'An entry has more than # properties.' },
+  depth: { max: 40, message: 'The file is nested more than # levels deep.' },
   /** The nodes that aliases, and that references, add to one document. */
-  repeatedNodes: defineLimit(50_000, () => 'The file’s aliases or references repeat too much.'),
-  syntaxErrors: defineLimit(
-    100,
-    (max) => `This is not valid YAML: it has more than ${max} errors.`,
-  ),
-  workouts: defineLimit(10_000, (max) => `The file has more than ${max} workouts.`),
-  skippedEntries: defineLimit(5000, (max) => `More than ${max} entries cannot be read.`),
+  repeatedNodes: { max: 50_000, message: 'The file’s aliases or references repeat too much.' },
+  syntaxErrors: { max: 100, message: 'This is not valid YAML: it has more than # errors.' },
 };
 
 export function checkLimit(name: keyof typeof LIMITS, count: number, lineNumber?: number): void {
-  const { max, message } = LIMITS[name];
-  if (count <= max) return;
-  // These take long to reach, so they end the import of a whole zip.
-  const isFatal = ['tokens', 'scalars', 'workouts', 'skippedEntries'].includes(name);
-  throw isFatal ? new FatalImportError(message) : new ImportError(message, lineNumber);
+  const limit = LIMITS[name];
+  if (count <= limit.max) return;
+  const message = limit.message.replace('#', formatNumber(limit.max));
+  throw 'isFatal' in limit ? new FatalImportError(message) : new ImportError(message, lineNumber);
 }

@@ -3,22 +3,13 @@ import { matchExerciseName } from '../exercises/names/match-exercise-name';
 import type { Facts } from './entry';
 import { memoize } from './memoize';
 
-const MAX_QUOTED_LENGTH = 60;
-
 const REST_NAME_PATTERN =
   /^(rest|recovery?|break|pause|off|descanso|repos)([ _-]?(day|period|time|interval|between.*))?$/i;
 const WARM_UP_PATTERN = /warm(ing)?[ _-]?up|aufwärm|calentamiento|échauffement/i;
 const COOL_DOWN_PATTERN = /cool[ _-]?down|warm[ _-]?down|finisher/i;
-/** Names a part of a workout. */
-export const SECTION_PATTERN =
-  /(?<![a-z])(activation|main|accessor(y|ies)|assistance|(block|part|round|station)[ _-]?[a-z\d]\d?$)/i;
 /** Names a workout, or a group of workouts. */
 export const DAY_PATTERN =
-  /(?<![a-z])((mon|tues|wednes|thurs|fri|satur|sun)?day|week|workout|session|tag|woche|d[ií]a|semana|jour)(?![a-z])|^(mon|tue|wed|thu|fri|sat|sun|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|lunes|martes|miércoles|jueves|viernes)(?![a-z])|^w\d+[ds]\d|^\d{4}-\d\d-\d\d/i;
-export const WEEK_PATTERN = /^(week|woche|semana|w)[ _-]?\d+/i;
-/** Names a kind of set, and not an exercise. */
-export const SET_NAME_PATTERN =
-  /^(warm.?up|working|work(?=.?set)|normal|regular|top|heavy|light|back.?off|drop|failure|amrap|left|right|week)?[ _-]?(sets?)?[ _-]?\d*$/i;
+  /(?<![a-z]|end of )((mon|tues|wednes|thurs|fri|satur|sun)?day|week|workout|session|tag|woche|d[ií]a|semana|jour)(?![a-z])|^(mon|tue|wed|thu|fri|sat|sun|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|lunes|martes|miércoles|jueves|viernes)(?![a-z])|^w\d+[ds]\d|^\d{4}-\d\d-\d\d/i;
 
 export const isRestName = (name?: string) => REST_NAME_PATTERN.test(name ?? '');
 
@@ -41,28 +32,17 @@ export function humanizePair(text: string): string {
   );
 }
 
-export function shortenText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
-
-export function quoteText(text: string): string {
-  return `“${shortenText(text, MAX_QUOTED_LENGTH)}”`;
-}
-
-const getLetters = (text: string) => text.toLowerCase().replace(/[^a-z]|s\b/g, '');
+/** Is equal for names that differ only in punctuation, plurals and the order of their words. */
+const sortLetters = (text: string) =>
+  [...text.toLowerCase().replace(/[^a-z]|s\b/g, '')].sort().join();
 
 /** An unknown exercise keeps its name, and so does a timed one such as "Easy run". */
 export const resolveExercise = memoize((name): ExerciseReference => {
   const exercise = matchExerciseName(name);
   const customName = humanizeName(name);
   if (exercise === null) return { exerciseId: CUSTOM_EXERCISE_ID, customName };
-  const letters = getLetters(name);
-  const isSameName = [...letters].sort().join() === [...getLetters(exercise.name)].sort().join();
-  return {
-    exerciseId: exercise.id,
-    customName: exercise.hasReps || isSameName ? null : customName,
-  };
+  const keepsName = !exercise.hasReps && sortLetters(name) !== sortLetters(exercise.name);
+  return { exerciseId: exercise.id, customName: keepsName ? customName : null };
 });
 
 export function isCatalogueName(name?: string): boolean {

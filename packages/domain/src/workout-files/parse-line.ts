@@ -1,11 +1,14 @@
+import { quoteText } from '../import-files';
 import { type Facts, getDurationSec, hasTarget, type Reading } from './entry';
 import { type Meaning, parsePhrases, type Phrase } from './grammar';
 import { memoize } from './memoize';
-import { isCatalogueName, quoteText } from './names';
+import { isCatalogueName } from './names';
 import { type Token, tokenize } from './tokenize';
 
 /** A longer line is prose. */
 const MAX_LINE_LENGTH = 300;
+/** With more words, an unknown name can be the start of a sentence. */
+const MAX_WORD_COUNT = 15;
 /** After a comma, a time up to this describes the tempo, as in "3 sec down". */
 const MAX_TEMPO_SEC = 10;
 /** A bullet, a number as in "1.", or a superset's letter as in "A1". */
@@ -118,9 +121,9 @@ function splitSegments(phrases: readonly Phrase[]): Phrase[][] {
 function isSeparate({ name, facts }: Reading, previous: Reading): boolean {
   if (!hasTarget(previous.facts)) return isCatalogueName(previous.name) && isCatalogueName(name);
   if (!hasTarget(facts)) return false;
-  if (isCatalogueName(name) || facts.setCount || facts.weights) return true;
-  const isTempo = (getDurationSec(facts) ?? Infinity) <= MAX_TEMPO_SEC;
-  return Boolean(name && previous.name) && !previous.facts.setCount && !isTempo;
+  if (isCatalogueName(name) || facts.setCount) return true;
+  if (name && (getDurationSec(facts) ?? Infinity) <= MAX_TEMPO_SEC) return false;
+  return Boolean(facts.weights ?? (name && previous.name && !previous.facts.setCount));
 }
 
 /** Parses a line into its exercises. */
@@ -139,6 +142,9 @@ export const parseLine = memoize((text): [Reading, ...Reading[]] => {
     }
   }
   const readings = groups.map(({ phrases }) => readGroup(phrases)) as [Reading, ...Reading[]];
+  if (line.split(' ').length > MAX_WORD_COUNT)
+    for (const { name, flags } of readings)
+      if (!isCatalogueName(name)) flags.push(`${quoteText(line)} can be an instruction.`);
   const groupId = MARKER_PATTERN.exec(text)?.[1];
   if (groupId) readings[0].facts.groupId = groupId;
   return readings;

@@ -3,6 +3,7 @@ import * as yaml from 'yaml';
 import { isStorableText } from '../common/schemas';
 import { catchImportError, ImportError } from '../import-files/import-error';
 import { checkLimit, LIMITS } from './limits';
+import { resolveKey } from './synonyms';
 import * as tree from './tree';
 import type { Pair, TreeNode } from './tree';
 
@@ -24,43 +25,37 @@ function checkTokens(text: string): void {
 
 /** Undoes what pasting from a web page or a chat adds. Line numbers do not change. */
 function cleanPastedText(text: string): string {
-  const unfencedText = text.replace(/\r\n?/g, '\n').replace(/^```\w*$/gm, '');
-  if (!unfencedText.includes('\u00a0')) return unfencedText;
-  return unfencedText.replace(/^[ \u00a0-]*(?:[\w ]{1,40}:\u00a0)?/gm, (structure) =>
-    structure.replaceAll('\u00a0', ' '),
-  );
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/^```\w*$/gm, '')
+    .replace(/^[ \u00a0-]*(?:[\w ]{1,40}:\u00a0)?/gm, (start) => start.replaceAll('\u00a0', ' '));
 }
 
 function convertDocument(document: yaml.Document.Parsed, lineCounter: yaml.LineCounter): TreeNode {
-  const anchorsByName = new Map<string, { node: TreeNode; height: number }>();
+  const nodesByAnchor = new Map<string, TreeNode>();
   let referencedNodeCount = 0;
-  let deepestLevel = 0;
 
-  function resolveAlias(name: string, lineNumber: number, level: number): TreeNode {
-    const anchor = anchorsByName.get(name);
-    if (anchor === undefined)
-      throw new ImportError(`The alias *${name} has no anchor before it.`, lineNumber);
-    referencedNodeCount += anchor.node.nodeCount;
-    checkLimit('repeatedNodes', referencedNodeCount, lineNumber);
-    deepestLevel = Math.max(deepestLevel, level + anchor.height);
-    checkLimit('depth', deepestLevel, lineNumber);
-    return anchor.node;
+  function resolveAlias(name: string, lineNumber: number): TreeNode {
+    const node = nodesByAnchor.get(name);
+    if (!node) throw new ImportError(`The alias *${name} has no anchor before it.`, lineNumber);
+    checkLimit('repeatedNodes', (referencedNodeCount += node.nodeCount), lineNumber);
+    return node;
   }
 
-  function convertPairs(map: yaml.YAMLMap.Parsed, lineNumber: number, level: number): Pair[] {
+  function convertPairs(map: yaml.YAMLMap.Parsed, lineNumber: number): Pair[] {
     const ownPairs: Pair[] = [];
     let mergeValues: TreeNode[] = [];
     for (const item of map.items) {
-      const keyNode = convertNode(item.key, lineNumber, level);
+      const keyNode = convertNode(item.key, lineNumber);
       const key = tree.formatNode(keyNode);
-      const value = convertNode(item.value, keyNode.lineNumber, level);
+      const value = convertNode(item.value, keyNode.lineNumber);
       if (key === '<<')
         mergeValues = mergeValues.concat(value.kind === 'list' ? value.items : value);
-      else ownPairs.push(tree.createPair(key, value, keyNode.lineNumber));
+      else ownPairs.push({ key, value, lineNumber: keyNode.lineNumber, ...resolveKey(key) });
     }
 
     // A mapping from exercise names to targets can name an exercise or a rest more than once.
-    const canRepeatKeys = ownPairs.every(({ field }) => field === null || field === 'rest');
+    const canRepeatKeys = ownPairs.every((pair) => tree.hasField(pair, null, 'rest'));
     const keys = new Set<string>();
     for (const { key, lineNumber: keyLineNumber } of ownPairs) {
       if (keys.has(key) && !canRepeatKeys)
@@ -74,50 +69,34 @@ function convertDocument(document: yaml.Document.Parsed, lineCounter: yaml.LineC
     return ownPairs;
   }
 
-  function convertContent(node: yaml.ParsedNode, lineNumber: number, level: number): TreeNode {
-    if (yaml.isAlias(node)) return resolveAlias(node.source, lineNumber, level);
-    if (node.tag !== undefined && !STANDARD_TAG_PATTERN.test(node.tag)) {
-      return { kind: 'unknown-tag', tag: node.tag, lineNumber, nodeCount: 1 };
+  function convertContent(node: yaml.ParsedNode, lineNumber: number): TreeNode {
+    if (yaml.isAlias(node)) return resolveAlias(node.source, lineNumber);
+    if (node.tag !== undefined && !STANDARD_TAG_PATTERN.test(node.tag))
+      return tree.createErrorNode(node.tag, lineNumber, `The tag ${node.tag} is not supported.`);
+    if (yaml.isMap(node)) return tree.createMapNode(convertPairs(node, lineNumber), lineNumber);
+    if (yaml.isSeq(node)) {
+      const items = node.items.map((item) => convertNode(item, lineNumber));
+      return tree.createListNode(items, lineNumber);
     }
-    if (yaml.isScalar(node)) {
-      const isNull = node.type === 'PLAIN' && NULL_PATTERN.test(node.source);
-      checkLimit('scalarLength', node.source.length, lineNumber);
-      if (node.type === 'QUOTE_DOUBLE' && !isStorableText(node.source))
-        throw new ImportError('A value holds characters that cannot be stored.', lineNumber);
-      return tree.createTextNode(
-        isNull ? '' : node.source.trim(),
-        lineNumber,
-        node.type !== 'PLAIN',
-      );
-    }
-    if (yaml.isMap(node))
-      return tree.createMapNode(convertPairs(node, lineNumber, level + 1), lineNumber);
-    const items = node.items.map((item) => convertNode(item, lineNumber, level + 1));
-    return tree.createListNode(items, lineNumber);
+    checkLimit('scalarLength', node.source.length, lineNumber);
+    if (node.type === 'QUOTE_DOUBLE' && !isStorableText(node.source))
+      throw new ImportError('A value holds characters that cannot be stored.', lineNumber);
+    const isNull = node.type === 'PLAIN' && NULL_PATTERN.test(node.source);
+    return tree.createTextNode(isNull ? '' : node.source.trim(), lineNumber, node.type !== 'PLAIN');
   }
 
-  function convertNode(
-    node: yaml.ParsedNode | null,
-    parentLineNumber: number,
-    level: number,
-  ): TreeNode {
+  function convertNode(node: yaml.ParsedNode | null, parentLineNumber: number): TreeNode {
     if (node === null) return tree.createTextNode('', parentLineNumber);
-    const outerDeepestLevel = deepestLevel;
-    deepestLevel = level;
-    const treeNode = convertContent(node, lineCounter.linePos(node.range[0]).line, level);
-    if (!yaml.isAlias(node) && node.anchor !== undefined)
-      anchorsByName.set(node.anchor, { node: treeNode, height: deepestLevel - level });
-    deepestLevel = Math.max(deepestLevel, outerDeepestLevel);
+    const treeNode = convertContent(node, lineCounter.linePos(node.range[0]).line);
+    checkLimit('depth', treeNode.height, treeNode.lineNumber);
+    if (!yaml.isAlias(node) && node.anchor !== undefined) nodesByAnchor.set(node.anchor, treeNode);
     return treeNode;
   }
 
-  const [syntaxError] = document.errors;
-  if (syntaxError)
-    throw new ImportError(
-      `This is not valid YAML: ${syntaxError.message}.`,
-      lineCounter.linePos(syntaxError.pos[0]).line,
-    );
-  return convertNode(document.contents, 1, 0);
+  const [error] = document.errors;
+  const errorLineNumber = error && lineCounter.linePos(error.pos[0]).line;
+  if (error) throw new ImportError(`This is not valid YAML: ${error.message}.`, errorLineNumber);
+  return convertNode(document.contents, 1);
 }
 
 /**
@@ -139,6 +118,7 @@ export function* parseYaml(text: string): Generator<number, (TreeNode | ImportEr
 
   let nextProgressOffset = PROGRESS_INTERVAL_CHARACTERS;
   let [previousLexeme, errorCount, scalarCount] = ['', 0, 0];
+  const distinctTexts = new Set<string>();
   for (const lexeme of new yaml.Lexer().lex(cleanPastedText(text))) {
     for (const token of parser.next(lexeme)) {
       if (token.type === 'error') errorCount += 1;
@@ -148,7 +128,9 @@ export function* parseYaml(text: string): Generator<number, (TreeNode | ImportEr
     if (lexeme[0] === previousLexeme[0] && INDICATOR_PATTERN.test(lexeme)) errorCount += 1;
     if (lexeme.trim() !== '') previousLexeme = lexeme;
     if (lexeme === yaml.CST.SCALAR) checkLimit('scalars', (scalarCount += 1));
-    if (errorCount > 0) checkLimit('syntaxErrors', errorCount, lineCounter.lineStarts.length);
+    for (const part of lexeme.split(/[\n,;+/]/)) distinctTexts.add(part);
+    checkLimit('distinctTexts', distinctTexts.size);
+    checkLimit('syntaxErrors', errorCount, lineCounter.lineStarts.length);
     checkLimit('depth', parser.stack.length, lineCounter.lineStarts.length);
     if (parser.offset >= nextProgressOffset) {
       nextProgressOffset = parser.offset + PROGRESS_INTERVAL_CHARACTERS;

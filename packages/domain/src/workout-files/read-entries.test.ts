@@ -35,6 +35,7 @@ describe('a step', () => {
       { customName: 'Sled drag', targetSec: 60, plannedRepCount: 20 },
     ],
     ['{ name: Sled drag, reps: 4 }', { targetSec: 30, plannedRepCount: 4 }],
+    ['Squat 1x8 | 2s up, 3s lower | heavy (40 kg)', { targetReps: 8, plannedWeightKg: 40 }],
     ['Plank: 45', { targetSec: 45, plannedRepCount: null }],
     ['A1: 10 squats', { exerciseId: 'squat', targetReps: 10 }],
     ['Lunges 10/side', { exerciseId: 'lunge', targetReps: 20, note: '10 per side' }],
@@ -76,6 +77,26 @@ describe('a step', () => {
 
   test('takes the rest entry that follows it', () => {
     expect(getSteps(importEntries('10 squats', 'Rest 30 sec'))).toMatchObject([{ restSec: 30 }]);
+  });
+});
+
+describe('an ambiguous entry', () => {
+  test.each([
+    ['{ name: Squat, reps: 5, superset_with: Lunge }', 'done alone'],
+    ['{ name: Squat, reps: 5, type: superset }', 'done alone'],
+    ['Plank circuit (5 mins)', 'done alone'],
+    ['{ name: Squat, reps: 5, working_set_count: 3 }', 'working_set_count: 3'],
+    ['{ name: Lunge, reps: 5, unilateral: true }', 'unilateral: true'],
+    ['Dips 3x8 -20kg', 'not as assistance'],
+    ['Figure-4 stretch | 1 min each side', '1 min each side'],
+    [
+      'Start easy for 5 minutes and keep your breathing calm so that you can still talk to a friend',
+      'can be an instruction',
+    ],
+  ])('flags %s', (entry, message) => {
+    expect(importEntries(entry).workouts[0].conversions).toContainEqual(
+      expect.objectContaining({ message: expect.stringContaining(message) }),
+    );
   });
 });
 
@@ -173,6 +194,14 @@ describe('expansion', () => {
     ['a circuit count', ['{ circuit: 2, steps: [10 squats, 5 burpees] }']],
     ['a line with rounds', ['2 rounds of 10 squats, 5 burpees']],
     ['an iteration count', ['{ numberOfIterations: 2, steps: [10 squats, 5 burpees] }']],
+    [
+      'an exercise that names the next one',
+      ['{ name: Squat, sets: 2, reps: 10, superset_with: burpees }', 'Burpee 2x5'],
+    ],
+    [
+      'an exercise that names the previous one',
+      ['Squat 2x10', '{ name: Burpee, sets: 2, reps: 5, superset: Squat }'],
+    ],
     ['a rounds key', ['2 rounds: [10 squats, 5 burpees]']],
     [
       'a shared group',

@@ -1,4 +1,4 @@
-import { catchImportError, ImportError } from '../import-files/import-error';
+import { quoteText } from '../import-files';
 import {
   addChildren,
   createEntry,
@@ -9,40 +9,29 @@ import {
   hasTarget,
   raiseEvidence,
 } from './entry';
-import { checkLimit } from './limits';
-import { findSection, isCatalogueName, quoteText } from './names';
+import { findSection, isCatalogueName } from './names';
 import { parseHeading } from './parse-line';
 import { addProperty, addVariant, findSiblingUnit, readTargetFromName } from './read-property';
 import { applyHeading, nestUnderHeadings, readLabelledText, readText } from './read-text';
 import { addRemark, addValue, isValuePair } from './read-value';
-import type { References } from './references';
-import {
-  createMapNode,
-  findPair,
-  findText,
-  formatNode,
-  formatPair,
-  getPairs,
-  hasField,
-  type Pair,
-  type TreeNode,
-} from './tree';
+import { isUnread } from './references';
+import { findPair, findText, formatNode, formatPair, getPairs, hasField } from './tree';
+import type { Pair, TreeNode } from './tree';
 
 /** A value that states nothing. */
-const EMPTY_PATTERN = /^(|false|no|none|n\/a)$/i;
+const EMPTY_PATTERN = /^(false|no|none|n\/a)$/i;
 const SECTION_ORDER = { warmUp: -1, main: 0, coolDown: 1 };
 
-const isTargetPair = (pair: Pair) => hasField(pair, 'reps repsPerSide duration work distance');
-const isNamePair = (pair: Pair) => hasField(pair, 'name exercise');
+const isTargetPair = (pair: Pair) =>
+  hasField(pair, 'reps', 'repsPerSide', 'duration', 'work', 'distance');
+const isNamePair = (pair: Pair) => hasField(pair, 'name', 'exercise');
 
 function isEmptyPair(pair: Pair): boolean {
   const text = findText(pair.value);
-  if (text === null) return pair.value.nodeCount === 1 && pair.value.kind !== 'unknown-tag';
+  if (text === null) return pair.value.nodeCount === 1 && pair.value.kind !== 'error';
   // An unknown key without a value can be an exercise.
   if (text === '') return pair.field !== null;
-  return (
-    EMPTY_PATTERN.test(text) || (text === '0' && (isTargetPair(pair) || pair.field === 'amount'))
-  );
+  return text === '0' ? isTargetPair(pair) || pair.field === 'amount' : EMPTY_PATTERN.test(text);
 }
 
 /** True for `steps: [Stand tall, Lower slowly]` in an exercise. */
@@ -61,20 +50,18 @@ function isOwnSuperset({ field, key, value }: Pair, pairs: readonly Pair[]): boo
 /** True for `[{sets: 3}, {reps: 10}]`, which is one mapping that is written as a list. */
 function isSplitMap(items: readonly TreeNode[]): boolean {
   const pairs = items.flatMap((item) => (getPairs(item).length === 1 ? getPairs(item) : []));
-  const properties = pairs.filter(
-    (pair) =>
-      pair.value.kind === 'text' && (isValuePair(pair) || hasField(pair, 'name note remark')),
-  );
+  const isProperty = (pair: Pair) => isValuePair(pair) || hasField(pair, 'name', 'note', 'remark');
+  const properties = pairs.filter((pair) => pair.value.kind === 'text' && isProperty(pair));
   return items.length > 1 && new Set(properties.map(({ field }) => field)).size === items.length;
 }
 
 /** Reads a pair whose value is an entry of its own. The key is its label or its heading. */
-function readChild(pair: Pair, references: References): Entry {
+function readChild(pair: Pair): Entry {
   const { key, value, field, lineNumber } = pair;
   const text = findText(value);
-  const hasHeading = field === null || hasField(pair, 'warmUp superset format');
+  const hasHeading = hasField(pair, null, 'warmUp', 'superset', 'format');
   const isLine = hasHeading && text !== null;
-  const child = isLine ? readLabelledText(key, text, lineNumber) : readEntry(value, references);
+  const child = isLine ? readLabelledText(key, text, lineNumber) : readEntry(value);
   if (hasHeading && !isLine) {
     if (field === null && parseHeading(key).hasName)
       child.label = child.label ? `${key} – ${child.label}` : key;
@@ -95,18 +82,11 @@ function readChild(pair: Pair, references: References): Entry {
 }
 
 /** Adds the items under a key such as `exercises` or `sets` as children of `entry` itself. */
-function addItems(
-  entry: Entry,
-  pair: Pair,
-  kind: Entry['childKind'],
-  references: References,
-): void {
-  const block = readEntry(pair.value, references);
+function addItems(entry: Entry, pair: Pair, kind: Entry['childKind']): void {
+  const block = readEntry(pair.value);
   const isContainer = getPairs(pair.value).every((inner) => inner.field === null) && !block.name;
-  const items =
-    isContainer && block.children.length > 0 && Object.keys(block.facts).length === 0
-      ? block.children
-      : [block];
+  const hasOnlyChildren = block.children.length > 0 && Object.keys(block.facts).length === 0;
+  const items = isContainer && hasOnlyChildren ? block.children : [block];
   for (const item of items) {
     item.hasUnknownKey = false;
     if (kind === 'sets') item.evidence = EVIDENCE.certain;
@@ -116,32 +96,28 @@ function addItems(
 }
 
 /** Reads a pair such as `reps: 8-12`, or the entries under such a key. */
-function addValuePair(
-  entry: Entry,
-  pair: Pair,
-  pairs: readonly Pair[],
-  references: References,
-): void {
+function addValuePair(entry: Entry, pair: Pair, pairs: readonly Pair[]): void {
   const { field, key, value } = pair;
   // Beside reps or a time, a `target` is a pace or a muscle. In a list of sets, `set` numbers them.
   if (field === 'amount' && pairs.some(isTargetPair)) return addRemark(entry, pair);
   if (/^set$/i.test(key) && value.kind === 'text' && !pairs.some(isNamePair)) return;
   const isItemList =
     value.kind === 'list' &&
-    (hasField(pair, 'sets rounds') || value.items.some((item) => findText(item) === null));
-  if (isItemList) return addItems(entry, pair, field === 'sets' ? 'sets' : 'steps', references);
+    (hasField(pair, 'sets', 'rounds') || value.items.some((item) => findText(item) === null));
+  if (isItemList) return addItems(entry, pair, field === 'sets' ? 'sets' : 'steps');
   if (value.kind !== 'map' || findText(value) !== null) {
     const isRead = addValue(entry, { ...pair, unit: pair.unit ?? findSiblingUnit(pair, pairs) });
     if (!isRead && isTargetPair(pair))
       entry.error = `${quoteText(formatPair(pair))} is not a number of reps or a time.`;
     return;
   }
-  const child = readChild(pair, references);
-  const isProperty = !hasField(pair, 'work rest rounds sets') && child.children.length === 0;
+  const child = readChild(pair);
+  const isProperty =
+    !hasField(pair, 'work', 'rest', 'rounds', 'sets') && child.children.length === 0;
   if (!(hasEvidence(child) || child.facts.weights) || (isProperty && getAmount(child.facts)))
     return addRemark(entry, pair);
   // `target: {reps: 10}` and `duration: {minutes: 5}`
-  if (isProperty) return addPairs(entry, value.pairs, references);
+  if (isProperty) return addPairs(entry, value.pairs);
   // `rest: {duration: 30}` and `repeat: {times: 4, steps: […]}`
   if (field === 'rest') child.type = 'rest';
   if (field === 'sets') entry.childKind = 'sets';
@@ -155,60 +131,58 @@ function findInlinedPairs({ field, value }: Pair): Pair[] | null {
   if (field === 'settings')
     return pairs.filter((pair) => isValuePair(pair) || pair.field === 'unit');
   if (field === 'format' && pairs.every(isValuePair)) return pairs;
-  if (field === 'wrapper' && pairs.every((pair) => hasField(pair, 'name unit note metadata')))
-    return pairs;
+  const isHeader = (pair: Pair) => hasField(pair, 'name', 'unit', 'note', 'metadata');
+  if (field === 'wrapper' && pairs.every(isHeader)) return pairs;
   if (field !== 'exercise' || !findPair(pairs, 'name') || pairs.some(isValuePair)) return null;
   return pairs.map((pair) => (pair.field === 'name' ? { ...pair, field } : pair));
 }
 
-function addPair(entry: Entry, pair: Pair, pairs: readonly Pair[], references: References): void {
-  const { field, lineNumber } = pair;
-  if (hasField(pair, 'metadata library reference templates variant') || isEmptyPair(pair)) return;
-  if (addProperty(entry, isInstructionList(pair, pairs) ? { ...pair, field: 'note' } : pair))
-    return;
-  if (isValuePair(pair)) return addValuePair(entry, pair, pairs, references);
+/** Reads a pair as if it were alone in its mapping. */
+function readPair(pair: Pair): Entry {
+  const getText = () => formatPair(pair);
+  return readMap(createEntry(pair.lineNumber, getText), [pair]);
+}
+
+function addPair(entry: Entry, pair: Pair, pairs: readonly Pair[]): void {
+  const { field } = pair;
+  if (isUnread(pair) || hasField(pair, 'reference', 'variant') || isEmptyPair(pair)) return;
+  const isNote = isInstructionList(pair, pairs);
+  if (addProperty(entry, isNote ? { ...pair, field: 'note' } : pair)) return;
+  if (isValuePair(pair)) return addValuePair(entry, pair, pairs);
 
   const inlinedPairs = findInlinedPairs(pair);
   if (inlinedPairs) {
     if (field === 'format') applyHeading(entry, pair.key);
-    addPairs(entry, inlinedPairs, references);
+    addPairs(entry, inlinedPairs);
   } else if (field === 'defaults' || field === 'restBetweenExercises') {
     const settings: Pair = { ...pair, field: field === 'defaults' ? 'settings' : 'rest' };
-    const { facts } = readEntry(createMapNode([settings], lineNumber), references);
-    entry.defaults = { ...entry.defaults, ...facts };
-  } else if (field === 'steps' || field === 'workouts') addItems(entry, pair, field, references);
-  else if (field === 'setList') addItems(entry, pair, 'sets', references);
+    entry.defaults = { ...entry.defaults, ...readPair(settings).facts };
+  } else if (field === 'steps' || field === 'workouts') addItems(entry, pair, field);
+  else if (field === 'setList') addItems(entry, pair, 'sets');
   else if (isOwnSuperset(pair, pairs)) {
-    addItems(entry, pair, 'steps', references);
+    addItems(entry, pair, 'steps');
     entry.facts.isInterleaved = true;
-  } else addChildren(entry, [readChild(pair, references)]);
+  } else addChildren(entry, [readChild(pair)]);
 }
 
-function addPairs(entry: Entry, pairs: readonly Pair[], references: References): void {
+function addPairs(entry: Entry, pairs: readonly Pair[]): void {
   // In `{Squat: 5, Rest: 30s, Burpee: 5}`, the rest is an entry and not a property.
-  const hasRestEntries =
-    pairs.every(({ field }) => field === null || field === 'rest') &&
-    findPair(pairs.slice(1, -1), 'rest');
+  const isSequence = pairs.every((pair) => hasField(pair, null, 'rest'));
+  const hasRestEntries = isSequence && findPair(pairs.slice(1, -1), 'rest');
   for (const pair of pairs) {
-    if (!hasRestEntries || pair.field !== 'rest') addPair(entry, pair, pairs, references);
-    else addChildren(entry, [readEntry(createMapNode([pair], pair.lineNumber), references)]);
+    if (!hasRestEntries || pair.field !== 'rest') addPair(entry, pair, pairs);
+    else addChildren(entry, [readPair(pair)]);
   }
   for (const pair of pairs)
     if (pair.field === 'variant' && !isEmptyPair(pair)) addVariant(entry, pair);
 }
 
-function readMap(entry: Entry, pairs: readonly Pair[], references: References): Entry {
-  checkLimit('knownKeys', pairs.filter(({ field }) => field !== null).length);
-  const error = catchImportError(() =>
-    references.applyTo(pairs, (all) => addPairs(entry, all, references)),
-  );
-  if (error instanceof ImportError)
-    return { ...entry, error: error.message, children: [], evidence: EVIDENCE.certain };
+function readMap(entry: Entry, pairs: readonly Pair[]): Entry {
+  addPairs(entry, pairs);
   const { facts, children } = entry;
   // A step needs only one readable target, as in `{reps: lots, duration: 30s}`.
   if (facts.targets) entry.error = undefined;
-  const hasPrescription =
-    hasTarget(facts) || facts.setCount !== undefined || entry.error !== undefined;
+  const hasPrescription = hasTarget(facts) || facts.setCount !== undefined || Boolean(entry.error);
   const startsWithName = pairs[0]?.field === null && findText(pairs[0].value) === '';
   if (hasPrescription && startsWithName && !entry.name) {
     // `- Squat:` with its properties at the same indentation
@@ -237,8 +211,8 @@ function sortSections(pairs: readonly Pair[]): Pair[] {
 }
 
 /** An item such as `- Hollow rock: 30s` is its one pair. */
-function readItem(item: TreeNode, references: References): Entry {
-  const entry = readEntry(item, references);
+function readItem(item: TreeNode): Entry {
+  const entry = readEntry(item);
   const [child] = entry.children;
   if (getPairs(item).length !== 1 || child === undefined || entry.childKind) return entry;
   if (hasTarget(child.facts) && !getAmount(child.facts)) raiseEvidence(child, EVIDENCE.probable);
@@ -246,14 +220,13 @@ function readItem(item: TreeNode, references: References): Entry {
 }
 
 /** Reads any node. Each scalar becomes a fact, a name, a note or a child, unless its key is metadata. */
-export function readEntry(node: TreeNode, references: References): Entry {
+export function readEntry(node: TreeNode): Entry {
   const text = findText(node);
   if (text !== null) return readText(text, node.lineNumber);
   const entry = createEntry(node.lineNumber, () => formatNode(node));
-  if (node.kind === 'unknown-tag') entry.error = `The tag ${node.tag} is not supported.`;
-  if (entry.error) return { ...entry, evidence: EVIDENCE.probable };
-  if (node.kind !== 'list') return readMap(entry, sortSections(getPairs(node)), references);
-  if (isSplitMap(node.items)) return readMap(entry, node.items.flatMap(getPairs), references);
+  if (node.kind === 'error') return { ...entry, error: node.reason, evidence: EVIDENCE.probable };
+  if (node.kind !== 'list') return readMap(entry, sortSections(getPairs(node)));
+  if (isSplitMap(node.items)) return readMap(entry, node.items.flatMap(getPairs));
   const items = node.items.filter((item) => findText(item) !== '');
-  return addChildren(entry, nestUnderHeadings(items.map((item) => readItem(item, references))));
+  return addChildren(entry, nestUnderHeadings(items.map((item) => readItem(item))));
 }

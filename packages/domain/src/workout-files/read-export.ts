@@ -1,7 +1,7 @@
 import { findExercise } from '../exercises/catalogue/exercises';
 import { CUSTOM_EXERCISE_ID } from '../exercises/exercise-reference';
 import { createWorkoutDefinition } from '../workouts/create-workout';
-import { type WorkoutDefinition, workoutDefinitionSchema } from '../workouts/workout';
+import { type Step, type WorkoutDefinition, workoutDefinitionSchema } from '../workouts/workout';
 import { getPairs, type TreeNode } from './tree';
 
 const OMITTED_STEP_FIELDS = {
@@ -21,9 +21,10 @@ function convertToValue(node: TreeNode): unknown {
   return /^\d+(\.\d+)?$/.test(node.text) ? Number(node.text) : node.text;
 }
 
-function hasAllKeys(parsed: object, original: object): boolean {
-  return Object.keys(original).every((key) => key in parsed);
-}
+const hasAllKeys = (parsed: object, original = {}) =>
+  Object.keys(original).every((key) => key in parsed);
+const hasExercise = ({ exerciseId, customName }: Step) =>
+  customName !== null || exerciseId === CUSTOM_EXERCISE_ID || findExercise(exerciseId);
 
 /** Reads a workout of the app's own format exactly. Returns null for one that an edit took beyond it. */
 export function readExportedWorkout(node: TreeNode): WorkoutDefinition | null {
@@ -32,18 +33,9 @@ export function readExportedWorkout(node: TreeNode): WorkoutDefinition | null {
   const steps = fields.steps.map(
     (step) => ({ ...OMITTED_STEP_FIELDS, ...(step as object) }) as typeof step,
   );
-  const { data } = workoutDefinitionSchema.safeParse(
-    createWorkoutDefinition({ name: '', ...fields, steps }),
-  );
-  const isWhole =
-    data !== undefined &&
-    hasAllKeys(data, fields) &&
-    data.steps.every(
-      (step, index) =>
-        hasAllKeys(step, steps[index] ?? {}) &&
-        (step.exerciseId === CUSTOM_EXERCISE_ID ||
-          step.customName !== null ||
-          Boolean(findExercise(step.exerciseId))),
-    );
-  return isWhole ? data : null;
+  const definition = createWorkoutDefinition({ name: '', ...fields, steps });
+  const { data } = workoutDefinitionSchema.safeParse(definition);
+  if (data === undefined || !hasAllKeys(data, fields) || !data.steps.every(hasExercise))
+    return null;
+  return data.steps.every((step, index) => hasAllKeys(step, steps[index])) ? data : null;
 }

@@ -49,9 +49,13 @@ export function addProperty(entry: Entry, pair: Pair): boolean {
   const { field, key, value } = pair;
   const { facts } = entry;
   const text = formatNode(value);
+  const namesPartner = field === 'superset' && value.kind === 'text' && isCatalogueName(text);
   if (field === 'note') entry.notes.push(text);
   else if (field === 'remark') addRemark(entry, pair);
-  else if (field === 'distance') facts.distance = formatPair(pair);
+  else if (field === 'partner' || namesPartner) {
+    facts.partnerName = text;
+    addRemark(entry, pair);
+  } else if (field === 'distance') facts.distance = formatPair(pair);
   else if (field === 'type') {
     const words = getPairs(value).map((inner) => formatNode(inner.value));
     entry.type ??= words.find((word) => /^\D/.test(word)) ?? text;
@@ -59,12 +63,12 @@ export function addProperty(entry: Entry, pair: Pair): boolean {
   } else if (field === 'unit') {
     if (/\b(kgs?|kilo(gram)?s?|metric)\b/i.test(text)) facts.weightUnit = 'kg';
     if (/\b(lbs?|pounds?|imperial)\b/i.test(text)) facts.weightUnit = 'lb';
-  } else return findText(value) !== null && addScalar(entry, pair, text, key);
+  } else return findText(value) !== null && addScalar(entry, pair, text);
   return true;
 }
 
-function addScalar(entry: Entry, pair: Pair, text: string, key: string): boolean {
-  const { field } = pair;
+function addScalar(entry: Entry, pair: Pair, text: string): boolean {
+  const { field, key } = pair;
   const { facts } = entry;
   const [isTrue, isCount] = [/^(true|yes)$/i.test(text), /^\d+$/.test(text)];
   const isTitle = field === 'wrapper' && readText(text, 0).evidence < EVIDENCE.certain;
@@ -106,11 +110,9 @@ export function readTargetFromName(entry: Entry): void {
   // The number in "Station 1" is part of the name.
   const isNumbered = /^\D+\d+$/.test(entry[property] ?? '') && !isCatalogueName(name);
   if (hasTarget(entry.facts) || !hasTarget(facts) || isNumbered || otherParts.length > 0) return;
-  Object.assign(entry, {
-    [property]: name,
-    facts: { ...facts, ...entry.facts },
-    evidence: EVIDENCE.certain,
-  });
+  entry[property] = name;
+  entry.facts = { ...facts, ...entry.facts };
+  entry.evidence = EVIDENCE.certain;
   entry.notes.unshift(...notes);
   entry.flags.push(...flags);
 }

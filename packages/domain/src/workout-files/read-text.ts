@@ -1,3 +1,4 @@
+import { quoteText } from '../import-files';
 import {
   addChildren,
   createEntry,
@@ -10,7 +11,7 @@ import {
   MAX_BARE_REP_COUNT,
   raiseEvidence,
 } from './entry';
-import { DAY_PATTERN, findSection, isCatalogueName, isRestName, quoteText } from './names';
+import { DAY_PATTERN, findSection, isCatalogueName, isRestName } from './names';
 import { MARKER_PATTERN, parseHeading, parseLine } from './parse-line';
 
 function rateLine(name: string | undefined, facts: Facts): number {
@@ -34,15 +35,10 @@ function readLine(line: string, lineNumber: number): Entry {
 
   const { roundCount, format, capSec, intervalSec, isInterleaved, section, ...facts } = first.facts;
   first.facts = facts;
-  const blockFacts = Object.entries({
-    roundCount,
-    format,
-    capSec,
-    intervalSec,
-    isInterleaved,
-    section,
-  });
-  block.facts = Object.fromEntries(blockFacts.filter(([, value]) => value !== undefined));
+  const blockFacts = { roundCount, format, capSec, intervalSec, isInterleaved, section };
+  block.facts = Object.fromEntries(
+    Object.entries(blockFacts).filter(([, value]) => value !== undefined),
+  );
   const isPhase = (part: Entry) => getDurationSec(part.facts) && !part.facts.setCount;
   if (/^\d/.test(line) && facts.setCount && getDurationSec(facts) && others.every(isPhase)) {
     // "6 x 1 min run, 2 min walk"

@@ -1,7 +1,8 @@
+import { quoteText } from '../import-files';
 import { type Entry, type Facts, getAmount, getSetValue, hasTarget, type Reading } from './entry';
 import { MIN_BARE_SEC, parsePhrases } from './grammar';
 import { memoize } from './memoize';
-import { humanizePair, quoteText } from './names';
+import { humanizePair } from './names';
 import { describeUnread, normalizeLine, readPhrases, resolveMultiplier } from './parse-line';
 import type { Field } from './synonyms';
 import { tokenize } from './tokenize';
@@ -82,16 +83,14 @@ function parseValue(field: Field, text: string): Reading | null {
   return facts && { ...reading, facts };
 }
 
-const getValueParser = memoize((field) => memoize((text) => [parseValue(field as Field, text)]));
+const getValueParser = memoize((field) => memoize((text) => parseValue(field as Field, text)));
 
 /** Reads a scalar, or a list with a value for each set. Returns null if any value is unreadable. */
 function readValue({ value, field, unit }: Pair): Reading | null {
-  const readings = (value.kind === 'list' ? value.items : [value]).flatMap((item) => {
-    const text = formatNode(item) || '0';
-    return getValueParser(field ?? '')(
-      unit && /^[\d\s.,/–-]+$/.test(text) ? `${text} ${unit}` : text,
-    );
-  });
+  const parseText = getValueParser(field ?? '');
+  const readings = (value.kind === 'list' ? value.items : [value])
+    .map((item) => formatNode(item) || '0')
+    .map((text) => parseText(unit && /^[\d\s.,/–-]+$/.test(text) ? `${text} ${unit}` : text));
   if (!readings.every((reading) => reading !== null)) return null;
   if (readings.length <= 1) return readings[0] ?? null;
   const facts: Facts = { ...readings[0]?.facts };

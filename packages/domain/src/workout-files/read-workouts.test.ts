@@ -96,6 +96,18 @@ describe('a workout', () => {
     ]);
   });
 
+  test('contains the lifts and the run that a file lists as routines', () => {
+    const result = importText('name: Legs\nroutines: [Squat 3x5, Deadlift 1x5, Run 20 min]');
+
+    expect(result.workouts).toMatchObject([{ definition: { name: 'Legs' } }]);
+  });
+
+  test('contains a block whose name mentions the end of the day', () => {
+    const result = importText('Leg day:\n  Main: [10 squats]\n  End of day: [30s plank]');
+
+    expect(result.workouts).toHaveLength(1);
+  });
+
   test('is read from each document of a file', () => {
     expect(importText('exercises: [10 squats]\n---\nexercises: [5 burpees]').workouts).toHaveLength(
       2,

@@ -1,7 +1,9 @@
-import { ImportError } from '../import-files/import-error';
+import { quoteText } from '../import-files';
 import { checkLimit } from './limits';
-import { quoteText } from './names';
-import { findPair, formatNode, getPairs, type Pair, type TreeNode } from './tree';
+import * as tree from './tree';
+import { findPair, formatNode, getPairs, hasField, type Pair, type TreeNode } from './tree';
+
+export const isUnread = (pair: Pair) => hasField(pair, 'library', 'templates', 'metadata');
 
 function indexById(node: TreeNode | undefined): Map<string, TreeNode> {
   if (node?.kind !== 'list') return new Map(getPairs(node).map(({ key, value }) => [key, value]));
@@ -13,39 +15,44 @@ function indexById(node: TreeNode | undefined): Map<string, TreeNode> {
   );
 }
 
-/** Resolves the `exercise_ref` and `template_ref` of the Portable Workout Format in one document. */
-export function createReferences(root: TreeNode) {
+/**
+ * Resolves the `exercise_ref` and `template_ref` of the Portable Workout Format in one document.
+ * Returns the document, followed by the templates that nothing refers to.
+ */
+export function resolveReferences(root: TreeNode): TreeNode[] {
   const exercisesById = indexById(findPair(getPairs(root), 'library')?.value);
   const templatesById = indexById(findPair(getPairs(root), 'templates')?.value);
   const unusedTemplates = new Set(templatesById.values());
   let referencedNodeCount = 0;
-  let depth = 0;
 
-  return {
-    listUnusedTemplates: () => [...unusedTemplates],
-    /** Passes `pairs` to `readPairs`, after the referenced steps and with the fields that they lack. */
-    applyTo(pairs: readonly Pair[], readPairs: (pairs: readonly Pair[]) => void): void {
-      const reference = findPair(pairs, 'reference');
-      if (reference === undefined) return readPairs(pairs);
-      const id = formatNode(reference.value);
-      const node = (/^exercise/i.test(reference.key) ? exercisesById : templatesById).get(id);
-      if (node === undefined && !/ref$/i.test(reference.key))
-        return readPairs(
-          pairs.map((pair) => (pair === reference ? { ...pair, field: null } : pair)),
-        );
-      if (node === undefined) throw new ImportError(`The file does not define ${quoteText(id)}.`);
-      unusedTemplates.delete(node);
-      referencedNodeCount += node.nodeCount;
-      checkLimit('repeatedNodes', referencedNodeCount);
-      checkLimit('depth', depth);
+  function resolveNode(node: TreeNode, depth: number): TreeNode {
+    const { lineNumber } = node;
+    checkLimit('depth', depth, lineNumber);
+    checkLimit('items', (node.kind === 'list' ? node.items : getPairs(node)).length);
+    const resolveChild = (child: TreeNode) => resolveNode(child, depth + 1);
+    if (node.kind === 'list') return tree.createListNode(node.items.map(resolveChild), lineNumber);
+    if (node.kind !== 'map') return node;
+    checkLimit('knownKeys', node.pairs.filter(({ field }) => field).length, lineNumber);
+    const pairs = node.pairs.map((pair) =>
+      isUnread(pair) ? pair : { ...pair, value: resolveChild(pair.value) },
+    );
+    const reference = findPair(pairs, 'reference');
+    if (reference === undefined) return tree.createMapNode(pairs, lineNumber);
 
-      const isMissing = ({ field }: Pair) =>
-        field === null || field === 'steps' || !findPair(pairs, field);
-      depth += 1;
-      readPairs([...getPairs(node).filter(isMissing), ...pairs]);
-      depth -= 1;
-    },
-  };
+    const id = formatNode(reference.value);
+    const target = (/^exercise/i.test(reference.key) ? exercisesById : templatesById).get(id);
+    if (target === undefined) {
+      reference.field = null;
+      if (!/ref$/i.test(reference.key)) return tree.createMapNode(pairs, lineNumber);
+      return tree.createErrorNode(id, lineNumber, `The file does not define ${quoteText(id)}.`);
+    }
+    unusedTemplates.delete(target);
+    checkLimit('repeatedNodes', (referencedNodeCount += target.nodeCount), lineNumber);
+    const isMissing = ({ field }: Pair) => !field || field === 'steps' || !findPair(pairs, field);
+    const inheritedPairs = getPairs(resolveChild(target)).filter(isMissing);
+    return tree.createMapNode([...inheritedPairs, ...pairs], lineNumber);
+  }
+
+  const document = resolveNode(root, 0);
+  return [document, ...[...unusedTemplates].map((template) => resolveNode(template, 0))];
 }
-
-export type References = ReturnType<typeof createReferences>;

@@ -12,6 +12,7 @@ const SYNONYMS = {
   wrapper: 'workout routine session training wod program plan cycle',
   superset: 'superset supersets circuit circuits giantset triset issuperset',
   groupId: 'group supersetid supersetgroup supersetgroupid circuitid groupid',
+  partner: 'supersetwith supersetpartner pairedwith pairwith alternatewith',
   warmUp: 'warmup warmups iswarmup warmupsets',
   format: 'tabata amrap isamrap emom pyramid',
   library: 'exerciselibrary',
@@ -55,7 +56,7 @@ const SYNONYMS = {
   repIncrement: 'stepsize step increment repincrement',
   levelScale: 'levelscale',
   // Text that becomes an exercise's note, and describes anything else
-  note: 'notes note description desc comment comments instructions cue cues tip tips details',
+  note: 'notes note description desc comment comments instructions cue cues tip tips detail details',
   /** Becomes a note together with its key. */
   remark:
     'rpe rir tempo intensity effort pace power zone cadence heartrate hr percent percentage percent1rm percentage1rm weightpercent progression progress alternative alternatives substitutions variations',
@@ -68,15 +69,7 @@ export type Field = keyof typeof SYNONYMS;
 /** Identifiers, dates, addresses, and tables of an athlete's maxima, paces and zones. */
 const METADATA_KEY_PATTERN =
   /^x[-_]|(^|[ _-])(id|uuid|slug|at|date|timestamp|version|url|link|maxes|1rms?|paces|heart_rates|(training|rep)_max)$/i;
-const TIME_FIELDS = [
-  'duration',
-  'work',
-  'rest',
-  'restAfter',
-  'restBetweenExercises',
-  'timeCap',
-  'metadata',
-];
+const TIME_FIELD_PATTERN = /^(duration|work|rest\w*|timeCap|metadata)$/;
 const UNITS_BY_SUFFIX = [
   { pattern: /(in)?sec(ond)?s?$/, unit: 's', defaultField: 'duration' },
   { pattern: /(in)?min(ute)?s?$/, unit: 'min', defaultField: 'duration' },
@@ -111,8 +104,8 @@ export const resolveKey = memoize((key): KeyMeaning => {
     // A unit alone is a key too, as in `seconds: 30`, `targetSec: 30` and `kg: 20`.
     const base = stem.replace(pattern, '');
     const baseField = base === '' ? defaultField : FIELDS_BY_KEY.get(base);
-    const fields = defaultField === 'weight' ? ['weight'] : TIME_FIELDS;
-    if (baseField !== undefined && fields.includes(baseField)) return { field: baseField, unit };
+    const fieldPattern = defaultField === 'weight' ? /^weight$/ : TIME_FIELD_PATTERN;
+    if (baseField && fieldPattern.test(baseField)) return { field: baseField, unit };
   }
   const isMetadata = METADATA_KEY_PATTERN.test(key.replace(/([a-z])([A-Z])/g, '$1_$2'));
   return { field: isMetadata ? 'metadata' : null, unit: null };

@@ -1,5 +1,4 @@
-import { memoize } from './memoize';
-import { type Field, type KeyMeaning, resolveKey } from './synonyms';
+import type { Field, KeyMeaning } from './synonyms';
 
 export interface Pair extends KeyMeaning {
   key: string;
@@ -8,41 +7,40 @@ export interface Pair extends KeyMeaning {
 }
 
 /** A YAML node with its aliases resolved. `nodeCount` includes it, and each 50 characters of text. */
-export type TreeNode = { lineNumber: number; nodeCount: number } & (
+export type TreeNode = { lineNumber: number; nodeCount: number; height: number } & (
   | { kind: 'text'; text: string; isQuoted: boolean }
   | { kind: 'list'; items: TreeNode[] }
   | { kind: 'map'; pairs: Pair[] }
-  | { kind: 'unknown-tag'; tag: string }
+  | { kind: 'error'; text: string; reason: string }
 );
 
 export function createTextNode(text: string, lineNumber: number, isQuoted = false): TreeNode {
-  return { kind: 'text', text, isQuoted, lineNumber, nodeCount: Math.ceil((text.length + 1) / 50) };
+  const nodeCount = Math.ceil((text.length + 1) / 50);
+  return { kind: 'text', text, isQuoted, lineNumber, nodeCount, height: 0 };
+}
+
+export function createErrorNode(text: string, lineNumber: number, reason: string): TreeNode {
+  return { kind: 'error', text, reason, lineNumber, nodeCount: 1, height: 0 };
 }
 
 export function createListNode(items: TreeNode[], lineNumber: number): TreeNode {
   const nodeCount = items.reduce((total, item) => total + item.nodeCount, 1);
-  return { kind: 'list', items, lineNumber, nodeCount };
+  const height = items.reduce((max, item) => Math.max(max, item.height + 1), 1);
+  return { kind: 'list', items, lineNumber, nodeCount, height };
 }
 
 export function createMapNode(pairs: Pair[], lineNumber: number): TreeNode {
   const nodeCount = pairs.reduce((total, { value }) => total + 1 + value.nodeCount, 1);
-  return { kind: 'map', pairs, lineNumber, nodeCount };
-}
-
-export function createPair(key: string, value: TreeNode, lineNumber: number): Pair {
-  const { field, unit } = resolveKey(key);
-  return { key, value, lineNumber, field, unit };
+  const height = pairs.reduce((max, { value }) => Math.max(max, value.height + 1), 1);
+  return { kind: 'map', pairs, lineNumber, nodeCount, height };
 }
 
 export function getPairs(node: TreeNode | undefined): Pair[] {
   return node?.kind === 'map' ? node.pairs : [];
 }
 
-const splitFields = memoize((fields) => fields.split(' '));
-
-/** `fields` are separated by spaces. */
-export function hasField({ field }: Pair, fields: string): boolean {
-  return field !== null && splitFields(fields).includes(field);
+export function hasField({ field }: Pair, ...fields: (Field | null)[]): boolean {
+  return fields.includes(field);
 }
 
 export function findPair(pairs: readonly Pair[], field: Field): Pair | undefined {
@@ -53,20 +51,13 @@ export function findPair(pairs: readonly Pair[], field: Field): Pair | undefined
 export function findText(node: TreeNode | undefined): string | null {
   if (node?.kind === 'text') return node.text;
   if (node?.kind !== 'map' || node.pairs.length > 3) return null;
-  const textsByKey = new Map(
-    node.pairs.map(({ key, value }) => [
-      key.toLowerCase(),
-      value.kind === 'text' ? value.text : undefined,
-    ]),
-  );
-  const [value, min, max, unit] = ['value', 'min', 'max', 'unit'].map((key) => textsByKey.get(key));
-  const numbers = value === undefined ? [min, max] : [value];
-  if (
-    numbers.includes(undefined) ||
-    node.pairs.length !== numbers.length + (unit === undefined ? 0 : 1)
-  )
-    return null;
-  return `${numbers.join('-')} ${unit ?? ''}`.trim();
+  if (node.pairs.some(({ value }) => value.kind !== 'text')) return null;
+  const texts = new Map(node.pairs.map(({ key, value }) => [key.toLowerCase(), findText(value)]));
+  const unit = texts.get('unit') ?? '';
+  texts.delete('unit');
+  const keys = [...texts.keys()].sort().join();
+  if (keys === 'max,min') return `${texts.get('min')}-${texts.get('max')} ${unit}`.trim();
+  return keys === 'value' ? `${texts.get('value')} ${unit}`.trim() : null;
 }
 
 /** Stops adding items at this length, because aliases can repeat long texts. */
@@ -81,7 +72,7 @@ function joinTexts<Item>(items: readonly Item[], formatItem: (item: Item) => str
 
 /** Returns any node as one line of text. */
 export function formatNode(node: TreeNode): string {
-  if (node.kind === 'unknown-tag') return node.tag;
+  if (node.kind === 'error') return node.text;
   if (node.kind === 'list') return joinTexts(node.items, formatNode);
   return findText(node) ?? joinTexts(getPairs(node), formatPair);
 }

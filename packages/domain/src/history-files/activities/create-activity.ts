@@ -1,13 +1,12 @@
 import { roundToDecimals, sumBy } from '../../common/numbers';
 import { timestampSchema } from '../../common/schemas';
 import { limitHeartRateSamples } from '../../heart-rate/samples';
-import { ImportError, type Progress } from '../../import-files';
+import { ImportError, type Progress, quoteText } from '../../import-files';
 import { limitRoutePoints } from '../../routes/limit-route-points';
 import type { OutdoorSport } from '../../routes/location-fix';
 import { computeRouteDistanceM } from '../../routes/route-distance';
 import { type HeartRateSample, MAX_ROUTE_POINT_COUNT } from '../../sessions/recording';
 import { HEART_RATE_BPM_RANGE } from '../../sessions/session';
-import { quoteCell } from '../csv/cells';
 import { MAX_ACTIVITY_DISTANCE_M, MAX_ACTIVITY_DURATION_SEC } from '../limits';
 import type { Activity } from '../types';
 import { recordRoute, sortSegments, type Track, type TrackPoint } from './track';
@@ -20,9 +19,9 @@ const MAX_ACTIVE_GAP_MS = 600_000;
 /** Returns null if the file leaves the sport open. Strava's GPX gives 9 for a run and 1 for a ride. */
 function findStatedSport(sportName: string): OutdoorSport | null {
   if (/run|jog|^9$/i.test(sportName)) return 'running';
-  if (/cycl|bik|ride|^1$/i.test(sportName)) return 'cycling';
+  if (/^(?!motor).*(cycl|bik|ride)|^1$/i.test(sportName)) return 'cycling';
   if (/^(other|generic|uncategorized|\d*)$/i.test(sportName)) return null;
-  throw new ImportError(`The activity is ${quoteCell(sportName)}. The app logs runs and rides.`);
+  throw new ImportError(`The activity is ${quoteText(sportName)}. The app logs runs and rides.`);
 }
 
 function measureActiveSec(segments: readonly TrackPoint[][]): number {

@@ -1,5 +1,5 @@
 import { parseDecimal, sumBy } from '../../common/numbers';
-import { ImportError } from '../../import-files';
+import { ImportError, quoteText } from '../../import-files';
 import type { Column, Layout } from './columns';
 import { unescapeFormula } from '../../history-export/formula-escape';
 
@@ -35,19 +35,15 @@ export function createCellGetter(layout: Layout, rowCells: string[]): GetCell {
   };
 }
 
-export function quoteCell(cell: string): string {
-  return `“${[...cell].slice(0, 40).join('')}”`;
-}
-
 /** Returns null for an empty cell. `label` names the column to the user. */
 export function parseNumberCell(cell: string, label: string): number | null {
   if (cell === '') return null;
   if (/^[1-9]\d{0,2},\d{3}$/.test(cell))
     throw new ImportError(
-      `The comma in the ${label}, ${quoteCell(cell)}, can mean thousands or decimals.`,
+      `The comma in the ${label}, ${quoteText(cell)}, can mean thousands or decimals.`,
     );
   const value = EXPONENT_PATTERN.test(cell) ? Number(cell.replace(',', '.')) : parseDecimal(cell);
-  if (value === null) throw new ImportError(`The ${label}, ${quoteCell(cell)}, is not a number.`);
+  if (value === null) throw new ImportError(`The ${label}, ${quoteText(cell)}, is not a number.`);
   return value;
 }
 

@@ -26,7 +26,7 @@ const MONTH_PREFIXES = [
 ].map((prefixes) => prefixes.normalize('NFD').replace(/\p{M}/gu, '').split(' '));
 
 const TIME_OF_DAY_PATTERN =
-  /[T\s,]+(\d{1,2}):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap])?(?:\.?m\.?)?\s*(Z|UTC|[+-]\d\d:?\d\d)?$/i;
+  /[T\s,]+(\d{1,2}):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*([ap])?(?:\.? ?m\.?)?\s*(Z|UTC|[+-]\d\d:?\d\d)?$/i;
 /** A date without a time is imported at noon, which is that date in most time zones. */
 const DEFAULT_HOUR = 12;
 const MIN_YEAR = 1990;

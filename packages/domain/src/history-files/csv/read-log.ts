@@ -26,9 +26,10 @@ const MAX_LOAD_COUNT = 1000;
 /** Collects rows into sessions. `reportAdjustment` reports a value that was changed. */
 function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
   const sessionsByKey = new Map<string, LoggedSession>();
-  /** The note of a "Note" row, which belongs to the set after it. */
-  let pendingNote: string | undefined;
-  let previousNoteKey = '';
+  /** The notes of "Note" rows that precede the first set of their exercise. */
+  const pendingNotesByKey = new Map<string, string | undefined>();
+  let previousExerciseKey = '';
+  let previousNote = '';
 
   function fitText(text: string, maxLength: number, label: string): string {
     if (text.length > maxLength)
@@ -68,8 +69,13 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
     sessionsByKey.set(sessionKey, session);
     session.note ??= joinNotes(getCell('workoutNote'));
     if (session.details && getCell('exercise') === '') return;
+    const exerciseKey = `${sessionKey}\n${getCell('exercise')}`;
+    const pendingNote = pendingNotesByKey.get(exerciseKey);
+    const previousSet = session.sets.at(-1);
     if (isAnnotationRow(getCell)) {
-      pendingNote = joinNotes(pendingNote, getCell('note'));
+      if (previousSet && previousExerciseKey === exerciseKey)
+        previousSet.note = joinNotes(previousSet.note, getCell('note'));
+      else pendingNotesByKey.set(exerciseKey, joinNotes(pendingNote, getCell('note')));
       return;
     }
 
@@ -79,7 +85,6 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
       "exercise's name",
     );
     const set = readSet(getCell, layout, exerciseName);
-    const previousSet = session.sets.at(-1);
     if (
       getCell('setType') === CONTINUED_SET_TYPE &&
       previousSet &&
@@ -92,14 +97,17 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
       throw new ImportError(`A session holds at most ${formatNumber(MAX_STEP_RESULT_COUNT)} sets.`);
 
     // Hevy repeats an exercise's note on each of its rows.
-    const noteKey = `${sessionKey}\n${exerciseName}\n${getCell('note')}`;
-    const isRepeatedNote = noteKey === previousNoteKey && !isOwnExport(layout);
+    const isRepeatedNote =
+      exerciseKey === previousExerciseKey &&
+      getCell('note') === previousNote &&
+      !isOwnExport(layout);
     session.sets.push({
       ...set,
       note: joinNotes(pendingNote, isRepeatedNote ? '' : getCell('note'), set.note),
     });
-    previousNoteKey = noteKey;
-    pendingNote = undefined;
+    previousExerciseKey = exerciseKey;
+    previousNote = getCell('note');
+    pendingNotesByKey.delete(exerciseKey);
   }
 
   return {

@@ -1,8 +1,8 @@
 import { parseDecimal } from '../../common/numbers';
-import { ImportError } from '../../import-files';
+import { ImportError, quoteText } from '../../import-files';
 import { gameModeSchema, sessionSchema } from '../../sessions/session';
 import type { LoggedSession } from '../types';
-import { type GetCell, parseDurationSec, quoteCell } from './cells';
+import { type GetCell, parseDurationSec } from './cells';
 import { type FileTime, parseFileTime } from './file-time';
 
 const detailsSchema = sessionSchema.pick({
@@ -20,7 +20,7 @@ const detailsSchema = sessionSchema.pick({
 export function readStart(getCell: GetCell): FileTime {
   const start = parseFileTime(getCell('start'));
   if (getCell('start') === '') throw new ImportError('The row has no date.');
-  if (start === null) throw new ImportError(`${quoteCell(getCell('start'))} is not a date.`);
+  if (start === null) throw new ImportError(`${quoteText(getCell('start'))} is not a date.`);
   return start;
 }
 

@@ -2,7 +2,7 @@ import { formatNumber, parseDecimal } from '../../common/numbers';
 import { findExercise } from '../../exercises/catalogue/exercises';
 import { CUSTOM_EXERCISE_TYPES } from '../../exercises/custom-exercise';
 import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../../exercises/exercise-reference';
-import { ImportError } from '../../import-files';
+import { ImportError, quoteText } from '../../import-files';
 import { ENTERED_REP_COUNT_RANGE, RPE_RANGE } from '../../sessions/session';
 import { MAX_SET_DURATION_SEC } from '../limits';
 import type { LoggedSet } from '../types';
@@ -11,12 +11,11 @@ import {
   isOwnExport,
   parseDurationSec,
   parseNumberCell,
-  quoteCell,
   truncateText,
 } from './cells';
 import { findWeightUnit, type Layout } from './columns';
 
-const SET_MARKER_PATTERN = /^(\d.*|.?|warm_?up|failure|drop_?set)$/i;
+const SET_MARKER_PATTERN = /^(\d.*|.?|warm[_ -]?up|failure|drop[_ -]?set)$/i;
 const WARM_UP_PATTERN = /^(w|warm[_ -]?up)$/i;
 const MAX_SUPERSET_ID_LENGTH = 40;
 
@@ -54,9 +53,9 @@ function readRepCount(getCell: GetCell): number {
 function readDurationSec(getCell: GetCell): number {
   const cell = getCell('seconds');
   const durationSec = cell === '' ? 0 : parseDurationSec(cell);
-  if (durationSec === null) throw new ImportError(`The time, ${quoteCell(cell)}, cannot be read.`);
+  if (durationSec === null) throw new ImportError(`The time, ${quoteText(cell)}, cannot be read.`);
   if (durationSec > MAX_SET_DURATION_SEC)
-    throw new ImportError(`A set of ${quoteCell(cell)} looks like a typo.`);
+    throw new ImportError(`A set of ${quoteText(cell)} looks like a typo.`);
   return durationSec;
 }
 
@@ -69,7 +68,7 @@ function readWeight(getCell: GetCell, layout: Layout) {
   const unitCell = getCell('weightUnit');
   const unit = cellUnit ?? (unitCell === '' ? layout.weightUnit : findWeightUnit(unitCell));
   if (unitCell !== '' && unit === null)
-    throw new ImportError(`The weight unit, ${quoteCell(unitCell)}, is neither kg nor lb.`);
+    throw new ImportError(`The weight unit, ${quoteText(unitCell)}, is neither kg nor lb.`);
   return { weight, unit };
 }
 
