@@ -1,13 +1,13 @@
+import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon-tile';
 import { PREVIEW_TILE_SIZE, PreviewRow } from '@/ui/preview-shapes';
-import { Column } from '@/ui/stack';
 import { KIND_APPEARANCES } from './kind-appearance';
 
 const PREVIEW_KINDS = ['invitation', 'overtaken', 'result'] as const;
 
 export function InboxPreview() {
   return (
-    <Column>
+    <Card>
       {PREVIEW_KINDS.map((kind) => {
         const { icon, color } = KIND_APPEARANCES[kind];
         return (
@@ -17,6 +17,6 @@ export function InboxPreview() {
           />
         );
       })}
-    </Column>
+    </Card>
   );
 }
