@@ -39,7 +39,6 @@ test('totals', async ({ page, stack, createUser }) => {
     title: 'Max push-ups',
     exerciseId: 'push-up',
   });
-  for (const id of [squatsId, runsId, pushUpsId]) await joinCompetition(user, id);
   for (const [runner, distanceM, source] of [
     [user, 3300, undefined],
     [rival, 3303, 'imported'],
@@ -61,6 +60,10 @@ test('totals', async ({ page, stack, createUser }) => {
   await user.saveRecord('sessions', buildSquats(372, 2.5));
   const session = { ...buildSquats(40), competitionId: pushUpsId };
   await user.saveRecord('sessions', session);
+  // Joining adds the stored sessions to a total.
+  for (const id of [squatsId, runsId, pushUpsId]) {
+    await Promise.all([joinCompetition(user, id), joinCompetition(rival, id)]);
+  }
 
   await openApp(page, user, `/summary/${session.id}`);
   await expect(page.getByText(/412 of 1,000 reps/)).toBeVisible();
