@@ -65,11 +65,12 @@ test('totals', async ({ page, stack, createUser }) => {
     await Promise.all([joinCompetition(user, id), joinCompetition(rival, id)]);
   }
 
+  const totalCard = page.getByRole('button', { name: /412 of 1,000 reps/ });
   await openApp(page, user, `/summary/${session.id}`);
-  await expect(page.getByText(/412 of 1,000 reps/)).toBeVisible();
+  await expect(totalCard).toBeVisible();
   await captureState(page, 'summary--competitions');
   await page.goto('/compete');
-  await expect(page.getByText(/412 of 1,000 reps/)).toBeVisible();
+  await expect(totalCard).toBeVisible();
   await captureState(page, 'compete--totals', ['small']);
   await pressButton(page, /^Most kilometres/);
   await expect(page.getByText('Includes imported sessions')).toBeVisible();

@@ -18,8 +18,8 @@ import {
   readResults,
 } from '../leaderboard-repository';
 
-/** The least time between the starts of two refreshes. The changes in between share one. */
-const REFRESH_INTERVAL_MS = 150;
+/** Follows each refresh, so that slow ones cannot run back to back. Changes meanwhile share the next. */
+const REFRESH_DELAY_MS = 120;
 const RETRY_DELAY_MS = 1000;
 
 export interface Subscriber {
@@ -82,7 +82,8 @@ export class LeaderboardChannel {
     this.isRefreshing = true;
     while (this.subscriberCount > 0 && (this.needsReload || this.changedUserIds.size > 0)) {
       try {
-        await Promise.all([this.refresh(), sleep(REFRESH_INTERVAL_MS)]);
+        await this.refresh();
+        await sleep(REFRESH_DELAY_MS);
       } catch (error) {
         this.context.logger.warn({ err: error }, 'leaderboard refresh failed');
         this.needsReload = true;
