@@ -64,9 +64,9 @@ async function seedCompetition(
   setClock(now);
   for (const [entrantIndex, entrant] of plan.entrants.entries()) {
     const attempt = plan.recordAttempt(subHours(now, 26 + entrantIndex), entrantIndex);
-    await entrant.call(joinCompetitionEndpoint, { params });
     await saveRecordedSession(entrant, attempt);
-    // A total counts every session without a submission.
+    await entrant.call(joinCompetitionEndpoint, { params });
+    // Joining a total adds the stored sessions, so it needs no submission.
     if (settings.scoring === 'best')
       await entrant.call(submitEntryEndpoint, { params, body: { sessionId: attempt.session.id } });
   }
