@@ -75,7 +75,7 @@ export function MetronomePulse(tempo: Tempo) {
           {!isMetronomeEnabled && <VolumeX size={16} color={colors.textOnColor} />}
         </Animated.View>
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.15}>
+      <Text variant="label" allowFontScaling={false}>
         {tempo.bpm} BPM
       </Text>
     </Touchable>

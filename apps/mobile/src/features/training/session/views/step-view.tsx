@@ -115,7 +115,7 @@ function UncountedStage({ view: { upcomingSet } }: StepViewProps) {
         )}
       </FittedSquare>
       {step.plannedRepCount !== null && (
-        <Text variant={isCompact ? 'number' : 'numberLarge'} isCentered>
+        <Text variant={isCompact ? 'number' : 'numberLarge'} allowFontScaling={false} isCentered>
           {describeTarget(upcomingSet, weightUnit)}
         </Text>
       )}
