@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { buildStep, buildWorkout } from '../factories';
 import {
-  answerConfirmation,
   configureFakes,
   expect,
   openApp,
   pressButton,
+  respondToConfirmation,
   test,
   type TestUser,
 } from './fixtures';
@@ -85,7 +85,7 @@ test('a dragged sheet returns with its changes on Keep editing', async ({ page, 
   await nameField.fill('Tire pull');
 
   await dragSheetDown(page, 'New exercise');
-  await answerConfirmation(page, 'Keep editing');
+  await respondToConfirmation(page, 'Keep editing');
 
   await expect(page.getByRole('button', { name: 'Save exercise' })).toBeInViewport({ ratio: 1 });
   await expect(nameField).toHaveValue('Tire pull');

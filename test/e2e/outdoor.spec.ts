@@ -1,4 +1,4 @@
-import { answerConfirmation, expect, openApp, pressButton, test } from './fixtures';
+import { expect, openApp, pressButton, respondToConfirmation, test } from './fixtures';
 import { prepareOutdoorRecording, simulateTravel } from './support/outdoor';
 
 test('a run syncs with its route and heart rate', async ({ page, createUser }) => {
@@ -13,7 +13,7 @@ test('a run syncs with its route and heart rate', async ({ page, createUser }) =
   await simulateTravel(page, 1200, 360);
   await page.clock.runFor(3000);
   await pressButton(page, 'End');
-  await answerConfirmation(page, 'End and save');
+  await respondToConfirmation(page, 'End and save');
 
   await expect
     .poll(() => user.listRecords('recordings'))

@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { buildWorkout } from '../factories';
 import {
-  answerConfirmation,
   configureFakes,
   expect,
   openApp,
   pressButton,
+  respondToConfirmation,
   signIn,
   test,
   type TestUser,
@@ -78,7 +78,7 @@ test('deleting the account on Profile removes it from PostgreSQL', async ({
   await openApp(page, user, '/profile');
 
   await pressButton(page, 'Delete account');
-  await answerConfirmation(page, 'Delete account');
+  await respondToConfirmation(page, 'Delete account');
 
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
   expect(

@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { buildStep, buildWorkout } from '../factories';
-import { answerConfirmation, expect, openApp, pressButton, selectOption, test } from './fixtures';
+import {
+  expect,
+  openApp,
+  pressButton,
+  respondToConfirmation,
+  selectOption,
+  test,
+} from './fixtures';
 
 const fillField = (page: Page, label: string, text: string) =>
   page.getByLabel(label, { exact: true }).fill(text);
@@ -44,7 +51,7 @@ test('acceptance check 3: an AMRAP cap of 30 seconds blocks Save with the range'
 
   await expect(page.getByText('Enter 60 to 3,600 seconds.')).toBeVisible();
   await pressButton(page, 'Back');
-  await answerConfirmation(page, 'Discard');
+  await respondToConfirmation(page, 'Discard');
   await expect(page.getByText('No workouts yet')).toBeVisible();
 });
 
@@ -57,7 +64,7 @@ test('a second account finds and duplicates a shared workout', async ({
   await openApp(page, author, '/workouts/edit');
   await enterSquatWorkout(page, 'Rooftop intervals', 'Tabata');
   await pressButton(page, 'Save & Share');
-  await answerConfirmation(page, 'Share');
+  await respondToConfirmation(page, 'Share');
   await expect.poll(() => author.listRecords('workouts')).toHaveLength(1);
 
   const viewer = await createUser({ displayName: 'Athlete B' });

@@ -6,7 +6,7 @@ import { pushWritesEndpoint } from '@fitness/domain/sync';
 import { getDatabaseName } from '@/data/auth/local-accounts';
 import { SIGN_IN_CODE } from '../backend/core';
 import { buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createPhone, createSignedInPhone } from './create-phone';
 
 async function signIn(email, code = SIGN_IN_CODE) {
@@ -54,7 +54,7 @@ describe('sign-in', () => {
   test("uploads nothing of the previous user's queue for another user", async () => {
     const { backend, fakes } = await launchWithUnsyncedWorkout();
     await pressControl('Sign out');
-    await answerConfirmation('Sign out');
+    await respondToConfirmation('Sign out');
     act(() => fakes.network.setOnline(true));
     await signIn('another@example.com');
     await screen.findByLabelText('Display name');
@@ -135,7 +135,7 @@ describe('Profile', () => {
     const { fakes, user, launchApp } = await createSignedInPhone();
     await launchApp('/profile');
     await pressControl('Delete account');
-    await answerConfirmation('Delete account');
+    await respondToConfirmation('Delete account');
     await screen.findByLabelText('Email');
 
     const database = await fakes.databases.open(getDatabaseName(user.id));

@@ -16,7 +16,7 @@ export async function fillField(label: string, text: string): Promise<void> {
 }
 
 /** Presses a button of the open confirmation dialog. */
-export async function answerConfirmation(buttonName: string): Promise<void> {
+export async function respondToConfirmation(buttonName: string): Promise<void> {
   const dialog = await screen.findByTestId('confirmation');
   fireEvent.press(within(dialog).getByRole('button', { name: buttonName }));
   await advanceTime();

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { createRandomSource } from '../../dev/pose-generator';
 import { buildSession } from '../factories';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import { changePhoneClock, sleepPhone } from './time';
 
@@ -144,7 +144,7 @@ describe('during a round', () => {
   it('continues when the player cancels the back button', async () => {
     await startRoundFromHome();
     act(() => router.back());
-    await answerConfirmation('Keep going');
+    await respondToConfirmation('Keep going');
     expect(screen.getByLabelText('Score: 0')).toBeOnTheScreen();
   });
 });
@@ -163,7 +163,7 @@ describe('after a round', () => {
     const { store } = await startRoundFromHome();
     await skipTime(15);
     act(() => router.back());
-    await answerConfirmation('End session');
+    await respondToConfirmation('End session');
     expect(store.list('sessions')).toMatchObject([{ state: 'finished', activeSec: 15 }]);
   });
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildSession, buildStep, buildStepResult, buildWorkout } from '../factories';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import {
   beginFirstStep,
@@ -170,7 +170,7 @@ describe('free training', () => {
     await startFreeTraining();
     await performReps(phone, 'squat', 2);
     await pressControl('Remove set');
-    await answerConfirmation('Remove');
+    await respondToConfirmation('Remove');
 
     expect(screen.getByText('Start moving')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import {
 } from '@fitness/domain/competitions';
 
 import { buildRepSession, HOUR_MS } from '../competition-factories';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { addJoinedCompetition } from './competition-actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import { beginFirstStep, performReps, type SignedInPhone, skipTime } from './session-actions';
@@ -39,7 +39,7 @@ describe('an attempt', () => {
     await pressControl('Pause');
 
     await openAttempt({ sport: 'cycling', metric: 'distance' });
-    await answerConfirmation('Finish and start new');
+    await respondToConfirmation('Finish and start new');
 
     expect(await screen.findByRole('button', { name: 'Start ride' })).toBeOnTheScreen();
   });

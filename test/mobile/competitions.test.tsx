@@ -4,7 +4,7 @@ import type { CompetitionSettings } from '@fitness/domain/competitions';
 
 import { addMs, buildCompetitionSettings, HOUR_MS } from '../competition-factories';
 import { buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { addAthlete, addCompetition, addJoinedCompetition } from './competition-actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import type { SignedInPhone } from './session-actions';
@@ -157,7 +157,7 @@ describe('the live leaderboard', () => {
     await openLeaderboard();
 
     await pressControl('Leave competition');
-    await answerConfirmation('Leave');
+    await respondToConfirmation('Leave');
 
     expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
   });

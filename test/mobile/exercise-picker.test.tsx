@@ -9,7 +9,7 @@ import { ServicesContext } from '@/services/services-context';
 import { SheetHost } from '@/ui/sheet';
 import { ToastProvider } from '@/ui/toast';
 import { buildSavedExercise } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 
 async function openPicker(savedExercises = []) {
@@ -115,7 +115,7 @@ describe('an own exercise', () => {
     const { store } = await openPicker([buildSavedExercise()]);
     await openSledDragForm();
     await pressControl('Delete exercise');
-    await answerConfirmation('Delete');
+    await respondToConfirmation('Delete');
 
     expect(store.exercises.listExercises()).toEqual([]);
   });

@@ -5,7 +5,7 @@ import { TABLE_DEFINITIONS } from '@fitness/domain/sync';
 
 import { createLocalStore } from '@/data/store/local-store';
 import { restoreReleasedPhone, UPGRADE_TIME } from '../fixtures/first-release';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createPhone } from './create-phone';
 import { endWorkout, performReps, skipTime } from './session-actions';
 
@@ -75,7 +75,7 @@ test('a run in progress resumes with its distance, time and heart rate', async (
   await advanceTime(30_000);
   act(() => phone.fakes.location.emitTravel(100, 30));
   await pressControl('End');
-  await answerConfirmation('End and save');
+  await respondToConfirmation('End and save');
 
   expect(phone.store.get('sessions', RUN_SESSION_ID)).toMatchObject({
     startedAt: '2026-03-04T12:00:02.000Z',

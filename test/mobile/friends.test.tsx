@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { addAthlete } from './competition-actions';
 import { createSignedInPhone } from './create-phone';
 import type { SignedInPhone } from './session-actions';
@@ -59,7 +59,7 @@ describe('Friends', () => {
 
     await pressControl('More options for Athlete B');
     await pressControl('Block');
-    await answerConfirmation('Block');
+    await respondToConfirmation('Block');
 
     expect(await screen.findByRole('button', { name: 'Unblock Athlete B' })).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { PAIRED_DEVICE_SETTING } from '@/components/heart-rate/paired-device';
 import { writeSetting } from '@/data/store/settings';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import { changePhoneClock } from './time';
 
@@ -42,7 +42,7 @@ describe('pairing', () => {
     const phone = await createPairedPhone();
     await phone.launchApp('/profile/heart-rate');
     await pressControl('Forget monitor');
-    await answerConfirmation('Forget');
+    await respondToConfirmation('Forget');
     expect(phone.fakes.heartRateMonitor.isConnected()).toBe(false);
   });
 
@@ -84,7 +84,7 @@ describe('during a session', () => {
 
   async function endRun() {
     await pressControl('End');
-    await answerConfirmation('End and save');
+    await respondToConfirmation('End and save');
   }
 
   it('shows the heart rate with its zone', async () => {

@@ -6,7 +6,7 @@ import { applySessionDraft, createSessionDraft } from '@fitness/domain/sessions'
 import { buildSession } from '../factories';
 import { STRONG_HEADER, STRONG_LOG } from '../support/history-files';
 import { SAMPLE_WORKOUT_FILE } from '../support/sample-workout-file';
-import { answerConfirmation, pressControl, tapRapidly } from './actions';
+import { pressControl, respondToConfirmation, tapRapidly } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 
 let phone;
@@ -111,7 +111,7 @@ describe('Undo', () => {
     await importLog();
     await phone.launchApp('/workouts/import');
     await pressControl('Undo');
-    await answerConfirmation('Undo import');
+    await respondToConfirmation('Undo import');
 
     expect(phone.store.list('sessions')).toEqual([ownSession]);
   });
@@ -131,7 +131,7 @@ describe('Undo', () => {
   test('allows importing the file again', async () => {
     await importLog();
     await pressControl('Undo');
-    await answerConfirmation('Undo import');
+    await respondToConfirmation('Undo import');
 
     expect(await screen.findByText('3 sessions found')).toBeOnTheScreen();
   });

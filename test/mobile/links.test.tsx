@@ -6,7 +6,7 @@ import { STARTER_WORKOUTS } from '@fitness/domain/workouts';
 
 import { SIGN_IN_CODE } from '../backend/core';
 import { buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { addAthlete, addCompetition } from './competition-actions';
 import { advanceTime, createPhone, createSignedInPhone } from './create-phone';
 import type { SignedInPhone } from './session-actions';
@@ -84,7 +84,7 @@ describe("a competition's link", () => {
     const oldToken = phone.backend.links.createLink(id);
 
     await pressControl('Reset link');
-    await answerConfirmation('Reset');
+    await respondToConfirmation('Reset');
     await advanceTime(1000);
     await pressControl('Send link');
 

@@ -6,7 +6,7 @@ import { searchMarkersEndpoint } from '@fitness/domain/map';
 
 import { SAMPLE_COURSE_START as SPLIT } from '../../dev/fakes/sample-course';
 import { buildBookmark } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import { createPhoneInSplit, ZAGREB } from './map-actions';
 
@@ -203,7 +203,7 @@ describe('a bookmark', () => {
     await openMapWithBookmark();
     await pressControl('Bookmark: Bars');
     await pressControl('Delete');
-    await answerConfirmation('Delete');
+    await respondToConfirmation('Delete');
 
     expect(screen.queryByRole('button', { name: 'Bookmark: Bars' })).toBeNull();
   });
@@ -213,7 +213,7 @@ describe('a bookmark', () => {
     await pressControl('Bookmark the centre of the map');
     await fillField('Name', 'Track');
     await pressControl('Close');
-    await answerConfirmation('Keep editing');
+    await respondToConfirmation('Keep editing');
 
     expect(screen.getByDisplayValue('Track')).toBeOnTheScreen();
   });

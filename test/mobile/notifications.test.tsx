@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ApiError } from '@fitness/domain/api';
 import { switchNotificationKindEndpoint } from '@fitness/domain/notifications';
 
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { addCompetition } from './competition-actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import type { SignedInPhone } from './session-actions';
@@ -67,7 +67,7 @@ describe('the push token', () => {
     expect(listPushUserIds()).toEqual([phone.user.id]);
     act(() => phone.fakes.network.setOnline(isOnline));
     await pressControl('Sign out');
-    await answerConfirmation('Sign out');
+    await respondToConfirmation('Sign out');
     await advanceTime(100);
   }
 

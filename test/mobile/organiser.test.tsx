@@ -8,7 +8,7 @@ import {
 } from '@fitness/domain/competitions';
 
 import { buildCompetitionSettings, HOUR_MS } from '../competition-factories';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { addAthlete, addJoinedCompetition } from './competition-actions';
 import { createSignedInPhone } from './create-phone';
 import type { SignedInPhone } from './session-actions';
@@ -44,7 +44,7 @@ describe('an organiser', () => {
 
     await pressControl(/Athlete B, 90 reps/);
     await pressControl(label);
-    await answerConfirmation('Remove');
+    await respondToConfirmation('Remove');
 
     expect(handler.mock.calls).toMatchObject([[{ params: { id, userId } }]]);
   });
@@ -58,7 +58,7 @@ describe('an organiser', () => {
     await pressControl('1 participant');
     await pressControl('More options for Athlete B');
     await pressControl('Withdraw invitation');
-    await answerConfirmation('Withdraw');
+    await respondToConfirmation('Withdraw');
 
     expect(handler.mock.calls).toMatchObject([[{ params: { id, userId } }]]);
   });
@@ -99,7 +99,7 @@ describe("a participant's menu on a rival's row", () => {
 
   test('blocks the rival', async () => {
     await pressControl('Block');
-    await answerConfirmation('Block');
+    await respondToConfirmation('Block');
 
     expect(phone.backend.friends.blocks).toEqual([{ blockerId: phone.user.id, blockedId: userId }]);
   });

@@ -6,7 +6,7 @@ import { computeRouteDistanceM } from '@fitness/domain/routes';
 
 import { CREDENTIALS_KEY } from '@/data/auth/authenticator';
 import { registerHeadlessRecording } from '@/features/training';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import { changePhoneClock, sleepPhone } from './time';
 
@@ -34,7 +34,7 @@ async function simulateTravel({ fakes }: Phone, distanceM: number, durationSec =
 
 async function endActivity({ store }: Phone) {
   await pressControl('End');
-  await answerConfirmation('End and save');
+  await respondToConfirmation('End and save');
   const [session] = store.list('sessions');
   if (!session) throw new Error('expected a saved session');
   return session;
@@ -141,7 +141,7 @@ describe('recording', () => {
     const phone = await startRun();
     skipTime(9);
     await pressControl('End');
-    await answerConfirmation('Discard');
+    await respondToConfirmation('Discard');
     expect(phone.store.list('sessions')).toMatchObject([{ state: 'discarded' }]);
   });
 
@@ -302,7 +302,7 @@ describe('signing out during a run', () => {
 
   it('stops location updates', async () => {
     const { fakes } = await pressSignOut();
-    await answerConfirmation('Sign out');
+    await respondToConfirmation('Sign out');
     expect(fakes.location.isRecording()).toBe(false);
   });
 
@@ -317,7 +317,7 @@ describe('signing out during a run', () => {
   it('pauses the run until the next sign-in', async () => {
     const phone = await pressSignOut();
     const credentials = await phone.fakes.secureStorage.getItem(CREDENTIALS_KEY);
-    await answerConfirmation('Sign out');
+    await respondToConfirmation('Sign out');
     skipTime(30);
     await phone.fakes.secureStorage.setItem(CREDENTIALS_KEY, credentials);
     await phone.launchApp('/outdoor');

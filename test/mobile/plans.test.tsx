@@ -7,7 +7,7 @@ import { STARTER_WORKOUTS } from '@fitness/domain/workouts';
 import { readActivePlan } from '@/features/plans/read-plan';
 import { buildSession, buildStep, buildStepResult, buildWorkout } from '../factories';
 import { buildPlan, performWorkout } from '../plan-factories';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import { beginFirstStep, skipTime, startWorkout } from './session-actions';
 import { sleepPhone } from './time';
@@ -149,7 +149,7 @@ describe('reminders', () => {
     const phone = await createSignedInPhone();
     await createPlan(phone);
     await pressControl('End plan');
-    await answerConfirmation('End plan');
+    await respondToConfirmation('End plan');
     await advanceTime();
 
     expect(listReminderTimes(phone)).toEqual([]);
@@ -161,7 +161,7 @@ describe('reminders', () => {
     await advanceTime(SYNC_MS);
     await phone.launchApp('/profile');
     await pressControl('Sign out');
-    await answerConfirmation('Sign out');
+    await respondToConfirmation('Sign out');
     await advanceTime();
 
     expect(listReminderTimes(phone)).toEqual([]);

@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import type { Workout } from '@fitness/domain/workouts';
 import type { CountedExerciseId } from '@fitness/pose/counting';
 
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, type createSignedInPhone } from './create-phone';
 import { sleepPhone } from './time';
 
@@ -39,7 +39,7 @@ export async function startQuickSquats(phone: SignedInPhone): Promise<void> {
 /** Ends a workout that has sets left. */
 export async function endWorkout(): Promise<void> {
   await pressControl('End');
-  await answerConfirmation('End session');
+  await respondToConfirmation('End session');
 }
 
 /** Shows the reps to the camera. No time passes. */

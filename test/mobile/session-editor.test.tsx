@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSession, buildStepResult } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { createSignedInPhone } from './create-phone';
 
 const SESSION = buildSession({ workoutName: 'Leg day' });
@@ -115,7 +115,7 @@ describe('editing a past session', () => {
     await openEditor();
     await fillField('Note', 'Left knee hurt');
     await pressControl('Back');
-    await answerConfirmation('Keep editing');
+    await respondToConfirmation('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Left knee hurt');
   });

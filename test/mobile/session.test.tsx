@@ -9,7 +9,7 @@ import { createRepStep } from '@fitness/domain/workouts';
 
 import { ServicesContext } from '@/services/services-context';
 import { buildStep, buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import {
   beginFirstStep,
@@ -214,7 +214,7 @@ describe('interruptions', () => {
   test('asks before the back action ends the session', async () => {
     await startLegs();
     await act(async () => router.back());
-    await answerConfirmation('Keep going');
+    await respondToConfirmation('Keep going');
 
     expect(screen.getByLabelText('0 of 3 reps')).toBeOnTheScreen();
   });
@@ -239,7 +239,7 @@ describe('interruptions', () => {
     await skipTime(15_000);
     await phone.launchApp('/quick-session');
     await pressControl('Push-up');
-    await answerConfirmation('Finish and start new');
+    await respondToConfirmation('Finish and start new');
 
     expect(phone.store.list('sessions')).toMatchObject([{ state: 'finished' }]);
   });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildPushDay } from '../support/push-day';
-import { answerConfirmation, fillField, pressControl, tapRapidly } from './actions';
+import { fillField, pressControl, respondToConfirmation, tapRapidly } from './actions';
 import { createSignedInPhone } from './create-phone';
 import { endWorkout, scanCode, type SignedInPhone, skipTime } from './session-actions';
 import { sleepPhone } from './time';
@@ -128,7 +128,7 @@ test('removing an exercise with a logged set asks first', async () => {
   await logSets(1);
   await pressControl('Session options');
   await pressControl('Remove Bench press');
-  await answerConfirmation('Remove');
+  await respondToConfirmation('Remove');
 
   expect(screen.getByRole('button', { name: 'Log 10 kg × 12' })).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { ApiError } from '@fitness/domain/api';
 import { TimeoutError } from '@/data/api/network-error';
 import { formatLongDate } from '@/ui/format';
 import { buildSession, buildStepResult } from '../factories';
-import { answerConfirmation, pressControl } from './actions';
+import { pressControl, respondToConfirmation } from './actions';
 import { createSignedInPhone } from './create-phone';
 
 const WEEK_MS = 7 * 24 * 3600 * 1000;
@@ -64,7 +64,7 @@ describe('Stats', () => {
     await phone.launchApp('/history');
     await pressControl('Edit history');
     await pressControl('Delete Squat');
-    await answerConfirmation('Delete');
+    await respondToConfirmation('Delete');
 
     expect(phone.backend.listRecords(phone.user.id, 'sessions')).toEqual([]);
   });

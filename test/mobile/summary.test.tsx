@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { type Session, setStepResults } from '@fitness/domain/sessions';
 
 import { buildSession, buildStep, buildStepResult, buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { createSignedInPhone } from './create-phone';
 
 const WORKOUT = buildWorkout();
@@ -175,7 +175,7 @@ test('returns to Home with Done right after the session', async () => {
 test('deletes a session after a confirmation', async () => {
   const phone = await openSummary(buildRun(1, 9));
   await pressControl('Delete session');
-  await answerConfirmation('Delete');
+  await respondToConfirmation('Delete');
 
   expect(phone.store.list('sessions')).toEqual([]);
 });

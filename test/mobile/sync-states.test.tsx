@@ -6,7 +6,7 @@ import { pullChangesEndpoint } from '@fitness/domain/sync';
 
 import { getDatabaseName } from '@/data/auth/local-accounts';
 import { buildBookmark, buildRecording, buildSession, buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 
 async function returnToForeground({ fakes }): Promise<void> {
@@ -216,7 +216,7 @@ describe('a deleted account', () => {
     await phone.launchApp('/profile');
 
     await pressControl('Delete account');
-    await answerConfirmation('Delete account');
+    await respondToConfirmation('Delete account');
 
     expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
     expect(await listTables(phone)).toEqual([]);

@@ -5,7 +5,7 @@ import type { Profile } from '@fitness/domain/profile';
 import { DEFAULT_EMOM, DEFAULT_TABATA, type Workout } from '@fitness/domain/workouts';
 
 import { buildSavedExercise, buildStep, buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { createSignedInPhone } from './create-phone';
 
 const STEPS = [buildStep(), buildStep({ exerciseId: 'push-up' })];
@@ -22,7 +22,7 @@ async function openEditor(
   await pressControl('Edit');
   return async (buttonName = 'Save', buttonLabel?: string) => {
     await pressControl(buttonName);
-    if (buttonLabel !== undefined) await answerConfirmation(buttonLabel);
+    if (buttonLabel !== undefined) await respondToConfirmation(buttonLabel);
     return phone.store.get('workouts', workout.id);
   };
 }
@@ -119,7 +119,7 @@ describe('the editor', () => {
     await phone.launchApp(`/workouts/${workout.id}`);
     await pressControl('Edit');
     await pressControl('Save & Share');
-    await answerConfirmation('Share');
+    await respondToConfirmation('Share');
 
     expect(screen.getByText(/It will be shared when you are online/)).toBeOnTheScreen();
   });
@@ -171,7 +171,7 @@ describe('the editor', () => {
     await openEditor();
     await fillField('Name', 'Changed');
     await pressControl('Back');
-    await answerConfirmation('Keep editing');
+    await respondToConfirmation('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Changed');
   });

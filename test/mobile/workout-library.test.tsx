@@ -5,7 +5,7 @@ import { blockUserEndpoint } from '@fitness/domain/friends';
 import type { Workout } from '@fitness/domain/workouts';
 
 import { buildProfile, buildSession, buildStep, buildWorkout } from '../factories';
-import { answerConfirmation, fillField, pressControl } from './actions';
+import { fillField, pressControl, respondToConfirmation } from './actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 
 const SYNC_DELAY_MS = 5000;
@@ -185,7 +185,7 @@ describe("the detail of the user's own workout", () => {
     const session = buildSession({ workoutId: workout.id, workoutName: workout.name });
     store.save('sessions', session);
     await pressControl('Delete workout');
-    await answerConfirmation('Delete');
+    await respondToConfirmation('Delete');
 
     expect(store.list('workouts')).toEqual([]);
     expect(store.list('sessions')).toEqual([session]);
@@ -236,7 +236,7 @@ describe("the detail of another user's workout", () => {
     });
     await pressControl('Report');
     await pressControl('Block Author');
-    await answerConfirmation('Block');
+    await respondToConfirmation('Block');
 
     expect(blockedIds).toEqual([author.id]);
   });

@@ -4,10 +4,10 @@ import { createExerciseReference } from '@fitness/domain/exercises';
 import { createOpenSet, createRepStep } from '@fitness/domain/workouts';
 
 import {
-  answerConfirmation,
   expect,
   openApp,
   pressButton,
+  respondToConfirmation,
   selectOption,
   test,
 } from '../e2e/fixtures';
@@ -68,7 +68,7 @@ test('editor formats', async ({ page, createUser }) => {
   await captureState(page, 'editor--emom');
   await pressButton(page, 'Save & Share');
   await captureState(page, 'editor--share');
-  await answerConfirmation(page, 'Share');
+  await respondToConfirmation(page, 'Share');
   await captureState(page, 'workout--emom');
 });
 

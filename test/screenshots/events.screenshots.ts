@@ -6,7 +6,7 @@ import {
   searchEventsEndpoint,
 } from '@fitness/domain/events';
 
-import { answerConfirmation, pressButton, test } from '../e2e/fixtures';
+import { pressButton, respondToConfirmation, test } from '../e2e/fixtures';
 import {
   deleteSharedMarkers,
   openWithLocation,
@@ -133,7 +133,7 @@ test('event editor', async ({ page, createUser }) => {
 
   await pressButton(page, 'Publish event');
   await pressButton(page, 'Cancel event');
-  await answerConfirmation(page, 'Cancel event');
+  await respondToConfirmation(page, 'Cancel event');
   await page.getByText('The organiser cancelled this event.').waitFor();
   await page.getByText('Event published').waitFor({ state: 'hidden' });
   await captureState(page, 'event--cancelled');

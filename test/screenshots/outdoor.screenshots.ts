@@ -1,9 +1,9 @@
 import {
-  answerConfirmation,
   configureFakes,
   expect,
   openApp,
   pressButton,
+  respondToConfirmation,
   test,
 } from '../e2e/fixtures';
 import { waitForMap } from '../e2e/support/map';
@@ -63,7 +63,7 @@ test('long ride', async ({ page, createUser }) => {
 
   await pressButton(page, 'End');
   await captureState(page, 'outdoor--end-confirmation');
-  await answerConfirmation(page, 'End and save');
+  await respondToConfirmation(page, 'End and save');
   await expect(page.getByRole('button', { name: /^Show all/ })).toBeAttached();
   await waitForMap(page);
   await captureState(page, 'summary--long-ride');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { configureFakes, expect, openApp, pressButton, test } from '../e2e/fixtures';
-import { answerConfirmation } from '../e2e/support/app';
+import { respondToConfirmation } from '../e2e/support/app';
 import {
   beginFirstStep,
   finishCountdown,
@@ -148,7 +148,7 @@ test('clock formats', async ({ page, createUser }) => {
   await page.clock.fastForward(3000);
   await captureFrozenState(page, 'session--amrap', OTHER_PHONES);
   await pressButton(page, 'End');
-  await answerConfirmation(page, 'End session');
+  await respondToConfirmation(page, 'End session');
 
   const tabata = { workSec: 20, restSec: 10, roundCount: 8 };
   await openWorkoutSession(page, user, buildWorkout({ format: 'tabata', tabata }));
@@ -156,7 +156,7 @@ test('clock formats', async ({ page, createUser }) => {
   await performReps(page, 'squat', 2);
   await captureFrozenState(page, 'session--tabata', ['small']);
   await pressButton(page, 'End');
-  await answerConfirmation(page, 'End session');
+  await respondToConfirmation(page, 'End session');
 
   const emom = { intervalSec: 60, roundCount: 10 };
   await openWorkoutSession(page, user, buildWorkout({ format: 'emom', emom }));

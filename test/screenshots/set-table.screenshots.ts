@@ -1,5 +1,5 @@
 import { expect, openApp, pressButton, test } from '../e2e/fixtures';
-import { answerConfirmation } from '../e2e/support/app';
+import { respondToConfirmation } from '../e2e/support/app';
 import { logSets, openWorkoutSession, prepareSession } from '../e2e/support/session';
 import { buildPushDay } from '../support/push-day';
 import { captureState } from './capture';
@@ -13,7 +13,7 @@ test('set table', async ({ page, createUser }) => {
   await logSets(page, 5);
   await captureState(page, 'set-table--superset');
   await pressButton(page, 'End');
-  await answerConfirmation(page, 'End session');
+  await respondToConfirmation(page, 'End session');
   await page.waitForURL(/summary/);
   await page.clock.fastForward(1000);
 

@@ -46,7 +46,7 @@ export async function selectOption(page: Page, name: string): Promise<void> {
 }
 
 /** Presses a button of the open confirmation dialog. */
-export async function answerConfirmation(page: Page, buttonName: string): Promise<void> {
+export async function respondToConfirmation(page: Page, buttonName: string): Promise<void> {
   await page
     .getByTestId('confirmation')
     .getByRole('button', { name: buttonName, exact: true })
