@@ -34,7 +34,7 @@ export class RepDetector {
   private readonly gate: FirstRepGate;
   private trackers: SideTracker[] = [];
   private recentCycles: Cycle[] = [];
-  private hasOpeningRep = false;
+  private hasOpenedWithReturn = false;
   private setStartMs: number | null = null;
   private lastUsableMs = -Infinity;
 
@@ -49,7 +49,7 @@ export class RepDetector {
 
   /** `body` is null for a frame without a pose. */
   addFrame(body: Body | null, timestampMs: number): Attempt | null {
-    return this.gate.passAttempt(this.findAttempt(body, timestampMs));
+    return this.gate.passAttempt(this.findAttempt(body, timestampMs), timestampMs);
   }
 
   private findAttempt(body: Body | null, timestampMs: number): Attempt | null {
@@ -93,7 +93,7 @@ export class RepDetector {
       );
       const attempt = cycle && this.judgeCycle({ type: 'full', cycle }, tracker);
       if (!attempt?.rep) continue;
-      this.hasOpeningRep = true;
+      this.hasOpenedWithReturn = this.definition.startAtPeak !== 'if-rising';
       return attempt;
     }
     return null;
@@ -119,7 +119,7 @@ export class RepDetector {
     return (
       this.definition.isCountedAtPeak === true &&
       this.recentCycles.length > 0 &&
-      !this.hasOpeningRep &&
+      !this.hasOpenedWithReturn &&
       range >= MIN_DEPTH_FRACTION.peak * this.computeTypicalDepth()
     );
   }

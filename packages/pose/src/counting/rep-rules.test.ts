@@ -68,6 +68,24 @@ describe('movements around a set', () => {
     expect(findReps('sit-up', frames)).toEqual([]);
   });
 
+  test('lowering the arms between overhead stretches does not count as a pulldown', () => {
+    const overhead = moveTo(getPeakPose('shoulder-press'));
+    const handsLow = moveTo(derivePose(STANDING_POSE, { both: { forearm: [48, 5] } }));
+    const frames = renderKeyframes([overhead, handsLow, handsLow, overhead]);
+    expect(findReps('lat-pulldown', frames)).toEqual([]);
+  });
+
+  test('a bent-over rise of the hips does not count as a step-up', () => {
+    const bentOver = derivePose(STANDING_POSE, { torsoPitch: 75, liftM: 0.35 });
+    expect(findReps('step-up', renderKeyframes([STAND, moveTo(bentOver), STAND]))).toEqual([]);
+  });
+
+  test('bending over with bent elbows does not count as a dip', () => {
+    const bentOver = derivePose(STANDING_POSE, { torsoPitch: 80, both: { forearm: [50, 5] } });
+    const frames = renderKeyframes([STAND, moveTo(bentOver), moveTo(bentOver), STAND]);
+    expect(findReps('dip', frames)).toEqual([]);
+  });
+
   test('raising weights to the shoulders does not count as a shoulder press', () => {
     const rack = moveTo(getStartPose('shoulder-press'));
     const presses = createRepKeyframes('shoulder-press', { repCount: 2 });
@@ -145,6 +163,19 @@ describe('the cycle', () => {
     expect(findReps('squat', renderKeyframes([...glitch, ...glitch, STAND]))).toEqual([]);
   });
 
+  test('a tracking error of two frames does not count as a first rep', () => {
+    const raised = getPeakPose('lateral-raise');
+    const glitch = [moveTo(raised, 0), moveTo(raised, 133), moveTo(STANDING_POSE, 0)];
+    expect(findReps('lateral-raise', renderKeyframes([STAND, ...glitch, STAND]))).toEqual([]);
+  });
+
+  test('a push-up counts after two fifths of its return', () => {
+    const bottomPose = getPeakPose('push-up');
+    const partWay = moveTo(interpolatePose(bottomPose, PLANK_POSE, 0.4));
+    const frames = renderKeyframes([moveTo(PLANK_POSE), moveTo(bottomPose), partWay, partWay]);
+    expect(findReps('push-up', frames)).toHaveLength(1);
+  });
+
   test('jumps with a rope count at three a second', () => {
     const frames = generateExerciseTrace('jump-rope', {
       repCount: 10,
@@ -220,6 +251,22 @@ describe('posture', () => {
   test('a squat does not count as a hanging knee raise, because the hips sink', () => {
     const frames = generateExerciseTrace('squat', { repCount: 2 });
     expect(findReps('hanging-knee-raise', frames)).toEqual([]);
+  });
+
+  test('a row during which the hips extend by 38° counts', () => {
+    const start = moveTo(getStartPose('dumbbell-row'));
+    const [thighPitch] = start.pose.left.thigh;
+    const pull = moveTo(
+      derivePose(getPeakPose('dumbbell-row'), { both: { thigh: [thighPitch - 38, 4] } }),
+    );
+    const frames = renderKeyframes([start, pull, start]);
+    expect(findReps('dumbbell-row', frames)).toHaveLength(1);
+  });
+
+  test('a push-up whose hands appear a little above the shoulders counts', () => {
+    const top = moveTo(derivePose(PLANK_POSE, { both: { upperArm: [103, 5], forearm: [103, 5] } }));
+    const bottom = derivePose(PLANK_POSE, { both: { upperArm: [55, 5], forearm: [165, 5] } });
+    expect(findReps('push-up', renderKeyframes([top, moveTo(bottom), top, top]))).toHaveLength(1);
   });
 
   test('a row with one arm counts', () => {

@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { STANDING_POSE, swapSides } from '../../../../dev/pose-generator/body-pose';
+import {
+  interpolatePose,
+  STANDING_POSE,
+  swapSides,
+} from '../../../../dev/pose-generator/body-pose';
 import {
   createRepKeyframes,
   generateExerciseTrace,
@@ -57,6 +61,24 @@ describe('a rep that is under way on the first frame', () => {
     expect(findReps('bicep-curl', frames)).toHaveLength(2);
   });
 
+  describe('in a shoulder press', () => {
+    const [rack, lockout] = [getStartPose('shoulder-press'), getPeakPose('shoulder-press')];
+    const countPresses = (firstFraction: number) => {
+      const firstPose = moveTo(interpolatePose(rack, lockout, firstFraction), 0);
+      const top = [moveTo(lockout, 500), moveTo(lockout, 500)];
+      return findReps('shoulder-press', renderKeyframes([firstPose, ...top, moveTo(rack), ...top]))
+        .length;
+    };
+
+    test('counts if part of the way up was seen', () => {
+      expect(countPresses(0.5)).toBe(2);
+    });
+
+    test('does not count if only the way down was seen', () => {
+      expect(countPresses(1)).toBe(0);
+    });
+  });
+
   test('may be a triceps extension whose weight is held behind the head', () => {
     const frames = renderKeyframes([
       moveTo(getPeakPose('triceps-extension'), 4000),
@@ -79,6 +101,27 @@ describe('getting into position', () => {
 
   test('standing up after sitting for 3 s adds no squat to the set', () => {
     const frames = renderKeyframes([moveTo(SQUAT_POSE, 3000), STAND, ...createSquats(2)]);
+    expect(findReps('squat', frames)).toHaveLength(2);
+  });
+
+  test.each([
+    ['adds no triceps extension', 0, 2],
+    ['is the start of a triceps extension if it is held there', 1000, 3],
+  ])('lifting a weight behind the head %s', (_, holdMs, expectedCount) => {
+    const behindHead = getPeakPose('triceps-extension');
+    const frames = renderKeyframes([
+      moveTo(STANDING_POSE, 1500),
+      moveTo(behindHead, 0),
+      moveTo(behindHead, holdMs),
+      moveTo(getStartPose('triceps-extension'), 600),
+      ...createRepKeyframes('triceps-extension', { repCount: 2 }),
+    ]);
+    expect(findReps('triceps-extension', frames)).toHaveLength(expectedCount);
+  });
+
+  test('a shallow bend before deep squats adds no rep', () => {
+    const bend = createRepKeyframes('squat', { repCount: 1, amplitude: 0.42 });
+    const frames = renderKeyframes([STAND, STAND, ...bend, ...createSquats(2), STAND]);
     expect(findReps('squat', frames)).toHaveLength(2);
   });
 

@@ -27,6 +27,8 @@ export class Candidate {
   private readonly definition: ExerciseDefinition;
   private readonly detector: RepDetector;
   private pendingReps: { rep: Rep; isTypical: boolean }[] = [];
+  /** A counter can report its first rep late, after the rep that encloses it. */
+  private lastEnclosingRepMs = -Infinity;
 
   constructor(readonly exerciseId: CountedExerciseId) {
     this.definition = getExerciseDefinition(exerciseId);
@@ -38,7 +40,7 @@ export class Candidate {
     const attempt = this.detector.addFrame(body, timestampMs);
     if (!attempt?.rep) return null;
     const { rep } = attempt;
-    const isTypical = this.isTypical(attempt, rep);
+    const isTypical = rep.timestampMs > this.lastEnclosingRepMs && this.isTypical(attempt, rep);
     const previousEndMs = this.pendingReps.at(-1)?.rep.timestampMs ?? Infinity;
     if (getStartMs(rep) - previousEndMs > MAX_OPENING_REST_MS) this.pendingReps = [];
 
@@ -60,10 +62,11 @@ export class Candidate {
     this.pendingReps = this.pendingReps.filter(({ rep }) => getMiddleMs(rep) > timestampMs);
   }
 
-  /** Stops counting the reps during `enclosingRep` as evidence, such as a push-up in a burpee. */
+  /** Stops counting the reps that end in `enclosingRep` as evidence, such as a push-up in a burpee. */
   demoteRepsDuring(enclosingRep: Rep): void {
+    this.lastEnclosingRepMs = enclosingRep.timestampMs;
     for (const pending of this.pendingReps) {
-      if (getMiddleMs(pending.rep) >= getStartMs(enclosingRep)) pending.isTypical = false;
+      if (pending.rep.timestampMs >= getStartMs(enclosingRep)) pending.isTypical = false;
     }
   }
 

@@ -39,6 +39,22 @@ test('names a burpee that includes a push-up', () => {
   expect(describeKeyframes(burpee, burpee, burpee)).toEqual(['3 burpee']);
 });
 
+test('names a deadlift that begins with bending to the bar', () => {
+  const bend = moveTo(getStartPose('deadlift'));
+  expect(describeKeyframes(bend, createReps('deadlift', 3))).toEqual(['3 deadlift']);
+});
+
+test('names a thruster whose first frame is in the squat', () => {
+  const frames = generateExerciseTrace('thruster', { repCount: 3, fps: 15, holdMs: 0 });
+  expect(describeSets(frames)).toEqual(['3 thruster']);
+});
+
+test('names a squat with hanging arms', () => {
+  const { upperArm, forearm } = STANDING_POSE.left;
+  const bottom = moveTo(derivePose(getPeakPose('squat'), { both: { upperArm, forearm } }));
+  expect(describeKeyframes(bottom, STAND, bottom, STAND, bottom)).toEqual(['3 squat']);
+});
+
 describe('sets', () => {
   test('later reps extend the set', () => {
     expect(describeKeyframes(createReps('squat', 5))).toEqual(['5 squat']);

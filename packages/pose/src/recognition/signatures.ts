@@ -1,4 +1,4 @@
-import { measureAltitude, measureLargerSide } from '../counting/measures';
+import { measureAltitude, measureHeight, measureLargerSide } from '../counting/measures';
 import {
   ankleSeparation,
   armElevation,
@@ -66,7 +66,7 @@ export const SIGNATURES: Partial<Record<CountedExerciseId, Posture>> = {
     atPeak: [HANDS_TOGETHER, { measure: armElevation, min: -0.3 }, { measure: hipAngle, min: 145 }],
     change: [
       { measure: hipAngle, min: 10 },
-      { measure: hipAltitude, min: 0 },
+      { measure: hipAltitude, min: -0.05 },
     ],
   },
   'pull-up': { change: [{ measure: hipAltitude, min: 0.15 }] },
@@ -89,6 +89,16 @@ export const SIGNATURES: Partial<Record<CountedExerciseId, Posture>> = {
   'side-lunge': {
     atPeak: [{ measure: kneeAsymmetry, min: 55 }, FEET_LEVEL],
     change: [{ measure: hipAltitude, max: -0.1 }],
+  },
+  deadlift: {
+    atStart: [
+      ARMS_HANGING,
+      { measure: measureHeight('wrist', 'knee'), max: 0.1 },
+      { measure: torsoElevation, min: 0.05 },
+      { measure: kneeAngle, min: 90, max: 140 },
+      FEET_LEVEL,
+    ],
+    atPeak: [ARMS_HANGING],
   },
   squat: {
     atPeak: [
@@ -119,6 +129,7 @@ export const SIGNATURES: Partial<Record<CountedExerciseId, Posture>> = {
     atStart: [{ measure: armElevation, max: -0.6 }],
     atPeak: [{ measure: straighterHipAngle, min: 115 }],
   },
+  'pike-push-up': { change: [{ measure: elbowAngle, max: -30 }] },
   'push-up': {
     atStart: [
       { measure: armElevation, max: -0.5 },
@@ -147,6 +158,9 @@ export const SIGNATURES: Partial<Record<CountedExerciseId, Posture>> = {
     atPeak: [{ measure: torsoElevation, max: -0.15 }],
   },
   'leg-raise': { atPeak: [{ measure: shinElevation, min: 0.5 }] },
+  'bicycle-crunch': {
+    atPeak: [FACE_UP, { measure: torsoElevation, max: 0.55 }, { measure: kneeAsymmetry, min: 30 }],
+  },
   'russian-twist': {
     atPeak: [
       FACE_UP,
@@ -172,7 +186,7 @@ export const SIGNATURES: Partial<Record<CountedExerciseId, Posture>> = {
     ],
   },
   'triceps-extension': {
-    atPeak: [{ measure: upperArmElevation, min: 0.55 }],
+    atPeak: [{ measure: upperArmElevation, min: 0.05 }, HANDS_TOGETHER],
     change: [LEGS_STILL, HIPS_STILL, TORSO_STEADY],
   },
   'shoulder-press': {

@@ -57,7 +57,7 @@ export const CARDIO_EXERCISES = {
       atStart: [{ measure: bodyElevation, min: 0.6 }],
       atPeak: [HORIZONTAL, { measure: measureDistance('shoulder', 'ankle'), min: 0.8 }],
     },
-    startAtPeak: 'never',
+    startAtPeak: 'if-rising',
     bestCameraView: 'side',
     partialRepCue: 'go-lower',
   },

@@ -26,10 +26,10 @@ export interface Posture {
 
 /**
  * Whether the first rep counts when the set's first frame is already away from the start pose.
- * `never` suits a peak that people rest in, such as sitting, and `always` an exercise that people
- * begin from either end.
+ * `if-rising` needs part of the way out to be seen, which suits a peak that people rest in, such as
+ * sitting. `always` suits an exercise that people begin from either end.
  */
-export type StartAtPeak = 'never' | 'if-moving' | 'always';
+export type StartAtPeak = 'if-rising' | 'if-moving' | 'always';
 
 export interface ExerciseDefinition {
   /** The range of motion is the mean of these terms, whose errors are partly independent. */

@@ -53,7 +53,7 @@ export const HINGE_EXERCISES = {
       change: [GRIP_FIXED],
     },
     // Bending down to the bar is not the end of a rep.
-    startAtPeak: 'never',
+    startAtPeak: 'if-rising',
     bestCameraView: 'side',
   },
   'romanian-deadlift': {

@@ -61,7 +61,7 @@ export const LEG_EXERCISES = {
       atStart: [{ measure: straighterKneeAngle, max: 145 }],
       change: [{ measure: ankleAltitude, min: 0.04, ifVisible: 'ankle' }],
     },
-    startAtPeak: 'never',
+    startAtPeak: 'if-rising',
     isFast: true,
     bestCameraView: 'front',
   },
@@ -113,7 +113,7 @@ export const LEG_EXERCISES = {
     posture: {
       always: [SHOULDERS_ABOVE_HIPS],
       atStart: [{ measure: straighterKneeAngle, min: 135 }],
-      atPeak: [{ measure: straighterKneeAngle, min: 140 }],
+      atPeak: [UPRIGHT, { measure: straighterKneeAngle, min: 140 }],
     },
     isCountedAtPeak: true,
     bestCameraView: 'side',

@@ -40,7 +40,16 @@ export const PULL_EXERCISES = {
     posture: { ...VERTICAL_PULL.posture, change: [HIPS_NOT_SINKING] },
     partialRepCue: 'go-higher',
   },
-  'lat-pulldown': { ...VERTICAL_PULL, isCountedAtPeak: true, partialRepCue: 'go-lower' },
+  'lat-pulldown': {
+    ...VERTICAL_PULL,
+    posture: {
+      ...VERTICAL_PULL.posture,
+      // Lowering the arms from an overhead stretch takes the hands past the chest.
+      atPeak: [...VERTICAL_PULL.posture.atPeak, { measure: wristHeight, min: -0.33 }],
+    },
+    isCountedAtPeak: true,
+    partialRepCue: 'go-lower',
+  },
   'dumbbell-row': {
     signal: [
       { measure: higherElbowElevation, start: -0.95, full: -0.1 },
@@ -56,7 +65,10 @@ export const PULL_EXERCISES = {
         { measure: armElevation, max: -0.15 },
         { measure: forearmElevation, max: 0.1 },
       ],
-      change: [TORSO_STILL, { measure: shoulderAltitude, min: -0.12, max: 0.2 }],
+      change: [
+        { ...TORSO_STILL, min: -45, max: 45 },
+        { measure: shoulderAltitude, min: -0.12, max: 0.2 },
+      ],
     },
     isCountedAtPeak: true,
     bestCameraView: 'side',

@@ -31,11 +31,14 @@ export const PUSH_EXERCISES = {
     sides: 'together',
     posture: {
       always: [HORIZONTAL],
-      atStart: [HANDS_DOWN],
+      // A rotated image can put the hands a little above the shoulders.
+      atStart: [{ measure: armElevation, max: 0.35 }],
       atPeak: [{ measure: higherArmElevation, max: 0.6 }],
       change: [{ measure: hipAngle, min: -35, ifVisible: 'knee' }],
     },
     isOnFloor: true,
+    // The last rep often ends, or leaves the image, before the arms are straight.
+    returnFraction: 0.3,
     bestCameraView: 'side',
     partialRepCue: 'go-lower',
     formRule: { condition: { measure: measureHipSag, max: 0.08 }, cue: 'lift-hips' },
@@ -87,6 +90,7 @@ export const PUSH_EXERCISES = {
     posture: {
       always: [SHOULDERS_ABOVE_HIPS],
       atStart: [{ measure: armElevation, max: -0.6 }],
+      atPeak: [{ measure: torsoElevation, min: 0.3 }],
       change: [
         { measure: elbowAngle, max: -12 },
         { measure: shoulderAltitude, max: -0.05 },
@@ -119,7 +123,7 @@ export const PUSH_EXERCISES = {
       always: [UPRIGHT, FOREARMS_UP],
       atPeak: [{ measure: higherArmElevation, min: 0.7 }],
     },
-    startAtPeak: 'never',
+    startAtPeak: 'if-rising',
     isCountedAtPeak: true,
     bestCameraView: 'front',
     partialRepCue: 'go-higher',
@@ -138,7 +142,7 @@ export const PUSH_EXERCISES = {
       change: [{ measure: hipAngle, min: 25 }],
     },
     isCountedAtPeak: true,
-    startAtPeak: 'never',
+    startAtPeak: 'if-rising',
     bestCameraView: 'front',
   },
 } satisfies Record<string, ExerciseDefinition>;
