@@ -1,4 +1,6 @@
 import type { Attempt } from './attempt';
+import { hasPosture } from './cycle-analysis';
+import type { ExerciseDefinition } from './definitions/exercise-definition';
 import type { Rep } from './types';
 
 /** A first rep with this multiple of the exercise's `minRange` counts at once. */
@@ -14,19 +16,16 @@ const MIN_DEPTH_FRACTION = 0.55;
 const MAX_TRUNCATED_START_MS = 1000;
 
 /**
- * Withholds a shallow or very quick first rep until a similar one follows it. Everyday movement
- * produces single cycles of that kind, and rarely two in a row.
+ * Withholds a shallow, very quick or atypical first rep until a similar one follows it. Everyday
+ * movement produces single cycles of that kind, and rarely two in a row.
  */
 export class FirstRepGate {
   private isOpen = false;
   private setStartMs = Infinity;
   private withheld: { attempt: Attempt; rep: Rep } | null = null;
   private queue: Attempt[] = [];
-  private readonly clearRange: number;
 
-  constructor(minRange: number) {
-    this.clearRange = Math.min(MAX_CLEAR_RANGE, CLEAR_RANGE_FACTOR * minRange);
-  }
+  constructor(private readonly definition: ExerciseDefinition) {}
 
   /** Call once a frame. Returns at most one attempt, so a second waits for the next frame. */
   passAttempt(attempt: Attempt | null, timestampMs: number): Attempt | null {
@@ -34,6 +33,15 @@ export class FirstRepGate {
     if (attempt?.rep && !this.isOpen) this.addFirstRep(attempt, attempt.rep);
     else if (attempt !== null) this.queue.push(attempt);
     return this.queue.shift() ?? null;
+  }
+
+  private isClear({ cycle, side }: Attempt, { durationMs }: Rep): boolean {
+    const { minRange, clearPosture = {} } = this.definition;
+    return (
+      cycle.range >= Math.min(MAX_CLEAR_RANGE, CLEAR_RANGE_FACTOR * minRange) &&
+      durationMs >= MIN_CLEAR_DURATION_MS &&
+      hasPosture(cycle, clearPosture, side)
+    );
   }
 
   private hasSimilarDepth({ cycle }: Attempt, second: Attempt): boolean {
@@ -50,9 +58,7 @@ export class FirstRepGate {
       previous !== null &&
       rep.timestampMs - rep.durationMs - previous.rep.timestampMs <= MAX_REST_MS &&
       this.hasSimilarDepth(previous.attempt, attempt);
-    const isClear =
-      attempt.cycle.range >= this.clearRange && rep.durationMs >= MIN_CLEAR_DURATION_MS;
-    this.isOpen = isSecond || isClear;
+    this.isOpen = isSecond || this.isClear(attempt, rep);
     this.withheld = this.isOpen ? null : { attempt, rep };
     if (isSecond) this.queue.push(previous.attempt);
     if (this.isOpen) this.queue.push(attempt);

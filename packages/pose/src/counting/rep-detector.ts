@@ -40,7 +40,7 @@ export class RepDetector {
 
   constructor(private readonly definition: ExerciseDefinition) {
     this.thresholds = this.computeThresholds();
-    this.gate = new FirstRepGate(definition.minRange);
+    this.gate = new FirstRepGate(definition);
   }
 
   getRangeOfMotion(): number {

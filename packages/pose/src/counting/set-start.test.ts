@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import {
+  derivePose,
   interpolatePose,
   STANDING_POSE,
   swapSides,
@@ -130,6 +131,45 @@ describe('getting into position', () => {
     const bend = moveTo(getStartPose('deadlift'));
     const frames = renderKeyframes([moveTo(STANDING_POSE, 0), bend, ...lifts, STAND, STAND]);
     expect(findReps('deadlift', frames)).toHaveLength(2);
+  });
+});
+
+describe('a first rep that resembles a stretch', () => {
+  const standWith = (changes: Parameters<typeof derivePose>[1]) =>
+    derivePose(STANDING_POSE, changes);
+  const poseArms = (upperArmDeg: number, forearmDeg: number) =>
+    standWith({ both: { upperArm: [upperArmDeg, 5], forearm: [forearmDeg, 5] } });
+  const bendOver = (pose: typeof STANDING_POSE) => derivePose(pose, { torsoPitch: 98 });
+
+  describe.each([
+    ['romanian-deadlift', 'the head down', STANDING_POSE, standWith({ torsoPitch: 105 })],
+    ['deadlift', 'the head down', standWith({ torsoPitch: 105 }), STANDING_POSE],
+    [
+      'dumbbell-row',
+      'the head down',
+      bendOver(getStartPose('dumbbell-row')),
+      bendOver(getPeakPose('dumbbell-row')),
+    ],
+    [
+      'front-raise',
+      'the hands low',
+      STANDING_POSE,
+      derivePose(poseArms(60, 60), { torsoPitch: 25 }),
+    ],
+    ['pull-up', 'the hands at the waist', getPeakPose('shoulder-press'), poseArms(0, 70)],
+  ] as const)('a %s with %s', (exerciseId, _, startPose, peakPose) => {
+    const start = moveTo(startPose);
+    const cycle = [moveTo(peakPose), moveTo(peakPose, 500), start];
+    const countReps = (keyframes: typeof cycle) =>
+      findReps(exerciseId, renderKeyframes([start, ...keyframes, start])).length;
+
+    test('does not count alone', () => {
+      expect(countReps(cycle)).toBe(0);
+    });
+
+    test('counts with a second one', () => {
+      expect(countReps([...cycle, ...cycle])).toBe(2);
+    });
   });
 });
 

@@ -28,6 +28,7 @@ const ARM_RAISE = {
     ],
     change: [{ ...TORSO_STILL, min: -55, max: 55 }],
   },
+  clearPosture: { atPeak: [{ measure: armElevation, min: -0.4 }] },
   partialRepCue: 'go-higher',
 } satisfies Partial<ExerciseDefinition>;
 

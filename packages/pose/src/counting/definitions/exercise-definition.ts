@@ -49,6 +49,11 @@ export interface ExerciseDefinition {
     /** A frame that violates these is ignored. */
     always: readonly Condition[];
   };
+  /**
+   * Conditions that tell a rep from a stretch, but that a real rep can violate under a tilted camera.
+   * A first rep that violates them counts only once another follows.
+   */
+  clearPosture?: Posture;
   /** Shortens the filters, for an exercise with more than one cycle a second. */
   isFast?: boolean;
   /** Between two reps of one side. Defaults to 400. */

@@ -10,6 +10,7 @@ import {
   ON_FEET,
   shoulderAltitude,
   thighElevation,
+  torsoElevation,
   UPRIGHT,
   wristSeparation,
 } from './common';
@@ -52,6 +53,7 @@ export const HINGE_EXERCISES = {
       atPeak: [ARMS_HANGING],
       change: [GRIP_FIXED],
     },
+    clearPosture: { atStart: [{ measure: torsoElevation, min: 0.05 }] },
     // Bending down to the bar is not the end of a rep.
     startAtPeak: 'if-rising',
     bestCameraView: 'side',
@@ -67,6 +69,7 @@ export const HINGE_EXERCISES = {
       atPeak: [FEET_LEVEL, { measure: kneeAngle, min: 90 }, ARMS_HANGING],
       change: [GRIP_FIXED],
     },
+    clearPosture: { atPeak: [{ measure: torsoElevation, min: -0.15 }] },
     bestCameraView: 'side',
     partialRepCue: 'go-lower',
   },

@@ -10,6 +10,7 @@ import {
   shoulderAltitude,
   SHOULDERS_ABOVE_HIPS,
   TORSO_STILL,
+  torsoElevation,
   upperArmElevation,
   wristHeight,
 } from './common';
@@ -31,6 +32,7 @@ const VERTICAL_PULL = {
       { measure: higherForearmElevation, min: -0.7 },
     ],
   },
+  clearPosture: { atPeak: [{ measure: wristHeight, min: -0.25 }] },
   bestCameraView: 'front',
 } satisfies ExerciseDefinition;
 
@@ -71,6 +73,7 @@ export const PULL_EXERCISES = {
       ],
     },
     isCountedAtPeak: true,
+    clearPosture: { atStart: [{ measure: torsoElevation, min: -0.05 }] },
     bestCameraView: 'side',
     partialRepCue: 'go-higher',
   },
