@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 
 import {
   type Leaderboard,
@@ -19,8 +19,10 @@ import {
 } from '../leaderboard-repository';
 
 /** Follows each refresh, so that slow ones cannot run back to back. Changes meanwhile share the next. */
-const REFRESH_DELAY_MS = 120;
+const REFRESH_DELAY_MS = 50;
 const RETRY_DELAY_MS = 1000;
+/** A broadcast yields after this many subscribers, so that it does not stall the requests in progress. */
+const BROADCAST_BATCH_SIZE = 100;
 
 export interface Subscriber {
   userId: string;
@@ -100,14 +102,15 @@ export class LeaderboardChannel {
     this.changedUserIds = new Set();
     this.needsReload = false;
 
-    await this.removeUnauthorizedSubscribers(
-      [...this.deliveries.keys()].filter(({ userId }) => needsReload || changedUserIds.has(userId)),
-    );
-    const competition =
-      this.subscriberCount > 0
-        ? await findLeaderboardHeader(database, competitionId, clock.now())
-        : undefined;
-    if (!competition) {
+    const [competition] = await Promise.all([
+      findLeaderboardHeader(database, competitionId, clock.now()),
+      this.removeUnauthorizedSubscribers(
+        [...this.deliveries.keys()].filter(
+          ({ userId }) => needsReload || changedUserIds.has(userId),
+        ),
+      ),
+    ]);
+    if (!competition || this.subscriberCount === 0) {
       this.needsReload = true;
       return;
     }
@@ -117,7 +120,8 @@ export class LeaderboardChannel {
     const leaderboard = { ...competition.header, rows: await this.readTopRows(ranking) };
     const anonymousIdsByViewerId = await readAnonymousIds(database, leaderboard);
     this.leaderboardMessage = this.serializeLeaderboard(leaderboard, this.leaderboardMessage);
-    for (const [subscriber, delivery] of deliveries) {
+    for (const [index, [subscriber, delivery]] of deliveries.entries()) {
+      if (index % BROADCAST_BATCH_SIZE === BROADCAST_BATCH_SIZE - 1) await yieldToEventLoop();
       if (this.deliveries.get(subscriber) !== delivery) continue;
       const anonymousIds = anonymousIdsByViewerId.get(subscriber.userId);
       const message = anonymousIds
