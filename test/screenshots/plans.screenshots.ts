@@ -13,7 +13,7 @@ async function savePlan(user, settings, dayOffsets) {
   fixture.plan = buildPlan(settings, getLocalDate(MONDAY - 14));
   await user.saveRecord('plans', fixture.plan);
   for (const offset of dayOffsets)
-    await user.saveRecord('sessions', fixture.train(MONDAY + offset));
+    await user.saveRecord('sessions', fixture.performDay(MONDAY + offset));
   return fixture;
 }
 

@@ -16,10 +16,10 @@ export const MONDAY = parseDay('2026-09-14');
 
 /** A plan that starts on `MONDAY`, and its sessions. A test can replace `plan`. */
 export function createPlanFixture(settings: Partial<PlanSettings> = {}) {
-  const fixture = { plan: buildPlan(settings), sessions: [] as Session[], open, train };
+  const fixture = { plan: buildPlan(settings), sessions: [] as Session[], deriveDay, performDay };
 
   /** Returns what the app derives on `today`. */
-  function open(today: number) {
+  function deriveDay(today: number) {
     const context = createPlanContext(fixture.plan, { firstWeekday: 'monday', weightUnit: 'kg' });
     const progress = advanceToDay(context, deriveProgress(context, fixture.sessions), today);
     const trainingDays = listTrainingDays(context, progress, today, 2);
@@ -28,8 +28,8 @@ export function createPlanFixture(settings: Partial<PlanSettings> = {}) {
   }
 
   /** Does `fraction` of the next workout on `day`. */
-  function train(day: number, fraction = 1, effortRating?: EffortRating): Session {
-    const session = performWorkout(open(day).workout, getLocalDate(day, 18 * 60), fraction);
+  function performDay(day: number, fraction = 1, effortRating?: EffortRating): Session {
+    const session = performWorkout(deriveDay(day).workout, getLocalDate(day, 18 * 60), fraction);
     fixture.sessions.push(Object.assign(session, { effortRating }));
     return session;
   }

@@ -45,8 +45,11 @@ function ColumnLabel({ text, isValue }: { text?: string; isValue?: boolean }) {
 export function ColumnChart({ label, columns, height }: ColumnChartProps) {
   const [width, setWidth] = useState(0);
   const gap = columns.length > 7 ? 5 : 9;
-  const columnWidth = Math.min(MAX_SLOT_WIDTH, width / columns.length) - gap;
-  const headroom = columns.some((column) => column.valueLabel !== undefined) ? LABEL_HEIGHT : 0;
+  const hasValueLabels = columns.some((column) => column.valueLabel !== undefined);
+  const headroom = hasValueLabels ? LABEL_HEIGHT : 0;
+  // The chart clips at its edges, and the label of an outer column can be wider than the column.
+  const inset = hasValueLabels ? Math.max(0, (LABEL_WIDTH - width / columns.length) / 2) : 0;
+  const columnWidth = Math.min(MAX_SLOT_WIDTH, (width - 2 * inset) / columns.length) - gap;
 
   return (
     <View
@@ -70,8 +73,8 @@ export function ColumnChart({ label, columns, height }: ColumnChartProps) {
           minHeight={MIN_COLUMN_HEIGHT}
           barWidth={columnWidth}
           spacing={gap}
-          initialSpacing={gap / 2}
-          endSpacing={0}
+          initialSpacing={inset + gap / 2}
+          endSpacing={inset}
           barBorderRadius={Math.min(8, columnWidth / 3)}
           yAxisExtraHeight={headroom}
           yAxisLabelWidth={0}

@@ -1,7 +1,7 @@
 import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../exercises/exercise-reference';
 import { matchExerciseName } from '../exercises/names/match-exercise-name';
 import type { Facts } from './entry';
-import { memoize } from './memoize';
+import { memoizeByText } from './memoize';
 
 const REST_NAME_PATTERN =
   /^(rest|recovery?|break|pause|off|descanso|repos)([ _-]?(day|period|time|interval|between.*))?$/i;
@@ -13,7 +13,7 @@ export const DAY_PATTERN =
 
 export const isRestName = (name?: string) => REST_NAME_PATTERN.test(name ?? '');
 
-export const findSection = memoize((name): Pick<Facts, 'section'> => {
+export const findSection = memoizeByText((name): Pick<Facts, 'section'> => {
   if (WARM_UP_PATTERN.test(name)) return { section: 'warmUp' };
   return COOL_DOWN_PATTERN.test(name) ? { section: 'coolDown' } : {};
 });
@@ -37,7 +37,7 @@ const sortLetters = (text: string) =>
   [...text.toLowerCase().replace(/[^a-z]|s\b/g, '')].sort().join();
 
 /** An unknown exercise keeps its name, and so does a timed one such as "Easy run". */
-export const resolveExercise = memoize((name): ExerciseReference => {
+export const resolveExercise = memoizeByText((name): ExerciseReference => {
   const exercise = matchExerciseName(name);
   const customName = humanizeName(name);
   if (exercise === null) return { exerciseId: CUSTOM_EXERCISE_ID, customName };

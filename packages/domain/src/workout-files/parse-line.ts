@@ -1,9 +1,9 @@
 import { quoteText } from '../import-files';
 import { type Facts, getDurationSec, hasTarget, type Reading } from './entry';
 import { type Meaning, parsePhrases, type Phrase } from './grammar';
-import { memoize } from './memoize';
+import { memoizeByText } from './memoize';
 import { isCatalogueName } from './names';
-import { type Token, tokenize } from './tokenize';
+import { type Token, tokenizeLine } from './tokenize';
 
 /** A longer line is prose. */
 const MAX_LINE_LENGTH = 300;
@@ -127,12 +127,12 @@ function isSeparate({ name, facts }: Reading, previous: Reading): boolean {
 }
 
 /** Parses a line into its exercises. */
-export const parseLine = memoize((text): [Reading, ...Reading[]] => {
+export const parseLine = memoizeByText((text): [Reading, ...Reading[]] => {
   if (text.length > MAX_LINE_LENGTH) return [{ facts: {}, notes: [text], flags: [] }];
   const line = normalizeLine(text.replace(MARKER_PATTERN, ''));
   const readGroup = (phrases: Phrase[]) => resolveMultiplier(readPhrases(line, phrases));
   const groups: { phrases: Phrase[]; summary: Reading }[] = [];
-  for (const phrases of splitSegments(parsePhrases(tokenize(line)))) {
+  for (const phrases of splitSegments(parsePhrases(tokenizeLine(line)))) {
     const [summary, group] = [readGroup(phrases), groups.at(-1)];
     if (group === undefined || isSeparate(summary, group.summary))
       groups.push({ phrases, summary });
@@ -151,9 +151,9 @@ export const parseLine = memoize((text): [Reading, ...Reading[]] => {
 });
 
 /** Reads what the name of a block says about it, as in "Circuit x3", "AMRAP 20" or "21-15-9". */
-export const parseHeading = memoize((text): { facts: Facts; hasName: boolean } => {
+export const parseHeading = memoizeByText((text): { facts: Facts; hasName: boolean } => {
   const line = normalizeLine(text.slice(0, MAX_LINE_LENGTH).replaceAll('_', ' '));
-  const { name, facts: lineFacts } = readPhrases(line, parsePhrases(tokenize(line)));
+  const { name, facts: lineFacts } = readPhrases(line, parsePhrases(tokenizeLine(line)));
   const { multiplier, targets = [], setCount, weights: _weights, distance, ...facts } = lineFacts;
   const isRepScheme = !name && targets.length > 1 && !/^\d{4}/.test(line);
   const roundCount = multiplier ?? (targets.length > 0 || distance ? undefined : setCount);

@@ -1,11 +1,11 @@
 import { quoteText } from '../import-files';
 import { type Entry, type Facts, getAmount, getSetValue, hasTarget, type Reading } from './entry';
 import { MIN_BARE_SEC, parsePhrases } from './grammar';
-import { memoize } from './memoize';
+import { memoizeByText } from './memoize';
 import { humanizePair } from './names';
 import { describeUnread, normalizeLine, readPhrases, resolveMultiplier } from './parse-line';
 import type { Field } from './synonyms';
-import { tokenize } from './tokenize';
+import { tokenizeLine } from './tokenize';
 import { formatNode, formatPair, type Pair } from './tree';
 
 const MAX_VALUE_LENGTH = 100;
@@ -59,7 +59,7 @@ function parseValue(field: Field, text: string): Reading | null {
   if (kind === 'weight')
     line = line.replace(/^(bw|body ?weight|-)$/i, '0').replace(/^2 ?[x×]/, '@$&');
   // Even under a time key, `400m` is a distance.
-  const tokens = tokenize(line, kind === 'time' && !/\d{3}/.test(line));
+  const tokens = tokenizeLine(line, kind === 'time' && !/\d{3}/.test(line));
 
   const [number, ...otherNumbers] = tokens.filter(({ values }) => values.length > 0);
   // `rounds: 21-15-9` are reps, and the numbers of "RPE 8" and "0.6 * squat" are not weights.
@@ -83,7 +83,9 @@ function parseValue(field: Field, text: string): Reading | null {
   return facts && { ...reading, facts };
 }
 
-const getValueParser = memoize((field) => memoize((text) => parseValue(field as Field, text)));
+const getValueParser = memoizeByText((field) =>
+  memoizeByText((text) => parseValue(field as Field, text)),
+);
 
 /** Reads a scalar, or a list with a value for each set. Returns null if any value is unreadable. */
 function readValue({ value, field, unit }: Pair): Reading | null {

@@ -1,4 +1,4 @@
-import { memoize } from './memoize';
+import { memoizeByText } from './memoize';
 
 /** The keys that mean each field, in lower case and without separators. */
 const SYNONYMS = {
@@ -91,7 +91,7 @@ export interface KeyMeaning {
 }
 
 /** Looks `key` up, ignoring case, separators and a prefix such as `target_`. */
-export const resolveKey = memoize((key): KeyMeaning => {
+export const resolveKey = memoizeByText((key): KeyMeaning => {
   const fullKey = key
     .replace(/_s$/i, 'sec')
     .toLowerCase()

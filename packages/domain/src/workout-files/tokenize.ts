@@ -83,7 +83,7 @@ function parseNumber(text: string): number {
 }
 
 /** Splits a line with single spaces. `m` is metres unless `isMinuteAbbreviated`. */
-export function tokenize(line: string, isMinuteAbbreviated = false): Token[] {
+export function tokenizeLine(line: string, isMinuteAbbreviated = false): Token[] {
   let offset = 0;
   function consumePattern(pattern: RegExp): RegExpExecArray | null {
     pattern.lastIndex = offset;

@@ -31,7 +31,7 @@ function createDebouncer(delayMs: number) {
   let disagreementMs = 0;
   let previousMs = Infinity;
 
-  return function debounce(input: boolean, timestampMs: number): boolean {
+  return function debounceInput(input: boolean, timestampMs: number): boolean {
     const elapsedMs = Math.max(0, timestampMs - previousMs);
     previousMs = timestampMs;
     disagreementMs = Math.max(0, disagreementMs + (input === output ? -elapsedMs : elapsedMs));

@@ -40,7 +40,7 @@ export function useBasemap() {
     return () => clearTimeout(timer);
   }, [isLoading, retryCount]);
 
-  function retry(): void {
+  function reloadTiles(): void {
     setRetryCount(retryCount + 1);
     setTileErrorCount(0);
     setIsSlow(false);
@@ -48,7 +48,7 @@ export function useBasemap() {
   }
 
   const handleNetworkChange = useEffectEvent(() => {
-    if (hasFailed && network.isOnline()) retry();
+    if (hasFailed && network.isOnline()) reloadTiles();
   });
   useEffect(() => network.subscribe(() => handleNetworkChange()), [network]);
 
@@ -64,7 +64,7 @@ export function useBasemap() {
   const status: BasemapStatus = hasFailed ? 'failed' : isSlow ? 'slow' : 'ok';
   return {
     status,
-    retry,
+    reloadTiles,
     /** Changes when the view must be recreated, which requests its tiles again. */
     viewKey: `${mapStyle === BLANK_MAP_STYLE ? 'blank' : 'loaded'}-${retryCount}`,
     viewProps: { mapStyle, onLoadingChange, onTileError },

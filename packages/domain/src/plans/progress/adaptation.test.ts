@@ -10,7 +10,7 @@ import { deriveProgress, getSessionDay } from './derive-progress';
 const [WEDNESDAY, FRIDAY] = [MONDAY + 2, MONDAY + 4];
 
 function getPushChange(fixture, today) {
-  const { after, reason } = fixture.open(today).progress.trackChanges.push;
+  const { after, reason } = fixture.deriveDay(today).progress.trackChanges.push;
   return { exerciseId: after.exercise.id, target: after.target, weightKg: after.weightKg, reason };
 }
 
@@ -28,35 +28,35 @@ describe('after a session', () => {
     { fraction: 0.7, rating: undefined, target: 4, reason: 'missed' },
   ])('turns 6 reps into $target for $reason', ({ fraction, rating, target, reason }) => {
     const fixture = createPlanFixture();
-    fixture.train(MONDAY, fraction, rating);
+    fixture.performDay(MONDAY, fraction, rating);
 
     expect(getPushChange(fixture, WEDNESDAY)).toMatchObject({ target, reason });
   });
 
   it('takes the easier variant when almost no rep was completed', () => {
     const fixture = createPlanFixture();
-    fixture.train(MONDAY, 0.2);
+    fixture.performDay(MONDAY, 0.2);
 
     expect(getPushChange(fixture, WEDNESDAY).exerciseId).toBe('wall-push-up');
   });
 
   it('holds the target while the reps are shallow', () => {
     const fixture = createPlanFixture();
-    editPushResults(fixture.train(MONDAY), { meanDepth: 0.55 });
+    editPushResults(fixture.performDay(MONDAY), { meanDepth: 0.55 });
 
     expect(getPushChange(fixture, WEDNESDAY)).toMatchObject({ target: 6, reason: 'shallow' });
   });
 
   it('keeps a variant that the user chose during the session', () => {
     const fixture = createPlanFixture();
-    editPushResults(fixture.train(MONDAY), { exerciseId: 'knee-push-up' });
+    editPushResults(fixture.performDay(MONDAY), { exerciseId: 'knee-push-up' });
 
     expect(getPushChange(fixture, WEDNESDAY).exerciseId).toBe('knee-push-up');
   });
 
   it('keeps the variant when the highest target was met once', () => {
     const fixture = createPlanFixture();
-    editPushResults(fixture.train(MONDAY), { targetReps: 10, repCount: 10 });
+    editPushResults(fixture.performDay(MONDAY), { targetReps: 10, repCount: 10 });
 
     expect(getPushChange(fixture, WEDNESDAY)).toMatchObject({
       exerciseId: 'incline-push-up',
@@ -66,8 +66,8 @@ describe('after a session', () => {
 
   it('takes the next variant once the highest target was met twice', () => {
     const fixture = createPlanFixture();
-    editPushResults(fixture.train(MONDAY), { targetReps: 10, repCount: 10 });
-    fixture.train(WEDNESDAY);
+    editPushResults(fixture.performDay(MONDAY), { targetReps: 10, repCount: 10 });
+    fixture.performDay(WEDNESDAY);
 
     expect(getPushChange(fixture, FRIDAY)).toMatchObject({
       exerciseId: 'knee-push-up',
@@ -77,14 +77,14 @@ describe('after a session', () => {
 
   it('lowers the weight of a missed lift by about a tenth', () => {
     const fixture = createPlanFixture({ goal: 'strength', equipment: ['gym'] });
-    fixture.train(MONDAY, 0.5);
+    fixture.performDay(MONDAY, 0.5);
 
     expect(getPushChange(fixture, WEDNESDAY)).toMatchObject({ target: 8, weightKg: 17.5 });
   });
 
   it('advances once when two phones did the same workout', () => {
     const fixture = createPlanFixture();
-    fixture.sessions.push({ ...fixture.train(MONDAY), id: crypto.randomUUID() });
+    fixture.sessions.push({ ...fixture.performDay(MONDAY), id: crypto.randomUUID() });
 
     expect(getPushChange(fixture, WEDNESDAY).target).toBe(7);
   });
@@ -93,8 +93,11 @@ describe('after a session', () => {
 it('derives the same work and week from the latest 40 of 72 sessions', () => {
   const fixture = createPlanFixture({ goal: 'fitness', equipment: ['dumbbell'] });
   for (let index = 0; index < 72; index++)
-    fixture.train(MONDAY + 7 * Math.floor(index / 3) + 2 * (index % 3), index % 5 === 0 ? 0.7 : 1);
-  const { context } = fixture.open(MONDAY + 168);
+    fixture.performDay(
+      MONDAY + 7 * Math.floor(index / 3) + 2 * (index % 3),
+      index % 5 === 0 ? 0.7 : 1,
+    );
+  const { context } = fixture.deriveDay(MONDAY + 168);
   const { prescriptions, weekIndex } = deriveProgress(context, fixture.sessions);
 
   const progress = deriveProgress(
@@ -113,16 +116,16 @@ describe('a break', () => {
     { dayCount: 90, target: 5 },
   ])('of $dayCount days leads to $target reps', ({ dayCount, target }) => {
     const fixture = createPlanFixture();
-    fixture.train(MONDAY);
+    fixture.performDay(MONDAY);
 
     expect(getPushChange(fixture, MONDAY + dayCount).target).toBe(target);
   });
 
   it('does not use up weeks of the block', () => {
     const fixture = createPlanFixture();
-    fixture.train(MONDAY);
+    fixture.performDay(MONDAY);
 
-    expect(fixture.open(MONDAY + 35).progress.weekIndex).toBe(1);
+    expect(fixture.deriveDay(MONDAY + 35).progress.weekIndex).toBe(1);
   });
 });
 
@@ -145,7 +148,7 @@ describe('the fitness test', () => {
 describe('a change of the plan', () => {
   it('keeps the progress', () => {
     const fixture = createPlanFixture();
-    fixture.train(MONDAY);
+    fixture.performDay(MONDAY);
     const settings = { ...fixture.plan, minutes: 45, weekdays: [1, 2, 4, 5] };
     fixture.plan = changePlanSettings(fixture.plan, settings, getLocalDate(MONDAY + 1));
 
@@ -156,7 +159,7 @@ describe('a change of the plan', () => {
     const fixture = createPlanFixture();
     fixture.plan = setExerciseExcluded(fixture.plan, 'incline-push-up', true, getLocalDate(MONDAY));
 
-    const exerciseIds = fixture.open(MONDAY).workout.steps.map((step) => step.exerciseId);
+    const exerciseIds = fixture.deriveDay(MONDAY).workout.steps.map((step) => step.exerciseId);
     expect(exerciseIds).toContain('wall-push-up');
     expect(exerciseIds).not.toContain('incline-push-up');
   });
@@ -170,8 +173,8 @@ it.each([
   const exerciseIds = [];
   for (let weekStart = MONDAY; weekStart < MONDAY + 84; weekStart += 7)
     for (const day of [weekStart, weekStart + 2, weekStart + 4]) {
-      fixture.train(day);
-      exerciseIds.push(fixture.open(day).progress.prescriptions[trackId].exercise.id);
+      fixture.performDay(day);
+      exerciseIds.push(fixture.deriveDay(day).progress.prescriptions[trackId].exercise.id);
     }
 
   expect(exerciseIds).toContain(exerciseId);

@@ -8,7 +8,7 @@ import { changeTrainingDay, getWeeklyGoal, listMoveTargets } from './schedule';
 
 /** Returns the training days of two weeks as days since `MONDAY`. */
 function listDayOffsets(fixture, today) {
-  return fixture.open(today).trainingDays.map(({ day }) => day - MONDAY);
+  return fixture.deriveDay(today).trainingDays.map(({ day }) => day - MONDAY);
 }
 
 it('schedules the chosen weekdays', () => {
@@ -24,7 +24,7 @@ it('starts on the day of its creation, whatever the weekday', () => {
 
 it('has no second workout on a day that is done', () => {
   const fixture = createPlanFixture();
-  fixture.train(MONDAY);
+  fixture.performDay(MONDAY);
 
   expect(listDayOffsets(fixture, MONDAY)).toEqual([2, 4, 7, 9, 11]);
 });
@@ -35,15 +35,15 @@ it('moves a missed day, and keeps a rest day after it', () => {
 
 it('opens the next week with the workout that the last had no day for', () => {
   const fixture = createPlanFixture();
-  fixture.train(MONDAY);
+  fixture.performDay(MONDAY);
 
-  expect(fixture.open(MONDAY + 7).workout.name).toBe('Full body B');
+  expect(fixture.deriveDay(MONDAY + 7).workout.name).toBe('Full body B');
 });
 
 it('lowers the weekly goal by a skipped day', () => {
   const fixture = createPlanFixture();
   fixture.plan = changeTrainingDay(fixture.plan, MONDAY + 2, null, MONDAY);
-  const { context, progress } = fixture.open(MONDAY);
+  const { context, progress } = fixture.deriveDay(MONDAY);
 
   expect(getWeeklyGoal(context, progress, MONDAY)).toBe(2);
 });
@@ -57,8 +57,8 @@ it('delays the later days after a move', () => {
 
 it('offers no move to the day after a workout of the same muscles', () => {
   const fixture = createPlanFixture();
-  fixture.train(MONDAY);
-  const { context, progress, trainingDays } = fixture.open(MONDAY);
+  fixture.performDay(MONDAY);
+  const { context, progress, trainingDays } = fixture.deriveDay(MONDAY);
 
   expect(listMoveTargets(context, progress, trainingDays[0], MONDAY)).toEqual([
     MONDAY + 3,
@@ -73,7 +73,7 @@ it('continues a rotation after the workout that was done last', () => {
   fixture.sessions.push(buildSession({ workoutId: workoutIds[1], startedAt }));
 
   expect(
-    fixture.open(MONDAY).trainingDays.map(({ workoutId }) => workoutIds.indexOf(workoutId)),
+    fixture.deriveDay(MONDAY).trainingDays.map(({ workoutId }) => workoutIds.indexOf(workoutId)),
   ).toEqual([2, 0, 1]);
 });
 

@@ -81,7 +81,7 @@ export function MapScreen() {
   }
 
   function reloadMap(): void {
-    if (basemap.status !== 'ok') basemap.retry();
+    if (basemap.status !== 'ok') basemap.reloadTiles();
     void content.refetch();
   }
 

@@ -116,7 +116,7 @@ describe('a total', () => {
     competition = await saveTestCompetition(server, user, { scoring: 'total' });
   });
 
-  async function rejoin(): Promise<void> {
+  async function rejoinCompetition(): Promise<void> {
     await user.call(leaveCompetitionEndpoint, { params: { id: competition.id } });
     await user.call(joinCompetitionEndpoint, { params: { id: competition.id } });
   }
@@ -180,7 +180,7 @@ describe('a total', () => {
     ]);
 
     await correctReps(session, 199);
-    await rejoin();
+    await rejoinCompetition();
 
     expect(await readValues()).toEqual([15]);
     expect(await readStatuses(session)).toEqual(['removed']);
