@@ -46,7 +46,7 @@ function addName(entry: Entry, name: string, isExerciseName: boolean): void {
 
 /** Adds a pair that describes `entry`. Returns false if the pair is a value or an entry of its own. */
 export function addProperty(entry: Entry, pair: Pair): boolean {
-  const { field, key, value } = pair;
+  const { field, value } = pair;
   const { facts } = entry;
   const text = formatNode(value);
   const namesPartner = field === 'superset' && value.kind === 'text' && isCatalogueName(text);
