@@ -73,8 +73,9 @@ export function ColumnChart({ label, columns, height }: ColumnChartProps) {
           minHeight={MIN_COLUMN_HEIGHT}
           barWidth={columnWidth}
           spacing={gap}
-          initialSpacing={inset + gap / 2}
-          endSpacing={inset}
+          // The library applies this padding in two nested views.
+          initialSpacing={(inset + gap / 2) / 2}
+          endSpacing={0}
           barBorderRadius={Math.min(8, columnWidth / 3)}
           yAxisExtraHeight={headroom}
           yAxisLabelWidth={0}
