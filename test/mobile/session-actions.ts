@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import type { Workout } from '@fitness/domain/workouts';
 import type { CountedExerciseId } from '@fitness/pose/counting';
 
+import { buildStep, buildWorkout } from '../factories';
 import { pressControl, respondToConfirmation } from './actions';
 import { advanceTime, type createSignedInPhone } from './create-phone';
 import { sleepPhone } from './time';
@@ -10,6 +11,11 @@ import { sleepPhone } from './time';
 export type SignedInPhone = Awaited<ReturnType<typeof createSignedInPhone>>;
 
 const COUNTDOWN_MS = 3000;
+
+export const LEG_STEPS = [
+  buildStep({ targetReps: 3, restSec: 20 }),
+  buildStep({ exerciseId: 'lunge' }),
+];
 
 /** Lets time pass without the frames and ticks in between, which a session does not depend on. */
 export async function skipTime(durationMs: number): Promise<void> {
@@ -28,6 +34,10 @@ export async function startWorkout(phone: SignedInPhone, workout: Workout): Prom
   await phone.launchApp(`/workouts/${workout.id}`);
   await pressControl(/^Start/);
   await beginFirstStep();
+}
+
+export async function startLegWorkout(phone: SignedInPhone): Promise<void> {
+  await startWorkout(phone, buildWorkout({ steps: LEG_STEPS }));
 }
 
 export async function startQuickSquats(phone: SignedInPhone): Promise<void> {

@@ -1,4 +1,5 @@
 import { createExerciseReference } from '../exercises/exercise-reference';
+import { createRepStep } from '../workouts/create-step';
 import { createWorkoutDefinition } from '../workouts/create-workout';
 import type { Step, WorkoutDefinition } from '../workouts/workout';
 import { createSessionPlan, type SessionRequest } from './plan';
@@ -28,6 +29,11 @@ export function createRequest(steps: Step[], fields: Partial<WorkoutDefinition> 
   };
   return { workout, levelScale: workout.levelScale };
 }
+
+export const LEGS = createRequest([
+  createRepStep(SQUAT, 5, { restSec: 30 }),
+  createRepStep(LUNGE, 4),
+]);
 
 /** Returns a driver for a session whose countdown has ended at `START_TIME_MS`. */
 export function startSession(request: SessionRequest, planFields: Partial<SessionPlan> = {}) {

@@ -4,6 +4,8 @@ import type { Step } from '../workouts/workout';
 import { importFile } from './import-file';
 import type { ImportResult } from './import-result';
 
+export const WORKOUT_BYTES = strToU8('name: Legs\nexercises: [10 squats]');
+
 export function importText(text: string): ImportResult {
   return importFile('leg-day.yml', strToU8(text));
 }

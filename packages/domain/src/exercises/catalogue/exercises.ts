@@ -6,10 +6,12 @@ import { ENDURANCE_EXERCISES } from './movements/endurance';
 import { HINGE_EXERCISES } from './movements/hinges';
 import { LEG_ISOLATION_EXERCISES } from './movements/leg-isolation';
 import { LUNGE_EXERCISES } from './movements/lunges';
+import { OBLIQUE_EXERCISES } from './movements/obliques';
 import { OLYMPIC_LIFT_EXERCISES } from './movements/olympic-lifts';
 import { PUSH_UP_EXERCISES } from './movements/push-ups';
 import { ROW_EXERCISES } from './movements/rows';
-import { SHOULDER_EXERCISES } from './movements/shoulders';
+import { SHOULDER_PRESS_EXERCISES } from './movements/shoulder-presses';
+import { SHOULDER_RAISE_EXERCISES } from './movements/shoulder-raises';
 import { SQUAT_EXERCISES } from './movements/squats';
 import { TRICEPS_EXERCISES } from './movements/triceps';
 import { TRUNK_FLEXION_EXERCISES } from './movements/trunk-flexion';
@@ -24,12 +26,14 @@ const exercises = [
   ...OLYMPIC_LIFT_EXERCISES,
   ...CHEST_PRESS_EXERCISES,
   ...PUSH_UP_EXERCISES,
-  ...SHOULDER_EXERCISES,
+  ...SHOULDER_PRESS_EXERCISES,
+  ...SHOULDER_RAISE_EXERCISES,
   ...VERTICAL_PULL_EXERCISES,
   ...ROW_EXERCISES,
   ...CURL_EXERCISES,
   ...TRICEPS_EXERCISES,
   ...TRUNK_FLEXION_EXERCISES,
+  ...OBLIQUE_EXERCISES,
   ...TRUNK_STABILITY_EXERCISES,
   ...CONDITIONING_EXERCISES,
   ...ENDURANCE_EXERCISES,

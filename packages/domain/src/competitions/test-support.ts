@@ -1,0 +1,23 @@
+import {
+  buildCompetitionSettings,
+  buildRepSession,
+  HOUR_MS,
+} from '../../../../test/competition-factories';
+import type { RoutePoint } from '../sessions/recording';
+import type { Session } from '../sessions/session';
+import type { CompetitionSettings } from './competition';
+import { evaluateAttempt } from './evaluate-attempt';
+
+export const START = new Date('2026-03-04T12:00:00.000Z');
+const NOW_MS = START.getTime() + HOUR_MS;
+
+/** Returns the entry, or the rejection code. The default session is 40 squats in two minutes. */
+export function evaluateTestAttempt(
+  rules: Partial<CompetitionSettings>,
+  fields: Partial<Session> = {},
+  routePoints: RoutePoint[] = [],
+) {
+  const attempt = { session: buildRepSession(START, 40, fields), routePoints };
+  const evaluation = evaluateAttempt(buildCompetitionSettings(START, rules), attempt, NOW_MS);
+  return 'entry' in evaluation ? evaluation.entry : evaluation.rejectionCode;
+}
