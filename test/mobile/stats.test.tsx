@@ -17,6 +17,18 @@ function buildSessionWeeksAgo(weekCount, repCount = 10) {
   });
 }
 
+function buildRun(distanceM, activeSec) {
+  const startedAt = new Date().toISOString();
+  return buildSession({
+    kind: 'outdoor',
+    sport: 'running',
+    stepResults: [],
+    startedAt,
+    distanceM,
+    activeSec,
+  });
+}
+
 async function createPhoneWithSessions(sessions) {
   const phone = await createSignedInPhone();
   for (const session of sessions) phone.store.save('sessions', session);
@@ -43,6 +55,29 @@ describe('Stats', () => {
     await pressControl('Previous week');
 
     expect(await screen.findByLabelText('Last week: 34 reps')).toBeOnTheScreen();
+  });
+
+  test('opens on the distance for a user who only runs', async () => {
+    await (await createPhoneWithSessions([buildRun(5000, 1500)])).launchApp('/stats');
+
+    expect(await screen.findByLabelText('This week: 5 km')).toBeOnTheScreen();
+  });
+
+  test('opens on the measure that was chosen before a restart', async () => {
+    const phone = await createPhoneWithSessions([buildRun(5000, 1500)]);
+    await phone.launchApp('/stats');
+    await pressControl('Minutes', 'radio');
+    await phone.launchApp('/stats');
+
+    expect(await screen.findByLabelText('This week: 25 min')).toBeOnTheScreen();
+  });
+
+  test('opens the progress of the fastest average pace from its record', async () => {
+    const phone = await createPhoneWithSessions([buildRun(5000, 1500), buildRun(10_000, 3600)]);
+    await phone.launchApp('/records');
+    await pressControl('Run, Fastest average: 5:00 /km');
+
+    expect(await screen.findByLabelText('Record: 5:00 /km')).toBeOnTheScreen();
   });
 
   test('shows the sets of the week for each muscle', async () => {

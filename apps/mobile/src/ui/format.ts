@@ -52,6 +52,10 @@ export function formatQuantity({ value, unit }: Quantity): string {
   return `${value} ${unit}`;
 }
 
+export function getRepQuantity(repCount: number): Quantity {
+  return { value: formatNumber(repCount), unit: repCount === 1 ? 'rep' : 'reps' };
+}
+
 export function getWeightQuantity(weightKg: number, unit: WeightUnit): Quantity {
   const weight = convertFromKilograms(weightKg, unit);
   return { value: formatNumber(weight, weight >= 1000 ? 0 : 2), unit };

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { buildSession, buildStepResult } from '../../../../test/factories';
-import { summarizeWeeklyBests } from './weekly-bests';
+import { mergeBests, summarizeSessionBests } from './weekly-bests';
+
+const summarizeWeeklyBests = (sessions) => mergeBests(sessions.map(summarizeSessionBests));
 
 function buildBenchSet(weightKg, repCount, fields = {}) {
   const weightEntries = [{ weightKg, repCount, scannedCode: null }];
@@ -28,6 +30,16 @@ test('counts a session once for an exercise with several sets', () => {
   const session = buildSession({ stepResults: [buildBenchSet(60, 5), buildBenchSet(60, 5)] });
 
   expect(summarizeWeeklyBests([session]).exercises).toMatchObject([{ sessionCount: 1 }]);
+});
+
+test('takes the best set of all sessions of the week', () => {
+  const sessions = [60, 70, 65].map((weightKg) =>
+    buildSession({ stepResults: [buildBenchSet(weightKg, 5)] }),
+  );
+
+  expect(summarizeWeeklyBests(sessions).exercises).toEqual([
+    { exerciseId: 'bench-press', sessionCount: 3, bestSet: { weightKg: 70, repCount: 5 } },
+  ]);
 });
 
 test('takes the best pace from runs of at least a kilometre', () => {

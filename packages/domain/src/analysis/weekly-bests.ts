@@ -1,12 +1,15 @@
 import { getExercise } from '../exercises/exercise-reference';
+import { isSetDone } from '../sessions/activity';
 import type { Session, StepResult } from '../sessions/session';
+import { computeComparableSpeedMps } from '../statistics/performances';
 import { isBetterSet } from './best-set';
 import { type BestSet, MAX_WEEKLY_EXERCISE_COUNT, type WeeklyTotals } from './endpoints';
 
-/** The pace of a shorter run says little about fitness. */
-const MIN_PACE_DISTANCE_M = 1000;
+/** The parts of a week's totals that are not sums. Those of one session have the same shape. */
+export type Bests = Pick<WeeklyTotals, 'exercises' | 'bestPaceSecPerKm'>;
+type ExerciseBest = Bests['exercises'][number];
 
-function listWorkingSets(stepResult: StepResult): BestSet[] {
+function listComparableSets(stepResult: StepResult): BestSet[] {
   const { isWarmUp, repCount, weightEntries } = stepResult;
   if (isWarmUp || getExercise(stepResult).loadType === 'assistance') return [];
   const sets = weightEntries.length > 0 ? weightEntries : [{ weightKg: null, repCount }];
@@ -15,41 +18,40 @@ function listWorkingSets(stepResult: StepResult): BestSet[] {
     .map(({ weightKg, repCount }) => ({ weightKg, repCount }));
 }
 
-function summarizeExercises(sessions: readonly Session[]): WeeklyTotals['exercises'] {
-  const totalsById = new Map<string, { sessionIds: Set<string>; bestSet?: BestSet }>();
-  for (const session of sessions) {
-    for (const stepResult of session.stepResults) {
-      const { exerciseId, repCount, durationSec, isSkipped } = stepResult;
-      if (repCount === 0 && (isSkipped || durationSec === 0)) continue;
-      const totals = totalsById.get(exerciseId) ?? { sessionIds: new Set() };
-      totalsById.set(exerciseId, totals);
-      totals.sessionIds.add(session.id);
-      for (const set of listWorkingSets(stepResult)) {
-        if (totals.bestSet === undefined || isBetterSet(set, totals.bestSet)) totals.bestSet = set;
-      }
-    }
+function pickBetterSet(bestSet?: BestSet, set?: BestSet): BestSet | undefined {
+  return set && (!bestSet || isBetterSet(set, bestSet)) ? set : bestSet;
+}
+
+export function summarizeSessionBests(session: Session): Bests {
+  const exercisesById = new Map<string, ExerciseBest>();
+  for (const stepResult of session.stepResults.filter(isSetDone)) {
+    const { exerciseId } = stepResult;
+    const previousSet = exercisesById.get(exerciseId)?.bestSet;
+    const bestSet = listComparableSets(stepResult).reduce(pickBetterSet, previousSet);
+    exercisesById.set(exerciseId, { exerciseId, sessionCount: 1, bestSet });
   }
-  return [...totalsById]
-    .slice(0, MAX_WEEKLY_EXERCISE_COUNT)
-    .map(([exerciseId, { sessionIds, bestSet }]) => ({
+  const speedMps = session.sport === 'running' ? computeComparableSpeedMps(session) : null;
+  return {
+    exercises: [...exercisesById.values()],
+    bestPaceSecPerKm: speedMps === null ? undefined : 1000 / speedMps,
+  };
+}
+
+export function mergeBests(sessionBests: readonly Bests[]): Bests {
+  const exercisesById = new Map<string, ExerciseBest>();
+  for (const { exerciseId, sessionCount, bestSet } of sessionBests.flatMap(
+    (bests) => bests.exercises,
+  )) {
+    const previous = exercisesById.get(exerciseId);
+    exercisesById.set(exerciseId, {
       exerciseId,
-      sessionCount: sessionIds.size,
-      bestSet,
-    }));
-}
-
-function findBestPace(sessions: readonly Session[]): number | undefined {
-  const paces = sessions.flatMap(({ sport, distanceM, activeSec }) =>
-    sport === 'running' && distanceM !== null && distanceM >= MIN_PACE_DISTANCE_M && activeSec > 0
-      ? [activeSec / (distanceM / 1000)]
-      : [],
-  );
-  return paces.length > 0 ? Math.min(...paces) : undefined;
-}
-
-/** Returns the parts of a week's totals that need the sets and runs of its `sessions`. */
-export function summarizeWeeklyBests(
-  sessions: readonly Session[],
-): Pick<WeeklyTotals, 'exercises' | 'bestPaceSecPerKm'> {
-  return { exercises: summarizeExercises(sessions), bestPaceSecPerKm: findBestPace(sessions) };
+      sessionCount: (previous?.sessionCount ?? 0) + sessionCount,
+      bestSet: pickBetterSet(previous?.bestSet, bestSet),
+    });
+  }
+  const paces = sessionBests.flatMap((bests) => bests.bestPaceSecPerKm ?? []);
+  return {
+    exercises: [...exercisesById.values()].slice(0, MAX_WEEKLY_EXERCISE_COUNT),
+    bestPaceSecPerKm: paces.length > 0 ? Math.min(...paces) : undefined,
+  };
 }

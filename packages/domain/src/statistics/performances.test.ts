@@ -37,6 +37,19 @@ test('lists nothing for a discarded session', () => {
   expect(listPerformances(buildSession({ state: 'discarded' }))).toEqual([]);
 });
 
+function findSpeedMps(distanceM, activeSec) {
+  const session = buildSession({ kind: 'outdoor', sport: 'running', distanceM, activeSec });
+  return listPerformances(session).find(({ metric }) => metric === 'speedMps')?.value;
+}
+
+test('measures a run by its average speed', () => {
+  expect(findSpeedMps(6000, 1500)).toBe(4);
+});
+
+test('ignores the speed of a run under a kilometre', () => {
+  expect(findSpeedMps(999, 150)).toBeUndefined();
+});
+
 function findValue(metric, ...stepResults) {
   return listPerformances(buildSession({ stepResults })).find((item) => item.metric === metric)
     ?.value;

@@ -4,6 +4,7 @@ import {
   getExerciseKey,
   pickExerciseReference,
 } from '../exercises/exercise-reference';
+import { computeSpeedMps } from '../routes/speed';
 import { hasActivity, listWorkingSets } from '../sessions/activity';
 import type { Session, StepResult } from '../sessions/session';
 import { estimateOneRepMaxKg } from './one-rep-max';
@@ -17,7 +18,10 @@ export const EXERCISE_METRICS = [
   'setDurationSec',
 ] as const;
 export type ExerciseMetric = (typeof EXERCISE_METRICS)[number];
-export type PerformanceMetric = ExerciseMetric | 'distanceM' | 'bubbleScore';
+export type PerformanceMetric = ExerciseMetric | 'distanceM' | 'speedMps' | 'bubbleScore';
+
+/** The speed over a shorter distance says little about fitness. */
+const MIN_SPEED_DISTANCE_M = 1000;
 
 /** The best value of one metric and one subject within a session. */
 export interface Performance {
@@ -51,10 +55,19 @@ function listSetValues(result: StepResult): [ExerciseMetric, number][] {
   return values;
 }
 
+/** Returns the average speed of a run or a ride, or null if it is too short to be compared. */
+export function computeComparableSpeedMps({ distanceM, activeSec }: Session): number | null {
+  if (distanceM === null || distanceM < MIN_SPEED_DISTANCE_M) return null;
+  return computeSpeedMps(distanceM, activeSec * 1000);
+}
+
 function listCandidates(session: Session): Performance[] {
   if (session.kind === 'outdoor') {
-    const value = session.distanceM ?? 0;
-    return [{ metric: 'distanceM', subject: session.sport, exercise: null, value }];
+    const fields = { subject: session.sport, exercise: null };
+    return [
+      { ...fields, metric: 'distanceM', value: session.distanceM ?? 0 },
+      { ...fields, metric: 'speedMps', value: computeComparableSpeedMps(session) ?? 0 },
+    ];
   }
   if (session.kind === 'bubble') {
     const subject = session.gameMode ?? 'full-body';

@@ -1,3 +1,4 @@
+import { summarizeSessionBests } from '@fitness/domain/analysis';
 import { computeRepCount, hasActivity, type Session } from '@fitness/domain/sessions';
 import { countSessionMuscleSets, getMerit, listPerformances } from '@fitness/domain/statistics';
 
@@ -14,7 +15,7 @@ export function indexSession(
   if (session === null || !hasActivity(session)) return;
 
   const startedAtMs = Date.parse(session.startedAt);
-  database.run('INSERT INTO session_totals VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', [
+  database.run('INSERT INTO session_totals VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', [
     startedAtMs,
     sessionId,
     computeRepCount(session.stepResults),
@@ -24,6 +25,7 @@ export function indexSession(
     session.hrAvg,
     ...session.hrZoneSec,
     JSON.stringify(countSessionMuscleSets(session)),
+    JSON.stringify(summarizeSessionBests(session)),
   ]);
 
   // One statement inserts all rows, because each statement is a call into the native module.

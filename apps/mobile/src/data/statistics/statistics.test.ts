@@ -171,6 +171,18 @@ test('counts the working sets of a week for each muscle', () => {
   expect(store.totals.countMuscleSets(WEEK)).toMatchObject({ chest: 4, triceps: 2 });
 });
 
+test('reads the best set of a week from its sessions alone', () => {
+  const store = createStoreWith([
+    buildSquatSession('2026-03-02T10:00:00.000Z', 20),
+    buildSquatSession('2026-03-03T10:00:00.000Z', 15),
+    buildSquatSession('2026-02-20T10:00:00.000Z', 40),
+  ]);
+
+  expect(store.totals.readBests(WEEK).exercises).toEqual([
+    { exerciseId: 'squat', sessionCount: 2, bestSet: { weightKg: null, repCount: 20 } },
+  ]);
+});
+
 describe('sessions that were stored before the migration', () => {
   /** One session a day, the latest first. The oldest has the most reps. */
   function openMigratedStore(sessionCount) {

@@ -1,3 +1,4 @@
+import { type Bests, mergeBests } from '@fitness/domain/analysis';
 import type { Muscle, MuscleSetCounts } from '@fitness/domain/exercises';
 import { listWeeks, type Period, shiftPeriod, type Totals } from '@fitness/domain/statistics';
 
@@ -49,6 +50,15 @@ export function createTotalQueries({ database }: StoreConnection) {
     return Object.fromEntries(rows.map(({ muscle, setCount }) => [muscle, setCount]));
   }
 
+  /** Returns the best set of each exercise and the best pace of `period`. */
+  function readBests({ start, end }: Period): Bests {
+    const rows = database.select<{ bests: string }>(
+      'SELECT bests FROM session_totals WHERE started_at_ms >= ? AND started_at_ms < ?',
+      [start.getTime(), end.getTime()],
+    );
+    return mergeBests(rows.map(({ bests }) => JSON.parse(bests) as Bests));
+  }
+
   /** Returns when the earliest finished session started, or null without one. */
   function findFirstSessionStart(): Date | null {
     const statement = 'SELECT min(started_at_ms) AS startedAtMs FROM session_totals';
@@ -85,6 +95,7 @@ export function createTotalQueries({ database }: StoreConnection) {
     listTotals,
     readTotals,
     countMuscleSets,
+    readBests,
     findFirstSessionStart,
     countFinishedSessions,
     countStreakWeeks,

@@ -3,6 +3,7 @@ import { EXERCISES_MIGRATION } from './exercises';
 import { OUTDOOR_MIGRATION } from './outdoor';
 import { PLANS_MIGRATION } from './plans';
 import { RECORDS_MIGRATION } from './records';
+import { SESSION_BESTS_MIGRATION } from './session-bests';
 import { SESSION_PROGRESS_MIGRATION } from './session-progress';
 import { STATISTICS_MIGRATION } from './statistics';
 import { SYNC_VERSIONS_MIGRATION } from './sync-versions';
@@ -17,4 +18,5 @@ export const ACCOUNT_MIGRATIONS = [
   EXERCISES_MIGRATION,
   EXERCISE_STATISTICS_MIGRATION,
   PLANS_MIGRATION,
+  SESSION_BESTS_MIGRATION,
 ];

@@ -1,8 +1,4 @@
-import {
-  ANALYSIS_WEEK_COUNT,
-  type AnalysisRequest,
-  summarizeWeeklyBests,
-} from '@fitness/domain/analysis';
+import { ANALYSIS_WEEK_COUNT, type AnalysisRequest } from '@fitness/domain/analysis';
 import type { Profile } from '@fitness/domain/profile';
 import { getWeek, listWeeks, shiftPeriod } from '@fitness/domain/statistics';
 
@@ -30,7 +26,7 @@ export function readAnalysisRequest(
         activeMinutes: Math.round(activeSec / 60),
         distanceM,
         hrAvg,
-        ...summarizeWeeklyBests(store.sessions.listSessionsInPeriod(period, sessionCount)),
+        ...store.totals.readBests(period),
       }),
     ),
     hasOlderSessions:

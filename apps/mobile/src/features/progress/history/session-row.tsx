@@ -12,6 +12,7 @@ import {
   formatPastDate,
   formatQuantity,
   getDistanceQuantity,
+  getRepQuantity,
   getShortTonnageQuantity,
   type Quantity,
 } from '@/ui/format';
@@ -30,9 +31,7 @@ function getResult(session: Session, profile: Profile): Quantity | null {
   if (session.tonnageKg > 0 && session.score === null)
     return getShortTonnageQuantity(session.tonnageKg, profile.weightUnit);
   const repCount = computeRepCount(session.stepResults);
-  return repCount === 0
-    ? null
-    : { value: formatNumber(repCount), unit: repCount === 1 ? 'rep' : 'reps' };
+  return repCount === 0 ? null : getRepQuantity(repCount);
 }
 
 function SessionTile({ session }: { session: Session }) {

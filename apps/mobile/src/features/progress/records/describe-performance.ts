@@ -4,7 +4,14 @@ import type { Profile } from '@fitness/domain/profile';
 import type { Performance, PerformanceMetric } from '@fitness/domain/statistics';
 
 import { getHoldQuantity } from '@/features/progress/sets/describe-set-result';
-import { formatNumber, getDistanceQuantity, getWeightQuantity, type Quantity } from '@/ui/format';
+import {
+  formatNumber,
+  getDistanceQuantity,
+  getRepQuantity,
+  getWeightQuantity,
+  type Quantity,
+} from '@/ui/format';
+import { getRateQuantity } from '@/features/training';
 
 const METRIC_LABELS: Record<PerformanceMetric, string> = {
   oneRepMaxKg: 'Estimated one-rep max',
@@ -13,6 +20,7 @@ const METRIC_LABELS: Record<PerformanceMetric, string> = {
   weightKg: 'Heaviest weight',
   setDurationSec: 'Longest set',
   distanceM: 'Longest distance',
+  speedMps: 'Fastest average',
   bubbleScore: 'Best score',
 };
 
@@ -29,10 +37,10 @@ export interface PerformanceText extends Quantity {
   metricLabel: string;
 }
 
-function getQuantity({ metric, value }: Performance, profile: Profile): Quantity {
+function getQuantity({ metric, subject, value }: Performance, profile: Profile): Quantity {
   switch (metric) {
     case 'setRepCount':
-      return { value: formatNumber(value), unit: value === 1 ? 'rep' : 'reps' };
+      return getRepQuantity(value);
     case 'oneRepMaxKg':
       return {
         value: formatNumber(convertFromKilograms(value, profile.weightUnit), 1),
@@ -45,6 +53,12 @@ function getQuantity({ metric, value }: Performance, profile: Profile): Quantity
       return getHoldQuantity(value);
     case 'distanceM':
       return getDistanceQuantity(value, profile.distanceUnit);
+    case 'speedMps':
+      return getRateQuantity(
+        subject === 'cycling' ? 'cycling' : 'running',
+        value,
+        profile.distanceUnit,
+      );
     case 'bubbleScore':
       return { value: formatNumber(value), unit: 'popped' };
   }

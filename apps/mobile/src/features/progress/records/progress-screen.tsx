@@ -25,10 +25,10 @@ export function ProgressScreen() {
     subject?: string;
   }>();
   const profile = useProfile();
-  const [record] = useLocalQuery(
+  const record = useLocalQuery(
     ['sessions'],
     useCallback((store) => store.performances.listSubjectRecords(subject), [subject]),
-  );
+  ).find((candidate) => candidate.metric === metric);
   const performances = useLocalQuery(
     ['sessions'],
     useCallback(

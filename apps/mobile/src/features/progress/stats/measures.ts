@@ -47,3 +47,9 @@ export function createMeasures({ weightUnit, distanceUnit }: Profile): Record<Me
     },
   };
 }
+
+/** Returns a measure in which `weeks` are not empty, so that a runner does not see "0 reps". */
+export function chooseDefaultMeasureId(weeks: readonly Totals[]): MeasureId {
+  if (weeks.some(({ repCount }) => repCount > 0)) return 'reps';
+  return weeks.some(({ distanceM }) => distanceM > 0) ? 'distance' : 'minutes';
+}

@@ -6,7 +6,8 @@ import { getWeek, shiftPeriod } from '@fitness/domain/statistics';
 
 import { SyncNotices } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
-import { useLocalQuery, useProfile } from '@/data/hooks';
+import { useLocalQuery, useProfile, useSetting } from '@/data/hooks';
+import type { Setting } from '@/data/store/settings';
 import { useIsHistoryDownloading } from '@/data/sync/sync-hooks';
 import { LatestAnalysis } from '@/features/progress/analysis/latest-analysis';
 import { NoSessionsState } from '@/features/progress/history/no-sessions-state';
@@ -19,7 +20,7 @@ import { SectionHeader } from '@/ui/section-header';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Skeleton } from '@/ui/skeleton';
 import { useNow } from '@/utilities/use-now';
-import { createMeasures, type MeasureId } from './measures';
+import { chooseDefaultMeasureId, createMeasures, type MeasureId } from './measures';
 import { MuscleSetsCard } from './muscle-sets-card';
 import { readWeekStatistics } from './read-week-statistics';
 import { StatsPreview } from './stats-preview';
@@ -29,6 +30,7 @@ import { WeekSwitcher } from './week-switcher';
 import { ZonesCard } from './zones-card';
 
 const MEASURE_IDS: MeasureId[] = ['reps', 'tonnage', 'minutes', 'distance'];
+const MEASURE_SETTING: Setting<MeasureId | null> = { key: 'stats.measure', defaultValue: null };
 
 export function StatsScreen() {
   const { sync } = useAccount();
@@ -37,7 +39,7 @@ export function StatsScreen() {
   const isHistoryDownloading = useIsHistoryDownloading();
   const now = useNow();
   const [weekOffset, setWeekOffset] = useState(0);
-  const [measureId, setMeasureId] = useState<MeasureId>('reps');
+  const [chosenMeasureId, setChosenMeasureId] = useSetting(MEASURE_SETTING);
   const statistics = useLocalQuery(
     ['sessions'],
     useCallback(
@@ -58,6 +60,7 @@ export function StatsScreen() {
   }
 
   const measures = createMeasures(profile);
+  const measureId = chosenMeasureId ?? chooseDefaultMeasureId(weeklyTotals);
   const header = (
     <TitleHeader title="Stats">
       <WeekSwitcher
@@ -75,7 +78,7 @@ export function StatsScreen() {
         label="Measure"
         options={MEASURE_IDS.map((value) => ({ value, label: measures[value].label }))}
         value={measureId}
-        onChange={setMeasureId}
+        onChange={setChosenMeasureId}
       />
       <WeekCard statistics={statistics} measure={measures[measureId]} weekOffset={weekOffset} />
       <TrendCard weeklyTotals={weeklyTotals} measure={measures[measureId]} />

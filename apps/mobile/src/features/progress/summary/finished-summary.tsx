@@ -36,7 +36,7 @@ import { Confetti } from './confetti';
 import { ExerciseCard } from './exercise-card';
 import { HeadlineCard } from './headline-card';
 import { HeartRateCard } from './heart-rate-card';
-import { LastRunCard } from './last-run-card';
+import { LastSessionCard } from './last-session-card';
 import { NewRecordsCard } from './new-records-card';
 import { ProgressionCard } from './progression-card';
 import { ShareSheet } from './share-sheet';
@@ -134,7 +134,7 @@ export function FinishedSummary({ session, onDelete }: FinishedSummaryProps) {
           />
         ))}
         <HeartRateCard session={session} />
-        {lastSession !== null && <LastRunCard session={session} lastSession={lastSession} />}
+        {lastSession !== null && <LastSessionCard session={session} lastSession={lastSession} />}
         <ListGroup>
           <ListRow title="Edit session" icon={Pencil} onPress={openEditor} />
           {kind !== 'bubble' && !isEmpty && (

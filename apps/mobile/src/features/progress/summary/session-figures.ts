@@ -15,6 +15,7 @@ import {
   formatCount,
   formatNumber,
   getDistanceQuantity,
+  getRepQuantity,
   getShortTonnageQuantity,
   getTonnageQuantity,
   type Quantity,
@@ -31,17 +32,10 @@ export interface Figure {
 }
 
 const countReps = (session: Session) => computeRepCount(session.stepResults);
-const getRepUnit = (repCount: number) => (repCount === 1 ? 'rep' : 'reps');
 
 function listScoreFigures(session: Session): Figure[] {
   if (session.score === null) return [];
-  const { score } = session;
-  const scoreFigure = {
-    label: 'Score',
-    value: formatNumber(score),
-    unit: getRepUnit(score),
-    measure: countReps,
-  };
+  const scoreFigure = { label: 'Score', ...getRepQuantity(session.score), measure: countReps };
   const { roundCount, extraRepCount } = computeSessionRounds(session);
   if (session.workoutFormat !== 'amrap' || roundCount === 0) return [scoreFigure];
   const unit = extraRepCount > 0 ? `+ ${formatCount(extraRepCount, 'rep')}` : undefined;
@@ -68,7 +62,7 @@ function listWorkoutFigures(session: Session, weightUnit: WeightUnit): Figure[] 
     figures.push({
       label: 'Reps',
       value: formatNumber(repCount),
-      headline: { label: 'You did', unit: getRepUnit(repCount) },
+      headline: { label: 'You did', ...getRepQuantity(repCount) },
       measure: countReps,
     });
   }

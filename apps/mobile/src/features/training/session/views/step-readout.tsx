@@ -12,7 +12,7 @@ import type { SetView } from '@fitness/domain/session-engine';
 
 import { useHudLayout } from '@/components/hud';
 import { formatTimer } from '@/features/training/session/session-text';
-import { formatClock, formatCount } from '@/ui/format';
+import { formatClock, formatCount, getRepQuantity } from '@/ui/format';
 import { Row } from '@/ui/stack';
 import { createDisplayStyle, Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
@@ -54,7 +54,7 @@ function getReadout(
     };
   }
   return step.targetReps === null
-    ? { value: String(repCount), unit: repCount === 1 ? 'rep' : 'reps', label: reps }
+    ? { ...getRepQuantity(repCount), label: reps }
     : {
         value: String(repCount),
         unit: `/ ${step.targetReps}`,

@@ -84,8 +84,14 @@ function ChangeRow({
   );
 }
 
-/** Compares a session with the run of the same workout before it. */
-export function LastRunCard({ session, lastSession }: { session: Session; lastSession: Session }) {
+/** Compares a session with the previous session of the same workout. */
+export function LastSessionCard({
+  session,
+  lastSession,
+}: {
+  session: Session;
+  lastSession: Session;
+}) {
   return (
     <>
       <SectionHeader
