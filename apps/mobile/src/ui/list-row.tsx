@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useGuardedPress } from './double-tap-guard';
@@ -100,7 +100,7 @@ export function ListGroup({
   return (
     <View style={[styles.group, isOnSurface && styles.raisedGroup]}>
       {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
+        <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <View style={styles.separator} />}
           {child}
         </Fragment>

@@ -1,8 +1,8 @@
 import {
   convertFromKilograms,
+  convertToDisplayWeight,
   convertToKilograms,
   type NumberRange,
-  roundToDecimals,
   type WeightUnit,
 } from '@fitness/domain/common';
 
@@ -20,7 +20,7 @@ export function WeightField({ unit, weightKg, onChange, ...props }: WeightFieldP
     <NumberField
       {...props}
       unit={unit}
-      value={weightKg === null ? null : roundToDecimals(convertFromKilograms(weightKg, unit), 2)}
+      value={weightKg === null ? null : convertToDisplayWeight(weightKg, unit)}
       onChange={(weight) => onChange(weight === null ? null : convertToKilograms(weight, unit))}
     />
   );

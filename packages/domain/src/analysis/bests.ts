@@ -1,5 +1,5 @@
-import { formatCount, roundToDecimals } from '../common/numbers';
-import { convertFromKilograms, convertToMetres } from '../common/units';
+import { formatCount } from '../common/numbers';
+import { convertToDisplayWeight, convertToMetres } from '../common/units';
 import { findExercise } from '../exercises/catalogue/exercises';
 import { isBetterSet } from './best-set';
 import type { AnalysisRequest, BestSet, WeeklyTotals } from './endpoints';
@@ -39,7 +39,7 @@ function describeSet(
   { weightKg, repCount }: BestSet,
 ): string {
   if (weightKg === null) return formatCount(repCount, 'rep');
-  const weight = roundToDecimals(convertFromKilograms(weightKg, weightUnit), 2);
+  const weight = convertToDisplayWeight(weightKg, weightUnit);
   return `${formatValue(weight)} ${weightUnit} × ${formatValue(repCount)}`;
 }
 

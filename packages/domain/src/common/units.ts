@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { roundToDecimals } from './numbers';
+
 export const weightUnitSchema = z.enum(['kg', 'lb']);
 export type WeightUnit = z.infer<typeof weightUnitSchema>;
 
@@ -15,6 +17,11 @@ export function convertToKilograms(weight: number, unit: WeightUnit): number {
 
 export function convertFromKilograms(weightKg: number, unit: WeightUnit): number {
   return weightKg / KILOGRAMS_PER_UNIT[unit];
+}
+
+/** Rounds to the two decimals that are shown and typed, as in 46.25 lb. */
+export function convertToDisplayWeight(weightKg: number, unit: WeightUnit): number {
+  return roundToDecimals(convertFromKilograms(weightKg, unit), 2);
 }
 
 export function convertToMetres(distance: number, unit: DistanceUnit): number {

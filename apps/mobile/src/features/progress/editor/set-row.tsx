@@ -2,10 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
 import {
-  convertFromKilograms,
+  convertToDisplayWeight,
   convertToKilograms,
   type NumberRange,
-  roundToDecimals,
   type WeightUnit,
 } from '@fitness/domain/common';
 import {
@@ -85,11 +84,7 @@ export function SetRow(props: SetRowProps) {
       <Row key={index} gap={CELL_GAP}>
         <SetCell
           label={`${partLabel}, weight`}
-          value={
-            weightKg === null
-              ? null
-              : roundToDecimals(convertFromKilograms(weightKg, weightUnit), 2)
-          }
+          value={weightKg === null ? null : convertToDisplayWeight(weightKg, weightUnit)}
           isDecimal
           isInvalid={invalidPaths.includes(`parts.${index}.weightKg`)}
           onChange={(weight) =>

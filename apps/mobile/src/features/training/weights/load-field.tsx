@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  convertFromKilograms,
+  convertToDisplayWeight,
   parseDecimal,
   roundToDecimals,
   type WeightUnit,
@@ -41,7 +41,7 @@ function parseLoadText(text: string, unit: WeightUnit): number | null {
 }
 
 function convertToFieldValue(weightKg: number | null, unit: WeightUnit): number {
-  return weightKg ? roundToDecimals(convertFromKilograms(weightKg, unit), 2) : 0;
+  return weightKg ? convertToDisplayWeight(weightKg, unit) : 0;
 }
 
 /** The weight field of a sheet. The text or the switch can name a unit other than the user's. */

@@ -1,7 +1,6 @@
 import {
-  convertFromKilograms,
+  convertToDisplayWeight,
   convertToKilograms,
-  roundToDecimals,
   type WeightUnit,
 } from '@fitness/domain/common';
 import { getExercise, type LoadType } from '@fitness/domain/exercises';
@@ -100,9 +99,7 @@ function createWeightField(loadType: LoadType, unit: WeightUnit): SetField {
     heading: WEIGHT_SIGNS[loadType] + unit,
     kind: 'decimal',
     getValue: ({ plannedWeightKg }) =>
-      plannedWeightKg === null
-        ? null
-        : roundToDecimals(convertFromKilograms(plannedWeightKg, unit), 2),
+      plannedWeightKg === null ? null : convertToDisplayWeight(plannedWeightKg, unit),
     setValue: (step, value) => ({
       ...step,
       plannedWeightKg: value === null || value === 0 ? null : convertToKilograms(value, unit),
