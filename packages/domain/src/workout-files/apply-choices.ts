@@ -1,8 +1,9 @@
 import type { WeightUnit } from '../common/units';
-import { type ExerciseReference, pickExerciseReference } from '../exercises/exercise-reference';
+import type { ExerciseReference } from '../exercises/exercise-reference';
 import { convertToValidWeightKg } from '../weights/weight-code';
 import { changeExercise } from '../workouts/create-step';
 import type { ImportedWorkout } from './import-result';
+import { resolveExercise } from './names';
 
 /** What the user decided in the preview, once for the whole file. */
 export interface ImportChoices {
@@ -17,18 +18,9 @@ export function describeUnitlessWeight(weight: number): string {
 }
 
 /** Returns each exercise name of the file with its match, in the order of first use. */
-export function listExerciseMatches(
-  workouts: readonly ImportedWorkout[],
-): Map<string, ExerciseReference> {
-  const exercisesByName = new Map<string, ExerciseReference>();
-  for (const { definition, stepSources } of workouts) {
-    for (const [index, step] of definition.steps.entries()) {
-      const name = stepSources[index]?.name;
-      if (name !== undefined && !exercisesByName.has(name))
-        exercisesByName.set(name, pickExerciseReference(step));
-    }
-  }
-  return exercisesByName;
+export function listExerciseMatches(workouts: readonly ImportedWorkout[]) {
+  const sources = workouts.flatMap(({ stepSources }) => stepSources);
+  return new Map(sources.map(({ name }) => [name, resolveExercise(name)]));
 }
 
 export function applyChoices(

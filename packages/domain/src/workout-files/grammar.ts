@@ -66,8 +66,12 @@ const isLoadFirst: Guard = (tokens) =>
 const isLarge: Guard = (tokens) => getValue(tokens.find(getValue)) > MAX_SMALL_COUNT;
 const isPair: Guard = (tokens) => getValue(tokens.find(getValue)) === 2;
 const getEnd = (token?: Token) => token && token.start + token.text.length;
-const isNegative: Guard = ([sign, weight], _next, previous) =>
-  sign?.text === '-' && getEnd(sign) === weight?.start && getEnd(previous) !== sign.start;
+const isSign = (dash?: Token, number?: Token) =>
+  dash?.text === '-' && getEnd(dash) === number?.start;
+const isNegative: Guard = ([dash, weight], _next, previous) =>
+  isSign(dash, weight) && getEnd(previous) !== dash?.start;
+const isAmongWords: Guard = ([count], next, previous) =>
+  next?.kind === 'word' && (previous?.kind === 'word' || isSign(previous, count));
 const startsPart: Guard = (_tokens, next, previous) =>
   next?.kind === 'word' && ['separator', 'of', 'dash', undefined].includes(previous?.kind);
 /** "30s rest 60s" and "30 min recovery run" start with a target. */
@@ -75,6 +79,7 @@ const endsRest: Guard = ([, keyword], next, previous) =>
   !next?.values.length &&
   !(startsPart([], next, previous) && !previous && keyword?.text !== 'rest');
 const isNotBeforeWord: Guard = (_tokens, next) => next?.kind !== 'word';
+const isNotAfterWord: Guard = (_tokens, _next, previous) => previous?.kind !== 'word';
 
 const TARGET = 'count|reps|time|distance|max|amrap:target';
 const NOTE = { isNote: true };
@@ -126,11 +131,12 @@ const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
   ['weight:weight'],
   ['at count:weight', (tokens, next) => isLarge(tokens) && next?.kind !== 'slash'],
   ['reps|distance:target'],
-  ['count:target', startsPart],
+  ['count:target', (...context) => startsPart(...context) && !isAmongWords(...context)],
   ['count|reps|time:target side', null, { isPerSide: true }],
-  ['count|reps side', null, NOTE],
+  ['count|reps side', isNotAfterWord, NOTE],
   ['time:work work', isNotBeforeWord],
   ['time:target'],
+  ['count:target', isAmongWords, { ambiguity: 'is read as the target, and not as the name' }],
   ['count:target', (_tokens, _next, previous) => previous?.kind !== 'at'],
   ['count:times x'],
   ['x count:times'],
@@ -139,7 +145,7 @@ const RULES: [pattern: string, guard?: Guard | null, meaning?: Meaning][] = [
   ['max|amrap:target'],
   ['side', null, { isPerSide: true }],
   ['superset', null, { isInterleaved: true }],
-  ['warmup', (_tokens, _next, previous) => previous?.kind !== 'word', { section: 'warmUp' }],
+  ['warmup', isNotAfterWord, { section: 'warmUp' }],
 ];
 
 const COMPILED_RULES = RULES.map(([pattern, guard, meaning], priority) => {

@@ -27,9 +27,7 @@ export function humanizeName(name: string): string {
 
 /** Formats `target_pace: 5:00` as "Target pace: 5:00". */
 export function humanizePair(text: string): string {
-  return text.replace(/^[^:]+/, (key) =>
-    /^r(pe|ir)$/i.test(key) ? key.toUpperCase() : humanizeName(key),
-  );
+  return text.replace(/^[^:]+/, humanizeName).replace(/^R(pe|ir)\b/, (key) => key.toUpperCase());
 }
 
 /** Is equal for names that differ only in punctuation, plurals and the order of their words. */

@@ -47,8 +47,12 @@ function countNameTokens(line: string, tokens: readonly Token[]): number {
   const wordIndex = tokens.findIndex(({ kind }) => kind === 'word');
   // After the target, punctuation ends the name too, as in "10 squats, slow".
   const endKinds = tokens[0]?.start === 0 ? [] : ['separator', 'dash'];
-  const isEnd = (token: Token) => isQuantity(token) || endKinds.includes(token.kind);
-  const endIndex = tokens.findIndex((token, index) => index > wordIndex && isEnd(token));
+  const isInName = (index: number) =>
+    tokens[index + 1]?.kind === 'word' &&
+    !isCatalogueName(joinTokens(line, tokens.slice(0, index)));
+  const isEnd = (token: Token, index: number) =>
+    token.kind === 'count' ? !isInName(index) : isQuantity(token) || endKinds.includes(token.kind);
+  const endIndex = tokens.findIndex((token, index) => index > wordIndex && isEnd(token, index));
   return endIndex < 0 ? tokens.length : endIndex;
 }
 

@@ -124,18 +124,18 @@ export function* parseYaml(text: string): Generator<number, (TreeNode | ImportEr
       if (token.type === 'error') errorCount += 1;
       addDocuments(composer.next(token));
     }
+    if (lexeme === yaml.CST.SCALAR) checkLimit('scalars', (scalarCount += 1));
+    if (lexeme.trim() === '') continue;
     // The composer allocates an Error for each misplaced indicator, and has no limit of its own.
     if (lexeme[0] === previousLexeme[0] && INDICATOR_PATTERN.test(lexeme)) errorCount += 1;
-    if (lexeme.trim() !== '') previousLexeme = lexeme;
-    if (lexeme === yaml.CST.SCALAR) checkLimit('scalars', (scalarCount += 1));
-    for (const part of lexeme.split(/[\n,;+/]/)) distinctTexts.add(part);
-    checkLimit('distinctTexts', distinctTexts.size);
+    previousLexeme = lexeme;
+    for (const part of distinctTexts.has(lexeme) ? [] : lexeme.split(/[\n,;+/]/))
+      checkLimit('distinctTexts', distinctTexts.add(part).size);
     checkLimit('syntaxErrors', errorCount, lineCounter.lineStarts.length);
     checkLimit('depth', parser.stack.length, lineCounter.lineStarts.length);
-    if (parser.offset >= nextProgressOffset) {
-      nextProgressOffset = parser.offset + PROGRESS_INTERVAL_CHARACTERS;
-      yield parser.offset / text.length;
-    }
+    if (parser.offset < nextProgressOffset) continue;
+    nextProgressOffset = parser.offset + PROGRESS_INTERVAL_CHARACTERS;
+    yield parser.offset / text.length;
   }
   for (const token of parser.end()) addDocuments(composer.next(token));
   addDocuments(composer.end());

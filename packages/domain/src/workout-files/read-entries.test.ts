@@ -88,7 +88,7 @@ describe('an ambiguous entry', () => {
     ['{ name: Squat, reps: 5, working_set_count: 3 }', 'working_set_count: 3'],
     ['{ name: Lunge, reps: 5, unilateral: true }', 'unilateral: true'],
     ['Dips 3x8 -20kg', 'not as assistance'],
-    ['Figure-4 stretch | 1 min each side', '1 min each side'],
+    ['Lunge 3x10 1 min each side', '1 min each side'],
     [
       'Start easy for 5 minutes and keep your breathing calm so that you can still talk to a friend',
       'can be an instruction',

@@ -1,4 +1,6 @@
-import { type Entry, EVIDENCE, hasTarget } from './entry';
+import { quoteText } from '../import-files';
+import { isJsonEqual } from '../sync/fields';
+import { type Entry, EVIDENCE, getAmount, hasTarget } from './entry';
 import { humanizeName, isCatalogueName } from './names';
 import { MARKER_PATTERN, parseLine } from './parse-line';
 import { applyHeading, readText } from './read-text';
@@ -102,13 +104,17 @@ export function addVariant(entry: Entry, pair: Pair): void {
 /** Reads what an exercise has in its name or key, as in `name: A1. Squat 3x10`. */
 export function readTargetFromName(entry: Entry): void {
   const property = entry.name === undefined ? 'label' : 'name';
-  const [{ name, facts, notes, flags }, ...otherParts] = parseLine(entry[property] ?? '');
+  const text = entry[property] ?? '';
+  const [{ name, facts, notes, flags }, ...otherParts] = parseLine(text);
   if (facts.groupId && name) {
     entry.facts.groupId ??= facts.groupId;
-    entry[property] = entry[property]?.replace(MARKER_PATTERN, '');
+    entry[property] = text.replace(MARKER_PATTERN, '');
   }
   // The number in "Station 1" is part of the name.
   const isNumbered = /^\D+\d+$/.test(entry[property] ?? '') && !isCatalogueName(name);
+  const { targets = facts.targets } = entry.facts;
+  if (facts.targets && !getAmount(facts) && !isJsonEqual(targets, facts.targets))
+    entry.flags.push(`The target in the name ${quoteText(text)} is not used.`);
   if (hasTarget(entry.facts) || !hasTarget(facts) || isNumbered || otherParts.length > 0) return;
   entry[property] = name;
   entry.facts = { ...facts, ...entry.facts };

@@ -13,18 +13,16 @@ const MAX_VALUE_LENGTH = 100;
 const MIN_CAP_SEC = 60;
 
 /** Returns the facts that a field takes from those of its text, or null if the text lacks them. */
-type Selector = (facts: Facts) => Facts | null;
+type Selector = (facts: Facts, field: Field) => Facts | null;
 
-const selectTarget: Selector = (facts) => (hasTarget(facts) ? facts : null);
+const selectTarget = (facts: Facts) => (hasTarget(facts) ? facts : null);
 const selectAny: Selector = (facts) => (Object.keys(facts).length > 0 ? facts : null);
+const selectNumber: Selector = (facts, field) =>
+  getAmount(facts) === undefined ? null : { [field]: getAmount(facts) };
 
 function selectTime(createFacts: (timesSec: number[]) => Facts): Selector {
   return ({ targets = [], restsSec = targets.flatMap(({ durationSec }) => durationSec ?? []) }) =>
     restsSec.length > 0 ? createFacts(restsSec) : null;
-}
-
-function selectNumber(fact: keyof Facts): Selector {
-  return (facts) => (getAmount(facts) === undefined ? null : { [fact]: getAmount(facts) });
 }
 
 /** For each field, the token kind of a number without a unit, and what the field takes. */
@@ -41,11 +39,11 @@ const VALUE_RULES: Partial<Record<Field, [kind: string, select: Selector]>> = {
   restAfter: ['time', selectTime(([restAfterSec]) => ({ restAfterSec }))],
   timeCap: ['time', selectTime(([capSec]) => ({ capSec }))],
   every: ['time', selectTime(([intervalSec]) => ({ intervalSec, format: 'emom' }))],
-  bpm: ['count', selectNumber('bpm')],
-  startReps: ['count', selectNumber('startReps')],
-  peakReps: ['count', selectNumber('peakReps')],
-  repIncrement: ['count', selectNumber('repIncrement')],
-  levelScale: ['count', selectNumber('levelScale')],
+  bpm: ['count', selectNumber],
+  startReps: ['count', selectNumber],
+  peakReps: ['count', selectNumber],
+  repIncrement: ['count', selectNumber],
+  levelScale: ['count', selectNumber],
 };
 
 export const isValuePair = ({ field }: Pair) => field !== null && field in VALUE_RULES;
@@ -77,7 +75,7 @@ function parseValue(field: Field, text: string): Reading | null {
   if (isMinutes || (isBareTime && reading.notes.length > 0))
     reading.flags.push(`${quoteText(text)} is read as ${isMinutes ? 'minutes' : 'seconds'}.`);
   else if (isBareTime && field === 'duration') reading.facts.isTimeUnitMissing = true;
-  const facts = select(reading.facts);
+  const facts = select(reading.facts, field);
   // A field such as `rest` takes one fact, so a text with several is also kept whole.
   if (Object.keys(facts ?? {}).length < Object.keys(reading.facts).length) reading.notes = [text];
   return facts && { ...reading, facts };

@@ -1,18 +1,14 @@
 import { quoteText } from '../import-files';
 import { checkLimit } from './limits';
 import * as tree from './tree';
-import { findPair, formatNode, getPairs, hasField, type Pair, type TreeNode } from './tree';
+import { findPair, findText, formatNode, getPairs, type Pair, type TreeNode } from './tree';
 
-export const isUnread = (pair: Pair) => hasField(pair, 'library', 'templates', 'metadata');
+export const isUnread = (pair: Pair) => tree.hasField(pair, 'library', 'templates', 'metadata');
 
 function indexById(node: TreeNode | undefined): Map<string, TreeNode> {
   if (node?.kind !== 'list') return new Map(getPairs(node).map(({ key, value }) => [key, value]));
-  return new Map(
-    node.items.map((item, index) => {
-      const idPair = getPairs(item).find(({ key }) => key.toLowerCase() === 'id');
-      return [idPair ? formatNode(idPair.value) : String(index), item];
-    }),
-  );
+  const findId = (item: TreeNode) => getPairs(item).find(({ key }) => /^id$/i.test(key))?.value;
+  return new Map(node.items.map((item, index) => [findText(findId(item)) ?? `${index}`, item]));
 }
 
 /**
