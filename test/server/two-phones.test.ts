@@ -8,7 +8,9 @@ import {
   buildSession,
   buildStep,
   buildStepResult,
+  buildWorkout,
 } from '../factories';
+import { importSessions, readText, STRONG_HEADER, STRONG_LOG } from '../support/history-files';
 import { startEnvironment } from './sync-simulation/start-environment';
 import { createThrowawayDatabase } from './throwaway-database';
 
@@ -97,6 +99,110 @@ describe.each(['before', 'after'])('an import that is undone %s an edit', (order
 
   test.each(['sessions', 'recordings'])('leaves no %s', (table) => {
     expectOnBothPhones(table, []);
+  });
+});
+
+describe('a file that both phones import', () => {
+  function importLog(store, log = STRONG_LOG) {
+    const sessions = importSessions(readText(log));
+    for (const session of sessions) store.save('sessions', session);
+    return sessions;
+  }
+  const listSessions = (phone) => getStore(phone).sessions.listRecentSessions(10);
+
+  test('gives one copy of each session', async () => {
+    await changeConcurrently(importLog, importLog);
+
+    expectOnBothPhones('sessions', [{}, {}, {}]);
+  });
+
+  test.each([
+    { phone: 'first', editorIndex: 0 },
+    { phone: 'second', editorIndex: 1 },
+  ])("keeps the $phone phone's edit", async ({ editorIndex }) => {
+    const changes = [importLog, importLog];
+    changes[editorIndex] = (store) => createSessionEdit(importLog(store)[0], { name: 'PR' })(store);
+
+    await changeConcurrently(...changes);
+
+    for (const phone of [firstPhone, secondPhone])
+      expect(listSessions(phone).map(({ workoutName }) => workoutName)).toEqual([
+        'Push',
+        'Legs',
+        'PR',
+      ]);
+  });
+
+  test('stays if the other phone has undone its own import', async () => {
+    const sessions = importLog(getStore(firstPhone));
+    await firstPhone.sync();
+
+    await changeConcurrently((store) => {
+      for (const { id } of sessions) store.remove('sessions', id);
+    }, importLog);
+
+    expectOnBothPhones('sessions', [{}, {}, {}]);
+  });
+
+  test('keeps two sessions of one day', async () => {
+    const rows = ['2025-03-13,Push,1h,Dip,1,0,10,0,0,,,', '2025-03-13,Abs,1h,Crunch,1,0,20,0,0,,,'];
+    const importDay = (store) => importLog(store, [STRONG_HEADER, ...rows].join('\n'));
+
+    await changeConcurrently(importDay, importDay);
+
+    expectOnBothPhones('sessions', [{}, {}]);
+  });
+});
+
+describe.each(['before', 'after'])('an own exercise that is renamed %s another change', (order) => {
+  const exercise = buildSavedExercise();
+  const stepResults = [buildStepResult(createSavedExerciseReference(exercise))];
+  const createRename = (name) => (store) =>
+    store.exercises.saveExercise({ ...exercise, name }, exercise);
+  const renameConcurrently = (changeOtherStore) =>
+    order === 'before'
+      ? changeConcurrently(createRename('Sled pull'), changeOtherStore)
+      : changeConcurrently(changeOtherStore, createRename('Sled pull'));
+
+  beforeEach(() => saveOnBothPhones('exercises', exercise));
+
+  test('renames the session that the other phone logs', async () => {
+    await renameConcurrently((store) => store.save('sessions', buildSession({ stepResults })));
+
+    expectOnBothPhones('sessions', [{ stepResults: [{ customName: 'Sled pull' }] }]);
+  });
+
+  test("keeps the other phone's set correction", async () => {
+    const session = await saveOnBothPhones('sessions', buildSession({ stepResults }));
+
+    await renameConcurrently(createSetEdit(session, 5, 100));
+
+    expectOnBothPhones('sessions', [{ stepResults: [{ customName: 'Sled pull', repCount: 5 }] }]);
+  });
+
+  test("keeps the other phone's edit of a workout", async () => {
+    const step = buildStep({
+      ...createSavedExerciseReference(exercise),
+      targetReps: null,
+      targetSec: 30,
+    });
+    const workout = await saveOnBothPhones('workouts', buildWorkout({ steps: [step] }));
+
+    await renameConcurrently((store) =>
+      store.save('workouts', { ...workout, steps: [{ ...step, targetSec: 45 }] }),
+    );
+
+    expectOnBothPhones('workouts', [{ steps: [{ customName: 'Sled pull', targetSec: 45 }] }]);
+  });
+
+  test('keeps its history if the other phone renames it too', async () => {
+    await saveOnBothPhones('sessions', buildSession({ stepResults }));
+
+    await renameConcurrently(createRename('Sled row'));
+    await syncBothPhones();
+
+    const customName = order === 'before' ? 'Sled row' : 'Sled pull';
+    expectOnBothPhones('sessions', [{ stepResults: [{ customName }] }]);
   });
 });
 

@@ -58,6 +58,18 @@ test('a renamed exercise keeps its history', () => {
   expect(store.sessions.listExerciseSessions('custom:sled pull', 5)).toHaveLength(1);
 });
 
+test('an exercise that took the former name of another keeps its history when it is renamed', () => {
+  const first = { ...exercise, id: '00000000-0000-4000-8000-000000000000' };
+  store.exercises.saveExercise(first);
+  store.exercises.saveExercise({ ...first, name: 'Sled pull' }, first);
+  store.exercises.saveExercise(exercise);
+  saveWorkout();
+
+  store.exercises.saveExercise({ ...exercise, name: 'Sled row' }, exercise);
+
+  expect(listWorkoutExercises()[0].name).toBe('Sled row');
+});
+
 test('a new exercise gives its muscles to earlier steps of that name', () => {
   saveWorkout({ exerciseId: 'custom', customName: 'SLED DRAG' });
 

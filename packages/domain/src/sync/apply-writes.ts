@@ -136,6 +136,8 @@ function mergeWrite(records: RecordSet, deviceId: string, write: SyncWrite): Ver
   if (parent?.document === null) return parent;
 
   const stored = findRecord(records, write);
+  if (stored && write.isConditional && write.baseRevision !== stored.revision) return stored;
+
   const revision = records.nextRevision;
   const baseRevision = Math.min(getBaseRevision(stored, write), revision - 1);
   const version = { revision, baseRevision, deviceId };

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 
 import {
   type ExerciseReference,
-  getExerciseKey,
   getSavedExerciseKey,
   type SavedExercise,
   savedExerciseSchema,
@@ -72,7 +71,7 @@ export function SavedExerciseSheet({
       return setError('name', { type: 'duplicate' }, { shouldFocus: true });
     }
     try {
-      if (!store.exercises.saveExercise(exercise, original, unsaved && getExerciseKey(unsaved))) {
+      if (!store.exercises.saveExercise(exercise, original, unsaved?.customName)) {
         return setError('root', { message: 'This exercise was deleted on another phone.' });
       }
     } catch (error) {

@@ -15,8 +15,8 @@ export function createImportQueries({ database }: StoreConnection) {
   return {
     listSessionIdentities: () =>
       database.select<SessionIdentity>(
-        `SELECT document ->> 'kind' AS kind, started_at AS startedAt, document ->> 'endedAt' AS endedAt,
-           document ->> 'importKey' AS importKey
+        `SELECT kind, started_at AS startedAt, document ->> 'endedAt' AS endedAt,
+           import_key AS importKey
          FROM sessions WHERE state = 'finished'`,
       ),
 

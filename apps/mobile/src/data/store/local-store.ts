@@ -13,6 +13,7 @@ import type { SqlDatabase } from '@/services/databases';
 import { createAnalysisQueries } from './analysis-queries';
 import { createStoreConnection } from './connection';
 import { findDocument, selectDocuments, writeDocument } from './documents';
+import { removeDuplicateImports } from './duplicate-imports';
 import { createHeartRateSamples } from './heart-rate-samples';
 import { createImportQueries } from './import-queries';
 import { createLocationFixes } from './location-fixes';
@@ -53,6 +54,8 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
       outbox.listRecordWrites({ table, recordId }).length === 0,
     ...writes,
     indexPendingSessions: (signal?: AbortSignal) => indexPendingSessions(connection, signal),
+    removeDuplicateImports: (sessionIds: readonly string[]) =>
+      removeDuplicateImports(connection, writes, sessionIds),
     replaceUserId: (userId: string) => replaceUserId(connection, userId),
 
     analyses: createAnalysisQueries(connection),

@@ -13,15 +13,18 @@ export interface OutboxRow extends RecordKey {
   baseRevision: number;
   /** Whether it sends a record that a restored server has lost, instead of an edit. */
   isReplay: boolean;
+  /** Whether the server applies it only to the record at `baseRevision`. */
+  isConditional: boolean;
   errorCode: string | null;
   message: string | null;
 }
 
 export type RejectedWrite = OutboxRow & SyncRejection;
 
-type StoredRow = Omit<OutboxRow, 'changedFields' | 'isReplay'> & {
+type StoredRow = Omit<OutboxRow, 'changedFields' | 'isReplay' | 'isConditional'> & {
   changedFields: string | null;
   isReplay: number;
+  isConditional: number;
 };
 
 interface Edit extends RecordKey {
@@ -30,6 +33,7 @@ interface Edit extends RecordKey {
   revision: number;
   /** Whether the edit overrides a deletion or a privacy choice that the user has seen. */
   isOverride: boolean;
+  isConditional: boolean;
 }
 
 /** Returns the fields that any of `writes` changes, or null for the whole record. */
@@ -50,12 +54,14 @@ export function createOutbox({ database, notifyChange }: StoreConnection, device
     const statement = `
       SELECT sequence_number AS sequenceNumber, table_name AS "table", record_id AS recordId,
         device_id AS deviceId, changed_fields AS changedFields, base_revision AS baseRevision,
-        is_replay AS isReplay, error_code AS errorCode, error_message AS message
+        is_replay AS isReplay, is_conditional AS isConditional,
+        error_code AS errorCode, error_message AS message
       FROM outbox ${clauses}`;
     return database.select<StoredRow>(statement, parameters).map((row) => ({
       ...row,
       changedFields: row.changedFields?.split(',') ?? null,
       isReplay: row.isReplay === 1,
+      isConditional: row.isConditional === 1,
     }));
   }
 
@@ -76,22 +82,30 @@ export function createOutbox({ database, notifyChange }: StoreConnection, device
     listRecordWrites,
     deleteWrite,
 
-    /** Queues `edit` as one write with the record's rejected edits and those of this launch. */
+    /**
+     * Queues `edit` as one write with the record's rejected edits and those of this launch.
+     * Conditional edits are combined only with each other.
+     */
     enqueueEdit(edit: Edit): void {
       const replacedRows = listRecordWrites(edit).filter(
-        (row) => !row.isReplay && (row.deviceId === deviceId || row.errorCode !== null),
+        (row) =>
+          !row.isReplay &&
+          row.isConditional === edit.isConditional &&
+          (row.deviceId === deviceId || row.errorCode !== null),
       );
       for (const row of replacedRows) deleteWrite(row.sequenceNumber);
-      const earlierBases = edit.isOverride ? [] : replacedRows.map((row) => row.baseRevision);
+      const hasOwnBase = edit.isOverride || edit.isConditional;
+      const earlierBases = hasOwnBase ? [] : replacedRows.map((row) => row.baseRevision);
       updateRows(
-        `INSERT INTO outbox (table_name, record_id, device_id, changed_fields, base_revision)
-         VALUES (?, ?, ?, ?, ?)`,
+        `INSERT INTO outbox (table_name, record_id, device_id, changed_fields, base_revision, is_conditional)
+         VALUES (?, ?, ?, ?, ?, ?)`,
         [
           edit.table,
           edit.recordId,
           deviceId,
           combineChangedFields([...replacedRows, edit])?.join(',') ?? null,
           Math.min(edit.revision, ...earlierBases),
+          Number(edit.isConditional),
         ],
       );
     },

@@ -12,6 +12,8 @@ import { findDocument, writeDocument } from './documents';
 import type { Outbox } from './outbox';
 import { findRecordVersion } from './record-versions';
 
+export type RecordWrites = ReturnType<typeof createRecordWrites>;
+
 /** The user's writes. Each commits a record together with its outbox row. */
 export function createRecordWrites(connection: StoreConnection, outbox: Outbox) {
   const { database, getDefinition } = connection;
@@ -20,19 +22,24 @@ export function createRecordWrites(connection: StoreConnection, outbox: Outbox) 
     key: RecordKey,
     document: SyncDocument | null,
     changedFields: string[] | null,
+    isConditional = false,
   ): void {
     const { privacyFields = [] } = getDefinition(key.table);
     const isOverride = changedFields?.some((field) => privacyFields.includes(field)) ?? true;
     const revision = findRecordVersion(database, key)?.revision ?? 0;
     connection.runTransaction(() => {
       writeDocument(connection, key.table, key.recordId, document);
-      outbox.enqueueEdit({ ...key, changedFields, revision, isOverride });
+      outbox.enqueueEdit({ ...key, changedFields, revision, isOverride, isConditional });
     });
   }
 
-  function commitEdit(key: RecordKey, versions: Parameters<typeof editDocument>[1]): void {
+  function commitEdit(
+    key: RecordKey,
+    versions: Parameters<typeof editDocument>[1],
+    isConditional = false,
+  ): void {
     const { document, changedFields } = editDocument(getDefinition(key.table), versions);
-    if (changedFields.length > 0) commitWrite(key, document, changedFields);
+    if (changedFields.length > 0) commitWrite(key, document, changedFields, isConditional);
   }
 
   return {
@@ -58,6 +65,13 @@ export function createRecordWrites(connection: StoreConnection, outbox: Outbox) 
       if (current === null) return false;
       commitEdit({ table, recordId: original.id }, { current, original, edited });
       return true;
+    },
+
+    /** Saves a derived change to a stored record. The server ignores it if the record has changed. */
+    saveConditionally<Table extends SyncTable>(table: Table, edited: SyncRecord<Table>): void {
+      const current = findDocument(database, table, edited.id);
+      if (current !== null)
+        commitEdit({ table, recordId: edited.id }, { current, original: current, edited }, true);
     },
 
     remove(table: SyncTable, recordId: string): void {

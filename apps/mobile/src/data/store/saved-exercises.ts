@@ -1,18 +1,23 @@
 import {
+  addFormerNames,
   createSavedExerciseReference,
   CUSTOM_EXERCISE_ID,
   type ExerciseReference,
   getExerciseKey,
   getSavedExerciseKey,
-  replaceExerciseReferences,
+  listSavedExerciseKeys,
+  removeFormerNames,
   type SavedExercise,
+  updateExerciseReferences,
 } from '@fitness/domain/exercises';
-import { setStepResults } from '@fitness/domain/sessions';
+import { type Session, setStepResults } from '@fitness/domain/sessions';
+import { isJsonEqual } from '@fitness/domain/sync';
+import type { Workout } from '@fitness/domain/workouts';
 
 import { createEmitter } from '@/utilities/emitter';
 import type { StoreConnection } from './connection';
 import { findDocument, selectDocuments } from './documents';
-import type { createRecordWrites } from './record-writes';
+import type { RecordWrites } from './record-writes';
 
 /** `reference` now stands for every exercise with one of `exerciseKeys`. */
 export interface ExerciseReplacement {
@@ -23,36 +28,56 @@ export interface ExerciseReplacement {
 /** The user's own exercises. Two phones can save one name offline; such records count as one. */
 export function createSavedExercises(
   { database, runTransaction }: StoreConnection,
-  writes: ReturnType<typeof createRecordWrites>,
+  writes: RecordWrites,
 ) {
   const replacements = createEmitter<ExerciseReplacement>();
   const selectExercises = () => selectDocuments(database, 'exercises', 'ORDER BY id');
   const selectByKey = (exerciseKey: string) =>
     selectExercises().filter((exercise) => getSavedExerciseKey(exercise) === exerciseKey);
 
-  function selectWithCustomExercise<Table extends 'workouts' | 'sessions'>(table: Table) {
-    return selectDocuments(database, table, 'WHERE instr(document, ?)', [
-      `"exerciseId":"${CUSTOM_EXERCISE_ID}"`,
-    ]);
+  function updateWorkout(workout: Workout, exercises: readonly SavedExercise[]): void {
+    const steps = updateExerciseReferences(workout.steps, exercises);
+    if (!isJsonEqual(steps, workout.steps))
+      writes.saveConditionally('workouts', { ...workout, steps });
   }
 
-  function updateReferences({ exerciseKeys, reference }: ExerciseReplacement): void {
-    const replaceIn = <Item extends ExerciseReference>(items: readonly Item[]) =>
-      replaceExerciseReferences(items, exerciseKeys, reference);
-    const hasReference = (items: readonly ExerciseReference[]) =>
-      items.some((item) => exerciseKeys.includes(getExerciseKey(item)));
-
-    for (const workout of selectWithCustomExercise('workouts')) {
-      if (hasReference(workout.steps))
-        writes.save('workouts', { ...workout, steps: replaceIn(workout.steps) });
-    }
-    for (const session of selectWithCustomExercise('sessions')) {
-      const { stepResults, editedSteps } = session;
-      if (!hasReference([...stepResults, ...(editedSteps ?? [])])) continue;
-      writes.save('sessions', {
-        ...setStepResults(session, replaceIn(stepResults)),
-        editedSteps: editedSteps && replaceIn(editedSteps),
+  function updateSession(session: Session, exercises: readonly SavedExercise[]): void {
+    const stepResults = updateExerciseReferences(session.stepResults, exercises);
+    const editedSteps =
+      session.editedSteps && updateExerciseReferences(session.editedSteps, exercises);
+    if (!isJsonEqual([stepResults, editedSteps], [session.stepResults, session.editedSteps]))
+      writes.saveConditionally('sessions', {
+        ...setStepResults(session, stepResults),
+        editedSteps,
       });
+  }
+
+  /**
+   * Copies the saved exercises into the workouts and sessions that refer to them, or only into the
+   * records with `recordIds`. A write that loses to another phone's edit is repeated after the pull.
+   */
+  function updateReferences(table: 'workouts' | 'sessions', recordIds?: readonly string[]): void {
+    const exercises = selectExercises();
+    if (exercises.length === 0) return;
+    const clauses = `WHERE instr(document, ?) ${recordIds ? 'AND id IN (SELECT value FROM json_each(?))' : ''}`;
+    const parameters = [`"exerciseId":"${CUSTOM_EXERCISE_ID}"`];
+    if (recordIds) parameters.push(JSON.stringify(recordIds));
+    for (const record of selectDocuments(database, table, clauses, parameters)) {
+      if ('stepResults' in record) updateSession(record, exercises);
+      else updateWorkout(record, exercises);
+    }
+  }
+
+  function updateAllReferences(): void {
+    updateReferences('workouts');
+    updateReferences('sessions');
+  }
+
+  /** A former name belongs to the exercise that had it last. */
+  function assignFormerNames(exerciseId: string, names: readonly string[]): void {
+    for (const exercise of selectExercises()) {
+      const updateNames = exercise.id === exerciseId ? addFormerNames : removeFormerNames;
+      writes.save('exercises', updateNames(exercise, names));
     }
   }
 
@@ -62,6 +87,8 @@ export function createSavedExercises(
   }
 
   return {
+    updateReferences,
+
     /** Sorted by name. */
     listExercises(): SavedExercise[] {
       const exercisesByKey = new Map(
@@ -79,29 +106,42 @@ export function createSavedExercises(
       selectByKey(exerciseKey)[0] ?? null,
 
     /**
-     * Saves `exercise`, and copies it into every workout and session that has its name, the name
-     * of `original`, or `unsavedKey`. Returns false, and saves nothing, if `original` has been deleted.
+     * Saves `exercise`, and copies it into every workout and session that has its name, a former
+     * one, or `unsavedName`. Returns false, and saves nothing, if `original` has been deleted.
      */
     saveExercise(
       exercise: SavedExercise,
       original: SavedExercise | null = null,
-      unsavedKey?: string,
+      unsavedName?: string | null,
     ): boolean {
-      if (original !== null && findDocument(database, 'exercises', original.id) === null)
-        return false;
-      let replacement: ExerciseReplacement | undefined;
+      const previous = findDocument(database, 'exercises', exercise.id);
+      if (original !== null && previous === null) return false;
+      const replacedNames = [previous?.name, unsavedName].flatMap((name) => name ?? []);
+      let saved = exercise;
       runTransaction(() => {
         if (original === null) writes.save('exercises', exercise);
         else writes.saveEdit('exercises', original, exercise);
-        const saved = findDocument(database, 'exercises', exercise.id) ?? exercise;
-        const exerciseKeys = [original ?? saved, saved].map(getSavedExerciseKey);
-        if (unsavedKey !== undefined) exerciseKeys.push(unsavedKey);
-        for (const exerciseKey of exerciseKeys) removeByKey(exerciseKey, saved.id);
-        replacement = { exerciseKeys, reference: createSavedExerciseReference(saved) };
-        updateReferences(replacement);
+        saved = findDocument(database, 'exercises', exercise.id) ?? exercise;
+        assignFormerNames(saved.id, replacedNames);
+        for (const version of [previous ?? saved, saved])
+          removeByKey(getSavedExerciseKey(version), saved.id);
+        updateAllReferences();
       });
-      if (replacement) replacements.emit(replacement);
+      const reference = createSavedExerciseReference(saved);
+      const exerciseKeys = [saved.name, ...replacedNames].map((customName) =>
+        getExerciseKey({ ...reference, customName }),
+      );
+      replacements.emit({ exerciseKeys, reference });
       return true;
+    },
+
+    /** Keeps the history of `previous`, whose name a pull can have replaced with a concurrent one. */
+    preserveName(previous: SavedExercise): void {
+      const current = findDocument(database, 'exercises', previous.id);
+      if (!current || listSavedExerciseKeys(current).includes(getSavedExerciseKey(previous)))
+        return;
+      assignFormerNames(current.id, [previous.name]);
+      updateAllReferences();
     },
 
     /** Lets a draft that is not stored yet follow `saveExercise`. */

@@ -49,9 +49,9 @@ export function createServerRecords(connection: StoreConnection, outbox: Outbox)
     }
   }
 
-  /** Returns the fields that have a pending or rejected edit, or null for the whole record. */
+  /** Returns the fields that have a pending or rejected edit by the user, or null for the whole record. */
   function listEditedFields(key: RecordKey): string[] | null {
-    const edits = outbox.listRecordWrites(key).filter((row) => !row.isReplay);
+    const edits = outbox.listRecordWrites(key).filter((row) => !row.isReplay && !row.isConditional);
     const changedFields = combineChangedFields(edits);
     if (changedFields === null || changedFields.includes('id')) return null;
     return expandToMergeUnits(getDefinition(key.table), changedFields);

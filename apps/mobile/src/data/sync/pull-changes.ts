@@ -14,7 +14,16 @@ const MAX_PAGE_TIMEOUT_MS = 256_000;
 function storeChange(store: LocalStore, record: ServerRecord): void {
   // The receipt of this phone's own write has already brought that revision.
   if (store.serverRecords.findVersion(record)?.revision === record.revision) return;
+  const previousExercise = record.table === 'exercises' && store.get('exercises', record.recordId);
   store.serverRecords.applyRecord(record);
+  if (previousExercise) store.exercises.preserveName(previousExercise);
+}
+
+/** Repairs what phones wrote without knowledge of each other. A pull also lists this phone's writes. */
+function reconcileRecords(store: LocalStore, table: SyncTable, recordIds: readonly string[]): void {
+  if (table === 'sessions') store.removeDuplicateImports(recordIds);
+  if (table === 'sessions' || table === 'workouts')
+    store.exercises.updateReferences(table, recordIds);
 }
 
 /**
@@ -39,6 +48,8 @@ function storePage(
 
       const tableChanges = changes.filter((change) => change.table === table);
       for (const change of tableChanges) storeChange(store, { ...change, table });
+      const recordIds = tableChanges.map((change) => change.recordId);
+      if (recordIds.length > 0) reconcileRecords(store, table, recordIds);
       if (tableChanges.length === 0 && (cursor.isDownloaded || !isComplete)) continue;
       store.syncCursors.saveCursor({
         table,

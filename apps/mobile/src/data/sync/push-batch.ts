@@ -21,11 +21,17 @@ export interface PushBatch {
 
 /** Returns the write of `row` with the record's current document, or null if that is corrupt. */
 function createWrite(store: LocalStore, row: OutboxRow): SyncWrite | null {
-  const { table, recordId, sequenceNumber, changedFields, baseRevision } = row;
+  const { table, recordId, sequenceNumber, changedFields, baseRevision, isConditional } = row;
   const write = { table, recordId, sequenceNumber, document: store.get(table, recordId) };
   // Reading a corrupt document has moved it to the quarantine and removed its writes.
   if (store.isSynced(table, recordId)) return null;
-  if (!row.isReplay) return { ...write, baseRevision, ...(changedFields && { changedFields }) };
+  if (!row.isReplay)
+    return {
+      ...write,
+      baseRevision,
+      ...(changedFields && { changedFields }),
+      ...(isConditional && { isConditional }),
+    };
 
   // A field with a pending edit no longer holds the value of its version.
   const editedFields = store.serverRecords.listEditedFields(row);

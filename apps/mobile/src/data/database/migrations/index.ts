@@ -2,6 +2,7 @@ import { EXERCISE_STATISTICS_MIGRATION } from './exercise-statistics';
 import { EXERCISES_MIGRATION } from './exercises';
 import { OUTDOOR_MIGRATION } from './outdoor';
 import { PLANS_MIGRATION } from './plans';
+import { RECONCILIATION_MIGRATION } from './reconciliation';
 import { RECORDS_MIGRATION } from './records';
 import { SESSION_BESTS_MIGRATION } from './session-bests';
 import { SESSION_PROGRESS_MIGRATION } from './session-progress';
@@ -19,4 +20,5 @@ export const ACCOUNT_MIGRATIONS = [
   EXERCISE_STATISTICS_MIGRATION,
   PLANS_MIGRATION,
   SESSION_BESTS_MIGRATION,
+  RECONCILIATION_MIGRATION,
 ];
