@@ -19,6 +19,7 @@ import {
   leaveCompetitionEndpoint,
   listCompetitionsEndpoint,
   listCountedEntries,
+  listInvitableUsersEndpoint,
   listParticipantsEndpoint,
   listReferenceEntriesEndpoint,
   listSessionEntriesEndpoint,
@@ -48,7 +49,10 @@ function isInScope(competition: Competition, scope: CompetitionScope): boolean {
 }
 
 /** Applies no access rule; the server's own tests cover those. */
-export function addCompetitionHandlers(core: BackendCore) {
+export function addCompetitionHandlers(
+  core: BackendCore,
+  listFriendIds: (userId: string) => string[],
+) {
   const rowsById = new Map<string, CompetitionRow>();
   const changes = createEmitter();
 
@@ -161,6 +165,14 @@ export function addCompetitionHandlers(core: BackendCore) {
     return readCompetition(params.id, userId);
   });
   core.handle(inviteFriendsEndpoint, ({ params, body }) => inviteUsers(params.id, body.inviteeIds));
+  core.handle(listInvitableUsersEndpoint, ({ userId }) => {
+    const memberIds = [...rowsById.values()]
+      .filter((row) => row.visibility === 'invite' && row.statusesByUserId.get(userId) === 'joined')
+      .flatMap((row) => listUserIds(row, 'joined'))
+      .filter((id) => id !== userId);
+    const ids = new Set([...listFriendIds(userId), ...memberIds]);
+    return { users: [...ids].map((id) => getPublicUser(core, id)) };
+  });
   core.handle(listParticipantsEndpoint, ({ params }) => ({
     items: [...getRow(params.id).statusesByUserId].map(([id, status]) => ({
       ...getPublicUser(core, id),

@@ -27,15 +27,21 @@ export function addFriendHandlers(core: BackendCore) {
     friendshipsByPair.set(getPairKey(friendship.requesterId, friendship.recipientId), friendship);
   }
 
-  core.handle(listFriendsEndpoint, ({ userId }) => {
+  function listFriendships(userId: string) {
     const friendships = core.listUsers().flatMap(({ id }) => {
       const friendship = friendshipsByPair.get(getPairKey(userId, id));
       return friendship ? [{ ...friendship, ...getPublicUser(core, id) }] : [];
     });
+    return groupFriendships(userId, friendships);
+  }
+
+  const listFriendIds = (userId: string) => listFriendships(userId).friends.map(({ id }) => id);
+
+  core.handle(listFriendsEndpoint, ({ userId }) => {
     const blockedUsers = blocks
       .filter((block) => block.blockerId === userId)
       .map((block) => getPublicUser(core, block.blockedId));
-    return { ...groupFriendships(userId, friendships), blockedUsers };
+    return { ...listFriendships(userId), blockedUsers };
   });
   core.handle(requestFriendshipEndpoint, ({ userId, body }) => {
     const recipient = core.listUsers().find((user) => user.friendCode === body.friendCode);
@@ -64,5 +70,5 @@ export function addFriendHandlers(core: BackendCore) {
     return {};
   });
 
-  return { blocks, saveFriendship };
+  return { blocks, listFriendIds, saveFriendship };
 }

@@ -9,10 +9,11 @@ import { addWorkoutHandlers } from './workouts';
 /** The backend of the component tests: tables in memory, and calls into the domain package. */
 export function createMemoryBackend() {
   const core = createBackendCore();
-  const competitions = addCompetitionHandlers(core);
+  const friends = addFriendHandlers(core);
+  const competitions = addCompetitionHandlers(core, friends.listFriendIds);
   return {
     ...core,
-    friends: addFriendHandlers(core),
+    friends,
     workouts: addWorkoutHandlers(core),
     competitions,
     links: addLinkHandlers(core, competitions),

@@ -251,6 +251,36 @@ describe('the editor', () => {
     expect(await screen.findByText(/^Live · (1 h 59 min|2 h) left/)).toBeOnTheScreen();
   });
 
+  test('invites a member who is not a friend to the rematch of an invite-only competition', async () => {
+    const endsAt = addMs(new Date(), -HOUR_MS);
+    const closedId = addJoinedCompetition(phone, { endsAt, visibility: 'invite' });
+
+    await phone.launchApp(`/competitions/edit?rematchId=${closedId}`);
+
+    expect(await screen.findByText('Athlete Z')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Mine', 'Invite only'],
+    ['Public', 'Public'],
+  ])('opened from the list "%s" starts as "%s"', async (scopeName, expectedName) => {
+    await phone.launchApp('/compete');
+    await pressControl(scopeName, 'radio');
+
+    await pressControl('Create competition');
+
+    expect(await screen.findByRole('radio', { name: expectedName })).toBeChecked();
+  });
+
+  test('ends a template at the end of its last day', async () => {
+    await phone.launchApp('/competitions/edit');
+
+    await pressControl(/^Most kilometres/);
+    await pressControl('Publish');
+
+    expect(await screen.findByText(/^Until .*, 23:59$/)).toBeOnTheScreen();
+  });
+
   test('takes a deselected invitee off a draft', async () => {
     const id = addDraft(addFriend('Athlete B'));
     await phone.launchApp(`/competitions/edit?id=${id}`);

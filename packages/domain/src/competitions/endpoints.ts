@@ -124,6 +124,13 @@ export const inviteFriendsEndpoint = defineEndpoint({
   response: z.object({ invitedCount: z.int() }),
 });
 
+export const listInvitableUsersEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/invitable-users',
+  summary: "List the caller's friends and the members of their private groups, by name",
+  response: z.object({ users: z.array(publicUserSchema) }),
+});
+
 export const listParticipantsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/competitions/:id/participants',

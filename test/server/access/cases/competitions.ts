@@ -10,6 +10,7 @@ import {
   LEADERBOARD_SOCKET_PATH,
   leaveCompetitionEndpoint,
   listCompetitionsEndpoint,
+  listInvitableUsersEndpoint,
   listParticipantsEndpoint,
   listReferenceEntriesEndpoint,
   listSessionEntriesEndpoint,
@@ -28,6 +29,7 @@ import { buildRepSession } from '../../../competition-factories';
 import { buildWorkout } from '../../../factories';
 import { saveTestCompetition, submitReps } from '../../competitions';
 import { subscribeAs } from '../../leaderboard-client';
+import { makeFriends } from '../../make-friends';
 import type { TestServer } from '../../test-server';
 import {
   type AccessCase,
@@ -93,6 +95,21 @@ const socketCase: AccessCase = {
 
 export const competitionsAccessCases: AccessCase[] = [
   ...listCases,
+  defineAccessCase({
+    endpoint: listInvitableUsersEndpoint,
+    description: 'a pending invitation reveals no member',
+    expected: expectForSignedInRoles('hidden'),
+    async arrange(actors, server) {
+      const member = await server.createUser();
+      await makeFriends(member, actors.invitee);
+      const other = await server.createUser();
+      await makeFriends(member, other);
+      const invitees = [actors.invitee, other];
+      const { id } = await saveTestCompetition(server, member, { visibility: 'invite', invitees });
+      await other.call(joinCompetitionEndpoint, { params: { id } });
+      return { input: {}, marker: other.id };
+    },
+  }),
   ...[createCompetitionLinkEndpoint, revokeCompetitionLinkEndpoint, countStrangersEndpoint].map(
     (endpoint) => defineAccessCase({ endpoint, expected: OWNER_ONLY, arrange: arrangeInviteOnly }),
   ),

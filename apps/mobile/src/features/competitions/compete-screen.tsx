@@ -57,7 +57,7 @@ export function CompeteScreen() {
               label="Create competition"
               icon={Plus}
               variant="accent"
-              onPress={openCompetitionEditor}
+              onPress={() => openCompetitionEditor(scope)}
             />
           </TitleHeader>
           <SegmentedControl

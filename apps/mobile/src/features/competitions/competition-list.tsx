@@ -33,6 +33,9 @@ interface ListFilter {
   sport: Sport | undefined;
 }
 
+/** The user's own short list needs no search. */
+const MIN_FILTERABLE_OWN_COUNT = 6;
+
 const EMPTY_STATES = {
   mine: {
     icon: Trophy,
@@ -51,8 +54,9 @@ const EMPTY_STATES = {
   },
 };
 
-export function openCompetitionEditor(): void {
-  router.navigate('/competitions/edit');
+/** A competition starts as invite-only, unless it is created from the public list. */
+export function openCompetitionEditor(scope: ListScope): void {
+  router.navigate(`/competitions/edit${scope === 'public' ? '?visibility=public' : ''}`);
 }
 
 function EmptyList({ scope, onBrowsePublic }: { scope: ListScope; onBrowsePublic: () => void }) {
@@ -70,7 +74,7 @@ function EmptyList({ scope, onBrowsePublic }: { scope: ListScope; onBrowsePublic
           label="Create a competition"
           icon={Plus}
           variant="light"
-          onPress={openCompetitionEditor}
+          onPress={() => openCompetitionEditor(scope)}
         />
       )}
       {scope === 'mine' && <Button label="Find one to join" onPress={onBrowsePublic} />}
@@ -107,7 +111,11 @@ export function CompetitionList({
   const allInvitations = useInvitations();
   const invitations = filter.scope === 'mine' && !isFiltered ? allInvitations : [];
   const competitions = query.data;
-  const hasNothingToFilter = !isFiltered && competitions?.length === 0;
+  const hasFilterControls =
+    isFiltered ||
+    (filter.scope === 'mine'
+      ? (competitions?.length ?? 0) >= MIN_FILTERABLE_OWN_COUNT
+      : competitions?.length !== 0);
 
   function renderPlaceholder(): ReactElement | null {
     if (query.isPending) return <Skeleton />;
@@ -131,7 +139,7 @@ export function CompetitionList({
         <Column>
           {filter.scope === 'mine' && <FriendRequestsLink />}
           {filter.scope === 'friends' && <FriendsLink />}
-          {!hasNothingToFilter && filterControls}
+          {hasFilterControls && filterControls}
           <StaleDataNotice query={query} message="Ranks may have changed since they were loaded." />
           {invitations.map((competition) => (
             <InvitationCard key={competition.id} competition={competition} />

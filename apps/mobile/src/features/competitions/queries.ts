@@ -15,6 +15,7 @@ import {
   joinCompetitionEndpoint,
   leaveCompetitionEndpoint,
   listCompetitionsEndpoint,
+  listInvitableUsersEndpoint,
 } from '@fitness/domain/competitions';
 
 import { useAccount } from '@/data/account/account-context';
@@ -106,6 +107,18 @@ export function useCompetition(competitionId: string) {
     initialData: () => findListedCompetition(queryClient, competitionId),
     staleTime: 0,
     meta: { isPersisted: true },
+  });
+}
+
+/** The user's friends, and those with whom they have shared a small invite-only competition. */
+export function useInvitableUsers() {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [...competitionKeys.all, 'invitable-users'],
+    queryFn: async () => (await api.call(listInvitableUsersEndpoint, {})).users,
+    staleTime: 0,
+    // A cached list would drop a new friend from the invitees of a challenge.
+    gcTime: 0,
   });
 }
 

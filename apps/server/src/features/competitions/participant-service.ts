@@ -7,7 +7,6 @@ import {
 } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../context';
-import { listFriendIds } from '../friends';
 import { getCompetitionWithRank, getVisibleCompetition, runUserTransaction } from './access';
 import { enterEarlierSessions } from './entries/follow-sessions';
 import { notifyInvitees } from './notifications/invitations';
@@ -20,6 +19,7 @@ import {
   type ParticipantKey,
   upsertJoinedParticipant,
 } from './participant-repository';
+import { listInvitableIds } from './private-groups';
 import type { VisibleCompetition } from './repository';
 
 /** Joins a user who has access to `competition`. It must run in that user's transaction. */
@@ -70,12 +70,12 @@ export async function inviteFriends(
   }
   assertNotEnded(competition, context.clock.now().getTime());
 
-  const friendIds = await listFriendIds(context.database, key.userId);
-  const otherId = inviteeIds.find((inviteeId) => !friendIds.includes(inviteeId));
+  const invitableIds = await listInvitableIds(context.database, key.userId);
+  const otherId = inviteeIds.find((inviteeId) => !invitableIds.has(inviteeId));
   if (otherId !== undefined) {
     throw createCompetitionError(
       'not_a_friend',
-      `inviteeIds contains ${otherId}, who is not a friend`,
+      `inviteeIds contains ${otherId}, who is neither a friend nor in a shared private group`,
     );
   }
   const memberCount = await countMembers(context.database, competition.id, inviteeIds);

@@ -7,6 +7,7 @@ import {
   joinCompetitionEndpoint,
   leaveCompetitionEndpoint,
   listCompetitionsEndpoint,
+  listInvitableUsersEndpoint,
   listParticipantsEndpoint,
   listReferenceEntriesEndpoint,
   listSessionEntriesEndpoint,
@@ -29,6 +30,7 @@ import {
   leaveCompetition,
   listParticipants,
 } from './participant-service';
+import { listInvitableUsers } from './private-groups';
 import { cancelCompetition, deleteDraft, saveCompetition } from './service';
 
 export function registerCompetitionsRoutes(router: Router, context: ServerContext): void {
@@ -59,6 +61,9 @@ export function registerCompetitionsRoutes(router: Router, context: ServerContex
   router.registerEndpoint(inviteFriendsEndpoint, (request) =>
     inviteFriends(context, getCallerKey(request), request.body.inviteeIds),
   );
+  router.registerEndpoint(listInvitableUsersEndpoint, async ({ userId }) => ({
+    users: await listInvitableUsers(context.database, userId),
+  }));
   router.registerEndpoint(listParticipantsEndpoint, (request) =>
     listParticipants(context, getCallerKey(request), request.query),
   );

@@ -10,7 +10,6 @@ import {
 import { listWorkoutTexts } from '@fitness/domain/workouts';
 
 import type { ServerContext } from '../../context';
-import { listFriendIds } from '../friends';
 import { authorizePublication } from '../limits';
 import {
   assertOwner,
@@ -27,6 +26,7 @@ import {
   upsertJoinedParticipant,
 } from './participant-repository';
 import { inviteFriends } from './participant-service';
+import { listInvitableIds } from './private-groups';
 import {
   countOpenCompetitions,
   deleteDrafts,
@@ -50,16 +50,16 @@ async function assertBelowLimit({ database, clock }: ServerContext, userId: stri
   }
 }
 
-/** Takes `removedInviteeIds` off a draft, and the invitees who are no longer the owner's friends. */
+/** Takes `removedInviteeIds` off a draft, and the invitees whom the owner can no longer invite. */
 async function pruneDraftInvitees(
   { database }: ServerContext,
   ownerId: string,
   draft: VisibleCompetition,
   removedInviteeIds: readonly string[] = [],
 ): Promise<void> {
-  const friendIds = await listFriendIds(database, ownerId);
+  const invitableIds = await listInvitableIds(database, ownerId);
   const userIds = draft.draftInviteeIds.filter(
-    (inviteeId) => removedInviteeIds.includes(inviteeId) || !friendIds.includes(inviteeId),
+    (inviteeId) => removedInviteeIds.includes(inviteeId) || !invitableIds.has(inviteeId),
   );
   await deleteInvitations(database, draft.id, userIds);
 }

@@ -5,4 +5,3 @@ export {
   selectFriendIds,
   type UserIdOperand,
 } from './expressions';
-export { listFriendIds } from './repository';

@@ -2,7 +2,7 @@ import type { Friendship, PublicUser } from '@fitness/domain/friends';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { selectDisplayName, selectFriendIds } from './expressions';
+import { selectDisplayName } from './expressions';
 
 type UserPair = readonly [string, string];
 
@@ -76,13 +76,6 @@ export async function countFriendships(database: Database, userId: string): Prom
     )
     .executeTakeFirstOrThrow();
   return friendshipCount;
-}
-
-export async function listFriendIds(database: Database, userId: string): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select id from ${selectFriendIds(userId)} as friends (id)
-  `.execute(database);
-  return rows.map((row) => row.id);
 }
 
 export async function upsertFriendship(

@@ -30,10 +30,10 @@ function RematchEditor({ competitionId }: { competitionId: string }) {
       title="Rematch"
       notFound={COMPETITION_NOT_FOUND}
     >
-      {({ competition, friendIds }) => (
+      {({ competition, inviteeIds }) => (
         <CompetitionForm
           title="Rematch"
-          getInitialValues={(now) => createRematchValues(now, competition, friendIds)}
+          getInitialValues={(now) => createRematchValues(now, competition, inviteeIds)}
         />
       )}
     </RecordLoader>
@@ -41,10 +41,11 @@ function RematchEditor({ competitionId }: { competitionId: string }) {
 }
 
 export function CompetitionEditorScreen() {
-  const { id, rematchId, friendId } = useLocalSearchParams<{
+  const { id, rematchId, friendId, visibility } = useLocalSearchParams<{
     id?: string;
     rematchId?: string;
     friendId?: string;
+    visibility?: string;
   }>();
   if (id !== undefined) return <ExistingCompetitionEditor competitionId={id} />;
   if (rematchId !== undefined) return <RematchEditor competitionId={rematchId} />;
@@ -52,7 +53,9 @@ export function CompetitionEditorScreen() {
     <CompetitionForm
       title="New competition"
       hasTemplates
-      getInitialValues={(now) => createInitialValues(now, friendId)}
+      getInitialValues={(now) =>
+        createInitialValues(now, { friendId, isPublic: visibility === 'public' })
+      }
     />
   );
 }

@@ -17,9 +17,8 @@ import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { describeRules } from '@/features/competitions/competition-text';
 import { getCompetitionErrorText } from '@/features/competitions/error-text';
-import { useFriendList } from '@/features/competitions/friends/queries';
 import { useStrangerQuestion } from '@/features/competitions/participants/use-stranger-question';
-import { refreshCompetitions } from '@/features/competitions/queries';
+import { refreshCompetitions, useInvitableUsers } from '@/features/competitions/queries';
 import { useOfferPush } from '@/features/notifications';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
@@ -96,7 +95,7 @@ export function CompetitionForm({
   existing,
   hasTemplates,
 }: CompetitionFormProps) {
-  const friendList = useFriendList();
+  const invitableUsers = useInvitableUsers().data;
   const { distanceUnit } = useProfile();
   const showToast = useShowToast();
   const now = useNow();
@@ -110,7 +109,7 @@ export function CompetitionForm({
   const { settings, errors, onChange } = fieldsProps;
   // A friend can be removed while a draft or this form still lists them.
   const inviteeIds = inviteesField.value.filter(
-    (inviteeId) => friendList.data?.friends.some((friend) => friend.id === inviteeId) ?? true,
+    (inviteeId) => invitableUsers?.some((user) => user.id === inviteeId) ?? true,
   );
   const mutation = useSaveCompetition(existing, useConfirmLeave(isDirty));
   const askAboutStrangers = useStrangerQuestion(existing);
@@ -125,10 +124,13 @@ export function CompetitionForm({
           (id) => !inviteeIds.includes(id),
         );
         return askAboutStrangers(savedSettings.visibility, (removesStrangers) =>
-          mutation.mutate(
-            { settings: savedSettings, isDraft, inviteeIds, removedInviteeIds, removesStrangers },
-            { onError: () => void friendList.refetch() },
-          ),
+          mutation.mutate({
+            settings: savedSettings,
+            isDraft,
+            inviteeIds,
+            removedInviteeIds,
+            removesStrangers,
+          }),
         );
       },
       (formErrors) => showToast(getFirstErrorText(formErrors.settings), 'error'),

@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { startOfHour } from 'date-fns/startOfHour';
+import { endOfDay } from 'date-fns/endOfDay';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import {
@@ -9,6 +10,7 @@ import {
   type CompetitionSettings,
   competitionSettingsSchema,
   type LinkedWorkout,
+  type Visibility,
 } from '@fitness/domain/competitions';
 import { getWorkoutDefinition, type Workout } from '@fitness/domain/workouts';
 
@@ -17,14 +19,16 @@ import type { CompetitionTemplate } from './templates';
 import type { CompetitionFormValues } from './use-competition-form';
 
 const DEFAULT_DURATION_DAYS = 7;
-const CHALLENGE_SETTINGS = {
-  title: 'Push-up challenge',
-  visibility: 'invite',
-  exerciseId: 'push-up',
-} as const;
+const MINUTES_PER_DAY = 24 * 60;
+const CHALLENGE_SETTINGS = { title: 'Push-up challenge', exerciseId: 'push-up' };
 
 export function copyWorkout(workout: Workout): LinkedWorkout {
   return { ...getWorkoutDefinition(workout), id: workout.id, levelScale: 1 };
+}
+
+/** Returns 23:59 on the day `dayCount` days after `now`, so that the whole last day counts. */
+function getLastMinute(now: Date, dayCount: number): Date {
+  return startOfMinute(endOfDay(addDays(now, dayCount)));
 }
 
 /** Returns the settings of `template`, with a period that starts at `now`. */
@@ -35,8 +39,8 @@ export function createSettings(now: Date, template: CompetitionTemplate): Compet
     scoring: 'best',
     goalValue: null,
     startsAt: startOfMinute(now).toISOString(),
-    endsAt: addDays(startOfHour(now), template.durationDays).toISOString(),
-    visibility: 'public',
+    endsAt: getLastMinute(now, template.durationDays).toISOString(),
+    visibility: 'invite',
     exerciseId: null,
     targetDistanceM: null,
     isCameraOnly: true,
@@ -48,8 +52,12 @@ export function createSettings(now: Date, template: CompetitionTemplate): Compet
 }
 
 /** With `friendId`, the result is a challenge that can be published as it is. */
-export function createInitialValues(now: Date, friendId?: string): CompetitionFormValues {
-  const settings = friendId ? CHALLENGE_SETTINGS : { title: '' };
+export function createInitialValues(
+  now: Date,
+  { friendId, isPublic }: { friendId?: string; isPublic: boolean },
+): CompetitionFormValues {
+  const visibility: Visibility = isPublic ? 'public' : 'invite';
+  const settings = friendId ? CHALLENGE_SETTINGS : { title: '', visibility };
   return {
     settings: createSettings(now, { durationDays: DEFAULT_DURATION_DAYS, settings }),
     inviteeIds: friendId ? [friendId] : [],
@@ -66,10 +74,11 @@ export function createRematchValues(
   const durationMinutes = differenceInMinutes(competition.endsAt, competition.startsAt, {
     roundingMethod: 'ceil',
   });
-  const period = {
-    startsAt: start.toISOString(),
-    endsAt: addMinutes(start, durationMinutes).toISOString(),
-  };
+  const end =
+    durationMinutes < MINUTES_PER_DAY
+      ? addMinutes(start, durationMinutes)
+      : getLastMinute(now, differenceInCalendarDays(competition.endsAt, competition.startsAt));
+  const period = { startsAt: start.toISOString(), endsAt: end.toISOString() };
   return { settings: { ...competitionSettingsSchema.parse(competition), ...period }, inviteeIds };
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { MAX_INVITEE_COUNT } from '@fitness/domain/competitions';
 
 import { FriendPickerSheet } from '@/features/competitions/friends/friend-picker-sheet';
-import { useFriendList } from '@/features/competitions/friends/queries';
+import { useInvitableUsers } from '@/features/competitions/queries';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format';
 import { ListGroup, ListRow } from '@/ui/list-row';
@@ -18,7 +18,7 @@ interface InviteesFieldProps {
 
 export function InviteesField({ value, onChange }: InviteesFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const friends = useFriendList().data?.friends ?? [];
+  const friends = useInvitableUsers().data ?? [];
   const names = friends.filter(({ id }) => value.includes(id)).map((friend) => friend.displayName);
   const areNamesListed = names.length > 0 && names.length <= MAX_LISTED_NAME_COUNT;
   const selectionText = areNamesListed ? names.join(', ') : formatCount(value.length, 'friend');

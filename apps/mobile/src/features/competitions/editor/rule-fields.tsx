@@ -105,7 +105,7 @@ export function VisibilityField({ settings, onChange }: SettingsFieldsProps) {
     <>
       <SectionHeader
         title="Who"
-        detail={settings.visibility === 'public' ? 'Anyone can join' : 'Hidden from everyone else'}
+        detail={settings.visibility === 'public' ? 'Anyone can join' : 'By invitation or link'}
       />
       <SegmentedControl
         label="Visibility"

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import {
   getCompetitionEndpoint,
+  listInvitableUsersEndpoint,
   listParticipantsEndpoint,
   MAX_INVITEE_COUNT,
 } from '@fitness/domain/competitions';
-import { listFriendsEndpoint } from '@fitness/domain/friends';
 
 import { useAccount } from '@/data/account/account-context';
 import type { ApiClient } from '@/data/api/api-client';
@@ -29,21 +29,21 @@ async function fetchParticipantIds(api: ApiClient, id: string): Promise<string[]
   return participantIds;
 }
 
-/** Loads a competition, and those of its participants who are the user's friends. */
+/** Loads a competition, and those of its participants whom the user can invite. */
 export function useRematch(id: string) {
   const { api } = useAccount();
   return useQuery({
     queryKey: ['rematch', id],
     async queryFn() {
-      const [competition, participantIds, { friends }] = await Promise.all([
+      const [competition, participantIds, { users }] = await Promise.all([
         api.call(getCompetitionEndpoint, { params: { id } }),
         fetchParticipantIds(api, id),
-        api.call(listFriendsEndpoint, {}),
+        api.call(listInvitableUsersEndpoint, {}),
       ]);
-      const friendIds = participantIds.filter((userId) =>
-        friends.some((friend) => friend.id === userId),
+      const inviteeIds = participantIds.filter((userId) =>
+        users.some((user) => user.id === userId),
       );
-      return { competition, friendIds: friendIds.slice(0, MAX_INVITEE_COUNT) };
+      return { competition, inviteeIds: inviteeIds.slice(0, MAX_INVITEE_COUNT) };
     },
     gcTime: 0,
   });

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { normalizeSearchText } from '@fitness/domain/common';
 import type { PublicUser } from '@fitness/domain/friends';
 
+import { useInvitableUsers } from '@/features/competitions/queries';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -19,7 +20,6 @@ import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import { colors, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { useFriendList } from './queries';
 
 const MIN_SEARCHABLE_FRIEND_COUNT = 9;
 
@@ -73,9 +73,9 @@ export function FriendPickerSheet({
   onChange,
   onClose,
 }: FriendPickerSheetProps) {
-  const query = useFriendList();
+  const query = useInvitableUsers();
   const [searchText, setSearchText] = useState('');
-  const friends = query.data?.friends ?? [];
+  const friends = query.data ?? [];
   const search = normalizeSearchText(searchText);
 
   function renderPlaceholder(): ReactElement {
@@ -91,7 +91,7 @@ export function FriendPickerSheet({
       <EmptyState
         icon={Users}
         title="No friends yet"
-        message="Add a friend by their code, and invite them once they accept."
+        message="Anyone can join by the competition’s link once it is published, or add a friend by their code."
       >
         <Button
           label="Add friends"

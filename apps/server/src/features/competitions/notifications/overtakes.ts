@@ -2,15 +2,21 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../../database/connection';
 import type { Job } from '../../../feature';
-import { selectFriendIds } from '../../friends';
+import { isBlockedBetween, selectFriendIds } from '../../friends';
 import { notifyUsers, type Recipient } from '../../notifications';
+import { isPrivateGroup } from '../private-groups';
 
 /**
  * Consumes the competition's logged changes. Lists those who did not lower their own result and whom
- * a friend (`actorId`) has passed or who have left the top three. A lower `sort_value` is better.
+ * a rival (`actorId`) has passed or who have left the top three. Rivals are friends, or all members
+ * of a private group. A lower `sort_value` is better.
  */
 async function takeOvertakenUsers(database: Database, competitionId: string): Promise<Recipient[]> {
   const participants = sql`competition_participants where competition_id = ${competitionId}`;
+  const moverId = sql.ref<string>('mover.userId');
+  const rivalIds = (await isPrivateGroup(database, competitionId))
+    ? sql`(select user_id from ${participants} and not ${isBlockedBetween(moverId, sql.ref('userId'))})`
+    : selectFriendIds(moverId);
   const { rows } = await sql<Recipient>`
     with consumed as (delete from result_changes where competition_id = ${competitionId} returning *),
     changes as (select distinct on (user_id) user_id, previous_sort_value from consumed order by user_id, id),
@@ -31,12 +37,12 @@ async function takeOvertakenUsers(database: Database, competitionId: string): Pr
       ) as previous
     ),
     overtaken as (
-      select friend.user_id, mover.user_id as actor_id
+      select rival.user_id, mover.user_id as actor_id
       from changes join results as mover using (user_id),
-        lateral ${selectFriendIds(sql.ref('mover.userId'))} as friend_ids (id)
-      join results as friend on friend.user_id = friend_ids.id
-      where mover.sort_value < friend.sort_value and friend.sort_value <= friend.previous
-        and (mover.previous is null or mover.previous >= friend.previous)
+        lateral ${rivalIds} as rival_ids (id)
+      join results as rival on rival.user_id = rival_ids.id
+      where mover.sort_value < rival.sort_value and rival.sort_value <= rival.previous
+        and (mover.previous is null or mover.previous >= rival.previous)
       union all
       select user_id, null from results, third_place
       where sort_value > third_place.current and sort_value <= results.previous
