@@ -6,7 +6,6 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: {
     CALENDAR: 'calendar',
-    DATE: 'date',
     TIME_INTERVAL: 'timeInterval',
   },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -48,7 +47,7 @@ function setUpNotifications() {
 
 beforeEach(() => jest.useRealTimers());
 
-it('schedules a local time on iOS by its calendar fields, without a time zone', async () => {
+it('schedules a local time by its calendar fields, without a time zone', async () => {
   const { library, notifications } = setUpNotifications();
 
   await notifications.schedule({
@@ -58,6 +57,7 @@ it('schedules a local time on iOS by its calendar fields, without a time zone', 
 
   expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({
     type: 'calendar',
+    channelId: 'rest',
     year: 2026,
     month: 10,
     day: 26,

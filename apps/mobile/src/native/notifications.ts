@@ -39,11 +39,10 @@ function createTrigger({
       channelId: channel,
     };
   const date = trigger.localTime;
-  // Only iOS has the calendar trigger. Without a `timezone`, it follows the phone's.
-  if (Platform.OS !== 'ios')
-    return { type: SchedulableTriggerInputTypes.DATE, date, channelId: channel };
+  // Without a `timezone`, it follows the phone's. Android has this trigger through a patch.
   return {
     type: SchedulableTriggerInputTypes.CALENDAR,
+    channelId: channel,
     year: date.getFullYear(),
     month: date.getMonth() + 1,
     day: date.getDate(),

@@ -12,8 +12,8 @@ export interface LocalNotification {
   /** The route that a tap opens. Without it, a tap only brings the app to the foreground. */
   path?: string;
   /**
-   * A delay does not depend on the phone's clock. A `localTime` is its date and time on that clock:
-   * iOS keeps it when the time zone changes, and Android keeps the instant.
+   * A delay does not depend on the phone's time zone. A `localTime` keeps its date and time of day
+   * when that changes.
    */
   trigger: { delaySec: number } | { localTime: Date };
 }
