@@ -5,11 +5,18 @@ export function createFakeDevice(generateId: () => string) {
   let openSettingsCount = 0;
   const openedUrls: string[] = [];
   let uses24HourClock = true;
+  let hasTimeZoneChanged = false;
+  let restartCount = 0;
 
   const device: Device = {
     generateId,
     getRegionalDefaults: () => ({ weightUnit: 'kg', distanceUnit: 'km', firstWeekday: 'monday' }),
     uses24HourClock: () => uses24HourClock,
+    hasTimeZoneChanged: () => hasTimeZoneChanged,
+    restartApp() {
+      hasTimeZoneChanged = false;
+      restartCount += 1;
+    },
     openSettings() {
       openSettingsCount += 1;
     },
@@ -28,6 +35,10 @@ export function createFakeDevice(generateId: () => string) {
     setUses24HourClock(value: boolean) {
       uses24HourClock = value;
     },
+    changeTimeZone() {
+      hasTimeZoneChanged = true;
+    },
+    getRestartCount: () => restartCount,
     isScreenKeptAwake: () => keepAwakeCount > 0,
     getOpenedUrls: () => [...openedUrls],
     getOpenSettingsCount: () => openSettingsCount,

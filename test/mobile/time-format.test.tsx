@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildEventInput } from '../event-factories';
 import { fillField, pressControl } from './actions';
+import { advanceTime, createSignedInPhone } from './create-phone';
 import { createPhoneInSplit } from './map-actions';
+import { startRun } from './outdoor-actions';
+import type { SignedInPhone } from './session-actions';
 
 async function openEvent(uses24HourClock: boolean) {
   const phone = await createPhoneInSplit();
@@ -33,4 +37,53 @@ test('a phone with a 12-hour clock stores a start time as HH:mm', async () => {
   await pressControl(/^Save/);
 
   expect(phone.backend.map.listEventRows()).toMatchObject([{ startTime: '19:15' }]);
+});
+
+describe('a change of time zone', () => {
+  async function changeTimeZoneInBackground({ fakes }: SignedInPhone) {
+    act(() => fakes.lifecycle.setForeground(false));
+    fakes.device.changeTimeZone();
+    act(() => fakes.lifecycle.setForeground(true));
+    await advanceTime();
+  }
+
+  async function launchAt(url: string) {
+    const phone = await createSignedInPhone();
+    await phone.launchApp(url);
+    return phone;
+  }
+
+  test('restarts the app on Home', async () => {
+    const phone = await launchAt('/');
+
+    await changeTimeZoneInBackground(phone);
+
+    expect(phone.fakes.device.getRestartCount()).toBe(1);
+  });
+
+  test('does not restart the app in a form', async () => {
+    const phone = await launchAt('/profile/edit');
+
+    await changeTimeZoneInBackground(phone);
+
+    expect(phone.fakes.device.getRestartCount()).toBe(0);
+  });
+
+  test('restarts the app once the user returns to Home', async () => {
+    const phone = await launchAt('/profile/edit');
+    await changeTimeZoneInBackground(phone);
+
+    await pressControl('Back');
+
+    expect(phone.fakes.device.getRestartCount()).toBe(1);
+  });
+
+  test('does not restart the app while a run is recorded', async () => {
+    const phone = await startRun();
+    act(() => router.navigate('/'));
+
+    await changeTimeZoneInBackground(phone);
+
+    expect(phone.fakes.device.getRestartCount()).toBe(0);
+  });
 });

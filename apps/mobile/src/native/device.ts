@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
@@ -6,6 +7,7 @@ import { Linking } from 'react-native';
 import type { Device } from '@/services/device';
 
 export function createNativeDevice(): Device {
+  const launchTimeZone = getCalendars()[0].timeZone;
   return {
     generateId: randomUUID,
     getRegionalDefaults() {
@@ -17,6 +19,8 @@ export function createNativeDevice(): Device {
       };
     },
     uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+    hasTimeZoneChanged: () => getCalendars()[0].timeZone !== launchTimeZone,
+    restartApp: () => void reloadAppAsync().catch(console.warn),
     openSettings: () => void Linking.openSettings().catch(console.warn),
     openUrl: (url) => Linking.openURL(url),
     keepScreenAwake() {

@@ -8,6 +8,10 @@ export interface Device {
   getRegionalDefaults(): RegionalDefaults;
   /** The system's time format, which the user can change while the app runs. */
   uses24HourClock(): boolean;
+  /** Whether the phone's time zone differs from the one in which the app was started. */
+  hasTimeZoneChanged(): boolean;
+  /** Starts the app again in a new JavaScript runtime. */
+  restartApp(): void;
   /** Opens this app's page in the system settings. */
   openSettings(): void;
   /** Opens `url` in the app that handles it. Rejects if there is none. */

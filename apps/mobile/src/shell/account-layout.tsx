@@ -14,6 +14,7 @@ import { SheetHost } from '@/ui/sheet';
 import { AccountProvider } from './account-provider';
 import { NotificationRouter } from './notification-router';
 import { PendingLinkRouter } from './pending-link-router';
+import { TimeZoneRestart } from './time-zone-restart';
 
 const CAMERA_ROUTE_NAMES = ['session', 'bubble'];
 const RECORDER_ROUTE_NAMES = [...CAMERA_ROUTE_NAMES, 'outdoor'];
@@ -53,6 +54,7 @@ function AccountStack() {
       <NotificationRouter />
       <PendingLinkRouter />
       <PushTokenRegistration />
+      <TimeZoneRestart />
     </>
   );
 }
