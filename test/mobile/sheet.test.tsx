@@ -1,8 +1,9 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { router, Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { useState } from 'react';
+import { act, fireEvent, render, renderRouter, screen } from 'expo-router/testing-library';
+import { createRef, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { makeMutable } from 'react-native-reanimated';
 
 import { Button } from '@/ui/button';
 import { Sheet, SheetHost } from '@/ui/sheet';
@@ -99,4 +100,28 @@ test("an input in a sheet shows its owner's value, not the typed text", async ()
   await fillField('Code', 'abc');
 
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('ab');
+});
+
+// A resize does this: the container's height and the snap points change in separate steps.
+test('the library drops an animation that is reversed before its first frame', async () => {
+  jest.useFakeTimers();
+  const sheetRef = createRef();
+  const position = makeMutable(0);
+  render(
+    <BottomSheet
+      ref={sheetRef}
+      snapPoints={[100, 300]}
+      enableDynamicSizing={false}
+      handleComponent={null}
+      containerLayoutState={makeMutable({ height: 800, offset: { top: 0, bottom: 0 } })}
+      animatedPosition={position}
+    />,
+  );
+  await advanceTime(2000);
+
+  sheetRef.current.snapToIndex(1);
+  sheetRef.current.snapToIndex(0);
+  await advanceTime(2000);
+
+  expect(position.get()).toBe(700);
 });
