@@ -1,3 +1,4 @@
+import { getOppositeSide } from '../landmarks/joints';
 import type { Cycle, CycleEvent, Sample } from './cycle-detector';
 import type { Condition, ExerciseDefinition, Posture } from './definitions/exercise-definition';
 import {
@@ -79,7 +80,7 @@ export function findMovingSide(
   if (side === 'both') return side;
   const oppositeValue = computeMedian(
     getSamplesAbove(cycle, LEVEL.peak).map(({ observation }) =>
-      evaluateSignal(signal, observation, side === 'left' ? 'right' : 'left'),
+      evaluateSignal(signal, observation, getOppositeSide(side)),
     ),
   );
   return oppositeValue >= cycle.startValue + LEVEL.half * cycle.range ? 'both' : side;

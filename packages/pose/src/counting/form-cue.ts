@@ -7,6 +7,7 @@ import type { FormCue } from './types';
 const SHALLOW_RANGE = { min: 0.55, max: 1.5 };
 /** A shorter cycle is more likely a tracking error than an attempt. */
 const MIN_ACTIVE_DURATION_MS = 250;
+const MIN_CUE_INTERVAL_MS = 8000;
 
 /** Returns the advice that `attempt` calls for, if any. */
 export function findFormCue(definition: ExerciseDefinition, attempt: Attempt): FormCue | null {
@@ -23,4 +24,15 @@ export function findFormCue(definition: ExerciseDefinition, attempt: Attempt): F
     cycle.range < SHALLOW_RANGE.max * minRange &&
     endMs - startMs >= MIN_ACTIVE_DURATION_MS;
   return isShallowRep ? partialRepCue : null;
+}
+
+/** Returns a function that passes on a cue unless it has passed on another one recently. */
+export function createCueLimiter() {
+  let lastCueMs = -Infinity;
+
+  return function limitCue(cue: FormCue | null, timestampMs: number): FormCue | null {
+    if (cue === null || timestampMs - lastCueMs < MIN_CUE_INTERVAL_MS) return null;
+    lastCueMs = timestampMs;
+    return cue;
+  };
 }

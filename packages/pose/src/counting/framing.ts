@@ -1,9 +1,9 @@
+import { BODY_SIDES, getLandmark, type Joint } from '../landmarks/joints';
 import type { PoseFrame } from '../landmarks/pose-frame';
 import type { Body } from './body';
 import type { ExerciseDefinition } from './definitions/exercise-definition';
 import { STANDING } from './definitions/common';
 import { estimatePixelsPerMetre } from './image-geometry';
-import { getLandmark, type Joint } from './measures';
 import { meetsConditions, observeBody } from './observation';
 import type { FramingStatus } from './types';
 
@@ -14,8 +14,8 @@ const DEBOUNCE_MS = { ok: 200, problem: 500 };
 
 /** The model extrapolates a joint that is outside the image, so its position shows the cause. */
 function isOutsideImage({ landmarks }: PoseFrame, joint: Joint): boolean {
-  return (['left', 'right'] as const).every((side) => {
-    const [x, y] = getLandmark(landmarks ?? [], joint, side);
+  return BODY_SIDES.every((side) => {
+    const [x, y] = getLandmark(landmarks, joint, side);
     return x < 0 || x > 1 || y < 0 || y > 1;
   });
 }

@@ -1,23 +1,11 @@
-import { LANDMARK_INDEX, type PoseFrame } from '../landmarks/pose-frame';
+import { BODY_SIDES, getPixel, getPoint, type Joint } from '../landmarks/joints';
+import type { PoseFrame } from '../landmarks/pose-frame';
 
-const { leftShoulder, rightShoulder, leftHip, rightHip, leftKnee, rightKnee } = LANDMARK_INDEX;
-const SCALE_LANDMARK_INDICES = [
-  leftShoulder,
-  rightShoulder,
-  leftHip,
-  rightHip,
-  leftKnee,
-  rightKnee,
-];
-
-function getPixel({ landmarks, width, height }: PoseFrame, index: number) {
-  const [x, y] = landmarks?.[index] ?? [NaN, NaN];
-  return { x: x * width, y: y * height };
-}
+const SCALE_JOINTS: readonly Joint[] = ['shoulder', 'hip', 'knee'];
 
 function getHipCenterPixel(frame: PoseFrame) {
-  const left = getPixel(frame, leftHip);
-  const right = getPixel(frame, rightHip);
+  const left = getPixel(frame, 'hip', 'left');
+  const right = getPixel(frame, 'hip', 'right');
   return { x: (left.x + right.x) / 2, y: (left.y + right.y) / 2 };
 }
 
@@ -26,11 +14,13 @@ export function estimatePixelsPerMetre(frame: PoseFrame): number {
   const hipCenter = getHipCenterPixel(frame);
   let spreadPixels = 0;
   let spreadM = 0;
-  for (const index of SCALE_LANDMARK_INDICES) {
-    const pixel = getPixel(frame, index);
-    const [xM, yM] = frame.worldLandmarks?.[index] ?? [NaN, NaN];
-    spreadPixels += Math.hypot(pixel.x - hipCenter.x, pixel.y - hipCenter.y);
-    spreadM += Math.hypot(xM, yM);
+  for (const joint of SCALE_JOINTS) {
+    for (const side of BODY_SIDES) {
+      const pixel = getPixel(frame, joint, side);
+      const [xM, yM] = getPoint(frame.worldLandmarks, joint, side);
+      spreadPixels += Math.hypot(pixel.x - hipCenter.x, pixel.y - hipCenter.y);
+      spreadM += Math.hypot(xM, yM);
+    }
   }
   return spreadPixels / spreadM;
 }

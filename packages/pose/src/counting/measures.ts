@@ -1,43 +1,8 @@
-import {
-  LANDMARK_INDEX,
-  type BodySide,
-  type Landmark,
-  type WorldLandmark,
-} from '../landmarks/pose-frame';
-
-export type Joint = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle' | 'heel' | 'toe';
+import { getOppositeSide, getPoint, type Joint } from '../landmarks/joints';
+import type { BodySide, WorldLandmark } from '../landmarks/pose-frame';
 
 /** A property of one side of the body that does not depend on which way the body faces. */
 export type Measure = (points: readonly WorldLandmark[], side: BodySide) => number;
-
-const JOINT_INDEX: Record<Joint, Record<BodySide, number>> = {
-  shoulder: { left: LANDMARK_INDEX.leftShoulder, right: LANDMARK_INDEX.rightShoulder },
-  elbow: { left: LANDMARK_INDEX.leftElbow, right: LANDMARK_INDEX.rightElbow },
-  wrist: { left: LANDMARK_INDEX.leftWrist, right: LANDMARK_INDEX.rightWrist },
-  hip: { left: LANDMARK_INDEX.leftHip, right: LANDMARK_INDEX.rightHip },
-  knee: { left: LANDMARK_INDEX.leftKnee, right: LANDMARK_INDEX.rightKnee },
-  ankle: { left: LANDMARK_INDEX.leftAnkle, right: LANDMARK_INDEX.rightAnkle },
-  heel: { left: LANDMARK_INDEX.leftHeel, right: LANDMARK_INDEX.rightHeel },
-  toe: { left: LANDMARK_INDEX.leftToe, right: LANDMARK_INDEX.rightToe },
-};
-const MISSING_LANDMARK: Landmark = [NaN, NaN, NaN, 0];
-const MISSING_POINT: WorldLandmark = [NaN, NaN, NaN];
-
-export function getLandmark(
-  landmarks: readonly Landmark[],
-  joint: Joint,
-  side: BodySide,
-): Landmark {
-  return landmarks[JOINT_INDEX[joint][side]] ?? MISSING_LANDMARK;
-}
-
-function getOppositeSide(side: BodySide): BodySide {
-  return side === 'left' ? 'right' : 'left';
-}
-
-function getPoint(points: readonly WorldLandmark[], joint: Joint, side: BodySide): WorldLandmark {
-  return points[JOINT_INDEX[joint][side]] ?? MISSING_POINT;
-}
 
 function computeDistance(first: WorldLandmark, second: WorldLandmark): number {
   return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);

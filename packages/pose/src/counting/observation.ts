@@ -1,7 +1,8 @@
+import { getLowestVisibility, type Joint } from '../landmarks/joints';
 import { MIN_VISIBILITY, type BodySide } from '../landmarks/pose-frame';
 import type { Body } from './body';
 import type { Condition, SignalTerm } from './definitions/exercise-definition';
-import { getLandmark, type Joint, type Measure } from './measures';
+import type { Measure } from './measures';
 
 /** A body whose required joints are visible on at least one side. */
 export interface Observation {
@@ -12,22 +13,10 @@ export interface Observation {
 
 export type SideSelection = BodySide | 'both';
 
-function getLowestVisibility(
-  { landmarks }: Body,
-  joints: readonly Joint[],
-  side: BodySide,
-): number {
-  let visibility = 1;
-  for (const joint of joints) {
-    visibility = Math.min(visibility, getLandmark(landmarks, joint, side)[3]);
-  }
-  return visibility;
-}
-
 /** Returns null if one of `requiredJoints` is hidden on each side. */
 export function observeBody(body: Body, requiredJoints: readonly Joint[]): Observation | null {
-  const left = getLowestVisibility(body, requiredJoints, 'left');
-  const right = getLowestVisibility(body, requiredJoints, 'right');
+  const left = getLowestVisibility(body.landmarks, requiredJoints, 'left');
+  const right = getLowestVisibility(body.landmarks, requiredJoints, 'right');
   return Math.max(left, right) >= MIN_VISIBILITY
     ? { body, leftWeight: left / (left + right) }
     : null;

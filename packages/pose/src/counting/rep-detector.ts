@@ -1,3 +1,4 @@
+import { BODY_SIDES } from '../landmarks/joints';
 import type { Attempt } from './attempt';
 import type { Body } from './body';
 import {
@@ -74,7 +75,7 @@ export class RepDetector {
 
   private createTrackers(setStartMs: number): SideTracker[] {
     const { sides, startAtPeak = 'if-moving' } = this.definition;
-    const selections = sides === 'together' ? (['both'] as const) : (['left', 'right'] as const);
+    const selections = sides === 'together' ? (['both'] as const) : BODY_SIDES;
     return selections.map(
       (side) =>
         new SideTracker(this.definition, side, new OpeningCycleFinder(startAtPeak, setStartMs)),

@@ -1,3 +1,5 @@
+import { createCueLimiter } from '../counting/form-cue';
+import { createFramingDebouncer } from '../counting/framing';
 import type { FormCue, FramingStatus } from '../counting/types';
 import type { PoseFrame } from '../landmarks/pose-frame';
 import { areJointsVisible } from '../standards/frame-measures';
@@ -6,8 +8,6 @@ import { HOLD_POSES, type HoldId } from './hold-poses';
 /** The start and the end of a hold are both reported this late, so its duration is unchanged. */
 const HOLD_DELAY_MS = 600;
 const SAG_DELAY_MS = 1000;
-const FRAMING_DELAY_MS = 500;
-const MIN_CUE_INTERVAL_MS = 8000;
 
 interface HoldUpdate {
   isHeld: boolean;
@@ -47,9 +47,9 @@ export function createHoldDetector(holdId: HoldId): HoldDetector {
   const pose = HOLD_POSES[holdId];
   const debounceHold = createDebouncer(HOLD_DELAY_MS);
   const debounceSag = createDebouncer(SAG_DELAY_MS);
-  const debounceVisibility = createDebouncer(FRAMING_DELAY_MS);
+  const debounceFraming = createFramingDebouncer();
+  const limitCue = createCueLimiter();
   let firstFrameMs: number | null = null;
-  let lastCueMs = -Infinity;
 
   return {
     holdId,
@@ -59,12 +59,10 @@ export function createHoldDetector(holdId: HoldId): HoldDetector {
       const isVisible = areJointsVisible(frame, pose.requiredJoints);
       const isInPose = isVisible && pose.isHeld(frame);
       const isSagging = debounceSag(isInPose && (pose.isSagging?.(frame) ?? false), timestampMs);
-      const isCueDue = isSagging && timestampMs - lastCueMs >= MIN_CUE_INTERVAL_MS;
-      if (isCueDue) lastCueMs = timestampMs;
       const isHeld = debounceHold(isInPose, timestampMs);
-      const framing = debounceVisibility(isVisible, timestampMs) ? 'ok' : 'step-into-view';
+      const framing = debounceFraming(isVisible ? 'ok' : 'step-into-view', timestampMs);
       if (timestampMs - firstFrameMs < HOLD_DELAY_MS) return null;
-      return { isHeld, framing, cue: isCueDue ? 'lift-hips' : null };
+      return { isHeld, framing, cue: limitCue(isSagging ? 'lift-hips' : null, timestampMs) };
     },
   };
 }

@@ -1,9 +1,10 @@
-import { measureElevation, type Joint } from '../counting/measures';
+import { bodyElevation } from '../counting/definitions/common';
+import { BODY_SIDES, getPixel, type Joint } from '../landmarks/joints';
 import type { BodySide, PoseFrame } from '../landmarks/pose-frame';
 import {
   averageSides,
-  getPixel,
   measureHipAngle,
+  measureHipOverKnee,
   measureImageHeight,
   measureImageLength,
   measureInWorld,
@@ -27,10 +28,9 @@ const MAX_HIP_SAG = 0.08;
 
 const measureBodyElevation = measureInWorld(
   ['shoulder', 'ankle'],
-  measureElevation('shoulder', 'ankle'),
+  bodyElevation,
 );
 const measureTorsoRise = scaleToTorso(measureImageHeight('shoulder', 'hip'));
-const measureHipOverKnee = measureImageHeight('hip', 'knee');
 const measureKneeOverAnkle = measureImageHeight('knee', 'ankle');
 const measureShinLength = measureImageLength('knee', 'ankle');
 
@@ -52,7 +52,7 @@ function measureHeightOverLine(
 /** The lowest elbow or wrist is on the floor. */
 function findSupportY(frame: PoseFrame): number {
   return Math.max(
-    ...(['left', 'right'] as const).flatMap((side) => [
+    ...BODY_SIDES.flatMap((side) => [
       getPixel(frame, 'elbow', side).y,
       getPixel(frame, 'wrist', side).y,
     ]),

@@ -1,4 +1,4 @@
-import { measureAltitude, measureHeight, measureLargerSide } from '../counting/measures';
+import { measureAltitude } from '../counting/measures';
 import {
   ankleSeparation,
   armElevation,
@@ -10,6 +10,7 @@ import {
   HANDS_DOWN,
   higherArmElevation,
   higherElbowElevation,
+  higherThighElevation,
   hipAltitude,
   hipAngle,
   hipHeight,
@@ -24,6 +25,7 @@ import {
   TORSO_STILL,
   torsoElevation,
   upperArmElevation,
+  wristOverKnee,
   wristSeparation,
 } from '../counting/definitions/common';
 import type { Condition, Posture } from '../counting/definitions/exercise-definition';
@@ -37,7 +39,7 @@ const HANDS_TOGETHER: Condition = { measure: wristSeparation, max: 0.35 };
 const CHEST_UP: Condition = { measure: torsoElevation, min: 0.75 };
 const ARM_AT_SHOULDER_HEIGHT: Condition = { measure: armElevation, min: -0.25, max: 0.8 };
 const ARMS_HANGING: Condition = { measure: higherArmElevation, max: -0.85 };
-const FACE_UP: Condition = { measure: measureLargerSide(thighElevation), min: 0.15 };
+const FACE_UP: Condition = { measure: higherThighElevation, min: 0.15 };
 
 /**
  * What a typical rep shows beyond its definition's posture. A definition has wide tolerances, because the
@@ -93,7 +95,7 @@ export const SIGNATURES: Partial<Record<CountedExerciseId, Posture>> = {
   deadlift: {
     atStart: [
       ARMS_HANGING,
-      { measure: measureHeight('wrist', 'knee'), max: 0.1 },
+      { measure: wristOverKnee, max: 0.1 },
       { measure: torsoElevation, min: 0.05 },
       { measure: kneeAngle, min: 90, max: 140 },
       FEET_LEVEL,

@@ -1,4 +1,6 @@
-import { getLandmark, measureAngle, type Joint, type Measure } from '../counting/measures';
+import { elbowAngle, hipAngle, kneeAngle } from '../counting/definitions/common';
+import type { Measure } from '../counting/measures';
+import { getLowestVisibility, getPixel, type Joint } from '../landmarks/joints';
 import { MIN_VISIBILITY, type BodySide, type PoseFrame } from '../landmarks/pose-frame';
 
 /**
@@ -7,22 +9,13 @@ import { MIN_VISIBILITY, type BodySide, type PoseFrame } from '../landmarks/pose
  */
 export type FrameMeasure = (frame: PoseFrame) => number;
 
-function getVisibility({ landmarks }: PoseFrame, joints: readonly Joint[], side: BodySide): number {
-  return Math.min(...joints.map((joint) => getLandmark(landmarks ?? [], joint, side)[3]));
-}
-
 /** True if all of `joints` are visible on at least one side. */
 export function areJointsVisible(frame: PoseFrame, joints: readonly Joint[]): boolean {
   const visibility = Math.max(
-    getVisibility(frame, joints, 'left'),
-    getVisibility(frame, joints, 'right'),
+    getLowestVisibility(frame.landmarks, joints, 'left'),
+    getLowestVisibility(frame.landmarks, joints, 'right'),
   );
   return frame.worldLandmarks !== null && visibility >= MIN_VISIBILITY;
-}
-
-export function getPixel({ landmarks, width, height }: PoseFrame, joint: Joint, side: BodySide) {
-  const [x, y] = getLandmark(landmarks ?? [], joint, side);
-  return { x: x * width, y: y * height };
 }
 
 /** The mean of `measureSide` on the two sides, weighted by the visibility of `joints`. */
@@ -31,8 +24,8 @@ export function averageSides(
   measureSide: (frame: PoseFrame, side: BodySide) => number,
 ): FrameMeasure {
   return (frame) => {
-    const leftWeight = getVisibility(frame, joints, 'left') + Number.EPSILON;
-    const rightWeight = getVisibility(frame, joints, 'right') + Number.EPSILON;
+    const leftWeight = getLowestVisibility(frame.landmarks, joints, 'left') + Number.EPSILON;
+    const rightWeight = getLowestVisibility(frame.landmarks, joints, 'right') + Number.EPSILON;
     const sum = leftWeight * measureSide(frame, 'left') + rightWeight * measureSide(frame, 'right');
     return sum / (leftWeight + rightWeight);
   };
@@ -59,13 +52,10 @@ export function measureInWorld(joints: readonly Joint[], measure: Measure): Fram
   return averageSides(joints, (frame, side) => measure(frame.worldLandmarks ?? [], side));
 }
 
-function measureJointAngle(...joints: [first: Joint, vertex: Joint, last: Joint]): FrameMeasure {
-  return measureInWorld(joints, measureAngle(...joints));
-}
-
-export const measureElbowAngle = measureJointAngle('shoulder', 'elbow', 'wrist');
-export const measureHipAngle = measureJointAngle('shoulder', 'hip', 'knee');
-export const measureKneeAngle = measureJointAngle('hip', 'knee', 'ankle');
+export const measureElbowAngle = measureInWorld(['shoulder', 'elbow', 'wrist'], elbowAngle);
+export const measureHipAngle = measureInWorld(['shoulder', 'hip', 'knee'], hipAngle);
+export const measureKneeAngle = measureInWorld(['hip', 'knee', 'ankle'], kneeAngle);
+export const measureHipOverKnee = measureImageHeight('hip', 'knee');
 export const measureTorsoLength = measureImageLength('shoulder', 'hip');
 
 /** Divides a measure in pixels by the torso's length, which removes the distance to the camera. */

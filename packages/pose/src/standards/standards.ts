@@ -1,11 +1,12 @@
-import { measureElevation, measureSeparation } from '../counting/measures';
+import { ankleSeparation, torsoElevation } from '../counting/definitions/common';
+import { getPixel } from '../landmarks/joints';
 import { LANDMARK_INDEX, type PoseFrame } from '../landmarks/pose-frame';
 import {
   areJointsVisible,
   averageSides,
-  getPixel,
   measureElbowAngle,
   measureHipAngle,
+  measureHipOverKnee,
   measureImageHeight,
   measureImageLength,
   measureInWorld,
@@ -19,7 +20,6 @@ import type { Standard } from './types';
 
 // The model underestimates a straight joint by 15° to 35°, so every minimum angle is well below 180°.
 
-const measureHipOverKnee = measureImageHeight('hip', 'knee');
 const measureHipOverAnkle = measureImageHeight('hip', 'ankle');
 const measureAnkleOverKnee = measureImageHeight('ankle', 'knee');
 const measureShoulderOverKnee = measureImageHeight('shoulder', 'knee');
@@ -31,9 +31,9 @@ const measureUpperArmLength = measureImageLength('shoulder', 'elbow');
 const measureHandRise = scaleToTorso(measureImageHeight('wrist', 'shoulder'));
 const measureTorsoElevation = measureInWorld(
   ['shoulder', 'hip'],
-  measureElevation('shoulder', 'hip'),
+  torsoElevation,
 );
-const measureFootSeparationM = measureInWorld(['ankle'], measureSeparation('ankle'));
+const measureFootSeparationM = measureInWorld(['ankle'], ankleSeparation);
 /** The model has no landmark for the chin or the bar. */
 const measureMouthOverWrist = scaleToTorso(
   averageSides(['wrist'], (frame, side) => {

@@ -1,5 +1,5 @@
-import type { Joint } from '../counting/measures';
 import type { Rep } from '../counting/types';
+import type { Joint } from '../landmarks/joints';
 import type { PoseFrame } from '../landmarks/pose-frame';
 import type { FrameMeasure } from './frame-measures';
 

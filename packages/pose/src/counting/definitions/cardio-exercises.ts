@@ -2,8 +2,6 @@ import {
   measureAsymmetry,
   measureDistance,
   measureHeight,
-  measureLargerSide,
-  measureLead,
 } from '../measures';
 import {
   ankleAltitude,
@@ -11,9 +9,10 @@ import {
   armElevation,
   bodyElevation,
   forearmElevation,
+  higherHipHeight,
   hipAltitude,
   hipAngle,
-  hipHeight,
+  hipAngleLead,
   HORIZONTAL,
   kneeAngle,
   shinElevation,
@@ -24,7 +23,7 @@ import {
 } from './common';
 import type { Condition, ExerciseDefinition } from './exercise-definition';
 
-const ONE_LEG_STRAIGHT: Condition = { measure: measureLargerSide(hipHeight), min: 0.55 };
+const ONE_LEG_STRAIGHT: Condition = { measure: higherHipHeight, min: 0.55 };
 
 export const CARDIO_EXERCISES = {
   'jumping-jack': {
@@ -105,7 +104,7 @@ export const CARDIO_EXERCISES = {
     partialRepCue: 'go-higher',
   },
   'mountain-climber': {
-    signal: [{ measure: measureLead(hipAngle, 0), start: 0, full: 80 }],
+    signal: [{ measure: hipAngleLead, start: 0, full: 80 }],
     requiredJoints: ['hip', 'knee'],
     minRange: 0.35,
     sides: 'separate',

@@ -6,6 +6,7 @@ import {
   measureElevation,
   measureHeight,
   measureLargerSide,
+  measureLead,
   measureSeparation,
   measureSmallerSide,
 } from '../measures';
@@ -20,6 +21,7 @@ export const upperArmElevation = measureElevation('elbow', 'shoulder');
 export const forearmElevation = measureElevation('wrist', 'elbow');
 export const armElevation = measureElevation('wrist', 'shoulder');
 export const wristHeight = measureHeight('wrist', 'shoulder');
+export const wristOverKnee = measureHeight('wrist', 'knee');
 export const hipHeight = measureHeight('hip', 'ankle');
 export const hipAltitude = measureAltitude('hip');
 export const ankleAltitude = measureAltitude('ankle');
@@ -38,6 +40,9 @@ export const shinAsymmetry = measureAsymmetry(shinElevation);
 export const higherElbowElevation = measureLargerSide(upperArmElevation);
 export const higherForearmElevation = measureLargerSide(forearmElevation);
 export const higherArmElevation = measureLargerSide(armElevation);
+export const higherHipHeight = measureLargerSide(hipHeight);
+export const higherThighElevation = measureLargerSide(thighElevation);
+export const hipAngleLead = measureLead(hipAngle, 0);
 export const kneeAsymmetry = measureAsymmetry(kneeAngle);
 export const bentKneeAngle = measureSmallerSide(kneeAngle);
 

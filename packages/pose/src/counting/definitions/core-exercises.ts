@@ -1,6 +1,8 @@
-import { measureDistanceToCenter, measureLargerSide, measureLead } from '../measures';
+import { measureDistanceToCenter, measureLead } from '../measures';
 import {
+  higherThighElevation,
   hipAngle,
+  hipAngleLead,
   hipHeight,
   HIPS_NOT_SINKING,
   SHOULDERS_ABOVE_HIPS,
@@ -12,7 +14,7 @@ import {
 import type { Condition, ExerciseDefinition } from './exercise-definition';
 
 const LYING: Condition = { measure: torsoElevation, max: 0.7 };
-const KNEES_UP: Condition = { measure: measureLargerSide(thighElevation), min: -0.1 };
+const KNEES_UP: Condition = { measure: higherThighElevation, min: -0.1 };
 
 const HANGING_RAISE = {
   signal: [
@@ -62,7 +64,7 @@ export const CORE_EXERCISES = {
     partialRepCue: 'go-higher',
   },
   'bicycle-crunch': {
-    signal: [{ measure: measureLead(hipAngle, 0), start: 0, full: 60 }],
+    signal: [{ measure: hipAngleLead, start: 0, full: 60 }],
     requiredJoints: ['shoulder', 'hip'],
     minRange: 0.3,
     sides: 'separate',

@@ -1,4 +1,5 @@
-import type { Joint, Measure } from '../measures';
+import type { Joint } from '../../landmarks/joints';
+import type { Measure } from '../measures';
 import type { CameraView, FormCue } from '../types';
 
 /** Maps `measure` linearly to a range of motion: 0 at `start` and 1 at `full`. */

@@ -1,8 +1,10 @@
-import { measureElevation, measureHeight, measureLargerSide, measureSmaller } from '../measures';
+import { measureElevation, measureHeight, measureSmaller } from '../measures';
 import {
   ankleAltitude,
   ankleSeparation,
   bentKneeAngle,
+  higherHipHeight,
+  higherThighElevation,
   hipAltitude,
   hipAngle,
   hipHeight,
@@ -14,12 +16,11 @@ import {
   straighterKneeAngle,
   thighElevation,
   UPRIGHT,
+  wristOverKnee,
 } from './common';
 import type { Condition, ExerciseDefinition } from './exercise-definition';
 
-const higherHipHeight = measureLargerSide(hipHeight);
-
-const HANDS_OFF_FLOOR: Condition = { measure: measureHeight('wrist', 'knee'), min: -0.25 };
+const HANDS_OFF_FLOOR: Condition = { measure: wristOverKnee, min: -0.25 };
 
 const SQUAT = {
   signal: [
@@ -79,7 +80,7 @@ export const LEG_EXERCISES = {
       atPeak: [
         { measure: higherHipHeight, max: 0.7 },
         HANDS_OFF_FLOOR,
-        { measure: measureLargerSide(thighElevation), min: -0.8 },
+        { measure: higherThighElevation, min: -0.8 },
       ],
       change: [HIPS_NOT_RISING],
     },
