@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -5,6 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { MaxFontScaleContext } from './font-scale';
 import { colors, fonts } from './tokens';
 
 export const MAX_DISPLAY_FONT_SCALE = 1.15;
@@ -60,11 +62,11 @@ export function Text({
 }: TextProps) {
   const isMuted = variant === 'caption' || variant === 'label';
   const isDisplay = textStyles[variant].fontFamily === fonts.display;
+  const maxFontScale =
+    maxFontSizeMultiplier ?? (isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE);
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        maxFontSizeMultiplier ?? (isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_BODY_FONT_SCALE)
-      }
+      maxFontSizeMultiplier={Math.min(maxFontScale, use(MaxFontScaleContext))}
       style={[
         textStyles[variant],
         { color: color ?? (isMuted ? colors.textMuted : colors.text) },

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { fitTitle } from './fit-title';
+import { useFontScale } from './font-scale';
 import { createDisplayStyle, MAX_DISPLAY_FONT_SCALE, Text, type TextProps } from './text';
 
 export const TITLE_SIZES = { large: 40, small: 30 } as const;
@@ -25,7 +26,7 @@ export function Title({
   children,
   ...props
 }: TitleProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier);
+  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier);
   const [width, setWidth] = useState(Infinity);
   const { fontSize, lineCount } = useMemo(
     () =>

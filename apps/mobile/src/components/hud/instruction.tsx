@@ -16,11 +16,11 @@ export function Instruction({ text, detail, color }: InstructionProps) {
   const { isCompact } = useHudLayout();
   return (
     <View accessible role="alert" aria-live="polite" style={styles.scrim}>
-      <Title size={isCompact ? 44 : 54} maxFontSizeMultiplier={1} color={color} isCentered>
+      <Title size={isCompact ? 38 : 54} maxFontSizeMultiplier={1} color={color} isCentered>
         {text}
       </Title>
       {detail !== undefined && (
-        <Text variant="heading" maxFontSizeMultiplier={isCompact ? 1 : undefined} isCentered>
+        <Text variant="heading" isCentered>
           {detail}
         </Text>
       )}
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 320,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.scrim,

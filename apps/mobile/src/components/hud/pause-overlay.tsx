@@ -40,6 +40,7 @@ export function PauseOverlay({ caption, onResume, onEnd, children }: PauseOverla
 
   return (
     <HudFrame
+      isScrollable
       aria-modal
       role="dialog"
       aria-label="Paused"

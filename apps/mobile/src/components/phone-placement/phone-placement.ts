@@ -3,10 +3,10 @@ import { getBestCameraView } from '@fitness/pose/counting';
 import { isHoldId } from '@fitness/pose/holds';
 
 const POSITION_TEXTS: Record<CameraFraming, string> = {
-  standing: 'at hip height, 2 to 3 m away',
-  overhead: '3 m away, with your raised hands in view',
-  floor: 'on the floor, 2 m away',
-  hanging: '3 m away, with the bar and your feet in view',
+  standing: 'at hip height, 2 to 3\u00a0m away',
+  overhead: '3\u00a0m away, with your raised hands in view',
+  floor: 'on the floor, 2\u00a0m away',
+  hanging: '3\u00a0m away, with the bar and your feet in view',
 };
 
 const VIEW_TEXTS = { front: 'face it', side: 'turn side-on to it' };

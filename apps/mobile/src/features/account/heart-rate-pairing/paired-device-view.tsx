@@ -44,7 +44,7 @@ export function PairedDeviceView({ device }: { device: HeartRateDevice }) {
     <>
       <Card>
         <Row justify="space-between">
-          <Text variant="heading" numberOfLines={2} style={styles.name}>
+          <Text variant="heading" numberOfLines={3} style={styles.name}>
             {getDeviceName(device)}
           </Text>
           {status === 'live' ? (
@@ -67,6 +67,7 @@ export function PairedDeviceView({ device }: { device: HeartRateDevice }) {
             <Row gap={6} align="baseline">
               <Text
                 variant="numberLarge"
+                allowFontScaling={false}
                 color={bpm === null ? colors.textMuted : colors.text}
                 style={styles.bpm}
               >

@@ -42,7 +42,7 @@ export function ZoneList({ zones, currentZoneNumber }: ZoneListProps) {
                   {zoneNumber}
                 </Text>
               </View>
-              <Text variant="bodyStrong" style={styles.name}>
+              <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
                 {name}
               </Text>
               <Row gap={3} align="baseline">

@@ -10,6 +10,7 @@ import { useHudLayout } from '@/components/hud';
 import { useShowActionSheet } from '@/ui/action-sheet';
 import { IconButton } from '@/ui/button';
 import { FillBar } from '@/ui/fill-bar';
+import { useFontScale } from '@/ui/font-scale';
 import { formatOrdinal } from '@/ui/format';
 import { Column, Row } from '@/ui/stack';
 import { createDisplayStyle, Text } from '@/ui/text';
@@ -17,6 +18,7 @@ import { colors, radii, sizes, spacing } from '@/ui/tokens';
 import { describeRaceGap } from './gap-announcer';
 import type { Race } from './use-race';
 
+const NAME_WIDTH = 80;
 const REFERENCE_ICONS = { next: ChevronsUp, leader: Trophy, own: User };
 
 export function getReferenceName({ kind, rank }: ReferenceEntry): string {
@@ -32,9 +34,15 @@ interface LaneProps {
 
 function Lane({ name, repCount, maxRepCount, color }: LaneProps) {
   const { isCompact } = useHudLayout();
+  const nameWidth = NAME_WIDTH * useFontScale();
   return (
     <Row>
-      <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
+      <Text
+        variant="bodyStrong"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ width: nameWidth }}
+      >
         {name}
       </Text>
       <Column isFlexible>
@@ -127,7 +135,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
     pointerEvents: 'none',
   },
-  name: { width: 80 },
   count: { minWidth: 40, textAlign: 'right' },
   gap: { alignItems: 'center', pointerEvents: 'none' },
 });

@@ -17,18 +17,15 @@ export function TimerModeNotice({ camera, plan }: { camera: CameraState; plan: S
   const { device } = useServices();
   const { isCompact } = useHudLayout();
   const isDenied = camera.status === 'denied';
-  const maxFontSizeMultiplier = isCompact ? 1 : undefined;
   return (
     <Card style={styles.card}>
       <Row gap={10}>
         {!isCompact && <CameraOff size={sizes.icon} color={colors.warning} />}
         <Column gap={0} isFlexible>
-          <Text variant="bodyStrong" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          <Text variant="bodyStrong">
             {canCountByHand(plan) ? 'Timer mode' : 'No reps can count'}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={maxFontSizeMultiplier}>
-            {isDenied ? 'No camera access' : 'The camera failed'}
-          </Text>
+          <Text variant="caption">{isDenied ? 'No camera access' : 'The camera failed'}</Text>
         </Column>
         {isDenied ? (
           <Button label="Open Settings" isCompact onPress={device.openSettings} />
