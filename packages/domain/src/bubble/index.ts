@@ -1,6 +1,6 @@
 export { advanceField, type Bubble, createField, listBubbles } from './field';
 export type { PlayArea } from './placement';
-export { checkGameFraming, type GameFraming, type Limb, type Player } from './player';
+export { checkGameFraming, type Limb, type Player } from './player';
 export {
   createRound,
   createRoundSession,

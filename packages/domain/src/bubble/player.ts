@@ -28,7 +28,7 @@ export interface Torso {
   length: number;
 }
 
-export type GameFraming = 'ok' | 'step-into-view' | 'feet-out-of-view';
+type GameFraming = 'ok' | 'step-into-view' | 'feet-out-of-view';
 
 /** Returns null unless both shoulders and both hips are visible. */
 export function findTorso({ limbs }: Player): Torso | null {

@@ -26,10 +26,7 @@ const BODY_FRACTIONS = { hip: 0.38, knee: 0.7 };
 /** In torso lengths. The hips of a good plank are on the line or up to 0.15 above it. */
 const MAX_HIP_SAG = 0.08;
 
-const measureBodyElevation = measureInWorld(
-  ['shoulder', 'ankle'],
-  bodyElevation,
-);
+const measureBodyElevation = measureInWorld(['shoulder', 'ankle'], bodyElevation);
 const measureTorsoRise = scaleToTorso(measureImageHeight('shoulder', 'hip'));
 const measureKneeOverAnkle = measureImageHeight('knee', 'ankle');
 const measureShinLength = measureImageLength('knee', 'ankle');

@@ -29,10 +29,7 @@ const measureShoulderOverWrist = measureImageHeight('shoulder', 'wrist');
 const measureHipY = averageSides(['hip'], (frame, side) => getPixel(frame, 'hip', side).y);
 const measureUpperArmLength = measureImageLength('shoulder', 'elbow');
 const measureHandRise = scaleToTorso(measureImageHeight('wrist', 'shoulder'));
-const measureTorsoElevation = measureInWorld(
-  ['shoulder', 'hip'],
-  torsoElevation,
-);
+const measureTorsoElevation = measureInWorld(['shoulder', 'hip'], torsoElevation);
 const measureFootSeparationM = measureInWorld(['ankle'], ankleSeparation);
 /** The model has no landmark for the chin or the bar. */
 const measureMouthOverWrist = scaleToTorso(

@@ -8,6 +8,8 @@ type CameraStatus = 'loading' | CameraPermission | 'failed';
 export interface CameraState {
   /** 'undetermined' lasts while the system prompt is open. */
   status: CameraStatus;
+  /** True while the permission is denied or the camera has failed. */
+  isUnavailable: boolean;
   /** Starts again after a failure or a denial, and prompts if the system still allows it. */
   retry: () => void;
   reportFailure: (error: unknown) => void;
@@ -40,5 +42,13 @@ export function useCamera(): CameraState {
     });
   }, [camera, lifecycle, status, reportFailure]);
 
-  return useMemo(() => ({ status, retry, reportFailure }), [status, retry, reportFailure]);
+  return useMemo(
+    () => ({
+      status,
+      isUnavailable: status === 'denied' || status === 'failed',
+      retry,
+      reportFailure,
+    }),
+    [status, retry, reportFailure],
+  );
 }

@@ -1,8 +1,4 @@
-import {
-  measureAsymmetry,
-  measureDistance,
-  measureHeight,
-} from '../measures';
+import { measureAsymmetry, measureDistance, measureHeight } from '../measures';
 import {
   ankleAltitude,
   ankleSeparation,

@@ -31,10 +31,9 @@ export function BubbleGame({ runningRound }: { runningRound: RunningRound }) {
   const { bubbles, poppedBubbles, updateField, clearField } = useBubbleField(gameMode);
   useRoundLifecycle(runningRound);
 
-  const isCameraUnavailable = camera.status === 'denied' || camera.status === 'failed';
   useEffect(() => {
-    if (isCameraUnavailable) dispatch({ type: 'pause' });
-  }, [isCameraUnavailable, dispatch]);
+    if (camera.isUnavailable) dispatch({ type: 'pause' });
+  }, [camera.isUnavailable, dispatch]);
 
   function handlePoseFrame({ timestampMs }: PoseFrame, viewPose: ViewPose): void {
     const player = createPlayer(viewPose);
@@ -53,7 +52,7 @@ export function BubbleGame({ runningRound }: { runningRound: RunningRound }) {
 
   const endRound = () => dispatch({ type: 'end' });
 
-  if (isCameraUnavailable) {
+  if (camera.isUnavailable) {
     return (
       <CameraUnavailableView
         camera={camera}

@@ -1,4 +1,5 @@
-import { type GameFraming, getRemainingSec, type Round } from '@fitness/domain/bubble';
+import { getRemainingSec, type Round } from '@fitness/domain/bubble';
+import type { FramingStatus } from '@fitness/pose/counting';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet } from 'react-native';
 
@@ -63,7 +64,7 @@ function BestScorePill({ round }: { round: Round }) {
 
 interface GameHudProps {
   round: Round;
-  framing: GameFraming | null;
+  framing: FramingStatus | null;
   onPause: () => void;
   onEnd: () => void;
 }

@@ -1,4 +1,5 @@
-import type { GameFraming, Round } from '@fitness/domain/bubble';
+import type { Round } from '@fitness/domain/bubble';
+import type { FramingStatus } from '@fitness/pose/counting';
 import Play from 'lucide-react-native/icons/play';
 
 import { FramingPrompt, GetReadyFrame, useAutoStart, useHudLayout } from '@/components/hud';
@@ -12,7 +13,7 @@ import { GameModePicture } from './game-mode-picture';
 
 interface GetReadyViewProps {
   round: Round;
-  framing: GameFraming | null;
+  framing: FramingStatus | null;
   onStart: () => void;
   onClose: () => void;
 }

@@ -1,22 +1,16 @@
-import { checkGameFraming, type GameFraming, type Player } from '@fitness/domain/bubble';
+import { checkGameFraming, type Player } from '@fitness/domain/bubble';
 import type { GameMode } from '@fitness/domain/sessions';
-import { useRef, useState } from 'react';
+import { createFramingDebouncer, type FramingStatus } from '@fitness/pose/counting';
+import { useState } from 'react';
 
-/** A hand that passes in front of a hip hides it for a few frames, which needs no instruction. */
-const DEBOUNCE_MS = 500;
-
-/** `framing` is null until the first frames have arrived. */
+/** `framing` is null until the first frame has arrived. */
 export function useGameFraming(gameMode: GameMode) {
-  const [framing, setFraming] = useState<GameFraming | null>(null);
-  const candidateRef = useRef({ framing, sinceMs: 0 });
+  const [framing, setFraming] = useState<FramingStatus | null>(null);
+  const [debounceFraming] = useState(createFramingDebouncer);
 
   function updateFraming(player: Player, timestampMs: number): void {
-    const frameFraming = checkGameFraming(player, gameMode);
-    if (frameFraming !== candidateRef.current.framing) {
-      candidateRef.current = { framing: frameFraming, sinceMs: timestampMs };
-    }
-    const isStable = timestampMs - candidateRef.current.sinceMs >= DEBOUNCE_MS;
-    if (isStable && frameFraming !== framing) setFraming(frameFraming);
+    const nextFraming = debounceFraming(checkGameFraming(player, gameMode), timestampMs);
+    if (nextFraming !== framing) setFraming(nextFraming);
   }
 
   return { framing, updateFraming };

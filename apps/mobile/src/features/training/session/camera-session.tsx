@@ -40,8 +40,7 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
   const scanner = useSetScanner(runner, view);
 
   const exercise = getExercise(view.upcomingStep);
-  const isCameraUnavailable = camera.status === 'denied' || camera.status === 'failed';
-  const isTimerMode = isCameraUnavailable || view.isCameraOff;
+  const isTimerMode = camera.isUnavailable || view.isCameraOff;
   const isPaused = view.status === 'paused';
   const isScanning = scanner.isOpen && !isTimerMode && !isPaused;
   const isUserAtPhone = isScanning || isSheetOpen;
@@ -53,8 +52,8 @@ export function CameraSession({ runner, view, coach, isSheetOpen, openSheet }: C
   useFramingSpeech(relevantFraming, coach.offerCue);
 
   useEffect(
-    () => runner.dispatch({ type: 'setTimerMode', isTimerMode: isCameraUnavailable }),
-    [runner, isCameraUnavailable],
+    () => runner.dispatch({ type: 'setTimerMode', isTimerMode: camera.isUnavailable }),
+    [runner, camera.isUnavailable],
   );
 
   const isAutoAdvancing = view.autoAdvanceSec !== null;

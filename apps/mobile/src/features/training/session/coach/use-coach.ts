@@ -10,8 +10,8 @@ import { useServices } from '@/services/services-context';
 import { getCue } from './cues';
 import { createPaceMonitor } from './pace-monitor';
 import { createSpeaker, type SpokenCue } from './speaker';
+import { useExpiringNotice } from './use-expiring-notice';
 
-const HINT_DURATION_MS = 2500;
 /** A framing problem is spoken once it has lasted this long. */
 const FRAMING_SPEECH_DELAY_MS = 2500;
 
@@ -24,7 +24,7 @@ export function useCoach(runner: SessionRunner) {
   const { weightUnit } = useProfile();
   const [speakCue] = useState(() => createSpeaker(speech));
   const [checkPace] = useState(createPaceMonitor);
-  const [hint, setHint] = useState<{ text: string } | null>(null);
+  const [hint, setHint] = useExpiringNotice<{ text: string }>();
 
   function offerCue(cue: SpokenCue): void {
     if (isVoiceEnabled) speakCue(cue);
@@ -46,12 +46,6 @@ export function useCoach(runner: SessionRunner) {
     if (deviation && isMetronomeEnabled && runner.plan.competitionId === null) showHint(deviation);
   });
   useEffect(() => runner.subscribe((change) => handleViewChange(change)), [runner]);
-
-  useEffect(() => {
-    if (hint === null) return;
-    const timer = setTimeout(() => setHint(null), HINT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [hint]);
 
   useEffect(() => {
     if (!isVoiceEnabled) speech.stop();

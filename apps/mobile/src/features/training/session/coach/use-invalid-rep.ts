@@ -1,5 +1,3 @@
-import { useEffect, useState } from 'react';
-
 import type { FormCue } from '@fitness/pose/counting';
 import type { InvalidReason } from '@fitness/pose/standards';
 
@@ -7,8 +5,7 @@ import type { SkeletonHighlight } from '@/components/camera';
 import { HINT_TEXTS } from '@/features/training/session/session-text';
 import { useServices } from '@/services/services-context';
 import type { SpokenCue } from './speaker';
-
-const NOTICE_DURATION_MS = 2500;
+import { useExpiringNotice } from './use-expiring-notice';
 
 interface InvalidRepNotice {
   /** What to do in the next rep. */
@@ -51,7 +48,7 @@ export type InvalidRepFeedback = ReturnType<typeof useInvalidRep>;
 /** Shows and speaks "No rep" for a rep that an attempt does not count. */
 export function useInvalidRep(offerCue: (cue: SpokenCue) => void) {
   const { haptics } = useServices();
-  const [notice, setNotice] = useState<InvalidRepNotice | null>(null);
+  const [notice, setNotice] = useExpiringNotice<InvalidRepNotice>();
 
   function showNotice(nextNotice: InvalidRepNotice): void {
     // A copy, so that the same reason twice in a row restarts the timer.
@@ -59,12 +56,6 @@ export function useInvalidRep(offerCue: (cue: SpokenCue) => void) {
     offerCue({ text: `No rep. ${nextNotice.text}`, kind: 'instruction' });
     haptics.play('warning');
   }
-
-  useEffect(() => {
-    if (notice === null) return;
-    const timer = setTimeout(() => setNotice(null), NOTICE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [notice]);
 
   return {
     notice,

@@ -61,6 +61,5 @@ export function listAlternatives(
   );
   return [...new Set([...usedIds, ...(SIMILAR_EXERCISE_IDS[poseModelKey] ?? []), ...variantIds])]
     .filter((id) => id !== reference.exerciseId)
-
     .map(createExerciseReference);
 }

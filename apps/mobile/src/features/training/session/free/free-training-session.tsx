@@ -136,7 +136,7 @@ export function FreeTrainingSession({ runner, view, openSheet }: SessionViewProp
 
   function renderHud() {
     if (isPaused) return null;
-    if (camera.status === 'denied' || camera.status === 'failed') {
+    if (camera.isUnavailable) {
       return (
         <HudFrame>
           <CameraUnavailable

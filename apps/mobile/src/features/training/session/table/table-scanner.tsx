@@ -9,14 +9,13 @@ import type { WeightScanner } from '@/features/training/weights/use-weight-scann
 export function TableScanner(props: SetViewProps & SheetOpener & { scanner: WeightScanner }) {
   const { view, scanner, openSheet } = props;
   const camera = useCamera();
-  const isCameraUnavailable = camera.status === 'denied' || camera.status === 'failed';
   const enterWeight = useEffectEvent(() => {
     scanner.close();
     openSheet({ kind: 'weight', setId: view.upcomingSet.id });
   });
   useEffect(() => {
-    if (isCameraUnavailable) enterWeight();
-  }, [isCameraUnavailable]);
+    if (camera.isUnavailable) enterWeight();
+  }, [camera.isUnavailable]);
 
   return (
     <>
