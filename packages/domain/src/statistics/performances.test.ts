@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { buildSession, buildStepResult } from '../../../../test/factories';
-import { listPerformances } from './performances';
+import { convertToKilograms } from '../common/units';
+import { parseWeightCode } from '../weights/weight-code';
+import { getMerit, listPerformances } from './performances';
 
 test('keeps the best set of an exercise', () => {
   const stepResults = [8, 12, 10].map((repCount) => buildStepResult({ repCount }));
@@ -21,6 +23,18 @@ test('ignores a weight that was never lifted', () => {
   );
 
   expect(performances.find(({ metric }) => metric === 'weightKg')?.value).toBe(60);
+});
+
+test.each([135, 185, 405])('%d lb has one merit, whether typed or planned', (weight) => {
+  function listMerits(weightKg) {
+    const weightEntries = [{ weightKg, repCount: 10, scannedCode: null }];
+    const stepResults = [buildStepResult({ exerciseId: 'bench-press', weightEntries })];
+    return listPerformances(buildSession({ stepResults })).map(getMerit);
+  }
+
+  expect(listMerits(parseWeightCode(`${weight} lb`))).toEqual(
+    listMerits(convertToKilograms(weight, 'lb')),
+  );
 });
 
 test('measures a timed step without reps by its duration', () => {

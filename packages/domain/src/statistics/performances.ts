@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../common/numbers';
 import {
   type ExerciseReference,
   getExercise,
@@ -45,8 +46,10 @@ function listSetValues(result: StepResult): [ExerciseMetric, number][] {
   if (result.repCount === 0) return [['setDurationSec', result.durationSec]];
   const { loadType } = getExercise(result);
   const values: [ExerciseMetric, number][] = [['setRepCount', result.repCount]];
-  for (const { weightKg, repCount } of result.weightEntries) {
+  for (const { weightKg: storedWeightKg, repCount } of result.weightEntries) {
     if (repCount === 0) continue;
+    // Pounds that were typed in a session are stored in whole grams, and other pounds more exactly.
+    const weightKg = roundToDecimals(storedWeightKg, 3);
     values.push([loadType === 'assistance' ? 'assistanceKg' : 'weightKg', weightKg]);
     // The weight that is added to a bodyweight exercise is only a part of its load.
     if (loadType === 'external')

@@ -1,11 +1,13 @@
+import { clampToRange } from '../common/numbers';
 import {
   type ExerciseReference,
   getExercise,
   getExerciseKey,
 } from '../exercises/exercise-reference';
-import type { Session, StepResult } from '../sessions/session';
-import { createDefaultStep, createRepStep } from '../workouts/create-step';
-import { STEP_COUNT_RANGE, type Step, TARGET_REPS_RANGE } from '../workouts/workout';
+import { isSetDone } from '../sessions/activity';
+import type { Session } from '../sessions/session';
+import { createDefaultStep, createRepStep, createTimedStep } from '../workouts/create-step';
+import { STEP_COUNT_RANGE, type Step, TARGET_REPS_RANGE, TARGET_SEC_RANGE } from '../workouts/workout';
 import { getLastWeightKg } from './load';
 import type { WeightProgression } from './weight-progression';
 
@@ -27,16 +29,10 @@ export interface ExerciseHistory {
   progression: WeightProgression | null;
 }
 
-function wasPerformed(result: StepResult): boolean {
-  if (result.repCount > 0) return true;
-  const isTimed = result.targetSec !== null && result.plannedRepCount === undefined;
-  return isTimed && !result.isSkipped && result.unconfirmedSet === undefined;
-}
-
 /** Lists the sets that were performed of one exercise, at most as many as a workout has. */
 export function listPastSets(session: Session, exerciseKey: string): PastSet[] {
   return session.stepResults
-    .filter((result) => getExerciseKey(result) === exerciseKey && wasPerformed(result))
+    .filter((result) => getExerciseKey(result) === exerciseKey && isSetDone(result))
     .slice(0, STEP_COUNT_RANGE.max)
     .map((result) => ({
       isWarmUp: result.isWarmUp ?? false,
@@ -77,7 +73,7 @@ export function createStepsFromHistory(
 ): Step[] {
   const isLoaded = getExercise(reference).loadType !== 'bodyweight';
   const restSec = isLoaded ? REST_SEC.loaded : REST_SEC.bodyweight;
-  const pastSets = history?.sets.filter((set) => set.repCount > 0) ?? [];
+  const pastSets = history?.sets ?? [];
   if (pastSets.length === 0) {
     return Array.from({ length: DEFAULT_SET_COUNT }, () => ({
       ...createDefaultStep(reference),
@@ -86,7 +82,9 @@ export function createStepsFromHistory(
   }
   return pastSets
     .slice(0, MAX_REPEATED_SET_COUNT)
-    .map(({ repCount, isWarmUp }) =>
-      createRepStep(reference, Math.min(repCount, TARGET_REPS_RANGE.max), { restSec, isWarmUp }),
+    .map(({ repCount, durationSec, isWarmUp }) =>
+      repCount > 0
+        ? createRepStep(reference, clampToRange(repCount, TARGET_REPS_RANGE), { restSec, isWarmUp })
+        : createTimedStep(reference, clampToRange(durationSec, TARGET_SEC_RANGE), { restSec, isWarmUp }),
     );
 }
