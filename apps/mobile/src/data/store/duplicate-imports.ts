@@ -26,10 +26,11 @@ export function removeDuplicateImports(
   writes: RecordWrites,
   sessionIds: readonly string[],
 ): void {
+  // CROSS JOIN fixes the join order. SQLite would otherwise read the version of every session.
   const sessions = selectDocuments(
     database,
     'sessions',
-    `JOIN record_versions ON table_name = 'sessions' AND record_id = id
+    `CROSS JOIN record_versions ON table_name = 'sessions' AND record_id = id
      WHERE import_key IN (
        SELECT pulled.import_key FROM sessions AS pulled
        JOIN sessions AS other ON other.import_key = pulled.import_key AND other.id <> pulled.id
