@@ -1,4 +1,5 @@
 import { roundToDecimals, sumBy } from '../common/numbers';
+import { truncateText } from '../common/truncate-text';
 import { convertToKilograms, type WeightUnit } from '../common/units';
 import {
   CUSTOM_EXERCISE_ID,
@@ -12,7 +13,6 @@ import type { Recording } from '../sessions/recording';
 import type { Session, StepResult, WeightEntry } from '../sessions/session';
 import { computeRepCount, computeTonnageKg } from '../sessions/totals';
 import { NOTE_MAX_LENGTH, WEIGHT_KG_RANGE } from '../workouts/workout';
-import { truncateText } from './csv/cells';
 import { type DateOrder, formatFileTime, resolveTimeMs } from './csv/file-time';
 import { getActivityKey } from './find-new-history';
 import { MAX_WORKOUT_DURATION_SEC } from './limits';

@@ -157,6 +157,15 @@ describe('a Hevy export', () => {
     expect(session.stepResults.map(({ note }) => note)).toEqual(['High', undefined]);
   });
 
+  test('treats a no-break space in a name as a space', () => {
+    const [session] = importHevy(
+      formatHevyRow('Face\u00a0Pull', '', 'High'),
+      formatHevyRow('Face Pull', '', 'High'),
+    );
+
+    expect(session.stepResults.map(({ note }) => note)).toEqual(['High', undefined]);
+  });
+
   test('interleaves a superset', () => {
     const [session] = importHevy(
       ...['Pull Up', 'Pull Up', 'Push Up', 'Push Up'].map((name) => formatHevyRow(name, 0)),

@@ -1,9 +1,11 @@
+import { truncateText } from '../common/truncate-text';
+
 const MAX_QUOTED_LENGTH = 60;
 
-/** Cuts `text` to `maxLength` UTF-16 units with an ellipsis, and never inside a surrogate pair. */
+/** Cuts `text` to `maxLength` UTF-16 units with an ellipsis. */
 export function shortenText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return `${truncateText(text, maxLength - 1)}…`;
 }
 
 export function quoteText(text: string): string {

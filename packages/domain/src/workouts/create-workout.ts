@@ -1,3 +1,4 @@
+import { truncateText } from '../common/truncate-text';
 import type { PyramidSettings } from './pyramid';
 import {
   type EmomSettings,
@@ -44,7 +45,5 @@ export function createWorkout(
 
 /** Appends a suffix to `name`, which is shortened as needed to stay within `NAME_LENGTH_RANGE`. */
 export function createCopyName(name: string): string {
-  const prefix = name.slice(0, NAME_LENGTH_RANGE.max - COPY_SUFFIX.length);
-  // The cut can split a surrogate pair, which the name schema rejects.
-  return prefix.replace(/[\uD800-\uDBFF]$/, '') + COPY_SUFFIX;
+  return truncateText(name, NAME_LENGTH_RANGE.max - COPY_SUFFIX.length) + COPY_SUFFIX;
 }

@@ -31,7 +31,7 @@ export function createCellGetter(layout: Layout, rowCells: string[]): GetCell {
   return (column) => {
     const cell = cells[indexes[column] ?? -1]?.trim() ?? '';
     if (!TEXT_COLUMNS.has(column)) return cell.normalize('NFKC');
-    return isOwnExport(layout) ? unescapeFormula(cell) : cell;
+    return isOwnExport(layout) ? unescapeFormula(cell) : cell.replaceAll('\u00a0', ' ');
   };
 }
 
@@ -60,12 +60,4 @@ export function parseDurationSec(cell: string): number | null {
       Number(amount) * (SECONDS_BY_UNIT.find(([pattern]) => pattern.test(unit))?.[1] ?? NaN),
   );
   return Number.isNaN(durationSec) ? null : durationSec;
-}
-
-/** Cuts `text` to `maxLength` UTF-16 units, and never inside a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\uD800-\uDBFF]$/u, '')
-    .trim();
 }

@@ -1,4 +1,5 @@
 import { formatNumber } from '../../common/numbers';
+import { truncateText } from '../../common/truncate-text';
 import { CUSTOM_NAME_MAX_LENGTH } from '../../exercises/custom-exercise';
 import { catchImportError, ImportError, type Progress } from '../../import-files';
 import { MAX_STEP_RESULT_COUNT } from '../../sessions/session';
@@ -9,7 +10,7 @@ import {
   MAX_WORKOUT_DURATION_SEC,
 } from '../limits';
 import type { History, LoggedSession } from '../types';
-import { createCellGetter, type GetCell, isOwnExport, truncateText } from './cells';
+import { createCellGetter, type GetCell, isOwnExport } from './cells';
 import { findLayout, type Layout } from './columns';
 import { CONTINUED_SET_TYPE } from '../../history-export/export-history';
 import { inferDateOrder } from './file-time';

@@ -1,4 +1,5 @@
 import { formatNumber, parseDecimal } from '../../common/numbers';
+import { truncateText } from '../../common/truncate-text';
 import { findExercise } from '../../exercises/catalogue/exercises';
 import { CUSTOM_EXERCISE_TYPES } from '../../exercises/custom-exercise';
 import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../../exercises/exercise-reference';
@@ -11,7 +12,6 @@ import {
   isOwnExport,
   parseDurationSec,
   parseNumberCell,
-  truncateText,
 } from './cells';
 import { findWeightUnit, type Layout } from './columns';
 
