@@ -80,6 +80,15 @@ test('a repeated routine can be saved as a workout', async () => {
   expect(phone.store.list('workouts')).toMatchObject([{ name: 'Push' }]);
 });
 
+test('a saved routine starts with the set table', async () => {
+  await importLog();
+  await pressControl('Save Push');
+  await pressControl('Open Push');
+  await pressControl('Start workout');
+
+  expect(phone.store.sessionLog.replaySessionLog().plan.isCameraOff).toBe(true);
+});
+
 test('a zip with a log and a plan offers the workouts after the history', async () => {
   const log = `${STRONG_HEADER}\n2025-03-12 18:00:00,Pull,1h,Pull Up,1,0,8,0,0,,,`;
   await chooseFile(

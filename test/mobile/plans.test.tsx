@@ -206,6 +206,14 @@ describe('variants', () => {
     expect(screen.getByRole('heading', { name: 'Knee push-up' })).toBeOnTheScreen();
   });
 
+  it("shows the persisted choice in the workout's detail", async () => {
+    const phone = await createSignedInPhone({ variantChoices: { 'push-up': 'knee-push-up' } });
+    phone.store.save('workouts', workout);
+    await phone.launchApp(`/workouts/${workout.id}`);
+
+    expect(screen.getByRole('button', { name: /^Knee push-up:/ })).toBeOnTheScreen();
+  });
+
   it('steps to the harder one from Pause', async () => {
     const phone = await createSignedInPhone();
     await startWorkout(phone, workout);

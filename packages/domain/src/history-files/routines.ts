@@ -2,8 +2,9 @@ import { deriveWorkoutDefinition } from '../sessions/derive-workout';
 import type { Session } from '../sessions/session';
 import type { WorkoutDefinition } from '../workouts/workout';
 
-const MIN_ROUTINE_SESSION_COUNT = 2;
 const MAX_ROUTINE_COUNT = 6;
+/** Twelve weeks, counted back from the latest session of a log. */
+const RECENT_PERIOD_MS = 84 * 86_400_000;
 
 export interface Routine {
   /** The sets of the routine's latest session. */
@@ -11,25 +12,42 @@ export interface Routine {
   sessionCount: number;
 }
 
-/** Lists the most repeated workouts of `sessions`, without those named like an existing workout. */
+const getStartMs = ({ startedAt }: Session) => Date.parse(startedAt);
+
+/**
+ * Lists the workouts of `sessions` that were repeated most, recently and then overall, without
+ * those named like an existing workout.
+ */
 export function listRoutines(
   sessions: readonly Session[],
   existingNames: readonly string[],
 ): Routine[] {
-  const routinesByName = new Map<string, { latestSession: Session; sessionCount: number }>();
-  for (const session of sessions) {
+  const sortedSessions = [...sessions].sort(
+    (first, second) => getStartMs(second) - getStartMs(first),
+  );
+  const recentStartMs = (sortedSessions[0] ? getStartMs(sortedSessions[0]) : 0) - RECENT_PERIOD_MS;
+  const usageByName = new Map<
+    string,
+    { latestSession: Session; sessionCount: number; recentCount: number }
+  >();
+  for (const session of sortedSessions) {
     const name = session.workoutName?.toLowerCase();
     if (name === undefined) continue;
-    const { latestSession = session, sessionCount = 0 } = routinesByName.get(name) ?? {};
-    routinesByName.set(name, {
-      latestSession: session.startedAt > latestSession.startedAt ? session : latestSession,
-      sessionCount: sessionCount + 1,
-    });
+    const usage = usageByName.get(name) ?? {
+      latestSession: session,
+      sessionCount: 0,
+      recentCount: 0,
+    };
+    usage.sessionCount += 1;
+    if (getStartMs(session) >= recentStartMs) usage.recentCount += 1;
+    usageByName.set(name, usage);
   }
-  for (const name of existingNames) routinesByName.delete(name.toLowerCase());
-  return [...routinesByName.values()]
-    .filter(({ sessionCount }) => sessionCount >= MIN_ROUTINE_SESSION_COUNT)
-    .sort((first, second) => second.sessionCount - first.sessionCount)
+  for (const name of existingNames) usageByName.delete(name.toLowerCase());
+  return [...usageByName.values()]
+    .sort(
+      (first, second) =>
+        second.recentCount - first.recentCount || second.sessionCount - first.sessionCount,
+    )
     .slice(0, MAX_ROUTINE_COUNT)
     .flatMap(({ latestSession, sessionCount }) => {
       const definition = deriveWorkoutDefinition(latestSession);

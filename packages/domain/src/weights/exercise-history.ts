@@ -7,7 +7,12 @@ import {
 import { isSetDone } from '../sessions/activity';
 import type { Session } from '../sessions/session';
 import { createDefaultStep, createRepStep, createTimedStep } from '../workouts/create-step';
-import { STEP_COUNT_RANGE, type Step, TARGET_REPS_RANGE, TARGET_SEC_RANGE } from '../workouts/workout';
+import {
+  STEP_COUNT_RANGE,
+  type Step,
+  TARGET_REPS_RANGE,
+  TARGET_SEC_RANGE,
+} from '../workouts/workout';
 import { getLastWeightKg } from './load';
 import type { WeightProgression } from './weight-progression';
 
@@ -85,6 +90,9 @@ export function createStepsFromHistory(
     .map(({ repCount, durationSec, isWarmUp }) =>
       repCount > 0
         ? createRepStep(reference, clampToRange(repCount, TARGET_REPS_RANGE), { restSec, isWarmUp })
-        : createTimedStep(reference, clampToRange(durationSec, TARGET_SEC_RANGE), { restSec, isWarmUp }),
+        : createTimedStep(reference, clampToRange(durationSec, TARGET_SEC_RANGE), {
+            restSec,
+            isWarmUp,
+          }),
     );
 }

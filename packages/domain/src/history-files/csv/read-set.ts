@@ -7,12 +7,7 @@ import { ImportError, quoteText } from '../../import-files';
 import { ENTERED_REP_COUNT_RANGE, RPE_RANGE } from '../../sessions/session';
 import { MAX_SET_DURATION_SEC } from '../limits';
 import type { LoggedSet } from '../types';
-import {
-  type GetCell,
-  isOwnExport,
-  parseDurationSec,
-  parseNumberCell,
-} from './cells';
+import { type GetCell, isOwnExport, parseDurationSec, parseNumberCell } from './cells';
 import { findWeightUnit, type Layout } from './columns';
 
 const SET_MARKER_PATTERN = /^(\d.*|.?|warm[_ -]?up|failure|drop[_ -]?set)$/i;

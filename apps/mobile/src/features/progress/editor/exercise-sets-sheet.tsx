@@ -48,7 +48,7 @@ export function ExerciseSetsSheet({ session, exercise, onClose }: ExerciseSetsSh
     >
       {exerciseSets ? (
         <>
-          <Text variant="caption">Tap a set’s number to mark it as a warm-up.</Text>
+          <Text variant="caption">Tap a number to mark a warm-up.</Text>
           <SetTable
             exercise={exerciseSets}
             sessionSets={sets}

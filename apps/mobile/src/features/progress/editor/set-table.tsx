@@ -81,24 +81,6 @@ export function SetTable({ exercise, sessionSets, isValidated, onChange }: SetTa
           onRemove={() => onChange(sessionSets.filter((set) => set !== step))}
         />
       ))}
-      {notedSets.map(({ step: { note = '' }, stepIndex }) => (
-        <TextField
-          key={stepIndex}
-          label={`Note on ${name}`}
-          value={note}
-          maxLength={NOTE_MAX_LENGTH}
-          error={isStorableText(note) ? undefined : UNSTORABLE_TEXT_ERROR}
-          autoFocus={note === ''}
-          multiline
-          isOnSurface
-          onChangeText={(text) =>
-            changeNote(
-              sets.filter(({ step }) => step.note === note),
-              text,
-            )
-          }
-        />
-      ))}
       <Row>
         <Button
           label="Add set"
@@ -122,6 +104,24 @@ export function SetTable({ exercise, sessionSets, isValidated, onChange }: SetTa
           />
         )}
       </Row>
+      {notedSets.map(({ step: { note = '' }, stepIndex }) => (
+        <TextField
+          key={stepIndex}
+          label={`Note on ${name}`}
+          value={note}
+          maxLength={NOTE_MAX_LENGTH}
+          error={isStorableText(note) ? undefined : UNSTORABLE_TEXT_ERROR}
+          autoFocus={note === ''}
+          multiline
+          isOnSurface
+          onChangeText={(text) =>
+            changeNote(
+              sets.filter(({ step }) => step.note === note),
+              text,
+            )
+          }
+        />
+      ))}
     </Column>
   );
 }

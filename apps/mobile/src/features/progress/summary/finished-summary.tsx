@@ -77,6 +77,7 @@ export function FinishedSummary({ session, onDelete }: FinishedSummaryProps) {
   );
   const [isShareOpen, setIsShareOpen] = useState(false);
   const isEmpty = !hasActivity(session);
+  const isRepeatProminent = kind === 'workout' && !isEmpty && !hasJustEnded;
   const openEditor = () => router.push({ pathname: '/edit-session', params: { id } });
 
   const header = (
@@ -95,6 +96,14 @@ export function FinishedSummary({ session, onDelete }: FinishedSummaryProps) {
         <AnalyseButton isFlexible />
         {hasJustEnded && (
           <Button label="Done" variant="accent" onPress={() => router.dismissTo('/')} />
+        )}
+        {isRepeatProminent && (
+          <Button
+            label="Repeat"
+            accessibilityLabel="Repeat session"
+            variant="accent"
+            onPress={() => repeatSession(session)}
+          />
         )}
       </Row>
     </>
@@ -137,7 +146,7 @@ export function FinishedSummary({ session, onDelete }: FinishedSummaryProps) {
         {lastSession !== null && <LastSessionCard session={session} lastSession={lastSession} />}
         <ListGroup>
           <ListRow title="Edit session" icon={Pencil} onPress={openEditor} />
-          {kind !== 'bubble' && !isEmpty && (
+          {kind !== 'bubble' && !isEmpty && !isRepeatProminent && (
             <ListRow
               title="Repeat session"
               icon={RotateCw}

@@ -15,7 +15,13 @@ export function ActionTile({ label, icon: IconComponent, onPress }: ActionTilePr
   return (
     <TouchableCard label={label} onPress={onPress} style={styles.tile}>
       <IconComponent size={sizes.icon} color={colors.text} />
-      <Text variant="captionStrong" isCentered numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="captionStrong"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </TouchableCard>

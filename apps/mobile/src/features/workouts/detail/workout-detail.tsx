@@ -2,8 +2,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
+import { applyVariantChoices } from '@fitness/domain/plans';
 import { expandWorkout, isScalableStep, type Workout } from '@fitness/domain/workouts';
 
+import { useProfile } from '@/data/hooks';
 import { useStartSession } from '@/features/training';
 import { useExportWorkout } from '@/features/workouts/files/use-export-workout';
 import { LevelCard } from '@/features/workouts/level-card';
@@ -15,6 +17,7 @@ import { spacing } from '@/ui/tokens';
 import { ActionTile } from './action-tile';
 import { ShareRejectionNotice } from './share-rejection-notice';
 import { StepList } from './step-list';
+import { VariantNotice } from './variant-notice';
 import { WorkoutHero } from './workout-hero';
 
 interface WorkoutDetailProps {
@@ -44,6 +47,7 @@ export function WorkoutDetail({
 }: WorkoutDetailProps) {
   const startSession = useStartSession();
   const exportWorkout = useExportWorkout();
+  const shownWorkout = applyVariantChoices(workout, useProfile().variantChoices);
   return (
     <Screen
       header={<NavigationHeader title="Workout">{headerActions}</NavigationHeader>}
@@ -58,7 +62,7 @@ export function WorkoutDetail({
     >
       {notice}
       <WorkoutHero
-        workout={workout}
+        workout={shownWorkout}
         levelScale={levelScale}
         description={description}
         badges={badges}
@@ -68,10 +72,11 @@ export function WorkoutDetail({
         {actions}
         <ActionTile label="Export" icon={FileUp} onPress={() => exportWorkout(workout)} />
       </Row>
-      {expandWorkout(workout).some(isScalableStep) && (
+      {expandWorkout(shownWorkout).some(isScalableStep) && (
         <LevelCard levelScale={levelScale} onChange={onLevelScaleChange} />
       )}
-      <StepList definition={workout} levelScale={levelScale} />
+      <StepList definition={shownWorkout} levelScale={levelScale} />
+      <VariantNotice authoredSteps={workout.steps} shownSteps={shownWorkout.steps} />
     </Screen>
   );
 }

@@ -82,15 +82,13 @@ export function WorkoutHero({ workout, levelScale, description, badges }: Workou
     <Card>
       <Row gap={spacing.sm} align="flex-start">
         <Column gap={spacing.xs} isFlexible>
-          <Text variant="label" numberOfLines={1}>
-            <Text variant="label" color={color}>
-              {FORMAT_LABELS[workout.format]}
-            </Text>
-            {muscleGroupText !== '' && ` · ${muscleGroupText}`}
+          <Text variant="label" color={color}>
+            {FORMAT_LABELS[workout.format]}
           </Text>
           <Title size={TITLE_SIZES.small} numberOfLines={4}>
             {workout.name}
           </Title>
+          {muscleGroupText !== '' && <Text variant="caption">{muscleGroupText}</Text>}
           <Row gap={6} style={styles.badges}>
             {badges}
           </Row>

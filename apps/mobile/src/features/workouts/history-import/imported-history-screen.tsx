@@ -12,7 +12,6 @@ import { useAccount } from '@/data/account/account-context';
 import { describeWorkout, getCoverExercise } from '@/features/workouts/describe-workout';
 import { useSaveWorkout } from '@/features/workouts/use-save-workout';
 import { useServices } from '@/services/services-context';
-import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatCount } from '@/ui/format';
@@ -21,17 +20,17 @@ import { ListGroup, ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Row } from '@/ui/stack';
-import { colors } from '@/ui/tokens';
 import { useUndoImport } from './use-undo-import';
 
 function RoutineRow({ routine: { definition, sessionCount } }: { routine: Routine }) {
   const { device } = useServices();
   const saveWorkout = useSaveWorkout();
+  const [id] = useState(device.generateId);
   const [isSaved, setIsSaved] = useState(false);
 
   function saveRoutine(): void {
     const identity = {
-      id: device.generateId(),
+      id,
       source: 'imported',
       updatedAt: new Date().toISOString(),
     } as const;
@@ -45,7 +44,13 @@ function RoutineRow({ routine: { definition, sessionCount } }: { routine: Routin
       subtitle={`${formatCount(sessionCount, 'time')} · ${describeWorkout(definition)}`}
       trailing={
         isSaved ? (
-          <Badge label="Saved" icon={Check} color={colors.accent} />
+          <Button
+            label="Open"
+            accessibilityLabel={`Open ${definition.name}`}
+            icon={Check}
+            isCompact
+            onPress={() => router.navigate(`/workouts/${id}`)}
+          />
         ) : (
           <Button
             label="Save"

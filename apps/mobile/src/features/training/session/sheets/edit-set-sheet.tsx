@@ -15,14 +15,18 @@ import type { EnteredSet } from '@fitness/domain/sessions';
 
 import { findExerciseRows } from '@/features/training/session/set-groups';
 import type { SessionViewProps } from '@/features/training/session/views/view-props';
-import { Chip, ChipRow } from '@/ui/chip';
+import { Chip } from '@/ui/chip';
+import { SegmentedControl } from '@/ui/segmented-control';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
 import { SetFormSheet } from './set-form-sheet';
 import { useRemoveSets } from './use-exercise-actions';
 
-const RPE_VALUES = [6, 7, 7.5, 8, 8.5, 9, 9.5, 10];
+const RPE_OPTIONS = ['6', '7', '7.5', '8', '8.5', '9', '9.5', '10'].map((value) => ({
+  value,
+  label: value,
+}));
 
 interface EditSetSheetProps extends SessionViewProps {
   set: SessionSet;
@@ -50,6 +54,10 @@ export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: Ed
     onClose();
   }
 
+  function toggleRpe(rpe: number): void {
+    runner.dispatch({ type: 'setRpe', setId, rpe: set.rpe === rpe ? null : rpe });
+  }
+
   return (
     <SetFormSheet
       title={isEditable ? `${exercise.name} · ${setName}` : exercise.name}
@@ -62,21 +70,15 @@ export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: Ed
       }
       onClose={onClose}
     >
-      <Column gap={0}>
+      <Column gap={spacing.xs}>
         <Text variant="label">RPE · how hard, out of 10</Text>
-        <ChipRow>
-          {RPE_VALUES.map((rpe) => (
-            <Chip
-              key={rpe}
-              label={String(rpe)}
-              accessibilityLabel={`RPE ${rpe}`}
-              isSelected={set.rpe === rpe}
-              onPress={() =>
-                runner.dispatch({ type: 'setRpe', setId, rpe: set.rpe === rpe ? null : rpe })
-              }
-            />
-          ))}
-        </ChipRow>
+        <SegmentedControl
+          label="RPE"
+          options={RPE_OPTIONS}
+          value={set.rpe === undefined ? null : String(set.rpe)}
+          onChange={(value) => toggleRpe(Number(value))}
+          isOnSurface
+        />
       </Column>
       {view.isSetTable && isEditable && !hasEnded(view) && (
         <Row gap={spacing.sm}>

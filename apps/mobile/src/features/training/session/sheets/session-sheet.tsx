@@ -3,13 +3,14 @@ import { canEditSets, MAX_SESSION_SET_COUNT } from '@fitness/domain/session-engi
 import { createStepsFromHistory } from '@fitness/domain/weights';
 import { createDefaultStep } from '@fitness/domain/workouts';
 
-import { ExercisePicker, MultiExercisePicker } from '@/components/exercises';
+import { ExerciseDetail, ExercisePicker, MultiExercisePicker } from '@/components/exercises';
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { readSessionHistory } from '@/features/training/session/read-session-history';
 import { findExerciseRows } from '@/features/training/session/set-groups';
 import type { SessionViewProps, SheetOpener } from '@/features/training/session/views/view-props';
 import { WeightEntrySheet } from '@/features/training/weights/weight-entry-sheet';
+import { Sheet } from '@/ui/sheet';
 import { useShowToast } from '@/ui/toast';
 import { EditSetSheet } from './edit-set-sheet';
 import { NoteSheet } from './note-sheet';
@@ -19,7 +20,7 @@ import { SET_LIMIT_MESSAGE } from './use-exercise-actions';
 /** It names its set by id, so what is entered goes to that set even after it has ended. */
 type SetSheetRequest =
   | { kind: 'set'; setId: number; isWeightFocused?: boolean }
-  | { kind: 'weight' | 'swap' | 'exercise-note'; setId: number };
+  | { kind: 'weight' | 'swap' | 'exercise-note' | 'instructions'; setId: number };
 
 export type SheetRequest =
   SetSheetRequest | { kind: 'overview' | 'add-exercises' | 'session-note' };
@@ -85,6 +86,12 @@ function SheetOfSet({ runner, view, request, onClose }: SheetProps<SetSheetReque
           onSelect={swapExercise}
           onClose={onClose}
         />
+      );
+    case 'instructions':
+      return (
+        <Sheet title={exerciseName} onClose={onClose}>
+          <ExerciseDetail reference={set.step} />
+        </Sheet>
       );
     case 'exercise-note':
       return (

@@ -67,7 +67,7 @@ const ExerciseTable = memo(function ExerciseTable(
   );
 });
 
-/** The sets of one exercise or superset. `children` share the row of the Add button. */
+/** The sets of one exercise or superset. `children` share the row of the Add button if all fit. */
 export function GroupCard({ children, ...props }: GroupCardProps & { children?: ReactNode }) {
   const { runner, group } = props;
   const addSet = useAddSet(runner);
@@ -85,7 +85,11 @@ export function GroupCard({ children, ...props }: GroupCardProps & { children?: 
           onPress={() => addSet(group)}
           style={styles.addButton}
         />
-        {children}
+        {children && (
+          <Row gap={spacing.xs} justify="center" style={styles.tools}>
+            {children}
+          </Row>
+        )}
       </Row>
     </Card>
   );
@@ -95,7 +99,8 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm },
   table: { paddingTop: spacing.sm },
   caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  footer: { flexWrap: 'wrap' },
+  footer: { flexWrap: 'wrap', rowGap: 0 },
+  tools: { flexGrow: 1, flexShrink: 1, flexWrap: 'wrap', rowGap: 0 },
   addButton: { flexGrow: 1, paddingHorizontal: 0 },
   note: { flex: 1 },
 });

@@ -135,7 +135,7 @@ export function SetTableRow({
           role="group"
           aria-label={`${name}: ${describeLastTime(set, weightUnit) ?? 'no earlier result'}`}
         >
-          <Text color={colors.textMuted} maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+          <Text color={colors.textMuted} maxFontSizeMultiplier={1}>
             {formatPastSet(set.lastTime, weightUnit)}
           </Text>
         </View>

@@ -15,6 +15,7 @@ import { colors, radii, spacing } from '@/ui/tokens';
 import { FinishedGroups } from './finished-groups';
 import { GroupCard } from './group-card';
 import { GroupSummary } from './group-summary';
+import { InstructionsCard } from './instructions-card';
 import { TableControls } from './table-controls';
 import { TableHeader } from './table-header';
 import { TableScanner } from './table-scanner';
@@ -82,6 +83,7 @@ export function SetTableSession(props: SessionViewProps & SheetOpener) {
         {hintSet && (
           <ProgressionHint history={runner.getState().history} set={hintSet} style={styles.hint} />
         )}
+        {setView && <InstructionsCard set={setView.upcomingSet} openSheet={openSheet} />}
         {nextGroup && (
           <GroupSummary
             group={nextGroup}

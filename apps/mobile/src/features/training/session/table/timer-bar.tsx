@@ -27,7 +27,7 @@ export function TimerBar({ runner, view }: SetViewProps) {
         aria-label={`${formatCount(shownSec, 'second')} ${isRest ? 'of rest left' : workLabel}`}
         style={styles.clock}
       >
-        {!isNarrow && (
+        {!(isNarrow && isRest) && (
           <Text variant="label" color={colors.textOnColor} maxFontSizeMultiplier={1}>
             {isRest ? 'Rest' : 'Work'}
           </Text>
