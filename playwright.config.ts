@@ -22,8 +22,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromiumPath(),
-      // Software WebGL, for the map.
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+      // Software WebGL, for the map. Compositing through it would double the CPU time of a test.
+      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
     },
   },
   projects: [

@@ -7,6 +7,8 @@ process.env.TZ = 'UTC';
 export default defineConfig({
   resolve: { alias: { '@': path.join(import.meta.dirname, 'apps/mobile/src') } },
   test: {
+    // No test mocks a module, so the files of a worker share their imports.
+    isolate: false,
     projects: [
       {
         extends: true,
