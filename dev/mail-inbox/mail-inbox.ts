@@ -21,8 +21,7 @@ export interface MailInbox {
 }
 
 interface MailInboxOptions {
-  /** The default for both ports is an ephemeral port. */
-  smtpPort?: number;
+  /** The default is an ephemeral port. */
   pagePort?: number;
   onMail?: (mail: ReceivedMail) => void;
 }
@@ -69,7 +68,7 @@ export async function startMailInbox(options: MailInboxOptions = {}): Promise<Ma
   });
 
   return {
-    smtpUrl: `smtp://${HOST}:${await listenOnLoopback(smtpServer.server, options.smtpPort)}`,
+    smtpUrl: `smtp://${HOST}:${await listenOnLoopback(smtpServer.server)}`,
     pageUrl: `http://${HOST}:${await listenOnLoopback(pageServer, options.pagePort)}`,
     mails,
     async close() {
