@@ -3,20 +3,32 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
 
-/** The text of the reported content, or null if it no longer exists. */
+/** The SQL form of `listWorkoutTexts`, for the workout in `column`. */
+function selectWorkoutText(column: string) {
+  const workout = sql.ref(column);
+  return sql`nullif(concat_ws(' / ', ${workout} ->> 'name',
+    nullif(jsonb_path_query_array(${workout}, '$.steps[*].customName ? (@ != null)'), '[]'),
+    nullif(jsonb_path_query_array(${workout}, '$.steps[*].note ? (@ != null)'), '[]')
+  ), '')`;
+}
+
+/** The text of the reported content, or null if the reported author has no such content. */
 const contentText = sql<string | null>`
   case reports.content_type
     when 'workout' then (
-      select concat_ws(' / ', document ->> 'name',
-        nullif(jsonb_path_query_array(document, '$.steps[*].customName ? (@ != null)'), '[]'))
-      from workouts where user_id = reports.author_id and id = reports.content_id and document is not null
+      select ${selectWorkoutText('document')}
+      from workouts where user_id = reports.author_id and id = reports.content_id
     )
-    when 'competition' then (select title from competitions where id = reports.content_id)
+    when 'competition' then (
+      select concat_ws(' / ', title, ${selectWorkoutText('workout')})
+      from competitions where owner_id = reports.author_id and id = reports.content_id
+    )
     when 'user' then (
       select document ->> 'displayName' from profiles where user_id = reports.author_id and id = user_id
     )
     when 'event' then (
-      select concat_ws(' / ', title, nullif(description, '')) from events where id = reports.content_id
+      select concat_ws(' / ', title, nullif(description, ''), registration_url)
+      from events where organiser_id = reports.author_id and id = reports.content_id
     )
   end
 `;

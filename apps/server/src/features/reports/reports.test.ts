@@ -74,6 +74,47 @@ async function getReadStatus({ contentType, contentId, authorId }: Report): Prom
     .statusCode;
 }
 
+describe('the text of a report', () => {
+  const noteStep = { ...buildWorkout().steps[0], note: TITLE };
+
+  test.each([
+    [
+      "a workout's note",
+      'workout',
+      (id) =>
+        author.saveRecord('workouts', buildWorkout({ id, steps: [noteStep], isPublic: true })),
+    ],
+    [
+      "a note of a competition's workout",
+      'competition',
+      (id) =>
+        saveTestCompetition(server, author, {
+          id,
+          metric: 'time',
+          workout: buildWorkout({ steps: [noteStep] }),
+        }),
+    ],
+    [
+      "an event's registration link",
+      'event',
+      (id) =>
+        author.call(saveEventEndpoint, {
+          params: { id },
+          body: buildEventInput(server.clock.now(), { registrationUrl: 'https://pills.example' }),
+        }),
+    ],
+  ])('holds %s', async (_, contentType, publish) => {
+    const body = buildReport({ contentType });
+    await publish(body.contentId);
+
+    await reporter.call(reportContentEndpoint, { body });
+
+    expect(await listOpenReports(context)).toMatchObject([
+      { contentText: expect.stringContaining('pills') },
+    ]);
+  });
+});
+
 describe.each(['workout', 'competition', 'event'] as const)('a reported %s', (contentType) => {
   test('is listed for the operator with its text', async () => {
     await publishAndReport(contentType);
@@ -81,6 +122,15 @@ describe.each(['workout', 'competition', 'event'] as const)('a reported %s', (co
     expect(await listOpenReports(context)).toMatchObject([
       { contentType, contentText: TITLE, reason: 'spam' },
     ]);
+  });
+
+  test('is listed without text if the report names another author', async () => {
+    const body = buildReport({ contentType, authorId: (await server.createUser()).id });
+    await PUBLISHERS[contentType](body.contentId);
+
+    await reporter.call(reportContentEndpoint, { body });
+
+    expect(await listOpenReports(context)).toMatchObject([{ contentText: null }]);
   });
 
   test('is invisible once hidden, also after its author saves it again', async () => {
