@@ -12,7 +12,8 @@ import { blockUserEndpoint } from '@fitness/domain/friends';
 import { createCompetitionLinkEndpoint } from '@fitness/domain/links';
 import { switchNotificationKindEndpoint } from '@fitness/domain/notifications';
 import { reportContentEndpoint } from '@fitness/domain/reports';
-import { getProfileEndpoint } from '@fitness/domain/sync';
+import { getProfileEndpoint, SYNC_TABLES } from '@fitness/domain/sync';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -38,9 +39,43 @@ import { setUpTestServer } from '../../../../../test/server/test-server';
 import type { TestUser } from '../../../../../test/server/test-user';
 import { waitForLockWaiter } from '../../../../../test/server/wait-for-lock-waiter';
 import { createTokenPair } from '../auth';
+import { suspendAuthor } from '../reports/suspension';
 import { findRecord, saveRecord } from '../sync';
 
 const server = await setUpTestServer();
+
+/** The tables that refer to a user, each with its section of the export. Null is bookkeeping. */
+const SECTIONS_BY_TABLE = {
+  ...Object.fromEntries(SYNC_TABLES.map((table) => [table, table])),
+  analysis_usage: 'analysisUsage',
+  blocks: 'blockedUsers',
+  competition_entries: 'competitionEntries',
+  competition_participants: 'competitionParticipations',
+  competitions: 'competitions',
+  event_participants: 'joinedEvents',
+  events: 'organisedEvents',
+  friendships: 'friendships',
+  hidden_content: 'hiddenContent',
+  muted_notification_kinds: 'mutedNotificationKinds',
+  notifications: 'notifications',
+  push_tokens: 'pushTokens',
+  refresh_token_families: null,
+  removed_entries: 'removedCompetitionEntries',
+  removed_participants: 'competitionRemovals',
+  reports: 'reports',
+  result_changes: null,
+  storage_usage: null,
+  suspensions: 'suspensions',
+  sync_checkpoints: null,
+};
+
+async function listTablesReferringToUsers(): Promise<string[]> {
+  const { rows } = await sql`
+    select distinct conrelid::regclass::text as name from pg_constraint
+    where confrelid in ('users'::regclass, 'competition_participants'::regclass)
+  `.execute(server.database);
+  return rows.map((row) => row.name);
+}
 
 async function removeFromCompetition(user: TestUser, owner: TestUser): Promise<void> {
   const competition = await saveTestCompetition(server, owner);
@@ -96,6 +131,15 @@ async function createActiveUser() {
   } as const;
   await user.call(reportContentEndpoint, { body: { ...report, authorId: stranger.id } });
   await stranger.call(reportContentEndpoint, { body: { ...report, authorId: user.id } });
+  await server.database
+    .insertInto('hiddenContent')
+    .values({
+      contentType: 'workout',
+      contentId: workout.id,
+      authorId: user.id,
+      hiddenAt: server.clock.now(),
+    })
+    .execute();
   return {
     user,
     friend,
@@ -106,8 +150,20 @@ async function createActiveUser() {
 }
 
 describe('export', () => {
+  test('has a section for each table that refers to a user', async () => {
+    const user = await server.createUser();
+
+    const { sections } = await user.call(exportAccountEndpoint);
+
+    const missingTables = (await listTablesReferringToUsers()).filter(
+      (table) => SECTIONS_BY_TABLE[table] !== null && !(SECTIONS_BY_TABLE[table] in sections),
+    );
+    expect(missingTables).toEqual([]);
+  });
+
   test('has rows in every section for a user of every feature', async () => {
     const { user } = await createActiveUser();
+    await suspendAuthor(server.context, user.id);
 
     const { sections } = await user.call(exportAccountEndpoint);
 

@@ -1,7 +1,7 @@
 import { reportContentEndpoint } from '@fitness/domain/reports';
 
 import type { ServerFeature } from '../../feature';
-import { listReportsByReporter } from './repository';
+import { listHiddenContent, listOwnSuspensions, listReportsByReporter } from './repository';
 import { reportContent } from './service';
 import { hideContentIfSuspended } from './suspension';
 
@@ -14,6 +14,8 @@ export const reportsFeature: ServerFeature = {
   },
   exportUserData: async ({ database }, userId) => ({
     reports: await listReportsByReporter(database, userId),
+    hiddenContent: await listHiddenContent(database, userId),
+    suspensions: await listOwnSuspensions(database, userId),
   }),
   prepareUserDeletion: hideContentIfSuspended,
 };

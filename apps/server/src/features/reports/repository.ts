@@ -33,3 +33,19 @@ export function listReportsByReporter(database: Database, reporterId: string) {
     .orderBy('createdAt')
     .execute();
 }
+
+export function listHiddenContent(database: Database, authorId: string) {
+  return database
+    .selectFrom('hiddenContent')
+    .select(['contentType', 'contentId', 'hiddenAt'])
+    .where('authorId', '=', authorId)
+    .execute();
+}
+
+export function listOwnSuspensions(database: Database, userId: string) {
+  return database
+    .selectFrom('suspensions')
+    .select('suspendedAt')
+    .where('userId', '=', userId)
+    .execute();
+}

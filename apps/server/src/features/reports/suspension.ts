@@ -2,15 +2,10 @@ import { sql } from 'kysely';
 
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/connection';
-import { isExistingUser } from './repository';
+import { isExistingUser, listOwnSuspensions } from './repository';
 
 export async function isSuspended(database: Database, userId: string): Promise<boolean> {
-  const suspension = await database
-    .selectFrom('suspensions')
-    .select('userId')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return suspension !== undefined;
+  return (await listOwnSuspensions(database, userId)).length > 0;
 }
 
 /** Makes open leaderboards read the user's name, and the visibility of their competitions, again. */
