@@ -1,3 +1,4 @@
+import { countLeadingItems } from '../common/binary-search';
 import { sumBy } from '../common/numbers';
 import type { CompetitionRules } from './competition';
 import { type Attempt, evaluateAttempt } from './evaluate-attempt';
@@ -39,8 +40,15 @@ export function createEntry(
   };
 }
 
-function isOverlapping(first: Entry, second: Entry): boolean {
-  return first.startedAtMs < second.endedAtMs && second.startedAtMs < first.endedAtMs;
+/** Keeps each of `entries` that overlaps none that was kept before it, and sorts them by time. */
+function dropOverlappingEntries(entries: readonly Entry[]): Entry[] {
+  const keptEntries: Entry[] = [];
+  for (const entry of entries) {
+    const index = countLeadingItems(keptEntries, (other) => other.endedAtMs <= entry.startedAtMs);
+    const nextStartMs = keptEntries[index]?.startedAtMs ?? Infinity;
+    if (entry.endedAtMs <= nextStartMs) keptEntries.splice(index, 0, entry);
+  }
+  return keptEntries;
 }
 
 /**
@@ -57,12 +65,7 @@ export function listCountedEntries(
       first.submittedAtMs - second.submittedAtMs ||
       (first.sessionId < second.sessionId ? -1 : 1),
   );
-  if (scoring === 'best') return sortedEntries.slice(0, 1);
-  const countedEntries: Entry[] = [];
-  for (const entry of sortedEntries) {
-    if (!countedEntries.some((other) => isOverlapping(entry, other))) countedEntries.push(entry);
-  }
-  return countedEntries;
+  return scoring === 'best' ? sortedEntries.slice(0, 1) : dropOverlappingEntries(sortedEntries);
 }
 
 /** Returns what the leaderboard shows for a participant with `entries`, or null without any. */

@@ -1,3 +1,4 @@
+import { countLeadingItems } from '../common/binary-search';
 import type { Metric } from './competition';
 import { type EntryResult, LEADERBOARD_ROW_COUNT, type Standing } from './leaderboard';
 
@@ -80,23 +81,10 @@ export class Ranking {
   }
 
   private getRank(result: EntryResult): number {
-    return this.countLeadingResults((other) => this.isBetter(other, result)) + 1;
+    return countLeadingItems(this.sortedResults, (other) => this.isBetter(other, result)) + 1;
   }
 
   private findIndex(result: RankedResult): number {
-    return this.countLeadingResults((other) => this.isListedBefore(other, result));
-  }
-
-  /** A binary search: `predicate` must hold for a prefix of `sortedResults`. */
-  private countLeadingResults(predicate: (result: RankedResult) => boolean): number {
-    let lowIndex = 0;
-    let highIndex = this.sortedResults.length;
-    while (lowIndex < highIndex) {
-      const middleIndex = (lowIndex + highIndex) >>> 1;
-      const result = this.sortedResults[middleIndex];
-      if (result && predicate(result)) lowIndex = middleIndex + 1;
-      else highIndex = middleIndex;
-    }
-    return lowIndex;
+    return countLeadingItems(this.sortedResults, (other) => this.isListedBefore(other, result));
   }
 }
