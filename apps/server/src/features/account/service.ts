@@ -2,8 +2,9 @@ import type { AccountDeletion } from '@fitness/domain/account';
 
 import type { ServerContext } from '../../context';
 import type { ServerFeature } from '../../feature';
+import { lockUsers } from '../sync';
 import { decodeDeletionReceipt, encodeDeletionReceipt } from './deletion-receipts';
-import { deleteUser, filterDeletedUserIds, findUser } from './repository';
+import { deleteUser, filterDeletedUserIds } from './repository';
 
 function describeDeletion({ config }: ServerContext, userId: string): AccountDeletion {
   return { userId, receipt: encodeDeletionReceipt(config, userId) };
@@ -17,7 +18,7 @@ export async function deleteAccount(
 ): Promise<AccountDeletion> {
   await context.database.transaction().execute(async (transaction) => {
     // A receipt can name an account that was created after the restored backup.
-    for (const feature of (await findUser(transaction, userId)) ? features : []) {
+    for (const feature of (await lockUsers(transaction, [userId])) ? features : []) {
       await feature.prepareUserDeletion?.({ ...context, database: transaction }, userId);
     }
     await deleteUser(transaction, userId);

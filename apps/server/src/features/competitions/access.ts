@@ -7,6 +7,7 @@ import type { ParticipantKey } from './participant-repository';
 import {
   findCompetitionWithRank,
   findVisibleCompetition,
+  lockCompetition,
   type VisibleCompetition,
 } from './repository';
 
@@ -42,6 +43,21 @@ export function runUserTransaction<Result>(
   return context.database.transaction().execute(async (transaction) => {
     await lockUser(transaction, userId);
     return operation({ ...context, database: transaction });
+  });
+}
+
+/**
+ * Runs `operation` in a transaction of the calling user that is also serialised with every change
+ * of the competition's settings and members, so that the access that it checks holds until it ends.
+ */
+export function runCompetitionTransaction<Result>(
+  context: ServerContext,
+  { competitionId, userId }: ParticipantKey,
+  operation: (transactionContext: ServerContext) => Promise<Result>,
+): Promise<Result> {
+  return runUserTransaction(context, userId, async (transactionContext) => {
+    await lockCompetition(transactionContext.database, competitionId);
+    return operation(transactionContext);
   });
 }
 

@@ -7,7 +7,7 @@ import {
 } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../context';
-import { getCompetitionWithRank, getVisibleCompetition, runUserTransaction } from './access';
+import { getCompetitionWithRank, getVisibleCompetition, runCompetitionTransaction } from './access';
 import { enterEarlierSessions } from './entries/follow-sessions';
 import { notifyInvitees } from './notifications/invitations';
 import { deleteRemovals, listRemovals } from './organiser/repository';
@@ -22,7 +22,7 @@ import {
 import { listInvitableIds } from './private-groups';
 import type { VisibleCompetition } from './repository';
 
-/** Joins a user who has access to `competition`. It must run in that user's transaction. */
+/** Joins a user who has access to `competition`. It must run in `runCompetitionTransaction`. */
 export async function admitParticipant(
   context: ServerContext,
   competition: VisibleCompetition,
@@ -45,21 +45,24 @@ export async function joinCompetition(
   serverContext: ServerContext,
   key: ParticipantKey,
 ): Promise<Competition> {
-  await runUserTransaction(serverContext, key.userId, async (context) =>
+  await runCompetitionTransaction(serverContext, key, async (context) =>
     admitParticipant(context, await getVisibleCompetition(context, key), key.userId),
   );
   return getCompetitionWithRank(serverContext, key);
 }
 
 /** A participant cannot leave after the end, because the results are then final. */
-export async function leaveCompetition(context: ServerContext, key: ParticipantKey): Promise<void> {
-  const competition = await getVisibleCompetition(context, key);
-  if (competition.ownStatus === 'joined')
-    assertNotEnded(competition, context.clock.now().getTime());
-  await deleteParticipant(context.database, key);
+export function leaveCompetition(serverContext: ServerContext, key: ParticipantKey): Promise<void> {
+  return runCompetitionTransaction(serverContext, key, async (context) => {
+    const competition = await getVisibleCompetition(context, key);
+    if (competition.ownStatus === 'joined')
+      assertNotEnded(competition, context.clock.now().getTime());
+    await deleteParticipant(context.database, key);
+  });
 }
 
-export async function inviteFriends(
+/** It must run in `runCompetitionTransaction`. */
+export async function addInvitees(
   context: ServerContext,
   key: ParticipantKey,
   inviteeIds: readonly string[],
@@ -84,6 +87,16 @@ export async function inviteFriends(
   const invitedIds = await insertInvitations(context.database, key, inviteeIds);
   if (competition.state !== 'draft') await notifyInvitees(context, competition.id, invitedIds);
   return { invitedCount: new Set(inviteeIds).size - memberCount };
+}
+
+export function inviteFriends(
+  serverContext: ServerContext,
+  key: ParticipantKey,
+  inviteeIds: readonly string[],
+): Promise<{ invitedCount: number }> {
+  return runCompetitionTransaction(serverContext, key, (context) =>
+    addInvitees(context, key, inviteeIds),
+  );
 }
 
 export async function listParticipants(

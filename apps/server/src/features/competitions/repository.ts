@@ -112,6 +112,15 @@ export async function findVisibleCompetition(
   return row && convertRowToVisibleCompetition(row, now);
 }
 
+export async function lockCompetition(transaction: Database, competitionId: string): Promise<void> {
+  await transaction
+    .selectFrom('competitions')
+    .select('id')
+    .where('id', '=', competitionId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 /** Returns false if `competitionId` exists and has another owner. */
 export async function upsertCompetition(
   database: Database,

@@ -15,7 +15,7 @@ import {
   assertOwner,
   getCompetitionWithRank,
   getVisibleCompetition,
-  runUserTransaction,
+  runCompetitionTransaction,
 } from './access';
 import { announceCancellation, announceSave } from './notifications/announcements';
 import { notifyInvitees } from './notifications/invitations';
@@ -25,7 +25,7 @@ import {
   type ParticipantKey,
   upsertJoinedParticipant,
 } from './participant-repository';
-import { inviteFriends } from './participant-service';
+import { addInvitees } from './participant-service';
 import { listInvitableIds } from './private-groups';
 import {
   countOpenCompetitions,
@@ -71,7 +71,7 @@ export function saveCompetition(
   request: SaveRequest,
 ): Promise<Competition> {
   const { competitionId, userId } = key;
-  return runUserTransaction(serverContext, userId, async (context) => {
+  return runCompetitionTransaction(serverContext, key, async (context) => {
     const { database } = context;
     const now = context.clock.now();
     const existing = await findVisibleCompetition(database, userId, competitionId, now);
@@ -98,7 +98,7 @@ export function saveCompetition(
     if (existing?.visibility === 'public' && competition.visibility === 'invite') {
       await restrictAccess(context, key, request);
     }
-    if (request.inviteeIds.length > 0) await inviteFriends(context, key, request.inviteeIds);
+    if (request.inviteeIds.length > 0) await addInvitees(context, key, request.inviteeIds);
     if (!request.isDraft) {
       await scheduleStateUpdates(database, competitionId, competition);
       await announceSave(context, competitionId, existing, competition);
@@ -112,7 +112,7 @@ export function cancelCompetition(
   serverContext: ServerContext,
   key: ParticipantKey,
 ): Promise<Competition> {
-  return runUserTransaction(serverContext, key.userId, async (context) => {
+  return runCompetitionTransaction(serverContext, key, async (context) => {
     const competition = await getCompetitionWithRank(context, key);
     assertOwner(competition, key.userId);
     if (competition.state === 'cancelled') return competition;
@@ -126,11 +126,13 @@ export function cancelCompetition(
   });
 }
 
-export async function deleteDraft(context: ServerContext, key: ParticipantKey): Promise<void> {
-  const competition = await getVisibleCompetition(context, key);
-  assertOwner(competition, key.userId);
-  if (competition.state !== 'draft') {
-    throw createCompetitionError('competition_published', 'only a draft can be deleted');
-  }
-  await deleteDrafts(context.database, key.userId, key.competitionId);
+export function deleteDraft(serverContext: ServerContext, key: ParticipantKey): Promise<void> {
+  return runCompetitionTransaction(serverContext, key, async (context) => {
+    const competition = await getVisibleCompetition(context, key);
+    assertOwner(competition, key.userId);
+    if (competition.state !== 'draft') {
+      throw createCompetitionError('competition_published', 'only a draft can be deleted');
+    }
+    await deleteDrafts(context.database, key.userId, key.competitionId);
+  });
 }

@@ -10,21 +10,6 @@ function isFriendshipOf([firstId, secondId]: UserPair): RawBuilder<boolean> {
   return sql`(requester_id, recipient_id) in ((${firstId}, ${secondId}), (${secondId}, ${firstId}))`;
 }
 
-/**
- * Serialises `transaction` with every other change between the two users, and returns whether both
- * exist. The rows are locked in the order of their ids, so crossed requests cannot deadlock.
- */
-export async function lockUserPair(transaction: Database, pair: UserPair): Promise<boolean> {
-  const users = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', pair)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return users.length === pair.length;
-}
-
 export function findUserByFriendCode(
   database: Database,
   friendCode: string,

@@ -11,6 +11,7 @@ import {
 import type { ServerContext } from '../../context';
 import { enforceRateLimit, type RateLimit } from '../../security/rate-limits';
 import { notifyUsers } from '../notifications';
+import { lockUsers } from '../sync';
 import {
   countFriendships,
   deleteFriendship,
@@ -20,7 +21,6 @@ import {
   listBlockedUsers,
   listBlockerIds,
   listFriendships,
-  lockUserPair,
   markFriendshipAccepted,
   upsertFriendship,
 } from './repository';
@@ -53,7 +53,7 @@ export async function requestFriendship(
 
   return context.database.transaction().execute(async (transaction) => {
     const pair = [userId, recipient.id] as const;
-    await lockUserPair(transaction, pair);
+    await lockUsers(transaction, pair);
     const friendship = resolveFriendRequest({
       requesterId: userId,
       recipientId: recipient.id,
@@ -94,7 +94,7 @@ export async function blockUser(
   }
   await context.database.transaction().execute(async (transaction) => {
     const pair = [userId, blockedId] as const;
-    if (!(await lockUserPair(transaction, pair))) {
+    if (!(await lockUsers(transaction, pair))) {
       throw new ApiError(404, 'not_found', `user ${blockedId} does not exist`);
     }
     if ((await listBlockedUsers(transaction, userId)).length >= MAX_BLOCK_COUNT) {

@@ -12,14 +12,25 @@ function createDeletedUserError(userId: string): ApiError {
   return createUnauthorizedError(`user ${userId} is deleted`);
 }
 
-/** Serialises `transaction` with every other write of the user. */
-export async function lockUser(transaction: Database, userId: string): Promise<void> {
-  await transaction
+/** Serialises `transaction` with every other write of the users, and returns whether all exist. */
+export async function lockUsers(
+  transaction: Database,
+  userIds: readonly string[],
+): Promise<boolean> {
+  // The rows are locked in the order of their ids, so crossed requests cannot deadlock.
+  const users = await transaction
     .selectFrom('users')
     .select('id')
-    .where('id', '=', userId)
+    .where('id', 'in', userIds)
+    .orderBy('id')
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createDeletedUserError(userId));
+    .execute();
+  return users.length === userIds.length;
+}
+
+/** Locks the caller of a request, and throws a 401 `ApiError` if their account is deleted. */
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
+  if (!(await lockUsers(transaction, [userId]))) throw createDeletedUserError(userId);
 }
 
 /**

@@ -1,3 +1,3 @@
-export { lockUser } from './checkpoints';
+export { lockUser, lockUsers } from './checkpoints';
 export { findRecord, findRecords, listRecords } from './repository';
 export { saveRecord } from './service';

@@ -3,6 +3,7 @@ import {
   joinCompetitionEndpoint,
   leaveCompetitionEndpoint,
   listSessionEntriesEndpoint,
+  removeEntryEndpoint,
 } from '@fitness/domain/competitions';
 import { applySessionDraft, createSessionDraft, type Session } from '@fitness/domain/sessions';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -21,7 +22,6 @@ import {
 } from '../../../../../../test/server/competitions';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
 import type { TestUser } from '../../../../../../test/server/test-user';
-import { removeEntries } from './service';
 
 const server = await setUpTestServer();
 let user: TestUser;
@@ -42,6 +42,10 @@ function correctReps(session: Session, repCount: number): Promise<Session> {
   const draft = createSessionDraft(session);
   const sets = draft.sets.map((set) => ({ ...set, parts: [{ repCount, weightKg: null }] }));
   return user.saveRecord('sessions', applySessionDraft(session, { ...draft, sets }));
+}
+
+function removeResult() {
+  return user.call(removeEntryEndpoint, { params: { id: competition.id, userId: user.id } });
 }
 
 async function readValues(): Promise<number[]> {
@@ -103,7 +107,7 @@ describe('a submitted entry', () => {
   });
 
   test('cannot be submitted again after its removal', async () => {
-    await removeEntries(server.context, { competitionId: competition.id, userId: user.id });
+    await removeResult();
 
     await expect(submitAttempt(user, competition, { session })).rejects.toMatchObject({
       errorCode: 'entry_removed',
@@ -172,12 +176,19 @@ describe('a total', () => {
     expect(await readValues()).toEqual([]);
   });
 
+  test('is removed together with the sessions that overlap its counted ones', async () => {
+    await user.saveRecord('sessions', buildRepSession(server.clock.now(), 20));
+    await syncReps(30);
+
+    await removeResult();
+
+    expect(await readValues()).toEqual([]);
+  });
+
   test('keeps a removed entry out after a correction and joining again', async () => {
     const session = await syncReps(200);
+    await removeResult();
     await syncReps(15);
-    await removeEntries(server.context, { competitionId: competition.id, userId: user.id }, [
-      session.id,
-    ]);
 
     await correctReps(session, 199);
     await rejoinCompetition();

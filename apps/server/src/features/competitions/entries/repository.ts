@@ -129,15 +129,14 @@ export async function updateResults(
 /** The rows are kept when the participant leaves, so that joining again restores no entry. */
 export async function insertRemovedEntries(
   database: Database,
-  key: ParticipantKey,
+  { competitionId, userId }: ParticipantKey,
   sessionIds: readonly string[],
 ): Promise<void> {
-  if (sessionIds.length === 0) return;
-  await database
-    .insertInto('removedEntries')
-    .values(sessionIds.map((sessionId) => ({ ...key, sessionId })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await sql`
+    insert into removed_entries (user_id, competition_id, session_id)
+    select ${userId}, ${competitionId}, unnest(${sessionIds}::uuid[])
+    on conflict do nothing
+  `.execute(database);
 }
 
 export function listRemovedEntries(database: Database, userId: string): Promise<EntryKey[]> {

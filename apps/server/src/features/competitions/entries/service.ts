@@ -59,25 +59,19 @@ export async function submitEntry(
 }
 
 /**
- * Removes a participant's entries from a live competition for good: no later sync, submission or
- * joining restores them. Without `sessionIds`, it removes those that make up their result. The
- * caller checks who may do so.
+ * Removes a participant's best entry, or every entry of their total, from a live competition. No
+ * later sync, submission or joining restores them. `context.database` must be a transaction.
  */
-export function removeEntries(
-  serverContext: ServerContext,
-  key: ParticipantKey,
-  sessionIds?: readonly string[],
-): Promise<void> {
-  return runUserTransaction(serverContext, key.userId, (context) =>
-    editEntries(context, key, async ([set]) => {
-      if (!set) throw createNotJoinedError(key.competitionId);
-      const removedIds =
-        sessionIds ??
-        listCountedEntries(set.rules, set.entries.values()).map((entry) => entry.sessionId);
-      await insertRemovedEntries(context.database, key, removedIds);
-      for (const sessionId of removedIds) set.entries.delete(sessionId);
-    }),
-  );
+export function removeEntries(context: ServerContext, key: ParticipantKey): Promise<void> {
+  return editEntries(context, key, async ([set]) => {
+    if (!set) throw createNotJoinedError(key.competitionId);
+    const entries = [...set.entries.values()];
+    const removedEntries =
+      set.rules.scoring === 'total' ? entries : listCountedEntries(set.rules, entries);
+    const sessionIds = removedEntries.map((entry) => entry.sessionId);
+    await insertRemovedEntries(context.database, key, sessionIds);
+    for (const sessionId of sessionIds) set.entries.delete(sessionId);
+  });
 }
 
 export async function listSessionEntries(

@@ -8,7 +8,7 @@ import {
   assertOwner,
   getCompetitionWithRank,
   getVisibleCompetition,
-  runUserTransaction,
+  runCompetitionTransaction,
 } from '../access';
 import type { ParticipantKey } from '../participant-repository';
 import { admitParticipant } from '../participant-service';
@@ -17,20 +17,22 @@ import { deleteLink, upsertLink } from './repository';
 
 const TOKEN_BYTE_COUNT = 16;
 
-export async function createLink(
-  context: ServerContext,
+export function createLink(
+  serverContext: ServerContext,
   key: ParticipantKey,
 ): Promise<{ token: string }> {
-  const competition = await getVisibleCompetition(context, key);
-  if (competition.visibility === 'invite') assertOwner(competition, key.userId);
-  if (competition.state === 'draft') {
-    throw new ApiError(400, 'invalid_request', 'params.id is a draft, which has no link');
-  }
-  return upsertLink(
-    context.database,
-    competition.id,
-    randomBytes(TOKEN_BYTE_COUNT).toString('hex'),
-  );
+  return runCompetitionTransaction(serverContext, key, async (context) => {
+    const competition = await getVisibleCompetition(context, key);
+    if (competition.visibility === 'invite') assertOwner(competition, key.userId);
+    if (competition.state === 'draft') {
+      throw new ApiError(400, 'invalid_request', 'params.id is a draft, which has no link');
+    }
+    return upsertLink(
+      context.database,
+      competition.id,
+      randomBytes(TOKEN_BYTE_COUNT).toString('hex'),
+    );
+  });
 }
 
 export async function revokeLink(context: ServerContext, key: ParticipantKey): Promise<void> {
@@ -48,14 +50,16 @@ export async function getLinkedCompetition(
   return competition;
 }
 
-export function joinLinkedCompetition(
+export async function joinLinkedCompetition(
   serverContext: ServerContext,
   userId: string,
   token: string,
 ): Promise<Competition> {
-  return runUserTransaction(serverContext, userId, async (context) => {
-    const competition = await getLinkedCompetition(context, userId, token);
-    await admitParticipant(context, competition, userId);
-    return getCompetitionWithRank(context, { competitionId: competition.id, userId });
-  });
+  const { id } = await getLinkedCompetition(serverContext, userId, token);
+  const key = { competitionId: id, userId };
+  // The link is read again, because it can be revoked before the competition is locked.
+  await runCompetitionTransaction(serverContext, key, async (context) =>
+    admitParticipant(context, await getLinkedCompetition(context, userId, token), userId),
+  );
+  return getCompetitionWithRank(serverContext, key);
 }

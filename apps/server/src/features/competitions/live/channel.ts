@@ -6,6 +6,7 @@ import {
   type Metric,
   Ranking,
   type ServerMessage,
+  type Standing,
 } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../../context';
@@ -120,6 +121,7 @@ export class LeaderboardChannel {
     const leaderboard = { ...competition.header, rows: await this.readTopRows(ranking) };
     const anonymousIdsByViewerId = await readAnonymousIds(database, leaderboard);
     this.leaderboardMessage = this.serializeLeaderboard(leaderboard, this.leaderboardMessage);
+    const isCancelled = leaderboard.state === 'cancelled';
     for (const [index, [subscriber, delivery]] of deliveries.entries()) {
       if (index % BROADCAST_BATCH_SIZE === BROADCAST_BATCH_SIZE - 1) await yieldToEventLoop();
       if (this.deliveries.get(subscriber) !== delivery) continue;
@@ -130,7 +132,8 @@ export class LeaderboardChannel {
             delivery.leaderboardMessage,
           )
         : this.leaderboardMessage;
-      this.deliver(subscriber, delivery, message, ranking);
+      const standing = isCancelled ? null : ranking.getStanding(subscriber.userId);
+      this.deliver(subscriber, delivery, message, standing);
     }
   }
 
@@ -180,10 +183,9 @@ export class LeaderboardChannel {
     subscriber: Subscriber,
     delivery: Delivery,
     leaderboardMessage: Buffer,
-    ranking: Ranking,
+    standing: Standing | null,
   ): void {
     const { competitionId } = this;
-    const standing = ranking.getStanding(subscriber.userId);
     const standingMessage = serializeMessage({ type: 'standing', competitionId, standing });
     const messages = [
       ...(delivery.leaderboardMessage === leaderboardMessage ? [] : [leaderboardMessage]),

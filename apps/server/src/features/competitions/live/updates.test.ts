@@ -117,6 +117,15 @@ describe('a subscriber', () => {
     await expect.poll(() => received.leaderboards.at(-1)?.state, WAIT_OPTIONS).toBe('cancelled');
   });
 
+  test('loses its standing when the owner cancels', async () => {
+    await submitReps(owner, competition, 40);
+    const { received } = await subscribeAs(socketServer, owner, competition.id);
+
+    await owner.call(cancelCompetitionEndpoint, { params: { id: competition.id } });
+
+    await expect.poll(() => received.standing, WAIT_OPTIONS).toBeNull();
+  });
+
   test('catches up on an entry whose notification was lost with the listening connection', async () => {
     const { received } = await subscribeAs(socketServer, owner, competition.id);
 

@@ -1,3 +1,4 @@
+import { deleteAccountEndpoint } from '@fitness/domain/account';
 import {
   type Competition,
   countStrangersEndpoint,
@@ -119,6 +120,23 @@ test.each([removeParticipantEndpoint, removeEntryEndpoint])(
     await expect(removeFriend(endpoint)).rejects.toMatchObject({ errorCode: 'competition_closed' });
   },
 );
+
+describe('a participant who has deleted their account', () => {
+  beforeEach(async () => {
+    await joinAsFriend();
+    await friend.call(deleteAccountEndpoint);
+  });
+
+  test('is removed without an error', async () => {
+    expect(await removeFriend()).toEqual({});
+  });
+
+  test('has no entry to remove', async () => {
+    await expect(removeFriend(removeEntryEndpoint)).rejects.toMatchObject({
+      errorCode: 'not_joined',
+    });
+  });
+});
 
 describe('before a change to invite-only', () => {
   let stranger: TestUser;

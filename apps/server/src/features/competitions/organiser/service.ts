@@ -2,7 +2,7 @@ import { ApiError } from '@fitness/domain/api';
 import { assertLive, assertNotEnded } from '@fitness/domain/competitions';
 
 import type { ServerContext } from '../../../context';
-import { assertOwner, getVisibleCompetition, runUserTransaction } from '../access';
+import { assertOwner, getVisibleCompetition, runCompetitionTransaction } from '../access';
 import { removeEntries } from '../entries/service';
 import { deleteLink } from '../links/repository';
 import { deleteParticipant, type ParticipantKey } from '../participant-repository';
@@ -15,28 +15,31 @@ async function getOwnedCompetition(context: ServerContext, ownerKey: Participant
 }
 
 /** Withdraws an invitation, or removes a participant, who then cannot join again uninvited. */
-export async function removeParticipant(
-  context: ServerContext,
+export function removeParticipant(
+  serverContext: ServerContext,
   ownerKey: ParticipantKey,
   userId: string,
 ): Promise<void> {
-  assertNotEnded(await getOwnedCompetition(context, ownerKey), context.clock.now().getTime());
-  if (userId === ownerKey.userId) {
-    throw new ApiError(400, 'invalid_request', "params.userId must differ from the caller's id");
-  }
-  const key = { ...ownerKey, userId };
-  await runUserTransaction(context, userId, async ({ database }) => {
+  return runCompetitionTransaction(serverContext, ownerKey, async (context) => {
+    const { database, clock } = context;
+    assertNotEnded(await getOwnedCompetition(context, ownerKey), clock.now().getTime());
+    if (userId === ownerKey.userId) {
+      throw new ApiError(400, 'invalid_request', "params.userId must differ from the caller's id");
+    }
+    const key = { ...ownerKey, userId };
     if ((await deleteParticipant(database, key)) === 'joined') await insertRemoval(database, key);
   });
 }
 
-export async function removeResult(
-  context: ServerContext,
+export function removeResult(
+  serverContext: ServerContext,
   ownerKey: ParticipantKey,
   userId: string,
 ): Promise<void> {
-  assertLive(await getOwnedCompetition(context, ownerKey), context.clock.now().getTime());
-  await removeEntries(context, { ...ownerKey, userId });
+  return runCompetitionTransaction(serverContext, ownerKey, async (context) => {
+    assertLive(await getOwnedCompetition(context, ownerKey), context.clock.now().getTime());
+    await removeEntries(context, { ...ownerKey, userId });
+  });
 }
 
 export async function getStrangerCount(context: ServerContext, ownerKey: ParticipantKey) {
