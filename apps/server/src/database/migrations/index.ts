@@ -18,6 +18,7 @@ import { competitionTotalsMigration } from './0017-competition-totals';
 import { plansMigration } from './0018-plans';
 import { notificationsMigration } from './0019-notifications';
 import { competitionAccessMigration } from './0020-competition-access';
+import { workoutSearchBlocksMigration } from './0021-workout-search-blocks';
 
 /** Migrations run in the order of their names. A released migration never changes. */
 export const MIGRATIONS = {
@@ -41,4 +42,5 @@ export const MIGRATIONS = {
   '0018-plans': plansMigration,
   '0019-notifications': notificationsMigration,
   '0020-competition-access': competitionAccessMigration,
+  '0021-workout-search-blocks': workoutSearchBlocksMigration,
 };

@@ -38,6 +38,14 @@ function shareWorkout(name: string, fields: Partial<Workout> = {}): Promise<Work
   return author.saveRecord('workouts', buildWorkout({ name, isPublic: true, ...fields }));
 }
 
+async function fillRecentRows(): Promise<void> {
+  await sql`
+    insert into workouts (user_id, id, revision, document)
+    select ${viewer.id}, gen_random_uuid(), 0, ${JSON.stringify(buildWorkout({ isPublic: true }))}
+    from generate_series(1, ${RECENT_SCAN_ROW_COUNT})
+  `.execute(server.database);
+}
+
 function getWorkout({ id }: Workout) {
   return viewer.call(getSharedWorkoutEndpoint, { params: { authorId: author.id, id } });
 }
@@ -97,12 +105,20 @@ describe('the search of shared workouts', () => {
 
   it('finds a match that is older than the scanned recent rows', async () => {
     await shareWorkout('Rare');
-    await sql`
-      insert into workouts (user_id, id, revision, document)
-      select ${author.id}, gen_random_uuid(), 0, ${JSON.stringify(buildWorkout({ isPublic: true }))}
-      from generate_series(1, ${RECENT_SCAN_ROW_COUNT})
-    `.execute(server.database);
+    await fillRecentRows();
     expect(await searchNames({ search: 'rare' })).toEqual(['Rare']);
+  });
+
+  it('orders the matches of the recent rows, the next blocks and the rest of the index', async () => {
+    await shareWorkout('Plan 1');
+    await sql`select setval('workout_share_numbers', last_value + 100000) from workout_share_numbers`.execute(
+      server.database,
+    );
+    await shareWorkout('Plan 2');
+    await fillRecentRows();
+    await shareWorkout('Plan 3');
+    await shareWorkout('Plan 4');
+    expect(await searchNames({ search: 'plan' })).toEqual(['Plan 4', 'Plan 3', 'Plan 2', 'Plan 1']);
   });
 
   it.each([
