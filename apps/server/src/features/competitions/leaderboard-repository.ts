@@ -136,24 +136,6 @@ export async function readDisplayNames(
   return new Map(rows.map(({ userId, displayName }) => [userId, displayName]));
 }
 
-/** Returns the participant who is listed first among those with `sortValue`. */
-export async function findFirstHolderId(
-  database: Database,
-  competitionId: string,
-  sortValue: number,
-): Promise<string | undefined> {
-  const holder = await database
-    .selectFrom('competitionParticipants')
-    .select('userId')
-    .where('competitionId', '=', competitionId)
-    .where('sortValue', '=', sortValue)
-    .orderBy('achievedAt')
-    .orderBy('userId')
-    .limit(1)
-    .executeTakeFirst();
-  return holder?.userId;
-}
-
 /** Returns those of `userIds` who exist and can see the competition. */
 export async function listViewerIds(
   database: Database,

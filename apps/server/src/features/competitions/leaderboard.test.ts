@@ -100,6 +100,21 @@ describe('the reference entries', () => {
     ]);
   });
 
+  test('of the leader hold only their best of several entries', async () => {
+    await submitRepTimes(owner, [1]);
+    await submitRepTimes(owner, [2, 3]);
+
+    expect(await listReferenceEntries()).toEqual([
+      { kind: 'own', rank: 1, metricValue: 2, repOffsetsMs: [2000, 3000] },
+    ]);
+  });
+
+  test('of a participant without a result hold only the leader', async () => {
+    await submitRepTimes(await createParticipant(server, competition), [1]);
+
+    expect(await listReferenceEntries()).toMatchObject([{ kind: 'leader' }]);
+  });
+
   test('give reps without stored times an even pace', async () => {
     await submitReps(owner, competition, 3);
 

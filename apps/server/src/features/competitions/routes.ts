@@ -18,8 +18,9 @@ import {
 import type { ServerContext } from '../../context';
 import type { Router } from '../../http/router';
 import { getCallerKey, getCompetitionWithRank } from './access';
+import { listReferenceEntries } from './entries/reference-entries';
 import { listSessionEntries, submitEntry } from './entries/service';
-import { getLeaderboard, listReferenceEntries } from './leaderboard-service';
+import { getLeaderboard } from './leaderboard-service';
 import { registerLinkRoutes } from './links/routes';
 import { listCompetitions } from './list-repository';
 import { registerLeaderboardSocket } from './live/socket-route';
