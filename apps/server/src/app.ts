@@ -50,7 +50,11 @@ export function buildApp(context: ServerContext): FastifyInstance {
   });
 
   app.register(async (routeScope) => {
-    routeScope.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+    let openApiJson: string | undefined;
+    routeScope.get('/openapi.json', { schema: { hide: true } }, async (_request, reply) => {
+      reply.type('application/json; charset=utf-8');
+      return (openApiJson ??= JSON.stringify(app.swagger()));
+    });
     const router = createRouter(routeScope, context);
     for (const feature of FEATURES) await feature.registerRoutes(router, context);
   });
