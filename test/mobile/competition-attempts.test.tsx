@@ -9,6 +9,7 @@ import { buildRepSession, HOUR_MS } from '../competition-factories';
 import { pressControl, respondToConfirmation } from './actions';
 import { addJoinedCompetition } from './competition-actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
+import { endActivity, simulateTravel } from './outdoor-actions';
 import { beginFirstStep, performReps, type SignedInPhone, skipTime } from './session-actions';
 
 let phone: SignedInPhone;
@@ -17,9 +18,11 @@ beforeEach(async () => {
   phone = await createSignedInPhone();
 });
 
-async function openAttempt(rules: Partial<CompetitionSettings>): Promise<void> {
-  await phone.launchApp(`/competitions/${addJoinedCompetition(phone, rules)}`);
+async function openAttempt(rules: Partial<CompetitionSettings>): Promise<string> {
+  const competitionId = addJoinedCompetition(phone, rules);
+  await phone.launchApp(`/competitions/${competitionId}`);
   await pressControl('Start an attempt');
+  return competitionId;
 }
 
 describe('an attempt', () => {
@@ -32,6 +35,22 @@ describe('an attempt', () => {
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   });
 
+  test.each([
+    ['the camera', { exerciseId: 'squat' }, beginFirstStep],
+    ['a run', { sport: 'running', metric: 'distance' }, () => pressControl('Start run')],
+  ])('with %s shows and speaks a cancellation', async (_description, rules, begin) => {
+    const competitionId = await openAttempt(rules);
+    await begin();
+
+    phone.backend.competitions.cancelCompetition(competitionId);
+    await advanceTime(30_000);
+
+    expect(await screen.findByText(/^The competition was cancelled/)).toBeOnTheScreen();
+    expect(phone.fakes.speech.getSpokenTexts()).toContainEqual(
+      expect.stringMatching(/^The competition was cancelled/),
+    );
+  });
+
   test('at a ride first saves a paused run', async () => {
     await phone.launchApp('/outdoor?sport=running');
     await pressControl('Start run');
@@ -42,6 +61,34 @@ describe('an attempt', () => {
     await respondToConfirmation('Finish and start new');
 
     expect(await screen.findByRole('button', { name: 'Start ride' })).toBeOnTheScreen();
+  });
+});
+
+describe('a total', () => {
+  const rules = { sport: 'running', metric: 'distance', scoring: 'total' } as const;
+
+  test('asks for no Submit step before a run', async () => {
+    await phone.launchApp(`/competitions/${addJoinedCompetition(phone, rules)}`);
+
+    await pressControl('Start a run');
+
+    expect(await screen.findByText(/^Every run adds to your total/)).toBeOnTheScreen();
+  });
+
+  test('on Home includes an offline run once that has synced', async () => {
+    addJoinedCompetition(phone, rules);
+    await phone.launchApp('/');
+    await screen.findByText('Winter reps');
+    await act(async () => phone.fakes.network.setOnline(false));
+    await pressControl('Run');
+    await pressControl('Start run');
+    await simulateTravel(phone, 510);
+    await endActivity(phone);
+    await pressControl('Done');
+
+    await act(async () => phone.fakes.network.setOnline(true));
+
+    expect(await screen.findByText(/^0\.5\d? km so far · in 1st place$/)).toBeOnTheScreen();
   });
 });
 

@@ -230,6 +230,16 @@ describe('the editor', () => {
     expect(await screen.findByLabelText(/^Your goal: 0 of 1,000 reps/)).toBeOnTheScreen();
   });
 
+  test('leads an organiser who is still alone to the link', async () => {
+    await phone.launchApp('/competitions/edit');
+    await pressControl(/^Most kilometres/);
+    await pressControl('Publish');
+
+    await pressControl(/^Send the link/);
+
+    expect(await screen.findByLabelText('QR code of the link')).toBeOnTheScreen();
+  });
+
   test('keeps the camera-only default after a change of sport and back', async () => {
     await phone.launchApp('/competitions/edit');
 

@@ -1,4 +1,4 @@
-import type { CompetitionSettings } from '@fitness/domain/competitions';
+import { cancelCompetitionEndpoint, type CompetitionSettings } from '@fitness/domain/competitions';
 
 import { addMs, buildRepSession, buildRoutePoints, HOUR_MS } from '../competition-factories';
 import { expect, openApp, pressButton, test } from '../e2e/fixtures';
@@ -8,6 +8,7 @@ import {
   joinCompetition,
   movePeriod,
 } from '../e2e/support/competitions';
+import { prepareOutdoorRecording, simulateTravel } from '../e2e/support/outdoor';
 import { beginFirstStep, performReps, prepareSession } from '../e2e/support/session';
 import { buildRecording } from '../factories';
 import { captureState, scrollScreen } from './capture';
@@ -88,6 +89,27 @@ test('totals', async ({ page, stack, createUser }) => {
   await captureState(page, 'competition-editor--template', ['small']);
   await scrollScreen(page, 520);
   await captureState(page, 'competition-editor--total');
+});
+
+test('a new distance total', async ({ page, createUser }) => {
+  const user = await createUser();
+  await prepareOutdoorRecording(page);
+  await openApp(page, user, '/competitions/edit');
+  await pressButton(page, /^Most kilometres/);
+  await pressButton(page, 'Publish');
+  await expect(page.getByText('Nobody else has joined yet')).toBeVisible();
+  await captureState(page, 'competition--alone', ['small']);
+
+  const id = page.url().split('/').at(-1);
+  await pressButton(page, 'Start a run');
+  await expect(page.getByText(/^Every run adds to your total/)).toBeVisible();
+  await captureState(page, 'outdoor--total');
+
+  await pressButton(page, /^Start (run|anyway)$/);
+  await user.call(cancelCompetitionEndpoint, { params: { id } });
+  await simulateTravel(page, 600, 180);
+  await expect(page.getByText(/^The competition was cancelled/)).toBeVisible();
+  await captureState(page, 'outdoor--cancelled', ['small']);
 });
 
 test('race', async ({ page, stack, createUser }) => {

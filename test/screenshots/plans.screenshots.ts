@@ -64,7 +64,7 @@ test('a 5K plan', async ({ page, createUser }) => {
   await pressButton(page, 'Start run');
   await page.getByText('Cool down').waitFor();
   await captureState(page, 'outdoor--intervals-ready');
-  await pressButton(page, /^Start (run|without waiting)$/);
+  await pressButton(page, /^Start (run|anyway)$/);
   await captureState(page, 'outdoor--intervals', ['small']);
 });
 

@@ -6,6 +6,7 @@ import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator, useAuthState } from '@/data/auth/auth-context';
 import { useRecord } from '@/data/hooks';
 import { OnboardingScreen, PresenceReporter } from '@/features/account';
+import { CompetitionRefresher } from '@/features/competitions';
 import { PushTokenRegistration } from '@/features/notifications';
 import { ReminderScheduler } from '@/features/plans';
 import { TrainingProvider, useIsRecordingActivity } from '@/features/training';
@@ -48,6 +49,7 @@ function AccountStack() {
   if (profile === null) return <OnboardingScreen />;
   return (
     <>
+      <CompetitionRefresher />
       <PresenceReporter />
       <ReminderScheduler />
       <Stack screenOptions={getScreenOptions} />

@@ -1,5 +1,5 @@
-import { computeDistanceM } from '../common/geometry';
 import type { Coordinates } from '../common/schemas';
+import { computeRouteProgress } from '../routes/route-distance';
 import type { RoutePoint } from '../sessions/recording';
 import type { Session } from '../sessions/session';
 
@@ -16,21 +16,10 @@ export function isReportableSession(
   return session.state === 'finished' && isAsRecorded && ageMs <= MAX_REPORT_DELAY_MS;
 }
 
-/** Returns the route point that is closest to half of the route's length. */
+/** Returns the first route point that has half of the route's length behind it. */
 export function findRouteMidpoint(routePoints: readonly RoutePoint[]): Coordinates | null {
-  let totalM = 0;
-  const candidates = routePoints.map((point, index) => {
-    const previousPoint = routePoints[index - 1];
-    if (previousPoint?.segmentIndex === point.segmentIndex) {
-      totalM += computeDistanceM(previousPoint, point);
-    }
-    return { point, distanceM: totalM };
-  });
-  if (totalM === 0) return null;
-  const { point } = candidates.reduce((best, candidate) =>
-    Math.abs(candidate.distanceM - totalM / 2) < Math.abs(best.distanceM - totalM / 2)
-      ? candidate
-      : best,
-  );
-  return { lat: point.lat, lng: point.lng };
+  const progress = computeRouteProgress(routePoints);
+  const totalM = progress.at(-1)?.distanceM ?? 0;
+  const point = routePoints[progress.findIndex(({ distanceM }) => distanceM >= totalM / 2)];
+  return point && totalM > 0 ? { lat: point.lat, lng: point.lng } : null;
 }

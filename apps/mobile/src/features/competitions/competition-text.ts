@@ -13,6 +13,7 @@ import { colors } from '@/ui/tokens';
 import { formatTargetValue } from './metric-text';
 
 const MINUTES_PER_DAY = 24 * 60;
+const MAX_DAY_COUNT_WITH_HOURS = 6;
 
 const STATE_APPEARANCES: Record<CompetitionState, { label: string; color: string }> = {
   draft: { label: 'Draft', color: colors.warning },
@@ -22,13 +23,13 @@ const STATE_APPEARANCES: Record<CompetitionState, { label: string; color: string
   cancelled: { label: 'Cancelled', color: colors.textMuted },
 };
 
-/** "2 d 4 h", "3 h 5 min", "12 min". */
+/** "20 d", "2 d 4 h", "3 h 5 min", "12 min". */
 function formatTimeUntil(timestamp: string, now: Date): string {
   const totalMinutes = Math.max(1, Math.ceil((Date.parse(timestamp) - now.getTime()) / 60_000));
   const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
   const hours = Math.floor(totalMinutes / 60) % 24;
   const minutes = totalMinutes % 60;
-  if (days > 0) return hours === 0 ? `${days} d` : `${days} d ${hours} h`;
+  if (days > 0) return hours === 0 || days > MAX_DAY_COUNT_WITH_HOURS ? `${days} d` : `${days} d ${hours} h`;
   if (hours > 0) return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
   return `${minutes} min`;
 }
@@ -78,7 +79,7 @@ function describeWinCondition(rules: CompetitionRules, unit: DistanceUnit): stri
         : 'Most bubbles popped in one full-body bubble game wins';
     case 'distance':
       return isTotal
-        ? `The longest distance across all ${activity}s wins`
+        ? `All ${activity}s add up, and the greatest distance wins`
         : `The longest single ${activity} wins`;
     case 'time':
       if (rules.sport === 'running' || rules.sport === 'cycling') {

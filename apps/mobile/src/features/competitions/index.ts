@@ -1,3 +1,4 @@
+export { CompetitionRefresher } from './competition-refresher';
 export { CompetitionRow } from './competition-row';
 export { describeRules, describeStatus } from './competition-text';
 export { getCompetitionErrorText } from './error-text';

@@ -9,7 +9,6 @@ import {
 import {
   type Competition,
   type CompetitionScope,
-  getCompetitionEndpoint,
   getCompetitionState,
   isOpenState,
   joinCompetitionEndpoint,
@@ -20,6 +19,7 @@ import {
 
 import { useAccount } from '@/data/account/account-context';
 import type { ApiClient } from '@/data/api/api-client';
+import { createCompetitionQuery, getCompetitionKey } from '@/data/competition-query';
 import { useOfferPush } from '@/features/notifications';
 import { useNow } from '@/utilities/use-now';
 
@@ -30,7 +30,7 @@ const NO_COMPETITIONS: Competition[] = [];
 export const competitionKeys = {
   all: ['competitions'],
   lists: ['competitions', 'list'],
-  getDetailKey: (competitionId: string) => ['competitions', 'detail', competitionId],
+  getDetailKey: getCompetitionKey,
   getLeaderboardKey: (competitionId: string) => ['competitions', 'leaderboard', competitionId],
   getParticipantsKey: (competitionId: string) => ['competitions', 'participants', competitionId],
 };
@@ -102,11 +102,8 @@ function findListedCompetition(queryClient: QueryClient, id: string): Competitio
 export function useCompetition(competitionId: string) {
   const { api, queryClient } = useAccount();
   return useQuery({
-    queryKey: competitionKeys.getDetailKey(competitionId),
-    queryFn: () => api.call(getCompetitionEndpoint, { params: { id: competitionId } }),
+    ...createCompetitionQuery(api, competitionId),
     initialData: () => findListedCompetition(queryClient, competitionId),
-    staleTime: 0,
-    meta: { isPersisted: true },
   });
 }
 

@@ -25,8 +25,8 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
     >
       <IconTile icon={icon} color={color} size={44} />
       <Column gap={2} isFlexible>
-        <Row gap={spacing.sm}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <Row gap={spacing.sm} align="baseline">
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <Text variant="caption">{timeText}</Text>

@@ -7,7 +7,7 @@ import { canInviteFriends, type Competition, isOpenState } from '@fitness/domain
 import { useAccount } from '@/data/account/account-context';
 import { useProfile } from '@/data/hooks';
 import { describeGoal, describeStatus } from '@/features/competitions/competition-text';
-import { ShareButton } from '@/features/competitions/join/share-button';
+import { ShareButton, SharePrompt } from '@/features/competitions/join/share-button';
 import { chooseMetricFormat, type MetricFormat } from '@/features/competitions/metric-text';
 import { useParticipantMenu } from '@/features/competitions/participants/use-participant-menu';
 import { competitionKeys, useCompetition } from '@/features/competitions/queries';
@@ -20,9 +20,10 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 import { Skeleton } from '@/ui/skeleton';
-import { Column } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 import { useNow } from '@/utilities/use-now';
 import { CompetitionFacts } from './competition-facts';
 import { GoalCard } from './goal-card';
@@ -97,11 +98,10 @@ export function CompetitionDetail({
   const { id: userId, distanceUnit } = useProfile();
   const query = useCompetition(loadedCompetition.id);
   const leaderboardQuery = useLeaderboard(loadedCompetition.id);
-  const {
-    state,
-    text: statusText,
-    color: statusColor,
-  } = describeStatus(loadedCompetition, useNow(CLOCK_INTERVAL_MS));
+  const status = describeStatus(loadedCompetition, useNow(CLOCK_INTERVAL_MS));
+  const { state } = status;
+  const isNarrow = useIsNarrowWindow();
+  const statusBadge = <Badge label={status.text} color={status.color} hasDot={state === 'live'} />;
   const { snapshot } = leaderboardQuery;
   const { participantCount } = snapshot?.leaderboard ?? loadedCompetition;
   const competition = { ...loadedCompetition, state, participantCount };
@@ -120,9 +120,7 @@ export function CompetitionDetail({
   return (
     <Screen
       header={
-        <NavigationHeader
-          center={<Badge label={statusText} color={statusColor} hasDot={state === 'live'} />}
-        >
+        <NavigationHeader center={isNarrow ? undefined : statusBadge}>
           {!hasEnded && canInviteFriends(competition, userId) && (
             <InviteButton competitionId={id} />
           )}
@@ -147,6 +145,7 @@ export function CompetitionDetail({
       onRefresh={() => queryClient.invalidateQueries({ queryKey: competitionKeys.all })}
     >
       <Column gap={2}>
+        {isNarrow && <Row>{statusBadge}</Row>}
         <TitleHeader title={title} />
         <Text color={colors.textMuted}>{describeCompetition(competition, distanceUnit)}</Text>
       </Column>
@@ -159,6 +158,7 @@ export function CompetitionDetail({
           color={colors.warning}
         />
       )}
+      <SharePrompt competition={competition} />
       {hasLeaderboard && goalValue !== null && competition.ownStatus === 'joined' && (
         <GoalCard
           format={format}

@@ -31,7 +31,10 @@ export function OwnStanding({ standing, ...context }: StandingContext & { standi
         </Text>{' '}
         {remainder}
       </Text>
-      <Text variant="numberSmall">{formatMetricNumber(context.format, standing.metricValue)}</Text>
+      <Text variant="numberSmall">
+        {formatMetricNumber(context.format, standing.metricValue)}
+        {context.format.metric === 'distance' && <Text variant="captionStrong"> {context.format.unit}</Text>}
+      </Text>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trophy from 'lucide-react-native/icons/trophy';
 
+import type { Sport } from '@fitness/domain/common';
 import type { Competition } from '@fitness/domain/competitions';
 
 import { getCompetitionErrorText } from '@/features/competitions/error-text';
@@ -16,6 +17,13 @@ import { Notice } from '@/ui/notice';
 import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
 import { useStartAttempt } from './use-start-attempt';
+
+const TOTAL_LABELS: Record<Sport, string> = {
+  running: 'Start a run',
+  cycling: 'Start a ride',
+  bodyweight: 'Add to your total',
+  hiit: 'Add to your total',
+};
 
 export function openEditor(competitionId: string): void {
   router.navigate({ pathname: '/competitions/edit', params: { id: competitionId } });
@@ -82,7 +90,7 @@ export function PrimaryAction({ competition }: { competition: Competition }) {
   }
   return (
     <Button
-      label={competition.scoring === 'total' ? 'Add to your total' : 'Start an attempt'}
+      label={competition.scoring === 'total' ? TOTAL_LABELS[competition.sport] : 'Start an attempt'}
       icon={Play}
       variant="accent"
       onPress={() => startAttempt(competition)}

@@ -30,6 +30,7 @@ export function FriendCodeCard() {
           selectable
           numberOfLines={1}
           adjustsFontSizeToFit
+          allowFontScaling={false}
           style={styles.code}
         >
           {friendCode.slice(0, GROUP_LENGTH)} {friendCode.slice(GROUP_LENGTH)}

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 
-import type { Competition } from '@fitness/domain/competitions';
+import { type Competition, isOpenState } from '@fitness/domain/competitions';
 import {
   createCompetitionLinkEndpoint,
   revokeCompetitionLinkEndpoint,
@@ -14,7 +15,9 @@ import { getCompetitionErrorText } from '@/features/competitions/error-text';
 import { useServices } from '@/services/services-context';
 import { Button, IconButton } from '@/ui/button';
 import { ErrorState } from '@/ui/error-state';
+import { ListGroup, ListRow } from '@/ui/list-row';
 import { useShowToast } from '@/ui/toast';
+import { colors } from '@/ui/tokens';
 
 function ShareSheet({ competition, onClose }: { competition: Competition; onClose: () => void }) {
   const { api, queryClient } = useAccount();
@@ -78,6 +81,28 @@ export function ShareButton({ competition }: { competition: Competition }) {
   return (
     <>
       <IconButton label="Invite with a link" icon={QrCode} onPress={() => setIsOpen(true)} />
+      {isOpen && <ShareSheet competition={competition} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** The next step of an organiser who is still alone. Its sheet stays open when somebody joins. */
+export function SharePrompt({ competition }: { competition: Competition }) {
+  const { user } = useAccount();
+  const [isOpen, setIsOpen] = useState(false);
+  const { state, owner, participantCount } = competition;
+  const isAlone = isOpenState(state) && owner?.id === user.id && participantCount <= 1;
+  return (
+    <>
+      {isAlone && <ListGroup>
+        <ListRow
+          title="Send the link"
+          subtitle="Nobody else has joined yet"
+          icon={Share2}
+          iconColor={colors.accent}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListGroup>}
       {isOpen && <ShareSheet competition={competition} onClose={() => setIsOpen(false)} />}
     </>
   );

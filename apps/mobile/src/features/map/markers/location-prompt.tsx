@@ -1,5 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
@@ -24,7 +25,7 @@ export function LocationPrompt({ canAsk, onLocate, onChooseCity }: LocationPromp
     ? [{ label: 'Use my location', onPress: onLocate }, chooseCity]
     : [chooseCity, { label: 'Open Settings', onPress: device.openSettings }];
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <IconTile icon={canAsk ? LocateFixed : LocateOff} color={colors.rest} size={48} />
         <Column gap={2} isFlexible>
@@ -45,3 +46,7 @@ export function LocationPrompt({ canAsk, onLocate, onChooseCity }: LocationPromp
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderColor: colors.border },
+});

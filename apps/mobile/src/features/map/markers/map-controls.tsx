@@ -35,7 +35,7 @@ export function MapControls({ onOpenSharing, onAddBookmark, onLocate }: MapContr
       <Column gap={spacing.sm} align="flex-start" isFlexible style={styles.passThrough}>
         {!hasBookmarks && (
           <Text variant="caption" style={styles.hint}>
-            Long-press the map to bookmark
+            Long-press to bookmark
           </Text>
         )}
         <Button

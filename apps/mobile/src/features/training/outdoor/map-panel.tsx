@@ -58,7 +58,7 @@ export function MapPanel({ routePoints, currentPosition, color, status }: MapPan
 const styles = StyleSheet.create({
   panel: {
     flex: 1,
-    minHeight: 140,
+    minHeight: 96,
     justifyContent: 'center',
     borderRadius: radii.card,
     backgroundColor: colors.surface,

@@ -51,7 +51,6 @@ function StartView({
   const actions = useActivityActions();
   const startRecording = () => actions.start({ sport, competitionId, plannedRun });
   const { title } = SPORT_TEXTS[sport];
-  const isAttempt = competitionId !== null;
 
   if (access === 'checking') {
     return (
@@ -65,14 +64,14 @@ function StartView({
       <LocationProblemView
         title={title}
         problem={access}
-        onStartWithoutGps={isAttempt ? undefined : startRecording}
+        onStartWithoutGps={competitionId === null ? startRecording : undefined}
       />
     );
   }
   return (
     <ReadyView
       sport={sport}
-      isAttempt={isAttempt}
+      competitionId={competitionId}
       plannedRun={plannedRun}
       onStart={startRecording}
     />

@@ -7,6 +7,7 @@ import type { RoutePoint } from '@fitness/domain/sessions';
 
 import { HeartRateMonitorRow } from '@/components/heart-rate';
 import { VoiceToggle } from '@/components/hud';
+import { useAttemptedCompetition } from '@/features/training/attempt-hooks';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { ListGroup } from '@/ui/list-row';
@@ -26,13 +27,14 @@ const NO_POINTS: RoutePoint[] = [];
 
 interface ReadyViewProps {
   sport: OutdoorSport;
-  isAttempt: boolean;
+  competitionId: string | null;
   plannedRun: PlanRun | undefined;
   onStart: () => void;
 }
 
-export function ReadyView({ sport, isAttempt, plannedRun, onStart }: ReadyViewProps) {
+export function ReadyView({ sport, competitionId, plannedRun, onStart }: ReadyViewProps) {
   const { clock } = useServices();
+  const competition = useAttemptedCompetition(competitionId);
   const fix = useLatestFix();
   const quality = getSignalQuality(fix, usePolledTime(clock.getUptimeMs, 1000));
   const { title, noun } = SPORT_TEXTS[sport];
@@ -44,7 +46,7 @@ export function ReadyView({ sport, isAttempt, plannedRun, onStart }: ReadyViewPr
         quality === 'good' ? (
           <Button label={`Start ${noun}`} icon={Play} variant="accent" onPress={onStart} />
         ) : (
-          <Button label="Start without waiting" icon={Play} onPress={onStart} />
+          <Button label="Start anyway" icon={Play} onPress={onStart} />
         )
       }
     >
@@ -61,12 +63,12 @@ export function ReadyView({ sport, isAttempt, plannedRun, onStart }: ReadyViewPr
           message="Go outside, away from tall buildings. Distance counts once there is a signal."
         />
       )}
-      {isAttempt && (
+      {competition && (
         <Notice
           icon={Trophy}
           color={colors.record}
-          title="Competition attempt"
-          message={`Submit your ${noun} from its summary when you finish.`}
+          title={competition.title}
+          message={competition.scoring === 'total' ? `Every ${noun} adds to your total automatically, also from Home.` : `Submit your ${noun} from its summary when you finish.`}
         />
       )}
       <ListGroup>

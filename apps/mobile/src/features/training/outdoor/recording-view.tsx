@@ -1,6 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import Trophy from 'lucide-react-native/icons/trophy';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 
@@ -13,10 +14,12 @@ import {
 } from '@fitness/domain/routes';
 
 import { useSoundSettings } from '@/components/hud';
+import { useCancellationText } from '@/features/training/attempt-hooks';
 import { useServices } from '@/services/services-context';
 import { Badge } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SPORT_APPEARANCES } from '@/ui/sport-appearance';
 import { Row } from '@/ui/stack';
@@ -47,13 +50,16 @@ export function RecordingView({
   activity: OutdoorActivity;
   onEnd: () => void;
 }) {
-  const { device } = useServices();
+  const { device, speech } = useServices();
   const { isLocationRejected } = useOutdoorContext();
   const { isVoiceEnabled, toggleVoice } = useSoundSettings();
   const { pause, resume } = useActivityActions();
   const route = useLiveRoute(activity);
   const nowMs = usePolledTime(useActivityClock(activity).getTimestampMs, CLOCK_INTERVAL_MS);
   const { latestFix, points } = route;
+  const cancellationText = useCancellationText(activity.competitionId, (text) => {
+    if (isVoiceEnabled) void speech.speak(text);
+  });
 
   const controls = (
     <Row gap={10}>
@@ -77,6 +83,9 @@ export function RecordingView({
       header={<RecorderHeader title={SPORT_TEXTS[activity.sport].title} backLabel="Minimise" />}
       footer={controls}
     >
+      {cancellationText !== null && (
+        <Notice icon={Trophy} color={colors.warning} message={cancellationText} />
+      )}
       {activity.plannedRun && (
         <CurrentIntervalCard
           intervals={activity.plannedRun.intervals}

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasEnded } from '@fitness/domain/session-engine';
 
+import { useCancellationText } from '@/features/training/attempt-hooks';
 import { EmptyState } from '@/ui/empty-state';
+import { useShowToast } from '@/ui/toast';
 import { colors } from '@/ui/tokens';
 import { CameraSession } from './camera-session';
 import { useCoach } from './coach/use-coach';
@@ -24,6 +26,11 @@ interface ActiveSessionProps {
 export function ActiveSession({ runner, onEnd }: ActiveSessionProps) {
   const view = useSessionLifecycle(runner);
   const coach = useCoach(runner);
+  const showToast = useShowToast();
+  useCancellationText(runner.plan.competitionId, (text) => {
+    showToast(text, 'error');
+    coach.offerCue({ text, kind: 'instruction' });
+  });
   // A sheet belongs to the session and not to a view, so it stays open when a set or a rest ends.
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
   const isEnteringSet = sheet?.kind === 'set' || sheet?.kind === 'weight';
