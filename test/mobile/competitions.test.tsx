@@ -93,6 +93,17 @@ describe('the live leaderboard', () => {
     expect(await screen.findByLabelText('1st, Athlete B, 61 reps')).toBeOnTheScreen();
   });
 
+  test('is not polled in the background', async () => {
+    await openLeaderboard();
+    await act(async () => phone.fakes.lifecycle.setForeground(false));
+    await advanceTime();
+    addEntry(competitionId, addAthlete(phone, 'Athlete B').id, 61);
+
+    await advanceTime(16_000);
+
+    expect(screen.getByLabelText('1st, You, 58 reps')).toBeOnTheScreen();
+  });
+
   test('keeps the last ranking under "Offline"', async () => {
     await openLeaderboard();
     await screen.findByLabelText('1st, You, 58 reps');

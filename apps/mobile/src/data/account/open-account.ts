@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient } from '@tanstack/react-query';
 
 import type { User } from '@fitness/domain/auth';
 
@@ -51,7 +51,10 @@ export async function openAccount(
     sync.requestSync();
     void queryClient.invalidateQueries();
   }
+  // A run keeps the app alive behind a locked screen, where polling would only cost battery.
+  focusManager.setFocused(lifecycle.isForeground());
   const unsubscribers = [
+    lifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground)),
     network.subscribe(refreshIfAvailable),
     lifecycle.subscribe(refreshIfAvailable),
   ];

@@ -43,6 +43,8 @@ export async function openQueryClient(store: LocalStore) {
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_MAX_AGE_MS,
         retry: shouldRetryQuery,
+        // `openAccount` invalidates every query in the foreground, stale or not.
+        refetchOnWindowFocus: false,
       },
       mutations: { networkMode: 'always' },
     },

@@ -29,7 +29,8 @@ function formatTimeUntil(timestamp: string, now: Date): string {
   const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
   const hours = Math.floor(totalMinutes / 60) % 24;
   const minutes = totalMinutes % 60;
-  if (days > 0) return hours === 0 || days > MAX_DAY_COUNT_WITH_HOURS ? `${days} d` : `${days} d ${hours} h`;
+  if (days > 0)
+    return hours === 0 || days > MAX_DAY_COUNT_WITH_HOURS ? `${days} d` : `${days} d ${hours} h`;
   if (hours > 0) return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
   return `${minutes} min`;
 }

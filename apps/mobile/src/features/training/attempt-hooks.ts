@@ -15,6 +15,7 @@ export function useAttemptedCompetition(competitionId: string | null): Competiti
     ...createCompetitionQuery(api, competitionId ?? ''),
     enabled: competitionId !== null,
     refetchInterval: POLL_INTERVAL_MS,
+    refetchIntervalInBackground: true,
   }).data;
 }
 

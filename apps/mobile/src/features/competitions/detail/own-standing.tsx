@@ -33,7 +33,9 @@ export function OwnStanding({ standing, ...context }: StandingContext & { standi
       </Text>
       <Text variant="numberSmall">
         {formatMetricNumber(context.format, standing.metricValue)}
-        {context.format.metric === 'distance' && <Text variant="captionStrong"> {context.format.unit}</Text>}
+        {context.format.metric === 'distance' && (
+          <Text variant="captionStrong"> {context.format.unit}</Text>
+        )}
       </Text>
     </View>
   );

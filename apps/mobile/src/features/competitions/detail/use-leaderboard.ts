@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { type Competition, getLeaderboardEndpoint } from '@fitness/domain/competitions';
@@ -46,10 +46,11 @@ function useLiveSnapshot(competitionId: string): LeaderboardSnapshot | null {
 export function useLeaderboard(competitionId: string) {
   const { api, queryClient } = useAccount();
   const liveSnapshot = useLiveSnapshot(competitionId);
+  const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery({
     queryKey: competitionKeys.getLeaderboardKey(competitionId),
     queryFn: () => api.call(getLeaderboardEndpoint, { params: { id: competitionId } }),
-    enabled: liveSnapshot === null,
+    enabled: isFocused && liveSnapshot === null,
     staleTime: 0,
     refetchInterval: FALLBACK_POLL_INTERVAL_MS,
     meta: { isPersisted: true },

@@ -94,15 +94,17 @@ export function SharePrompt({ competition }: { competition: Competition }) {
   const isAlone = isOpenState(state) && owner?.id === user.id && participantCount <= 1;
   return (
     <>
-      {isAlone && <ListGroup>
-        <ListRow
-          title="Send the link"
-          subtitle="Nobody else has joined yet"
-          icon={Share2}
-          iconColor={colors.accent}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListGroup>}
+      {isAlone && (
+        <ListGroup>
+          <ListRow
+            title="Send the link"
+            subtitle="Nobody else has joined yet"
+            icon={Share2}
+            iconColor={colors.accent}
+            onPress={() => setIsOpen(true)}
+          />
+        </ListGroup>
+      )}
       {isOpen && <ShareSheet competition={competition} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -68,7 +68,11 @@ export function ReadyView({ sport, competitionId, plannedRun, onStart }: ReadyVi
           icon={Trophy}
           color={colors.record}
           title={competition.title}
-          message={competition.scoring === 'total' ? `Every ${noun} adds to your total automatically, also from Home.` : `Submit your ${noun} from its summary when you finish.`}
+          message={
+            competition.scoring === 'total'
+              ? `Every ${noun} adds to your total automatically, also from Home.`
+              : `Submit your ${noun} from its summary when you finish.`
+          }
         />
       )}
       <ListGroup>
