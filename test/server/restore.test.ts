@@ -70,6 +70,21 @@ describe('after a restore of the server', () => {
     expect(await listOnServer(phone, 'analyses')).toEqual([analysis]);
   });
 
+  test('a pending edit of one entry keeps the entries that were synced after the backup', async () => {
+    const phone = await createUserPhone();
+    const restoreBackup = await server.createBackup();
+    const syncedChoices = { squat: 'chair-squat' };
+    const profile = buildProfile({ id: getUserId(phone), variantChoices: syncedChoices });
+    await saveAndSync(phone, 'profiles', profile);
+    const variantChoices = { ...syncedChoices, plank: 'knee-plank' };
+
+    await restoreBackup();
+    getStore(phone).save('profiles', { ...profile, variantChoices });
+    await phone.sync();
+
+    expect(await listOnServer(phone, 'profiles')).toMatchObject([{ variantChoices }]);
+  });
+
   test('a phone notices it even though another phone has written since', async () => {
     const phone = await createUserPhone();
     const idlePhone = await addSecondPhone(phone);

@@ -1,4 +1,5 @@
 import { ApiError } from '../api/errors';
+import { copyChanges, getChangedField } from './changes';
 import type { SyncReceipt, SyncRejection, SyncWrite } from './endpoints';
 import { createServerVersion, type FieldVersion, setFieldVersions } from './field-versions';
 import { copyFields, expandToMergeUnits, isJsonEqual, listChangedFields } from './fields';
@@ -115,11 +116,14 @@ function createIncomingRecord(
   if (!document || !stored?.document) return { document, fieldVersions: { id: version } };
 
   const isPartial = changedFields && !isFirstCreation(stored, changedFields, version.deviceId);
-  const fields = (
-    isPartial ? expandToMergeUnits(definition, changedFields) : Object.keys(document)
-  ).filter(isKnownField);
+  const changes = (isPartial ? changedFields : Object.keys(document)).filter((change) =>
+    isKnownField(getChangedField(change)),
+  );
+  const fields = isPartial ? expandToMergeUnits(definition, changes.map(getChangedField)) : changes;
   return {
-    document: copyFields(stored.document, document, fields),
+    document: isPartial
+      ? copyChanges(definition, stored.document, document, changes)
+      : copyFields(stored.document, document, fields),
     fieldVersions: setFieldVersions(stored.fieldVersions, fields, version),
   };
 }

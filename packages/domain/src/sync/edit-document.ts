@@ -1,4 +1,5 @@
-import { copyFields, expandToMergeUnits, listChangedFields, restoreUnknownFields } from './fields';
+import { copyChanges, listChanges } from './changes';
+import { restoreUnknownFields } from './fields';
 import type { SyncDocument, TableDefinition } from './tables';
 
 /** Validates `record` and drops its unknown top-level fields. Nested unknown fields stay. */
@@ -13,7 +14,7 @@ export function createDocument({ schema }: TableDefinition, record: SyncDocument
 }
 
 /**
- * Applies to `current` the merge units in which `edited` differs from `original`. Everything else
+ * Applies to `current` the merge units and entries in which `edited` differs from `original`. Everything else
  * in `current` stays, including the fields that `definition` does not know.
  */
 export function editDocument(
@@ -22,10 +23,10 @@ export function editDocument(
 ): { document: SyncDocument; changedFields: string[] } {
   const { schema } = definition;
   const editedDocument = createDocument(definition, edited);
-  const changedFields = listChangedFields(
+  const changedFields = listChanges(
+    definition,
     schema.safeParse(original).data ?? original,
     schema.parse(edited),
   );
-  const unitFields = expandToMergeUnits(definition, changedFields);
-  return { document: copyFields(current, editedDocument, unitFields), changedFields };
+  return { document: copyChanges(definition, current, editedDocument, changedFields), changedFields };
 }

@@ -27,7 +27,8 @@ const writeSchema = z.object({
   /** Increases with each write of a device. The server ignores a delayed or repeated write by it. */
   sequenceNumber: z.int().min(1),
   /**
-   * The write sets the merge units of these fields. Without it, it sets each field of `document`.
+   * The write sets the merge units of these fields, and for `field.key` one entry of a collection.
+   * Without it, it sets each field of `document`.
    * `id` marks a creation, which does that too, unless the device has made it before.
    */
   changedFields: z.array(createTextSchema(1, 100)).max(100).optional(),

@@ -1,4 +1,5 @@
 export * from './apply-writes';
+export { copyChanges, isEntryChange } from './changes';
 export { formatCursors, parseCursors, type TableCursor } from './cursors';
 export * from './edit-document';
 export * from './endpoints';

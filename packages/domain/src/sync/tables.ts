@@ -8,10 +8,13 @@ import { profileSchema } from '../profile/profile';
 import { recordingSchema } from '../sessions/recording';
 import { sessionSchema } from '../sessions/session';
 import { workoutSchema } from '../workouts/workout';
+import { type Collection, createArrayCollection, OBJECT_COLLECTION } from './collections';
 
 export interface TableRules<Field extends string = string> {
   /** Groups of fields that depend on each other. Every other field is a merge unit of its own. */
   mergeUnits?: readonly (readonly Field[])[];
+  /** Fields that merge entry by entry. None is in `mergeUnits`. */
+  collections?: Partial<Record<Field, Collection>>;
   /** Boolean fields whose `false` wins over a `true` that was written without knowledge of it. */
   privacyFields?: readonly Field[];
   /** Deleting a record of `parentTable` deletes the record of this table that has the same id. */
@@ -33,7 +36,9 @@ function defineTable<Schema extends z.ZodObject>(
 
 /** In download order: a new phone needs the profile first and the recordings last. */
 const definitionsByTable = {
-  profiles: defineTable(profileSchema, { privacyFields: ['shareLocation'] }),
+  profiles: defineTable(profileSchema, {
+ collections: { variantChoices: OBJECT_COLLECTION, starterLevelScales: OBJECT_COLLECTION },
+ privacyFields: ['shareLocation'] }),
   exercises: defineTable(savedExerciseSchema, {
     mergeUnits: [['primaryMuscles', 'secondaryMuscles']],
   }),
@@ -43,6 +48,7 @@ const definitionsByTable = {
   }),
   plans: defineTable(trainingPlanSchema, {
     mergeUnits: [['weekdays', 'weekdaysChangedOn']],
+    collections: { dayChanges: createArrayCollection('date'), excludedExerciseIds: createArrayCollection() },
   }),
   bookmarks: defineTable(bookmarkSchema, { mergeUnits: [['lat', 'lng']] }),
   analyses: defineTable(analysisSchema, { isServerWritten: true }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  copyChanges,
   copyFields,
   expandToMergeUnits,
   type RecordKey,
@@ -81,7 +82,7 @@ export function createServerRecords(connection: StoreConnection, outbox: Outbox)
       const editedFields = listEditedFields(record);
       const local = findDocument(database, record.table, record.recordId);
       if (!record.document || !local || !editedFields || writes.some((row) => row.isReplay)) return;
-      const document = copyFields(record.document, local, editedFields);
+      const document = copyChanges(getDefinition(record.table), record.document, local, editedFields);
       if (!isSupported(record, document)) return;
       storeDocument(record, document);
       saveRecordVersion(database, record, record);

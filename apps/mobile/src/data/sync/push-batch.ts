@@ -1,7 +1,7 @@
 import {
   createServerVersion,
   MAX_PUSH_WRITE_COUNT,
-  setFieldVersions,
+  isEntryChange, setFieldVersions,
   type SyncReceipt,
   type SyncWrite,
 } from '@fitness/domain/sync';
@@ -33,8 +33,9 @@ function createWrite(store: LocalStore, row: OutboxRow): SyncWrite | null {
       ...(isConditional && { isConditional }),
     };
 
-  // A field with a pending edit no longer holds the value of its version.
-  const editedFields = store.serverRecords.listEditedFields(row);
+  // A field with a pending edit no longer holds the value of its version. A collection keeps its
+  // version, because the edit that follows restores only the edited entries.
+  const editedFields = store.serverRecords.listEditedFields(row)?.filter((field) => !isEntryChange(field));
   const version = editedFields && store.serverRecords.findVersion(row);
   return {
     ...write,
