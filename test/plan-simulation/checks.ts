@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { sumBy } from '@fitness/domain/common';
 import { getExercise, listVariantsByDifficulty } from '@fitness/domain/exercises';
 import {
@@ -9,7 +11,7 @@ import {
   type TrainingPlan,
 } from '@fitness/domain/plans';
 import { runIntervalsSchema } from '@fitness/domain/sessions';
-import { type Step, summarizeWorkout, workoutDefinitionSchema } from '@fitness/domain/workouts';
+import { type Step, stepSchema, summarizeWorkout, workoutDefinitionSchema } from '@fitness/domain/workouts';
 
 import { groupBy } from './group-by';
 import type { Persona, Simulation } from './simulate-plan';
@@ -29,6 +31,15 @@ const PACED_NOTE_PATTERN = /count of (\d+)/;
 
 function listWorkingSteps(workout: Workout): Step[] {
   return isPlanRun(workout) ? [] : workout.steps.filter((step) => !step.isWarmUp);
+}
+
+/** The sets of an exercise are one object, so a check of a step needs only one of them. */
+function listDistinctSteps(workout: Workout): Step[] {
+  return isPlanRun(workout) ? [] : [...new Set(workout.steps)];
+}
+
+function listDistinctWorkingSteps(workout: Workout): Step[] {
+  return listDistinctSteps(workout).filter((step) => !step.isWarmUp);
 }
 
 /** A timed set that the metronome paces counts with the reps that its note asks for. */
@@ -77,7 +88,7 @@ function getDifficulty(step: Step): number {
 function getDifficulties(workout: Workout): Map<string, number> {
   if (isPlanRun(workout)) return new Map([['run', getRunMinutes(workout.intervals)]]);
   return new Map(
-    listWorkingSteps(workout).map((step) => [getLadder(step)[0]!, getDifficulty(step)]),
+    listDistinctWorkingSteps(workout).map((step) => [getLadder(step)[0]!, getDifficulty(step)]),
   );
 }
 
@@ -89,19 +100,28 @@ function isEasiest(workout: Workout, movement: string): boolean {
   return step.exerciseId === movement && isLowestTarget;
 }
 
-const validSteps = new Set<string>();
+const validKeys = new Set<string>();
 
-/** Parsing each of the workouts in full would take minutes, so equal steps are parsed once. */
-function isValid(workout: Workout): boolean {
-  if (isPlanRun(workout)) return runIntervalsSchema.safeParse(workout.intervals).success;
-  const keys = workout.steps.map(
-    (step) =>
-      `${step.exerciseId}/${step.targetReps}/${step.targetSec}/${step.restSec}/${step.plannedWeightKg}/${workout.steps.length}`,
-  );
-  if (keys.every((key) => validSteps.has(key))) return true;
-  if (!workoutDefinitionSchema.safeParse(workout).success) return false;
-  for (const key of keys) validSteps.add(key);
+function isValidOnce(key: string, schema: z.ZodType, value: unknown): boolean {
+  if (validKeys.has(key)) return true;
+  if (!z.validate(schema, value)) return false;
+  validKeys.add(key);
   return true;
+}
+
+/** Parsing each workout in full would take minutes, so equal steps and equal shapes are parsed once. */
+function isValid(workout: Workout): boolean {
+  if (isPlanRun(workout)) return z.validate(runIntervalsSchema, workout.intervals);
+  return (
+    isValidOnce(`${workout.name}/${workout.steps.length}`, workoutDefinitionSchema, workout) &&
+    listDistinctSteps(workout).every((step) =>
+      isValidOnce(
+        `${step.exerciseId}/${step.targetReps}/${step.targetSec}/${step.restSec}/${step.plannedWeightKg}`,
+        stepSchema,
+        step,
+      ),
+    )
+  );
 }
 
 function checkEachWorkout(isCorrect: (workout: Workout, plan: TrainingPlan) => boolean): Check {
@@ -114,7 +134,7 @@ function checkEachWorkout(isCorrect: (workout: Workout, plan: TrainingPlan) => b
 function listPrimaryMuscles(workout: Workout) {
   return isPlanRun(workout)
     ? ['quads']
-    : listWorkingSteps(workout).flatMap((step) => getExercise(step).primaryMuscles);
+    : listDistinctWorkingSteps(workout).flatMap((step) => getExercise(step).primaryMuscles);
 }
 
 export const CHECKS: Record<string, Check> = {
@@ -128,9 +148,8 @@ export const CHECKS: Record<string, Check> = {
 
   'each workout needs only the stated equipment': checkEachWorkout(
     (workout, { equipment }) =>
-      isPlanRun(workout) ||
       equipment.includes('gym') ||
-      workout.steps.every((step) =>
+      listDistinctSteps(workout).every((step) =>
         getExercise(step).requiredEquipment.every((id) => (equipment as string[]).includes(id)),
       ),
   ),

@@ -73,7 +73,8 @@ export function simulatePlan(
       if (!effort) continue;
       const workout = prescribeWorkout(context, progress, trainingDay)!;
       const session = performWorkout(workout, getLocalDate(day, 18 * 60), effort.fraction);
-      progress = applySession(context, progress, { ...session, effortRating: effort.rating });
+      session.effortRating = effort.rating;
+      progress = applySession(context, progress, session);
       simulation.doneWorkouts.push({ day, workout, hasMetTargets: effort.fraction === 1 });
       weekWorkouts.push(workout);
     }

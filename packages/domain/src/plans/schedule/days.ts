@@ -36,7 +36,7 @@ export function getWeekStart(day: DayNumber, firstWeekday: FirstWeekday): DayNum
 }
 
 export function listWeekDays(weekStart: DayNumber): DayNumber[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => weekStart + index);
+  return [0, 1, 2, 3, 4, 5, 6].map((offset) => weekStart + offset);
 }
 
 export function hasConsecutiveWeekdays(weekdays: readonly number[]): boolean {

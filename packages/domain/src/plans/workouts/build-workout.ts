@@ -26,7 +26,7 @@ function createWarmUp({ warmUpExercises, warmUpStepSec }: WorkoutLayout): Step[]
 
 function repeatSets(steps: Step[], setCount: number, isCircuit: boolean): Step[] {
   if (!isCircuit) return steps.flatMap((step) => Array<Step>(setCount).fill(step));
-  const round = steps.map((step) => ({ ...step, supersetId: CIRCUIT_ID }));
+  const round = steps.map((step) => ({ supersetId: CIRCUIT_ID, ...step }));
   return Array<Step[]>(setCount).fill(round).flat();
 }
 
@@ -57,5 +57,5 @@ export function buildPlanWorkout(
     plan.goal === 'conditioning',
   );
   const { id, name } = layout.template;
-  return { ...createWorkoutDefinition({ name, steps: [...warmUp, ...sets] }), id };
+  return { id, ...createWorkoutDefinition({ name, steps: [...warmUp, ...sets] }) };
 }
