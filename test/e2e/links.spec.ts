@@ -1,6 +1,6 @@
 import { createCompetitionLinkEndpoint, formatLinkPath } from '@fitness/domain/links';
 
-import { completeOnboarding, expect, generateEmail, pressButton, signIn, test } from './fixtures';
+import { expect, generateEmail, pressButton, signIn, test } from './fixtures';
 import { createCompetition } from './support/competitions';
 
 test('a newcomer joins an invite-only competition from its link', async ({
@@ -14,7 +14,8 @@ test('a newcomer joins an invite-only competition from its link', async ({
 
   await page.goto(formatLinkPath({ type: 'competition', token }));
   await signIn(page, stack, generateEmail());
-  await completeOnboarding(page);
+  await page.getByLabel('Display name').fill('Athlete A');
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Join competition');
 
   await expect(page.getByRole('button', { name: '2 participants' })).toBeVisible();

@@ -36,7 +36,7 @@ describe("a competition's link", () => {
     await screen.findByText('About you');
     await newPhone.launchApp();
     await fillField('Display name', 'Newcomer');
-    await pressControl('Start training');
+    await pressControl('Continue');
 
     expect(await screen.findByRole('button', { name: 'Join competition' })).toBeOnTheScreen();
   });

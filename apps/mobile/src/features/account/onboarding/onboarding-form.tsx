@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Profile } from '@fitness/domain/profile';
 
+import { usePendingLink } from '@/components/links';
 import { useStoreWrite } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
 import { useAuthenticator } from '@/data/auth/auth-context';
@@ -22,6 +23,7 @@ export function OnboardingForm() {
   const writeToStore = useStoreWrite();
   const authenticator = useAuthenticator();
   const { device } = useServices();
+  const pendingLink = usePendingLink();
   const [initialProfile] = useState<Profile>(() => ({
     id: user.id,
     displayName: '',
@@ -49,6 +51,9 @@ export function OnboardingForm() {
         </TitleHeader>
       }
       footer={
+        pendingLink ? (
+          <Button label="Continue" variant="accent" onPress={() => saveProfile(false)} />
+        ) : (
         <Row gap={10}>
           <Button label="Start training" isFlexible onPress={() => saveProfile(false)} />
           <Button
@@ -57,7 +62,7 @@ export function OnboardingForm() {
             isFlexible
             onPress={() => saveProfile(true)}
           />
-        </Row>
+        </Row>)
       }
     >
       <DisplayNameField control={control} />

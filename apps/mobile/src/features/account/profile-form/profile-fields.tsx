@@ -18,6 +18,7 @@ export function DisplayNameField({ control }: { control: Control<Profile> }) {
     : `Use ${min} to ${max} characters.`;
   return (
     <TextField
+      ref={field.ref}
       label="Display name"
       placeholder="What others see"
       autoComplete="nickname"
@@ -35,6 +36,7 @@ export function BodyWeightField({ control }: { control: Control<Profile> }) {
   const unit = useWatch({ control, name: 'weightUnit' });
   return (
     <WeightField
+      ref={field.ref}
       label="Body weight (optional)"
       unit={unit}
       weightKg={field.value}

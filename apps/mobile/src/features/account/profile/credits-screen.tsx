@@ -22,6 +22,7 @@ const CREDITS = {
     { title: 'Inter', subtitle: 'The Inter Project Authors · SIL Open Font License 1.1' },
     { title: 'Noto Sans', subtitle: 'The Noto Project Authors · SIL Open Font License 1.1' },
     { title: 'Lucide', subtitle: 'Icons · ISC License' },
+    { title: 'React Native Body Highlighter', subtitle: 'Muscle figures · MIT License' },
   ],
 };
 

@@ -43,6 +43,7 @@ export function EditProfileScreen() {
         name="maxHeartRateBpm"
         render={({ field, fieldState }) => (
           <NumberField
+            ref={field.ref}
             label="Max heart rate (optional)"
             unit="bpm"
             hint="Sets your heart-rate zones."

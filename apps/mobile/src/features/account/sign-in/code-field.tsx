@@ -12,6 +12,13 @@ interface CodeFieldProps {
   onChange: (code: string) => void;
 }
 
+/** Digits that are typed or pasted after a complete `code` replace it. */
+function parseInput(text: string, code: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isRestart = code.length === SIGN_IN_CODE_LENGTH && digits.length > SIGN_IN_CODE_LENGTH;
+  return (isRestart ? digits.replace(code, '') : digits).slice(0, SIGN_IN_CODE_LENGTH);
+}
+
 /** One cell for each digit, under a transparent input that takes typing, paste and autofill. */
 export function CodeField({ code, isInvalid, onChange }: CodeFieldProps) {
   return (
@@ -39,7 +46,7 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps) {
         keyboardAppearance="dark"
         selectionColor="transparent"
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseInput(text, code))}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
