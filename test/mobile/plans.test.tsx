@@ -22,9 +22,12 @@ async function createPhoneWithPlan(settings = {}) {
   return phone;
 }
 
-function readNextWorkout({ store, user }) {
-  return readActivePlan(store, store.get('profiles', user.id), getDayNumber(new Date())).schedule[0]
-    .workout;
+function readPlan({ store, user }) {
+  return readActivePlan(store, store.get('profiles', user.id), getDayNumber(new Date()));
+}
+
+function readNextWorkout(phone) {
+  return readPlan(phone).schedule[0].workout;
 }
 
 async function createPlan(phone) {
@@ -83,6 +86,41 @@ describe('a plan', () => {
 
     expect(screen.getByText('Rest day')).toBeOnTheScreen();
     expect(screen.getByText('Friday: Full body A')).toBeOnTheScreen();
+  });
+
+  it('keeps the workout open after a session that ended in the warm-up', async () => {
+    const phone = await createPhoneWithPlan();
+    const workout = readNextWorkout(phone);
+    const steps = workout.steps.filter((step) => step.isWarmUp);
+    phone.store.save('sessions', performWorkout({ ...workout, steps }, new Date()));
+    await phone.launchApp();
+
+    expect(screen.getByRole('button', { name: 'Start workout' })).toBeOnTheScreen();
+  });
+
+  it('keeps the run open after a session that ended in the warm-up', async () => {
+    const phone = await createPhoneWithPlan({ goal: 'first-5k', minutes: 30 });
+    const session = performWorkout(readNextWorkout(phone), new Date(), 0.1);
+    phone.store.save('sessions', { ...session, distanceM: 200 });
+
+    expect(readPlan(phone).doneDays).toEqual([]);
+  });
+
+  it('leads from a reached goal to a new plan with the same targets', async () => {
+    const phone = await createSignedInPhone();
+    const startTargets = [{ exerciseId: 'push-up', target: 5, weightKg: null }];
+    phone.store.save('plans', { ...buildPlan({}, new Date()), startTargets });
+    phone.store.save('sessions', performWorkout(readNextWorkout(phone), new Date()));
+    await phone.launchApp();
+    await pressControl('Choose your next goal');
+    await pressControl(/^General fitness/);
+    await pressControl('Create my plan');
+    await respondToConfirmation('Start new plan');
+
+    expect(readPlan(phone)).toMatchObject({
+      plan: { goal: 'fitness' },
+      progress: { prescriptions: { push: { exercise: { id: 'push-up' }, target: 6 } } },
+    });
   });
 
   it('leaves a deleted workout out of a rotation', async () => {
@@ -242,6 +280,18 @@ describe('variants', () => {
 });
 
 describe('Home without a plan', () => {
+  it('suggests a run to a user who only runs', async () => {
+    const phone = await createSignedInPhone();
+    const startedAt = new Date(Date.now() - DAY_MS).toISOString();
+    phone.store.save(
+      'sessions',
+      buildSession({ kind: 'outdoor', sport: 'running', distanceM: 5000, startedAt }),
+    );
+    await phone.launchApp();
+
+    expect(screen.getByRole('button', { name: 'Start run' })).toBeOnTheScreen();
+  });
+
   it('suggests no second workout right after the first', async () => {
     const phone = await createSignedInPhone();
     phone.store.save('sessions', buildSession({ startedAt: new Date().toISOString() }));

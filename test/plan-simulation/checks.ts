@@ -11,7 +11,12 @@ import {
   type TrainingPlan,
 } from '@fitness/domain/plans';
 import { runIntervalsSchema } from '@fitness/domain/sessions';
-import { type Step, stepSchema, summarizeWorkout, workoutDefinitionSchema } from '@fitness/domain/workouts';
+import {
+  type Step,
+  stepSchema,
+  summarizeWorkout,
+  workoutDefinitionSchema,
+} from '@fitness/domain/workouts';
 
 import { groupBy } from './group-by';
 import type { Persona, Simulation } from './simulate-plan';

@@ -2,7 +2,7 @@ import { getLocalDate } from '@fitness/domain/plans';
 
 import { configureFakes, expect, openApp, pressButton, selectOption, test } from '../e2e/fixtures';
 import { beginFirstStep, openWorkoutSession, prepareSession } from '../e2e/support/session';
-import { buildStep, buildWorkout } from '../factories';
+import { buildSession, buildStep, buildWorkout } from '../factories';
 import { buildPlan } from '../plan-factories';
 import { createPlanFixture, MONDAY } from '../support/plan-fixture';
 import { captureState, scrollScreen } from './capture';
@@ -53,6 +53,41 @@ test('a plan under way', async ({ page, createUser }) => {
   await page.goto(`/summary/${sessions.at(-1).id}`);
   await selectOption(page, 'Too easy');
   await captureState(page, 'summary--plan-feedback');
+});
+
+test('a reached goal', async ({ page, createUser }) => {
+  const user = await createUser();
+  const fixture = createPlanFixture();
+  fixture.plan.startTargets = [{ exerciseId: 'push-up', target: 5, weightKg: null }];
+  await user.saveRecord('plans', fixture.plan);
+  await user.saveRecord('sessions', {
+    ...fixture.performDay(MONDAY + 2),
+    startedAt: getLocalDate(MONDAY + 2, 60).toISOString(),
+  });
+  await openApp(page, user);
+  await page.getByText('Goal reached').waitFor();
+  await captureState(page, 'home--done-for-today');
+  await scrollScreen(page);
+  await captureState(page, 'home--goal-reached');
+});
+
+test('a runner without a plan', async ({ page, createUser }) => {
+  const user = await createUser();
+  const startedAt = getLocalDate(MONDAY, 480).toISOString();
+  await user.saveRecord(
+    'sessions',
+    buildSession({
+      kind: 'outdoor',
+      sport: 'running',
+      stepResults: [],
+      distanceM: 5120,
+      activeSec: 1740,
+      startedAt,
+    }),
+  );
+  await openApp(page, user);
+  await page.getByText('Go for a run').waitFor();
+  await captureState(page, 'home--run-suggestion');
 });
 
 test('a 5K plan', async ({ page, createUser }) => {

@@ -1,8 +1,12 @@
 import { createSavedExerciseReference } from '@fitness/domain/exercises';
+import { changeTrainingDay, getLocalDate, setExerciseExcluded } from '@fitness/domain/plans';
 import { applySessionDraft, createSessionDraft } from '@fitness/domain/sessions';
 import { afterAll, beforeEach, describe, expect, inject, test } from 'vitest';
 
+import { readActivePlan } from '@/features/plans/read-plan';
+import { endPlans, savePlanSettings, updateActivePlan } from '@/features/plans/save-plan';
 import {
+  buildProfile,
   buildRecording,
   buildSavedExercise,
   buildSession,
@@ -10,7 +14,9 @@ import {
   buildStepResult,
   buildWorkout,
 } from '../factories';
+import { buildPlan, performWorkout } from '../plan-factories';
 import { importSessions, readText, STRONG_HEADER, STRONG_LOG } from '../support/history-files';
+import { MONDAY } from '../support/plan-fixture';
 import { startEnvironment } from './sync-simulation/start-environment';
 import { createThrowawayDatabase } from './throwaway-database';
 
@@ -231,4 +237,163 @@ describe('an own exercise', () => {
 
     expectOnBothPhones('sessions', [{ editedSteps: [{ customName: 'Sled pull' }] }]);
   });
+});
+
+describe('plans', () => {
+  const [WEDNESDAY, FRIDAY] = [MONDAY + 2, MONDAY + 4];
+  const profile = buildProfile();
+  const readPlan = (store) => readActivePlan(store, profile, MONDAY);
+
+  const createPlanStart = (settings, hour) => (store) =>
+    savePlanSettings(
+      store,
+      profile,
+      buildPlan(settings),
+      crypto.randomUUID(),
+      getLocalDate(MONDAY, hour * 60),
+    );
+  const createDayChange = (day, newDay) => (store) =>
+    updateActivePlan(store, (plan) => changeTrainingDay(plan, day, newDay, MONDAY));
+  const createExclusion = (exerciseId) => (store) =>
+    updateActivePlan(store, (plan) =>
+      setExerciseExcluded(plan, exerciseId, true, getLocalDate(MONDAY, 600)),
+    );
+
+  function performNextWorkout(store) {
+    const [{ workout }] = readPlan(store).schedule;
+    store.save('sessions', performWorkout(workout, getLocalDate(MONDAY, 18 * 60)));
+  }
+
+  function expectPlanOnBothPhones(expectedPlan) {
+    expect(readPlan(getStore(firstPhone))).toMatchObject(expectedPlan);
+    expect(readPlan(getStore(secondPhone))).toMatchObject(expectedPlan);
+  }
+
+  function expectFirstWeekOnBothPhones(expectedDays) {
+    for (const phone of [firstPhone, secondPhone]) {
+      const days = readPlan(getStore(phone)).schedule.map(({ day }) => day);
+      expect(days.filter((day) => day < MONDAY + 7)).toEqual(expectedDays);
+    }
+  }
+
+  describe('that both phones start', () => {
+    test('become the later one if their goals differ', async () => {
+      await changeConcurrently(createPlanStart({ goal: 'strength' }, 9), createPlanStart({}, 8));
+
+      expectPlanOnBothPhones({ plan: { goal: 'strength' } });
+    });
+
+    test('take the later settings if their goal is the same', async () => {
+      await changeConcurrently(createPlanStart({ minutes: 30 }, 9), createPlanStart({}, 8));
+
+      expectPlanOnBothPhones({ plan: { minutes: 30 } });
+    });
+
+    test('keep a session that preceded the later one', async () => {
+      createPlanStart({}, 8)(getStore(firstPhone));
+
+      await changeConcurrently(performNextWorkout, createPlanStart({}, 20));
+
+      expectPlanOnBothPhones({ doneDays: [MONDAY] });
+    });
+
+    test('keep a skip of each', async () => {
+      createPlanStart({}, 8)(getStore(firstPhone));
+      createPlanStart({}, 9)(getStore(secondPhone));
+
+      await changeConcurrently(createDayChange(WEDNESDAY, null), createDayChange(FRIDAY, null));
+
+      expectFirstWeekOnBothPhones([MONDAY]);
+    });
+
+    test("let one phone undo the other's skip", async () => {
+      createPlanStart({}, 9)(getStore(secondPhone));
+      await changeConcurrently(createPlanStart({}, 8), createDayChange(FRIDAY, null));
+
+      createDayChange(FRIDAY, FRIDAY)(getStore(firstPhone));
+      await syncBothPhones();
+
+      expectFirstWeekOnBothPhones([MONDAY, WEDNESDAY, FRIDAY]);
+    });
+
+    test('end together', async () => {
+      await changeConcurrently(createPlanStart({ goal: 'strength' }, 9), createPlanStart({}, 8));
+
+      endPlans(getStore(firstPhone));
+      await syncBothPhones();
+
+      expect(readPlan(getStore(secondPhone))).toBeNull();
+    });
+  });
+
+  describe('that both phones change', () => {
+    beforeEach(() => saveOnBothPhones('plans', buildPlan()));
+
+    test("keep one phone's skip and the other's move", async () => {
+      await changeConcurrently(
+        createDayChange(WEDNESDAY, null),
+        createDayChange(FRIDAY, FRIDAY + 1),
+      );
+
+      expectFirstWeekOnBothPhones([MONDAY, FRIDAY + 1]);
+    });
+
+    test('take the later change of one day', async () => {
+      await changeConcurrently(createDayChange(FRIDAY, null), createDayChange(FRIDAY, FRIDAY + 1));
+
+      expectFirstWeekOnBothPhones([MONDAY, WEDNESDAY, FRIDAY + 1]);
+    });
+
+    test("keep one phone's undo and the other's skip", async () => {
+      createDayChange(WEDNESDAY, null)(getStore(firstPhone));
+      await syncBothPhones();
+
+      await changeConcurrently(
+        createDayChange(WEDNESDAY, WEDNESDAY),
+        createDayChange(FRIDAY, null),
+      );
+
+      expectFirstWeekOnBothPhones([MONDAY, WEDNESDAY]);
+    });
+
+    test('keep the exclusion of each', async () => {
+      await changeConcurrently(createExclusion('crunch'), createExclusion('chair-squat'));
+
+      expectPlanOnBothPhones({ plan: { excludedExerciseIds: ['crunch', 'chair-squat'] } });
+    });
+
+    test('count a day once if each phone did its workout', async () => {
+      await changeConcurrently(performNextWorkout, performNextWorkout);
+
+      expectFirstWeekOnBothPhones([WEDNESDAY, FRIDAY]);
+    });
+
+    test('keep the later days if one phone did the workout that the other skipped', async () => {
+      await changeConcurrently(performNextWorkout, createDayChange(MONDAY, null));
+
+      expectFirstWeekOnBothPhones([WEDNESDAY, FRIDAY]);
+    });
+
+    test("stay ended after the other phone's skip", async () => {
+      await changeConcurrently(endPlans, createDayChange(FRIDAY, null));
+
+      expect(readPlan(getStore(secondPhone))).toBeNull();
+    });
+  });
+});
+
+test('a profile keeps the variant that each phone chose', async () => {
+  const profile = buildProfile({ id: firstPhone.getAccount().user.id });
+  await saveOnBothPhones('profiles', profile);
+  const createChoice = (variantChoices) => (store) =>
+    store.save('profiles', { ...profile, variantChoices });
+
+  await changeConcurrently(
+    createChoice({ 'push-up': 'knee-push-up' }),
+    createChoice({ squat: 'chair-squat' }),
+  );
+
+  expectOnBothPhones('profiles', [
+    { variantChoices: { 'push-up': 'knee-push-up', squat: 'chair-squat' } },
+  ]);
 });

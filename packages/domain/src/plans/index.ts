@@ -1,6 +1,7 @@
 export * from './prescribe';
 export { listSessionTracks } from './progress/adapt-tracks';
 export * from './progress/derive-progress';
+export * from './progress/goal';
 export * from './progress/progress';
 export * from './schedule/days';
 export * from './schedule/schedule';
@@ -8,7 +9,7 @@ export * from './training-plan';
 export type { PlanWorkout } from './workouts/build-workout';
 export { FITNESS_TEST } from './workouts/fitness-test';
 export { canExcludeExercise, getSetCount } from './workouts/layout';
-export type { Prescription } from './workouts/prescription';
+export { listStartTargets, type Prescription, type Prescriptions } from './workouts/prescription';
 export * from './workouts/run-stages';
 export { isExerciseAllowed } from './workouts/tracks';
 export * from './variants/choices';

@@ -14,6 +14,7 @@ import { formatDay, getDayNumber, hasConsecutiveWeekdays } from './schedule/days
 export const MAX_ROTATION_LENGTH = 14;
 const MAX_EXCLUSION_COUNT = 500;
 const MAX_DAY_CHANGE_COUNT = 100;
+const MAX_START_TARGET_COUNT = 100;
 
 export const planGoalSchema = z.enum([
   'first-push-up',
@@ -42,6 +43,13 @@ const settingsFieldsSchema = z.object({
 });
 export type PlanSettings = z.infer<typeof settingsFieldsSchema>;
 
+const startTargetSchema = z.object({
+  exerciseId: createTextSchema(1, 40),
+  target: z.int().positive(),
+  weightKg: z.number().nonnegative().nullable(),
+});
+export type StartTarget = z.infer<typeof startTargetSchema>;
+
 /** Holds only the user's choices. Targets and the calendar follow from them and the sessions. */
 export const trainingPlanSchema = settingsFieldsSchema.extend({
   id: idSchema,
@@ -58,6 +66,8 @@ export const trainingPlanSchema = settingsFieldsSchema.extend({
   dayChanges: z
     .array(z.object({ date: calendarDateSchema, movedTo: calendarDateSchema.nullable() }))
     .max(MAX_DAY_CHANGE_COUNT),
+  /** The work that the user had reached in the plan that this one replaced. */
+  startTargets: z.array(startTargetSchema).max(MAX_START_TARGET_COUNT).optional(),
 });
 export type TrainingPlan = z.infer<typeof trainingPlanSchema>;
 
@@ -110,19 +120,26 @@ export function requiresNewPlan(plan: TrainingPlan, settings: PlanSettings): boo
   return plan.goal !== settings.goal || plan.level !== settings.level;
 }
 
+function hasSameWeekdays(first: PlanSettings, second: PlanSettings): boolean {
+  return (
+    first.weekdays.length === second.weekdays.length &&
+    first.weekdays.every((weekday) => second.weekdays.includes(weekday))
+  );
+}
+
 export function changePlanSettings(
   plan: TrainingPlan,
   settings: PlanSettings,
   now: Date,
 ): TrainingPlan {
-  const hasSameWeekdays =
-    plan.weekdays.length === settings.weekdays.length &&
-    plan.weekdays.every((weekday) => settings.weekdays.includes(weekday));
   return {
     ...plan,
     ...settingsFieldsSchema.parse(settings),
     changedAt: now.toISOString(),
-    ...(!hasSameWeekdays && { weekdaysChangedOn: formatDay(getDayNumber(now)), dayChanges: [] }),
+    ...(!hasSameWeekdays(plan, settings) && {
+      weekdaysChangedOn: formatDay(getDayNumber(now)),
+      dayChanges: [],
+    }),
   };
 }
 
@@ -140,14 +157,40 @@ export function setExerciseExcluded(
   };
 }
 
-/** Two phones can each create a plan while offline. The later one applies. */
+/** Continues `earlier` with the settings that were chosen last, and the other choices of both. */
+function mergePlans(earlier: TrainingPlan, later: TrainingPlan): TrainingPlan {
+  const lastChanged = Date.parse(earlier.changedAt) > Date.parse(later.changedAt) ? earlier : later;
+  const isSameCalendar = hasSameWeekdays(earlier, later);
+  const dayChanges = isSameCalendar
+    ? [...earlier.dayChanges, ...later.dayChanges]
+    : lastChanged.dayChanges;
+  return {
+    ...earlier,
+    ...settingsFieldsSchema.parse(lastChanged),
+    changedAt: lastChanged.changedAt,
+    weekdaysChangedOn: (isSameCalendar ? earlier : lastChanged).weekdaysChangedOn,
+    dayChanges: [...new Map(dayChanges.map((change) => [change.date, change])).values()],
+    excludedExerciseIds: [
+      ...new Set([...earlier.excludedExerciseIds, ...later.excludedExerciseIds]),
+    ],
+  };
+}
+
+/**
+ * Two phones can each create a plan while offline. As on one phone, the later plan replaces one of
+ * another goal or level, and otherwise continues it.
+ */
 export function findActivePlan(plans: readonly TrainingPlan[]): TrainingPlan | null {
-  const [latestPlan] = plans
+  return plans
     .filter((plan) => !plan.isEnded)
     .sort(
       (first, second) =>
-        Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
-        first.id.localeCompare(second.id),
+        Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+        second.id.localeCompare(first.id),
+    )
+    .reduce<TrainingPlan | null>(
+      (earlier, later) =>
+        earlier && !requiresNewPlan(earlier, later) ? mergePlans(earlier, later) : later,
+      null,
     );
-  return latestPlan ?? null;
 }

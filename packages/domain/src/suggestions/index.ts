@@ -1,1 +1,2 @@
+export * from './suggest-outdoor-session';
 export * from './suggest-workout';

@@ -12,7 +12,9 @@ export const OBJECT_COLLECTION: Collection = {
 /** An array whose items are identified by `keyProperty` or, without it, by their own value. */
 export function createArrayCollection(keyProperty?: string): Collection {
   const getKey = (item: unknown) =>
-    String(keyProperty === undefined ? item : (item as Record<string, unknown> | null)?.[keyProperty]);
+    String(
+      keyProperty === undefined ? item : (item as Record<string, unknown> | null)?.[keyProperty],
+    );
   return {
     toEntries: (value) =>
       new Map(Array.isArray(value) ? value.map((item: unknown) => [getKey(item), item]) : []),

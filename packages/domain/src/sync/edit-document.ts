@@ -28,5 +28,8 @@ export function editDocument(
     schema.safeParse(original).data ?? original,
     schema.parse(edited),
   );
-  return { document: copyChanges(definition, current, editedDocument, changedFields), changedFields };
+  return {
+    document: copyChanges(definition, current, editedDocument, changedFields),
+    changedFields,
+  };
 }

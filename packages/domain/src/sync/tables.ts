@@ -37,8 +37,9 @@ function defineTable<Schema extends z.ZodObject>(
 /** In download order: a new phone needs the profile first and the recordings last. */
 const definitionsByTable = {
   profiles: defineTable(profileSchema, {
- collections: { variantChoices: OBJECT_COLLECTION, starterLevelScales: OBJECT_COLLECTION },
- privacyFields: ['shareLocation'] }),
+    collections: { variantChoices: OBJECT_COLLECTION, starterLevelScales: OBJECT_COLLECTION },
+    privacyFields: ['shareLocation'],
+  }),
   exercises: defineTable(savedExerciseSchema, {
     mergeUnits: [['primaryMuscles', 'secondaryMuscles']],
   }),
@@ -48,7 +49,10 @@ const definitionsByTable = {
   }),
   plans: defineTable(trainingPlanSchema, {
     mergeUnits: [['weekdays', 'weekdaysChangedOn']],
-    collections: { dayChanges: createArrayCollection('date'), excludedExerciseIds: createArrayCollection() },
+    collections: {
+      dayChanges: createArrayCollection('date'),
+      excludedExerciseIds: createArrayCollection(),
+    },
   }),
   bookmarks: defineTable(bookmarkSchema, { mergeUnits: [['lat', 'lng']] }),
   analyses: defineTable(analysisSchema, { isServerWritten: true }),

@@ -82,7 +82,12 @@ export function createServerRecords(connection: StoreConnection, outbox: Outbox)
       const editedFields = listEditedFields(record);
       const local = findDocument(database, record.table, record.recordId);
       if (!record.document || !local || !editedFields || writes.some((row) => row.isReplay)) return;
-      const document = copyChanges(getDefinition(record.table), record.document, local, editedFields);
+      const document = copyChanges(
+        getDefinition(record.table),
+        record.document,
+        local,
+        editedFields,
+      );
       if (!isSupported(record, document)) return;
       storeDocument(record, document);
       saveRecordVersion(database, record, record);

@@ -1,7 +1,8 @@
 import {
   createServerVersion,
   MAX_PUSH_WRITE_COUNT,
-  isEntryChange, setFieldVersions,
+  isEntryChange,
+  setFieldVersions,
   type SyncReceipt,
   type SyncWrite,
 } from '@fitness/domain/sync';
@@ -35,7 +36,9 @@ function createWrite(store: LocalStore, row: OutboxRow): SyncWrite | null {
 
   // A field with a pending edit no longer holds the value of its version. A collection keeps its
   // version, because the edit that follows restores only the edited entries.
-  const editedFields = store.serverRecords.listEditedFields(row)?.filter((field) => !isEntryChange(field));
+  const editedFields = store.serverRecords
+    .listEditedFields(row)
+    ?.filter((field) => !isEntryChange(field));
   const version = editedFields && store.serverRecords.findVersion(row);
   return {
     ...write,

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import { useCallback, useEffect, useMemo } from 'react';
 
-import { findChosenPath, findPlanPath, getLocalDate, hasTrainedOn } from '@fitness/domain/plans';
-import { suggestWorkout } from '@fitness/domain/suggestions';
+import { getLocalDate, hasTrainedOn } from '@fitness/domain/plans';
+import { suggestOutdoorSession, suggestWorkout } from '@fitness/domain/suggestions';
 
 import { SyncNotices } from '@/components/sync';
 import { useAccount } from '@/data/account/account-context';
@@ -22,6 +22,8 @@ import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 import { useNow } from '@/utilities/use-now';
 import { FirstWorkoutCard } from './first-workout-card';
 import { GetPlanCard } from './get-plan-card';
+import { GoalProgressCard } from './goal-progress-card';
+import { OutdoorSuggestionCard } from './outdoor-suggestion-card';
 import { PlanDayCard } from './plan-day-card';
 import { QuickActions } from './quick-actions';
 import { readHomeData } from './read-home-data';
@@ -29,7 +31,6 @@ import { RestCard } from './rest-card';
 import { StreakChip } from './streak-chip';
 import { SuggestionCard } from './suggestion-card';
 import { UpcomingSections } from './upcoming-sections';
-import { VariantPathCard } from './variant-path-card';
 import { WeekSummaryCard } from './week-summary-card';
 
 /** Opens the plan's questions once, for a user who asked for them during onboarding. */
@@ -44,7 +45,7 @@ function useRequestedPlanSetup(): void {
 
 export function HomeScreen() {
   const { sync, queryClient } = useAccount();
-  const { firstWeekday, fitnessLevel, starterLevelScales, variantChoices } = useProfile();
+  const { firstWeekday, fitnessLevel, starterLevelScales } = useProfile();
   const now = useNow();
   const today = useToday();
   const activePlan = useActivePlan();
@@ -76,15 +77,13 @@ export function HomeScreen() {
     data.ownWorkouts.length === 0 &&
     data.recentSessions.length === 0;
   const hasTrainedToday = hasTrainedOn(today, data.recentSessions);
-  const variantPath =
-    activePlan && activePlan.context.tracks.length > 0
-      ? findPlanPath(activePlan.context, activePlan.progress)
-      : findChosenPath(variantChoices);
 
   function renderToday() {
     if (activePlan)
       return <PlanDayCard activePlan={activePlan} hasTrainedToday={hasTrainedToday} />;
     if (hasTrainedToday) return <RestCard overline="You have trained" hasTrained />;
+    const outdoorSession = suggestOutdoorSession(data.recentSessions);
+    if (outdoorSession) return <OutdoorSuggestionCard lastSession={outdoorSession} />;
     return suggestion && <SuggestionCard suggestion={suggestion} />;
   }
 
@@ -120,9 +119,9 @@ export function HomeScreen() {
           {renderToday()}
           <QuickActions />
           <WeekSummaryCard data={data} activePlan={activePlan} today={today} />
-          {variantPath && <VariantPathCard path={variantPath} />}
-          {!activePlan && <GetPlanCard />}
+          <GoalProgressCard activePlan={activePlan} />
           <UpcomingSections competitions={joinedCompetitions} />
+          {!activePlan && <GetPlanCard />}
         </>
       )}
     </Screen>

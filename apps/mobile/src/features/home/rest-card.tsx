@@ -23,7 +23,7 @@ export function RestCard({ overline, hasTrained, children }: RestCardProps) {
   const { title, message, Icon, color } = hasTrained
     ? {
         title: 'Done for today',
-        message: 'Good work. Now rest, and let it count.',
+        message: 'Good work. Now let it count.',
         Icon: CircleCheck,
         color: colors.accent,
       }
@@ -38,7 +38,7 @@ export function RestCard({ overline, hasTrained, children }: RestCardProps) {
       <Row gap={spacing.sm} style={styles.headline}>
         <Column gap={spacing.xs} isFlexible>
           <Text variant="label">{overline}</Text>
-          <Title size={TITLE_SIZES.large}>{title}</Title>
+          <Title size={TITLE_SIZES.small}>{title}</Title>
           <Text color={colors.textMuted}>{message}</Text>
         </Column>
         <Glow size={72} color={color}>

@@ -17,7 +17,7 @@ export function VariantPathCard({ path: { variants, index, fraction } }: { path:
   const lastIndex = variants.length - 1;
   const goalName = variants[lastIndex]?.name.toLowerCase();
   const title =
-    index === lastIndex ? `You reached the full ${goalName}` : `Road to a full ${goalName}`;
+    index === lastIndex ? `Next: your first full ${goalName}` : `Road to a full ${goalName}`;
   return (
     <Card>
       <Column

@@ -7,7 +7,12 @@ import type { Totals } from '@fitness/domain/statistics';
 import { useProfile } from '@/data/hooks';
 import { type ActivePlan, WeekdayLetters, WeekStrip } from '@/features/plans';
 import { TouchableCard } from '@/ui/card';
-import { formatNumber, getDistanceQuantity, getShortTonnageQuantity } from '@/ui/format';
+import {
+  formatCount,
+  formatNumber,
+  getDistanceQuantity,
+  getShortTonnageQuantity,
+} from '@/ui/format';
 import { Metric, type MetricProps } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -17,23 +22,25 @@ import type { HomeData } from './read-home-data';
 /** The training days of a week for a user without a plan. */
 const DEFAULT_WEEKLY_GOAL = 3;
 
-/** The third total is the weight moved, or the distance in a week without weights. */
+const METRIC_COUNT = 3;
+
+/** Returns the first totals that are not zero, so that no one sees a measure that they do not use. */
 function listMetrics(totals: Totals, { weightUnit, distanceUnit }: Profile): MetricProps[] {
-  const hasDistanceOnly = totals.tonnageKg === 0 && totals.distanceM > 0;
+  const { repCount, activeSec, tonnageKg, distanceM, sessionCount } = totals;
   return [
-    { label: 'Reps', value: formatNumber(totals.repCount) },
-    { label: 'Active', value: formatNumber(totals.activeSec / 60), unit: 'min' },
-    hasDistanceOnly
-      ? { label: 'Distance', ...getDistanceQuantity(totals.distanceM, distanceUnit, 1) }
-      : { label: 'Moved', ...getShortTonnageQuantity(totals.tonnageKg, weightUnit) },
-  ];
+    repCount > 0 && { label: 'Reps', value: formatNumber(repCount) },
+    activeSec > 0 && { label: 'Active', value: formatNumber(activeSec / 60), unit: 'min' },
+    tonnageKg > 0 && { label: 'Moved', ...getShortTonnageQuantity(tonnageKg, weightUnit) },
+    distanceM > 0 && { label: 'Distance', ...getDistanceQuantity(distanceM, distanceUnit, 1) },
+    sessionCount > 0 && { label: 'Sessions', value: formatNumber(sessionCount) },
+  ]
+    .filter((metric) => metric !== false)
+    .slice(0, METRIC_COUNT);
 }
 
 function describeGoal(doneCount: number, goalCount: number): string {
-  if (goalCount === 0) return 'Nothing planned this week';
-  return doneCount > goalCount
-    ? `${doneCount} days this week`
-    : `${doneCount} of ${goalCount} this week`;
+  if (doneCount > goalCount) return `${formatCount(doneCount, 'day')} this week`;
+  return goalCount === 0 ? 'Nothing planned this week' : `${doneCount} of ${goalCount} this week`;
 }
 
 interface WeekSummaryCardProps {
@@ -57,7 +64,7 @@ export function WeekSummaryCard({ data, activePlan, today }: WeekSummaryCardProp
       ? getWeeklyGoal(activePlan.context, activePlan.progress, today)
       : DEFAULT_WEEKLY_GOAL,
   );
-  const metrics = data.weekTotals.sessionCount > 0 ? listMetrics(data.weekTotals, profile) : [];
+  const metrics = listMetrics(data.weekTotals, profile);
   const metricTexts = metrics.map(({ label, value, unit = '' }) =>
     `${label} ${value} ${unit}`.trim(),
   );
@@ -85,7 +92,7 @@ export function WeekSummaryCard({ data, activePlan, today }: WeekSummaryCardProp
         />
       </Column>
       {metrics.length > 0 && (
-        <Row align="flex-start" gap={spacing.xs}>
+        <Row align="flex-start" gap={spacing.xs} style={{ marginTop: spacing.xs }}>
           {metrics.map((metric) => (
             <Column key={metric.label} isFlexible>
               <Metric {...metric} />

@@ -1,3 +1,3 @@
 export { InboxButton } from './inbox-button';
-export { useOfferPush } from './permission';
+export { useNotificationPermission, useOfferPush, useRequestPermission } from './permission';
 export { PushTokenRegistration, PushTokenRevocation } from './push-token-sync';

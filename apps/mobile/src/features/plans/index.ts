@@ -8,6 +8,7 @@ export {
   describePlanWorkout,
   formatUpcomingDay,
   getPlanCoverExercise,
+  GOAL_TEXTS,
 } from './plan-text';
 export type { ActivePlan, ScheduledWorkout } from './read-plan';
 export { ReminderScheduler } from './reminders/reminder-scheduler';

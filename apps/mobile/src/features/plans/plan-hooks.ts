@@ -3,7 +3,6 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import {
   type DayNumber,
-  findActivePlan,
   getDayNumber,
   getRunMinutes,
   isPlanRun,
@@ -16,6 +15,7 @@ import { useLocalQuery, useProfile } from '@/data/hooks';
 import { useStartSession } from '@/features/training';
 import { useServices } from '@/services/services-context';
 import { type ActivePlan, PLAN_TOPICS, readActivePlan, type ScheduledWorkout } from './read-plan';
+import { updateActivePlan } from './save-plan';
 
 const DATE_POLL_INTERVAL_MS = 60_000;
 
@@ -48,11 +48,7 @@ export function useActivePlan(): ActivePlan | null {
 /** Returns a function that edits the active plan as it is stored, and returns whether it succeeded. */
 export function useUpdatePlan(): (update: (plan: TrainingPlan) => TrainingPlan) => boolean {
   const writeToStore = useStoreWrite();
-  return (update) =>
-    writeToStore((store) => {
-      const plan = findActivePlan(store.list('plans'));
-      if (plan) store.save('plans', update(plan));
-    });
+  return (update) => writeToStore((store) => updateActivePlan(store, update));
 }
 
 /** The next workout can be done early if that leaves the muscles their rest. */

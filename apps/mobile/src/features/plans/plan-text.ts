@@ -22,7 +22,7 @@ import {
 } from '@fitness/domain/plans';
 import { summarizeWorkout } from '@fitness/domain/workouts';
 
-import { getCoverExercise } from '@/features/workouts';
+import { getCoverExercise, joinDetails } from '@/features/workouts';
 import { formatCount, formatDate, formatDuration } from '@/ui/format';
 import { describeChange, describeRunChange, hasChanged } from './feedback/change-text';
 import type { ActivePlan, ScheduledWorkout } from './read-plan';
@@ -55,7 +55,7 @@ export function describeWeek(weekIndex: number): string {
 export function describePlanWeek({ plan }: ActivePlan, weekIndex: number): string {
   return plan.goal === 'rotation'
     ? 'Your rotation'
-    : `${GOAL_TEXTS[plan.goal].title} · ${describeWeek(weekIndex)}`;
+    : joinDetails([GOAL_TEXTS[plan.goal].title, describeWeek(weekIndex)]);
 }
 
 export function formatWeekday(day: DayNumber): string {
@@ -73,10 +73,16 @@ export function formatUpcomingDay(day: DayNumber, today: DayNumber): string {
 export function describePlanWorkout(workout: PlanWorkout | PlanRun): string {
   if (isPlanRun(workout)) {
     const { intervals } = workout;
-    return `${formatDuration(sumIntervalSec(intervals))} · ${getRunMinutes(intervals)} min of running`;
+    return joinDetails([
+      formatDuration(sumIntervalSec(intervals)),
+      `${getRunMinutes(intervals)} min of running`,
+    ]);
   }
   const exerciseKeys = new Set(workout.steps.filter((step) => !step.isWarmUp).map(getExerciseKey));
-  return `${formatDuration(summarizeWorkout(workout).durationSec)} · ${formatCount(exerciseKeys.size, 'exercise')}`;
+  return joinDetails([
+    formatDuration(summarizeWorkout(workout).durationSec),
+    formatCount(exerciseKeys.size, 'exercise'),
+  ]);
 }
 
 /** Returns the one thing worth knowing about a scheduled workout, or null. */

@@ -7,6 +7,7 @@ import {
   findActivePlan,
   FITNESS_TEST,
   getDayNumber,
+  isPastWarmUp,
   listPlanWorkoutIds,
   listTrainingDays,
   type PlanContext,
@@ -67,11 +68,13 @@ export function readPlanHistory(store: LocalStore, profile: Profile): PlanHistor
   const starts = store.sessions
     .listStartsOfWorkouts(listPlanWorkoutIds(plan), plan.createdAt)
     .reverse();
-  const sessions = starts
+  const latestSessions = starts
     .slice(-LATEST_SESSION_COUNT)
     .flatMap(({ id }) => store.get('sessions', id) ?? []);
+  const sessions = latestSessions.filter(isPastWarmUp);
+  const abortedIds = latestSessions.filter((session) => !isPastWarmUp(session)).map(({ id }) => id);
   const doneDays = starts
-    .filter(({ workoutId }) => workoutId !== FITNESS_TEST.id)
+    .filter(({ id, workoutId }) => workoutId !== FITNESS_TEST.id && !abortedIds.includes(id))
     .map(({ startedAtMs }) => getDayNumber(new Date(startedAtMs)));
   return {
     plan,

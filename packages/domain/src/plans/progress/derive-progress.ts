@@ -1,9 +1,9 @@
-import { hasActivity } from '../../sessions/activity';
+import { hasActivity, listWorkingSets } from '../../sessions/activity';
 import type { Session } from '../../sessions/session';
 import { type DayNumber, getDayNumber, getWeekStart } from '../schedule/days';
 import type { TrainingPlan } from '../training-plan';
 import { FITNESS_TEST } from '../workouts/fitness-test';
-import { RUN_WORKOUT_ID } from '../workouts/run-stages';
+import { findInterval, RUN_WORKOUT_ID } from '../workouts/run-stages';
 import { WORKOUT_TEMPLATES } from '../workouts/templates';
 import { adaptRun, listRunVolumes, stepBackRun } from './adapt-run';
 import { adaptTracks, applyFitnessTest, listRepVolumes, stepBackTracks } from './adapt-tracks';
@@ -33,12 +33,19 @@ export function getSessionDay(session: Session): DayNumber {
   return getDayNumber(new Date(session.startedAt));
 }
 
+/** Returns whether `session` went beyond its warm-up. Otherwise its workout is still to be done. */
+export function isPastWarmUp({ kind, stepResults, plannedIntervals, activeSec }: Session): boolean {
+  if (plannedIntervals) return findInterval(plannedIntervals, activeSec)?.phase !== 'warm-up';
+  return kind !== 'workout' || listWorkingSets(stepResults).length > 0;
+}
+
 /** Counts any kind of session, but not the fitness test. */
 export function hasTrainedOn(day: DayNumber, sessions: readonly Session[]): boolean {
   return sessions.some(
     (session) =>
       getSessionDay(session) === day &&
       hasActivity(session) &&
+      isPastWarmUp(session) &&
       session.workoutId !== FITNESS_TEST.id,
   );
 }

@@ -1,8 +1,10 @@
 import { sumBy } from '../../common/numbers';
+import type { Exercise } from '../../exercises/exercise';
 import { computeMeanForm } from '../../sessions/form';
 import type { Session, StepResult } from '../../sessions/session';
 import { getPacedRepSec, type Prescription } from '../workouts/prescription';
 import type { Track } from '../workouts/tracks';
+import { measureSet } from './measure-set';
 
 /** Sets that reach less of their target are `missed`. */
 const MIN_COMPLETION_RATIO = 0.8;
@@ -19,15 +21,11 @@ export interface TrackOutcome {
   meanAmount: number;
 }
 
-function measureSet(track: Track, { exercise }: Prescription, result: StepResult) {
-  const targetReps = result.targetReps ?? result.plannedRepCount;
-  if (targetReps !== undefined && track.range.unit === 'reps')
-    return { target: targetReps, amount: result.unconfirmedSet?.repCount ?? result.repCount };
-  const unitSec = track.range.unit === 'reps' ? getPacedRepSec(exercise) : 1;
-  return {
-    target: Math.round((result.targetSec ?? 0) / unitSec),
-    amount: Math.round(result.durationSec / unitSec),
-  };
+/** A timed set of a track of reps is paced, so its seconds convert to reps. */
+function measureInTrackUnit({ range }: Track, exercise: Exercise, result: StepResult) {
+  const { unit, target, amount } = measureSet(result);
+  const divisor = unit === 'seconds' && range.unit === 'reps' ? getPacedRepSec(exercise) : 1;
+  return { target: Math.round(target / divisor), amount: Math.round(amount / divisor) };
 }
 
 function getVerdict(ratio: number, results: StepResult[], setCount: number): Verdict {
@@ -53,7 +51,7 @@ export function judgeTrack(
 
   const exercise = findVariant(lastResult) ?? planned.exercise;
   const results = trackResults.filter(({ exerciseId }) => exerciseId === exercise.id);
-  const sets = results.map((result) => measureSet(track, { ...planned, exercise }, result));
+  const sets = results.map((result) => measureInTrackUnit(track, exercise, result));
   // A set that was swapped from a timed variant, or edited by hand, has no target of the plan.
   const lastTarget = sets.at(-1)?.target ?? 0;
   const isPlanTarget = lastTarget >= track.range.min && lastTarget <= track.range.max;

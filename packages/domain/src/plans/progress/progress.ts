@@ -3,7 +3,11 @@ import type { FirstWeekday } from '../../profile/profile';
 import { type DayNumber, getWeekStart, parseDay } from '../schedule/days';
 import type { TrainingPlan } from '../training-plan';
 import { listWorkoutLayouts, type WorkoutLayout } from '../workouts/layout';
-import type { Prescription, Prescriptions } from '../workouts/prescription';
+import {
+  type Prescription,
+  type Prescriptions,
+  resolveStartTargets,
+} from '../workouts/prescription';
 import { START_RUN_MINUTES } from '../workouts/run-stages';
 import type { Track, TrackId } from '../workouts/tracks';
 import type { Verdict } from './outcome';
@@ -89,9 +93,9 @@ export interface PlanProgress {
   isAfterBreak: boolean;
 }
 
-export function createInitialProgress({ plan, firstWeekday }: PlanContext): PlanProgress {
+export function createInitialProgress({ plan, firstWeekday, tracks }: PlanContext): PlanProgress {
   return {
-    prescriptions: {},
+    prescriptions: resolveStartTargets(plan.startTargets ?? [], tracks),
     trackStreaks: {},
     trackChanges: {},
     runMinutes: START_RUN_MINUTES[plan.level],

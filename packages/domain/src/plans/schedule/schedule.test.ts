@@ -33,6 +33,40 @@ it('moves a missed day, and keeps a rest day after it', () => {
   expect(listDayOffsets(createPlanFixture(), MONDAY + 1)).toEqual([1, 3, 5, 7, 9, 11]);
 });
 
+it('does not make up a missed day once the next training day has come', () => {
+  expect(listDayOffsets(createPlanFixture(), MONDAY + 2)).toEqual([2, 4, 7, 9, 11]);
+});
+
+it('counts a session after a missed day toward its own day', () => {
+  const fixture = createPlanFixture();
+  fixture.performDay(MONDAY + 2);
+
+  expect(listDayOffsets(fixture, MONDAY + 3)).toEqual([4, 7, 9, 11]);
+});
+
+it('keeps a missed day in the weekly goal', () => {
+  const { context, progress } = createPlanFixture().deriveDay(MONDAY + 4);
+
+  expect(getWeeklyGoal(context, progress, MONDAY + 4)).toBe(3);
+});
+
+it('leaves a skipped day free after missed days', () => {
+  const fixture = createPlanFixture();
+  const [{ originalDay }] = fixture.deriveDay(MONDAY + 4).trainingDays;
+  fixture.plan = changeTrainingDay(fixture.plan, originalDay, null, MONDAY + 4);
+
+  expect(listDayOffsets(fixture, MONDAY + 4)).toEqual([7, 9, 11]);
+});
+
+it('offers a move after missed days', () => {
+  const { context, progress, trainingDays } = createPlanFixture().deriveDay(MONDAY + 4);
+
+  expect(listMoveTargets(context, progress, trainingDays[0], MONDAY + 4)).toEqual([
+    MONDAY + 5,
+    MONDAY + 6,
+  ]);
+});
+
 it('opens the next week with the workout that the last had no day for', () => {
   const fixture = createPlanFixture();
   fixture.performDay(MONDAY);

@@ -35,35 +35,65 @@ function needsRestDay(previousId: string | null, workoutId: string): boolean {
   return getRegions(workoutId).some((region) => previousRegions.includes(region));
 }
 
+interface RequestedDay extends Pick<TrainingDay, 'day' | 'originalDay'> {
+  /** The next training day of the week, skipped or not. From then on this one is not made up. */
+  expiryDay: DayNumber;
+}
+
 /** Returns the days on which the user means to train in a week, after their moves and skips. */
-function listRequestedDays(plan: TrainingPlan, weekStart: DayNumber) {
+function listRequestedDays(plan: TrainingPlan, weekStart: DayNumber): RequestedDay[] {
   const startDay = parseDay(plan.startDate);
   const firstDay = parseDay(plan.weekdaysChangedOn);
-  return listWeekDays(weekStart)
+  const originalDays = listWeekDays(weekStart)
     .filter(
       (day) => day >= firstDay && (day === startDay || plan.weekdays.includes(getWeekday(day))),
     )
-    .slice(0, plan.weekdays.length)
+    .slice(0, plan.weekdays.length);
+  const requestedDays = originalDays
     .flatMap((originalDay) => {
       const change = plan.dayChanges.find(({ date }) => parseDay(date) === originalDay);
       if (!change) return [{ originalDay, day: originalDay }];
       return change.movedTo === null ? [] : [{ originalDay, day: parseDay(change.movedTo) }];
     })
     .sort((first, second) => first.day - second.day);
+  const allDays = [...originalDays, ...requestedDays.map(({ day }) => day)];
+  return requestedDays.map(({ day, originalDay }) => ({
+    day,
+    originalDay,
+    expiryDay: Math.min(...allDays.filter((otherDay) => otherDay > day)),
+  }));
 }
 
-/** Each session of the week is assigned to the earliest training day, whenever it was done. */
-function listOpenDays(plan: TrainingPlan, weekStart: DayNumber, sessionDays: readonly DayNumber[]) {
+/** A session on a skipped day, or from before a change of the weekdays, takes no training day. */
+function listAssignedSessionDays(plan: TrainingPlan, sessionDays: readonly DayNumber[]) {
   const firstDay = parseDay(plan.weekdaysChangedOn);
-  return listRequestedDays(plan, weekStart)
-    .slice(sessionDays.filter((day) => day >= firstDay).length)
-    .slice(0, Math.max(0, plan.weekdays.length - sessionDays.length));
+  const skippedDays = listSkippedDays(plan);
+  return sessionDays.filter((day) => day >= firstDay && !skippedDays.includes(day));
+}
+
+/** Each session is assigned to the earliest training day that had not expired. */
+function listOpenDays(
+  plan: TrainingPlan,
+  weekStart: DayNumber,
+  sessionDays: readonly DayNumber[],
+  today: DayNumber,
+): RequestedDay[] {
+  const dropExpired = (days: RequestedDay[], day: DayNumber) =>
+    days.filter(({ expiryDay }) => expiryDay > day);
+  const openDays = listAssignedSessionDays(plan, sessionDays).reduce(
+    (days, day) => dropExpired(days, day).slice(1),
+    listRequestedDays(plan, weekStart),
+  );
+  return dropExpired(openDays, today).slice(
+    0,
+    Math.max(0, plan.weekdays.length - sessionDays.length),
+  );
 }
 
 /**
  * Lists the training days from `today` to the end of `weekCount` weeks. The workouts keep their
- * order. One that was missed takes the next day that leaves its muscles a day of rest, and delays
- * the later ones as needed; a week passes on to the next the workouts for which it has no day.
+ * order. Until the next training day, a missed one takes the first day that leaves its muscles a day
+ * of rest, and delays the later ones as needed.
  *
  * @param progress The progress as of `today`.
  */
@@ -81,7 +111,7 @@ export function listTrainingDays(
   for (let weekOffset = 0; weekOffset < weekCount; weekOffset++) {
     const weekStart = getWeekStart(today, context.firstWeekday) + weekOffset * DAYS_PER_WEEK;
     const sessionDays = weekOffset === 0 ? progress.weekSessionDays : [];
-    for (const requested of listOpenDays(context.plan, weekStart, sessionDays)) {
+    for (const requested of listOpenDays(context.plan, weekStart, sessionDays, today)) {
       const workoutId =
         cycleIds[(cycleIds.indexOf(previous?.workoutId ?? '') + 1) % cycleIds.length];
       if (workoutId === undefined) return [];
@@ -98,19 +128,25 @@ export function listTrainingDays(
   return trainingDays;
 }
 
-/** Returns the number of workouts that the week of `today` asks for, done ones included. */
+/** Returns the number of workouts that the week of `today` asks for, done and missed ones included. */
 export function getWeeklyGoal(
-  context: PlanContext,
-  progress: PlanProgress,
+  { plan, firstWeekday }: PlanContext,
+  { weekSessionDays }: PlanProgress,
   today: DayNumber,
 ): number {
-  const { weekSessionDays } = progress;
-  const weekStart = getWeekStart(today, context.firstWeekday);
-  return weekSessionDays.length + listOpenDays(context.plan, weekStart, weekSessionDays).length;
+  const unassignedCount =
+    weekSessionDays.length - listAssignedSessionDays(plan, weekSessionDays).length;
+  const requestedCount = listRequestedDays(plan, getWeekStart(today, firstWeekday)).length;
+  return Math.min(plan.weekdays.length, unassignedCount + requestedCount);
 }
 
-export function listSkippedDays({ dayChanges }: TrainingPlan): DayNumber[] {
-  return dayChanges.filter(({ movedTo }) => movedTo === null).map(({ date }) => parseDay(date));
+/** Another phone can have skipped a day that is no longer a training day. */
+export function listSkippedDays(plan: TrainingPlan): DayNumber[] {
+  return plan.dayChanges
+    .filter(({ movedTo }) => movedTo === null)
+    .map(({ date }) => parseDay(date))
+    .filter((day) => day === parseDay(plan.startDate) || plan.weekdays.includes(getWeekday(day)))
+    .sort((first, second) => first - second);
 }
 
 /**

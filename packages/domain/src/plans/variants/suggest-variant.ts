@@ -1,18 +1,12 @@
 import { findHarderVariant } from '../../exercises/difficulty-order';
 import type { Exercise } from '../../exercises/exercise';
-import type { Session, StepResult } from '../../sessions/session';
+import type { Session } from '../../sessions/session';
+import { measureSet } from '../progress/measure-set';
 import { TRACK_IDS, TRACKS } from '../workouts/tracks';
 import { listPathVariants } from './variant-path';
 
 /** The number of consecutive sessions on which the offer of a harder variant rests. */
 export const VARIANT_SESSION_COUNT = 2;
-
-function measureSet({ targetReps, plannedRepCount, targetSec, repCount, durationSec }: StepResult) {
-  const repTarget = targetReps ?? plannedRepCount;
-  return repTarget === undefined
-    ? { target: targetSec ?? Infinity, amount: durationSec, unit: 'seconds' }
-    : { target: repTarget, amount: repCount, unit: 'reps' };
-}
 
 /** Below the basic exercise, its target is the workout's. From there on it is also a plan's highest. */
 function hasMetVariantTarget(exerciseId: string, { stepResults }: Session): boolean {

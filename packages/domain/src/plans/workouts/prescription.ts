@@ -2,6 +2,7 @@ import type { Exercise } from '../../exercises/exercise';
 import { createExerciseReference, getExercise } from '../../exercises/exercise-reference';
 import { createRepStep, createTimedStep } from '../../workouts/create-step';
 import { BPM_RANGE, type Step } from '../../workouts/workout';
+import type { StartTarget } from '../training-plan';
 import type { Track, TrackId } from './tracks';
 
 const MIN_PACED_REP_SEC = 3;
@@ -20,6 +21,28 @@ export type Prescriptions = Partial<Record<TrackId, Prescription>>;
 export function getPrescription(prescriptions: Prescriptions, track: Track): Prescription {
   const { id, startExercise, range } = track;
   return prescriptions[id] ?? { exercise: startExercise, target: range.start, weightKg: null };
+}
+
+export function listStartTargets(prescriptions: Prescriptions): StartTarget[] {
+  return Object.values(prescriptions).map(({ exercise, target, weightKg }) => ({
+    exerciseId: exercise.id,
+    target,
+    weightKg,
+  }));
+}
+
+/** Returns the prescriptions of those `startTargets` whose exercise one of `tracks` has. */
+export function resolveStartTargets(
+  startTargets: readonly StartTarget[],
+  tracks: readonly Track[],
+): Prescriptions {
+  const prescriptions: Prescriptions = {};
+  for (const { exerciseId, target, weightKg } of startTargets)
+    for (const track of tracks) {
+      const exercise = track.exercises.find(({ id }) => id === exerciseId);
+      if (exercise) prescriptions[track.id] = { exercise, target, weightKg };
+    }
+  return prescriptions;
 }
 
 function getPacedBpm({ defaultBpm, beatsPerRep }: Exercise): number {

@@ -54,15 +54,16 @@ export function OnboardingForm() {
         pendingLink ? (
           <Button label="Continue" variant="accent" onPress={() => saveProfile(false)} />
         ) : (
-        <Row gap={10}>
-          <Button label="Start training" isFlexible onPress={() => saveProfile(false)} />
-          <Button
-            label="Get a plan"
-            variant="accent"
-            isFlexible
-            onPress={() => saveProfile(true)}
-          />
-        </Row>)
+          <Row gap={10}>
+            <Button label="Start training" isFlexible onPress={() => saveProfile(false)} />
+            <Button
+              label="Get a plan"
+              variant="accent"
+              isFlexible
+              onPress={() => saveProfile(true)}
+            />
+          </Row>
+        )
       }
     >
       <DisplayNameField control={control} />

@@ -47,7 +47,8 @@ export function ProfileScreen() {
           </Title>
           <Text variant="bodyStrong" color={colors.accent}>
             {FITNESS_LEVEL_LABELS[fitnessLevel]}
-            {bodyWeightKg !== null && ` · ${formatWeight(bodyWeightKg, weightUnit).replace(' ', '\u00a0')}`}
+            {bodyWeightKg !== null &&
+              ` · ${formatWeight(bodyWeightKg, weightUnit).replace(' ', '\u00a0')}`}
           </Text>
           <Text variant="caption" numberOfLines={1}>
             {user.email}

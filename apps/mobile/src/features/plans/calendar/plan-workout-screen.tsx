@@ -24,8 +24,9 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
+import { DayActions } from './day-actions';
+import { ExcludeExerciseRow } from './exclude-exercise-row';
 import { PlanScreen } from './plan-screen';
-import { WorkoutActions } from './workout-actions';
 
 /** Shows the training day whose `originalDay` is the parameter `day`, or else the next one. */
 export function PlanWorkoutScreen() {
@@ -60,11 +61,16 @@ export function PlanWorkoutScreen() {
       />
       <Text variant="bodyStrong">{describePlanWorkout(workout)}</Text>
       {news !== null && <Notice message={news} icon={Sparkles} color={colors.accent} />}
-      <WorkoutActions activePlan={activePlan} scheduled={scheduled} />
+      <DayActions activePlan={activePlan} scheduled={scheduled} />
       {isPlanRun(workout) ? (
         <IntervalsCard intervals={workout.intervals} />
       ) : (
-        <StepList definition={workout} levelScale={workout.levelScale} />
+        <>
+          <StepList definition={workout} levelScale={workout.levelScale} />
+          {activePlan.plan.goal !== 'rotation' && (
+            <ExcludeExerciseRow plan={activePlan.plan} steps={workout.steps} />
+          )}
+        </>
       )}
     </Screen>
   );

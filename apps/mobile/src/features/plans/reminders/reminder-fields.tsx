@@ -4,13 +4,14 @@ import Clock from 'lucide-react-native/icons/clock';
 
 import { getLocalDate } from '@fitness/domain/plans';
 
+import { useNotificationPermission } from '@/features/notifications';
 import { useToday } from '@/features/plans/plan-hooks';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { ListGroup, ListRow, SwitchRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { colors } from '@/ui/tokens';
-import { type Reminder, useNotificationPermission } from './reminder-setting';
+import type { Reminder } from './reminder-setting';
 
 interface ReminderFieldsProps {
   reminder: Reminder;

@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 import { type DayNumber, formatDay, getLocalDate } from '@fitness/domain/plans';
 
 import { useAuthenticator } from '@/data/auth/auth-context';
+import { useNotificationPermission } from '@/features/notifications';
 import { useActivePlan, useToday } from '@/features/plans/plan-hooks';
 import { describePlanWorkout } from '@/features/plans/plan-text';
 import type { ScheduledWorkout } from '@/features/plans/read-plan';
-import { useIsForeground } from '@/services/device-hooks';
 import type { Notifications } from '@/services/notifications';
 import { useServices } from '@/services/services-context';
-import { useNotificationPermission, useReminderSetting } from './reminder-setting';
+import { useReminderSetting } from './reminder-setting';
 
 const ID_PREFIX = 'plan-reminder-';
 const NO_WORKOUTS: ScheduledWorkout[] = [];
@@ -64,13 +64,11 @@ export function ReminderScheduler() {
   const today = useToday();
   const [{ isEnabled, minuteOfDay }] = useReminderSetting();
   const isAllowed = useNotificationPermission() !== 'denied';
-  const isForeground = useIsForeground();
   const schedule = (isEnabled && isAllowed && activePlan?.schedule) || NO_WORKOUTS;
 
-  // The time zone can have changed whenever the app returns to the foreground.
   useEffect(
     () => enqueueUpdate(notifications, schedule, minuteOfDay, today),
-    [notifications, schedule, minuteOfDay, today, isForeground],
+    [notifications, schedule, minuteOfDay, today],
   );
 
   useEffect(

@@ -18,12 +18,12 @@ import { useActivePlan } from '@/features/plans/plan-hooks';
 import { GOAL_TEXTS } from '@/features/plans/plan-text';
 import { ReminderFields } from '@/features/plans/reminders/reminder-fields';
 import { useReminderSetting } from '@/features/plans/reminders/reminder-setting';
+import { savePlanSettings } from '@/features/plans/save-plan';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
 import { NavigationHeader, TitleHeader } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { savePlanSettings } from './save-plan';
 import { SettingsFields } from './settings-fields';
 
 const DEFAULT_WEEKDAYS = [1, 3, 5];
@@ -51,13 +51,15 @@ function getInitialSettings(
 export function PlanSettingsScreen() {
   const parameters = useLocalSearchParams();
   const { device, dialogs } = useServices();
-  const { fitnessLevel } = useProfile();
+  const profile = useProfile();
   const writeToStore = useStoreWrite();
   const activePlan = useActivePlan();
   const [storedReminder, saveReminder] = useReminderSetting();
   const [plan] = useState(activePlan?.plan);
   const goal = planGoalSchema.catch(plan?.goal ?? 'fitness').parse(parameters.goal);
-  const [settings, setSettings] = useState(() => getInitialSettings(goal, fitnessLevel, plan));
+  const [settings, setSettings] = useState(() =>
+    getInitialSettings(goal, profile.fitnessLevel, plan),
+  );
   const [reminder, setReminder] = useState(
     plan ? storedReminder : { ...storedReminder, isEnabled: true },
   );
@@ -70,15 +72,18 @@ export function PlanSettingsScreen() {
     if (isNewPlan && activePlan?.progress.lastSession) {
       const isConfirmed = await dialogs.confirm({
         title: 'Start a new plan?',
-        message: 'Another goal or level starts at week 1. Your sessions stay in your history.',
+        message:
+          plan?.level === settings.level
+            ? 'It starts at week 1. Exercises that stay in it keep their targets.'
+            : 'Another level starts at week 1, with its own targets.',
         confirmLabel: 'Start new plan',
       });
       if (!isConfirmed) return;
     }
-    if (
-      !writeToStore((store) => savePlanSettings(store, settings, device.generateId(), new Date()))
-    )
-      return;
+    const isSaved = writeToStore((store) =>
+      savePlanSettings(store, profile, settings, device.generateId(), new Date()),
+    );
+    if (!isSaved) return;
     saveReminder(reminder);
     router.dismissTo('/');
     router.push('/plan');

@@ -1,0 +1,62 @@
+import {
+  changePlanSettings,
+  createTrainingPlan,
+  findActivePlan,
+  getDayNumber,
+  hasTrainedOn,
+  listStartTargets,
+  type PlanSettings,
+  requiresNewPlan,
+  type TrainingPlan,
+} from '@fitness/domain/plans';
+import type { Profile } from '@fitness/domain/profile';
+
+import type { LocalStore } from '@/data/store/local-store';
+import { readActivePlan } from './read-plan';
+
+const RECENT_SESSION_COUNT = 5;
+
+/** Ends every plan but `keptPlanId`. There are several if two phones each created one. */
+export function endPlans(store: LocalStore, keptPlanId?: string): void {
+  for (const plan of store.list('plans'))
+    if (!plan.isEnded && plan.id !== keptPlanId) store.save('plans', { ...plan, isEnded: true });
+}
+
+function saveActivePlan(store: LocalStore, plan: TrainingPlan): void {
+  endPlans(store, plan.id);
+  store.save('plans', plan);
+}
+
+export function updateActivePlan(
+  store: LocalStore,
+  update: (plan: TrainingPlan) => TrainingPlan,
+): void {
+  const plan = findActivePlan(store.list('plans'));
+  if (plan) saveActivePlan(store, update(plan));
+}
+
+/**
+ * A new plan starts today, or tomorrow if the user has trained today. It keeps the targets of a
+ * plan of the same level that it replaces.
+ */
+export function savePlanSettings(
+  store: LocalStore,
+  profile: Profile,
+  settings: PlanSettings,
+  newPlanId: string,
+  now: Date,
+): void {
+  const today = getDayNumber(now);
+  const current = readActivePlan(store, profile, today);
+  if (current && !requiresNewPlan(current.plan, settings))
+    return saveActivePlan(store, changePlanSettings(current.plan, settings, now));
+
+  const recentSessions = store.sessions.listRecentSessions(RECENT_SESSION_COUNT);
+  const startDay = hasTrainedOn(today, recentSessions) ? today + 1 : today;
+  saveActivePlan(store, {
+    ...createTrainingPlan(newPlanId, settings, now, startDay),
+    ...(current?.plan.level === settings.level && {
+      startTargets: listStartTargets(current.progress.prescriptions),
+    }),
+  });
+}
