@@ -32,6 +32,15 @@ describe('sign-in', () => {
     expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
   });
 
+  test('takes a code that is pasted after a wrong one', async () => {
+    await createPhone().launchApp();
+    await signIn('athlete@example.com', '000000');
+    await screen.findByText('Sign-in failed, try again');
+    await fillField('Sign-in code', `000000${SIGN_IN_CODE}`);
+
+    expect(await screen.findByLabelText('Display name')).toBeOnTheScreen();
+  });
+
   test('skips Onboarding for an existing account on a new phone', async () => {
     const { backend, user } = await createSignedInPhone();
     await createPhone(backend).launchApp();

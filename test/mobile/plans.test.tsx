@@ -5,6 +5,7 @@ import { getDayNumber } from '@fitness/domain/plans';
 import { STARTER_WORKOUTS } from '@fitness/domain/workouts';
 
 import { readActivePlan } from '@/features/plans/read-plan';
+import { savePlanSettings } from '@/features/plans/save-plan';
 import { buildSession, buildStep, buildStepResult, buildWorkout } from '../factories';
 import { buildPlan, performWorkout } from '../plan-factories';
 import { pressControl, respondToConfirmation } from './actions';
@@ -121,6 +122,18 @@ describe('a plan', () => {
       plan: { goal: 'fitness' },
       progress: { prescriptions: { push: { exercise: { id: 'push-up' }, target: 6 } } },
     });
+  });
+
+  it('keeps the rest day after the last workout of the plan that it replaces', async () => {
+    const phone = await createPhoneWithPlan();
+    const { store, user } = phone;
+    store.save('sessions', performWorkout(readNextWorkout(phone), new Date()));
+    const settings = buildPlan({ goal: 'fitness' });
+    const later = new Date(Date.now() + 3_600_000);
+    savePlanSettings(store, store.get('profiles', user.id), settings, settings.id, later);
+
+    const { schedule, today } = readPlan(phone);
+    expect(schedule[0].day).toBe(today + 2);
   });
 
   it('leaves a deleted workout out of a rotation', async () => {

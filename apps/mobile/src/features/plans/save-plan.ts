@@ -1,6 +1,7 @@
 import {
   changePlanSettings,
   createTrainingPlan,
+  type DayNumber,
   findActivePlan,
   getDayNumber,
   hasTrainedOn,
@@ -12,7 +13,7 @@ import {
 import type { Profile } from '@fitness/domain/profile';
 
 import type { LocalStore } from '@/data/store/local-store';
-import { readActivePlan } from './read-plan';
+import { type ActivePlan, readActivePlan } from './read-plan';
 
 const RECENT_SESSION_COUNT = 5;
 
@@ -35,10 +36,19 @@ export function updateActivePlan(
   if (plan) saveActivePlan(store, update(plan));
 }
 
-/**
- * A new plan starts today, or tomorrow if the user has trained today. It keeps the targets of a
- * plan of the same level that it replaces.
- */
+/** Today, unless the user has trained today, or yesterday in a plan whose rest day this is. */
+function chooseStartDay(
+  store: LocalStore,
+  current: ActivePlan | null,
+  today: DayNumber,
+): DayNumber {
+  const recentSessions = store.sessions.listRecentSessions(RECENT_SESSION_COUNT);
+  const freeDay = hasTrainedOn(today, recentSessions) ? today + 1 : today;
+  const isResting = (current?.progress.lastSession?.day ?? -Infinity) >= today - 1;
+  return isResting ? Math.max(freeDay, current?.schedule[0]?.day ?? today) : freeDay;
+}
+
+/** A new plan keeps the targets of a plan of the same level that it replaces. */
 export function savePlanSettings(
   store: LocalStore,
   profile: Profile,
@@ -51,10 +61,8 @@ export function savePlanSettings(
   if (current && !requiresNewPlan(current.plan, settings))
     return saveActivePlan(store, changePlanSettings(current.plan, settings, now));
 
-  const recentSessions = store.sessions.listRecentSessions(RECENT_SESSION_COUNT);
-  const startDay = hasTrainedOn(today, recentSessions) ? today + 1 : today;
   saveActivePlan(store, {
-    ...createTrainingPlan(newPlanId, settings, now, startDay),
+    ...createTrainingPlan(newPlanId, settings, now, chooseStartDay(store, current, today)),
     ...(current?.plan.level === settings.level && {
       startTargets: listStartTargets(current.progress.prescriptions),
     }),
