@@ -53,6 +53,19 @@ describe('the Compete tab', () => {
   });
 });
 
+test.each([
+  [71, 1],
+  [73, 0],
+])('%i hours after the end, Home lists %i results', async (hourCount, expectedCount) => {
+  addJoinedCompetition(phone);
+  addJoinedCompetition(phone, { endsAt: addMs(new Date(), -hourCount * HOUR_MS) });
+
+  await phone.launchApp();
+  await screen.findByText('Your competitions');
+
+  expect(screen.queryAllByRole('button', { name: /, Closed/ })).toHaveLength(expectedCount);
+});
+
 describe('the live leaderboard', () => {
   let competitionId: string;
 

@@ -4,7 +4,7 @@ import { ApiError } from '@fitness/domain/api';
 import { switchNotificationKindEndpoint } from '@fitness/domain/notifications';
 
 import { pressControl, respondToConfirmation } from './actions';
-import { addCompetition } from './competition-actions';
+import { addAthlete, addCompetition } from './competition-actions';
 import { advanceTime, createSignedInPhone } from './create-phone';
 import type { SignedInPhone } from './session-actions';
 
@@ -35,6 +35,20 @@ describe('the inbox', () => {
 
     expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
   });
+});
+
+test("a new notification reloads Home's ranks", async () => {
+  const { competitions, notifications } = phone.backend;
+  const competitionId = addCompetition(phone);
+  competitions.addEntry(competitionId, phone.user.id, { metricValue: 30 });
+  await phone.launchApp();
+  await screen.findByText('#1');
+
+  competitions.addEntry(competitionId, addAthlete(phone, 'Athlete B').id, { metricValue: 31 });
+  notifications.addNotification({ kind: 'overtaken' });
+  await advanceTime(60_000);
+
+  expect(await screen.findByText('#2')).toBeOnTheScreen();
 });
 
 describe('a switch', () => {

@@ -1,9 +1,12 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import type { DistanceUnit } from '@fitness/domain/common';
 import {
   type CompetitionRules,
   type CompetitionSchedule,
   type CompetitionState,
   getCompetitionState,
+  isOutdoorSport,
   type Metric,
 } from '@fitness/domain/competitions';
 import { createExerciseReference, getExerciseName } from '@fitness/domain/exercises';
@@ -12,7 +15,6 @@ import { formatDayAndMonth } from '@/ui/format';
 import { colors } from '@/ui/tokens';
 import { formatTargetValue } from './metric-text';
 
-const MINUTES_PER_DAY = 24 * 60;
 const MAX_DAY_COUNT_WITH_HOURS = 6;
 
 const STATE_APPEARANCES: Record<CompetitionState, { label: string; color: string }> = {
@@ -26,7 +28,7 @@ const STATE_APPEARANCES: Record<CompetitionState, { label: string; color: string
 /** "20 d", "2 d 4 h", "3 h 5 min", "12 min". */
 function formatTimeUntil(timestamp: string, now: Date): string {
   const totalMinutes = Math.max(1, Math.ceil((Date.parse(timestamp) - now.getTime()) / 60_000));
-  const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
+  const days = Math.floor(totalMinutes / minutesInDay);
   const hours = Math.floor(totalMinutes / 60) % 24;
   const minutes = totalMinutes % 60;
   if (days > 0)
@@ -83,7 +85,7 @@ function describeWinCondition(rules: CompetitionRules, unit: DistanceUnit): stri
         ? `All ${activity}s add up, and the greatest distance wins`
         : `The longest single ${activity} wins`;
     case 'time':
-      if (rules.sport === 'running' || rules.sport === 'cycling') {
+      if (isOutdoorSport(rules.sport)) {
         const distance = targetDistanceM
           ? formatTargetValue('distance', targetDistanceM, unit)
           : 'distance';

@@ -10,6 +10,7 @@ export {
   useJoinCompetition,
   useJoinedCompetitions,
   useOverviewQuery,
+  useRecentResults,
 } from './queries';
 export { CompetitionResults } from './summary/competition-results';
 export { SubmitToCompetitionButton } from './summary/submit-to-competition-button';

@@ -25,6 +25,7 @@ import { useNow } from '@/utilities/use-now';
 
 const OVERVIEW_PAGE_SIZE = 50;
 const INVITATION_POLL_INTERVAL_MS = 60_000;
+const RECENT_RESULT_MS = 3 * 24 * 3600 * 1000;
 const NO_COMPETITIONS: Competition[] = [];
 
 export const competitionKeys = {
@@ -73,6 +74,17 @@ export function useJoinedCompetitions(): Competition[] {
   const now = useNow();
   return useOwnCompetitions().filter(
     (competition) => competition.ownStatus === 'joined' && isOpenAt(competition, now),
+  );
+}
+
+/** Returns the joined competitions that closed in the last three days, the latest first. */
+export function useRecentResults(): Competition[] {
+  const nowMs = useNow().getTime();
+  return useOwnCompetitions().filter(
+    (competition) =>
+      competition.ownStatus === 'joined' &&
+      getCompetitionState(competition, nowMs) === 'closed' &&
+      nowMs - Date.parse(competition.endsAt) < RECENT_RESULT_MS,
   );
 }
 

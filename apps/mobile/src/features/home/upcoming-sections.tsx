@@ -8,6 +8,7 @@ import {
   InvitationCard,
   useInvitations,
   useOverviewQuery,
+  useRecentResults,
 } from '@/features/competitions';
 import { EventRow, useJoinedEvents } from '@/features/map';
 import { StaleDataNotice } from '@/ui/error-state';
@@ -16,7 +17,14 @@ import { SectionHeader } from '@/ui/section-header';
 const MAX_ROW_COUNT = 3;
 
 /** Pending requests and invitations, and the next competitions and events that the user has joined. */
-export function UpcomingSections({ competitions }: { competitions: Competition[] }) {
+export function UpcomingSections({
+  competitions: openCompetitions,
+}: {
+  competitions: Competition[];
+}) {
+  const recentResults = useRecentResults();
+  // The latest result leads to a rematch, and takes no row from the open competitions.
+  const competitions = [...openCompetitions.slice(0, MAX_ROW_COUNT), ...recentResults.slice(0, 1)];
   const invitations = useInvitations();
   const eventsQuery = useJoinedEvents();
   const queries = [useOverviewQuery('mine'), useOverviewQuery('invited'), eventsQuery];
@@ -53,7 +61,7 @@ export function UpcomingSections({ competitions }: { competitions: Competition[]
           onPress={() => router.navigate('/compete')}
         />
       )}
-      {competitions.slice(0, MAX_ROW_COUNT).map((competition) => (
+      {competitions.map((competition) => (
         <CompetitionRow key={competition.id} competition={competition} />
       ))}
 

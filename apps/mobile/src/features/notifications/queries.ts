@@ -16,14 +16,23 @@ const POLL_INTERVAL_MS = 60_000;
 const UNREAD_COUNT_KEY = ['notifications', 'unread-count'];
 const SETTINGS_KEY = ['notifications', 'settings'];
 
+/** A new notification means that a rank, an invitation or an event has changed, so all are reloaded. */
 export function useUnreadCount(): number {
-  const { api } = useAccount();
+  const { api, queryClient } = useAccount();
   const { data } = useQuery({
     queryKey: UNREAD_COUNT_KEY,
-    queryFn: () => api.call(countUnreadNotificationsEndpoint, {}),
+    async queryFn() {
+      const previousCount = queryClient.getQueryData<number>(UNREAD_COUNT_KEY);
+      const { unreadCount } = await api.call(countUnreadNotificationsEndpoint, {});
+      if (previousCount !== undefined && unreadCount > previousCount) {
+        // This query is in progress, and must not be cancelled.
+        void queryClient.invalidateQueries({}, { cancelRefetch: false });
+      }
+      return unreadCount;
+    },
     refetchInterval: POLL_INTERVAL_MS,
   });
-  return data?.unreadCount ?? 0;
+  return data ?? 0;
 }
 
 export function useInbox() {

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { minutesInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { endOfDay } from 'date-fns/endOfDay';
@@ -19,7 +20,6 @@ import type { CompetitionTemplate } from './templates';
 import type { CompetitionFormValues } from './use-competition-form';
 
 const DEFAULT_DURATION_DAYS = 7;
-const MINUTES_PER_DAY = 24 * 60;
 const CHALLENGE_SETTINGS = { title: 'Push-up challenge', exerciseId: 'push-up' };
 
 export function copyWorkout(workout: Workout): LinkedWorkout {
@@ -75,7 +75,7 @@ export function createRematchValues(
     roundingMethod: 'ceil',
   });
   const end =
-    durationMinutes < MINUTES_PER_DAY
+    durationMinutes < minutesInDay
       ? addMinutes(start, durationMinutes)
       : getLastMinute(now, differenceInCalendarDays(competition.endsAt, competition.startsAt));
   const period = { startsAt: start.toISOString(), endsAt: end.toISOString() };

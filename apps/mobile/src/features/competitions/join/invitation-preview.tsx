@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
 
 import { type Competition, isOpenState } from '@fitness/domain/competitions';
 
@@ -11,6 +12,7 @@ import {
 } from '@/features/competitions/competition-text';
 import { CompetitionTile } from '@/features/competitions/competition-tile';
 import { getCompetitionErrorText } from '@/features/competitions/error-text';
+import { PodiumPreview } from '@/features/competitions/podium-preview';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/field-error';
@@ -62,6 +64,9 @@ export function InvitationPreview({
         overline={owner ? `${owner.displayName} invites you` : 'You are invited'}
         title={title}
       />
+      <View aria-hidden>
+        <PodiumPreview />
+      </View>
       <ListGroup>
         <ListRow
           leading={<CompetitionTile rules={competition} />}

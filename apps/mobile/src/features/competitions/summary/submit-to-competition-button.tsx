@@ -24,7 +24,7 @@ export function SubmitToCompetitionButton({ session }: { session: Session }) {
       <Button
         label={isForOthersOnly ? 'Enter another competition' : 'Submit to competition'}
         icon={Trophy}
-        variant={isForOthersOnly ? 'secondary' : 'accent'}
+        variant={isAttempt && !isForOthersOnly ? 'accent' : 'light'}
         onPress={() => setSheetCandidates(candidates)}
       />
       {sheetCandidates && (

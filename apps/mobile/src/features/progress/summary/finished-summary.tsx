@@ -95,7 +95,12 @@ export function FinishedSummary({ session, onDelete }: FinishedSummaryProps) {
       <Row gap={10}>
         <AnalyseButton isFlexible />
         {hasJustEnded && (
-          <Button label="Done" variant="accent" onPress={() => router.dismissTo('/')} />
+          <Button
+            label="Done"
+            // After an attempt, the main action is its submission.
+            variant={session.competitionId === null ? 'accent' : 'secondary'}
+            onPress={() => router.dismissTo('/')}
+          />
         )}
         {isRepeatProminent && (
           <Button

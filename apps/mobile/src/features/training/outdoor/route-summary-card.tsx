@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Share from 'lucide-react-native/icons/share';
 
+import { isOutdoorSport } from '@fitness/domain/competitions';
 import { formatGpx } from '@fitness/domain/routes';
 import type { Recording, Session } from '@fitness/domain/sessions';
 
@@ -26,7 +27,7 @@ export function RouteSummaryCard({ session }: { session: Session }) {
   const hasAllRecordings = useIsDownloaded('recordings');
   const showToast = useShowToast();
   const { sport } = session;
-  if (session.kind !== 'outdoor' || (sport !== 'running' && sport !== 'cycling')) return null;
+  if (session.kind !== 'outdoor' || !isOutdoorSport(sport)) return null;
 
   const { noun } = SPORT_TEXTS[sport];
   const { color } = SPORT_APPEARANCES[sport];

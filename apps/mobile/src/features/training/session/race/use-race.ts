@@ -40,7 +40,8 @@ function useReferenceEntries({ plan }: SessionRunner): ReferenceEntry[] {
     queryFn: () =>
       api.call(listReferenceEntriesEndpoint, { params: { id: plan.competitionId ?? '' } }),
     enabled: plan.attemptRules !== undefined,
-    staleTime: Infinity,
+    // Unlike `Infinity`, `static` also ignores an invalidation.
+    staleTime: (query) => (query.state.data ? 'static' : 0),
   });
   return data?.referenceEntries ?? [];
 }
