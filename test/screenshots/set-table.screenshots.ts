@@ -46,6 +46,9 @@ test('empty workout', async ({ page, createUser }) => {
   await pressButton(page, /^Plank set 1: \d+ seconds/);
   await captureState(page, 'set-table--edit-hold');
   await pressButton(page, 'Save');
+  await pressButton(page, 'How to: Plank');
+  await captureState(page, 'set-table--instructions');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Start timer');
   await captureState(page, 'set-table--timed-set');
 

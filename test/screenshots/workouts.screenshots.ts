@@ -97,7 +97,7 @@ test('community', async ({ page, createUser }) => {
 });
 
 test('workout detail', async ({ page, createUser }) => {
-  const user = await createUser();
+  const user = await createUser({ variantChoices: { 'mountain-climber': 'high-knees' } });
   const pyramid = copyStarter('Squat pyramid', { levelScale: 0.7 });
   await user.saveRecord('workouts', pyramid);
   await user.saveRecord('workouts', LIFTING_WORKOUT);

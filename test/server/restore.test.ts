@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { exchangeDeletionsEndpoint } from '@fitness/domain/account';
+import { createSavedExerciseReference } from '@fitness/domain/exercises';
 import { afterAll, describe, expect, inject, test } from 'vitest';
 
 import { deleteAccount } from '@/data/account/delete-account';
@@ -11,7 +12,9 @@ import {
   buildBookmark,
   buildProfile,
   buildRecording,
+  buildSavedExercise,
   buildSession,
+  buildStepResult,
   buildWorkout,
 } from '../factories';
 import { startEnvironment } from './sync-simulation/start-environment';
@@ -83,6 +86,25 @@ describe('after a restore of the server', () => {
     await phone.sync();
 
     expect(await listOnServer(phone, 'profiles')).toMatchObject([{ variantChoices }]);
+  });
+
+  test('a pending rename of an exercise keeps the sets that were corrected after the backup', async () => {
+    const phone = await createUserPhone();
+    const exercise = await saveAndSync(phone, 'exercises', buildSavedExercise());
+    const buildSets = (repCount) => [
+      buildStepResult({ ...createSavedExerciseReference(exercise), repCount }),
+    ];
+    const { id } = await saveAndSync(phone, 'sessions', buildSession({ stepResults: buildSets(8) }));
+    const restoreBackup = await server.createBackup();
+    await saveAndSync(phone, 'sessions', { id, stepResults: buildSets(5) });
+
+    await restoreBackup();
+    getStore(phone).exercises.saveExercise({ ...exercise, name: 'Sled pull' }, exercise);
+    await phone.sync();
+
+    expect(await listOnServer(phone, 'sessions')).toMatchObject([
+      { stepResults: [{ customName: 'Sled pull', repCount: 5 }] },
+    ]);
   });
 
   test('a phone notices it even though another phone has written since', async () => {

@@ -9,7 +9,7 @@ import { createWorkout } from '@fitness/domain/workouts';
 
 import { ExerciseTile } from '@/components/exercises';
 import { useAccount } from '@/data/account/account-context';
-import { describeWorkout, getCoverExercise } from '@/features/workouts/describe-workout';
+import { getCoverExercise } from '@/features/workouts/describe-workout';
 import { useSaveWorkout } from '@/features/workouts/use-save-workout';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/ui/button';
@@ -41,7 +41,7 @@ function RoutineRow({ routine: { definition, sessionCount } }: { routine: Routin
     <ListRow
       leading={<ExerciseTile exercise={getCoverExercise(definition)} size={44} />}
       title={definition.name}
-      subtitle={`${formatCount(sessionCount, 'time')} · ${describeWorkout(definition)}`}
+      subtitle={`${formatCount(sessionCount, 'session')} · ${formatCount(definition.steps.length, 'set')}`}
       trailing={
         isSaved ? (
           <Button

@@ -44,7 +44,7 @@ export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: Ed
   const initialDurationSec =
     isEditable && isMeasuredByTime(runner.plan, set.step) ? getShownDurationSec(set) : undefined;
   const row = findExerciseRows(view.sets, setId).find((other) => other.set === set);
-  const setName = isWarmUp ? 'Warm-up' : `Set ${row?.setNumber}`;
+  const setName = isWarmUp ? 'Warm-up' : `Set\u00a0${row?.setNumber}`;
 
   function saveSet({ durationSec, ...values }: EnteredSet, isLogged = false): void {
     runner.dispatch({ type: 'confirmSet', setId, set: values });

@@ -11,11 +11,15 @@ import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, sizes, spacing } from '@/ui/tokens';
 
-/** Shows the movement of `set`. An exercise with an earlier result gets a small, still picture. */
-export function InstructionsCard({ set, openSheet }: SheetOpener & { set: SessionSet }) {
+interface InstructionsCardProps extends SheetOpener {
+  set: SessionSet;
+  /** Animates the movement, and shows its first instruction. */
+  isProminent: boolean;
+}
+
+export function InstructionsCard({ set, isProminent, openSheet }: InstructionsCardProps) {
   const { name, instructions } = getExercise(set.step);
   if (instructions.length === 0) return null;
-  const isNew = set.lastTime === null;
   return (
     <TouchableCard
       label={`How to: ${name}`}
@@ -24,13 +28,13 @@ export function InstructionsCard({ set, openSheet }: SheetOpener & { set: Sessio
     >
       <ExerciseIllustration
         exercise={set.step}
-        size={isNew ? 88 : 44}
+        size={isProminent ? 88 : 44}
         color={colors.accent}
-        isAnimated={isNew}
+        isAnimated={isProminent}
       />
       <Column gap={0} isFlexible>
         <Text variant="label">How to</Text>
-        <Text variant={isNew ? 'body' : 'bodyStrong'}>{isNew ? instructions[0] : name}</Text>
+        <Text variant={isProminent ? 'body' : 'bodyStrong'}>{isProminent ? instructions[0] : name}</Text>
       </Column>
       <ChevronRight size={sizes.icon} color={colors.textMuted} />
     </TouchableCard>

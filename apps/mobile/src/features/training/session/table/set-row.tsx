@@ -100,6 +100,7 @@ export function SetTableRow({
   openSheet,
 }: SetTableRowProps) {
   const { weightUnit } = useProfile();
+  const isNarrow = useIsNarrowWindow();
   const { repCount, weightKg } = getShownSet(set);
   const setId = set.id;
   const isPending = set.status === 'pending';
@@ -135,7 +136,7 @@ export function SetTableRow({
           role="group"
           aria-label={`${name}: ${describeLastTime(set, weightUnit) ?? 'no earlier result'}`}
         >
-          <Text color={colors.textMuted} maxFontSizeMultiplier={1}>
+          <Text variant={isNarrow ? 'caption' : 'body'} color={colors.textMuted} maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
             {formatPastSet(set.lastTime, weightUnit)}
           </Text>
         </View>

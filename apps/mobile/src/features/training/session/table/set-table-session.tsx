@@ -60,6 +60,10 @@ export function SetTableSession(props: SessionViewProps & SheetOpener) {
   const hintSet = setView?.upcomingStep.isWarmUp
     ? group?.sets.find((set) => !set.step.isWarmUp)
     : setView?.upcomingSet;
+  const isNewExercise = setView?.upcomingSet.lastTime === null;
+  const instructions = setView && (
+    <InstructionsCard set={setView.upcomingSet} isProminent={isNewExercise} openSheet={openSheet} />
+  );
 
   return (
     <ScreenFrame
@@ -83,7 +87,7 @@ export function SetTableSession(props: SessionViewProps & SheetOpener) {
         {hintSet && (
           <ProgressionHint history={runner.getState().history} set={hintSet} style={styles.hint} />
         )}
-        {setView && <InstructionsCard set={setView.upcomingSet} openSheet={openSheet} />}
+        {isNewExercise && instructions}
         {nextGroup && (
           <GroupSummary
             group={nextGroup}
@@ -99,6 +103,7 @@ export function SetTableSession(props: SessionViewProps & SheetOpener) {
             onPress={() => openSheet({ kind: 'add-exercises' })}
           />
         )}
+        {!isNewExercise && instructions}
         <FinishedGroups
           {...cardProps}
           groups={groups.filter((other) => !isPendingGroup(other))}
