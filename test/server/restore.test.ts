@@ -94,7 +94,11 @@ describe('after a restore of the server', () => {
     const buildSets = (repCount) => [
       buildStepResult({ ...createSavedExerciseReference(exercise), repCount }),
     ];
-    const { id } = await saveAndSync(phone, 'sessions', buildSession({ stepResults: buildSets(8) }));
+    const { id } = await saveAndSync(
+      phone,
+      'sessions',
+      buildSession({ stepResults: buildSets(8) }),
+    );
     const restoreBackup = await server.createBackup();
     await saveAndSync(phone, 'sessions', { id, stepResults: buildSets(5) });
 

@@ -16,7 +16,7 @@ export function VariantNotice({ authoredSteps, shownSteps }: VariantNoticeProps)
     const shown = shownSteps[index] ?? authored;
     return shown.exerciseId === authored.exerciseId
       ? []
-      : `${getExerciseName(shown)} replaces ${getExerciseName(authored)}.`;
+      : `${getExerciseName(shown)} instead of ${getExerciseName(authored)}`;
   });
   if (lines.length === 0) return null;
   return (

@@ -1,5 +1,6 @@
 import Flame from 'lucide-react-native/icons/flame';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { StyleSheet } from 'react-native';
 
 import { getExercise } from '@fitness/domain/exercises';
 import {
@@ -81,7 +82,7 @@ export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: Ed
         />
       </Column>
       {view.isSetTable && isEditable && !hasEnded(view) && (
-        <Row gap={spacing.sm}>
+        <Row gap={spacing.sm} style={styles.actions}>
           <Chip
             label="Warm-up set"
             icon={Flame}
@@ -100,3 +101,5 @@ export function EditSetSheet({ runner, view, set, isWeightFocused, onClose }: Ed
     </SetFormSheet>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexWrap: 'wrap', rowGap: 0 } });

@@ -34,7 +34,9 @@ export function InstructionsCard({ set, isProminent, openSheet }: InstructionsCa
       />
       <Column gap={0} isFlexible>
         <Text variant="label">How to</Text>
-        <Text variant={isProminent ? 'body' : 'bodyStrong'}>{isProminent ? instructions[0] : name}</Text>
+        <Text variant={isProminent ? 'body' : 'bodyStrong'}>
+          {isProminent ? instructions[0] : name}
+        </Text>
       </Column>
       <ChevronRight size={sizes.icon} color={colors.textMuted} />
     </TouchableCard>

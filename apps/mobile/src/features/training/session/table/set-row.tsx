@@ -136,7 +136,11 @@ export function SetTableRow({
           role="group"
           aria-label={`${name}: ${describeLastTime(set, weightUnit) ?? 'no earlier result'}`}
         >
-          <Text variant={isNarrow ? 'caption' : 'body'} color={colors.textMuted} maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
+          <Text
+            variant={isNarrow ? 'caption' : 'body'}
+            color={colors.textMuted}
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
             {formatPastSet(set.lastTime, weightUnit)}
           </Text>
         </View>
