@@ -39,6 +39,12 @@ export function buildApp(context: ServerContext): FastifyInstance {
   app.register(fastifyRateLimit, {
     max: config.MAX_REQUESTS_PER_IP_PER_MINUTE,
     timeWindow: 60_000,
+    // Clients read only the Retry-After header of a rejection.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
   app.register(fastifySwagger, {
     openapi: {

@@ -5,6 +5,8 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 import type { Config } from './config';
 
 const EMAIL_PATTERN = /[^\s<>"]+@[^\s<>"]+/g;
+const LOG_BUFFER_BYTES = 8192;
+const LOG_FLUSH_INTERVAL_MS = 250;
 const DATA_EXCEPTION_CLASS = '22';
 
 /** Returns `error.message` without user data: SMTP replies and data exceptions quote values. */
@@ -35,10 +37,18 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url ?? null };
 }
 
-/** The default destination buffers lines while a write is in progress, and flushes them on exit. */
+/** Writes lines to standard output in batches, and flushes the rest on exit. */
+function createBufferedDestination(): DestinationStream {
+  return pino.destination({
+    sync: false,
+    minLength: LOG_BUFFER_BYTES,
+    periodicFlush: LOG_FLUSH_INTERVAL_MS,
+  });
+}
+
 export function createLogger(
   config: Config,
-  destination: DestinationStream = pino.destination({ sync: false }),
+  destination: DestinationStream = createBufferedDestination(),
 ): Logger {
   return pino(
     {

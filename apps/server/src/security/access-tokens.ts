@@ -6,7 +6,6 @@ import type { Database } from '../database/connection';
 import { createUserLookup } from './user-lookup';
 
 const ACCESS_TOKEN_LIFETIME_SEC = 15 * 60;
-const VERIFIED_TOKEN_CACHE_SIZE = 10_000;
 
 interface Credentials {
   userId: string;
@@ -30,7 +29,6 @@ export function createAccessTokens(secret: string, database: Database, clock: Cl
     key: secret,
     algorithms: ['HS256'],
     ignoreExpiration: true,
-    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
   const doesUserExist = createUserLookup(database);
 
