@@ -83,7 +83,13 @@ export function CurrentIntervalCard({
   return (
     <Card style={styles.current}>
       <Row accessible justify="space-between">
-        <Text variant="title" color={color}>
+        <Text
+          variant="title"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.phase}
+        >
           {current ? PHASE_LABELS[current.phase] : 'Workout done'}
         </Text>
         {current && (
@@ -102,5 +108,6 @@ const styles = StyleSheet.create({
   upcoming: { opacity: 0.3 },
   legend: { flexWrap: 'wrap' },
   legendItem: { width: '47%' },
+  phase: { flexShrink: 1 },
   current: { gap: spacing.xs, paddingVertical: spacing.md },
 });
