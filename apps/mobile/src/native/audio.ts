@@ -3,11 +3,12 @@ import { Platform } from 'react-native';
 import type { AudioBuffer, AudioContext } from 'react-native-audio-api';
 
 import type { Audio } from '@/services/audio';
+import { createEmitter } from '@/utilities/emitter';
 import { activateAudioSession, type AudioLibrary } from './audio-session';
 
 export function createNativeAudio(): Audio {
   const buffers = new Map<SoundName, AudioBuffer>();
-  const interruptionListeners = new Set<() => void>();
+  const interruptions = createEmitter();
   let context: AudioContext | null = null;
   let isActive = false;
 
@@ -16,7 +17,7 @@ export function createNativeAudio(): Audio {
     if (Platform.OS === 'ios') {
       AudioManager.observeAudioInterruptions(true);
       AudioManager.addSystemEventListener('interruption', ({ type }) => {
-        if (type === 'began') interruptionListeners.forEach((listener) => listener());
+        if (type === 'began') interruptions.emit();
         else if (isActive) void activateAudio();
       });
     }
@@ -61,9 +62,6 @@ export function createNativeAudio(): Audio {
       source.start(startTimeSec);
       return () => source.stop();
     },
-    subscribeToInterruptions(listener) {
-      interruptionListeners.add(listener);
-      return () => interruptionListeners.delete(listener);
-    },
+    subscribeToInterruptions: interruptions.subscribe,
   };
 }

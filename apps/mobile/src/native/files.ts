@@ -12,6 +12,12 @@ function isPrintCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
 }
 
+function createCacheFile(name: string): File {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  return file;
+}
+
 async function writeFile(file: File, writeContent: StreamedFile['writeContent']): Promise<void> {
   const handle = file.open();
   try {
@@ -42,14 +48,12 @@ export function createNativeFiles(): Files {
       };
     },
     async shareFile({ name, mimeType, text }) {
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
+      const file = createCacheFile(name);
       file.write(text);
       await shareAsync(file.uri, { mimeType });
     },
     async shareStreamedFile({ name, mimeType, writeContent }) {
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
+      const file = createCacheFile(name);
       try {
         await writeFile(file, writeContent);
       } catch (error) {
@@ -61,8 +65,7 @@ export function createNativeFiles(): Files {
     async shareViewImage(view, name) {
       // A temporary file of view-shot has a random name, which the recipient would see.
       const base64 = await captureRef(view, { format: 'png', result: 'base64' });
-      const file = new File(Paths.cache, name);
-      file.create({ overwrite: true });
+      const file = createCacheFile(name);
       file.write(base64, { encoding: 'base64' });
       await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
     },

@@ -12,14 +12,15 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapViewLine, MapViewMarker, MapViewProps } from '@/services/map';
+import { createEmitter } from '@/utilities/emitter';
 
 // The binding has no event for a failed tile: MapLibre Native reports it in its log alone.
 const TILE_ERROR_LOG_TEXT = 'Failed to load tile';
-const tileErrorListeners = new Set<() => void>();
+const tileErrors = createEmitter();
 
 LogManager.onLog(({ message }) => {
   if (!message.includes(TILE_ERROR_LOG_TEXT)) return false;
-  tileErrorListeners.forEach((listener) => listener());
+  tileErrors.emit();
   return true;
 });
 
@@ -88,12 +89,7 @@ export function NativeMapView({
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
-  useEffect(() => {
-    tileErrorListeners.add(onTileError);
-    return () => {
-      tileErrorListeners.delete(onTileError);
-    };
-  }, [onTileError]);
+  useEffect(() => tileErrors.subscribe(onTileError), [onTileError]);
 
   useEffect(() => {
     // The camera's methods throw until the native map exists.
