@@ -4,7 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import House from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useInvitations } from '@/features/competitions';
 import { formatCount } from '@/ui/format';
@@ -20,6 +20,9 @@ const TABS = [
   { routeName: 'stats', label: 'Stats', icon: ChartColumn },
 ];
 
+/** iOS's safe area has room above the home indicator. Android's navigation bar fills its own. */
+const SAFE_AREA_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const invitationCount = useInvitations().length;
 
@@ -33,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, 0) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - SAFE_AREA_OVERLAP, 0) }]}
     >
       {TABS.map(({ routeName, label, icon: IconComponent }) => {
         const isSelected = state.routes[state.index]?.name === routeName;

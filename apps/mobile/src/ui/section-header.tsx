@@ -31,7 +31,7 @@ export function SectionHeader({ title, detail, onPress }: SectionHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: spacing.sm },
+  header: { flexWrap: 'wrap', rowGap: 0, marginTop: spacing.sm },
   title: { flexShrink: 1 },
   link: {
     minHeight: sizes.touchTarget,

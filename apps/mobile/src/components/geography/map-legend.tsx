@@ -26,7 +26,7 @@ export function MapLegend({ mapStyle, camera }: { mapStyle: MapStyle; camera: Ma
         </Text>
       </Row>
       {attribution !== '' && (
-        <Text variant="caption" allowFontScaling={false} style={[styles.chip, styles.text]}>
+        <Text variant="caption" allowFontScaling={false} style={[styles.chip, styles.text, styles.attribution]}>
           {attribution}
         </Text>
       )}
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     backgroundColor: withOpacity(colors.background, 0.7),
   },
   text: { fontSize: 10, lineHeight: 16 },
+  attribution: { flexShrink: 1 },
   scaleBar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.textMuted },
 });

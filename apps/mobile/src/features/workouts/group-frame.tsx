@@ -34,7 +34,7 @@ export function GroupFrame({
         <>
           <View style={styles.stripe} />
           <Row justify="space-between" style={styles.heading}>
-            <Text role="heading" variant="label" color={colors.game}>
+            <Text role="heading" variant="label" color={colors.game} style={{ flexShrink: 1 }}>
               {`${KIND_LABELS[kind]} · ${formatCount(roundCount, 'round')}`}
             </Text>
             {headingAction}

@@ -31,7 +31,7 @@ function CompetitionFacts({ competition }: { competition: Competition }) {
   const status = describeStatus(competition, useNow());
   return (
     <Card style={styles.card}>
-      <Row justify="space-between">
+      <Row justify="space-between" style={{ flexWrap: 'wrap', rowGap: 0 }}>
         <Text variant="captionStrong" color={status.color}>
           {status.text}
         </Text>

@@ -33,7 +33,8 @@ export function MapLayout({
   const hasList = Boolean(list);
   return (
     <View style={styles.screen} onLayout={onLayout}>
-      <View aria-hidden={hasList} style={[StyleSheet.absoluteFill, hasList && styles.hidden]}>
+      {/* Toggling these props on a flattened view would detach the native map. */}
+      <View aria-hidden={hasList} collapsable={false} style={[StyleSheet.absoluteFill, hasList && styles.hidden]}>
         {map}
       </View>
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>

@@ -28,7 +28,7 @@ export function BlockCalendar({ activePlan }: { activePlan: ActivePlan }) {
           const isCurrent = today >= weekStart && today <= weekEnd;
           return (
             <Column key={weekStart} gap={spacing.xs}>
-              <Row justify="space-between">
+              <Row justify="space-between" style={{ flexWrap: 'wrap', rowGap: 0 }}>
                 <Text variant="captionStrong" color={isCurrent ? colors.accent : colors.text}>
                   {describeWeek(firstWeekIndex + index)}
                 </Text>

@@ -21,7 +21,7 @@ export function AnalysisCard({
     <Card>
       <Row gap={spacing.sm}>
         <Sparkles size={16} color={colors.analysis} />
-        <Text variant="label" color={colors.analysis}>
+        <Text variant="label" color={colors.analysis} style={{ flexShrink: 1 }}>
           {analysis ? `Analysis · ${formatPastDate(new Date(analysis.createdAt))}` : 'Analysis'}
         </Text>
       </Row>

@@ -28,7 +28,7 @@ export function TrendCard({
   }));
   return (
     <Card>
-      <Row justify="space-between">
+      <Row justify="space-between" style={{ flexWrap: 'wrap', rowGap: 0 }}>
         <Text variant="label">{weeklyTotals.length}-week trend</Text>
         <Text variant="caption">
           {formatNumber(sumBy(weeklyTotals, getValue), decimalCount)} {unit} in all

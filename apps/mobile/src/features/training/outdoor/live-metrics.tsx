@@ -16,13 +16,13 @@ import { colors, spacing } from '@/ui/tokens';
 import { formatDistanceValue, getRateQuantity, SPORT_TEXTS } from './route-format';
 import type { LiveRoute } from './route-reader';
 
-const MIN_HEIGHT_FOR_LARGE_TYPE = 700;
+const MIN_WINDOW_FOR_LARGE_TYPE = { width: 360, height: 700 };
 /** "99.99" and "59:59" are the longest values that fit in large type. */
 const MAX_LARGE_VALUE_LENGTH = 5;
 
 function useHasRoomForLargeType(value: string): boolean {
-  const { height } = useWindowDimensions();
-  return height >= MIN_HEIGHT_FOR_LARGE_TYPE && value.length <= MAX_LARGE_VALUE_LENGTH;
+  const { width, height } = useWindowDimensions();
+  return width >= MIN_WINDOW_FOR_LARGE_TYPE.width && height >= MIN_WINDOW_FOR_LARGE_TYPE.height && value.length <= MAX_LARGE_VALUE_LENGTH;
 }
 
 interface MainMetricProps {

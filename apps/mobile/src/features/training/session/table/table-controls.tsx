@@ -62,7 +62,7 @@ export function TableControls(props: TableControlsProps) {
   const isNarrow = useIsNarrowWindow();
   return (
     <View style={[styles.controls, isLandscape && styles.landscape]}>
-      {view.phase !== 'idle' && <TimerBar runner={runner} view={view} />}
+      {view.phase !== 'idle' && <TimerBar runner={runner} view={view} style={isLandscape && styles.landscapeBar} />}
       <View style={isLandscape && styles.landscapeButtons}>
         <SessionControls runner={runner}>
           <Button
@@ -82,5 +82,6 @@ export function TableControls(props: TableControlsProps) {
 const styles = StyleSheet.create({
   controls: { gap: 10 },
   landscape: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  landscapeButtons: { width: '52%' },
+  landscapeBar: { flexGrow: 1 },
+  landscapeButtons: { width: '52%', flexShrink: 1 },
 });

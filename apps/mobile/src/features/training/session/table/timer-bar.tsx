@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { isMeasuredByTime, REST_EXTENSION_SEC } from '@fitness/domain/session-engine';
 
@@ -11,7 +11,7 @@ import { colors, radii, spacing } from '@/ui/tokens';
 import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 
 /** The clock of a rest or of a running timed set. It renders nothing otherwise. */
-export function TimerBar({ runner, view }: SetViewProps) {
+export function TimerBar({ runner, view, style }: SetViewProps & { style?: StyleProp<ViewStyle> }) {
   const isNarrow = useIsNarrowWindow();
   const isRest = view.phase !== 'work';
   const isTiming = isMeasuredByTime(runner.plan, view.upcomingStep) && !view.isTimerWaiting;
@@ -20,7 +20,7 @@ export function TimerBar({ runner, view }: SetViewProps) {
   const shownSec = view.remainingSec ?? view.workSec;
   const workLabel = view.remainingSec === null ? 'so far' : 'left';
   return (
-    <Row gap={spacing.sm} style={[styles.bar, !isRest && styles.workBar]}>
+    <Row gap={spacing.sm} style={[styles.bar, !isRest && styles.workBar, style]}>
       <View
         accessible
         role="timer"
@@ -61,12 +61,12 @@ export function TimerBar({ runner, view }: SetViewProps) {
 
 const styles = StyleSheet.create({
   bar: {
-    flexGrow: 1,
     padding: 10,
     paddingLeft: spacing.xl,
     borderRadius: radii.card,
     backgroundColor: colors.rest,
   },
   workBar: { backgroundColor: colors.text },
-  clock: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  // With `flexGrow`, Yoga would measure the bar as wide as its parent.
+  clock: { marginRight: 'auto', flexDirection: 'row', alignItems: 'center', gap: 10 },
 });
