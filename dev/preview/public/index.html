@@ -24,6 +24,12 @@
       [role='dialog'] [style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      /* On a phone, text in a row shrinks only with flexShrink, and then also below its longest word. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
       /* react-native-web applies thumbColor only to a switch that is off. */
       div:has(+ input[role='switch']) {
         background-color: #f5f7f9 !important;

@@ -26,7 +26,11 @@ export function MapLegend({ mapStyle, camera }: { mapStyle: MapStyle; camera: Ma
         </Text>
       </Row>
       {attribution !== '' && (
-        <Text variant="caption" allowFontScaling={false} style={[styles.chip, styles.text, styles.attribution]}>
+        <Text
+          variant="caption"
+          allowFontScaling={false}
+          style={[styles.chip, styles.text, styles.attribution]}
+        >
           {attribution}
         </Text>
       )}

@@ -26,7 +26,9 @@ export function EntryMarksLegend({ entries }: { entries: readonly EntryResult[] 
     ({ field, icon: MarkIcon, legend }) => (
       <Row key={field} gap={6} justify="center">
         <MarkIcon size={ICON_SIZE} color={colors.textMuted} />
-        <Text variant="caption" style={{ flexShrink: 1 }}>{legend}</Text>
+        <Text variant="caption" style={{ flexShrink: 1 }}>
+          {legend}
+        </Text>
       </Row>
     ),
   );

@@ -34,7 +34,11 @@ export function MapLayout({
   return (
     <View style={styles.screen} onLayout={onLayout}>
       {/* Toggling these props on a flattened view would detach the native map. */}
-      <View aria-hidden={hasList} collapsable={false} style={[StyleSheet.absoluteFill, hasList && styles.hidden]}>
+      <View
+        aria-hidden={hasList}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, hasList && styles.hidden]}
+      >
         {map}
       </View>
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>

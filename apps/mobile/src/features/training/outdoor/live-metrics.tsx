@@ -22,7 +22,11 @@ const MAX_LARGE_VALUE_LENGTH = 5;
 
 function useHasRoomForLargeType(value: string): boolean {
   const { width, height } = useWindowDimensions();
-  return width >= MIN_WINDOW_FOR_LARGE_TYPE.width && height >= MIN_WINDOW_FOR_LARGE_TYPE.height && value.length <= MAX_LARGE_VALUE_LENGTH;
+  return (
+    width >= MIN_WINDOW_FOR_LARGE_TYPE.width &&
+    height >= MIN_WINDOW_FOR_LARGE_TYPE.height &&
+    value.length <= MAX_LARGE_VALUE_LENGTH
+  );
 }
 
 interface MainMetricProps {

@@ -62,7 +62,9 @@ export function TableControls(props: TableControlsProps) {
   const isNarrow = useIsNarrowWindow();
   return (
     <View style={[styles.controls, isLandscape && styles.landscape]}>
-      {view.phase !== 'idle' && <TimerBar runner={runner} view={view} style={isLandscape && styles.landscapeBar} />}
+      {view.phase !== 'idle' && (
+        <TimerBar runner={runner} view={view} style={isLandscape && styles.landscapeBar} />
+      )}
       <View style={isLandscape && styles.landscapeButtons}>
         <SessionControls runner={runner}>
           <Button
