@@ -9,7 +9,7 @@ export * from './training-plan';
 export type { PlanWorkout } from './workouts/build-workout';
 export { FITNESS_TEST } from './workouts/fitness-test';
 export { canExcludeExercise, getSetCount } from './workouts/layout';
-export { listStartTargets, type Prescription, type Prescriptions } from './workouts/prescription';
+export { listStartTargets, type Prescription } from './workouts/prescription';
 export * from './workouts/run-stages';
 export { isExerciseAllowed } from './workouts/tracks';
 export * from './variants/choices';

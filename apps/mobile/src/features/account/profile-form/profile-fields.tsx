@@ -11,40 +11,46 @@ import { TextField } from '@/ui/text-field';
 import { describeWeightRange, WeightField } from '@/ui/weight-field';
 
 export function DisplayNameField({ control }: { control: Control<Profile> }) {
-  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'displayName' });
   const { min, max } = DISPLAY_NAME_LENGTH_RANGE;
-  const errorText = containsAbusiveLanguage(field.value)
+  const errorText = containsAbusiveLanguage(value)
     ? 'Others may find this name offensive. Choose another.'
     : `Use ${min} to ${max} characters.`;
   return (
     <TextField
-      ref={field.ref}
+      ref={ref}
       label="Display name"
       placeholder="What others see"
       autoComplete="nickname"
       autoCapitalize="words"
       autoCorrect={false}
-      value={field.value}
+      value={value}
       error={fieldState.error && errorText}
-      onChangeText={field.onChange}
+      onChangeText={onChange}
     />
   );
 }
 
 export function BodyWeightField({ control }: { control: Control<Profile> }) {
-  const { field, fieldState } = useController({ control, name: 'bodyWeightKg' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'bodyWeightKg' });
   const unit = useWatch({ control, name: 'weightUnit' });
   return (
     <WeightField
-      ref={field.ref}
+      ref={ref}
       label="Body weight (optional)"
       unit={unit}
-      weightKg={field.value}
+      weightKg={value}
       error={
         fieldState.error &&
         `Enter a weight from ${describeWeightRange(BODY_WEIGHT_KG_RANGE, unit)}.`
       }
-      onChange={field.onChange}
+      onChange={onChange}
     />
   );
 }

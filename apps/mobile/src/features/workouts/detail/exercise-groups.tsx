@@ -20,7 +20,7 @@ import { GroupFrame } from '@/features/workouts/group-frame';
 import { SetsLine } from '@/features/workouts/set-summary';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { colors, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 const TILE_SIZE = 48;
@@ -55,27 +55,33 @@ interface ExerciseCardProps extends CardProps {
   isInEveryRound: boolean;
 }
 
-/** Lists the warm-up sets under the summary, and the working sets too if they differ. */
+/** Lists under the summary the sets that it leaves out, and all sets if they differ. */
 function ExerciseCard({ exercise, isInEveryRound, context, onShowExercise }: ExerciseCardProps) {
   const { reference, sets } = exercise;
   const name = getExerciseName(reference);
   const steps = sets.map(({ step }) => step);
   const workingSets = listWorkingSets({ sets: steps });
-  const summarizedSets = workingSets.length > 0 ? workingSets : steps;
+  const isWarmUpOnly = workingSets.length === 0;
+  const summarizedSets = isWarmUpOnly ? steps : workingSets;
   const description = describeSets(summarizedSets, context, isInEveryRound);
-  const setTexts = workingSets.map((step) => formatSpokenSets(describeSets([step], context)));
+  const setTexts = summarizedSets.map((step) => formatSpokenSets(describeSets([step], context)));
   const areSetsEqual = new Set(setTexts).size <= 1;
-  const listedSets = sets.filter(({ step }) => step.isWarmUp || !areSetsEqual);
+  const listedSets = sets.filter(({ step }) => !areSetsEqual || !summarizedSets.includes(step));
   const hasDetails = listedSets.length > 0 || steps.some((step) => step.note !== undefined);
   return (
     <>
       <Touchable
-        label={`${name}: ${formatSpokenSets(description)}`}
+        label={`${name}${isWarmUpOnly ? ', warm-up' : ''}: ${formatSpokenSets(description)}`}
         onPress={() => onShowExercise(reference)}
         style={styles.summary}
       >
         <ExerciseTile exercise={reference} size={TILE_SIZE} color={FORMAT_COLORS[context.format]} />
         <Column gap={0} isFlexible>
+          {isWarmUpOnly && (
+            <Text variant="label" color={colors.warning}>
+              Warm-up
+            </Text>
+          )}
           <Text variant="bodyStrong">{name}</Text>
           <SetsLine description={description} details={[describeTempo(steps)]} />
         </Column>
