@@ -2,7 +2,6 @@ import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { focusManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DarkTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -11,7 +10,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AuthContext, useAuthState } from '@/data/auth/auth-context';
 import { PushTokenRevocation } from '@/features/notifications';
-import { useIsForeground } from '@/services/device-hooks';
 import { useServices } from '@/services/services-context';
 import { DoubleTapGuard } from '@/ui/double-tap-guard';
 import { setUses24HourClock } from '@/ui/format';
@@ -68,15 +66,8 @@ function usePhoneTimeFormat(): void {
   }, [device, lifecycle]);
 }
 
-/** React Query detects the background only in a browser, and would poll throughout a run. */
-function useQueryFocus(): void {
-  const isForeground = useIsForeground();
-  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
-}
-
 export function RootLayout() {
   usePhoneTimeFormat();
-  useQueryFocus();
   const authenticator = useStartedAuthenticator();
 
   return (
