@@ -38,5 +38,6 @@ export function MarkerSummary({ kind, coordinates, title, children }: MarkerSumm
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  // Yoga ignores the `flexBasis` of a row's only flexible child.
+  text: { flex: 1, minWidth: 170 },
 });

@@ -93,12 +93,8 @@ export function BubbleGame({ runningRound }: { runningRound: RunningRound }) {
           onEnd={endRound}
         >
           <Row align="stretch">
-            <MetricCard label="Score" value={String(round.score)} size="numberLarge" />
-            <MetricCard
-              label="Time left"
-              value={formatClock(getRemainingSec(round))}
-              size="numberLarge"
-            />
+            <MetricCard label="Score" value={String(round.score)} />
+            <MetricCard label="Time left" value={formatClock(getRemainingSec(round))} />
           </Row>
         </PauseOverlay>
       )}
