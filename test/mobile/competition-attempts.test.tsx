@@ -51,6 +51,15 @@ describe('an attempt', () => {
     );
   });
 
+  test('with the bubble game shows a cancellation', async () => {
+    const competitionId = await openAttempt({ sport: 'hiit', metric: 'score' });
+
+    phone.backend.competitions.cancelCompetition(competitionId);
+    await advanceTime(30_000);
+
+    expect(await screen.findByText(/^The competition was cancelled/)).toBeOnTheScreen();
+  });
+
   test('at a ride first saves a paused run', async () => {
     await phone.launchApp('/outdoor?sport=running');
     await pressControl('Start run');

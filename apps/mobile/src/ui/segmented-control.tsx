@@ -7,8 +7,12 @@ import { Touchable } from './touchable';
 
 /** With more options than this, a segment's width follows its label, so that every label fits. */
 const MAX_EQUAL_WIDTH_COUNT = 4;
-/** With more options than this, enlarged labels would touch. */
-const MAX_FULL_SCALE_COUNT = 3;
+
+/** Returns the largest font scale at which the labels of `optionCount` options do not touch. */
+function getMaxFontScale(optionCount: number): number {
+  if (optionCount > MAX_EQUAL_WIDTH_COUNT) return 1;
+  return optionCount === MAX_EQUAL_WIDTH_COUNT ? 1.1 : 1.3;
+}
 
 export interface Option<Value extends string> {
   value: Value;
@@ -58,7 +62,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="captionStrong"
                 color={isSelected ? colors.textOnColor : colors.textMuted}
-                maxFontSizeMultiplier={options.length > MAX_FULL_SCALE_COUNT ? 1.1 : 1.3}
+                maxFontSizeMultiplier={getMaxFontScale(options.length)}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
