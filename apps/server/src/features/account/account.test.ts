@@ -39,7 +39,6 @@ import { setUpTestServer } from '../../../../../test/server/test-server';
 import type { TestUser } from '../../../../../test/server/test-user';
 import { waitForLockWaiter } from '../../../../../test/server/wait-for-lock-waiter';
 import { createTokenPair } from '../auth';
-import { suspendAuthor } from '../reports/suspension';
 import { findRecord, saveRecord } from '../sync';
 
 const server = await setUpTestServer();
@@ -163,7 +162,10 @@ describe('export', () => {
 
   test('has rows in every section for a user of every feature', async () => {
     const { user } = await createActiveUser();
-    await suspendAuthor(server.context, user.id);
+    await server.database
+      .insertInto('suspensions')
+      .values({ userId: user.id, suspendedAt: server.clock.now() })
+      .execute();
 
     const { sections } = await user.call(exportAccountEndpoint);
 
