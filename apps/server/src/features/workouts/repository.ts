@@ -47,7 +47,10 @@ function selectVisible(
     .$narrowType<{ workout: Workout; shareNumber: number }>();
 }
 
-function selectCandidates(database: Database, { format, beforeShareNumber }: SharedWorkoutSearch) {
+function selectCandidates(
+  database: Database,
+  { format, beforeShareNumber }: Pick<SharedWorkoutSearch, 'format' | 'beforeShareNumber'>,
+) {
   const query = format
     ? selectShared(database).where('format', '=', format)
     : selectShared(database);
@@ -77,10 +80,14 @@ async function appendIndexedMatches(
   blocks?: readonly number[],
 ): Promise<SharedWorkoutRow[]> {
   const beforeShareNumber = rows.at(-1)?.shareNumber ?? search.beforeShareNumber;
-  let matchingNumbers = selectCandidates(database, { ...search, beforeShareNumber })
+  let matchingNumbers = selectCandidates(database, { format: null, beforeShareNumber })
     .clearSelect()
     .select('shareNumber')
     .where(matchesTerms(search.terms));
+  // These two conditions have the form of the word index's columns.
+  if (search.format) {
+    matchingNumbers = matchingNumbers.where(sql<boolean>`array[format] && ${[search.format]}`);
+  }
   if (blocks) {
     matchingNumbers = matchingNumbers.where(
       sql<boolean>`array[share_number / ${sql.lit(SHARE_NUMBERS_PER_BLOCK)}] && ${blocks}`,
@@ -103,7 +110,7 @@ async function appendIndexedMatches(
 function estimateNextBlocks(recentRows: readonly SharedWorkoutRow[], limit: number) {
   const [newest, oldest] = [recentRows[0]?.shareNumber, recentRows.at(-1)?.shareNumber];
   if (newest === undefined || oldest === undefined || newest === oldest) return undefined;
-  const meanGap = Math.max(RECENT_SCAN_ROW_COUNT, newest - oldest) / recentRows.length;
+  const meanGap = Math.max(RECENT_SCAN_ROW_COUNT, newest - oldest) / (recentRows.length - 1);
   const span = 2 * meanGap * (limit - recentRows.length);
   const firstBlock = Math.floor((oldest - span) / SHARE_NUMBERS_PER_BLOCK);
   const lastBlock = Math.floor(oldest / SHARE_NUMBERS_PER_BLOCK);
@@ -129,7 +136,8 @@ export async function listSharedWorkouts(
   const recentRows = await listRecentMatches(database, search);
   if (recentRows.length === limit) return recentRows;
 
-  const blocks = estimateNextBlocks(recentRows, limit);
+  // One of several terms can be very common, which makes a second scan of the index too costly.
+  const blocks = terms.length === 1 ? estimateNextBlocks(recentRows, limit) : undefined;
   const rows = blocks
     ? await appendIndexedMatches(database, search, recentRows, blocks)
     : recentRows;
