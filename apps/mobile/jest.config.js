@@ -30,7 +30,8 @@ function createProject(platform, platformPreset, testMatch) {
     presets: ['babel-preset-expo'],
     // Metro resolves `import()` itself, and Jest does not.
     plugins: ['@babel/plugin-transform-dynamic-import'],
-    caller: { name: 'metro', bundler: 'jest', platform },
+    // As in the app's build, `engine` keeps classes and async functions untransformed.
+    caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
   };
   return {
     ...preset,
@@ -54,6 +55,8 @@ function createProject(platform, platformPreset, testMatch) {
       // expo-router's test library installs this mock, which lacks what the reorderable list uses.
       '^react-native-reanimated/mock$': '<rootDir>/test/mobile/actual-reanimated.cjs',
     },
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
     setupFilesAfterEnv: ['<rootDir>/test/mobile/setup.ts'],
   };
 }
