@@ -51,22 +51,29 @@ test('acceptance check 12: a bookmark from a long press persists after a restart
   await expect(page.getByRole('button', { name: 'Bookmark: Harbour steps' })).toBeVisible();
 });
 
-test('a nearby competition is joined from its pin, and no request leaves the loopback interface', async ({
-  page,
-  createUser,
-}) => {
-  const hostnames = new Set<string>();
-  page.on('request', (request) => hostnames.add(new URL(request.url()).hostname));
+async function joinNearbyCompetition(page, createUser): Promise<void> {
   await publishCompetition(await createUser(), {
     title: 'Beach reps',
     location: { lat: 43.5, lng: 16.452 },
   });
   await openWithLocation(page, await createUser(), '/map');
-
   await pressButton(page, 'Competition: Beach reps');
   await pressButton(page, 'Join competition');
+}
+
+test('a nearby competition is joined from its pin', async ({ page, createUser }) => {
+  await joinNearbyCompetition(page, createUser);
 
   await expect(page.getByRole('dialog').getByText('Joined')).toBeVisible();
+});
+
+test('no request of the map leaves the loopback interface', async ({ page, createUser }) => {
+  const hostnames = new Set<string>();
+  page.on('request', (request) => hostnames.add(new URL(request.url()).hostname));
+
+  await joinNearbyCompetition(page, createUser);
+  await page.getByRole('dialog').getByText('Joined').waitFor();
+
   // The worker's blob URL has no hostname.
   expect(
     [...hostnames].filter((hostname) => !['', 'localhost', '127.0.0.1'].includes(hostname)),

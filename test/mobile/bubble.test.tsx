@@ -88,6 +88,13 @@ describe('during a round', () => {
     expect(phone.fakes.audio.getSoundNames().at(-1)).toBe('pop');
   });
 
+  it('plays a haptic effect for a pop', async () => {
+    const phone = await startRound();
+    const earlierEffectCount = phone.fakes.haptics.getPlayedEffects().length;
+    popBubble(phone);
+    expect(phone.fakes.haptics.getPlayedEffects().slice(earlierEffectCount)).toEqual(['light']);
+  });
+
   it.each([-3_600_000, 3_600_000])('ignores a clock change of %i ms', async (deltaMs) => {
     const { store } = await startRound();
     await skipTime(20);

@@ -68,7 +68,7 @@ describe('permission', () => {
     },
   );
 
-  it('is noticed when the user returns from Settings', async () => {
+  it('is detected when the user returns from Settings', async () => {
     const camera = createFakeCamera();
     camera.setPermission('denied');
     const { setForeground } = await renderCamera(camera);

@@ -30,7 +30,7 @@ describe('the event calendar', () => {
     expect(screen.queryByText('Later')).toBeNull();
   });
 
-  test('publishes an event at the place that was picked', async () => {
+  test('publishes an event at the location that was picked', async () => {
     const phone = await createPhoneInSplit();
     await phone.launchApp('/events/edit?date=2199-05-18');
     await fillField('Title', 'Spring half');
@@ -47,7 +47,7 @@ describe('the event calendar', () => {
     ]);
   });
 
-  test('asks for the place of a new event', async () => {
+  test('asks for the location of a new event', async () => {
     const phone = await createPhoneInSplit();
     await phone.launchApp('/events/edit');
     await fillField('Title', 'Spring half');

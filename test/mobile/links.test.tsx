@@ -123,7 +123,7 @@ test("a starter workout's link opens it", async () => {
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 });
 
-test('a truncated link leads nowhere', async () => {
+test('a truncated link opens the not-found screen', async () => {
   await phone.launchApp(linkPath.slice(0, -5));
 
   expect(await screen.findByText('Nothing here')).toBeOnTheScreen();

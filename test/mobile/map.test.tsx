@@ -153,7 +153,7 @@ describe('a bookmark', () => {
     expect(phone.store.list('bookmarks')).toMatchObject([SPLIT]);
   });
 
-  test('from the list asks for a place when location is denied', async () => {
+  test('from the list asks for a position when location is denied', async () => {
     const phone = await createSignedInPhone();
     phone.fakes.location.setPermission('denied');
     await phone.launchApp('/map');

@@ -242,7 +242,12 @@ describe('a date', () => {
     expect(
       findOpenQuestions(readStrong(formatStrongRow({ date: '12/4/2023 15:54' })).history)
         .ambiguousStart,
-    ).not.toBeNull();
+    ).toMatchObject({
+      timesMs: {
+        dayFirst: new Date(2023, 3, 12, 15, 54).getTime(),
+        monthFirst: new Date(2023, 11, 4, 15, 54).getTime(),
+      },
+    });
   });
 
   test('follows the order that another row shows', () => {

@@ -56,7 +56,7 @@ describe.each([1, 5, 60])('in batches of %i', (batchSize) => {
     expect(deliverTrack({ batchSize })).toEqual(TRACK);
   });
 
-  it('keeps the timestamps of batches that are held back and delivered together', () => {
+  it('keeps the timestamps of batches that are deferred and delivered together', () => {
     const getDeliveryMs = (timeMs) => Math.ceil((timeMs + 1) / 300_000) * 300_000;
     expect(deliverTrack({ batchSize, getDeliveryMs })).toEqual(TRACK);
   });

@@ -55,14 +55,14 @@ describe('logging', () => {
     expect(driver.listShownSets().map((set) => set.weightKg)).toEqual([80, 60, null]);
   });
 
-  it('returns to the sets that were passed over', () => {
+  it('returns to the pending sets before the selected one', () => {
     const driver = startSetTable(REQUEST);
     driver.dispatch({ type: 'logSet', setId: 2 });
 
     expect(driver.getView()).toMatchObject({ phase: 'rest', upcomingSetIndex: 0 });
   });
 
-  it('takes back a logged set and its rest', () => {
+  it('undoes a logged set and its rest', () => {
     const driver = startSetTable(REQUEST);
     driver.logSets(1);
     driver.dispatch({ type: 'selectSet', setId: 0 });

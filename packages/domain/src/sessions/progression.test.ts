@@ -50,7 +50,7 @@ describe('suggestLevelScale', () => {
     ).toBeNull();
   });
 
-  it('does not hold the step that the cap cut short against an AMRAP', () => {
+  it('ignores the step of an AMRAP that the cap truncated', () => {
     const { workout, sessions } = recordSessions([25, 25, 25], {
       format: 'amrap',
       amrapCapSec: 60,

@@ -170,7 +170,7 @@ describe('thresholds', () => {
     ).toHaveLength(2);
   });
 
-  test('the threshold forgets all but the last five reps', () => {
+  test('the threshold depends on the last five reps only', () => {
     const squats = [
       ...createRepKeyframes('squat', { repCount: 8 }),
       ...createRepKeyframes('squat', { repCount: 5, amplitude: 0.62 }),

@@ -18,7 +18,7 @@ test.each([
   ['km', [5130, 3300, 3300], ['5.13', '3.30', '3.30']],
   ['km', [3303, 3300], ['3.303', '3.300']],
   ['mi', [3305, 3304], ['2.0539', '2.0533']],
-] as const)('shows the digits in %s that tell %j apart', (unit, distancesM, expectedTexts) => {
+] as const)('shows the digits in %s that distinguish %j', (unit, distancesM, expectedTexts) => {
   const format = chooseMetricFormat('distance', unit, distancesM);
 
   expect(distancesM.map((distanceM) => formatMetricNumber(format, distanceM))).toEqual(

@@ -172,7 +172,7 @@ describe('export', () => {
     expect(Object.keys(sections).filter((name) => sections[name]?.length === 0)).toEqual([]);
   });
 
-  test('holds the account and its records unchanged', async () => {
+  test('contains the account and its records unchanged', async () => {
     const user = await server.createUser();
     const bookmark = await user.saveRecord('bookmarks', buildBookmark({ name: '=1+1 "</script>' }));
 
@@ -185,7 +185,7 @@ describe('export', () => {
   test.each([
     ['many small', 450, ''],
     ['few large', 5, 'é'.repeat(100_000)],
-  ])('holds each of %s records once', async (_, recordCount, name) => {
+  ])('contains each of %s records once', async (_, recordCount, name) => {
     const user = await server.createUser();
     const bookmarks = Array.from({ length: recordCount }, () => ({ ...buildBookmark(), name }));
     await server.database
@@ -210,7 +210,7 @@ describe('export', () => {
     expect((await user.call(exportAccountEndpoint)).sections.bookmarks).toEqual([]);
   });
 
-  test("does not hold a friend's email address", async () => {
+  test("does not contain a friend's email address", async () => {
     const { user, friend } = await createActiveUser();
 
     expect((await user.send(exportAccountEndpoint)).body).not.toContain(friend.email);

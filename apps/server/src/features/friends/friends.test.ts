@@ -130,13 +130,13 @@ describe('a block', () => {
     });
   });
 
-  test('allows requests again once it is lifted', async () => {
+  test('allows requests again once it is removed', async () => {
     await first.call(unblockUserEndpoint, { params: { id: second.id } });
 
     expect((await sendRequest(second, first.friendCode)).status).toBe('pending');
   });
 
-  test('cannot be lifted by the blocked user', async () => {
+  test('cannot be removed by the blocked user', async () => {
     await second.call(unblockUserEndpoint, { params: { id: first.id } });
 
     expect((await first.call(listFriendsEndpoint)).blockedUsers).toMatchObject([{ id: second.id }]);

@@ -22,7 +22,7 @@ async function getHealthStatus(): Promise<number> {
   return (await server.app.inject('/health')).statusCode;
 }
 
-describe('a frozen PostgreSQL', () => {
+describe('an unresponsive PostgreSQL', () => {
   test('fails the health check with 503', async () => {
     await getHealthStatus();
 

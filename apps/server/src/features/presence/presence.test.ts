@@ -138,7 +138,7 @@ describe('a report', () => {
   });
 });
 
-describe('nothing ties a user to a cell', () => {
+describe('no record links a user to a cell', () => {
   it('adds the user id to no table', async () => {
     const user = await createSharingUser();
     const tablesBefore = await findTablesContaining(server.database, user.id);

@@ -257,7 +257,7 @@ describe('a report of a user', () => {
     ]);
   });
 
-  test('points the operator from hiding to suspending', async () => {
+  test('rejects hiding with a message that names suspension', async () => {
     const [{ id }] = await listOpenReports(context);
 
     await expect(hideReportedContent(context, id)).rejects.toThrow('can be suspended');

@@ -121,7 +121,7 @@ describe('a break', () => {
     expect(getPushChange(fixture, MONDAY + dayCount).target).toBe(target);
   });
 
-  it('does not use up weeks of the block', () => {
+  it('does not consume weeks of the block', () => {
     const fixture = createPlanFixture();
     fixture.performDay(MONDAY);
 

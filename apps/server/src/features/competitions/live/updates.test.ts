@@ -100,7 +100,7 @@ describe('a subscriber', () => {
     expect(client.received.leaderboards).toHaveLength(2);
   });
 
-  test('is told when the job closes the competition', async () => {
+  test('is notified when the job closes the competition', async () => {
     const { received } = await subscribeAs(socketServer, owner, competition.id);
     server.clock.setTime(competition.endsAt);
 
@@ -109,7 +109,7 @@ describe('a subscriber', () => {
     await expect.poll(() => received.leaderboards.at(-1)?.state, WAIT_OPTIONS).toBe('closed');
   });
 
-  test('is told when the owner cancels', async () => {
+  test('is notified when the owner cancels', async () => {
     const { received } = await subscribeAs(socketServer, owner, competition.id);
 
     await owner.call(cancelCompetitionEndpoint, { params: { id: competition.id } });
@@ -126,7 +126,7 @@ describe('a subscriber', () => {
     await expect.poll(() => received.standing, WAIT_OPTIONS).toBeNull();
   });
 
-  test('catches up on an entry whose notification was lost with the listening connection', async () => {
+  test('receives an entry whose notification was lost with the listening connection', async () => {
     const { received } = await subscribeAs(socketServer, owner, competition.id);
 
     await server.database.transaction().execute(async (transaction) => {

@@ -106,14 +106,14 @@ test('a stranger who passes a user within the top three causes nothing', async (
 test.each([
   ['at once', [], [40, 50, 60]],
   ['from third place', [40, 50], [60]],
-])('a user who is pushed out of the top three %s is told', async (_, earlier, later) => {
+])('a user who is pushed out of the top three %s is notified', async (_, earlier, later) => {
   await addStrangers(...earlier);
   await addStrangers(...later);
 
   expect(await readInbox(user)).toEqual(['You dropped out of the top three.']);
 });
 
-test('a user who was fourth already is not told', async () => {
+test('a user who was fourth already is not notified', async () => {
   const [, , fourth] = await addStrangers(50, 40, 20);
 
   await addStrangers(60);
@@ -121,7 +121,7 @@ test('a user who was fourth already is not told', async () => {
   expect(await readInbox(fourth)).toEqual([]);
 });
 
-test('a user who deletes their own best session is not told', async () => {
+test('a user who deletes their own best session is not notified', async () => {
   const session = buildRepSession(new Date(competition.startsAt), 70);
   await submitAttempt(user, competition, { session });
   await addStrangers(40, 50, 60);

@@ -80,7 +80,7 @@ describe('a message', () => {
     expect(messages.flat()).toHaveLength(1);
   });
 
-  test('stands for all pending notifications', async () => {
+  test('summarises all pending notifications', async () => {
     await receiveFriendRequest(server, user);
     await receiveFriendRequest(server, user);
 
@@ -104,7 +104,7 @@ describe('a message', () => {
     expect(new Set((await sendMessages()).map((message) => message.to)).size).toBe(120);
   });
 
-  test("is not held up by another Expo project's token", async () => {
+  test("is not blocked by another Expo project's token", async () => {
     const otherUser = await server.createUser();
     server.pushService.setTokenBehavior(await registerPhone(otherUser), { project: '@other/app' });
     await receiveFriendRequest(server, otherUser);
@@ -199,7 +199,7 @@ describe('a failure', () => {
     expect(batches.map((messages) => messages.length)).toEqual([0, 1]);
   });
 
-  test('is given up after eight attempts', async () => {
+  test('is not retried after eight attempts', async () => {
     server.pushService.setOutage(503);
     for (let attemptIndex = 0; attemptIndex < 8; attemptIndex += 1)
       await sendMessages(64 * MINUTE_MS);
