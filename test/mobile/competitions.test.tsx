@@ -315,7 +315,7 @@ describe('the editor', () => {
     expect(await screen.findByText(/^Until .*, 23:59$/)).toBeOnTheScreen();
   });
 
-  test('takes a deselected invitee off a draft', async () => {
+  test('removes a deselected invitee from a draft', async () => {
     const id = addDraft(addFriend('Athlete B'));
     await phone.launchApp(`/competitions/edit?id=${id}`);
     await screen.findByText('Athlete B');

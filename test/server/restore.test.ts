@@ -111,7 +111,7 @@ describe('after a restore of the server', () => {
     ]);
   });
 
-  test('a phone notices it even though another phone has written since', async () => {
+  test('a phone detects it even though another phone has written since', async () => {
     const phone = await createUserPhone();
     const idlePhone = await addSecondPhone(phone);
     const restoreBackup = await server.createBackup();

@@ -7,8 +7,8 @@ import {
   HOUR_MS,
 } from '../../../../test/competition-factories';
 import { buildStepResult, buildWorkout } from '../../../../test/factories';
+import { evaluateTestAttempt, START } from '../../../../test/support/evaluate-test-attempt';
 import type { Session } from '../sessions/session';
-import { evaluateTestAttempt, START } from './test-support';
 
 describe('any metric', () => {
   test.each<[string, Partial<Session>, string]>([

@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 
 import { addMs, buildCameraStep, buildRepSession } from '../../../../test/competition-factories';
 import { buildStep, buildStepResult, buildWorkout } from '../../../../test/factories';
+import { evaluateTestAttempt, START } from '../../../../test/support/evaluate-test-attempt';
 import type { Session, StepResult } from '../sessions/session';
 import { applySetDrafts, createSessionDraft } from '../sessions/session-draft';
-import { evaluateTestAttempt, START } from './test-support';
 
 /** Returns the fields of a session after the user has typed `repCounts` for its sets. */
 function correctRepCounts(fields: Partial<Session>, repCounts: number[]): Session {

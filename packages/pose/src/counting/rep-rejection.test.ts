@@ -13,9 +13,9 @@ import {
   STAND,
 } from '../../../../dev/pose-generator/keyframes';
 import type { Occlusion } from '../../../../dev/pose-generator/render-trace';
+import { CROUCH_POSE, PLANK_POSE, SQUAT_POSE } from '../../../../test/support/common-poses';
 import { LANDMARK_INDEX } from '../landmarks/pose-frame';
 import { findReps } from './find-reps';
-import { CROUCH_POSE, PLANK_POSE, SQUAT_POSE } from './test-support';
 
 describe('movements around a set', () => {
   test.each(['push-up', 'mountain-climber', 'sit-up', 'squat', 'lunge'] as const)(

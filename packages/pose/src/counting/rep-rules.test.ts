@@ -18,10 +18,10 @@ import {
   STAND,
 } from '../../../../dev/pose-generator/keyframes';
 import type { Occlusion } from '../../../../dev/pose-generator/render-trace';
+import { CROUCH_POSE, PLANK_POSE, SQUAT_POSE } from '../../../../test/support/common-poses';
 import { LANDMARK_INDEX } from '../landmarks/pose-frame';
 import { findReps } from './find-reps';
 import { createRepCounter } from './rep-counter';
-import { CROUCH_POSE, PLANK_POSE, SQUAT_POSE } from './test-support';
 
 describe('the cycle', () => {
   test('a squat without a return does not count', () => {

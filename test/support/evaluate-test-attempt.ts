@@ -1,12 +1,7 @@
-import {
-  buildCompetitionSettings,
-  buildRepSession,
-  HOUR_MS,
-} from '../../../../test/competition-factories';
-import type { RoutePoint } from '../sessions/recording';
-import type { Session } from '../sessions/session';
-import type { CompetitionSettings } from './competition';
-import { evaluateAttempt } from './evaluate-attempt';
+import { type CompetitionSettings, evaluateAttempt } from '@fitness/domain/competitions';
+import type { RoutePoint, Session } from '@fitness/domain/sessions';
+
+import { buildCompetitionSettings, buildRepSession, HOUR_MS } from '../competition-factories';
 
 export const START = new Date('2026-03-04T12:00:00.000Z');
 const NOW_MS = START.getTime() + HOUR_MS;
