@@ -16,7 +16,7 @@ export function Instruction({ text, detail, color }: InstructionProps) {
   const { isCompact } = useHudLayout();
   return (
     <View accessible role="alert" aria-live="polite" style={styles.scrim}>
-      <Title size={isCompact ? 38 : 54} maxFontSizeMultiplier={1} color={color} isCentered>
+      <Title size={isCompact ? 38 : 48} maxFontSizeMultiplier={1} color={color} isCentered>
         {text}
       </Title>
       {detail !== undefined && (

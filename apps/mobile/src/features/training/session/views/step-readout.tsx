@@ -21,9 +21,9 @@ const MAX_FONT_SIZE = 200;
 const SUFFIX_SCALE = 0.34;
 /** The mean width of a character of the display font, in ems. */
 const CHARACTER_WIDTH = 0.49;
-/** In portrait, the margins and the metronome share the row. */
-const RESERVED_PORTRAIT_WIDTH = 124;
-const LANDSCAPE_WIDTH_FRACTION = 0.41;
+/** In portrait, the margins, the gaps and the metronome share the row. */
+const RESERVED_PORTRAIT_WIDTH = 136;
+const LANDSCAPE_WIDTH_FRACTION = 0.39;
 
 interface Readout {
   value: string;
