@@ -15,12 +15,15 @@ import { Card } from '@/ui/card';
 import { formatClock } from '@/ui/format';
 import { ListGroup, ListRow } from '@/ui/list-row';
 import { Row } from '@/ui/stack';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 import { CameraSwitchRow } from './camera-toggle';
 import { CountCorrection } from './count-correction';
 import { RestAlertRow } from './rest-alert-row';
 import type { SessionViewProps, SetViewProps, SheetOpener } from './view-props';
 
 function SetControls({ runner, view }: SetViewProps) {
+  const isNarrow = useIsNarrowWindow();
+
   function resumeAfter(type: 'previous' | 'skip'): void {
     runner.dispatch({ type });
     runner.dispatch({ type: 'resume' });
@@ -33,7 +36,7 @@ function SetControls({ runner, view }: SetViewProps) {
         <Row gap={10}>
           <Button
             label="Previous"
-            icon={SkipBack}
+            icon={isNarrow ? undefined : SkipBack}
             isCompact
             isFlexible
             isDisabled={!view.canGoBack}
@@ -41,7 +44,7 @@ function SetControls({ runner, view }: SetViewProps) {
           />
           <Button
             label="Skip"
-            icon={SkipForward}
+            icon={isNarrow ? undefined : SkipForward}
             isCompact
             isFlexible
             isDisabled={!view.canSkip}
