@@ -134,6 +134,20 @@ describe('counting at the peak', () => {
     expect(countPresses([...onePress, moveTo(lockout), moveTo(lockout)])).toBe(2);
   });
 
+  test('the last glute bridge of a set counts at the top', () => {
+    const floor = moveTo(getStartPose('glute-bridge'));
+    const top = moveTo(getPeakPose('glute-bridge'));
+    const frames = renderKeyframes([floor, top, floor, top, top]);
+    expect(findReps('glute-bridge', frames)).toHaveLength(2);
+  });
+
+  test('the backswing that opens a set of swings adds no rep', () => {
+    const back = moveTo(getStartPose('kettlebell-swing'), 700);
+    const top = moveTo(getPeakPose('kettlebell-swing'), 700);
+    const frames = renderKeyframes([{ ...top, durationMs: 0 }, back, top, back, top, back]);
+    expect(findReps('kettlebell-swing', frames)).toHaveLength(2);
+  });
+
   test('reaching overhead once does not count as a press', () => {
     expect(countPresses([moveTo(rack), moveTo(lockout), moveTo(lockout)])).toBe(0);
   });

@@ -34,6 +34,7 @@ const HIP_EXTENSION = {
     atStart: [{ measure: thighElevation, min: -0.35 }],
     atPeak: [{ measure: bentKneeAngle, max: 140 }],
   },
+  isCountedAtPeak: true,
   bestCameraView: 'side',
   partialRepCue: 'go-higher',
 } satisfies ExerciseDefinition;
@@ -88,6 +89,7 @@ export const HINGE_EXERCISES = {
       change: [{ measure: hipAngle, min: 5 }],
     },
     isCountedAtPeak: true,
+    startAtPeak: 'if-rising',
     bestCameraView: 'side',
   },
   'glute-bridge': { ...HIP_EXTENSION, isOnFloor: true },
