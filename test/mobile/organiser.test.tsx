@@ -34,9 +34,9 @@ beforeEach(async () => {
 
 describe('an organiser', () => {
   test.each([
-    ['Remove entry', removeEntryEndpoint],
-    ['Remove from competition', removeParticipantEndpoint],
-  ])('chooses "%s" on a leaderboard row', async (label, endpoint) => {
+    ['Remove entry', removeEntryEndpoint, { query: { metricValue: 90 } }],
+    ['Remove from competition', removeParticipantEndpoint, {}],
+  ])('chooses "%s" on a leaderboard row', async (label, endpoint, expectedInput) => {
     const id = addOwnCompetition(-HOUR_MS);
     phone.backend.competitions.addEntry(id, userId, { metricValue: 90 });
     const handler = recordRequests(endpoint);
@@ -46,7 +46,7 @@ describe('an organiser', () => {
     await pressControl(label);
     await respondToConfirmation('Remove');
 
-    expect(handler.mock.calls).toMatchObject([[{ params: { id, userId } }]]);
+    expect(handler.mock.calls).toMatchObject([[{ params: { id, userId }, ...expectedInput }]]);
   });
 
   test('withdraws an invitation from the list of participants', async () => {

@@ -28,6 +28,7 @@ export type CompetitionErrorCode =
   | 'rules_locked'
   | 'not_joined'
   | 'entry_removed'
+  | 'result_changed'
   | 'not_a_friend'
   | 'removed_by_organiser'
   | 'session_not_found';

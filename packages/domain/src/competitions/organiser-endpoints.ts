@@ -27,5 +27,7 @@ export const removeEntryEndpoint = defineEndpoint({
   path: '/v1/competitions/:id/participants/:userId/entry',
   summary: "Remove a participant's result from a live competition",
   params: participantParamsSchema,
+  /** With `metricValue`, another result is not removed, so a repeated or late request is safe. */
+  query: z.object({ metricValue: z.coerce.number<number>().optional() }),
   response: emptyResponseSchema,
 });

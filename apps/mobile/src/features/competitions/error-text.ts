@@ -24,6 +24,7 @@ export const COMPETITION_ERROR_TEXTS: Record<CompetitionErrorCode, string> = {
   import_not_allowed: 'Imported sessions do not count in this competition.',
   route_required: 'Only a session with a GPS route counts.',
   entry_removed: 'The organiser removed this entry.',
+  result_changed: 'This result has changed since you opened it. Check the new one first.',
   game_mismatch: 'Only the full-body bubble game counts.',
   camera_reps_required: 'Only reps that the camera counted are accepted.',
   distance_too_short: 'The session is shorter than the competition’s distance.',

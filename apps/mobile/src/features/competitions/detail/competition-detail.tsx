@@ -80,8 +80,8 @@ function LeaderboardSection({ competition, leaderboardQuery, format }: Leaderboa
         emptyMessage={
           isClosed ? 'Nobody had an entry.' : 'No entries yet. The first one takes the lead.'
         }
-        onRowPress={({ userId, displayName }) =>
-          showMenu({ id: userId, displayName, status: 'joined', hasResult: true })
+        onRowPress={({ userId, displayName, metricValue }) =>
+          showMenu({ id: userId, displayName, status: 'joined', metricValue })
         }
       />
       {reportSheet}

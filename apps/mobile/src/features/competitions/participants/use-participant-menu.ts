@@ -19,7 +19,7 @@ import { useServices } from '@/services/services-context';
 import { useShowActionSheet } from '@/ui/action-sheet';
 import { useShowToast } from '@/ui/toast';
 
-const ENTRY_REMOVAL = { endpoint: removeEntryEndpoint, icon: Eraser, confirmLabel: 'Remove' };
+const ENTRY_REMOVAL = { isEntryRemoval: true, icon: Eraser, confirmLabel: 'Remove' };
 
 const ORGANISER_ACTIONS = {
   best: {
@@ -33,14 +33,14 @@ const ORGANISER_ACTIONS = {
     message: 'Their sessions so far no longer count, for good. They start again from zero.',
   },
   joined: {
-    endpoint: removeParticipantEndpoint,
+    isEntryRemoval: false,
     icon: UserMinus,
     label: 'Remove from competition',
     message: 'Their entries are removed, and they can only come back if you invite them.',
     confirmLabel: 'Remove',
   },
   invited: {
-    endpoint: removeParticipantEndpoint,
+    isEntryRemoval: false,
     icon: MailX,
     label: 'Withdraw invitation',
     message: 'The invitation disappears from their app.',
@@ -49,16 +49,16 @@ const ORGANISER_ACTIONS = {
 };
 type OrganiserAction = (typeof ORGANISER_ACTIONS)[keyof typeof ORGANISER_ACTIONS];
 
-type MenuTarget = Participant & { hasResult?: boolean };
+type MenuTarget = Participant & { metricValue?: number };
 
 function listOrganiserActions(
   competition: Competition,
-  { status, hasResult }: MenuTarget,
+  { status, metricValue }: MenuTarget,
 ): OrganiserAction[] {
   const state = getCompetitionState(competition, Date.now());
   if (state === 'closed' || state === 'cancelled') return [];
   return [
-    ...(hasResult ? [ORGANISER_ACTIONS[competition.scoring]] : []),
+    ...(metricValue === undefined ? [] : [ORGANISER_ACTIONS[competition.scoring]]),
     ORGANISER_ACTIONS[status],
   ];
 }
@@ -71,24 +71,25 @@ export function useParticipantMenu(competition: Competition) {
   const showToast = useShowToast();
   const { listUserActions, reportSheet } = useUserActions();
   const removal = useMutation({
-    mutationFn: ({ endpoint, userId }: OrganiserAction & { userId: string }) =>
-      api.call(endpoint, { params: { id: competition.id, userId } }),
+    mutationFn({ action, target }: { action: OrganiserAction; target: MenuTarget }) {
+      const params = { id: competition.id, userId: target.id };
+      return action.isEntryRemoval
+        ? api.call(removeEntryEndpoint, { params, query: { metricValue: target.metricValue } })
+        : api.call(removeParticipantEndpoint, { params });
+    },
     onError: (error) => showToast(getCompetitionErrorText(error), 'error'),
     onSettled: () => refreshCompetitions(queryClient),
   });
 
-  async function confirmAction(
-    action: OrganiserAction,
-    { id, displayName }: MenuTarget,
-  ): Promise<void> {
+  async function confirmAction(action: OrganiserAction, target: MenuTarget): Promise<void> {
     const { label, message, confirmLabel } = action;
     const confirmation = {
-      title: `${label}: ${displayName}?`,
+      title: `${label}: ${target.displayName}?`,
       message,
       confirmLabel,
       isDestructive: true,
     };
-    if (await dialogs.confirm(confirmation)) removal.mutate({ ...action, userId: id });
+    if (await dialogs.confirm(confirmation)) removal.mutate({ action, target });
   }
 
   function showMenu(target: MenuTarget): void {

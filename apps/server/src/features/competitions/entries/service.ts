@@ -2,6 +2,7 @@ import {
   assertLive,
   type Attempt,
   computeEntry,
+  computeParticipantResult,
   createCompetitionError,
   type EntryResult,
   listCountedEntries,
@@ -62,10 +63,21 @@ export async function submitEntry(
  * Removes a participant's best entry, or every entry of their total, from a live competition. No
  * later sync, submission or joining restores them. `context.database` must be a transaction.
  */
-export function removeEntries(context: ServerContext, key: ParticipantKey): Promise<void> {
+export function removeEntries(
+  context: ServerContext,
+  key: ParticipantKey,
+  expectedValue?: number,
+): Promise<void> {
   return editEntries(context, key, async ([set]) => {
     if (!set) throw createNotJoinedError(key.competitionId);
     const entries = [...set.entries.values()];
+    const metricValue = computeParticipantResult(set.rules, entries)?.metricValue ?? null;
+    if (expectedValue !== undefined && metricValue !== expectedValue) {
+      throw createCompetitionError(
+        'result_changed',
+        `query.metricValue is ${expectedValue}, but the result is ${metricValue}`,
+      );
+    }
     const removedEntries =
       set.rules.scoring === 'total' ? entries : listCountedEntries(set.rules, entries);
     const sessionIds = removedEntries.map((entry) => entry.sessionId);

@@ -111,6 +111,19 @@ test("a removed entry is replaced by the participant's next best", async () => {
   expect(await readRanks(owner, competition)).toEqual([[1, 20]]);
 });
 
+test('a repeated removal of an entry keeps the next best', async () => {
+  await joinAsFriend();
+  await submitReps(friend, competition, 20);
+  await submitReps(friend, competition, 90);
+  const request = { params: { ...params, userId: friend.id }, query: { metricValue: 90 } };
+  await owner.call(removeEntryEndpoint, request);
+
+  await expect(owner.call(removeEntryEndpoint, request)).rejects.toMatchObject({
+    errorCode: 'result_changed',
+  });
+  expect(await readRanks(owner, competition)).toEqual([[1, 20]]);
+});
+
 test.each([removeParticipantEndpoint, removeEntryEndpoint])(
   '$path changes no final result',
   async (endpoint) => {

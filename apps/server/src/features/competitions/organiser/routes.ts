@@ -15,7 +15,8 @@ export function registerOrganiserRoutes(router: Router, context: ServerContext):
     return {};
   });
   router.registerEndpoint(removeEntryEndpoint, async (request) => {
-    await removeResult(context, getCallerKey(request), request.params.userId);
+    const { params, query } = request;
+    await removeResult(context, getCallerKey(request), params.userId, query.metricValue);
     return {};
   });
   router.registerEndpoint(countStrangersEndpoint, (request) =>

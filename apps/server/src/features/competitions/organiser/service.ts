@@ -35,10 +35,11 @@ export function removeResult(
   serverContext: ServerContext,
   ownerKey: ParticipantKey,
   userId: string,
+  expectedValue?: number,
 ): Promise<void> {
   return runCompetitionTransaction(serverContext, ownerKey, async (context) => {
     assertLive(await getOwnedCompetition(context, ownerKey), context.clock.now().getTime());
-    await removeEntries(context, { ...ownerKey, userId });
+    await removeEntries(context, { ...ownerKey, userId }, expectedValue);
   });
 }
 
