@@ -104,7 +104,7 @@ export function WorkoutHero({ workout, levelScale, description, badges }: Workou
       </Row>
       {description !== undefined && <Text color={colors.textMuted}>{description}</Text>}
       <WorkoutChart definition={workout} height={30} />
-      <Row align="flex-start">
+      <Row align="flex-start" style={styles.metrics}>
         {listMetrics(workout, levelScale).map((metric) => (
           <Column key={metric.label} style={styles.metric}>
             <Metric {...metric} />
@@ -117,5 +117,6 @@ export function WorkoutHero({ workout, levelScale, description, badges }: Workou
 
 const styles = StyleSheet.create({
   badges: { flexWrap: 'wrap', marginTop: spacing.xs },
-  metric: { flexGrow: 1, flexShrink: 1 },
+  metrics: { flexWrap: 'wrap' },
+  metric: { flexGrow: 1 },
 });
