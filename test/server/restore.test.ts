@@ -111,6 +111,48 @@ describe('after a restore of the server', () => {
     ]);
   });
 
+  test("a rename of an exercise keeps the other phone's lost set correction", async () => {
+    const phone = await createUserPhone();
+    const exercise = await saveAndSync(phone, 'exercises', buildSavedExercise());
+    const buildSets = (repCount) => [
+      buildStepResult({ ...createSavedExerciseReference(exercise), repCount }),
+    ];
+    const session = buildSession({ stepResults: buildSets(8) });
+    await saveAndSync(phone, 'sessions', session);
+    const renamingPhone = await addSecondPhone(phone);
+    const restoreBackup = await server.createBackup();
+    await saveAndSync(phone, 'sessions', { ...session, stepResults: buildSets(5) });
+    await phone.closeApp();
+
+    await restoreBackup();
+    getStore(renamingPhone).exercises.saveExercise({ ...exercise, name: 'Sled pull' }, exercise);
+    await renamingPhone.sync();
+    await phone.sync();
+    await phone.sync();
+
+    expect(await listOnServer(phone, 'sessions')).toMatchObject([
+      { stepResults: [{ customName: 'Sled pull', repCount: 5 }] },
+    ]);
+  });
+
+  test('a renamed exercise keeps its history although a new one has its former name', async () => {
+    const phone = await createUserPhone();
+    const exercise = await saveAndSync(phone, 'exercises', buildSavedExercise());
+    const stepResults = [buildStepResult(createSavedExerciseReference(exercise))];
+    await saveAndSync(phone, 'sessions', buildSession({ stepResults }));
+    const restoreBackup = await server.createBackup();
+    getStore(phone).exercises.saveExercise({ ...exercise, name: 'Sled pull' }, exercise);
+    getStore(phone).exercises.saveExercise(buildSavedExercise({ name: exercise.name }));
+    await phone.sync();
+
+    await restoreBackup();
+    await phone.sync();
+
+    expect(await listOnServer(phone, 'sessions')).toMatchObject([
+      { stepResults: [{ customName: 'Sled pull' }] },
+    ]);
+  });
+
   test('a phone detects it even though another phone has written since', async () => {
     const phone = await createUserPhone();
     const idlePhone = await addSecondPhone(phone);

@@ -158,6 +158,85 @@ describe('a file that both phones import', () => {
 
     expectOnBothPhones('sessions', [{}, {}]);
   });
+
+  test('stays if the other phone imported it anew while this one held a rejected edit', async () => {
+    const sessions = importLog(getStore(firstPhone));
+    await syncBothPhones();
+    const undoAndImport = (store) => {
+      for (const { id } of sessions) store.remove('sessions', id);
+      importLog(store);
+    };
+
+    await changeConcurrently(undoAndImport, (store) => {
+      createSessionEdit(sessions[0], { note: 'Edited' })(store);
+      const [write] = store.outbox.listPendingWrites(1);
+      store.outbox.rejectWrite({ ...write, errorCode: 'storage_limit_reached', message: 'full' });
+    });
+    await syncBothPhones();
+
+    expect(listSessions(firstPhone)).toHaveLength(3);
+  });
+
+  describe('and edit', () => {
+    const createEditedImport = (row, changes) => (store) =>
+      createSessionEdit(importLog(store, `${STRONG_HEADER}\n${row}`)[0], changes)(store);
+    const PUSH_ROW = '2025-03-13,Push,1h,Dip,1,0,10,0,0,,,';
+    const listNotes = (phone) => listSessions(phone).map(({ note }) => note);
+
+    test('keeps both edits of one session', async () => {
+      await changeConcurrently(
+        createEditedImport(PUSH_ROW, { note: 'First' }),
+        createEditedImport(PUSH_ROW, { note: 'Second' }),
+      );
+      await syncBothPhones();
+
+      expect(listNotes(firstPhone).sort()).toEqual(['First', 'Second']);
+    });
+
+    test('keeps both edits if a third phone imported it first', async () => {
+      const thirdPhone = await addPhone(firstPhone.getAccount().user.email);
+      importLog(getStore(thirdPhone), `${STRONG_HEADER}\n${PUSH_ROW}`);
+      await thirdPhone.sync();
+
+      createEditedImport(PUSH_ROW, { note: 'First' })(getStore(firstPhone));
+      createEditedImport(PUSH_ROW, { note: 'Second' })(getStore(secondPhone));
+      await syncBothPhones();
+      await syncBothPhones();
+
+      expect(listNotes(firstPhone).sort()).toEqual(['First', 'Second']);
+    });
+
+    test('does not replace another session of that day', async () => {
+      await changeConcurrently(
+        (store) => importLog(store, `${STRONG_HEADER}\n${PUSH_ROW}`),
+        createEditedImport('2025-03-13,Abs,1h,Crunch,1,0,20,0,0,,,', { note: 'Edited' }),
+      );
+
+      expect(listSessions(firstPhone)).toHaveLength(2);
+    });
+
+    test('keeps corrected sets', async () => {
+      const importPush = (store) => importLog(store, `${STRONG_HEADER}\n${PUSH_ROW}`);
+
+      await changeConcurrently(importPush, (store) =>
+        createSetEdit(importPush(store)[0], 5, 20)(store),
+      );
+
+      expectOnBothPhones('sessions', [{ stepResults: [{ repCount: 5 }] }]);
+    });
+  });
+});
+
+test('two imported sessions of one name and day both stay if their sets differ', async () => {
+  const createImport = (row) => (store) =>
+    store.save('sessions', importSessions(readText(`${STRONG_HEADER}\n${row}`))[0]);
+
+  await changeConcurrently(
+    createImport('2025-03-13,Workout,1h,Dip,1,0,10,0,0,,,'),
+    createImport('2025-03-13,Workout,1h,Crunch,1,0,20,0,0,,,'),
+  );
+
+  expectOnBothPhones('sessions', [{}, {}]);
 });
 
 describe.each(['before', 'after'])('an own exercise that is renamed %s another change', (order) => {
@@ -204,10 +283,10 @@ describe.each(['before', 'after'])('an own exercise that is renamed %s another c
   test('keeps its history if the other phone renames it too', async () => {
     await saveOnBothPhones('sessions', buildSession({ stepResults }));
 
-    await renameConcurrently(createRename('Sled row'));
+    await renameConcurrently(createRename('Sled row, 2.5 m'));
     await syncBothPhones();
 
-    const customName = order === 'before' ? 'Sled row' : 'Sled pull';
+    const customName = order === 'before' ? 'Sled row, 2.5 m' : 'Sled pull';
     expectOnBothPhones('sessions', [{ stepResults: [{ customName }] }]);
   });
 });
@@ -237,6 +316,60 @@ describe('an own exercise', () => {
 
     expectOnBothPhones('sessions', [{ editedSteps: [{ customName: 'Sled pull' }] }]);
   });
+});
+
+describe('an own exercise whose former name a new exercise takes', () => {
+  const exercise = buildSavedExercise({ name: 'Row, seated 2.0' });
+  const namesake = { ...exercise, id: crypto.randomUUID() };
+  const buildSessionOf = (savedExercise) =>
+    buildSession({ stepResults: [buildStepResult(createSavedExerciseReference(savedExercise))] });
+
+  function reuseName(store) {
+    store.exercises.saveExercise({ ...exercise, name: 'Cable row' }, exercise);
+    store.exercises.saveExercise(namesake);
+  }
+
+  beforeEach(() => saveOnBothPhones('exercises', exercise));
+
+  test('keeps a session that has a pending edit', async () => {
+    const session = await saveOnBothPhones('sessions', buildSessionOf(exercise));
+
+    createSessionEdit(session, { note: 'Edited' })(getStore(firstPhone));
+    reuseName(getStore(firstPhone));
+    await syncBothPhones();
+
+    expectOnBothPhones('sessions', [
+      { note: 'Edited', stepResults: [{ customName: 'Cable row' }] },
+    ]);
+  });
+
+  test('does not take the history of the new one when that is deleted', async () => {
+    const store = getStore(firstPhone);
+    reuseName(store);
+    store.save('sessions', buildSessionOf(namesake));
+
+    store.exercises.removeExercise(namesake);
+    await syncBothPhones();
+    await syncBothPhones();
+
+    expectOnBothPhones('sessions', [{ stepResults: [{ customName: namesake.name }] }]);
+  });
+});
+
+test("two phones' exercises of one name give their sessions the same muscles", async () => {
+  const createLog = (primaryMuscles) => (store) => {
+    const exercise = buildSavedExercise({ primaryMuscles });
+    store.exercises.saveExercise(exercise);
+    const stepResults = [buildStepResult(createSavedExerciseReference(exercise))];
+    store.save('sessions', buildSession({ stepResults }));
+  };
+
+  await changeConcurrently(createLog(['biceps']), createLog(['triceps']));
+  await syncBothPhones();
+
+  const [{ primaryMuscles }] = getStore(firstPhone).exercises.listExercises();
+  const expectedSession = { stepResults: [{ customTraits: { primaryMuscles } }] };
+  expectOnBothPhones('sessions', [expectedSession, expectedSession]);
 });
 
 describe('plans', () => {

@@ -4,14 +4,16 @@ import { idSchema } from '../common/schemas';
 import { customNameSchema, customTraitsSchema } from './custom-exercise';
 import { CUSTOM_EXERCISE_ID, getExerciseKey, type ExerciseReference } from './exercise-reference';
 
-const MAX_FORMER_NAME_COUNT = 50;
+const KEPT_ALIAS_COUNT = 20;
+/** Leaves room for the aliases that several phones add concurrently. */
+const MAX_ALIAS_COUNT = 100;
 
 /** A user's own exercise. References identify it by its name, ignoring case, and not by `id`. */
 export const savedExerciseSchema = customTraitsSchema.extend({
   id: idSchema,
   name: customNameSchema,
-  /** Another phone can still have written these. The latest comes last. */
-  formerNames: z.array(customNameSchema).max(MAX_FORMER_NAME_COUNT).optional(),
+  /** Every name of a renamed exercise, latest last. Another phone can have written any of them. */
+  aliases: z.array(customNameSchema).max(MAX_ALIAS_COUNT).optional(),
 });
 export type SavedExercise = z.infer<typeof savedExerciseSchema>;
 
@@ -32,31 +34,23 @@ export function getSavedExerciseKey(exercise: SavedExercise): string {
   return getExerciseKey(createSavedExerciseReference(exercise));
 }
 
-/** Lists the keys of the name and the former names of `exercise`. */
-export function listSavedExerciseKeys(exercise: SavedExercise): string[] {
-  const { name, formerNames = [] } = exercise;
-  return [name, ...formerNames].map((name) => getSavedExerciseKey({ ...exercise, name }));
+function listAliasKeys(exercise: SavedExercise): string[] {
+  return (exercise.aliases ?? []).map((name) => getSavedExerciseKey({ ...exercise, name }));
 }
 
-export function addFormerNames(exercise: SavedExercise, names: readonly string[]): SavedExercise {
-  const formerNames = [...new Set([...(exercise.formerNames ?? []), ...names])]
-    .filter((name) => name !== exercise.name)
-    .slice(-MAX_FORMER_NAME_COUNT);
-  return { ...exercise, formerNames: formerNames.length > 0 ? formerNames : undefined };
+/** An exercise that has had only one name gets no alias. */
+export function addAliases(exercise: SavedExercise, names: readonly string[]): SavedExercise {
+  const aliases = [...new Set([...(exercise.aliases ?? []), ...names])].slice(-KEPT_ALIAS_COUNT);
+  return aliases.some((alias) => alias !== exercise.name) ? { ...exercise, aliases } : exercise;
 }
 
-export function removeFormerNames(
-  exercise: SavedExercise,
-  names: readonly string[],
-): SavedExercise {
+export function removeAliases(exercise: SavedExercise, names: readonly string[]): SavedExercise {
   const removedNames = names.map((name) => name.toLowerCase());
-  const formerNames = exercise.formerNames?.filter(
-    (name) => !removedNames.includes(name.toLowerCase()),
-  );
-  return { ...exercise, formerNames };
+  const aliases = exercise.aliases?.filter((alias) => !removedNames.includes(alias.toLowerCase()));
+  return { ...exercise, aliases };
 }
 
-/** Returns `items` with the current reference of each of `exercises`. A name outranks a former name. */
+/** Returns `items` with the current reference of each of `exercises`. A name outranks an alias. */
 export function updateExerciseReferences<Item extends ExerciseReference>(
   items: readonly Item[],
   exercises: readonly SavedExercise[],
@@ -66,7 +60,7 @@ export function updateExerciseReferences<Item extends ExerciseReference>(
     const key = getExerciseKey(item);
     const exercise =
       exercises.find((candidate) => getSavedExerciseKey(candidate) === key) ??
-      exercises.find((candidate) => listSavedExerciseKeys(candidate).includes(key));
+      exercises.find((candidate) => listAliasKeys(candidate).includes(key));
     return exercise ? { ...item, ...createSavedExerciseReference(exercise) } : item;
   });
 }

@@ -149,7 +149,12 @@ function mergeWrite(records: RecordSet, deviceId: string, write: SyncWrite): Ver
   const { document, fieldVersions } = stored
     ? mergeRecords(TABLE_DEFINITIONS[write.table], stored, incoming)
     : incoming;
-  return { document: document && parseDocument(write.table, document), fieldVersions };
+  return {
+    document: document && parseDocument(write.table, document),
+    // With new versions, a derived change would outrank an edit that is replayed after a restore.
+    fieldVersions:
+      write.isConditional && document && stored?.document ? stored.fieldVersions : fieldVersions,
+  };
 }
 
 function applyWrite(records: RecordSet, { userId, deviceId }: Push, write: SyncWrite) {

@@ -34,7 +34,7 @@ const writeSchema = z.object({
   changedFields: z.array(createTextSchema(1, 100)).max(100).optional(),
   /** The latest revision of the record that the device had received when the user made the edit. */
   baseRevision: revisionSchema.optional(),
-  /** The server ignores the write unless the record is still at `baseRevision`. */
+  /** The server ignores the write unless the record is still at `baseRevision`, and changes no version. */
   isConditional: z.boolean().optional(),
   /** Makes the write a replay of a record that a restored server lost, under its original versions. */
   fieldVersions: fieldVersionsSchema.optional(),

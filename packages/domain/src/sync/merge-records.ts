@@ -14,15 +14,15 @@ function isLive(record: VersionedRecord): record is LiveRecord {
   return record.document !== null;
 }
 
-/** Returns the record with the later write to `fields`, and `stored` if they are equal. */
+/** Returns the record with the later write to `fields`, and `first` if they are equal. */
 function selectLater<Candidate extends VersionedRecord>(
   fields: readonly string[],
-  stored: Candidate,
-  incoming: Candidate,
+  first: Candidate,
+  second: Candidate,
 ): Candidate {
   const getRevision = ({ fieldVersions }: Candidate) =>
     Math.max(...fields.map((field) => getFieldVersion(fieldVersions, field).revision));
-  return getRevision(incoming) > getRevision(stored) ? incoming : stored;
+  return getRevision(second) > getRevision(first) ? second : first;
 }
 
 /** Returns `preferred`, unless `other` set `field` with knowledge of its value in `preferred`. */
@@ -44,7 +44,8 @@ function selectUnitSource(
   const conflictingField = unit.find(
     (field) => privacyFields.includes(field) && stored.document[field] !== incoming.document[field],
   );
-  if (conflictingField === undefined) return selectLater(unit, stored, incoming);
+  // At equal versions, a replay can hold a conditional write that a restored server has lost.
+  if (conflictingField === undefined) return selectLater(unit, incoming, stored);
   return stored.document[conflictingField] === true
     ? selectPreferred(conflictingField, incoming, stored)
     : selectPreferred(conflictingField, stored, incoming);

@@ -42,6 +42,7 @@ const definitionsByTable = {
   }),
   exercises: defineTable(savedExerciseSchema, {
     mergeUnits: [['primaryMuscles', 'secondaryMuscles']],
+    collections: { aliases: createArrayCollection() },
   }),
   workouts: defineTable(workoutSchema, {
     mergeUnits: [['format', 'steps', 'tabata', 'amrapCapSec', 'pyramid', 'emom']],

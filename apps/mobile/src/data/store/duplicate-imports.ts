@@ -2,30 +2,60 @@ import type { Session } from '@fitness/domain/sessions';
 
 import type { StoreConnection } from './connection';
 import { selectDocuments } from './documents';
+import type { Outbox } from './outbox';
 import type { RecordWrites } from './record-writes';
 
-/** Finds the session that `session` repeats among `earlierSessions`, which have its `importKey`. */
-function findOriginal(session: Session, earlierSessions: readonly Session[]): Session | undefined {
-  const candidates = earlierSessions.filter(
-    ({ kind, importId }) => kind === session.kind && importId !== session.importId,
-  );
-  // An edit can have changed the name.
-  const canBeRenamed = ({ isEdited }: Session) =>
-    candidates.length === 1 && (isEdited ?? session.isEdited);
-  return candidates.find(
-    (other) => other.workoutName === session.workoutName || canBeRenamed(other),
-  );
+/** Identifies what a file stated, whatever the import's units and exercises and the later edits. */
+function getContentKey(session: Session): string {
+  const { kind, importKey, hrMax, recordedTimes = session } = session;
+  const repCounts = (session.recordedStepResults ?? session.stepResults).map((set) => set.repCount);
+  return JSON.stringify([kind, importKey, hrMax, recordedTimes.activeSec, repCounts]);
+}
+
+/** Compares the fields whose imported values an edit does not preserve. */
+function hasSameLabels(first: Session, second: Session): boolean {
+  return first.workoutName === second.workoutName && first.distanceM === second.distanceM;
 }
 
 /**
  * Deletes the copies of the sessions with `sessionIds` that result from importing one file on two
  * offline phones. Every phone keeps the copy that the server received first, and moves edits to it.
+ * Two copies that are both edited both stay.
  */
 export function removeDuplicateImports(
   { database }: StoreConnection,
   writes: RecordWrites,
+  outbox: Outbox,
   sessionIds: readonly string[],
 ): void {
+  /** `sessions` have one content key, and are in the order in which the server received them. */
+  function removeCopies(sessions: readonly Session[]): void {
+    const isOncePerImport =
+      new Set(sessions.map(({ importId }) => importId)).size === sessions.length;
+    const isCopy = (session: Session, original: Session) =>
+      session.importId !== original.importId &&
+      !(session.isEdited && original.isEdited) &&
+      (hasSameLabels(session, original) ||
+        (isOncePerImport && (session.isEdited ?? original.isEdited)));
+
+    const originalsById = new Map<string, Session>();
+    for (const session of sessions) {
+      const original = [...originalsById.values()].find((other) => isCopy(session, other));
+      if (original === undefined) {
+        // A pending or rejected write can hide that the server has deleted the session.
+        if (outbox.isSynced('sessions', session.id)) originalsById.set(session.id, session);
+        continue;
+      }
+      if (session.isEdited) {
+        const edited = { ...session, id: original.id, importId: original.importId };
+        writes.save('sessions', edited);
+        originalsById.set(edited.id, edited);
+      }
+      // The server deletes the recording with it.
+      writes.remove('sessions', session.id);
+    }
+  }
+
   // CROSS JOIN fixes the join order. SQLite would otherwise read the version of every session.
   const sessions = selectDocuments(
     database,
@@ -38,17 +68,10 @@ export function removeDuplicateImports(
      ORDER BY field_versions ->> '$.id.revision', id`,
     [JSON.stringify(sessionIds)],
   );
-  const keptSessions: Session[] = [];
+  const sessionsByContent = new Map<string, Session[]>();
   for (const session of sessions) {
-    const hasSameKey = ({ importKey }: Session) => importKey === session.importKey;
-    const original = findOriginal(session, keptSessions.filter(hasSameKey));
-    if (original === undefined) {
-      keptSessions.push(session);
-      continue;
-    }
-    if (session.isEdited)
-      writes.save('sessions', { ...session, id: original.id, importId: original.importId });
-    // The server deletes the recording with it.
-    writes.remove('sessions', session.id);
+    const key = getContentKey(session);
+    sessionsByContent.set(key, [...(sessionsByContent.get(key) ?? []), session]);
   }
+  for (const group of sessionsByContent.values()) removeCopies(group);
 }

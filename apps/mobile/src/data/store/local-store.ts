@@ -50,12 +50,11 @@ export function createLocalStore(database: SqlDatabase, options: StoreOptions = 
     getVersion: connection.getVersion,
     /** The synced tables that this release knows, in download order. */
     tables: Object.keys(tableDefinitions) as SyncTable[],
-    isSynced: (table: SyncTable, recordId: string) =>
-      outbox.listRecordWrites({ table, recordId }).length === 0,
+    isSynced: outbox.isSynced,
     ...writes,
     indexPendingSessions: (signal?: AbortSignal) => indexPendingSessions(connection, signal),
     removeDuplicateImports: (sessionIds: readonly string[]) =>
-      removeDuplicateImports(connection, writes, sessionIds),
+      removeDuplicateImports(connection, writes, outbox, sessionIds),
     replaceUserId: (userId: string) => replaceUserId(connection, userId),
 
     analyses: createAnalysisQueries(connection),

@@ -1,4 +1,4 @@
-import type { RecordKey, SyncRejection } from '@fitness/domain/sync';
+import type { RecordKey, SyncRejection, SyncTable } from '@fitness/domain/sync';
 
 import type { SqlValue } from '@/services/databases';
 import type { StoreConnection } from './connection';
@@ -59,7 +59,8 @@ export function createOutbox({ database, notifyChange }: StoreConnection, device
       FROM outbox ${clauses}`;
     return database.select<StoredRow>(statement, parameters).map((row) => ({
       ...row,
-      changedFields: row.changedFields?.split(',') ?? null,
+      changedFields:
+        row.changedFields === null ? null : (JSON.parse(row.changedFields) as string[]),
       isReplay: row.isReplay === 1,
       isConditional: row.isConditional === 1,
     }));
@@ -81,6 +82,8 @@ export function createOutbox({ database, notifyChange }: StoreConnection, device
   return {
     listRecordWrites,
     deleteWrite,
+    isSynced: (table: SyncTable, recordId: string) =>
+      listRecordWrites({ table, recordId }).length === 0,
 
     /**
      * Queues `edit` as one write with the record's rejected edits and those of this launch.
@@ -94,6 +97,7 @@ export function createOutbox({ database, notifyChange }: StoreConnection, device
           (row.deviceId === deviceId || row.errorCode !== null),
       );
       for (const row of replacedRows) deleteWrite(row.sequenceNumber);
+      const changedFields = combineChangedFields([...replacedRows, edit]);
       const hasOwnBase = edit.isOverride || edit.isConditional;
       const earlierBases = hasOwnBase ? [] : replacedRows.map((row) => row.baseRevision);
       updateRows(
@@ -103,7 +107,7 @@ export function createOutbox({ database, notifyChange }: StoreConnection, device
           edit.table,
           edit.recordId,
           deviceId,
-          combineChangedFields([...replacedRows, edit])?.join(',') ?? null,
+          changedFields && JSON.stringify(changedFields),
           Math.min(edit.revision, ...earlierBases),
           Number(edit.isConditional),
         ],

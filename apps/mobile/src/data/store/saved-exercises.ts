@@ -1,12 +1,11 @@
 import {
-  addFormerNames,
+  addAliases,
   createSavedExerciseReference,
   CUSTOM_EXERCISE_ID,
   type ExerciseReference,
   getExerciseKey,
   getSavedExerciseKey,
-  listSavedExerciseKeys,
-  removeFormerNames,
+  removeAliases,
   type SavedExercise,
   updateExerciseReferences,
 } from '@fitness/domain/exercises';
@@ -68,15 +67,10 @@ export function createSavedExercises(
     }
   }
 
-  function updateAllReferences(): void {
-    updateReferences('workouts');
-    updateReferences('sessions');
-  }
-
-  /** A former name belongs to the exercise that had it last. */
-  function assignFormerNames(exerciseId: string, names: readonly string[]): void {
+  /** A name belongs to the exercise that had it last. */
+  function assignAliases(exerciseId: string, names: readonly string[]): void {
     for (const exercise of selectExercises()) {
-      const updateNames = exercise.id === exerciseId ? addFormerNames : removeFormerNames;
+      const updateNames = exercise.id === exerciseId ? addAliases : removeAliases;
       writes.save('exercises', updateNames(exercise, names));
     }
   }
@@ -106,8 +100,8 @@ export function createSavedExercises(
       selectByKey(exerciseKey)[0] ?? null,
 
     /**
-     * Saves `exercise`, and copies it into every workout and session that has its name, a former
-     * one, or `unsavedName`. Returns false, and saves nothing, if `original` has been deleted.
+     * Saves `exercise`, and copies it into every workout and session that has its name, an alias
+     * or `unsavedName`. Returns false, and saves nothing, if `original` has been deleted.
      */
     saveExercise(
       exercise: SavedExercise,
@@ -122,10 +116,11 @@ export function createSavedExercises(
         if (original === null) writes.save('exercises', exercise);
         else writes.saveEdit('exercises', original, exercise);
         saved = findDocument(database, 'exercises', exercise.id) ?? exercise;
-        assignFormerNames(saved.id, replacedNames);
+        assignAliases(saved.id, [...replacedNames, saved.name]);
         for (const version of [previous ?? saved, saved])
           removeByKey(getSavedExerciseKey(version), saved.id);
-        updateAllReferences();
+        updateReferences('workouts');
+        updateReferences('sessions');
       });
       const reference = createSavedExerciseReference(saved);
       const exerciseKeys = [saved.name, ...replacedNames].map((customName) =>
@@ -133,15 +128,6 @@ export function createSavedExercises(
       );
       replacements.emit({ exerciseKeys, reference });
       return true;
-    },
-
-    /** Keeps the history of `previous`, whose name a pull can have replaced with a concurrent one. */
-    preserveName(previous: SavedExercise): void {
-      const current = findDocument(database, 'exercises', previous.id);
-      if (!current || listSavedExerciseKeys(current).includes(getSavedExerciseKey(previous)))
-        return;
-      assignFormerNames(current.id, [previous.name]);
-      updateAllReferences();
     },
 
     /** Lets a draft that is not stored yet follow `saveExercise`. */

@@ -50,9 +50,14 @@ export function createServerRecords(connection: StoreConnection, outbox: Outbox)
     }
   }
 
-  /** Returns the fields that have a pending or rejected edit by the user, or null for the whole record. */
-  function listEditedFields(key: RecordKey): string[] | null {
-    const edits = outbox.listRecordWrites(key).filter((row) => !row.isReplay && !row.isConditional);
+  /**
+   * Returns the fields that have a pending or rejected edit, or null for the whole record. A
+   * conditional edit counts only if it applies at `revision`.
+   */
+  function listEditedFields(key: RecordKey, revision?: number): string[] | null {
+    const edits = outbox
+      .listRecordWrites(key)
+      .filter((row) => !row.isReplay && (!row.isConditional || row.baseRevision === revision));
     const changedFields = combineChangedFields(edits);
     if (changedFields === null || changedFields.includes('id')) return null;
     return expandToMergeUnits(getDefinition(key.table), changedFields);
@@ -79,7 +84,7 @@ export function createServerRecords(connection: StoreConnection, outbox: Outbox)
         return saveRecordVersion(database, record, record);
       }
 
-      const editedFields = listEditedFields(record);
+      const editedFields = listEditedFields(record, record.revision);
       const local = findDocument(database, record.table, record.recordId);
       if (!record.document || !local || !editedFields || writes.some((row) => row.isReplay)) return;
       const document = copyChanges(

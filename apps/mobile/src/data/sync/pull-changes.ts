@@ -14,9 +14,7 @@ const MAX_PAGE_TIMEOUT_MS = 256_000;
 function storeChange(store: LocalStore, record: ServerRecord): void {
   // The receipt of this phone's own write has already brought that revision.
   if (store.serverRecords.findVersion(record)?.revision === record.revision) return;
-  const previousExercise = record.table === 'exercises' && store.get('exercises', record.recordId);
   store.serverRecords.applyRecord(record);
-  if (previousExercise) store.exercises.preserveName(previousExercise);
 }
 
 /** Repairs what phones wrote without knowledge of each other. A pull also lists this phone's writes. */

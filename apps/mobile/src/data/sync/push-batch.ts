@@ -1,5 +1,6 @@
 import {
   createServerVersion,
+  formatRecordKey,
   MAX_PUSH_WRITE_COUNT,
   isEntryChange,
   setFieldVersions,
@@ -59,6 +60,9 @@ export function readPushBatch(context: SyncContext): PushBatch | null {
   let characterCount = 0;
   for (const row of rows) {
     if (row.deviceId !== firstRow.deviceId || row.isReplay !== firstRow.isReplay) break;
+    // The receipt of an earlier write to the record updates the `baseRevision` of a conditional one.
+    const hasSameKey = (write: SyncWrite) => formatRecordKey(write) === formatRecordKey(row);
+    if (row.isConditional && writes.some(hasSameKey)) break;
     const write = createWrite(context.store, row);
     if (write === null) continue;
     characterCount += JSON.stringify(write.document).length;

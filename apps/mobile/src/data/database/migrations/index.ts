@@ -1,5 +1,6 @@
 import { EXERCISE_STATISTICS_MIGRATION } from './exercise-statistics';
 import { EXERCISES_MIGRATION } from './exercises';
+import { OUTBOX_JSON_MIGRATION } from './outbox-json';
 import { OUTDOOR_MIGRATION } from './outdoor';
 import { PLANS_MIGRATION } from './plans';
 import { RECONCILIATION_MIGRATION } from './reconciliation';
@@ -21,4 +22,5 @@ export const ACCOUNT_MIGRATIONS = [
   PLANS_MIGRATION,
   SESSION_BESTS_MIGRATION,
   RECONCILIATION_MIGRATION,
+  OUTBOX_JSON_MIGRATION,
 ];
