@@ -16,7 +16,7 @@ import { buildProfile } from '../factories';
 import { createTestServices } from './create-test-services';
 import { preserveMonotonicTime } from './time';
 
-const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/src/app');
+export const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/src/app');
 
 /** Advances the fake timers and renders the result. */
 export async function advanceTime(durationMs = 0): Promise<void> {

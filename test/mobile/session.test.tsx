@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
@@ -8,7 +6,7 @@ import { Profiler, type ReactNode } from 'react';
 import { ServicesContext } from '@/services/services-context';
 import { buildStep, buildWorkout } from '../factories';
 import { pressControl, respondToConfirmation } from './actions';
-import { advanceTime, createSignedInPhone } from './create-phone';
+import { advanceTime, createSignedInPhone, ROUTE_DIRECTORY } from './create-phone';
 import {
   beginFirstStep,
   performReps,
@@ -19,8 +17,6 @@ import {
   startWorkout,
 } from './session-actions';
 import { sleepPhone } from './time';
-
-const ROUTE_DIRECTORY = path.join(__dirname, '../../apps/mobile/src/app');
 
 let phone: SignedInPhone;
 const countBeats = () =>
