@@ -6,29 +6,9 @@ import {
   readText,
   STRONG_HEADER,
 } from '../../../../test/support/history-files';
-import { findOpenQuestions } from './summarize-history';
+import { formatStrongRow, importStrong, readStrong } from '../../../../test/support/strong-rows';
 
-const readStrong = (...rows) => readText([STRONG_HEADER, ...rows].join('\n'));
-const importStrong = (rows, choices) => importSessions(readStrong(...rows), choices);
 const importHevy = (...rows) => importSessions(readText([HEVY_HEADER, ...rows].join('\n')));
-const listWeightsKg = (session) =>
-  session.stepResults.map((result) => result.weightEntries[0]?.weightKg ?? null);
-
-function formatStrongRow({
-  date = '2025-03-03 18:12:41',
-  duration = '1h 7m',
-  exercise = 'Bench Press (Barbell)',
-  order = 1,
-  weight = 80,
-  reps = 8,
-  distance = 0,
-  seconds = 0,
-  note = '',
-} = {}) {
-  return [date, 'Push', duration, exercise, order, weight, reps, distance, seconds, note, '', '']
-    .map((cell) => `"${cell}"`)
-    .join(',');
-}
 
 const formatHevyRow = (exercise, supersetId = '', note = '', type = 'normal') =>
   `Upper,"3 Sep 2025, 23:25","4 Sep 2025, 00:31",Quiet,${exercise},${supersetId},${note},0,${type},20,12,,,8.5`;
@@ -195,77 +175,6 @@ describe('a FitNotes export', () => {
     );
 
     expect(history.skippedEntries).toMatchObject([{ reason: 'The set was not started.' }]);
-  });
-});
-
-describe('the weight unit', () => {
-  test('is asked for where the file states none', () => {
-    expect(findOpenQuestions(readStrong(formatStrongRow()).history).unitlessSet).toMatchObject({
-      weight: 80,
-    });
-  });
-
-  test('is not asked for without weights', () => {
-    expect(
-      findOpenQuestions(readStrong(formatStrongRow({ weight: 0 })).history).unitlessSet,
-    ).toBeNull();
-  });
-
-  test('applies only to rows that state none', () => {
-    const preview = readText(
-      'Date;Exercise Name;Weight;Weight Unit;Reps\n2025-01-13;Deadlift;100;kg;5\n2025-01-13;Deadlift;100;;5',
-    );
-
-    expect(listWeightsKg(importSessions(preview, { weightUnit: 'lb' })[0])).toEqual([
-      100, 45.359237,
-    ]);
-  });
-});
-
-describe('a date', () => {
-  test.each([
-    '2026-03-08 13:22',
-    '2026/3/8 13:22',
-    '8 Mar 2026, 13:22',
-    'Mar 8, 2026, 1:22 PM',
-    '08.03.2026 13:22',
-    '8 de março de 2026 13:22',
-    '8-Mar-26 13:22',
-    '46089.5569444444',
-  ])('is read from %s', (date) => {
-    expect(importStrong([formatStrongRow({ date })])[0].startedAt).toBe(
-      new Date(2026, 2, 8, 13, 22).toISOString(),
-    );
-  });
-
-  test('is asked about where day and month can be swapped', () => {
-    expect(
-      findOpenQuestions(readStrong(formatStrongRow({ date: '12/4/2023 15:54' })).history)
-        .ambiguousStart,
-    ).toMatchObject({
-      timesMs: {
-        dayFirst: new Date(2023, 3, 12, 15, 54).getTime(),
-        monthFirst: new Date(2023, 11, 4, 15, 54).getTime(),
-      },
-    });
-  });
-
-  test('follows the order that another row shows', () => {
-    const [session] = importStrong(
-      ['4/12/2023 15:54', '4/13/2023 15:54'].map((date) => formatStrongRow({ date })),
-      { dateOrder: 'dayFirst' },
-    );
-
-    expect(new Date(session.startedAt).getMonth()).toBe(3);
-  });
-
-  test('that does not exist skips its row', () => {
-    const { history } = readStrong(
-      formatStrongRow(),
-      formatStrongRow({ date: '2025-02-30 10:00' }),
-    );
-
-    expect(history.skippedEntries[0].reason).toBe('“2025-02-30 10:00” is not a date.');
   });
 });
 
