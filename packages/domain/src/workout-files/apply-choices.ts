@@ -13,9 +13,8 @@ export interface ImportChoices {
   exercisesByName: ReadonlyMap<string, ExerciseReference>;
 }
 
-export function describeUnitlessWeight(weight: number): string {
-  return `The weight “${weight}” has no unit (kg or lb) and is left out.`;
-}
+export const describeUnitlessWeight = (weight: number) =>
+  `The weight “${weight}” has no unit (kg or lb) and is left out.`;
 
 /** Returns each exercise name of the file with its match, in the order of first use. */
 export function listExerciseMatches(workouts: readonly ImportedWorkout[]) {

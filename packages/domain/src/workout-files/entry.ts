@@ -103,6 +103,5 @@ export const getDurationSec = (facts: Facts) => facts.targets?.[0]?.durationSec;
 export const getAmount = (facts: Facts) => facts.targets?.[0]?.amount;
 
 /** Returns one set's value of a list in `Facts`. The last value applies to all later sets. */
-export function getSetValue<Value>(values: readonly Value[] | undefined, setIndex: number) {
-  return values?.[Math.min(setIndex, values.length - 1)];
-}
+export const getSetValue = <Value>(values: readonly Value[] | undefined, setIndex: number) =>
+  values?.[Math.min(setIndex, values.length - 1)];

@@ -75,7 +75,7 @@ export function* findWorkouts(
   entry: Entry,
   plan: Plan,
   skipEntry: SkipEntry,
-): Generator<[Entry, Plan], void> {
+): Generator<[Entry, Plan], void, void> {
   if (isRestDay(entry)) return;
   const { lineNumber, error, getText } = entry;
   if (error && isExercise(entry)) return skipEntry(lineNumber, error);
@@ -88,10 +88,7 @@ export function* findWorkouts(
   // In "Thursday: 30 min run", the name is the exercise's.
   const isExerciseName = entry.isExerciseName === true || isExercise(entry);
   const name = (isExerciseName ? (label ?? entry.name) : (entry.name ?? label)) ?? plan.name;
-  if (isWorkout(entry, plan)) {
-    yield [entry, { ...plan, name }];
-    return;
-  }
+  if (isWorkout(entry, plan)) return yield [entry, { ...plan, name }];
 
   for (const flag of entry.flags) skipEntry(lineNumber, flag);
   const { weightUnit = plan.defaults.weightUnit, restsSec = plan.defaults.restsSec } = entry.facts;

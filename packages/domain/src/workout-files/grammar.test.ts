@@ -23,6 +23,13 @@ describe('an entry', () => {
     ['Plank 30s rest 60s', 'plank 30s rest 60s'],
     ['30-second plank', 'plank 30s'],
     ['Run 1h30', 'run 5400s'],
+    ['Plank 2 x 1/2 min', '2× plank 30s'],
+    ['Plank 1½ min', 'plank 90s'],
+    ['Side plank 30s L/R', 'side-plank 30s (Left side), side-plank 30s (Right side)'],
+    ['"Min 1: 10 burpees"', 'burpee 10'],
+    ['Station 2: 15 squats', 'squat 15 (Station 2)'],
+    ['{ nom: Squat, séries: 2, répétitions: 12, repos: 1mn30 }', '2× squat 12 rest 90s'],
+    ['Squat: { set: 3, reps: 10 }', '3× squat 10'],
     ['Run 5 km in 30 min', 'run 1800s (5 km)'],
     ['5 x 3 min @ 4:30/km, 90s recovery', '5× Interval 180s rest 90s (4:30/km)'],
     ['2 x (3 min hard / 2 min easy)', 'A: Hard 180s, A: Easy 120s, A: Hard 180s, A: Easy 120s'],
@@ -149,5 +156,38 @@ describe('a file', () => {
       'fitnessWorkoutsVersion: 1\nworkouts: [{ name: A, steps: [{ exerciseId: squat, targetReps: 5, sets: 2 }] }]';
 
     expect(describeSteps(importText(text).workouts[0].definition.steps)).toBe('2× squat 5');
+  });
+});
+
+describe('a `round` or `set` key', () => {
+  const describeItems = (...items) =>
+    describeSteps(importEntry(items.join('\n  - ')).definition.steps);
+
+  test('repeats no round when it counts up from 1', () => {
+    expect(
+      describeItems('{ round: 1, steps: [10 burpees] }', '{ round: 2, steps: [15 squats] }'),
+    ).toBe('burpee 10, squat 15');
+  });
+
+  test('repeats no set when it counts up for each exercise', () => {
+    expect(
+      describeItems(
+        '{ name: Squat, set: 1, reps: 8 }',
+        '{ name: Squat, set: 2, reps: 6 }',
+        '{ name: Dip, set: 1, reps: 5 }',
+      ),
+    ).toBe('squat 8, squat 6, dip 5');
+  });
+
+  test('numbers the sets of a list of sets from any start', () => {
+    expect(describeItems('Squat: [{ set: 4, reps: 8 }, { set: 6, reps: 6 }]')).toBe(
+      'squat 8, squat 6',
+    );
+  });
+
+  test('is a count when its values do not count up from 1', () => {
+    expect(
+      describeItems('{ name: Squat, set: 3, reps: 8 }', '{ name: Dip, set: 4, reps: 5 }'),
+    ).toBe('3× squat 8, 4× dip 5');
   });
 });

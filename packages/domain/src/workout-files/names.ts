@@ -26,9 +26,8 @@ export function humanizeName(name: string): string {
 }
 
 /** Formats `target_pace: 5:00` as "Target pace: 5:00". */
-export function humanizePair(text: string): string {
-  return text.replace(/^[^:]+/, humanizeName).replace(/^R(pe|ir)\b/, (key) => key.toUpperCase());
-}
+export const humanizePair = (text: string) =>
+  text.replace(/^[^:]+/, humanizeName).replace(/^R(pe|ir)\b/, (key) => key.toUpperCase());
 
 /** Is equal for names that differ only in punctuation, plurals and the order of their words. */
 const sortLetters = (text: string) =>
@@ -43,6 +42,5 @@ export const resolveExercise = memoizeByText((name): ExerciseReference => {
   return { exerciseId: exercise.id, customName: keepsName ? customName : null };
 });
 
-export function isCatalogueName(name?: string): boolean {
-  return name !== undefined && resolveExercise(name).exerciseId !== CUSTOM_EXERCISE_ID;
-}
+export const isCatalogueName = (name?: string) =>
+  name !== undefined && resolveExercise(name).exerciseId !== CUSTOM_EXERCISE_ID;

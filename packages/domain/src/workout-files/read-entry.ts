@@ -97,10 +97,9 @@ function addItems(entry: Entry, pair: Pair, kind: Entry['childKind']): void {
 
 /** Reads a pair such as `reps: 8-12`, or the entries under such a key. */
 function addValuePair(entry: Entry, pair: Pair, pairs: readonly Pair[]): void {
-  const { field, key, value } = pair;
-  // Beside reps or a time, a `target` is a pace or a muscle. In a list of sets, `set` numbers them.
+  const { field, value } = pair;
+  // Beside reps or a time, a `target` is a pace or a muscle.
   if (field === 'amount' && pairs.some(isTargetPair)) return addRemark(entry, pair);
-  if (/^set$/i.test(key) && value.kind === 'text' && !pairs.some(isNamePair)) return;
   const isItemList =
     value.kind === 'list' &&
     (hasField(pair, 'sets', 'rounds') || value.items.some((item) => findText(item) === null));
@@ -219,6 +218,16 @@ function readItem(item: TreeNode): Entry {
   return { ...child, hasUnknownKey: false };
 }
 
+/** In `[{round: 1, …}, {round: 2, …}]`, the key numbers the items and repeats nothing. */
+function markNumberingAsMetadata(itemPairs: readonly Pair[], keyPattern: RegExp): void {
+  const getNumber = (pair?: Pair) => Number(findText(pair?.value) ?? NaN);
+  const pairs = itemPairs.filter((pair) => keyPattern.test(pair.key) && getNumber(pair) >= 0);
+  const isNext = (pair: Pair, index: number) =>
+    getNumber(pair) <= 1 || getNumber(pair) === getNumber(pairs[index - 1]) + 1;
+  const isSetList = pairs[0]?.field === 'sets' && !itemPairs.some(isNamePair);
+  if (isSetList || pairs.every(isNext)) for (const pair of pairs) pair.field = 'metadata';
+}
+
 /** Reads any node. Each scalar becomes a fact, a name, a note or a child, unless its key is metadata. */
 export function readEntry(node: TreeNode): Entry {
   const text = findText(node);
@@ -226,7 +235,9 @@ export function readEntry(node: TreeNode): Entry {
   const entry = createEntry(node.lineNumber, () => formatNode(node));
   if (node.kind === 'error') return { ...entry, error: node.reason, evidence: EVIDENCE.probable };
   if (node.kind !== 'list') return readMap(entry, sortSections(getPairs(node)));
-  if (isSplitMap(node.items)) return readMap(entry, node.items.flatMap(getPairs));
+  const itemPairs = node.items.flatMap(getPairs);
+  if (isSplitMap(node.items)) return readMap(entry, itemPairs);
+  for (const pattern of [/^set$/i, /^round$/i]) markNumberingAsMetadata(itemPairs, pattern);
   const items = node.items.filter((item) => findText(item) !== '');
   return addChildren(entry, nestUnderHeadings(items.map((item) => readItem(item))));
 }

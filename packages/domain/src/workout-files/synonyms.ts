@@ -29,7 +29,7 @@ const SYNONYMS = {
   label: 'focus day dayname weekday dayofweek week',
   type: 'type format style kind mode sport steptype settype workouttype grouptype blocktype',
   // Targets
-  reps: 'reps rep repetitions repeticiones wiederholungen repcount plannedrepcount reprange repsrange repscheme repstarget repsmin repmin minreps repsperset numreps numberofreps count',
+  reps: 'reps rep repetitions répétitions repeticiones wiederholungen repcount plannedrepcount reprange repsrange repscheme repstarget repsmin repmin minreps repsperset numreps numberofreps count',
   repsPerSide: 'repsperside repseachside repsperleg repsperarm',
   duration: 'duration time hold holdtime length dauer duración durée',
   work: 'work worktime workduration on ontime onduration exercisetime exerciseduration interval',
@@ -38,7 +38,7 @@ const SYNONYMS = {
     'amount value quantity target goal scheme prescription volume setsreps setsxreps endconditionvalue durationvalue',
   distance:
     'distance distancemeters distancem distancekm distancemiles meters metres km miles calories',
-  sets: 'sets set setcount numsets numberofsets totalsets series sätze',
+  sets: 'sets set setcount numsets numberofsets totalsets series séries sätze',
   rounds:
     'rounds round roundcount numrounds numberofrounds totalrounds repeat repeats repeatcount times cycles iterations numberofiterations loops runden rondas',
   perSide: 'perside eachside isperside bothsides sides',

@@ -4,7 +4,7 @@ import type { WeightUnit } from '../common/units';
 const UNITS = {
   intensity: '%|(?:min)? ?/ ?(?:km|mile|mi)|bpm|rpm|watts?|w|°|degrees?|cm|inch(?:es)?',
   sec: `seconds?|secs?|sek(?:unden)?|seg(?:undos)?|s|"|''|″|”`,
-  min: `minut(?:es?|en|os)|mins?|m(?=\\d)|'|′|’`,
+  min: `minut(?:es?|en|os)|mins?|mn|m(?=\\d)|'|′|’`,
   hour: 'hours?|hrs?|h',
   ms: 'ms',
   kg: 'kilo(?:gram)?s?|kgs?',
@@ -18,7 +18,7 @@ const SEC_PER_UNIT: Record<string, number> = { ms: 0.001, sec: 1, min: 60, hour:
 
 const KEYWORDS = {
   x: '[x×*✕]|times',
-  side: '(?:/ ?|(?:on |for )?(?:each|per|ea\\.?|pro|por) )(?:side|leg|arm|hand|direction|way|seite|lado)|e/s|each(?! \\p{L})|ea',
+  side: '(?:/ ?|(?:on |for )?(?:each|per|ea\\.?|pro|por) )(?:side|leg|arm|hand|direction|way|seite|lado)|e/s|l/r|r/l|each(?! \\p{L})|ea',
   max: '(?:to |until )?failure|max(?:imum)?(?: reps| time| hold)?|as many (?:reps )?as possible',
   amrap: 'amrap',
   emom: 'e\\d?mom|every minute(?: on the minute)?',
@@ -56,7 +56,7 @@ export interface Token {
 /** A unit or keyword ends its word, except around the `x` of `60kgx5` and `3xmax`. */
 const WORD_END = '(?:(?<!\\p{L})|(?!\\p{L}|[-–]\\p{L})|(?=x\\d)|(?<=x)(?=max|amrap))';
 const DECIMAL = '\\d+(?:\\.\\d+)?';
-const NUMBER = `\\d+:\\d\\d(?::\\d\\d)?|(?<!\\S)[:.]\\d+|\\d+,\\d\\d?(?= ?(?:kg|lb|min|km))|\\d\\d?,000|${DECIMAL}`;
+const NUMBER = `(?:\\d ?)?(?:½|1/2(?= min))|\\d+:\\d\\d(?::\\d\\d)?|(?<!\\S)[:.]\\d+|\\d+,\\d\\d?(?= ?(?:kg|lb|min|km))|\\d\\d?,000|${DECIMAL}`;
 const SERIES = `${DECIMAL}(?:(?: ?[,/] ?|[-–])${DECIMAL}){2,}(?![\\d.]| ?[x×] ?\\d)`;
 
 const createPattern = (source: string) => new RegExp(source, 'iuy');
@@ -76,9 +76,10 @@ const SUFFIX_PATTERN = createPattern('-?(?!x|ea|e/s|amrap|rpe|rir)\\p{L}+');
 const KEYWORD_PATTERN = createPattern(joinGroups(KEYWORDS));
 const WORD_PATTERN = createPattern("\\p{L}(?:[\\p{L}\\p{M}\\d_'’]|[-–‐‑]\\p{L})*|[^]");
 
-/** Reads `1:30` as 90, `20,5` as 20.5 and `1,000` as 1000. */
+/** Reads `1:30` as 90, `20,5` as 20.5, `1½` as 1.5 and `1,000` as 1000. */
 function parseNumber(text: string): number {
-  const parts = text.replace(',000', '000').replace(',', '.').split(':');
+  const decimal = text.replace(',000', '000').replace(/ ?(½|1\/2)/, '.5');
+  const parts = decimal.replace(',', '.').split(':');
   return parts.reduce((total, part) => total * 60 + Number(part), 0);
 }
 

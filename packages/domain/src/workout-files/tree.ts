@@ -35,17 +35,10 @@ export function createMapNode(pairs: Pair[], lineNumber: number): TreeNode {
   return { kind: 'map', pairs, lineNumber, nodeCount, height };
 }
 
-export function getPairs(node: TreeNode | undefined): Pair[] {
-  return node?.kind === 'map' ? node.pairs : [];
-}
-
-export function hasField({ field }: Pair, ...fields: (Field | null)[]): boolean {
-  return fields.includes(field);
-}
-
-export function findPair(pairs: readonly Pair[], field: Field): Pair | undefined {
-  return pairs.find((pair) => pair.field === field);
-}
+export const getPairs = (node: TreeNode | undefined) => (node?.kind === 'map' ? node.pairs : []);
+export const hasField = ({ field }: Pair, ...fields: (Field | null)[]) => fields.includes(field);
+export const findPair = (pairs: readonly Pair[], field: Field) =>
+  pairs.find((pair) => pair.field === field);
 
 /** Returns the text of a scalar, of `{value: 3, unit: min}` or of `{min: 8, max: 12}`. */
 export function findText(node: TreeNode | undefined): string | null {
