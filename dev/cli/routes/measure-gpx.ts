@@ -5,7 +5,8 @@ import { randomUUID } from 'node:crypto';
 
 /** Records the fixes of a GPX file as the app does, and returns the session's distance. */
 export function measureGpxDistanceM(bytes: Uint8Array, sport: OutdoorSport): number {
-  const segments = sortSegments(runToCompletion(readGpx(new TextDecoder().decode(bytes))).segments);
+  const tracks = runToCompletion(readGpx(new TextDecoder().decode(bytes)));
+  const segments = sortSegments(tracks.flatMap((track) => track.segments));
   const startedAtMs = segments.at(0)?.at(0)?.timestampMs ?? 0;
   const points = runToCompletion(recordRoute(segments, sport, startedAtMs));
   const endedAtMs = startedAtMs + (points.at(-1)?.offsetMs ?? 0);

@@ -108,7 +108,63 @@ describe('a GPX track', () => {
   });
 });
 
+describe('a GPX file with two tracks', () => {
+  function readTracks(gapMs, secondType) {
+    const laterPoints = POINTS.map(({ lat, time }) => ({
+      lat,
+      time: new Date(time.getTime() + 300_000 + gapMs),
+    }));
+    const text = formatGpx() + formatGpx(laterPoints, secondType);
+    return readText(text.replace('</gpx><gpx>', ''), 'a.gpx').history.activities;
+  }
+
+  test('is one activity if a pause separates them', () => {
+    expect(readTracks(60_000, 'running')).toMatchObject([{ activeSec: 600 }]);
+  });
+
+  test('is two activities if they are a day apart', () => {
+    expect(readTracks(86_400_000, 'running')).toHaveLength(2);
+  });
+
+  test('is two activities if their sports differ', () => {
+    expect(readTracks(60_000, 'cycling')).toMatchObject([
+      { sport: 'running' },
+      { sport: 'cycling' },
+    ]);
+  });
+});
+
+test.each([
+  [
+    'a track that never moves',
+    formatGpx(POINTS.map(({ time }) => ({ lat: 45, time }))),
+    /no usable/,
+  ],
+  ['a point without a time', formatGpx().replace(/<time>.*?<\/time>/, ''), /without a time/],
+  ["laps that contradict the route's length", formatTcx().replace('1012.5', '3000'), /differs/],
+])('warns about %s', (_, text, expectedMessage) => {
+  expect(readText(text, 'download').history.adjustedEntries).toMatchObject([
+    { reason: expect.stringMatching(expectedMessage) },
+  ]);
+});
+
+test('rejects a track whose clock was never set', () => {
+  expect(readText(formatGpx().replaceAll('2026-', '1970-'), 'a.gpx').error).toMatch(/start time/);
+});
+
 describe('a TCX activity', () => {
+  test("takes its points' distance if its laps state none", () => {
+    expect(importSessions(readText(formatTcx().replace('1012.5', '0'), 'a.tcx'))).toMatchObject([
+      { distanceM: 7 },
+    ]);
+  });
+
+  test('is rejected if it has neither a sport nor a distance', () => {
+    const text = formatTcx([]).replace('1012.5', '0').replace('Biking', 'Other');
+
+    expect(readText(text, 'gym.tcx').error).toMatch(/no sport and no distance/);
+  });
+
   test("keeps the device's distance and time", () => {
     expect(importSessions(readText(formatTcx(), 'ride.tcx'))).toMatchObject([
       { sport: 'cycling', distanceM: 1012.5, activeSec: 290 },
@@ -161,6 +217,19 @@ describe('a FIT file', () => {
     ]);
 
     expect(readBytes('a.fit', bytes).history.activities).toMatchObject([{ sport: 'running' }]);
+  });
+
+  test('with a wrong checksum gets a warning', () => {
+    const bytes = encodeFit([[FIT.running, 0]]);
+    bytes[bytes.length - 5] ^= 1;
+
+    expect(readBytes('a.fit', bytes).history.adjustedEntries).toContainEqual(
+      expect.objectContaining({ reason: expect.stringMatching(/damaged/) }),
+    );
+  });
+
+  test('that is intact gets no warning', () => {
+    expect(readBytes('a.fit', encodeFit([])).history.adjustedEntries).toEqual([]);
   });
 
   test('without a summary is measured from its points', () => {

@@ -31,7 +31,7 @@ export function isHistoryFile(name: string, bytes: Uint8Array): boolean {
 function* readTracks(name: string, bytes: Uint8Array): Progress<Track[] | null> {
   if (isFit(bytes) || /\.fit$/i.test(name)) return readFit(bytes);
   const rootName = findXmlRoot(bytes) ?? name.slice(-4).toLowerCase();
-  if (rootName === 'gpx' || rootName === '.gpx') return [yield* readGpx(decodeText(bytes))];
+  if (rootName === 'gpx' || rootName === '.gpx') return yield* readGpx(decodeText(bytes));
   if (rootName === 'TrainingCenterDatabase' || rootName === '.tcx')
     return yield* readTcx(decodeText(bytes));
   return null;
@@ -43,12 +43,14 @@ export function* readHistoryFile(file: string, bytes: Uint8Array): Progress<Hist
   if (tracks === null) return yield* readLog(file, decodeText(bytes));
 
   const history = mergeHistories([]);
+  const reportWarning = (reason: string) =>
+    history.adjustedEntries.push({ file, lineNumber: null, reason });
   const trackFraction = (1 - PARSING_FRACTION) / tracks.length;
   for (const [index, track] of tracks.entries()) {
     try {
       history.activities.push(
         yield* scaleProgress(
-          createActivity(track),
+          createActivity(track, reportWarning),
           PARSING_FRACTION + index * trackFraction,
           trackFraction,
         ),

@@ -52,6 +52,6 @@ export interface History {
   sessions: LoggedSession[];
   activities: Activity[];
   skippedEntries: SkippedEntry[];
-  /** Values that were changed so that the rest of their row could be imported. */
+  /** Values that were changed, left out or doubtful in a row or activity that is imported. */
   adjustedEntries: SkippedEntry[];
 }

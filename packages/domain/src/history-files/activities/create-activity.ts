@@ -15,11 +15,15 @@ import { recordRoute, sortSegments, type Track, type TrackPoint } from './track'
 const MIN_CYCLING_SPEED_MPS = 5;
 /** A longer gap between two points is a pause that the file does not mark. */
 const MAX_ACTIVE_GAP_MS = 600_000;
+/** GPX and FIT devices without a clock count from 1970 and from 31 December 1989. */
+const MIN_START_MS = Date.UTC(1995, 0);
+/** The device's distance and the route's normally differ by less than this factor. */
+const MAX_DISTANCE_RATIO = 1.25;
 
 /** Returns null if the file leaves the sport open. Strava's GPX gives 9 for a run and 1 for a ride. */
 function findStatedSport(sportName: string): OutdoorSport | null {
   if (/run|jog|^9$/i.test(sportName)) return 'running';
-  if (/^(?!motor).*(cycl|bik|ride)|^1$/i.test(sportName)) return 'cycling';
+  if (/^(?!motor).*(cycl|bik|ride|mtb)|^1$/i.test(sportName)) return 'cycling';
   if (/^(other|generic|uncategorized|\d*)$/i.test(sportName)) return null;
   throw new ImportError(`The activity is ${quoteText(sportName)}. The app logs runs and rides.`);
 }
@@ -48,17 +52,41 @@ function listHeartRateSamples(
   );
 }
 
+/** Lists what the user should check, because the file's numbers may be wrong or incomplete. */
+function listWarnings(track: Track, routeDistanceM: number): string[] {
+  const { isDamaged, distanceM: deviceDistanceM, segments } = track;
+  const warnings: string[] = [];
+  if (isDamaged) warnings.push('The file is damaged. Check the activity’s distance and time.');
+  if (!deviceDistanceM && routeDistanceM === 0)
+    warnings.push('The activity has no usable distance, so only its time is imported.');
+  else if (!deviceDistanceM && segments.flat().some(({ timestampMs }) => isNaN(timestampMs)))
+    warnings.push('Points without a time are left out, so the distance may be too short.');
+  if (deviceDistanceM && routeDistanceM > 0) {
+    const ratio = deviceDistanceM / routeDistanceM;
+    if (Math.max(ratio, 1 / ratio) > MAX_DISTANCE_RATIO)
+      warnings.push('The device’s distance is used, but it differs from the length of the route.');
+  }
+  return warnings;
+}
+
 /** The device's own distance and time take precedence over what its points give. */
-export function* createActivity(track: Track): Progress<Activity> {
+export function* createActivity(
+  track: Track,
+  reportWarning: (reason: string) => void,
+): Progress<Activity> {
   const statedSport = findStatedSport(track.sportName);
   const segments = sortSegments(track.segments);
   const points = segments.flat();
   const startedAtMs = Math.min(track.startedAtMs ?? Infinity, points[0]?.timestampMs ?? Infinity);
-  if (!timestampSchema.safeParse(new Date(startedAtMs).toJSON()).success)
+  if (
+    startedAtMs < MIN_START_MS ||
+    !timestampSchema.safeParse(new Date(startedAtMs).toJSON()).success
+  )
     throw new ImportError('The activity has no valid start time.');
 
   const route = yield* recordRoute(segments, statedSport ?? 'cycling', startedAtMs);
-  const distanceM = track.distanceM || computeRouteDistanceM(route);
+  const routeDistanceM = computeRouteDistanceM(route);
+  const distanceM = track.distanceM || routeDistanceM;
   const activeSec = track.activeSec || measureActiveSec(segments) || (track.elapsedSec ?? 0);
   const pointSpanSec = ((points.at(-1)?.timestampMs ?? startedAtMs) - startedAtMs) / 1000;
   const elapsedSec = Math.max(activeSec, track.elapsedSec ?? pointSpanSec);
@@ -69,6 +97,11 @@ export function* createActivity(track: Track): Progress<Activity> {
     distanceM > MAX_ACTIVITY_DISTANCE_M
   )
     throw new ImportError('The duration or the distance of the activity is impossible.');
+  if (statedSport === null && distanceM === 0)
+    throw new ImportError(
+      'The activity has no sport and no distance. The app logs runs and rides.',
+    );
+  for (const warning of listWarnings(track, routeDistanceM)) reportWarning(warning);
 
   return {
     sport: statedSport ?? (distanceM / activeSec >= MIN_CYCLING_SPEED_MPS ? 'cycling' : 'running'),

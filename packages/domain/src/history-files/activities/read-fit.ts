@@ -12,18 +12,18 @@ export function isFit(bytes: Uint8Array): boolean {
 const getTimeMs = (time: Date | string | undefined) =>
   time === undefined ? NaN : new Date(time).getTime();
 
-function parseFit(bytes: Uint8Array): FitFile {
+/** With `force`, the decoder ignores the checksum and definitions that are missing. */
+function parseFit(bytes: Uint8Array, force: boolean): FitFile | undefined {
   let file: FitFile | undefined;
   try {
     // The callback runs before `parse` returns.
-    new FitParser().parse(
+    new FitParser({ force }).parse(
       new Uint8Array(bytes).buffer,
       (_error, parsedFile) => (file = parsedFile),
     );
   } catch {
     // The decoder throws for some kinds of damage, and passes others to the callback.
   }
-  if (file === undefined) throw new ImportError('The FIT file is incomplete or damaged.');
   return file;
 }
 
@@ -43,8 +43,8 @@ function splitAtPauses(
 }
 
 /** Reads each session of a FIT file. One whose device stopped before writing a summary has one. */
-export function readFit(bytes: Uint8Array): Track[] {
-  const { file_ids = [], sessions = [], records = [], events = [], sports = [] } = parseFit(bytes);
+function listTracks(file: FitFile): Track[] {
+  const { file_ids = [], sessions = [], records = [], events = [], sports = [] } = file;
   if (file_ids.some(({ type }) => type !== 'activity') || sessions.length + records.length === 0)
     throw new ImportError('The file has no recorded activity. It may be a course or a workout.');
 
@@ -86,4 +86,12 @@ export function readFit(bytes: Uint8Array): Track[] {
       elapsedSec: session.total_elapsed_time,
     };
   });
+}
+
+/** Some devices write a wrong checksum, so a file that still decodes is read and marked as damaged. */
+export function readFit(bytes: Uint8Array): Track[] {
+  const intactFile = parseFit(bytes, false);
+  const file = intactFile ?? parseFit(bytes, true);
+  if (file === undefined) throw new ImportError('The FIT file is incomplete or damaged.');
+  return listTracks(file).map((track) => ({ ...track, isDamaged: intactFile === undefined }));
 }

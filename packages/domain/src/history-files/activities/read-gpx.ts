@@ -2,15 +2,48 @@ import { ImportError, type Progress } from '../../import-files';
 import { createTrackPoint, type Track, type TrackPoint } from './track';
 import { parseXmlTimeMs, walkXml } from './walk-xml';
 
-/** Reads all tracks of a GPX file as one activity. */
-export function* readGpx(text: string): Progress<Track> {
-  const track: Track = { sportName: '', segments: [] };
+/** A track that starts this long after the previous one is another activity. */
+const MIN_ACTIVITY_GAP_MS = 2 * 3_600_000;
+
+const listTimesMs = ({ segments }: Track) =>
+  segments
+    .flatMap((points) => points.map(({ timestampMs }) => timestampMs))
+    .filter(Number.isFinite);
+
+/** Joins neighbouring tracks of one sport, because some devices start a track after each pause. */
+function joinTracks(tracks: readonly Track[]): Track[] {
+  const activities: Track[] = [];
+  let previousEndMs = NaN;
+  for (const track of tracks) {
+    const previous = activities.at(-1);
+    const timesMs = listTimesMs(track);
+    const isContinued =
+      previous?.sportName === (track.sportName || previous?.sportName) &&
+      Math.abs((timesMs[0] ?? NaN) - previousEndMs) < MIN_ACTIVITY_GAP_MS;
+    previousEndMs = timesMs.at(-1) ?? NaN;
+    if (previous && isContinued) {
+      for (const segment of track.segments) previous.segments.push(segment);
+      // The device's distance applies only if it covers every track.
+      previous.distanceM = (previous.distanceM ?? NaN) + (track.distanceM ?? NaN) || undefined;
+    } else activities.push(track);
+  }
+  return activities;
+}
+
+/** Reads each activity of a GPX file. */
+export function* readGpx(text: string): Progress<Track[]> {
+  const tracks: Track[] = [];
+  let track: Track = { sportName: '', segments: [] };
   let points: TrackPoint[] = [];
   let point = createTrackPoint();
 
   yield* walkXml(text, ({ name, text: content, attributes }, ancestors) => {
     if ((ancestors[0]?.name ?? name) !== 'gpx')
       throw new ImportError('The file lacks the root element <gpx>.');
+    if (name === 'trk') {
+      if (track.segments.some((segment) => segment.length > 0)) tracks.push(track);
+      track = { sportName: '', segments: [] };
+    }
     if (ancestors[1]?.name !== 'trk') return;
     const parentName = ancestors.at(-1)?.name;
     if (ancestors[3]?.name === 'trkpt') {
@@ -29,15 +62,11 @@ export function* readGpx(text: string): Progress<Track> {
     } else if (name === 'type' && parentName === 'trk') {
       track.sportName = content;
     } else if (name === 'Distance' && parentName === 'TrackStatsExtension') {
-      track.distanceM = (track.distanceM ?? 0) + Number.parseFloat(content);
+      track.distanceM = Number.parseFloat(content);
     }
   });
 
-  if (
-    !track.segments.some((segment) =>
-      segment.some(({ timestampMs }) => Number.isFinite(timestampMs)),
-    )
-  )
+  if (tracks.every((candidate) => listTimesMs(candidate).length === 0))
     throw new ImportError('The file is a planned route: it has no <trkpt> with a <time>.');
-  return track;
+  return joinTracks(tracks);
 }

@@ -13,12 +13,13 @@ const LAP_FIELDS: Record<string, 'activeSec' | 'distanceM'> = {
   'Lap/DistanceMeters': 'distanceM',
 };
 
-/** Reads each activity of a TCX file. Its totals are those of its laps. */
+/** Reads each activity of a TCX file. Its totals are its laps', or else its last point's distance. */
 export function* readTcx(text: string): Progress<Track[]> {
   const tracks: Track[] = [];
   let track: Omit<Track, 'sportName'> = { segments: [[]] };
   let point = createTrackPoint();
   let hasTrackEnded = false;
+  let pointDistanceM = 0;
 
   yield* walkXml(text, ({ name, text: content, attributes }, ancestors) => {
     if (ancestors[1]?.name !== 'Activities') return;
@@ -30,6 +31,8 @@ export function* readTcx(text: string): Progress<Track[]> {
       track[lapField] = (track[lapField] ?? 0) + (Number.parseFloat(content) || 0);
     } else if (path === 'Trackpoint/Time') {
       point.timestampMs = parseXmlTimeMs(content);
+    } else if (path === 'Trackpoint/DistanceMeters') {
+      pointDistanceM = Math.max(pointDistanceM, Number.parseFloat(content) || 0);
     } else if (name === 'Trackpoint') {
       // A lap's second <Track> follows a pause, but the next lap continues the route.
       if (hasTrackEnded) track.segments.push([]);
@@ -42,8 +45,10 @@ export function* readTcx(text: string): Progress<Track[]> {
       hasTrackEnded = false;
       track.startedAtMs ??= parseXmlTimeMs(attributes.StartTime ?? '') || undefined;
     } else if (name === 'Activity') {
-      tracks.push({ ...track, sportName: attributes.Sport ?? '' });
+      const distanceM = track.distanceM || pointDistanceM;
+      tracks.push({ ...track, distanceM, sportName: attributes.Sport ?? '' });
       track = { segments: [[]] };
+      pointDistanceM = 0;
     }
   });
 

@@ -26,6 +26,8 @@ export interface Track {
   distanceM?: number;
   activeSec?: number;
   elapsedSec?: number;
+  /** True if the file fails its format's integrity checks. */
+  isDamaged?: boolean;
 }
 
 export const createTrackPoint = (): TrackPoint => ({

@@ -10,22 +10,30 @@ const TEXT_COLUMNS = new Set<Column>(['title', 'workoutNote', 'exercise', 'note'
 const EXPONENT_PATTERN = /^\d([.,]\d+)?E[+-]\d\d?$/i;
 
 const SECONDS_BY_UNIT: [RegExp, number][] = [
-  [/^(h|std|ч|小时|時間)/i, 3600],
-  [/^(m|м|分)/i, 60],
-  [/^(s|с|秒)/i, 1],
+  [/^(h|std|sa|godz|t|u|ч|小时|時間|시간)/i, 3600],
+  [/^(m|dk|м|分|분)/i, 60],
+  [/^(s|с|秒|초)/i, 1],
 ];
 
 export const isOwnExport = (layout: Layout) => layout.indexes.exerciseId !== undefined;
 
 export function createCellGetter(layout: Layout, rowCells: string[]): GetCell {
   const { indexes, cellCount, delimiter } = layout;
+  const { category } = indexes;
   const cells = [...rowCells];
   const excessCount = cells.length - cellCount;
-  if (excessCount > 0 && indexes.category !== undefined && indexes.exercise !== undefined) {
-    // FitNotes does not quote the delimiters in an exercise's name.
+  // FitNotes does not quote the delimiters in an exercise's name. If the excess cells come from a
+  // later column, a number would become the category or the end of the name.
+  const isUnquoted = category !== undefined;
+  const isNameSplit =
+    isUnquoted &&
+    excessCount > 0 &&
+    /^\p{L}/u.test(cells[category + excessCount]?.trim() ?? '') &&
+    !/^[\d.]+$/.test(cells[category + excessCount - 1] ?? '');
+  if (isNameSplit && indexes.exercise !== undefined) {
     const nameParts = cells.splice(indexes.exercise, excessCount + 1);
     cells.splice(indexes.exercise, 0, nameParts.join(delimiter));
-  } else if (cells.slice(cellCount).some((cell) => cell.trim() !== '')) {
+  } else if (cells.slice(cellCount).some((cell) => isUnquoted || cell.trim() !== '')) {
     throw new ImportError(`The row has ${cells.length} cells, but the header has ${cellCount}.`);
   }
   return (column) => {

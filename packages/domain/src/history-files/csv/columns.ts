@@ -1,7 +1,5 @@
 import Papa from 'papaparse';
 
-import type { WeightUnit } from '../../common/units';
-
 /** The headers of each column in lower case, without spaces or punctuation. */
 const HEADERS = {
   start: 'date starttime datum 日期',
@@ -17,13 +15,18 @@ const HEADERS = {
   status: 'status',
   isWarmUp: 'iswarmup',
   superset: 'supersetid',
-  weight: 'weight weightkg weightkgs weightlb weightlbs kg lbs poids gewicht 重量',
+  weight: 'weight poids gewicht 重量',
+  weightKg: 'weightkg weightkgs kg poidskg gewichtkg',
+  weightLb: 'weightlb weightlbs weightpounds lbs poidslbs gewichtlbs',
   weightUnit: 'weightunit',
   bodyWeight: 'bodyweight',
   reps: 'reps réps wiederh 次',
-  distance: 'distance distancekm distancemiles distancemeters km mi entfernung 距离',
+  distance: 'distance entfernung 距离',
+  distanceKm: 'distancekm km',
+  distanceMi: 'distancemiles distancemi mi',
+  distanceM: 'distancemeters distancem',
   distanceUnit: 'distanceunit',
-  seconds: 'seconds durationseconds time secondes sekunden 秒',
+  seconds: 'seconds durationseconds durations time secondes sekunden 秒',
   note: 'notes note comment exercisenotes notizen 备注',
   rpe: 'rpe',
   // The app's own export.
@@ -44,6 +47,9 @@ const COLUMNS_BY_HEADER = new Map(
     headers.split(' ').map((header) => [header, column as Column]),
   ),
 );
+
+/** Columns that only number or classify the rows. */
+const REDUNDANT_HEADERS = ['workout', 'setindex', 'kind', 'categories'];
 
 const STRONG_COLUMNS: Column[] = [
   'start',
@@ -71,14 +77,8 @@ export interface Layout {
   headerLineNumber: number;
   cellCount: number;
   indexes: Partial<Record<Column, number>>;
-  /** The units that the header states. */
-  weightUnit: WeightUnit | null;
-  distanceUnit: string | null;
-}
-
-export function findWeightUnit(text: string): WeightUnit | null {
-  if (/kgs?\.?$/i.test(text)) return 'kg';
-  return /lbs?\.?$/i.test(text) ? 'lb' : null;
+  /** The header of each column that is not read, by its index. */
+  unreadHeaders: Map<number, string>;
 }
 
 function mapColumns(headers: string[]): Layout['indexes'] | null {
@@ -114,14 +114,15 @@ export function findLayout(text: string): Layout | null {
       );
       const indexes = mapColumns(headers);
       if (indexes === null) continue;
-      const getHeader = (column: Column) => headers[indexes[column] ?? -1] ?? '';
+      const isUnread = ([index]: [number, string]) =>
+        !Object.values(indexes).includes(index) &&
+        !REDUNDANT_HEADERS.includes(headers[index] ?? '');
       return {
         delimiter,
         headerLineNumber: lineIndex + 1,
         cellCount: cells.length,
         indexes,
-        weightUnit: findWeightUnit(getHeader('weight')),
-        distanceUnit: /(km|mi|miles|meters)$/.exec(getHeader('distance'))?.[0] ?? null,
+        unreadHeaders: new Map([...cells.entries()].filter(isUnread)),
       };
     }
   }

@@ -11,18 +11,18 @@ export interface FileTime {
 
 /** The beginnings of each month's names in the languages that Hevy exports, without accents. */
 const MONTH_PREFIXES = [
-  'jan ene gen oca sty янв',
-  'feb fev sub lut фев',
-  'mar mrz mrt мар',
-  'apr abr avr nis kwi апр',
-  'may mai mag mei maj мая май',
-  'jun juin giu haz cze июн',
-  'jul juil lug tem lip июл',
-  'aug ago aou agu sie авг',
-  'sep set eyl wrz сен',
-  'oct okt out ott eki paz окт',
-  'nov kas lis ноя',
-  'dec dez dic ara gru дек',
+  'jan ene gen oca sty tammi янв',
+  'feb fev sub lut helmi фев',
+  'mar mrz mrt maalis мар',
+  'apr abr avr nis kwi huhti апр',
+  'may mai mag mei maj touko мая май',
+  'jun juin giu haz cze kesä июн',
+  'jul juil lug tem lip heinä июл',
+  'aug ago aou agu sie elo авг',
+  'sep set eyl wrz syys сен',
+  'oct okt out ott eki paz loka окт',
+  'nov kas lis marras ноя',
+  'dec dez dic ara gru des joulu дек',
 ].map((prefixes) => prefixes.normalize('NFD').replace(/\p{M}/gu, '').split(' '));
 
 const TIME_OF_DAY_PATTERN =
@@ -34,10 +34,12 @@ const MAX_YEAR = 2199;
 
 type DateParts = [year: number, month: number, day: number];
 
+/** Takes the last match, because the Finnish November, "marraskuu", also starts with "mar". */
 function findMonth(word: string): number {
   const name = word.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
   return (
-    MONTH_PREFIXES.findIndex((prefixes) => prefixes.some((prefix) => name.startsWith(prefix))) + 1
+    MONTH_PREFIXES.findLastIndex((prefixes) => prefixes.some((prefix) => name.startsWith(prefix))) +
+    1
   );
 }
 
@@ -79,9 +81,15 @@ function expandSerialDate(text: string): string {
   return isoText.slice(0, Number.isInteger(dayCount) ? 10 : 19);
 }
 
+/** Moves a Chinese, Japanese or Korean half of the day behind the time, as AM or PM. */
+const translateMeridiem = (text: string) =>
+  text
+    .replace(/(上午|午前|오전) ?([\d:]+)/, ' $2 AM')
+    .replace(/(下午|午後|오후) ?([\d:]+)/, ' $2 PM');
+
 /** Reads a time without a zone as local. Returns null if `cell` is not a date in either order. */
 export function parseFileTime(cell: string): FileTime | null {
-  const text = expandSerialDate(cell);
+  const text = translateMeridiem(expandSerialDate(cell));
   const time = TIME_OF_DAY_PATTERN.exec(text);
   const [, hourText = DEFAULT_HOUR, minuteText = 0, secondText = 0, meridiem, zone] = time ?? [];
   const hour = meridiem

@@ -1,7 +1,7 @@
 import { formatNumber } from '../../common/numbers';
 import { truncateText } from '../../common/truncate-text';
 import { CUSTOM_NAME_MAX_LENGTH } from '../../exercises/custom-exercise';
-import { catchImportError, ImportError, type Progress } from '../../import-files';
+import { catchImportError, ImportError, type Progress, quoteText } from '../../import-files';
 import { MAX_STEP_RESULT_COUNT } from '../../sessions/session';
 import { NAME_LENGTH_RANGE, NOTE_MAX_LENGTH } from '../../workouts/workout';
 import {
@@ -29,6 +29,7 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
   const sessionsByKey = new Map<string, LoggedSession>();
   /** The notes of "Note" rows that precede the first set of their exercise. */
   const pendingNotesByKey = new Map<string, string | undefined>();
+  const unreportedHeaders = new Map(isOwnExport(layout) ? [] : layout.unreadHeaders);
   let previousExerciseKey = '';
   let previousNote = '';
 
@@ -51,6 +52,11 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
     const start = readStart(getCell);
     const details = isOwnExport(layout) ? readDetails(getCell) : undefined;
     let elapsedSec = readElapsedSec(getCell, start);
+    const durationCell = getCell('workoutDuration') || getCell('end');
+    if (elapsedSec === null && /\d/.test(durationCell))
+      reportAdjustment(
+        `The duration or end, ${quoteText(durationCell)}, cannot be read and is left out.`,
+      );
     if (
       elapsedSec !== null &&
       elapsedSec > (details ? MAX_ACTIVITY_DURATION_SEC : MAX_WORKOUT_DURATION_SEC)
@@ -64,7 +70,17 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
     return { start, elapsedSec, title, sets: [], details };
   }
 
-  function addRow(getCell: GetCell): void {
+  function reportUnreadColumns(cells: string[]): void {
+    for (const [index, header] of unreportedHeaders) {
+      if (/^[\s0.,]*$/.test(cells[index] ?? '')) continue;
+      reportAdjustment(`The column ${quoteText(header)} is left out.`);
+      unreportedHeaders.delete(index);
+    }
+  }
+
+  function addRow(cells: string[]): void {
+    const getCell = createCellGetter(layout, cells);
+    reportUnreadColumns(cells);
     const sessionKey = `${getCell('start')}\n${getCell('title')}`;
     const session = sessionsByKey.get(sessionKey) ?? createSession(getCell);
     sessionsByKey.set(sessionKey, session);
@@ -157,7 +173,7 @@ export function* readLog(file: string, fileText: string): Progress<History> {
     if (rowCount % ROWS_PER_STEP === 0) yield row.endOffset / text.length;
     if (lineNumber <= layout.headerLineNumber || row.cells.every((cell) => cell.trim() === ''))
       continue;
-    const error = catchImportError(() => log.addRow(createCellGetter(layout, row.cells)));
+    const error = catchImportError(() => log.addRow(row.cells));
     if (!error) continue;
     if (
       history.skippedEntries.push({ file, lineNumber, reason: error.message }) >

@@ -1,5 +1,6 @@
 import { formatNumber, parseDecimal } from '../../common/numbers';
 import { truncateText } from '../../common/truncate-text';
+import type { WeightUnit } from '../../common/units';
 import { findExercise } from '../../exercises/catalogue/exercises';
 import { CUSTOM_EXERCISE_TYPES } from '../../exercises/custom-exercise';
 import { CUSTOM_EXERCISE_ID, type ExerciseReference } from '../../exercises/exercise-reference';
@@ -8,11 +9,24 @@ import { ENTERED_REP_COUNT_RANGE, RPE_RANGE } from '../../sessions/session';
 import { MAX_SET_DURATION_SEC } from '../limits';
 import type { LoggedSet } from '../types';
 import { type GetCell, isOwnExport, parseDurationSec, parseNumberCell } from './cells';
-import { findWeightUnit, type Layout } from './columns';
+import type { Layout } from './columns';
 
 const SET_MARKER_PATTERN = /^(\d.*|.?|warm[_ -]?up|failure|drop[_ -]?set)$/i;
 const WARM_UP_PATTERN = /^(w|warm[_ -]?up)$/i;
 const MAX_SUPERSET_ID_LENGTH = 40;
+
+/** A file can have a column for each unit, and fill any of them. */
+const WEIGHT_COLUMNS = [
+  { column: 'weightKg', unit: 'kg' },
+  { column: 'weightLb', unit: 'lb' },
+  { column: 'weight', unit: null },
+] as const;
+const DISTANCE_COLUMNS = [
+  { column: 'distanceKm', unit: 'km' },
+  { column: 'distanceMi', unit: 'mi' },
+  { column: 'distanceM', unit: 'm' },
+  { column: 'distance', unit: '' },
+] as const;
 
 /** Strong writes rest timers and notes as rows, with a translated word in place of the set's number. */
 export function isAnnotationRow(getCell: GetCell): boolean {
@@ -54,26 +68,33 @@ function readDurationSec(getCell: GetCell): number {
   return durationSec;
 }
 
-function readWeight(getCell: GetCell, layout: Layout) {
-  const cellUnit = findWeightUnit(getCell('weight'));
-  const weight = parseNumberCell(getCell('weight').replace(/ ?(kg|lb)s?\.?$/i, ''), 'weight');
+function findWeightUnit(text: string): WeightUnit | null {
+  if (/kgs?\.?$/i.test(text)) return 'kg';
+  return /lbs?\.?$/i.test(text) ? 'lb' : null;
+}
+
+function readWeight(getCell: GetCell) {
+  const source = WEIGHT_COLUMNS.find(({ column }) => /[^0.,]/.test(getCell(column)));
+  if (source === undefined) return { weight: null, unit: null };
+  const cell = getCell(source.column);
+  const cellUnit = findWeightUnit(cell);
+  const weight = parseNumberCell(cell.replace(/ ?(kg|lb)s?\.?$/i, ''), 'weight');
   const isBodyMass =
     weight === parseDecimal(getCell('bodyWeight')) && /^none$/i.test(getCell('equipment'));
   if (!weight || isBodyMass) return { weight: null, unit: null };
   const unitCell = getCell('weightUnit');
-  const unit = cellUnit ?? (unitCell === '' ? layout.weightUnit : findWeightUnit(unitCell));
+  const unit = cellUnit ?? (unitCell === '' ? source.unit : findWeightUnit(unitCell));
   if (unitCell !== '' && unit === null)
     throw new ImportError(`The weight unit, ${quoteText(unitCell)}, is neither kg nor lb.`);
   return { weight, unit };
 }
 
 /** A set stores no distance, so it is kept as text. */
-function describeDistance(getCell: GetCell, layout: Layout): string | null {
-  const cell = getCell('distance');
-  if (!/[1-9]/.test(cell)) return null;
-  const unit = /^(km|mi|m|ft|yd)/i.exec(
-    getCell('distanceUnit') || (layout.distanceUnit ?? ''),
-  )?.[0];
+function describeDistance(getCell: GetCell): string | null {
+  const source = DISTANCE_COLUMNS.find(({ column }) => /[1-9]/.test(getCell(column)));
+  if (source === undefined) return null;
+  const cell = getCell(source.column);
+  const unit = /^(km|mi|m|ft|yd)/i.exec(getCell('distanceUnit') || source.unit)?.[0];
   return `Distance: ${parseDecimal(cell) ?? cell}${unit ? ` ${unit}` : ''}`;
 }
 
@@ -82,7 +103,7 @@ export function readSet(getCell: GetCell, layout: Layout, exerciseName: string):
   if (/^not ?started$/i.test(getCell('status'))) throw new ImportError('The set was not started.');
   const repCount = readRepCount(getCell);
   const durationSec = readDurationSec(getCell);
-  const distanceText = describeDistance(getCell, layout);
+  const distanceText = describeDistance(getCell);
   const isExportedNote = isOwnExport(layout) && getCell('note') !== '';
   if (repCount === 0 && durationSec === 0 && distanceText === null && !isExportedNote)
     throw new ImportError('The row has no reps, time or distance.');
@@ -90,7 +111,7 @@ export function readSet(getCell: GetCell, layout: Layout, exerciseName: string):
   return {
     exerciseName,
     exercise: readExportedExercise(getCell, exerciseName),
-    loads: [{ repCount, ...readWeight(getCell, layout) }],
+    loads: [{ repCount, ...readWeight(getCell) }],
     durationSec,
     isWarmUp:
       WARM_UP_PATTERN.test(getCell('setOrder') || getCell('setType')) ||
