@@ -27,6 +27,8 @@ describe('an entry', () => {
     ['Plank 1½ min', 'plank 90s'],
     ['Side plank 30s L/R', 'side-plank 30s (Left side), side-plank 30s (Right side)'],
     ['"Min 1: 10 burpees"', 'burpee 10'],
+    ['"Round 2: 15 squats"', 'squat 15'],
+    ['{ name: Lunge (each leg), reps: 10 }', 'lunge 20 (10 per side)'],
     ['Station 2: 15 squats', 'squat 15 (Station 2)'],
     ['{ nom: Squat, séries: 2, répétitions: 12, repos: 1mn30 }', '2× squat 12 rest 90s'],
     ['Squat: { set: 3, reps: 10 }', '3× squat 10'],

@@ -13,7 +13,7 @@ const MAX_WORD_COUNT = 15;
 const MAX_TEMPO_SEC = 10;
 /** A bullet, a number as in "1." or "Min 1:", or a superset's letter as in "A1". */
 export const MARKER_PATTERN =
-  /^(?:[-*•] |\d\d?[.)] |(?:[Mm]in(?:ute)?|[Ss]tation) \d\d?: |([A-H])[1-9][.:)]?(?: |$))+/;
+  /^(?:[-*•] |\d\d?[.)] |(?:Min|Minute|Station|Round|Set|Step|Exercise|Interval) \d\d?: |([A-H])[1-9][.:)]?(?: |$))+/;
 const PUNCTUATION_KINDS = ['separator', 'dash', 'slash', 'at', 'x', 'of', 'open', 'close'];
 const JOINING_WORD_PATTERN = /^(for|with|and|in|at|on|between|sets|rounds|reps|total)$/i;
 

@@ -110,6 +110,7 @@ export function readTargetFromName(entry: Entry): void {
     entry.facts.groupId ??= facts.groupId;
     entry[property] = text.replace(MARKER_PATTERN, '');
   }
+  if (!facts.targets && /(each|per) (side|leg|arm)\)?$/i.test(text)) entry.facts.isPerSide = true;
   // The number in "Station 1" is part of the name.
   const isNumbered = /^\D+\d+$/.test(entry[property] ?? '') && !isCatalogueName(name);
   const { targets = facts.targets } = entry.facts;
