@@ -30,14 +30,16 @@ interface ColumnChartProps {
 /** A label can be wider than its column, on which it is centered. */
 function ColumnLabel({ text, isValue }: { text?: string; isValue?: boolean }) {
   return (
-    <Text
-      variant="caption"
-      isCentered
-      allowFontScaling={false}
-      style={[styles.label, isValue && styles.valueLabel]}
-    >
-      {text}
-    </Text>
+    <View style={styles.labelBox}>
+      <Text
+        variant="caption"
+        isCentered
+        allowFontScaling={false}
+        style={[styles.label, isValue && styles.valueLabel]}
+      >
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -92,6 +94,7 @@ export function ColumnChart({ label, columns, height }: ColumnChartProps) {
 
 const styles = StyleSheet.create({
   chart: { pointerEvents: 'none' },
-  label: { width: LABEL_WIDTH, alignSelf: 'center', fontSize: 12 },
+  labelBox: { width: LABEL_WIDTH, alignSelf: 'center' },
+  label: { fontSize: 12 },
   valueLabel: { ...createDisplayStyle(16), marginBottom: 2 },
 });

@@ -175,5 +175,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-  footer: { gap: 10, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
+  footer: {
+    gap: 10,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 });

@@ -12,6 +12,7 @@ import { Metric } from '@/ui/metric';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { colors, spacing } from '@/ui/tokens';
+import { useIsNarrowWindow } from '@/ui/use-is-narrow-window';
 import type { Measure } from './measures';
 import type { WeekStatistics } from './read-week-statistics';
 
@@ -30,6 +31,8 @@ function describeWeekOffset(weekOffset: number): string {
 export function WeekCard({ statistics, measure, weekOffset }: WeekCardProps) {
   const { label, unit, color, decimalCount, getValue } = measure;
   const total = getValue(statistics.totals);
+  const totalText = formatNumber(total, decimalCount);
+  const isLongTotal = totalText.length > (useIsNarrowWindow() ? 4 : 6);
   const percent = computePercentChange(total, getValue(statistics.comparisonTotals));
   const columns = statistics.dailyTotals.map((totals) => {
     const value = getValue(totals);
@@ -47,9 +50,9 @@ export function WeekCard({ statistics, measure, weekOffset }: WeekCardProps) {
       <Row align="flex-start" justify="space-between">
         <Metric
           label={describeWeekOffset(weekOffset)}
-          value={formatNumber(total, decimalCount)}
+          value={totalText}
           unit={unit}
-          size="numberLarge"
+          size={isLongTotal ? 'number' : 'numberLarge'}
         />
         {percent !== null && percent !== 0 && total > 0 && (
           <Column align="flex-end" gap={spacing.xs}>
