@@ -17,6 +17,9 @@ const POINTS = Array.from({ length: 11 }, (_, index) => ({
   time: new Date(START_MS + index * 30_000),
 }));
 
+const createLaterPoints = (gapMs) =>
+  POINTS.map(({ lat, time }) => ({ lat, time: new Date(time.getTime() + 300_000 + gapMs) }));
+
 function formatGpx(points = POINTS, type = 'running') {
   const trackPoints = points.map(
     ({ lat, time }) =>
@@ -108,13 +111,29 @@ describe('a GPX track', () => {
   });
 });
 
+describe('a GPX track with a gap', () => {
+  function readSegments(gapMs, separator = '</trkseg><trkseg>') {
+    const text = formatGpx() + formatGpx(createLaterPoints(gapMs));
+    return readText(text.replace(/<\/trkseg>.*?<trkseg>/, separator), 'a.gpx').history.activities;
+  }
+  const expectedRun = { distanceM: 1000, elapsedSec: 300 };
+
+  test('is one activity if its segments are three hours apart', () => {
+    expect(readSegments(3 * 3_600_000)).toMatchObject([{ activeSec: 600 }]);
+  });
+
+  test('is two activities if its segments are a day apart', () => {
+    expect(readSegments(86_400_000)).toMatchObject([expectedRun, expectedRun]);
+  });
+
+  test('is two activities if the points of one segment are a day apart', () => {
+    expect(readSegments(86_400_000, '')).toMatchObject([expectedRun, expectedRun]);
+  });
+});
+
 describe('a GPX file with two tracks', () => {
   function readTracks(gapMs, secondType) {
-    const laterPoints = POINTS.map(({ lat, time }) => ({
-      lat,
-      time: new Date(time.getTime() + 300_000 + gapMs),
-    }));
-    const text = formatGpx() + formatGpx(laterPoints, secondType);
+    const text = formatGpx() + formatGpx(createLaterPoints(gapMs), secondType);
     return readText(text.replace('</gpx><gpx>', ''), 'a.gpx').history.activities;
   }
 
@@ -142,6 +161,7 @@ test.each([
   ],
   ['a point without a time', formatGpx().replace(/<time>.*?<\/time>/, ''), /without a time/],
   ["laps that contradict the route's length", formatTcx().replace('1012.5', '3000'), /differs/],
+  ['lap times in milliseconds', formatTcx().replace('>290<', '>290000<'), /milliseconds/],
 ])('warns about %s', (_, text, expectedMessage) => {
   expect(readText(text, 'download').history.adjustedEntries).toMatchObject([
     { reason: expect.stringMatching(expectedMessage) },
@@ -169,6 +189,41 @@ describe('a TCX activity', () => {
     expect(importSessions(readText(formatTcx(), 'ride.tcx'))).toMatchObject([
       { sport: 'cycling', distanceM: 1012.5, activeSec: 290 },
     ]);
+  });
+
+  test.each([
+    ['with points', POINTS],
+    ['without points', []],
+  ])('converts lap times in milliseconds %s', (_, points) => {
+    const text = formatTcx(points).replace('>290<', '>290000<');
+
+    expect(importSessions(readText(text, 'a.tcx'))).toMatchObject([{ activeSec: 290 }]);
+  });
+
+  test('keeps the time of a 24-hour ride', () => {
+    const text = formatTcx([]).replace('>290<', '>86400<').replace('1012.5', '500000');
+
+    expect(importSessions(readText(text, 'a.tcx'))).toMatchObject([{ activeSec: 86_400 }]);
+  });
+
+  const formatLap = (durationSec, averageBpm, maxBpm) =>
+    `<Lap><TotalTimeSeconds>${durationSec}</TotalTimeSeconds><AverageHeartRateBpm><Value>${averageBpm}</Value></AverageHeartRateBpm><MaximumHeartRateBpm><Value>${maxBpm}</Value></MaximumHeartRateBpm></Lap>`;
+  const lapText = formatTcx().replace(
+    '</Lap>',
+    `</Lap>${formatLap(300, 140, 175)}${formatLap(100, 160, 170)}`,
+  );
+
+  test("takes its laps' heart rate, weighted by time, if its points have none", () => {
+    expect(importSessions(readText(lapText, 'a.tcx'))).toMatchObject([{ hrAvg: 145, hrMax: 175 }]);
+  });
+
+  test("prefers its points' heart rate to its laps'", () => {
+    const text = lapText.replaceAll(
+      '</Time>',
+      '</Time><HeartRateBpm><Value>120</Value></HeartRateBpm>',
+    );
+
+    expect(importSessions(readText(text, 'a.tcx'))).toMatchObject([{ hrAvg: 120, hrMax: 120 }]);
   });
 
   test('needs no positions', () => {

@@ -137,6 +137,7 @@ function convertActivity(
     activeSec: activity.activeSec,
     distanceM: activity.distanceM,
     ...summarizeHeartRate(heartRateSamples, context.maxHeartRateBpm),
+    ...(heartRateSamples.length === 0 && activity.lapHeartRate),
   });
   const hasRecording = routePoints.length > 0 || heartRateSamples.length > 0;
   return {

@@ -9,6 +9,9 @@ import {
 } from '../../../../test/support/strong-rows';
 import { findOpenQuestions } from './summarize-history';
 
+const listAdjustments = (...rows) =>
+  readStrong(...rows.map(formatStrongRow)).history.adjustedEntries.map(({ reason }) => reason);
+
 describe('the weight unit', () => {
   test('is asked for where the file states none', () => {
     expect(findOpenQuestions(readStrong(formatStrongRow()).history).unitlessSet).toMatchObject({
@@ -70,6 +73,22 @@ describe('a date', () => {
     expect(new Date(session.startedAt).getMonth()).toBe(3);
   });
 
+  test('with hyphens whose year can be first or last skips its row', () => {
+    const { history } = readStrong(formatStrongRow(), formatStrongRow({ date: '24-03-14' }));
+
+    expect(history.skippedEntries[0].reason).toMatch(/first or last/);
+  });
+
+  test('with slashes whose year can be first or last is reported once', () => {
+    expect(listAdjustments({ date: '14/03/24' }, { date: '15/03/24' })).toEqual([
+      expect.stringMatching(/year last/),
+    ]);
+  });
+
+  test.each(['03-14-24', '3/4/24', '14-03-2024'])('is not reported for %s', (date) => {
+    expect(listAdjustments({ date })).toEqual([]);
+  });
+
   test('that does not exist skips its row', () => {
     const { history } = readStrong(
       formatStrongRow(),
@@ -77,5 +96,49 @@ describe('a date', () => {
     );
 
     expect(history.skippedEntries[0].reason).toBe('“2025-02-30 10:00” is not a date.');
+  });
+});
+
+describe("a workout's duration", () => {
+  test.each([
+    ['1:05', 3900],
+    ['0:45', 2700],
+    ['4:00', 240],
+    ['45:30', 2730],
+    ['0:01:05', 65],
+  ])('of %s is %i seconds', (duration, expectedSec) => {
+    expect(importStrong([formatStrongRow({ duration })])[0].activeSec).toBe(expectedSec);
+  });
+
+  test.each([
+    ['1:05', [expect.stringMatching(/hours and minutes/)]],
+    ['4:00', [expect.stringMatching(/minutes and seconds/)]],
+    ['45:30', []],
+  ])('of %s is reported only if it has two readings', (duration, expectedReasons) => {
+    expect(listAdjustments({ duration })).toEqual(expectedReasons);
+  });
+});
+
+test('a fractional rep count is reported', () => {
+  expect(listAdjustments({ reps: 5.5 })).toEqual(['5.5 reps are rounded down to 5.']);
+});
+
+describe('a row without reps', () => {
+  const timedRow = { order: 'Hold', weight: 0, reps: 0, seconds: 60 };
+
+  test('is reported once for an unknown set order', () => {
+    expect(listAdjustments({}, timedRow, timedRow)).toEqual([
+      expect.stringMatching(/“Hold” are left out/),
+    ]);
+  });
+
+  test('is not reported if it is a rest timer', () => {
+    expect(listAdjustments({}, { ...timedRow, order: 'Rest Timer' })).toEqual([]);
+  });
+
+  test('is a set if it has a distance', () => {
+    const [session] = importStrong([formatStrongRow({ ...timedRow, distance: 400 })]);
+
+    expect(session.stepResults).toMatchObject([{ durationSec: 60 }]);
   });
 });

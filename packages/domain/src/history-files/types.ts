@@ -46,6 +46,8 @@ export interface Activity {
   distanceM: number;
   routePoints: RoutePoint[];
   heartRateSamples: HeartRateSample[];
+  /** The summary of the laps, which applies if there are no `heartRateSamples`. */
+  lapHeartRate?: Pick<Session, 'hrAvg' | 'hrMax'>;
 }
 
 export interface History {

@@ -6,10 +6,9 @@ import { limitRoutePoints } from '../../routes/limit-route-points';
 import type { OutdoorSport } from '../../routes/location-fix';
 import { computeRouteDistanceM } from '../../routes/route-distance';
 import { type HeartRateSample, MAX_ROUTE_POINT_COUNT } from '../../sessions/recording';
-import { HEART_RATE_BPM_RANGE } from '../../sessions/session';
 import { MAX_ACTIVITY_DISTANCE_M, MAX_ACTIVITY_DURATION_SEC } from '../limits';
 import type { Activity } from '../types';
-import { recordRoute, sortSegments, type Track, type TrackPoint } from './track';
+import { isPlausibleBpm, recordRoute, sortSegments, type Track, type TrackPoint } from './track';
 
 /** 18 km/h, which few runners and most cyclists average. */
 const MIN_CYCLING_SPEED_MPS = 5;
@@ -43,7 +42,7 @@ function listHeartRateSamples(
 ): HeartRateSample[] {
   return limitHeartRateSamples(
     points
-      .filter(({ bpm }) => bpm >= HEART_RATE_BPM_RANGE.min && bpm <= HEART_RATE_BPM_RANGE.max)
+      .filter(({ bpm }) => isPlausibleBpm(bpm))
       .map(({ timestampMs, bpm }) => ({
         offsetMs: timestampMs - startedAtMs,
         bpm: Math.round(bpm),
@@ -57,6 +56,8 @@ function listWarnings(track: Track, routeDistanceM: number): string[] {
   const { isDamaged, distanceM: deviceDistanceM, segments } = track;
   const warnings: string[] = [];
   if (isDamaged) warnings.push('The file is damaged. Check the activity’s distance and time.');
+  if (track.hasMillisecondLaps)
+    warnings.push('The lap times are read as milliseconds. Check the activity’s time.');
   if (!deviceDistanceM && routeDistanceM === 0)
     warnings.push('The activity has no usable distance, so only its time is imported.');
   else if (!deviceDistanceM && segments.flat().some(({ timestampMs }) => isNaN(timestampMs)))
@@ -112,5 +113,6 @@ export function* createActivity(
     distanceM: roundToDecimals(distanceM, 2),
     routePoints: limitRoutePoints(route, MAX_ROUTE_POINT_COUNT),
     heartRateSamples: listHeartRateSamples(points, startedAtMs),
+    lapHeartRate: track.lapHeartRate,
   };
 }

@@ -1,9 +1,11 @@
 import { ImportError, type Progress } from '../../import-files';
-import { createTrackPoint, type Track, type TrackPoint } from './track';
+import { createTrackPoint, sortSegments, type Track, type TrackPoint } from './track';
 import { parseXmlTimeMs, walkXml } from './walk-xml';
 
 /** A track that starts this long after the previous one is another activity. */
 const MIN_ACTIVITY_GAP_MS = 2 * 3_600_000;
+/** Within one track, a shorter gap is a pause. */
+const MIN_SPLIT_GAP_MS = 8 * 3_600_000;
 
 const listTimesMs = ({ segments }: Track) =>
   segments
@@ -28,6 +30,24 @@ function joinTracks(tracks: readonly Track[]): Track[] {
     } else activities.push(track);
   }
   return activities;
+}
+
+/** Splits a track at each long gap, because some devices log many days into one track. */
+function splitTrack(track: Track): Track[] {
+  const parts: TrackPoint[][][] = [];
+  let endMs = -Infinity;
+  for (const points of sortSegments(track.segments)) {
+    parts.at(-1)?.push([]);
+    for (const point of points) {
+      if (point.timestampMs - endMs >= MIN_SPLIT_GAP_MS) parts.push([[]]);
+      parts.at(-1)?.at(-1)?.push(point);
+      endMs = Math.max(endMs, point.timestampMs);
+    }
+  }
+  if (parts.length <= 1) return [track];
+  // `createActivity` warns about points without a time. The device's distance fits no part.
+  parts[0]?.push(track.segments.flat().filter(({ timestampMs }) => isNaN(timestampMs)));
+  return parts.map((segments) => ({ sportName: track.sportName, segments }));
 }
 
 /** Reads each activity of a GPX file. */
@@ -68,5 +88,5 @@ export function* readGpx(text: string): Progress<Track[]> {
 
   if (tracks.every((candidate) => listTimesMs(candidate).length === 0))
     throw new ImportError('The file is a planned route: it has no <trkpt> with a <time>.');
-  return joinTracks(tracks);
+  return joinTracks(tracks).flatMap(splitTrack);
 }

@@ -2,6 +2,8 @@ import type { Progress } from '../../import-files';
 import type { OutdoorSport } from '../../routes/location-fix';
 import { createRouteRecorder } from '../../routes/route-recorder';
 import type { RoutePoint } from '../../sessions/recording';
+import { HEART_RATE_BPM_RANGE } from '../../sessions/session';
+import type { Activity } from '../types';
 
 /** A point that is this much later or earlier than both of its neighbours has a wrong time. */
 const MIN_OUTLIER_OFFSET_MS = 3_600_000;
@@ -26,6 +28,9 @@ export interface Track {
   distanceM?: number;
   activeSec?: number;
   elapsedSec?: number;
+  lapHeartRate?: Activity['lapHeartRate'];
+  /** True if `activeSec` was converted from lap times in milliseconds. */
+  hasMillisecondLaps?: boolean;
   /** True if the file fails its format's integrity checks. */
   isDamaged?: boolean;
 }
@@ -36,6 +41,9 @@ export const createTrackPoint = (): TrackPoint => ({
   lng: NaN,
   bpm: NaN,
 });
+
+export const isPlausibleBpm = (bpm: number) =>
+  bpm >= HEART_RATE_BPM_RANGE.min && bpm <= HEART_RATE_BPM_RANGE.max;
 
 function hasPlausibleTime(
   { timestampMs }: TrackPoint,

@@ -112,6 +112,12 @@ export function parseFileTime(cell: string): FileTime | null {
   return { timesMs: { dayFirst, monthFirst }, hasTimeOfDay: time !== null };
 }
 
+/** True if a date with a two-digit year, such as 24-03-14, is another date with the year first. */
+export function hasAmbiguousYear(cell: string): boolean {
+  const [, first, last] = /^(\d\d)[-/.]\d\d[-/.](\d\d)(?!\d)/.exec(cell) ?? [];
+  return first !== last && Number(first) <= 31 && parseFileTime(`20${cell}`) !== null;
+}
+
 /** Returns the reading in `dateOrder`, or the only reading that is a date. */
 export function resolveTimeMs({ timesMs }: FileTime, dateOrder: DateOrder): number {
   return timesMs[dateOrder] ?? timesMs.dayFirst ?? timesMs.monthFirst ?? 0;

@@ -16,7 +16,7 @@ import { CONTINUED_SET_TYPE } from '../../history-export/export-history';
 import { inferDateOrder } from './file-time';
 import { interleaveSupersets } from './interleave-supersets';
 import { readDetails, readElapsedSec, readStart } from './read-session';
-import { isAnnotationRow, readExerciseName, readSet } from './read-set';
+import { hasUnexplainedTime, isAnnotationRow, readExerciseName, readSet } from './read-set';
 import { parseRows } from './rows';
 
 const NO_HEADER_MESSAGE =
@@ -30,8 +30,15 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
   /** The notes of "Note" rows that precede the first set of their exercise. */
   const pendingNotesByKey = new Map<string, string | undefined>();
   const unreportedHeaders = new Map(isOwnExport(layout) ? [] : layout.unreadHeaders);
+  const reportedReasons = new Set<string>();
   let previousExerciseKey = '';
   let previousNote = '';
+
+  /** Reports a reading that applies to many rows, at the first of them. */
+  function reportOnce(reason: string): void {
+    if (!reportedReasons.has(reason)) reportAdjustment(reason);
+    reportedReasons.add(reason);
+  }
 
   function fitText(text: string, maxLength: number, label: string): string {
     if (text.length > maxLength)
@@ -49,9 +56,9 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
   }
 
   function createSession(getCell: GetCell): LoggedSession {
-    const start = readStart(getCell);
+    const start = readStart(getCell, reportOnce);
     const details = isOwnExport(layout) ? readDetails(getCell) : undefined;
-    let elapsedSec = readElapsedSec(getCell, start);
+    let elapsedSec = readElapsedSec(getCell, start, reportOnce);
     const durationCell = getCell('workoutDuration') || getCell('end');
     if (elapsedSec === null && /\d/.test(durationCell))
       reportAdjustment(
@@ -90,6 +97,10 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
     const pendingNote = pendingNotesByKey.get(exerciseKey);
     const previousSet = session.sets.at(-1);
     if (isAnnotationRow(getCell)) {
+      if (hasUnexplainedTime(getCell))
+        reportOnce(
+          `Timed rows with the set order ${quoteText(getCell('setOrder'))} are left out as rest timers. Number them if they are sets.`,
+        );
       if (previousSet && previousExerciseKey === exerciseKey)
         previousSet.note = joinNotes(previousSet.note, getCell('note'));
       else pendingNotesByKey.set(exerciseKey, joinNotes(pendingNote, getCell('note')));
@@ -101,7 +112,7 @@ function createLog(layout: Layout, reportAdjustment: (reason: string) => void) {
       CUSTOM_NAME_MAX_LENGTH,
       "exercise's name",
     );
-    const set = readSet(getCell, layout, exerciseName);
+    const set = readSet(getCell, layout, exerciseName, reportAdjustment);
     if (
       getCell('setType') === CONTINUED_SET_TYPE &&
       previousSet &&

@@ -1,9 +1,13 @@
 import { parseDecimal } from '../../common/numbers';
 import { ImportError, quoteText } from '../../import-files';
 import { gameModeSchema, sessionSchema } from '../../sessions/session';
+import { MAX_WORKOUT_DURATION_SEC } from '../limits';
 import type { LoggedSession } from '../types';
 import { type GetCell, parseDurationSec } from './cells';
-import { type FileTime, parseFileTime } from './file-time';
+import { type FileTime, hasAmbiguousYear, parseFileTime } from './file-time';
+
+/** A workout of "1:05" lasts over an hour, but one of "4:00" more likely lasts four minutes. */
+const MIN_WORKOUT_DURATION_SEC = 4 * 60;
 
 const detailsSchema = sessionSchema.pick({
   kind: true,
@@ -17,16 +21,44 @@ const detailsSchema = sessionSchema.pick({
   hrZoneSec: true,
 });
 
-export function readStart(getCell: GetCell): FileTime {
-  const start = parseFileTime(getCell('start'));
-  if (getCell('start') === '') throw new ImportError('The row has no date.');
-  if (start === null) throw new ImportError(`${quoteText(getCell('start'))} is not a date.`);
+export function readStart(getCell: GetCell, reportOnce: (reason: string) => void): FileTime {
+  const cell = getCell('start');
+  const start = parseFileTime(cell);
+  if (cell === '') throw new ImportError('The row has no date.');
+  if (start === null) throw new ImportError(`${quoteText(cell)} is not a date.`);
+  if (!hasAmbiguousYear(cell)) return start;
+  // With hyphens, both orders are common. With slashes or dots, the year is usually last.
+  if (cell[2] === '-')
+    throw new ImportError(
+      `The year in ${quoteText(cell)} can be first or last. Save the dates with four-digit years.`,
+    );
+  reportOnce('Dates with a two-digit year are read with the year last. Check them.');
   return start;
 }
 
-export function readElapsedSec(getCell: GetCell, start: FileTime): number | null {
+/** Reads a duration such as "1:05", which can be H:MM or M:SS, as the more plausible of the two. */
+function parseWorkoutDurationSec(
+  cell: string,
+  reportOnce: (reason: string) => void,
+): number | null {
+  const durationSec = parseDurationSec(cell);
+  if (!durationSec || !/^\d+:\d\d$/.test(cell) || durationSec * 60 > MAX_WORKOUT_DURATION_SEC)
+    return durationSec;
+  if (durationSec >= MIN_WORKOUT_DURATION_SEC) {
+    reportOnce('Workout durations from 4:00 are read as minutes and seconds.');
+    return durationSec;
+  }
+  reportOnce('Workout durations under 4:00 are read as hours and minutes.');
+  return durationSec * 60;
+}
+
+export function readElapsedSec(
+  getCell: GetCell,
+  start: FileTime,
+  reportOnce: (reason: string) => void,
+): number | null {
   const end = parseFileTime(getCell('end'));
-  if (end === null) return parseDurationSec(getCell('workoutDuration'));
+  if (end === null) return parseWorkoutDurationSec(getCell('workoutDuration'), reportOnce);
   // In the wrong order of day and month, a session that passes midnight lasts a month.
   const durationsMs = (['dayFirst', 'monthFirst'] as const)
     .map((order) => (end.timesMs[order] ?? NaN) - (start.timesMs[order] ?? NaN))

@@ -12,6 +12,7 @@ import { type GetCell, isOwnExport, parseDurationSec, parseNumberCell } from './
 import type { Layout } from './columns';
 
 const SET_MARKER_PATTERN = /^(\d.*|.?|warm[_ -]?up|failure|drop[_ -]?set)$/i;
+const REST_TIMER_PATTERN = /^(rest( timer)?|ruhezeit)$/i;
 const WARM_UP_PATTERN = /^(w|warm[_ -]?up)$/i;
 const MAX_SUPERSET_ID_LENGTH = 40;
 
@@ -30,7 +31,16 @@ const DISTANCE_COLUMNS = [
 
 /** Strong writes rest timers and notes as rows, with a translated word in place of the set's number. */
 export function isAnnotationRow(getCell: GetCell): boolean {
-  return !SET_MARKER_PATTERN.test(getCell('setOrder')) && !parseDecimal(getCell('reps'));
+  return (
+    !SET_MARKER_PATTERN.test(getCell('setOrder')) &&
+    !parseDecimal(getCell('reps')) &&
+    describeDistance(getCell) === null
+  );
+}
+
+/** True for an annotation row that can be a timed set, or a rest timer in another language. */
+export function hasUnexplainedTime(getCell: GetCell): boolean {
+  return /[1-9]/.test(getCell('seconds')) && !REST_TIMER_PATTERN.test(getCell('setOrder'));
 }
 
 export function readExerciseName(getCell: GetCell): string {
@@ -56,7 +66,7 @@ function readRepCount(getCell: GetCell): number {
   const repCount = parseNumberCell(getCell('reps'), 'rep count') ?? 0;
   if (repCount < 0 || repCount > ENTERED_REP_COUNT_RANGE.max)
     throw new ImportError(`${formatNumber(repCount)} reps looks like a typo.`);
-  return Math.floor(repCount);
+  return repCount;
 }
 
 function readDurationSec(getCell: GetCell): number {
@@ -99,19 +109,28 @@ function describeDistance(getCell: GetCell): string | null {
 }
 
 /** Returns the set without the row's own note. Throws `ImportError` if the row is not a set. */
-export function readSet(getCell: GetCell, layout: Layout, exerciseName: string): LoggedSet {
+export function readSet(
+  getCell: GetCell,
+  layout: Layout,
+  exerciseName: string,
+  reportAdjustment: (reason: string) => void,
+): LoggedSet {
   if (/^not ?started$/i.test(getCell('status'))) throw new ImportError('The set was not started.');
-  const repCount = readRepCount(getCell);
+  const statedRepCount = readRepCount(getCell);
+  const repCount = Math.floor(statedRepCount);
   const durationSec = readDurationSec(getCell);
   const distanceText = describeDistance(getCell);
   const isExportedNote = isOwnExport(layout) && getCell('note') !== '';
   if (repCount === 0 && durationSec === 0 && distanceText === null && !isExportedNote)
     throw new ImportError('The row has no reps, time or distance.');
+  const load = { repCount, ...readWeight(getCell) };
+  if (repCount !== statedRepCount)
+    reportAdjustment(`${statedRepCount} reps are rounded down to ${repCount}.`);
   const rpe = parseDecimal(getCell('rpe')) ?? 0;
   return {
     exerciseName,
     exercise: readExportedExercise(getCell, exerciseName),
-    loads: [{ repCount, ...readWeight(getCell) }],
+    loads: [load],
     durationSec,
     isWarmUp:
       WARM_UP_PATTERN.test(getCell('setOrder') || getCell('setType')) ||
