@@ -49,9 +49,17 @@ function convertDocument(document: yaml.Document.Parsed, lineCounter: yaml.LineC
       const keyNode = convertNode(item.key, lineNumber);
       const key = tree.formatNode(keyNode);
       const value = convertNode(item.value, keyNode.lineNumber);
+      const hasAnchor = item.value?.anchor !== undefined;
       if (key === '<<')
         mergeValues = mergeValues.concat(value.kind === 'list' ? value.items : value);
-      else ownPairs.push({ key, value, lineNumber: keyNode.lineNumber, ...resolveKey(key) });
+      else
+        ownPairs.push({
+          key,
+          value,
+          hasAnchor,
+          lineNumber: keyNode.lineNumber,
+          ...resolveKey(key),
+        });
     }
 
     // A mapping from exercise names to targets can name an exercise or a rest more than once.

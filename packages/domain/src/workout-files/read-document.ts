@@ -1,3 +1,4 @@
+import { quoteText } from '../import-files';
 import { buildWorkout } from './build-workout';
 import { hasEvidence } from './entry';
 import { FORMAT_VERSION } from './export-workouts';
@@ -5,7 +6,7 @@ import { findWorkouts } from './find-workouts';
 import type { ImportedWorkout, SkipEntry } from './import-result';
 import { readEntry } from './read-entry';
 import { readExportedWorkout } from './read-export';
-import { resolveReferences } from './references';
+import { listAnchorDefinitions, resolveReferences } from './references';
 import { findPair, formatNode, getPairs, type TreeNode } from './tree';
 
 const NEWER_VERSION_MESSAGE = 'A newer version of the app made this file. Update the app first.';
@@ -31,6 +32,10 @@ export function* readDocument(
   if (versionPair && Number(formatNode(versionPair.value)) > FORMAT_VERSION) {
     skipEntry(root.lineNumber, NEWER_VERSION_MESSAGE);
     return true;
+  }
+  for (const pair of listAnchorDefinitions(getPairs(root))) {
+    pair.field = 'metadata';
+    skipEntry(pair.lineNumber, `${quoteText(pair.key)} is read only where an alias refers to it.`);
   }
   const workoutsNode = findPair(getPairs(root), 'workouts')?.value;
   if (!versionPair || workoutsNode?.kind !== 'list' || getPairs(root).length !== 2)

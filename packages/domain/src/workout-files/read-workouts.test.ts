@@ -127,3 +127,43 @@ describe('a workout', () => {
     expect(importText(transform(text))).toEqual(importText(text));
   });
 });
+
+describe('an anchor at the top level', () => {
+  const listNames = (text) => importText(text).workouts.map(({ definition }) => definition.name);
+  const definition = 'base: &b { sets: 3, reps: 10 }';
+  const exercises = '[{ <<: *b, name: Squat }]';
+
+  test.each([
+    `${definition}\nworkouts: [{ name: Legs, exercises: ${exercises} }]`,
+    `${definition}\nLegs: ${exercises}`,
+    'base: &b [10 squats]\nworkouts: [{ name: Legs, exercises: *b }]',
+    'base: &b 3x10\nLegs: [Squat: *b]',
+  ])('is not a workout in %j', (text) => {
+    expect(listNames(text)).toEqual(['Legs']);
+  });
+
+  test('is not a step', () => {
+    const [workout] = importText(`${definition}\nexercises: ${exercises}`).workouts;
+
+    expect(workout.definition.steps).toMatchObject(Array(3).fill({ exerciseId: 'squat' }));
+  });
+
+  test('is listed with its line and reason', () => {
+    expect(importText(`${definition}\nexercises: ${exercises}`).skippedEntries).toMatchObject([
+      { lineNumber: 1, reason: '“base” is read only where an alias refers to it.' },
+    ]);
+  });
+
+  test.each([
+    ['Monday: &a [10 squats]\nFriday: *a', ['Monday', 'Friday']],
+    ['Legs A: &a [10 squats]\nLegs B: *a', ['Legs A', 'Legs B']],
+  ])('stays a workout in %j', (text, expectedNames) => {
+    expect(listNames(text)).toEqual(expectedNames);
+  });
+
+  test('stays a step if its key is an exercise', () => {
+    const [workout] = importText('Squat: &a { reps: 10 }\nBurpee: *a').workouts;
+
+    expect(workout.definition.steps).toHaveLength(2);
+  });
+});

@@ -1,9 +1,23 @@
 import { quoteText } from '../import-files';
 import { checkLimit } from './limits';
+import { DAY_PATTERN, isCatalogueName } from './names';
+import { isValuePair } from './read-value';
 import * as tree from './tree';
 import { findPair, findText, formatNode, getPairs, type Pair, type TreeNode } from './tree';
 
 export const isUnread = (pair: Pair) => tree.hasField(pair, 'library', 'templates', 'metadata');
+
+/** Returns top-level pairs such as `base: &b {sets: 3}`, but no day or exercise with an anchor. */
+export function listAnchorDefinitions(pairs: readonly Pair[]): Pair[] {
+  const hasContainer = pairs.some((pair) => tree.hasField(pair, 'workouts', 'steps'));
+  const isProperty = (pair: Pair) => isValuePair(pair) || pair.field === 'remark';
+  return pairs
+    .filter(({ hasAnchor, field }) => hasAnchor && field === null)
+    .filter(({ key }) => !DAY_PATTERN.test(key) && !isCatalogueName(key))
+    .filter(
+      ({ value }) => hasContainer || (value.kind !== 'list' && getPairs(value).every(isProperty)),
+    );
+}
 
 function indexById(node: TreeNode | undefined): Map<string, TreeNode> {
   if (node?.kind !== 'list') return new Map(getPairs(node).map(({ key, value }) => [key, value]));

@@ -3,6 +3,7 @@ import type { Field, KeyMeaning } from './synonyms';
 export interface Pair extends KeyMeaning {
   key: string;
   value: TreeNode;
+  hasAnchor?: boolean;
   lineNumber: number;
 }
 
