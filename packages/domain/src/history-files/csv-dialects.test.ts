@@ -55,7 +55,7 @@ describe("a workout's duration", () => {
   const readDuration = (cell) =>
     readLines('Date,Duration,Exercise,Reps', `2025-03-14,${cell},Squat,5`).history;
 
-  test.each(['1u 5m', '1t 5min', '1 godz. 5 min', '1sa 5dk', '1시간 5분'])(
+  test.each(['1u 5m', '1t 5min', '1 godz. 5 min', '1sa 5dk', '3900 saniye', '1시간 5분'])(
     '%s is 65 minutes',
     (cell) => {
       expect(readDuration(cell).sessions[0].elapsedSec).toBe(3900);

@@ -10,7 +10,7 @@ const TEXT_COLUMNS = new Set<Column>(['title', 'workoutNote', 'exercise', 'note'
 const EXPONENT_PATTERN = /^\d([.,]\d+)?E[+-]\d\d?$/i;
 
 const SECONDS_BY_UNIT: [RegExp, number][] = [
-  [/^(h|std|sa|godz|t|u|ч|小时|時間|시간)/i, 3600],
+  [/^(h|std|sa(?!n)|godz|t|u|ч|小时|時間|시간)/i, 3600],
   [/^(m|dk|м|分|분)/i, 60],
   [/^(s|с|秒|초)/i, 1],
 ];
