@@ -136,8 +136,9 @@ export async function listSharedWorkouts(
   const recentRows = await listRecentMatches(database, search);
   if (recentRows.length === limit) return recentRows;
 
-  // One of several terms can be very common, which makes a second scan of the index too costly.
-  const blocks = terms.length === 1 ? estimateNextBlocks(recentRows, limit) : undefined;
+  // Several terms and a format match so sparsely that one scan of the whole index is faster.
+  const isSparse = terms.length > 1 && search.format !== null;
+  const blocks = isSparse ? undefined : estimateNextBlocks(recentRows, limit);
   const rows = blocks
     ? await appendIndexedMatches(database, search, recentRows, blocks)
     : recentRows;
