@@ -65,8 +65,8 @@ export default {
   rootDir,
   // Routes are compiled during the first test of a file.
   testTimeout: 400_000,
-  // `npm test` runs the other suites on the other half.
-  maxWorkers: '50%',
+  // `npm test` runs another suite at the same time, and each worker compiles the routes again.
+  maxWorkers: 2,
   workerIdleMemoryLimit: '1.5GB',
   projects: [
     createProject('ios', iosPreset, ['**/*.test.ts?(x)']),
