@@ -85,14 +85,12 @@ export function createStepsFromHistory(
       restSec,
     }));
   }
-  return pastSets
-    .slice(0, MAX_REPEATED_SET_COUNT)
-    .map(({ repCount, durationSec, isWarmUp }) =>
-      repCount > 0
-        ? createRepStep(reference, clampToRange(repCount, TARGET_REPS_RANGE), { restSec, isWarmUp })
-        : createTimedStep(reference, clampToRange(durationSec, TARGET_SEC_RANGE), {
-            restSec,
-            isWarmUp,
-          }),
-    );
+  return pastSets.slice(0, MAX_REPEATED_SET_COUNT).map(({ repCount, durationSec, isWarmUp }) =>
+    repCount > 0
+      ? createRepStep(reference, clampToRange(repCount, TARGET_REPS_RANGE), { restSec, isWarmUp })
+      : createTimedStep(reference, clampToRange(durationSec, TARGET_SEC_RANGE), {
+          restSec,
+          isWarmUp,
+        }),
+  );
 }
